@@ -1,0 +1,74 @@
+import datetime
+from enum import StrEnum
+
+from pydantic import Field
+
+from studbook.prices.schemas import Currency, MinifigPrice, Valuation
+from studbook.schemas import ApiModel, JsonDecimal
+
+
+class SetStatus(StrEnum):
+    UPCOMING = "upcoming"
+    AVAILABLE = "available"
+    RETIRING = "retiring"
+    RETIRED = "retired"
+
+
+class SetCategory(StrEnum):
+    """`collectible` covers every entry of a blind-packed series: pack, figure or full series."""
+
+    SET = "set"
+    COLLECTIBLE = "collectible"
+    BUNDLE = "bundle"
+    BOOK = "book"
+    GEAR = "gear"
+    PLACEHOLDER = "placeholder"
+
+
+class CatalogSet(ApiModel):
+    set_number: str = Field(description="`75192` for variant 1, `620-3` for any other.")
+    name: str
+    theme: str
+    subtheme: str | None
+    category: SetCategory
+    year: int
+    pieces: int
+    status: SetStatus
+    launch_date: datetime.date | None
+    exit_date: datetime.date | None
+    retail_prices: dict[Currency, JsonDecimal]
+    image_url: str | None
+    barcodes: list[str] = Field(description="Each padded with leading zeros to 13 digits.")
+    minifig_ids: list[str] = Field(description="Includes the figures of a bundle's inner sets.")
+    minifig_quantities: list[int] = Field(description="Parallel to `minifigIds`.")
+    is_withdrawn: bool
+    updated_at: datetime.datetime
+
+
+class Minifig(ApiModel):
+    fig_id: str
+    bricklink_id: str | None
+    name: str
+    series: str | None
+    image_url: str | None
+    exclusive: bool = Field(description="Found in exactly one set, bundles aside.")
+    is_withdrawn: bool
+
+
+class BagCode(ApiModel):
+    code: str = Field(description="The first seven digits of a blind box's Data Matrix.")
+    series: str
+    name: str
+    set_number: str | None = Field(description="Null if the catalog lacks the collectible.")
+    fig_id: str | None = Field(description="Null for a vehicle or a figure outside the catalog.")
+    is_withdrawn: bool
+
+
+class BarcodeMatch(CatalogSet):
+    valuation: Valuation | None
+    other_set_numbers: list[str] = Field(description="Other sets that carry the same barcode.")
+
+
+class BagMatch(BagCode):
+    minifig: Minifig | None
+    minifig_price: MinifigPrice | None
