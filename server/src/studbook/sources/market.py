@@ -1,0 +1,62 @@
+"""The interface between the daily job and a market that prices items one at a time."""
+
+import datetime
+from collections.abc import Callable
+from dataclasses import dataclass
+from decimal import ROUND_HALF_UP, Decimal
+from typing import Protocol
+
+from studbook.prices.schemas import ItemKind, PriceSource
+from studbook.sync.schemas import SourceCredit
+
+
+@dataclass(frozen=True, slots=True)
+class MarketItem:
+    """A set or minifigure. `is_series_entry` marks every entry of a blind-packed series."""
+
+    kind: ItemKind
+    ref_id: str
+    name: str
+    pieces: int = 0
+    is_series_entry: bool = False
+    bricklink_id: str | None = None
+
+
+@dataclass(frozen=True, slots=True)
+class MarketQuote:
+    """An item's USD prices on `date`. Both counts are of new copies; sales cover six months."""
+
+    date: datetime.date
+    new_price: Decimal | None
+    used_price: Decimal | None
+    sold_count: int | None = None
+    listed_count: int | None = None
+
+
+@dataclass(frozen=True)
+class FetchContext:
+    """The job's state for one market during one run."""
+
+    today: datetime.date
+    record_call: Callable[[], None]
+    """Call it before each request. It raises once the daily budget is spent."""
+    gbp_per_usd: Decimal | None
+    market_ids: dict[str, str]
+    """The market's own id by `ref_id`. The job stores the entries that a market adds."""
+
+
+class Market(Protocol):
+    source: PriceSource
+    credit: SourceCredit
+    is_asking: bool
+    daily_call_limit: int
+
+    def supports_item(self, item: MarketItem) -> bool:
+        """Return whether `item` can be identified at this market, without a request."""
+
+    def fetch_quotes(self, item: MarketItem, context: FetchContext) -> list[MarketQuote]:
+        """Return quotes oldest first, or none without a price. Raise ServiceError on failure."""
+
+
+def round_to_cents(amount: Decimal) -> Decimal:
+    return amount.quantize(Decimal("0.01"), ROUND_HALF_UP)
