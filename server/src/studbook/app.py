@@ -1,0 +1,38 @@
+"""The FastAPI application factory."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+
+from studbook import health
+from studbook.catalog.router import router as catalog_router
+from studbook.database import create_database_engine
+from studbook.discover.router import router as discover_router
+from studbook.settings import Settings, load_settings
+from studbook.sync.router import router as sync_router
+
+
+@asynccontextmanager
+async def _dispose_engine_on_shutdown(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    app.state.engine.dispose()
+
+
+def create_app(settings: Settings) -> FastAPI:
+    """Builds the application without connecting to the database."""
+    app = FastAPI(
+        title="Studbook API", version=version("studbook"), lifespan=_dispose_engine_on_shutdown
+    )
+    app.state.engine = create_database_engine(settings.database_url)
+    app.add_middleware(CORSMiddleware, allow_origins=settings.cors_origins, allow_methods=["*"])
+    health.add_database_outage_handlers(app)
+    for router in (health.router, sync_router, catalog_router, discover_router):
+        app.include_router(router)
+    return app
+
+
+def create_production_app() -> FastAPI:
+    return create_app(load_settings(Settings))

@@ -1,0 +1,17 @@
+"""The attributions that a catalog version carries."""
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from studbook.database import upsert_rows
+from studbook.sync.models import SourceCreditRow
+from studbook.sync.schemas import SourceCredit
+
+
+def store_source_credit(session: Session, credit: SourceCredit) -> None:
+    upsert_rows(session, SourceCreditRow, [credit.model_dump(by_alias=False)])
+
+
+def list_source_credits(session: Session) -> list[SourceCredit]:
+    rows = session.scalars(select(SourceCreditRow).order_by(SourceCreditRow.name))
+    return [SourceCredit.model_validate(row, from_attributes=True) for row in rows]
