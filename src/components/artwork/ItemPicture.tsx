@@ -1,0 +1,77 @@
+import { Image } from 'expo-image';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { createStyles, useTheme } from '@/theme';
+
+import { getArtworkColors } from './brickScenes';
+import { ItemArtwork, type ArtworkSubject } from './ItemArtwork';
+import { mixColors } from './mixColors';
+
+const ARTWORK_SCALE = 0.72;
+const PHOTO_MARGIN_SCALE = 0.06;
+
+type Props = ArtworkSubject & {
+  imageUrl?: string | null;
+  /** The height, and the width too unless `isFullWidth`. */
+  size?: number;
+  isFullWidth?: boolean;
+  radius?: number;
+};
+
+/** An item's photo. Its artwork shows until the photo has loaded, and stays if it never does. */
+export function ItemPicture({
+  imageUrl,
+  size = 52,
+  isFullWidth,
+  radius,
+  ...subject
+}: Props): ReactElement {
+  const styles = useStyles();
+  const { colors, radii, isDark } = useTheme();
+  // Holds the URL, not a flag, because a list recycles this component for other items.
+  const [loadedUrl, setLoadedUrl] = useState<string>();
+  const { base } = getArtworkColors(subject.themeName ?? subject.refId);
+
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.frame,
+        {
+          width: isFullWidth ? '100%' : size,
+          height: size,
+          borderRadius: radius ?? radii.thumbnail,
+          backgroundColor: mixColors(colors.surface, base, isDark ? 0.22 : 0.14),
+        },
+      ]}
+    >
+      <ItemArtwork {...subject} size={Math.round(size * ARTWORK_SCALE)} />
+      {!!imageUrl && (
+        <View
+          style={[
+            StyleSheet.absoluteFill,
+            { padding: size * PHOTO_MARGIN_SCALE },
+            loadedUrl === imageUrl && styles.loaded,
+          ]}
+        >
+          <Image
+            source={imageUrl}
+            recyclingKey={imageUrl}
+            cachePolicy="memory-disk"
+            contentFit="contain"
+            onLoad={() => setLoadedUrl(imageUrl)}
+            style={[styles.photo, loadedUrl !== imageUrl && styles.hidden]}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  frame: { overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },
+  loaded: { backgroundColor: colors.photoBackground },
+  photo: { flex: 1 },
+  hidden: { opacity: 0 },
+}));

@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createStyles } from '@/theme';
+
+export type SegmentPosition = { isFirst?: boolean; isLast?: boolean };
+
+/** One row's share of a card, so that the rows of a virtualised list read as a single card. */
+export function CardSegment({
+  isFirst,
+  isLast,
+  children,
+}: SegmentPosition & { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.segment, isFirst && styles.first, isLast && styles.last]}>
+      {children}
+      {!isLast && <View style={styles.divider} />}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing, radii, isDark }) => {
+  const borderWidth = isDark ? 1 : 0;
+  return {
+    segment: {
+      overflow: 'hidden',
+      backgroundColor: colors.surface,
+      borderColor: colors.border,
+      borderLeftWidth: borderWidth,
+      borderRightWidth: borderWidth,
+    },
+    first: {
+      borderTopWidth: borderWidth,
+      borderTopLeftRadius: radii.card,
+      borderTopRightRadius: radii.card,
+    },
+    last: {
+      borderBottomWidth: borderWidth,
+      borderBottomLeftRadius: radii.card,
+      borderBottomRightRadius: radii.card,
+    },
+    divider: { height: 1, marginHorizontal: spacing.lg, backgroundColor: colors.border },
+  };
+});

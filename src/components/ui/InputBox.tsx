@@ -1,0 +1,76 @@
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { createStyles, MAX_FONT_SCALE, useTheme } from '@/theme';
+
+export type InputBoxProps = TextInputProps & {
+  ref?: Ref<TextInput>;
+  prefix?: ReactNode;
+  suffix?: ReactNode;
+  isInvalid?: boolean;
+};
+
+/** The bordered text input that every field is built on. */
+export function InputBox({
+  prefix,
+  suffix,
+  isInvalid,
+  onFocus,
+  onBlur,
+  style,
+  ...inputProps
+}: InputBoxProps): ReactElement {
+  const styles = useStyles();
+  const { colors, isDark } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <View style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}>
+      {prefix}
+      <TextInput
+        aria-invalid={isInvalid}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        placeholderTextColor={colors.textSecondary}
+        cursorColor={colors.accent}
+        {...inputProps}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.input, inputProps.multiline && styles.multiline, style]}
+      />
+      {suffix}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing, radii, text }) => ({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 2,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.input,
+    backgroundColor: colors.surface,
+  },
+  focused: { borderColor: colors.accent, boxShadow: `0 0 0 3px ${colors.accentTint}` },
+  invalid: { borderColor: colors.loss },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    paddingHorizontal: spacing.md,
+    color: colors.text,
+    fontFamily: text.body.fontFamily,
+    fontSize: text.body.fontSize,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multiline: { minHeight: 92, paddingVertical: spacing.md, textAlignVertical: 'top' },
+}));

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { Text, View } from 'react-native';
+
+import { useTheme, type Tone } from '@/theme';
+
+import { Typography } from './Typography';
+import { useFittedFontSize } from './useFittedFontSize';
+
+/** A decimal separator with exactly two digits, and any currency symbol that follows. */
+const CENTS_PATTERN = /[.,]\d{2}\D*$/;
+const CENTS_SCALE = 0.64;
+
+/** A formatted amount at display size with smaller cents. It shrinks to fit its parent's width. */
+export function LargeAmount({ amount, tone }: { amount: string; tone?: Tone }): ReactElement {
+  const { colors, text } = useTheme();
+  const [fontSize, handleLayout] = useFittedFontSize(amount, text.display.fontSize);
+
+  return (
+    <View onLayout={handleLayout}>
+      <Typography
+        variant="display"
+        tone={tone}
+        allowFontScaling={false}
+        numberOfLines={1}
+        style={{ fontSize, lineHeight: fontSize * 1.25 }}
+      >
+        {amount.replace(CENTS_PATTERN, '')}
+        <Text
+          style={[{ fontSize: fontSize * CENTS_SCALE }, !tone && { color: colors.textSecondary }]}
+        >
+          {CENTS_PATTERN.exec(amount)?.[0]}
+        </Text>
+      </Typography>
+    </View>
+  );
+}

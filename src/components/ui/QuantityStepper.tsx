@@ -1,0 +1,63 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { createStyles } from '@/theme';
+
+import { IconButton } from './IconButton';
+import { TextField, type LabeledInputProps } from './TextField';
+
+type Props = Omit<LabeledInputProps, 'prefix' | 'suffix'> & {
+  /** The quantity as typed; the form's schema validates it. */
+  value: string;
+  onChangeText: (text: string) => void;
+  min?: number;
+  max: number;
+};
+
+export function QuantityStepper({ min = 1, max, ...fieldProps }: Props): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const quantity = Number.parseInt(fieldProps.value, 10) || 0;
+
+  const stepQuantity = (step: number): void =>
+    fieldProps.onChangeText(String(Math.min(max, Math.max(min, quantity + step))));
+
+  return (
+    <TextField
+      inputMode="numeric"
+      selectTextOnFocus
+      {...fieldProps}
+      style={styles.input}
+      prefix={
+        <IconButton
+          icon={Minus}
+          label={t('common.decrease')}
+          variant="plain"
+          tone="accent"
+          disabled={quantity <= min}
+          onPress={() => stepQuantity(-1)}
+        />
+      }
+      suffix={
+        <IconButton
+          icon={Plus}
+          label={t('common.increase')}
+          variant="plain"
+          tone="accent"
+          disabled={quantity >= max}
+          onPress={() => stepQuantity(1)}
+        />
+      }
+    />
+  );
+}
+
+const useStyles = createStyles(({ text }) => ({
+  input: {
+    textAlign: 'center',
+    fontFamily: text.heading.fontFamily,
+    fontSize: text.heading.fontSize,
+  },
+}));

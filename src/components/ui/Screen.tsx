@@ -1,0 +1,70 @@
+import type { ReactElement, ReactNode } from 'react';
+import { RefreshControl, ScrollView, View, type ScrollViewProps } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { createStyles, useTheme } from '@/theme';
+
+import { PinnedFooter } from './PinnedFooter';
+import { useScrollContentStyle } from './useScrollContentStyle';
+
+type Props = {
+  header?: ReactNode;
+  /** Pinned under the content, clear of the home bar. */
+  footer?: ReactNode;
+  /** `false` for a screen that holds its own list; pad that with `useScrollContentStyle`. */
+  scrollable?: boolean;
+  refreshing?: boolean;
+  onRefresh?: () => void;
+  onScroll?: ScrollViewProps['onScroll'];
+  children: ReactNode;
+};
+
+export function Screen({
+  header,
+  footer,
+  scrollable = true,
+  refreshing = false,
+  onRefresh,
+  onScroll,
+  children,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const contentStyle = useScrollContentStyle();
+
+  return (
+    <SafeAreaView edges={['top', 'left', 'right']} style={styles.screen}>
+      {header}
+      {scrollable ? (
+        <ScrollView
+          contentContainerStyle={[contentStyle, styles.scrollContent]}
+          keyboardShouldPersistTaps="handled"
+          onScroll={onScroll}
+          scrollEventThrottle={32}
+          refreshControl={
+            onRefresh && (
+              <RefreshControl
+                refreshing={refreshing}
+                onRefresh={onRefresh}
+                tintColor={colors.textSecondary}
+                colors={[colors.accent]}
+                progressBackgroundColor={colors.surface}
+              />
+            )
+          }
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={styles.fixedContent}>{children}</View>
+      )}
+      {footer ? <PinnedFooter>{footer}</PinnedFooter> : null}
+    </SafeAreaView>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  scrollContent: { flexGrow: 1, gap: spacing.md },
+  fixedContent: { flex: 1 },
+}));

@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { createStyles } from '@/theme';
+
+import { Touchable } from './Touchable';
+import { Typography } from './Typography';
+
+type Props<Value> = {
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+  accessibilityLabel?: string;
+};
+
+export function SegmentedControl<Value extends string>({
+  options,
+  value,
+  onChange,
+  accessibilityLabel,
+}: Props<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View accessibilityRole="tablist" accessibilityLabel={accessibilityLabel} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            accessibilityRole="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, options.length === 2 && styles.half]}
+          >
+            <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
+              <Typography
+                variant={isSelected ? 'captionStrong' : 'label'}
+                tone={isSelected ? 'primary' : 'secondary'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
+                {option.label}
+              </Typography>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const THUMB_INSET = 3;
+
+const useStyles = createStyles(({ colors, spacing, radii, touchTarget }) => ({
+  track: { flexDirection: 'row', borderRadius: radii.input, backgroundColor: colors.surfaceMuted },
+  segment: { flexGrow: 1, flexShrink: 1, minHeight: touchTarget, padding: THUMB_INSET },
+  half: { flexBasis: 0 },
+  thumb: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.xs,
+    borderRadius: radii.input - THUMB_INSET,
+  },
+  selectedThumb: { backgroundColor: colors.surfaceRaised },
+}));

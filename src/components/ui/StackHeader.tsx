@@ -1,0 +1,67 @@
+import { router } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { createStyles } from '@/theme';
+
+import { IconButton } from './IconButton';
+import { Typography } from './Typography';
+
+type Props = {
+  title: string;
+  /** A modal shows a close button in place of the back arrow. */
+  isModal?: boolean;
+  onBack?: () => void;
+  actions?: ReactNode;
+};
+
+/** Leaves the current screen. One opened by a link has no history, so it leaves to Today. */
+export function navigateBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function StackHeader({
+  title,
+  isModal,
+  onBack = navigateBack,
+  actions,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  return (
+    <View style={styles.header}>
+      <IconButton
+        icon={isModal ? X : ChevronLeft}
+        label={t(isModal ? 'common.close' : 'common.back')}
+        onPress={onBack}
+      />
+      <Typography
+        variant="heading"
+        align="center"
+        accessibilityRole="header"
+        numberOfLines={1}
+        style={styles.title}
+      >
+        {title}
+      </Typography>
+      <View style={styles.actions}>{actions}</View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing, touchTarget }) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+  },
+  title: { flex: 1 },
+  actions: { minWidth: touchTarget, flexDirection: 'row', justifyContent: 'flex-end', gap: 6 },
+}));

@@ -1,0 +1,81 @@
+import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createStyles, useTheme, type Tone } from '@/theme';
+
+import { Typography } from './Typography';
+import { useFittedFontSize } from './useFittedFontSize';
+
+export type Stat = {
+  label: string;
+  value: string;
+  tone?: Tone;
+  /** A small line under the value, such as "Estimated". */
+  caption?: string;
+  /** Drawn before the label, such as a chart's legend key. */
+  marker?: ReactNode;
+};
+
+type Props = { stats: readonly Stat[]; size?: 'regular' | 'large' };
+
+/** Two or three labelled figures. They shrink together until the longest fits its column. */
+export function StatRow({ stats, size = 'regular' }: Props): ReactElement {
+  const styles = useStyles();
+  const variant = size === 'large' ? 'sectionTitle' : 'heading';
+  // Words can wrap, so only the longest unbroken run limits the size.
+  const longestWord = stats
+    .flatMap(({ value }) => value.split(' '))
+    .reduce((longest, word) => (word.length > longest.length ? word : longest), '');
+  const [fontSize, handleColumnLayout] = useFittedFontSize(
+    longestWord,
+    useTheme().text[variant].fontSize + 1,
+  );
+
+  return (
+    <View style={styles.row}>
+      {stats.map(({ label, value, tone, caption, marker }, index) => (
+        <Fragment key={label}>
+          {index > 0 && <View style={styles.divider} />}
+          <View
+            accessible
+            onLayout={index === 0 ? handleColumnLayout : undefined}
+            style={styles.column}
+          >
+            <View style={styles.labelRow}>
+              {marker}
+              <Typography variant="caption" tone="secondary" style={styles.label}>
+                {label}
+              </Typography>
+            </View>
+            <Typography
+              variant={variant}
+              tone={tone}
+              allowFontScaling={false}
+              style={{ fontSize, lineHeight: fontSize * 1.35 }}
+            >
+              {value}
+            </Typography>
+            {!!caption && (
+              <Typography variant="footnote" tone="secondary">
+                {caption}
+              </Typography>
+            )}
+          </View>
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing }) => ({
+  row: { flexDirection: 'row' },
+  column: { flex: 1, gap: 2 },
+  divider: {
+    width: 1,
+    marginLeft: spacing.xs,
+    marginRight: spacing.md,
+    backgroundColor: colors.border,
+  },
+  labelRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { createStyles } from '@/theme';
+
+import { Typography } from './Typography';
+
+type Props = {
+  title: string;
+  /** A small line above the title, such as the date. */
+  overline?: string;
+  actions?: ReactNode;
+};
+
+export function TabHeader({ title, overline, actions }: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.header}>
+      <View style={styles.text}>
+        {!!overline && (
+          <Typography variant="caption" tone="secondary" numberOfLines={1} adjustsFontSizeToFit>
+            {overline}
+          </Typography>
+        )}
+        <Typography
+          variant="screenTitle"
+          accessibilityRole="header"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {title}
+        </Typography>
+      </View>
+      {actions}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  header: {
+    minHeight: 70,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.sm,
+  },
+  text: { flex: 1 },
+}));

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import { getToneColors, MAX_FONT_SCALE, useTheme, type TextVariant, type Tone } from '@/theme';
+
+/** Titles are already large, so they follow the system text size less far than body text. */
+const MAX_TITLE_FONT_SCALE = 1.3;
+
+type Props = TextProps & {
+  variant?: TextVariant;
+  tone?: Tone;
+  align?: 'center' | 'right';
+  /** Gives every digit the same width, for figures in columns. */
+  tabular?: boolean;
+};
+
+export function Typography({
+  variant = 'body',
+  tone = 'primary',
+  align,
+  tabular,
+  style,
+  ...textProps
+}: Props): ReactElement {
+  const { text, colors } = useTheme();
+  const isTitle = text[variant].fontSize >= text.sectionTitle.fontSize;
+
+  return (
+    <Text
+      maxFontSizeMultiplier={isTitle ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE}
+      {...textProps}
+      style={[
+        text[variant],
+        { color: getToneColors(colors, tone).foreground },
+        align && styles[align],
+        tabular && styles.tabular,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});
