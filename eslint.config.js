@@ -1,16 +1,17 @@
 const expoConfig = require('eslint-config-expo/flat');
 
-/** Imports point one way: routes → features → components, db, api, services → domain. */
+/** Imports point one way: routes → features → runtime, components, db, api, services → domain. */
 const FORBIDDEN_IMPORTS_BY_LAYER = {
-  domain: ['app', 'features', 'components', 'db', 'api', 'services', 'theme', 'i18n'],
-  api: ['app', 'features', 'components', 'db', 'services', 'theme', 'i18n'],
-  db: ['app', 'features', 'components', 'services', 'theme', 'i18n'],
-  services: ['app', 'features'],
-  theme: ['app', 'features', 'components', 'db', 'api', 'services'],
-  i18n: ['app', 'features', 'components', 'db', 'api', 'services'],
-  components: ['app', 'features', 'db', 'api'],
+  domain: ['app', 'features', 'runtime', 'components', 'db', 'api', 'services', 'theme', 'i18n'],
+  api: ['app', 'features', 'runtime', 'components', 'db', 'services', 'theme', 'i18n'],
+  db: ['app', 'features', 'runtime', 'components', 'services', 'theme', 'i18n'],
+  services: ['app', 'features', 'runtime'],
+  theme: ['app', 'features', 'runtime', 'components', 'db', 'api', 'services'],
+  i18n: ['app', 'features', 'runtime', 'components', 'db', 'api', 'services'],
+  components: ['app', 'features', 'runtime', 'db', 'api'],
+  runtime: ['app', 'features', 'components'],
   features: ['app'],
-  app: ['components', 'db', 'api', 'services', 'domain'],
+  app: ['runtime', 'components', 'db', 'api', 'services', 'domain'],
 };
 
 const layerZones = Object.entries(FORBIDDEN_IMPORTS_BY_LAYER).map(([layer, forbiddenLayers]) => ({

@@ -1,0 +1,52 @@
+export type SqlValue = string | number | null;
+
+/** The part of expo-sqlite's connection that the app uses. */
+export interface SqlConnection {
+  execAsync(script: string): Promise<void>;
+  runAsync(statement: string, parameters: SqlValue[]): Promise<unknown>;
+  getAllAsync<Row>(statement: string, parameters: SqlValue[]): Promise<Row[]>;
+}
+
+export type SqlOperation<Result> = (sql: SqlConnection) => Promise<Result>;
+
+/** An operation must not call `read` or `write`: it would wait for itself. */
+export interface Database {
+  read<Result>(operation: SqlOperation<Result>): Promise<Result>;
+  /** Runs `operation` in a transaction, which rolls back if it rejects. */
+  write<Result>(operation: SqlOperation<Result>): Promise<Result>;
+}
+
+async function runTransaction<Result>(
+  sql: SqlConnection,
+  operation: SqlOperation<Result>,
+): Promise<Result> {
+  await sql.execAsync('BEGIN IMMEDIATE');
+  try {
+    const result = await operation(sql);
+    await sql.execAsync('COMMIT');
+    return result;
+  } catch (error) {
+    // After a full disk SQLite has already rolled back, and ROLLBACK would mask `error`.
+    await sql.execAsync('ROLLBACK').catch(() => undefined);
+    throw error;
+  }
+}
+
+/**
+ * Queues all operations on one connection. Otherwise an open transaction would absorb concurrent
+ * statements, and a save made during a sync could roll back with it.
+ */
+export function createDatabase(sql: SqlConnection): Database {
+  let queueTail: Promise<unknown> = Promise.resolve();
+
+  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
+    const result = queueTail.then(task);
+    queueTail = result.catch(() => undefined);
+    return result;
+  }
+
+  return {
+    read: (operation) => enqueueTask(() => operation(sql)),
+    write: (operation) => enqueueTask(() => runTransaction(sql, operation)),
+  };
+}

@@ -1,0 +1,132 @@
+import {
+  toCurrentPrices,
+  toMinifigFacts,
+  toOptionalCents,
+  toPriceHistory,
+  toSetFacts,
+  toValuation,
+} from '@/api/catalogMappers';
+import type { ApiSchemas } from '@/api/types';
+import type { CatalogItemFacts, SetCategory } from '@/domain/catalog';
+import { MICROS_PER_UNIT } from '@/domain/exchange';
+import { getSearchText } from '@/domain/searchText';
+
+import { buildUpsert, type BulkStatement } from '../bulkInsert';
+import type { SqlConnection } from '../database';
+
+const CATALOG_TABLE_NAMES = [
+  'catalog_items',
+  'current_prices',
+  'price_snapshots',
+  'price_histories',
+  'set_barcodes',
+  'set_minifigs',
+  'bag_codes',
+  'fx_rates',
+  'highlights',
+];
+
+const NON_SET_CATEGORIES: SetCategory[] = ['book', 'gear', 'placeholder'];
+
+/** Large sets are the ones most searched for. Entries that are not sets rank below zero. */
+function getSearchRank(facts: CatalogItemFacts): number {
+  if (facts.kind === 'minifig') return 0;
+  return facts.isWithdrawn || NON_SET_CATEGORIES.includes(facts.category) ? -1 : facts.pieces;
+}
+
+function buildItemUpsert(items: CatalogItemFacts[]): BulkStatement[] {
+  const rows = items.map((facts) => ({
+    kind: facts.kind,
+    ref_id: facts.refId,
+    search_text: facts.isWithdrawn ? '' : getSearchText(facts),
+    search_rank: getSearchRank(facts),
+    document: facts,
+  }));
+  return buildUpsert('catalog_items', rows);
+}
+
+function buildSetContentUpdate(sets: ApiSchemas['CatalogSet'][]): BulkStatement[] {
+  if (sets.length === 0) return [];
+  const deletions = ['set_barcodes', 'set_minifigs'].map((tableName) => ({
+    statement: `DELETE FROM ${tableName} WHERE set_number IN (SELECT value FROM json_each(?))`,
+    json: JSON.stringify(sets.map((set) => set.setNumber)),
+  }));
+  const barcodeRows = sets.flatMap((set) =>
+    set.barcodes.map((barcode) => ({ set_number: set.setNumber, barcode })),
+  );
+  const minifigRows = sets.flatMap((set) =>
+    set.minifigIds.map((figId, index) => ({
+      set_number: set.setNumber,
+      fig_id: figId,
+      quantity: set.minifigQuantities[index] ?? 1,
+    })),
+  );
+  return [
+    ...deletions,
+    ...buildUpsert('set_barcodes', barcodeRows),
+    ...buildUpsert('set_minifigs', minifigRows),
+  ];
+}
+
+/** The statements that store the rows of a catalog page, or of a single lookup. */
+export function buildCatalogUpdate({
+  sets = [],
+  minifigs = [],
+  valuations = [],
+  minifigPrices = [],
+  prices = [],
+  priceHistories = [],
+  bagCodes = [],
+  fxRates = [],
+}: Partial<ApiSchemas['CatalogPage']>): BulkStatement[] {
+  const setPriceRows = valuations.map((row) => ({
+    kind: 'set',
+    ref_id: row.setNumber,
+    document: { prices: toCurrentPrices(row), valuation: toValuation(row) },
+  }));
+  const minifigPriceRows = minifigPrices.map((row) => ({
+    kind: 'minifig',
+    ref_id: row.figId,
+    document: { prices: toCurrentPrices(row) },
+  }));
+  const snapshotRows = prices.map((row) => ({
+    kind: row.kind,
+    ref_id: row.refId,
+    source: row.source,
+    date: row.date,
+    is_asking: row.isAsking,
+    new_usd_cents: toOptionalCents(row.newPrice),
+    used_usd_cents: toOptionalCents(row.usedPrice),
+    sold_count: row.soldCount,
+  }));
+  const historyRows = priceHistories.map((row) => ({
+    set_number: row.setNumber,
+    document: toPriceHistory(row),
+  }));
+  const bagCodeRows = bagCodes.map((row) => ({
+    code: row.code,
+    series: row.series,
+    name: row.name,
+    set_number: row.setNumber,
+    fig_id: row.figId,
+    is_withdrawn: row.isWithdrawn,
+  }));
+  const fxRateRows = fxRates.map((row) => ({
+    currency: row.currency,
+    date: row.date,
+    micros_per_usd: Math.round(row.perUsd * MICROS_PER_UNIT),
+  }));
+  return [
+    ...buildItemUpsert([...sets.map(toSetFacts), ...minifigs.map(toMinifigFacts)]),
+    ...buildSetContentUpdate(sets),
+    ...buildUpsert('current_prices', [...setPriceRows, ...minifigPriceRows]),
+    ...buildUpsert('price_snapshots', snapshotRows),
+    ...buildUpsert('price_histories', historyRows),
+    ...buildUpsert('bag_codes', bagCodeRows),
+    ...buildUpsert('fx_rates', fxRateRows),
+  ];
+}
+
+export function deleteCatalog(sql: SqlConnection): Promise<void> {
+  return sql.execAsync(CATALOG_TABLE_NAMES.map((name) => `DELETE FROM ${name};`).join(''));
+}

@@ -1,0 +1,42 @@
+import type { CatalogSet } from '@/domain/catalog';
+import type { Highlight, HighlightedSet, HighlightListName, PriceGain } from '@/domain/highlights';
+
+import { upsertRows } from '../bulkInsert';
+import type { SqlConnection } from '../database';
+
+import {
+  CATALOG_ITEM_COLUMNS,
+  type CatalogItemRow,
+  joinCatalogItem,
+  toCatalogItem,
+} from './catalogItemRow';
+
+export async function listHighlightedSets(
+  sql: SqlConnection,
+  listName: HighlightListName,
+): Promise<HighlightedSet[]> {
+  const rows = await sql.getAllAsync<CatalogItemRow & { gain_document: string | null }>(
+    `SELECT gain_document, ${CATALOG_ITEM_COLUMNS}
+     FROM highlights CROSS ${joinCatalogItem("'set'", 'set_number')}
+     WHERE list_name = ? ORDER BY sort_order`,
+    [listName],
+  );
+  return rows.map((row) => ({
+    set: toCatalogItem<CatalogSet>(row),
+    gain: row.gain_document === null ? null : (JSON.parse(row.gain_document) as PriceGain),
+  }));
+}
+
+export async function replaceHighlights(
+  sql: SqlConnection,
+  highlights: Highlight[],
+): Promise<void> {
+  const rows = highlights.map(({ listName, setNumber, gain }, index) => ({
+    sort_order: index,
+    list_name: listName,
+    set_number: setNumber,
+    gain_document: gain,
+  }));
+  await sql.execAsync('DELETE FROM highlights');
+  await upsertRows(sql, 'highlights', rows);
+}

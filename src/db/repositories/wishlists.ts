@@ -1,0 +1,59 @@
+import type { Cents, Currency } from '@/domain/money';
+import { getWishlistNameKey, type WishItem, type Wishlist } from '@/domain/wishlist';
+
+import { upsertRows } from '../bulkInsert';
+import type { SqlConnection } from '../database';
+
+interface WishItemRow extends Omit<WishItem, 'targetPrice' | 'alerted'> {
+  cents: Cents | null;
+  currency: Currency;
+  alerted: number;
+}
+
+export function listWishlists(sql: SqlConnection): Promise<Wishlist[]> {
+  return sql.getAllAsync(
+    'SELECT id, name, sort_order AS "order" FROM wishlists ORDER BY sort_order',
+    [],
+  );
+}
+
+/** Rejects if a name is already that of another list, ignoring case. */
+export async function saveWishlists(sql: SqlConnection, wishlists: Wishlist[]): Promise<void> {
+  for (const { id, name, order } of wishlists) {
+    await sql.runAsync(
+      `INSERT INTO wishlists (id, name, name_key, sort_order) VALUES (?1, ?2, ?3, ?4)
+       ON CONFLICT (id) DO UPDATE SET name = ?2, name_key = ?3, sort_order = ?4`,
+      [id, name, getWishlistNameKey(name), order],
+    );
+  }
+}
+
+export async function listWishItems(sql: SqlConnection): Promise<WishItem[]> {
+  const rows = await sql.getAllAsync<WishItemRow>(
+    `SELECT id, wishlist_id AS wishlistId, kind, ref_id AS refId, price_type AS priceType,
+       target_cents AS cents, target_currency AS currency, alerted, created_at AS createdAt
+     FROM wish_items ORDER BY rowid`,
+    [],
+  );
+  return rows.map(({ cents, currency, alerted, ...fields }) => ({
+    ...fields,
+    targetPrice: cents === null ? null : { cents, currency },
+    alerted: alerted === 1,
+  }));
+}
+
+/** An item replaces any other with the same reference in its list. */
+export function saveWishItems(sql: SqlConnection, wishItems: WishItem[]): Promise<void> {
+  const rows = wishItems.map((wishItem) => ({
+    id: wishItem.id,
+    wishlist_id: wishItem.wishlistId,
+    kind: wishItem.kind,
+    ref_id: wishItem.refId,
+    price_type: wishItem.priceType,
+    target_cents: wishItem.targetPrice?.cents ?? null,
+    target_currency: wishItem.targetPrice?.currency ?? null,
+    alerted: wishItem.alerted,
+    created_at: wishItem.createdAt,
+  }));
+  return upsertRows(sql, 'wish_items', rows);
+}

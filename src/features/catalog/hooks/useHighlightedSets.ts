@@ -1,0 +1,11 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { listHighlightedSets } from '@/db/repositories/highlights';
+import type { HighlightedSet, HighlightListName } from '@/domain/highlights';
+import { useSqlQuery } from '@/runtime/useSqlQuery';
+
+export function useHighlightedSets(listName: HighlightListName): UseQueryResult<HighlightedSet[]> {
+  return useSqlQuery(['catalog', 'highlights', listName], (sql) =>
+    listHighlightedSets(sql, listName),
+  );
+}

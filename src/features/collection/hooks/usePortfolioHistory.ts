@@ -1,0 +1,31 @@
+import { useMemo } from 'react';
+
+import { listPortfolioPoints } from '@/db/repositories/portfolioPoints';
+import { readOwnedSetHistories } from '@/db/repositories/prices';
+import { type ChartRange, getRangeStart } from '@/domain/chartRange';
+import {
+  buildPortfolioHistory,
+  getCollectionStart,
+  type PortfolioSample,
+} from '@/domain/portfolioHistory';
+import { useToday } from '@/features/calendar/useToday';
+import { useExchange } from '@/features/sync/hooks/useExchange';
+import { useSqlQuery } from '@/runtime/useSqlQuery';
+
+import { usePortfolio } from './usePortfolio';
+
+/** The collection's value and cost over `range`, ending today. Undefined while loading. */
+export function usePortfolioHistory(range: ChartRange): PortfolioSample[] | undefined {
+  const exchange = useExchange();
+  const today = useToday();
+  const { data: portfolio } = usePortfolio();
+  const { data: history } = useSqlQuery(['collection', 'history', today], async (sql) => ({
+    historiesBySetNumber: await readOwnedSetHistories(sql),
+    savedPoints: await listPortfolioPoints(sql),
+  }));
+  return useMemo(() => {
+    if (!portfolio || !history) return undefined;
+    const startDate = getRangeStart(range, today, getCollectionStart(portfolio, today));
+    return buildPortfolioHistory({ portfolio, ...history, exchange, startDate, today });
+  }, [portfolio, history, exchange, range, today]);
+}

@@ -1,0 +1,14 @@
+import { saveOwnedItems } from '@/db/repositories/ownedItems';
+import type { NewOwnedItem, OwnedItem } from '@/domain/ownedItem';
+import { commitChanges } from '@/runtime/commitChanges';
+import type { Runtime } from '@/runtime/runtime';
+
+export function createOwnedItem({ services }: Runtime, newItem: NewOwnedItem): OwnedItem {
+  return { ...newItem, id: services.createId(), sale: null, createdAt: new Date().toISOString() };
+}
+
+/** Adds all of `newItems`, or none. */
+export function addOwnedItems(runtime: Runtime, newItems: NewOwnedItem[]): Promise<void> {
+  const ownedItems = newItems.map((newItem) => createOwnedItem(runtime, newItem));
+  return commitChanges(runtime, ['collection'], (sql) => saveOwnedItems(sql, ownedItems));
+}

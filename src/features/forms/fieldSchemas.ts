@@ -1,0 +1,28 @@
+import { z } from 'zod';
+
+import { type Cents, MAX_AMOUNT_CENTS, parseAmount } from '@/domain/money';
+import { MAX_QUANTITY } from '@/domain/ownedItem';
+import { i18n } from '@/i18n';
+
+/** Text to cents. A blank field is null, which differs from 0. */
+export const optionalAmountSchema = z.string().transform((text, context): Cents | null => {
+  if (text.trim() === '') return null;
+  const cents = parseAmount(text);
+  if (cents === null) context.addIssue(i18n.t('terms.validation.amountInvalid'));
+  else if (cents > MAX_AMOUNT_CENTS) context.addIssue(i18n.t('terms.validation.amountTooLarge'));
+  return cents;
+});
+
+export const amountSchema = optionalAmountSchema.pipe(
+  z.number(i18n.t('terms.validation.amountRequired')),
+);
+
+const QUANTITY_MESSAGE = i18n.t('terms.validation.quantityRange', { max: MAX_QUANTITY });
+
+/** Text to a whole number of copies. */
+export const quantitySchema = z
+  .string()
+  .trim()
+  .regex(/^\d+$/, QUANTITY_MESSAGE)
+  .transform(Number)
+  .pipe(z.number().min(1, QUANTITY_MESSAGE).max(MAX_QUANTITY, QUANTITY_MESSAGE));

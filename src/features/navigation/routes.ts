@@ -1,0 +1,35 @@
+import type { Href } from 'expo-router';
+
+import type { ItemRef } from '@/domain/catalog';
+import type { Cents } from '@/domain/money';
+import type { Condition, ItemSource } from '@/domain/ownedItem';
+
+/** Initial values of the add form. */
+export interface AddItemDefaults {
+  /** Per copy, in the display currency. */
+  priceCents?: Cents;
+  condition?: Condition;
+  source?: ItemSource;
+  /** The wish item that the same transaction removes. */
+  wishItemId?: string;
+}
+
+export function getItemPath({ kind, refId }: ItemRef): string {
+  return `/${kind}/${encodeURIComponent(refId)}`;
+}
+
+export function getAddItemHref({ kind, refId }: ItemRef, defaults: AddItemDefaults = {}): Href {
+  return { pathname: '/item/add', params: { kind, refId, ...defaults } };
+}
+
+export function getEditItemHref(id: string): Href {
+  return { pathname: '/item/[id]', params: { id } };
+}
+
+export function getSellItemHref(id: string): Href {
+  return { pathname: '/item/[id]/sell', params: { id } };
+}
+
+export function getProfitCheckHref(setNumber: string): Href {
+  return { pathname: '/profit-check', params: { setNumber } };
+}

@@ -1,0 +1,21 @@
+import NetInfo from '@react-native-community/netinfo';
+import { useEffect } from 'react';
+
+import { useForegroundTask } from '@/features/startup/hooks/useForegroundTask';
+import { useRuntime } from '@/runtime/context';
+
+import { syncCatalog } from '../services/syncCatalog';
+
+/** Syncs at launch, on return to the foreground, and when the connection returns. */
+export function useAutomaticSync(): void {
+  const runtime = useRuntime();
+  useForegroundTask(syncCatalog);
+  useEffect(
+    () =>
+      NetInfo.addEventListener(({ isConnected }) => {
+        if (isConnected === false) runtime.syncStore.setState({ failure: 'offline' });
+        else if (runtime.syncStore.getState().failure) void syncCatalog(runtime);
+      }),
+    [runtime],
+  );
+}

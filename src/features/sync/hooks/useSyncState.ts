@@ -1,0 +1,14 @@
+import { useStore } from 'zustand';
+
+import type { CalendarDate } from '@/domain/dates';
+import { useRuntime } from '@/runtime/context';
+import type { SyncState } from '@/runtime/runtime';
+
+export function useSyncState<Value>(selectValue: (state: SyncState) => Value): Value {
+  return useStore(useRuntime().syncStore, selectValue);
+}
+
+/** The UTC date of the cached catalog version, or null before the first sync. */
+export function useCatalogDate(): CalendarDate | null {
+  return useSyncState((state) => state.version?.publishedAt.slice(0, 10) ?? null);
+}

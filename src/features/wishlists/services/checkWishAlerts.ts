@@ -1,0 +1,4 @@
+import type { Runtime } from '@/runtime/runtime';
+
+// SLOT
+export async function checkWishAlerts(_runtime: Runtime): Promise<void> {}

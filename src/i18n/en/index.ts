@@ -1,0 +1,45 @@
+import { achievements } from './achievements';
+import { backup } from './backup';
+import { catalog } from './catalog';
+import { collection } from './collection';
+import { common } from './common';
+import { discover } from './discover';
+import { importing } from './importing';
+import { insights } from './insights';
+import { investor } from './investor';
+import { leaderboard } from './leaderboard';
+import { minifigs } from './minifigs';
+import { navigation } from './navigation';
+import { onboarding } from './onboarding';
+import { profitCheck } from './profitCheck';
+import { scanner } from './scanner';
+import { settings } from './settings';
+import { startup } from './startup';
+import { sync } from './sync';
+import { terms } from './terms';
+import { today } from './today';
+import { wishlists } from './wishlists';
+
+export const en = {
+  achievements,
+  backup,
+  catalog,
+  collection,
+  common,
+  discover,
+  importing,
+  insights,
+  investor,
+  leaderboard,
+  minifigs,
+  navigation,
+  onboarding,
+  profitCheck,
+  scanner,
+  settings,
+  startup,
+  sync,
+  terms,
+  today,
+  wishlists,
+};

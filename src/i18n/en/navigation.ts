@@ -1,0 +1,9 @@
+export const navigation = {
+  today: 'Today',
+  collection: 'Collection',
+  discover: 'Discover',
+  wishlists: 'Wishlists',
+  notFoundTitle: 'This page does not exist',
+  notFoundMessage: 'The link may be old or mistyped.',
+  goToToday: 'Go to Today',
+} as const;

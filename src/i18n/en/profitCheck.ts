@@ -1,0 +1,1 @@
+export const profitCheck = {} as const;

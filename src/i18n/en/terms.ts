@@ -1,0 +1,46 @@
+/** The vocabulary that several features share. */
+export const terms = {
+  money: '{{amount, currency}}',
+  count: '{{amount, number}}',
+  condition: { sealed: 'Sealed', opened: 'Opened', built: 'Built', incomplete: 'Incomplete' },
+  priceType: { new: 'New', used: 'Used' },
+  source: {
+    purchase: 'Purchase',
+    trade: 'Trade',
+    collectiblePull: 'Collectible pull',
+    set: 'From a set',
+  },
+  status: {
+    upcoming: 'Coming soon',
+    available: 'Available',
+    retiring: 'Retiring soon',
+    retired: 'Retired',
+  },
+  verdict: { BUY: 'BUY', WATCH: 'WATCH', PASS: 'PASS', LOW_DATA: 'Low data' },
+  currency: {
+    USD: 'US dollar',
+    GBP: 'British pound',
+    EUR: 'Euro',
+    CAD: 'Canadian dollar',
+    AUD: 'Australian dollar',
+    ILS: 'Israeli shekel',
+  },
+  range: { '1M': '1M', '3M': '3M', '1Y': '1Y', All: 'All' },
+  estimated: 'Estimated',
+  noPrice: 'No price yet',
+  livePrice: 'Live price',
+  lastPrice: 'Last price, {{date}}',
+  retail: 'Retail',
+  setCount_one: '{{count, number}} set',
+  setCount_other: '{{count, number}} sets',
+  unlistedItem: { set: 'Set {{refId}}', minifig: 'Minifigure {{refId}}' },
+  saveFailed:
+    'That could not be saved, and nothing was changed. Check your free storage and try again.',
+  readFailed: 'Studbook could not read this from your phone’s storage.',
+  validation: {
+    amountRequired: 'Enter an amount.',
+    amountInvalid: 'Enter an amount like 49.99 or 1,299.00.',
+    amountTooLarge: 'Enter an amount under 10,000,000.',
+    quantityRange: 'Enter a quantity from 1 to {{max}}.',
+  },
+} as const;

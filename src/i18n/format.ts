@@ -1,0 +1,72 @@
+import { format } from 'date-fns/format';
+
+import { type CalendarDate, toLocalDate } from '@/domain/dates';
+import type { Cents, Currency } from '@/domain/money';
+
+import { i18n } from '.';
+
+const DATE_PATTERNS = {
+  short: 'd MMM yyyy',
+  long: 'd MMMM yyyy',
+  dayMonth: 'd MMM',
+  dayMonthLong: 'd MMMM',
+  weekday: 'EEEE, d MMMM',
+  weekdayInitial: 'EEEEE',
+  monthYear: 'MMM yyyy',
+  month: 'MMM',
+  monthLong: 'MMMM',
+  year: 'yyyy',
+} as const;
+
+export type DateStyle = keyof typeof DATE_PATTERNS;
+
+export interface MoneyFormatOptions {
+  /** Prefixes a positive amount with a plus sign. */
+  isSigned?: boolean;
+  /** Rounds to whole units. */
+  isRounded?: boolean;
+}
+
+/** Hermes on iOS lacks the `signDisplay` option of `Intl.NumberFormat`. */
+function getSign(value: number, isSigned: boolean): string {
+  if (value < 0) return '−';
+  return isSigned && value > 0 ? '+' : '';
+}
+
+export function formatMoney(
+  cents: Cents,
+  currency: Currency,
+  { isSigned = false, isRounded = false }: MoneyFormatOptions = {},
+): string {
+  const digitCount = isRounded ? 0 : 2;
+  const amountText = i18n.t('terms.money', {
+    amount: Math.abs(cents) / 100,
+    formatParams: {
+      amount: { currency, minimumFractionDigits: digitCount, maximumFractionDigits: digitCount },
+    },
+  });
+  return getSign(cents, isSigned) + amountText;
+}
+
+export function getCurrencySymbol(currency: Currency): string {
+  return formatMoney(0, currency, { isRounded: true }).replace('0', '');
+}
+
+/** A change in percent, with its sign: `+3.4%`. */
+export function formatPercentChange(percent: number, digitCount = 1): string {
+  const roundedPercent = Number(percent.toFixed(digitCount));
+  return `${getSign(roundedPercent, true)}${Math.abs(roundedPercent).toFixed(digitCount)}%`;
+}
+
+export function formatCount(count: number): string {
+  return i18n.t('terms.count', { amount: count });
+}
+
+export function formatDate(date: CalendarDate, style: DateStyle = 'short'): string {
+  return format(toLocalDate(date), DATE_PATTERNS[style]);
+}
+
+/** `6 January`, with the year only if it is not that of `today`. */
+export function formatRecentDate(date: CalendarDate, today: CalendarDate): string {
+  return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'dayMonthLong' : 'long');
+}

@@ -1,0 +1,87 @@
+import { QueryClient } from '@tanstack/react-query';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { createDatabase, type Database } from '@/db/database';
+import { migrateDatabase } from '@/db/migrations';
+import { type CatalogVersion, storedCatalogVersion } from '@/db/repositories/catalogVersion';
+import { readFxTable } from '@/db/repositories/prices';
+import { storedSettings } from '@/db/repositories/settings';
+import type { FxTable } from '@/domain/exchange';
+import type { Settings } from '@/domain/settings';
+import type { Services } from '@/services/types';
+
+export type SyncFailure = 'offline' | 'unreachable' | 'serverError' | 'storage';
+
+export interface SyncState {
+  /** Null until the first sync completes. */
+  version: CatalogVersion | null;
+  fxTable: FxTable;
+  /** The sync in progress. It resolves to its failure, if any, and never rejects. */
+  activeSync: Promise<SyncFailure | null> | null;
+  /** The downloaded share of `activeSync`, from 0 to 1. */
+  progress: number;
+  /** Why the cached prices may be out of date. */
+  failure: SyncFailure | null;
+}
+
+/** The running app. Features pass it to their services, which also run without a React tree. */
+export interface Runtime {
+  services: Services;
+  database: Database;
+  queryClient: QueryClient;
+  settingsStore: StoreApi<Settings>;
+  syncStore: StoreApi<SyncState>;
+}
+
+function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // Queries read SQLite: they work offline, and only a commit makes them stale.
+      queries: {
+        networkMode: 'always',
+        staleTime: Infinity,
+        retry: false,
+        structuralSharing: false,
+      },
+      mutations: { networkMode: 'always' },
+    },
+  });
+}
+
+async function openRuntime(services: Services): Promise<Runtime> {
+  const database = createDatabase(await services.openConnection());
+  await migrateDatabase(database);
+  const settings = await database.read(storedSettings.read);
+  const version = await database.read(storedCatalogVersion.read);
+  const fxTable = await database.read(readFxTable);
+  return {
+    services,
+    database,
+    queryClient: createQueryClient(),
+    settingsStore: createStore(() => settings),
+    syncStore: createStore<SyncState>(() => ({
+      version,
+      fxTable,
+      activeSync: null,
+      progress: 0,
+      failure: null,
+    })),
+  };
+}
+
+const runtimesByServices = new WeakMap<Services, Promise<Runtime>>();
+
+/**
+ * Opens the runtime once, so that the screens and the background task share one database queue.
+ * After a failure, the next call tries again.
+ */
+export function getRuntime(services: Services): Promise<Runtime> {
+  const runtime =
+    runtimesByServices.get(services) ??
+    openRuntime(services).catch((error: unknown) => {
+      runtimesByServices.delete(services);
+      throw error;
+    });
+  runtimesByServices.set(services, runtime);
+  return runtime;
+}

@@ -1,0 +1,79 @@
+import type { AxiosInstance } from 'axios';
+import type { ComponentType } from 'react';
+import type { View } from 'react-native';
+
+import type { SqlConnection } from '@/db/database';
+import type { CalendarDate } from '@/domain/dates';
+
+import type { Billing } from './billing';
+
+export type PermissionState = 'undetermined' | 'granted' | 'denied';
+
+export interface LocalNotification {
+  title: string;
+  body: string;
+  /** The route that a tap opens. */
+  url: string;
+}
+
+export interface Notifier {
+  getPermission(): Promise<PermissionState>;
+  requestPermission(): Promise<PermissionState>;
+  showNotification(notification: LocalNotification): Promise<void>;
+  /** Rejects if the push service is unreachable or this build cannot receive pushes. */
+  getPushToken(): Promise<string>;
+  /** Reports the `url` of each tap, including the one that launched the app. Returns the unsubscriber. */
+  subscribeToTaps(listener: (url: string) => void): () => void;
+}
+
+export interface PickedFile {
+  name: string;
+  byteCount: number;
+  readBytes(): Promise<Uint8Array>;
+}
+
+export interface TextFile {
+  name: string;
+  mimeType: string;
+  text: string;
+}
+
+export interface Files {
+  /** Accepts any MIME type. Resolves to null if the user cancels. */
+  pickFile(): Promise<PickedFile | null>;
+  shareTextFile(file: TextFile): Promise<void>;
+  /** Renders `view` as a PNG image and opens the share sheet with it. */
+  shareViewImage(view: View, fileName: string): Promise<void>;
+}
+
+export interface TextRecognizer {
+  /** The lines of text in a photo, recognised on the device. */
+  recognizeText(imageUri: string): Promise<string[]>;
+}
+
+export interface DatePickerProps {
+  value: CalendarDate;
+  minimumDate?: CalendarDate;
+  maximumDate?: CalendarDate;
+  accessibilityLabel: string;
+  onChange(date: CalendarDate): void;
+  /** Called when a picker that is a dialog closes, with or without a change. */
+  onClose(): void;
+}
+
+/** Everything that the app takes from the device and the network. An entry point supplies it. */
+export interface Services {
+  http: AxiosInstance;
+  openConnection(): Promise<SqlConnection>;
+  createId(): string;
+  billing: Billing;
+  notifier: Notifier;
+  files: Files;
+  textRecognizer: TextRecognizer;
+  /** Asks the system to run `task` periodically. Must be called while the bundle loads. */
+  registerBackgroundTask(task: () => Promise<void>): void;
+  /** Open for as long as it is mounted. */
+  DatePicker: ComponentType<DatePickerProps>;
+  /** A further way to fill an empty collection, shown on Today. */
+  CollectionStarter?: ComponentType;
+}

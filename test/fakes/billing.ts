@@ -1,0 +1,32 @@
+import type { Billing, BillingStatus } from '@/services/billing';
+
+type BillingState = BillingStatus['state'];
+
+/** A store that sells to anyone. The dev server accepts its purchase token. */
+export class FakeBilling implements Billing {
+  /** What the store holds for this user. */
+  state: BillingState = 'none';
+  /** What the next purchase gives. */
+  purchaseOutcome: BillingState = 'active';
+  isReachable = true;
+
+  async getStatus(): Promise<BillingStatus> {
+    return this.reportState(this.state);
+  }
+
+  async purchase(): Promise<BillingStatus> {
+    const status = this.reportState(this.purchaseOutcome);
+    if (status.state !== 'refused') this.state = status.state;
+    return status;
+  }
+
+  restore(): Promise<BillingStatus> {
+    return this.getStatus();
+  }
+
+  private reportState(state: BillingState): BillingStatus {
+    if (!this.isReachable) throw new Error('The store is unreachable.');
+    if (state !== 'active') return { state };
+    return { state, purchase: { store: 'appStore', purchaseToken: 'test-active' } };
+  }
+}

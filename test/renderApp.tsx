@@ -1,0 +1,24 @@
+import { act, renderRouter } from 'expo-router/testing-library';
+import type { PropsWithChildren } from 'react';
+
+import { ServicesContext } from '@/services/context';
+import type { Services } from '@/services/types';
+
+/** Lets queued database work, requests, debounces and the renders that follow them finish. */
+export async function flushPendingWork() {
+  for (let round = 0; round < 3; round += 1) {
+    await act(() => jest.advanceTimersByTimeAsync(200));
+  }
+}
+
+/** Launches the app at `initialUrl`, through the real routes. */
+export async function renderApp({ services }: { services: Services }, initialUrl = '/') {
+  const launchTime = Date.now();
+  function ServicesProvider({ children }: PropsWithChildren) {
+    return <ServicesContext value={services}>{children}</ServicesContext>;
+  }
+  renderRouter('src/app', { initialUrl, wrapper: ServicesProvider });
+  // renderRouter installs new fake timers, which start at the real time.
+  jest.setSystemTime(launchTime);
+  await flushPendingWork();
+}
