@@ -1,0 +1,144 @@
+"""Reads every set and minifigure that a market could price, with the inputs of its priority."""
+
+import datetime
+from collections.abc import Iterator
+from dataclasses import dataclass
+
+from sqlalchemy import func, select, tuple_
+from sqlalchemy.orm import Session
+
+from studbook.catalog.models import ExternalIdRow, MinifigRow, SetDetailsRow, SetRow
+from studbook.catalog.records import ExternalSystem
+from studbook.catalog.schemas import SetCategory
+from studbook.jobs.models import MarketAttemptRow
+from studbook.jobs.priority import Attempt, Candidate
+from studbook.prices.models import PriceObservationRow
+from studbook.prices.schemas import ItemKind, PriceSource
+from studbook.sources.collectibles import split_set_number
+from studbook.sources.market import MarketItem
+
+USD_PER_PIECE = 0.1
+RECENT_YEAR_COUNT = 5
+ACTIVE_SOLD_COUNT = 25
+
+ItemKey = tuple[str, str]
+"""`kind` and `ref_id`."""
+
+
+@dataclass(frozen=True, slots=True)
+class _CatalogEntry:
+    item: MarketItem
+    retail_usd: float = 0
+    is_recent: bool = False
+
+
+def load_candidates(session: Session, source: PriceSource, today: datetime.date) -> list[Candidate]:
+    bricklink_ids = _load_bricklink_ids(session)
+    attempts = _load_attempts(session, source)
+    latest_sales = _load_latest_sales(session)
+    entries = [*_load_sets(session, bricklink_ids, today), *_load_minifigs(session, bricklink_ids)]
+    candidates = []
+    for entry in entries:
+        key = (entry.item.kind, entry.item.ref_id)
+        price_usd, sold_count = latest_sales.get(key, (0, 0))
+        candidates.append(
+            Candidate(
+                item=entry.item,
+                value_usd=price_usd or entry.retail_usd,
+                is_active=entry.is_recent or sold_count >= ACTIVE_SOLD_COUNT,
+                last_attempt=attempts.get(key, Attempt()),
+            )
+        )
+    return candidates
+
+
+def load_market_ids(session: Session, source: PriceSource) -> dict[str, str]:
+    row = MarketAttemptRow
+    rows = session.execute(select(row.ref_id, row.market_id).where(row.source == source))
+    return {ref_id: market_id for ref_id, market_id in rows if market_id is not None}
+
+
+def _load_sets(
+    session: Session, bricklink_ids: dict[ItemKey, str], today: datetime.date
+) -> Iterator[_CatalogEntry]:
+    """Omit placeholders and sets that have not launched, which no market has sold."""
+    has_launched = func.coalesce(SetDetailsRow.launch_date <= today, SetRow.year <= today.year)
+    rows = session.execute(
+        select(SetRow.set_number, SetRow.name, SetRow.pieces, SetRow.year, SetDetailsRow.retail_usd)
+        .outerjoin(SetDetailsRow)
+        .where(~SetRow.is_withdrawn, SetRow.category != SetCategory.PLACEHOLDER, has_launched)
+        .order_by(SetRow.set_number)
+    )
+    series_numbers = _load_series_numbers(session)
+    for set_number, name, pieces, year, retail_usd in rows:
+        item = MarketItem(
+            kind=ItemKind.SET,
+            ref_id=set_number,
+            name=name,
+            pieces=pieces,
+            is_series_entry=split_set_number(set_number)[0] in series_numbers,
+            bricklink_id=bricklink_ids.get((ItemKind.SET, set_number)),
+        )
+        yield _CatalogEntry(
+            item,
+            retail_usd=float(retail_usd or pieces * USD_PER_PIECE),
+            is_recent=today.year - year < RECENT_YEAR_COUNT,
+        )
+
+
+def _load_series_numbers(session: Session) -> set[str]:
+    """A base number is a blind-packed series if it has a variant 0, the unopened random pack."""
+    pack_numbers = session.scalars(select(SetRow.set_number).where(SetRow.set_number.like("%-0")))
+    return {split_set_number(set_number)[0] for set_number in pack_numbers}
+
+
+def _load_minifigs(session: Session, bricklink_ids: dict[ItemKey, str]) -> Iterator[_CatalogEntry]:
+    rows = session.execute(
+        select(MinifigRow.fig_id, MinifigRow.name)
+        .where(~MinifigRow.is_withdrawn)
+        .order_by(MinifigRow.fig_id)
+    )
+    for fig_id, name in rows:
+        bricklink_id = bricklink_ids.get((ItemKind.MINIFIG, fig_id))
+        yield _CatalogEntry(MarketItem(ItemKind.MINIFIG, fig_id, name, bricklink_id=bricklink_id))
+
+
+def _load_bricklink_ids(session: Session) -> dict[ItemKey, str]:
+    """Omit an item with several BrickLink ids, which are versions with different prices."""
+    row = ExternalIdRow
+    rows = session.execute(
+        select(row.kind, row.ref_id, func.min(row.external_id))
+        .where(row.external_system == ExternalSystem.BRICKLINK)
+        .group_by(row.kind, row.ref_id)
+        .having(func.count() == 1)
+    )
+    return {(kind, ref_id): external_id for kind, ref_id, external_id in rows}
+
+
+def _load_attempts(session: Session, source: PriceSource) -> dict[ItemKey, Attempt]:
+    rows = session.scalars(select(MarketAttemptRow).where(MarketAttemptRow.source == source))
+    return {
+        (row.kind, row.ref_id): Attempt(row.attempted_on, row.miss_count, row.last_quote_date)
+        for row in rows
+    }
+
+
+def _load_latest_sales(session: Session) -> dict[ItemKey, tuple[float, int]]:
+    """Return the price and the sold count of each item's latest sold-price observation."""
+    row = PriceObservationRow
+    # Grouping by a prefix of the primary key lets MySQL skip the older observations.
+    series_columns = (row.kind, row.ref_id, row.source, row.is_asking)
+    latest = select(*series_columns, func.max(row.date)).group_by(*series_columns).subquery()
+    key_columns = (*series_columns, row.date)
+    rows = session.execute(
+        select(row.kind, row.ref_id, func.coalesce(row.new_price, row.used_price), row.sold_count)
+        .join(latest, tuple_(*key_columns) == tuple_(*latest.columns))
+        .where(~row.is_asking)
+        .order_by(row.date)
+    )
+    sales: dict[ItemKey, tuple[float, int]] = {}
+    for kind, ref_id, price, sold_count in rows:
+        # Not every market reports a count, so an older one stands until it is replaced.
+        _, previous_count = sales.get((kind, ref_id), (0, 0))
+        sales[kind, ref_id] = (float(price or 0), sold_count or previous_count)
+    return sales

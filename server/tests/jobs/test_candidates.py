@@ -1,0 +1,99 @@
+import datetime
+from decimal import Decimal
+
+import pytest
+
+from studbook.catalog.records import (
+    CatalogRecords,
+    ExternalIdRecord,
+    ExternalSystem,
+    MinifigRecord,
+    SetDetailsRecord,
+)
+from studbook.catalog.schemas import SetCategory
+from studbook.catalog.store import store_catalog, store_set_details
+from studbook.jobs.candidates import load_candidates
+from studbook.prices.records import PriceObservation
+from studbook.prices.schemas import ItemKind, PriceSource
+from studbook.prices.store import store_price_observations
+from tests.jobs.fakes import build_set, store_numbered_sets
+from tests.sources.responses import TODAY
+
+
+def load_candidates_by_id(session):
+    candidates = load_candidates(session, PriceSource.MARKET_A, TODAY)
+    return {candidate.item.ref_id: candidate for candidate in candidates}
+
+
+def build_observation(price, days_ago, **overrides):
+    return PriceObservation(
+        kind=ItemKind.SET,
+        ref_id="1001",
+        source=PriceSource.MARKET_B,
+        date=TODAY - datetime.timedelta(days=days_ago),
+        new_price=Decimal(price),
+        **overrides,
+    )
+
+
+def test_value_is_the_latest_sold_price_else_retail_else_by_pieces(session):
+    store_numbered_sets(session, 3)
+    store_set_details(session, [SetDetailsRecord(set_number="1002", retail_usd=Decimal(80))])
+    sold = [build_observation(200, days_ago=9), build_observation(300, days_ago=5)]
+    store_price_observations(session, [*sold, build_observation(999, days_ago=1, is_asking=True)])
+
+    values = [candidate.value_usd for candidate in load_candidates_by_id(session).values()]
+
+    assert values == [300, 80, 50]
+
+
+def test_often_sold_and_recent_sets_are_active(session):
+    sets = [build_set("1001"), build_set("1002", year=2022), build_set("1003", year=2021)]
+    store_catalog(session, CatalogRecords(sets=sets))
+    store_price_observations(session, [build_observation(50, days_ago=1, sold_count=25)])
+
+    flags = [candidate.is_active for candidate in load_candidates_by_id(session).values()]
+
+    assert flags == [True, True, False]
+
+
+def test_withdrawn_unreleased_and_placeholder_sets_are_omitted(session):
+    store_numbered_sets(session, 5)
+    sets = [
+        build_set("1001"),
+        build_set("1002", year=2027),
+        build_set("1003", year=2026),
+        build_set("1004", category=SetCategory.PLACEHOLDER),
+    ]
+    store_catalog(session, CatalogRecords(sets=sets))
+    tomorrow = TODAY + datetime.timedelta(days=1)
+    store_set_details(session, [SetDetailsRecord(set_number="1003", launch_date=tomorrow)])
+
+    assert list(load_candidates_by_id(session)) == ["1001"]
+
+
+@pytest.mark.parametrize(("set_number", "expected"), [("79999-2", True), ("620-3", False)])
+def test_number_with_a_random_pack_is_a_series(session, set_number, expected):
+    store_catalog(session, CatalogRecords(sets=[build_set("79999-0"), build_set(set_number)]))
+
+    assert load_candidates_by_id(session)[set_number].item.is_series_entry is expected
+
+
+@pytest.mark.parametrize(
+    ("mapped_ids", "expected"), [(["sw0001"], "sw0001"), (["sw0001a", "sw0001b"], None), ([], None)]
+)
+def test_minifig_takes_only_an_unambiguous_bricklink_id(session, mapped_ids, expected):
+    external_ids = [
+        ExternalIdRecord(
+            kind=ItemKind.MINIFIG,
+            ref_id="fig-000001",
+            external_system=ExternalSystem.BRICKLINK,
+            external_id=mapped_id,
+        )
+        for mapped_id in mapped_ids
+    ]
+    minifigs = [MinifigRecord(fig_id="fig-000001", name="Pilot")]
+    catalog = CatalogRecords(sets=[build_set("1001")], minifigs=minifigs, external_ids=external_ids)
+    store_catalog(session, catalog)
+
+    assert load_candidates_by_id(session)["fig-000001"].item.bricklink_id == expected

@@ -1,0 +1,155 @@
+import datetime
+from decimal import Decimal
+
+import httpx
+import pytest
+from sqlalchemy import select
+
+from studbook.catalog.records import CatalogRecords
+from studbook.catalog.store import store_catalog
+from studbook.jobs.pricing import MarketRun
+from studbook.prices.models import PriceObservationRow
+from studbook.prices.records import FxRateRecord
+from studbook.prices.schemas import Currency
+from studbook.prices.store import store_fx_rates
+from studbook.sources.brickowl import BrickOwlMarket
+from studbook.sources.http import AuthenticationError, RateLimitError, ServiceUnavailableError
+from studbook.sources.market import MarketQuote
+from tests.jobs.fakes import FakeMarket, build_set, store_numbered_sets
+from tests.sources.responses import (
+    TODAY,
+    MockService,
+    build_brickowl_history,
+    build_brickowl_lookup,
+    skip_sleep,
+)
+
+TOMORROW = TODAY + datetime.timedelta(days=1)
+EARLIER_DATE = datetime.date(2026, 9, 1)
+OUTAGE = ServiceUnavailableError("status 503")
+
+
+def run_market(engine, market, date=TODAY):
+    MarketRun(engine, market, date).price_items()
+    return market
+
+
+def list_prices(session):
+    row = PriceObservationRow
+    statement = select(row.ref_id, row.date, row.new_price).order_by(row.ref_id, row.date)
+    return session.execute(statement).all()
+
+
+def create_brickowl_market(session, service, daily_call_limit=10):
+    store_fx_rates(session, [FxRateRecord(currency=Currency.GBP, date=TODAY, per_usd=Decimal(1))])
+    return BrickOwlMarket(service.http_client, "api-key", daily_call_limit, skip_sleep)
+
+
+def test_budget_goes_to_the_most_valuable_items(engine, session):
+    sets = [build_set("1001", pieces=100), build_set("1002", pieces=900), build_set("1003")]
+    store_catalog(session, CatalogRecords(sets=sets))
+
+    assert run_market(engine, FakeMarket(daily_call_limit=2)).requested_ids == ["1002", "1003"]
+
+
+def test_calls_of_an_earlier_run_count_against_the_budget(engine, session):
+    store_numbered_sets(session, 5)
+    run_market(engine, FakeMarket(daily_call_limit=2))
+
+    assert run_market(engine, FakeMarket(daily_call_limit=3)).requested_ids == ["1003"]
+
+
+def test_next_day_has_a_new_budget_and_starts_with_unpriced_items(engine, session):
+    store_numbered_sets(session, 3)
+    run_market(engine, FakeMarket(daily_call_limit=2))
+
+    market = run_market(engine, FakeMarket(daily_call_limit=2), TOMORROW)
+
+    assert market.requested_ids == ["1003", "1001"]
+
+
+def test_retries_count_against_the_budget(engine, session):
+    store_numbered_sets(session, 3)
+    service = MockService(httpx.Response(503), httpx.Response(503), build_brickowl_lookup())
+
+    run_market(engine, create_brickowl_market(session, service, daily_call_limit=4))
+
+    assert len(service.requests) == 4
+
+
+def test_each_quote_keeps_its_own_date(engine, session):
+    store_numbered_sets(session, 1)
+    quotes = [MarketQuote(EARLIER_DATE, Decimal(90), None), MarketQuote(TODAY, Decimal(95), None)]
+
+    run_market(engine, FakeMarket({"1001": quotes}))
+
+    assert list_prices(session) == [("1001", EARLIER_DATE, 90), ("1001", TODAY, 95)]
+
+
+def test_stored_history_is_not_rewritten(engine, session):
+    store_numbered_sets(session, 1)
+    run_market(engine, FakeMarket())
+    quotes = [MarketQuote(TODAY, Decimal(70), None), MarketQuote(TOMORROW, Decimal(105), None)]
+
+    run_market(engine, FakeMarket({"1001": quotes}), TOMORROW)
+
+    assert list_prices(session) == [("1001", TODAY, 100), ("1001", TOMORROW, 105)]
+
+
+def test_item_without_a_price_is_not_requested_the_next_day(engine, session):
+    store_numbered_sets(session, 2)
+    run_market(engine, FakeMarket({"1001": []}))
+
+    assert run_market(engine, FakeMarket(), TOMORROW).requested_ids == ["1002"]
+
+
+def test_failing_item_does_not_stop_the_market(engine, session):
+    store_numbered_sets(session, 2)
+
+    run_market(engine, FakeMarket({"1001": OUTAGE}))
+
+    assert list_prices(session) == [("1002", TODAY, 100)]
+
+
+def test_failing_item_does_not_stay_first(engine, session):
+    store_numbered_sets(session, 3)
+    run_market(engine, FakeMarket({"1001": OUTAGE}, daily_call_limit=2))
+
+    assert run_market(engine, FakeMarket(), TOMORROW).requested_ids[0] == "1003"
+
+
+def test_ten_consecutive_failures_stop_the_market(engine, session):
+    market = FakeMarket(dict.fromkeys(store_numbered_sets(session, 12), OUTAGE))
+
+    with pytest.raises(ServiceUnavailableError):
+        run_market(engine, market)
+
+    assert len(market.requested_ids) == 10
+
+
+def test_run_in_which_every_item_fails_is_a_failure(engine, session):
+    store_numbered_sets(session, 2)
+
+    with pytest.raises(ServiceUnavailableError):
+        run_market(engine, FakeMarket({"1001": OUTAGE}, daily_call_limit=1))
+
+
+@pytest.mark.parametrize("error", [AuthenticationError("status 401"), RateLimitError("status 429")])
+def test_refusal_stops_the_market_and_keeps_earlier_quotes(engine, session, error):
+    store_numbered_sets(session, 3)
+
+    with pytest.raises(type(error)):
+        run_market(engine, FakeMarket({"1002": error}))
+
+    assert list_prices(session) == [("1001", TODAY, 100)]
+
+
+def test_market_id_is_looked_up_once_across_runs(engine, session):
+    store_numbered_sets(session, 1)
+    service = MockService(build_brickowl_lookup("123456"), build_brickowl_history("80", "40"))
+
+    run_market(engine, create_brickowl_market(session, service))
+    run_market(engine, create_brickowl_market(session, service), TOMORROW)
+
+    endpoints = [request.url.path.removeprefix("/v1/catalog/") for request in service.requests]
+    assert endpoints == ["id_lookup", "price_history", "price_history"]
