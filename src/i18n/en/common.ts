@@ -20,6 +20,8 @@ export const common = {
   changeCurrency: 'Change currency, now {{currency}}',
   chart: {
     empty: 'No history to draw yet',
+    outOf100: 'of 100',
+    range: 'Chart period',
     singlePoint: 'The line starts here and grows with each new price',
   },
 } as const;

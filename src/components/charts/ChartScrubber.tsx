@@ -1,0 +1,83 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Svg, { Circle, Path } from 'react-native-svg';
+
+import { fromEpochDay, type EpochDay } from '@/domain/dates';
+import type { Currency } from '@/domain/money';
+import { formatDate, formatMoney } from '@/i18n/format';
+import { getToneColors, useTheme } from '@/theme';
+
+import { ChartTooltip } from './ChartTooltip';
+import { findNearest } from './geometry';
+import { listChartDays, type ChartData, type ChartLayout } from './lineChartLayout';
+
+type Props = { data: ChartData; layout: ChartLayout; width: number; currency: Currency };
+
+/** The touch layer over a plot. It holds the selection, so scrubbing does not redraw the lines. */
+export function ChartScrubber({ data, layout, width, currency }: Props): ReactElement {
+  const { colors } = useTheme();
+  const [selectedDay, setSelectedDay] = useState<EpochDay | null>(null);
+
+  const selectDay = ({ x }: { x: number }): void =>
+    setSelectedDay(findNearest(listChartDays(data), layout.invertX(x)));
+
+  // A vertical move fails the gesture, which leaves the touch to the scroll view.
+  const scrubGesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-5, 5])
+    .failOffsetY([-10, 10])
+    .onBegin(selectDay)
+    .onUpdate(selectDay)
+    .onFinalize(() => setSelectedDay(null));
+
+  function renderSelection(day: EpochDay): ReactElement {
+    const x = layout.scaleX(day);
+    const selectedPoints = data.series.flatMap(({ label, tone, points }) =>
+      points.filter((point) => point.day === day).map(({ cents }) => ({ label, tone, cents })),
+    );
+    const lines = selectedPoints.map(
+      ({ label, cents }) => `${label} ${formatMoney(cents, currency)}`,
+    );
+    const range = data.band?.find((point) => point.day === day && point.lowCents < point.highCents);
+    if (range)
+      lines.push(
+        `${formatMoney(range.lowCents, currency)} – ${formatMoney(range.highCents, currency)}`,
+      );
+
+    return (
+      <View style={[StyleSheet.absoluteFill, styles.selection]}>
+        <Svg width={layout.plotWidth} height={layout.plotHeight}>
+          <Path d={`M${x} 0V${layout.plotHeight}`} stroke={colors.textSecondary} />
+          {selectedPoints.map(({ label, tone, cents }) => (
+            <Circle
+              key={label}
+              cx={x}
+              cy={layout.scaleY(cents)}
+              r={5}
+              fill={getToneColors(colors, tone).foreground}
+              stroke={colors.surface}
+              strokeWidth={2}
+            />
+          ))}
+        </Svg>
+        <ChartTooltip
+          title={formatDate(fromEpochDay(day))}
+          lines={lines}
+          x={x}
+          chartWidth={width}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <GestureDetector gesture={scrubGesture} touchAction="pan-y">
+      <View collapsable={false} style={StyleSheet.absoluteFill}>
+        {selectedDay !== null && renderSelection(selectedDay)}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({ selection: { pointerEvents: 'none' } });

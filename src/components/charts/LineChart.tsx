@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { useLayoutWidth } from '@/components/ui/useLayoutWidth';
+import type { Currency } from '@/domain/money';
+import { formatMoney } from '@/i18n/format';
+import { useTheme } from '@/theme';
+
+import { ChartAxes, DATE_AXIS_HEIGHT } from './ChartAxes';
+import { ChartPlaceholder } from './ChartPlaceholder';
+import { ChartScrubber } from './ChartScrubber';
+import { traceArea } from './geometry';
+import { layOutChart, listChartDays, type ChartData } from './lineChartLayout';
+import { SeriesLine } from './SeriesLine';
+
+type Props = ChartData & {
+  currency: Currency;
+  /** What the chart shows, in a sentence with its key figures. */
+  accessibilityLabel: string;
+  height?: number;
+  /** Replaces the default text for a chart of fewer than two days. */
+  placeholder?: string;
+};
+
+/** Amounts over time, with labelled axes and a scrub tooltip. */
+export function LineChart({
+  currency,
+  accessibilityLabel,
+  height = 170,
+  placeholder,
+  ...data
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const [width, handleLayout] = useLayoutWidth();
+  const dayCount = listChartDays(data).length;
+
+  if (dayCount < 2) {
+    const message =
+      placeholder ?? t(dayCount === 0 ? 'common.chart.empty' : 'common.chart.singlePoint');
+    const pointTone = data.series.find(({ points }) => points.length > 0)?.tone;
+    return <ChartPlaceholder height={height} message={message} pointTone={pointTone} />;
+  }
+
+  const layout = layOutChart(data, { width, height: height - DATE_AXIS_HEIGHT }, (cents) =>
+    formatMoney(cents, currency, { isRounded: true }),
+  );
+  const { plotWidth, plotHeight, valueTicks, scaleX, scaleY } = layout;
+
+  return (
+    <View
+      accessible
+      accessibilityRole="image"
+      accessibilityLabel={accessibilityLabel}
+      onLayout={handleLayout}
+      style={{ height }}
+    >
+      {plotWidth > 0 && (
+        <>
+          <Svg width={plotWidth} height={plotHeight}>
+            <Path
+              d={valueTicks.map(({ y }) => `M0 ${y}H${plotWidth}`).join('')}
+              stroke={colors.border}
+              strokeOpacity={0.8}
+            />
+            {!!data.band?.length && (
+              <Path
+                d={traceArea(
+                  data.band.map(({ day, highCents }) => ({ x: scaleX(day), y: scaleY(highCents) })),
+                  data.band.map(({ day, lowCents }) => ({ x: scaleX(day), y: scaleY(lowCents) })),
+                )}
+                fill={colors.accent}
+                fillOpacity={0.18}
+              />
+            )}
+            {data.series.map((series) => (
+              <SeriesLine key={series.label} series={series} layout={layout} />
+            ))}
+          </Svg>
+          <ChartAxes layout={layout} />
+          <ChartScrubber data={data} layout={layout} width={width} currency={currency} />
+        </>
+      )}
+    </View>
+  );
+}
