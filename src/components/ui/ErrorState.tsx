@@ -18,7 +18,7 @@ export function ErrorState({ title, message, onRetry }: Props): ReactElement {
   return (
     <EmptyState
       title={title ?? t('common.errorTitle')}
-      message={message ?? t('common.loadFailed')}
+      message={message ?? t('terms.readFailed')}
       artwork={<BrickIllustration scene="scattered" />}
       action={{ label: t('common.tryAgain'), icon: RotateCw, onPress: onRetry }}
     />

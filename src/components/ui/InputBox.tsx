@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 
 import { createStyles, MAX_FONT_SCALE, useTheme } from '@/theme';
 
@@ -9,6 +9,11 @@ export type InputBoxProps = TextInputProps & {
   suffix?: ReactNode;
   isInvalid?: boolean;
 };
+
+export function useInputBoxStyle(isFocused: boolean, isInvalid = false): StyleProp<ViewStyle> {
+  const styles = useStyles();
+  return [styles.box, isFocused && styles.focused, isInvalid && styles.invalid];
+}
 
 /** The bordered text input that every field is built on. */
 export function InputBox({
@@ -23,9 +28,10 @@ export function InputBox({
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const boxStyle = useInputBoxStyle(isFocused, isInvalid);
 
   return (
-    <View style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}>
+    <View style={boxStyle}>
       {prefix}
       <TextInput
         aria-invalid={isInvalid}

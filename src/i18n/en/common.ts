@@ -12,8 +12,6 @@ export const common = {
   undo: 'Undo',
   loading: 'Loading',
   errorTitle: 'Something went wrong',
-  loadFailed: 'Studbook could not read its data on this phone. Nothing has been lost.',
-  saveFailed: 'That could not be saved. Please try again.',
   clearSearch: 'Clear search',
   decrease: 'Decrease',
   increase: 'Increase',

@@ -1,0 +1,67 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { getToday, type CalendarDate } from '@/domain/dates';
+import { formatDate } from '@/i18n/format';
+import { useServices } from '@/services/context';
+import { createStyles } from '@/theme';
+
+import { Icon } from './Icon';
+import { useInputBoxStyle } from './InputBox';
+import { LabeledField, type FieldLabels } from './LabeledField';
+import { Touchable } from './Touchable';
+import { Typography } from './Typography';
+
+type Props = FieldLabels & {
+  /** Null if the date is unknown. */
+  value: CalendarDate | null;
+  onChange: (date: CalendarDate) => void;
+  minimumDate?: CalendarDate;
+  maximumDate?: CalendarDate;
+};
+
+/** A date that opens the platform's picker. */
+export function CalendarField({ label, hint, error, value, ...pickerProps }: Props): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { DatePicker } = useServices();
+  const [isOpen, setIsOpen] = useState(false);
+  const boxStyle = useInputBoxStyle(isOpen, !!error);
+  const valueText = value ? formatDate(value, 'long') : t('common.chooseDate');
+
+  const togglePicker = (): void => {
+    Keyboard.dismiss();
+    setIsOpen(!isOpen);
+  };
+
+  return (
+    <LabeledField label={label} hint={hint} error={error}>
+      <Touchable
+        accessibilityLabel={`${label}, ${valueText}`}
+        aria-expanded={isOpen}
+        onPress={togglePicker}
+        style={[boxStyle, styles.box]}
+      >
+        <Typography tone={value ? 'primary' : 'secondary'} style={styles.value}>
+          {valueText}
+        </Typography>
+        <Icon icon={Calendar} tone="accent" />
+      </Touchable>
+      {isOpen && (
+        <DatePicker
+          {...pickerProps}
+          value={value ?? getToday()}
+          accessibilityLabel={label}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </LabeledField>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  box: { paddingHorizontal: 14, paddingVertical: 13 },
+  value: { flex: 1 },
+}));
