@@ -33,3 +33,7 @@ export function getSellItemHref(id: string): Href {
 export function getProfitCheckHref(setNumber: string): Href {
   return { pathname: '/profit-check', params: { setNumber } };
 }
+
+export function getAddWishHref({ kind, refId }: ItemRef): Href {
+  return { pathname: '/wish/add', params: { kind, refId } };
+}

@@ -1,9 +1,15 @@
 export const startup = {
-  openFailedTitle: 'Your collection could not be opened',
-  openFailedMessage: 'Nothing was changed. Check that your phone has free storage, then try again.',
-  newerDatabaseTitle: 'Update Studbook to continue',
-  newerDatabaseMessage:
-    'Your collection was saved by a newer version of Studbook. It is safe, and opens once you update.',
-  crashTitle: 'Something went wrong',
-  crashMessage: 'This screen could not be shown. Your collection is safe on your phone.',
+  openFailed: {
+    title: 'Your collection could not be opened',
+    message: 'Nothing was changed. Check that your phone has free storage, then try again.',
+  },
+  newerDatabase: {
+    title: 'Update Studbook to continue',
+    message:
+      'Your collection was saved by a newer version of Studbook. It is safe, and opens once you update.',
+  },
+  renderFailed: {
+    title: 'Something went wrong',
+    message: 'This screen could not be shown. Your collection is safe on your phone.',
+  },
 } as const;

@@ -1,6 +1,6 @@
 export const sync = {
   pricesAsOf: 'Prices as of {{date}}',
-  downloading: 'Downloading the catalog',
+  downloading: 'Downloading the catalog · {{percent}}%',
   saving: 'Saving the catalog to your phone',
   catalogMissing: 'The catalog is still to download. It starts as soon as you are connected.',
   missingRate: 'There is no {{currency}} exchange rate yet, so values are in US dollars.',

@@ -1,0 +1,1 @@
+export { WishlistsScreen as default } from '@/features/wishlists/components/WishlistsScreen';

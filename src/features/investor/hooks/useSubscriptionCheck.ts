@@ -1,0 +1,2 @@
+// SLOT
+export function useSubscriptionCheck(): void {}

@@ -1,0 +1,4 @@
+// SLOT
+export function useOwnedMinifigCount(): number | undefined {
+  return undefined;
+}

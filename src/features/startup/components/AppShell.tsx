@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { ToastHost } from '@/components/ui/Toast';
+import { RootNavigator } from '@/features/navigation/components/RootNavigator';
+import { useSetting } from '@/features/settings/hooks/useSetting';
+import { useAutomaticSync } from '@/features/sync/hooks/useAutomaticSync';
+import { ThemeProvider } from '@/theme';
+
+import { AppEffects } from './AppEffects';
+
+export function AppShell(): ReactElement {
+  const appearance = useSetting('appearance');
+  const isOnboarded = useSetting('isOnboarded');
+  useAutomaticSync();
+  return (
+    <ThemeProvider appearance={appearance}>
+      <GestureHandlerRootView>
+        <RootNavigator />
+        {isOnboarded && <AppEffects />}
+        <ToastHost />
+      </GestureHandlerRootView>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/Banner';
+import { useToday } from '@/features/calendar/useToday';
+import { useSetting } from '@/features/settings/hooks/useSetting';
+import { formatRecentDate } from '@/i18n/format';
+
+import { useExchange } from '../hooks/useExchange';
+import { useManualRefresh } from '../hooks/useManualRefresh';
+import { useCatalogDate, useSyncState } from '../hooks/useSyncState';
+
+import { DownloadProgress } from './DownloadProgress';
+
+/** The first download, the "Prices as of" banner or a missing rate. Nothing if all is current. */
+export function SyncStatus(): ReactElement | null {
+  const { t } = useTranslation();
+  const today = useToday();
+  const catalogDate = useCatalogDate();
+  const hasFailed = useSyncState((state) => state.failure !== null);
+  const isSyncing = useSyncState((state) => state.activeSync !== null);
+  const chosenCurrency = useSetting('currency');
+  const { currency } = useExchange();
+  const retryAction = { label: t('sync.retry'), onPress: useManualRefresh().onRefresh };
+
+  if (catalogDate === null) {
+    if (isSyncing || !hasFailed) return <DownloadProgress />;
+    return <Banner variant="offline" message={t('sync.catalogMissing')} action={retryAction} />;
+  }
+  if (hasFailed) {
+    const message = t('sync.pricesAsOf', { date: formatRecentDate(catalogDate, today) });
+    return <Banner variant="offline" message={message} action={retryAction} />;
+  }
+  if (currency !== chosenCurrency) {
+    return (
+      <Banner variant="warning" message={t('sync.missingRate', { currency: chosenCurrency })} />
+    );
+  }
+  return null;
+}

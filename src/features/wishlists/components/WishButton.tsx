@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+
+import type { CatalogItem } from '@/domain/catalog';
+
+// SLOT
+export function WishButton(_props: { item: CatalogItem }): ReactElement | null {
+  return null;
+}

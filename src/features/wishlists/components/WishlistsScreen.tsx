@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+
+// SLOT
+export function WishlistsScreen(): ReactElement | null {
+  return null;
+}
