@@ -4,8 +4,10 @@ from collections.abc import AsyncIterator, Mapping
 from contextlib import asynccontextmanager
 from importlib.metadata import version
 
-from fastapi import FastAPI
+from fastapi import FastAPI, Request, status
+from fastapi.exceptions import RequestValidationError
 from fastapi.middleware.cors import CORSMiddleware
+from fastapi.responses import JSONResponse
 
 from studbook import health
 from studbook.catalog.router import router as catalog_router
@@ -28,6 +30,12 @@ async def _dispose_engine_on_shutdown(app: FastAPI) -> AsyncIterator[None]:
     app.state.engine.dispose()
 
 
+async def _handle_invalid_request(request: Request, error: RequestValidationError) -> JSONResponse:
+    """FastAPI's own handler echoes the input, which can be a token or not be valid JSON (NaN)."""
+    details = [{key: detail[key] for key in ("loc", "msg", "type")} for detail in error.errors()]
+    return JSONResponse({"detail": details}, status.HTTP_422_UNPROCESSABLE_CONTENT)
+
+
 def create_app(
     settings: Settings, subscription_verifiers: Mapping[Store, SubscriptionVerifier] | None = None
 ) -> FastAPI:
@@ -39,6 +47,7 @@ def create_app(
     app.state.rate_limiter = RateLimiter(load_settings(RateLimitSettings))
     app.state.subscription_verifiers = subscription_verifiers or {}
     app.add_middleware(CORSMiddleware, allow_origins=settings.cors_origins, allow_methods=["*"])
+    app.exception_handler(RequestValidationError)(_handle_invalid_request)
     health.add_database_outage_handlers(app)
     for router in (
         health.router,

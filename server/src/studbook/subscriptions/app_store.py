@@ -8,8 +8,6 @@ from pathlib import Path
 import httpx
 import jwt
 from cryptography import x509
-from cryptography.hazmat.primitives.asymmetric.ec import EllipticCurvePrivateKey
-from cryptography.hazmat.primitives.serialization import load_pem_private_key
 from pydantic import AwareDatetime
 
 from studbook.errors import OperatorError
@@ -122,7 +120,7 @@ class AppStoreVerifier:
             "exp": now + BEARER_TOKEN_LIFETIME,
         }
         headers = {"kid": self._settings.app_store_key_id}
-        return jwt.encode(claims, self._private_key, "ES256", headers)
+        return jwt.encode(claims, self._private_key, headers=headers)
 
     def _verify_transaction(
         self, entry: _LastTransaction, environment: str, now: datetime.datetime
@@ -151,14 +149,11 @@ class AppStoreVerifier:
                 return REFUSED
 
 
-def _load_private_key(path: Path) -> EllipticCurvePrivateKey:
+def _load_private_key(path: Path) -> jwt.Key:
     try:
-        private_key = load_pem_private_key(path.read_bytes(), password=None)
-    except ValueError:
-        private_key = None
-    if not isinstance(private_key, EllipticCurvePrivateKey):
-        raise OperatorError("APP_STORE_PRIVATE_KEY_FILE is invalid: expected a .p8 key file.")
-    return private_key
+        return jwt.Key.load(path.read_bytes(), "ES256")
+    except jwt.InvalidKeyError:
+        raise OperatorError("APP_STORE_PRIVATE_KEY_FILE is invalid: expected a .p8 key.") from None
 
 
 def _load_root_certificate(path: Path) -> x509.Certificate:

@@ -4,7 +4,7 @@ import datetime
 from pathlib import Path
 
 import jwt
-from pydantic import BaseModel, SecretStr, ValidationError
+from pydantic import BaseModel, ValidationError
 
 from studbook.errors import OperatorError
 from studbook.sources.http import ServiceClient
@@ -17,7 +17,7 @@ EXPIRY_MARGIN = datetime.timedelta(minutes=1)
 
 class _KeyFile(BaseModel):
     client_email: str
-    private_key: SecretStr
+    private_key: str
 
 
 class _TokenResponse(BaseModel):
@@ -29,11 +29,13 @@ class ServiceAccount:
     def __init__(self, client: ServiceClient, key_file: Path) -> None:
         self._client = client
         try:
-            self._key = _KeyFile.model_validate_json(key_file.read_bytes())
-        except ValidationError:
+            key = _KeyFile.model_validate_json(key_file.read_bytes())
+            self._private_key = jwt.Key.load(key.private_key, "RS256")
+        except (ValidationError, jwt.InvalidKeyError):
             raise OperatorError(
                 "GOOGLE_PLAY_SERVICE_ACCOUNT_FILE is invalid: expected a JSON key file."
             ) from None
+        self._client_email = key.client_email
         self._access_token = ""
         self._refresh_at: datetime.datetime | None = None
 
@@ -47,7 +49,7 @@ class ServiceAccount:
 
     def _fetch_token(self, now: datetime.datetime) -> _TokenResponse:
         claims = {
-            "iss": self._key.client_email,
+            "iss": self._client_email,
             "scope": SCOPE,
             "aud": TOKEN_URL,
             "iat": now,
@@ -55,7 +57,7 @@ class ServiceAccount:
         }
         form = {
             "grant_type": "urn:ietf:params:oauth:grant-type:jwt-bearer",
-            "assertion": jwt.encode(claims, self._key.private_key.get_secret_value(), "RS256"),
+            "assertion": jwt.encode(claims, self._private_key),
         }
         response = self._client.send_request("POST", TOKEN_URL, data=form)
         return self._client.parse_json(response, _TokenResponse)

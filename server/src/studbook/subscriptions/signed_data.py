@@ -33,7 +33,7 @@ def decode_signed_data(
     try:
         header = _Header.model_validate(jwt.get_unverified_header(signed_data))
         public_key = _verify_chain(header, root_certificate, now)
-        return model.model_validate(jwt.decode(signed_data, public_key, algorithms=["ES256"]))
+        return model.model_validate(jwt.decode(signed_data, jwt.Key.load(public_key, "ES256")))
     except (
         jwt.PyJWTError,
         verification.VerificationError,
