@@ -13,6 +13,7 @@ export const common = {
   loading: 'Loading',
   errorTitle: 'Something went wrong',
   clearSearch: 'Clear search',
+  chooseDate: 'Choose a date',
   decrease: 'Decrease',
   increase: 'Increase',
   changeCurrency: 'Change currency, now {{currency}}',
