@@ -24,6 +24,10 @@ class UtcDateTime(TypeDecorator[datetime.datetime]):
     impl = mysql.DATETIME(fsp=6)
     cache_ok = True
 
+    @property
+    def python_type(self) -> type[datetime.datetime]:
+        return datetime.datetime
+
     def process_bind_param(
         self, value: datetime.datetime | None, dialect: Dialect
     ) -> datetime.datetime | None:

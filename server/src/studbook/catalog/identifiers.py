@@ -20,6 +20,11 @@ def add_set_variant(set_number: str) -> str:
     return set_number if _has_variant(set_number) else f"{set_number}-1"
 
 
+def get_base_number(set_number: str) -> str:
+    """Returns the number that all variants share: `71045-3` becomes `71045`."""
+    return add_set_variant(set_number).rpartition("-")[0]
+
+
 def normalize_barcode(code: str) -> str | None:
     """Pads an EAN-8, UPC-A, EAN-13 or zero-led GTIN-14 to 13 digits; None for anything else."""
     if not re.fullmatch(r"0?[0-9]{8,13}", code):

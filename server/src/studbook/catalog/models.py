@@ -89,5 +89,6 @@ class BagCodeRow(Base):
 
     code: Mapped[str] = mapped_column(String(7), primary_key=True)
     series: Mapped[str] = mapped_column(String(128))
+    release_year: Mapped[int | None]
     name: Mapped[str] = mapped_column(String(512))
     is_withdrawn: Mapped[bool] = mapped_column(server_default=false())

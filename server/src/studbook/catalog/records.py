@@ -78,3 +78,4 @@ class BagCodeRecord:
     code: str
     series: str
     name: str
+    release_year: int | None = None

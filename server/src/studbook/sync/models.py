@@ -24,6 +24,7 @@ class PublishedRow(Base):
     section: Mapped[str] = mapped_column(String(16), primary_key=True)
     row_key: Mapped[str] = mapped_column(String(96), primary_key=True)
     published_at: Mapped[datetime.datetime] = mapped_column(UtcDateTime)
+    input_hash: Mapped[str] = mapped_column(String(16))
     content: Mapped[str] = mapped_column(Text)
 
 
@@ -32,8 +33,8 @@ class CatalogVersionRow(Base):
 
     published_at: Mapped[datetime.datetime] = mapped_column(UtcDateTime, primary_key=True)
     catalog_id: Mapped[str] = mapped_column(String(36))
-    # The date on which every valuation and price history was last republished.
-    republished_on: Mapped[datetime.date]
+    # When every valuation and price history was last recomputed.
+    revalued_at: Mapped[datetime.datetime] = mapped_column(UtcDateTime)
 
 
 class CatalogPageRow(Base):

@@ -103,6 +103,7 @@ def _create_catalog_tables() -> None:
         "bag_codes",
         sa.Column("code", sa.String(7), primary_key=True),
         sa.Column("series", sa.String(128), nullable=False),
+        sa.Column("release_year", sa.Integer),
         sa.Column("name", sa.String(512), nullable=False),
         sa.Column("is_withdrawn", sa.Boolean, nullable=False, server_default=sa.false()),
     )
@@ -142,13 +143,14 @@ def _create_publication_tables() -> None:
         sa.Column("section", sa.String(16), primary_key=True),
         sa.Column("row_key", sa.String(96), primary_key=True),
         sa.Column("published_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.Column("input_hash", sa.String(16), nullable=False),
         sa.Column("content", sa.Text, nullable=False),
     )
     create_table(
         "catalog_versions",
         sa.Column("published_at", mysql.DATETIME(fsp=6), primary_key=True),
         sa.Column("catalog_id", sa.String(36), nullable=False),
-        sa.Column("republished_on", sa.Date, nullable=False),
+        sa.Column("revalued_at", mysql.DATETIME(fsp=6), nullable=False),
     )
     create_table(
         "catalog_pages",

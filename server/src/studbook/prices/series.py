@@ -1,0 +1,60 @@
+"""Turns observations of sold prices into market prices. Every function is pure."""
+
+import datetime
+
+import polars as pl
+
+from studbook.prices.outliers import remove_outliers
+from studbook.prices.schemas import PriceSource
+
+CONDITIONS = ("new", "used")
+MARKET_SOURCES = tuple(source.value for source in PriceSource if source != PriceSource.MODEL)
+
+# How long an observation counts towards the market price.
+LIVE_PERIOD = datetime.timedelta(days=30)
+
+
+def build_price_series(observations: pl.DataFrame, id_column: str = "set_number") -> pl.DataFrame:
+    """Returns `id_column`, `date`, `new_price` and `used_price`, sorted by item and date.
+
+    A price is the median of each source's latest price within LIVE_PERIOD, outliers aside. It
+    is null on a date on which no source reported that condition.
+    """
+    new_prices, used_prices = (
+        _build_condition_series(observations, id_column, f"{condition}_price")
+        for condition in CONDITIONS
+    )
+    return (
+        new_prices.join(used_prices, on=["item", "date"], how="full", coalesce=True)
+        .select(pl.col("item").cast(pl.String).alias(id_column), "date", "new_price", "used_price")
+        .sort(id_column, "date")
+    )
+
+
+def _build_condition_series(
+    observations: pl.DataFrame, id_column: str, price_column: str
+) -> pl.DataFrame:
+    prices = observations.filter(pl.col(price_column) > 0).select(
+        "date",
+        item=pl.col(id_column).cast(pl.Categorical),
+        source=pl.col("source").cast(pl.Categorical),
+        cents=(pl.col(price_column) * 100).round(),
+    )
+    live_prices = [_get_live_price(source) for source in MARKET_SOURCES]
+    median_cents = pl.concat_list(live_prices).list.median().round(mode="half_away_from_zero")
+    return (
+        remove_outliers(prices)
+        .sort("item", "date")
+        .select("item", "date", (median_cents / 100).round(2).alias(price_column))
+        # Only the last row of a date has seen every source of that date.
+        .unique(["item", "date"], keep="last")
+    )
+
+
+def _get_live_price(source: str) -> pl.Expr:
+    """Returns the latest price of `source` at or above each row, if it is still live."""
+    item, date, cents = (
+        pl.when(pl.col("source") == source).then(column).forward_fill()
+        for column in ("item", "date", "cents")
+    )
+    return pl.when(item == pl.col("item"), date >= pl.col("date") - LIVE_PERIOD).then(cents)
