@@ -1,0 +1,165 @@
+import { type CatalogItem, getItemKey, type ItemRef, type PriceType } from '@/domain/catalog';
+import type { CalendarDate } from '@/domain/dates';
+import type { ImportedCopies } from '@/domain/importSite';
+import type { Money } from '@/domain/money';
+import type { NewOwnedItem, OwnedItem } from '@/domain/ownedItem';
+
+
+import { allocateImportedCopies, canMergePurchase } from './duplicates';
+import type { MatchedEntry, MatchedFile } from './matching';
+import { type Answers, isWishEntry, resolvePrice, resolvePurchase } from './questions';
+import type { RowLabel, RowWarning, SkippedRow } from '../readers/types';
+
+export interface ImportChoices extends Answers {
+  skipsOwnedItems: boolean;
+  /** Adds the file's copies even if this site's exports have added them before. */
+  repeatsImportedCopies: boolean;
+}
+
+/** What the device holds before the import. `importedCopies` are those of the file's site. */
+export interface CollectionState {
+  ownedItems: OwnedItem[];
+  wishItems: ItemRef[];
+  importedCopies: ImportedCopies[];
+}
+
+interface PlannedRow {
+  label: RowLabel;
+  catalogItem: CatalogItem;
+}
+
+interface PurchaseRow extends PlannedRow {
+  purchase: NewOwnedItem;
+  warnings: RowWarning[];
+}
+
+export interface AddedRow extends PurchaseRow {
+  /** The record whose quantity this row raises, as it is before this row; null for a new record. */
+  mergeTarget: OwnedItem | null;
+}
+
+export interface RepeatedRow extends PlannedRow {
+  /** Null for an item that is already on a wishlist. */
+  copyCount: number | null;
+}
+
+export interface WishRow extends PlannedRow {
+  priceType: PriceType;
+  targetPrice: Money | null;
+}
+
+export interface ImportPlan {
+  addedRows: AddedRow[];
+  repeatedRows: RepeatedRow[];
+  wishRows: WishRow[];
+  skippedRows: SkippedRow[];
+}
+
+/** Decides what becomes of every row. The preview shows this plan and the commit writes it. */
+export function buildImportPlan(
+  file: MatchedFile,
+  choices: ImportChoices,
+  collection: CollectionState,
+  today: CalendarDate,
+): ImportPlan {
+  const wishEntries = file.entries.filter((entry) => isWishEntry(entry, file, choices));
+  const purchaseRows = file.entries
+    .filter((entry) => !isWishEntry(entry, file, choices))
+    .map((entry) => ({
+      label: entry.label,
+      catalogItem: entry.catalogItem,
+      ...resolvePurchase(entry, choices, today),
+    }));
+
+  const purchases = planPurchases(purchaseRows, choices, collection);
+  const wishes = planWishes(wishEntries, choices, collection.wishItems);
+  return {
+    addedRows: sortByRowNumber(purchases.addedRows),
+    repeatedRows: sortByRowNumber([...purchases.repeatedRows, ...wishes.repeatedRows]),
+    wishRows: wishes.wishRows,
+    skippedRows: sortByRowNumber([...file.skippedRows, ...purchases.skippedRows]),
+  };
+}
+
+export function countAddedCopies(addedRows: AddedRow[]): number {
+  return addedRows.reduce((total, row) => total + row.purchase.quantity, 0);
+}
+
+function planPurchases(
+  purchaseRows: PurchaseRow[],
+  choices: ImportChoices,
+  { ownedItems, importedCopies }: CollectionState,
+): Omit<ImportPlan, 'wishRows'> {
+  const plan: Omit<ImportPlan, 'wishRows'> = { addedRows: [], repeatedRows: [], skippedRows: [] };
+  const recordsByItem = groupByKey(ownedItems, getItemKey);
+  const importedCountByItem = new Map(importedCopies.map((row) => [getItemKey(row), row.quantity]));
+
+  for (const [itemKey, rows] of groupByKey(purchaseRows, (row) => getItemKey(row.purchase))) {
+    const records = recordsByItem.get(itemKey) ?? [];
+    const isSkipped = choices.skipsOwnedItems && records.some((record) => record.sale === null);
+    const repeatedCounts = allocateImportedCopies(
+      rows.map((row) => row.purchase),
+      records,
+      choices.repeatsImportedCopies ? 0 : (importedCountByItem.get(itemKey) ?? 0),
+    );
+
+    rows.forEach((row, rowIndex) => {
+      const { label, catalogItem } = row;
+      const copyCount = repeatedCounts[rowIndex] ?? 0;
+      const purchase = { ...row.purchase, quantity: row.purchase.quantity - copyCount };
+      if (copyCount > 0) plan.repeatedRows.push({ label, catalogItem, copyCount });
+      if (purchase.quantity === 0) return;
+      if (isSkipped) plan.skippedRows.push({ label, reason: 'alreadyOwned' });
+      else plan.addedRows.push({ ...row, purchase, mergeTarget: mergePurchase(purchase, records) });
+    });
+  }
+  return plan;
+}
+
+/** Replaces the first fitting element of `records` with its raised copy, and returns the original. */
+function mergePurchase(purchase: NewOwnedItem, records: OwnedItem[]): OwnedItem | null {
+  const target = records.find((record) => canMergePurchase(purchase, record));
+  if (!target) return null;
+  records[records.indexOf(target)] = { ...target, quantity: target.quantity + purchase.quantity };
+  return target;
+}
+
+function planWishes(
+  entries: MatchedEntry[],
+  answers: Answers,
+  wishItems: ItemRef[],
+): Pick<ImportPlan, 'wishRows' | 'repeatedRows'> {
+  const plan: Pick<ImportPlan, 'wishRows' | 'repeatedRows'> = { wishRows: [], repeatedRows: [] };
+  const listedKeys = new Set(wishItems.map(getItemKey));
+  for (const { label, catalogItem, condition, targetPrice } of entries) {
+    if (listedKeys.has(getItemKey(catalogItem))) {
+      plan.repeatedRows.push({ label, catalogItem, copyCount: null });
+      continue;
+    }
+    listedKeys.add(getItemKey(catalogItem));
+    plan.wishRows.push({
+      label,
+      catalogItem,
+      priceType: condition === 'built' ? 'used' : 'new',
+      targetPrice: resolvePrice(targetPrice, answers),
+    });
+  }
+  return plan;
+}
+
+function groupByKey<Value>(
+  values: Value[],
+  getKey: (value: Value) => string,
+): Map<string, Value[]> {
+  const groups = new Map<string, Value[]>();
+  for (const value of values) {
+    const group = groups.get(getKey(value));
+    if (group) group.push(value);
+    else groups.set(getKey(value), [value]);
+  }
+  return groups;
+}
+
+function sortByRowNumber<Row extends { label: RowLabel }>(rows: Row[]): Row[] {
+  return rows.sort((first, second) => first.label.rowNumber - second.label.rowNumber);
+}

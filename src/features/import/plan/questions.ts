@@ -1,0 +1,107 @@
+import type { CalendarDate } from '@/domain/dates';
+import { CURRENCIES, type Currency, type Money } from '@/domain/money';
+import { type Condition, CONDITIONS, type NewOwnedItem } from '@/domain/ownedItem';
+
+import { isAmbiguousDate } from '../readers/dates';
+import type { FileEntry, FilePrice, ImportFile, RowWarning } from '../readers/types';
+
+/** What a file can leave open, with the possible answers. Each is asked once per file. */
+export const QUESTION_OPTIONS = {
+  destination: ['collection', 'wishlist'],
+  markedNewCondition: CONDITIONS,
+  unstatedCondition: CONDITIONS,
+  dollarCurrency: ['USD', 'CAD', 'AUD'],
+  missingCurrency: CURRENCIES,
+  zeroPrice: ['gift', 'unknown'],
+  dateOrder: ['dayFirst', 'monthFirst'],
+} as const;
+
+export type QuestionName = keyof typeof QUESTION_OPTIONS;
+export type Answers = { [Name in QuestionName]: (typeof QUESTION_OPTIONS)[Name][number] };
+
+export interface Question {
+  name: QuestionName;
+  entryCount: number;
+  /** The first entry that the answer decides. */
+  example: FileEntry;
+}
+
+export function getDefaultAnswers(file: ImportFile, userCurrency: Currency): Answers {
+  const statedCurrency = CURRENCIES.find((currency) =>
+    file.entries.some((entry) => entry.pricePaid?.currencyMark === currency),
+  );
+  const currency = statedCurrency ?? userCurrency;
+  return {
+    destination: file.suggestedDestination ?? 'collection',
+    markedNewCondition: 'built',
+    unstatedCondition: 'built',
+    dollarCurrency: QUESTION_OPTIONS.dollarCurrency.find((code) => code === currency) ?? 'USD',
+    missingCurrency: currency,
+    // BrickLink writes 0 for a cost that the seller never entered.
+    zeroPrice: file.site === 'bricklink' ? 'unknown' : 'gift',
+    dateOrder: currency === 'USD' ? 'monthFirst' : 'dayFirst',
+  };
+}
+
+export function isWishEntry(entry: FileEntry, file: ImportFile, answers: Answers): boolean {
+  return (file.suggestedDestination ? answers.destination : entry.destination) === 'wishlist';
+}
+
+/** Only the questions whose answers change the import: a wishlist needs no condition or date. */
+export function listQuestions(file: ImportFile, answers: Answers): Question[] {
+  const purchases = file.entries.filter((entry) => !isWishEntry(entry, file, answers));
+  const listEntriesWithMark = (mark: FilePrice['currencyMark']): FileEntry[] =>
+    file.entries.filter((entry) => {
+      const price = isWishEntry(entry, file, answers) ? entry.targetPrice : entry.pricePaid;
+      return price?.currencyMark === mark && price.cents > 0;
+    });
+
+  const entriesByQuestion: [QuestionName, FileEntry[]][] = [
+    ['destination', file.suggestedDestination ? file.entries : []],
+    ['markedNewCondition', purchases.filter((entry) => entry.condition === 'markedNew')],
+    ['unstatedCondition', purchases.filter((entry) => entry.condition === 'unstated')],
+    ['dollarCurrency', listEntriesWithMark('dollar')],
+    ['missingCurrency', listEntriesWithMark('missing')],
+    ['zeroPrice', purchases.filter((entry) => entry.pricePaid?.cents === 0)],
+    ['dateOrder', purchases.filter((entry) => isAmbiguousDate(entry.purchaseDate))],
+  ];
+  return entriesByQuestion.flatMap(([name, entries]) =>
+    entries[0] ? { name, entryCount: entries.length, example: entries[0] } : [],
+  );
+}
+
+export function resolvePrice(price: FilePrice | null, answers: Answers): Money | null {
+  if (price === null || (price.cents === 0 && answers.zeroPrice === 'unknown')) return null;
+  const { cents, currencyMark } = price;
+  if (currencyMark === 'dollar') return { cents, currency: answers.dollarCurrency };
+  return { cents, currency: currencyMark === 'missing' ? answers.missingCurrency : currencyMark };
+}
+
+function resolveCondition({ condition }: FileEntry, answers: Answers): Condition {
+  if (condition === 'markedNew') return answers.markedNewCondition;
+  return condition === 'unstated' ? answers.unstatedCondition : condition;
+}
+
+export function resolvePurchase(
+  entry: FileEntry,
+  answers: Answers,
+  today: CalendarDate,
+): { purchase: NewOwnedItem; warnings: RowWarning[] } {
+  const date = entry.purchaseDate[answers.dateOrder];
+  const isFutureDate = date !== null && date > today;
+  return {
+    purchase: {
+      kind: entry.kind,
+      refId: entry.refId,
+      quantity: entry.quantity,
+      purchasePrice: resolvePrice(entry.pricePaid, answers),
+      purchaseDate: isFutureDate ? null : date,
+      condition: resolveCondition(entry, answers),
+      source: 'purchase',
+      notes: entry.notes,
+    },
+    warnings: isFutureDate
+      ? [...entry.warnings, { code: 'futureDate', cellText: date }]
+      : entry.warnings,
+  };
+}

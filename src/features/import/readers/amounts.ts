@@ -1,0 +1,92 @@
+import { type Cents, CURRENCIES, type Currency } from '@/domain/money';
+
+export type DecimalSeparator = '.' | ',';
+
+/** `dollar` is a `$` that could be American, Canadian or Australian. */
+export type CurrencyMark = Currency | 'dollar' | 'missing' | 'unsupported';
+
+export interface FileAmount {
+  cents: Cents;
+  currencyMark: CurrencyMark;
+}
+
+const MARK_BY_SYMBOL = new Map<string, CurrencyMark>([
+  ['', 'missing'],
+  // A `£` or `€` saved as Windows-1252 decodes to the replacement character.
+  ['\uFFFD', 'missing'],
+  ['$', 'dollar'],
+  ['US$', 'USD'],
+  ['CA$', 'CAD'],
+  ['C$', 'CAD'],
+  ['AU$', 'AUD'],
+  ['A$', 'AUD'],
+  ['£', 'GBP'],
+  ['€', 'EUR'],
+  ['₪', 'ILS'],
+]);
+
+const MAX_NUMBER_LENGTH = 40;
+const AMOUNT_PATTERN = /^([^\d.,]*)(.*\d)(\D*)$/;
+/** `1,234` and `1.234` are each a thousand or a fraction, depending on the file. */
+const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
+const DECIMAL_POINT_PATTERN = /^(\d*|[1-9]\d{0,2}(,\d{3})+)(\.\d+)?(e[+-]?\d+)?$/i;
+const DECIMAL_COMMA_PATTERN = /^(\d*|[1-9]\d{0,2}(\.\d{3})+)(,\d+)?(e[+-]?\d+)?$/i;
+
+/** The separator that the unambiguous amounts agree on; `fallback` if none of them has one. */
+export function detectDecimalSeparator(
+  amountTexts: string[],
+  fallback: DecimalSeparator | null,
+): DecimalSeparator | null {
+  const separators = new Set<DecimalSeparator>();
+  for (const text of new Set(amountTexts)) {
+    const digits = splitAmount(text)?.digits ?? '';
+    const fitsPoint = DECIMAL_POINT_PATTERN.test(digits);
+    if (fitsPoint !== DECIMAL_COMMA_PATTERN.test(digits)) separators.add(fitsPoint ? '.' : ',');
+  }
+  const [separator = fallback] = separators;
+  return separators.size > 1 ? null : separator;
+}
+
+/** Returns null for text that is no amount, is negative, or is ambiguous without `separator`. */
+export function parseFileAmount(
+  text: string,
+  separator: DecimalSeparator | null,
+): FileAmount | null {
+  const parts = splitAmount(text);
+  const value = parts && parseDigits(parts.digits, separator);
+  if (parts === null || value === null || /[-−(]/.test(parts.symbol)) return null;
+  // `toFixed` removes the binary error that would round 1.005 down.
+  const cents = Math.round(Number((value * 100).toFixed(4)));
+  return { cents, currencyMark: parseCurrencyMark(parts.symbol) };
+}
+
+export function parseCurrencyMark(symbol: string): CurrencyMark {
+  const text = symbol.toUpperCase().replace(/\s/g, '');
+  const code = text.replace(/[$£€₪]/, '');
+  return MARK_BY_SYMBOL.get(text) ?? CURRENCIES.find((name) => name === code) ?? 'unsupported';
+}
+
+/** Returns null unless `text` is a whole number of zero or more, such as `2`, `2.0` or `1,234`. */
+export function parseQuantity(text: string, separator: DecimalSeparator | null): number | null {
+  const parts = splitAmount(text);
+  const value = parts?.symbol === '' ? parseDigits(parts.digits, separator) : null;
+  return Number.isInteger(value) ? value : null;
+}
+
+function splitAmount(text: string): { symbol: string; digits: string } | null {
+  if (text.length > MAX_NUMBER_LENGTH) return null;
+  const [, prefix = '', digits, suffix = ''] = AMOUNT_PATTERN.exec(text.normalize('NFKC')) ?? [];
+  if (digits === undefined) return null;
+  return { symbol: prefix + suffix, digits: digits.replace(/[ '’\uFFFD](?=\d{3}\b)/g, '') };
+}
+
+function parseDigits(digits: string, fileSeparator: DecimalSeparator | null): number | null {
+  const isAmbiguous = AMBIGUOUS_PATTERN.test(digits);
+  if (isAmbiguous ? fileSeparator === '.' : DECIMAL_POINT_PATTERN.test(digits)) {
+    return Number(digits.replaceAll(',', ''));
+  }
+  if (isAmbiguous ? fileSeparator === ',' : DECIMAL_COMMA_PATTERN.test(digits)) {
+    return Number(digits.replaceAll('.', '').replace(',', '.'));
+  }
+  return null;
+}

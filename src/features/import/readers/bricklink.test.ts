@@ -1,0 +1,162 @@
+import { readLines, readXmlItems } from '@test/importFiles';
+
+const buildSetItem = (tags = {}) => ({ ITEMTYPE: 'S', ITEMID: '10255-1', ...tags });
+
+describe('BrickLink XML', () => {
+  it('suggests the wishlist for a wanted list, with the maximum price as the target', () => {
+    const file = readXmlItems(buildSetItem({ MAXPRICE: '210.5000' }));
+
+    expect(file).toMatchObject({
+      suggestedDestination: 'wishlist',
+      entries: [{ quantity: 1, pricePaid: null, targetPrice: { cents: 21050 } }],
+    });
+  });
+
+  it('reads a maximum price of -1 as no target', () => {
+    const { entries } = readXmlItems(buildSetItem({ MAXPRICE: '-1.0000' }));
+
+    expect(entries).toMatchObject([{ targetPrice: null, warnings: [] }]);
+  });
+
+  it('takes neither the asking price nor the listing date as the purchase', () => {
+    const { entries } = readXmlItems(
+      buildSetItem({ QTY: '2', PRICE: '320.00', DATEADDED: '1/25/2022' }),
+    );
+
+    expect(entries).toMatchObject([
+      {
+        destination: 'collection',
+        quantity: 2,
+        pricePaid: null,
+        purchaseDate: { monthFirst: null },
+      },
+    ]);
+  });
+
+  it("takes the seller's cost, in the store's currency, as the price paid", () => {
+    const { entries } = readXmlItems(
+      buildSetItem({ QTY: '1', MYCOST: '.10', BASECURRENCYCODE: 'EUR' }),
+    );
+
+    expect(entries[0].pricePaid).toEqual({ cents: 10, currencyMark: 'EUR' });
+  });
+
+  it.each([
+    ['P', 'part'],
+    ['I', 'instructions'],
+    ['O', 'box'],
+    ['G', 'otherItemType'],
+    ['', 'missingItemType'],
+  ])("skips item type '%s' although it has a set's number", (itemType, reason) => {
+    const { skippedRows } = readXmlItems(buildSetItem(), buildSetItem({ ITEMTYPE: itemType }));
+
+    expect(skippedRows).toMatchObject([{ label: { rowNumber: 2 }, reason }]);
+  });
+
+  it('reads past a bare ampersand and decodes entities', () => {
+    const { entries } = readXmlItems(
+      buildSetItem({ REMARKS: 'Tom & Ann &amp; Jo &#40;attic&#41;' }),
+    );
+
+    expect(entries[0].notes).toBe('Tom & Ann & Jo (attic)');
+  });
+
+  it('limits 1,234 copies to 999 with a warning', () => {
+    const { entries } = readXmlItems(buildSetItem({ MINQTY: '1,234' }));
+
+    expect(entries).toMatchObject([
+      { quantity: 999, warnings: [{ code: 'quantityLimit', cellText: '1234' }] },
+    ]);
+  });
+
+  it('keeps the leading zeros of an id', () => {
+    expect(readXmlItems(buildSetItem({ ITEMID: '0012' })).entries[0].refId).toBe('0012');
+  });
+
+  it('accepts lower-case tags', () => {
+    expect(readXmlItems({ itemtype: 'm', itemid: 'SW0453' }).entries).toMatchObject([
+      { kind: 'minifig', refId: 'sw0453' },
+    ]);
+  });
+
+  it.each([
+    ['N', 'S', 'sealed'],
+    ['N', 'M', 'sealed'],
+    ['N', '', 'sealed'],
+    ['N', 'C', 'opened'],
+    ['U', 'C', 'built'],
+    ['U', 'I', 'incomplete'],
+    ['X', '', 'unstated'],
+  ])("reads condition '%s' with sub-condition '%s' as %s", (CONDITION, SUBCONDITION, expected) => {
+    const { entries } = readXmlItems(buildSetItem({ CONDITION, SUBCONDITION }));
+
+    expect(entries[0].condition).toBe(expected);
+  });
+});
+
+describe('BrickLink collectible numbers', () => {
+  it.each([
+    ['col19-13', '71025-13'],
+    ['col04-7', '8804-7'],
+    ['colmar2-1', '71039'],
+    ['col10-17', '71001-19'],
+    ['71039-1', '71039-0'],
+    ['71039-2', '71039-13'],
+  ])('translates %s to %s', (ITEMID, expected) => {
+    expect(readXmlItems(buildSetItem({ ITEMID })).entries[0].refId).toBe(expected);
+  });
+
+  it('does not mistake a multipack for the figure with its number', () => {
+    const { skippedRows } = readXmlItems(buildSetItem({ ITEMID: '71039-3' }));
+
+    expect(skippedRows).toMatchObject([{ reason: 'seriesMultipack' }]);
+  });
+
+  it('leaves 71039-2 as figure 2 in a file from another site', () => {
+    expect(readLines('brickset', 'Number,QtyOwned', '71039-2,1').entries[0].refId).toBe('71039-2');
+  });
+});
+
+describe('BrickLink store inventory as text', () => {
+  const HEADER =
+    'Category,Condition,Sub-Condition,Description,Price,Quantity,Item No,My Cost,Currency';
+
+  it('tells the item type from the start of the category', () => {
+    const file = readLines(
+      'bricklink',
+      HEADER,
+      '',
+      'Sets / Icons,New,Sealed,,$320.00,1,10255-1,,USD',
+      'Minifigures / Star Wars,Used,,,$9.00,3,sw0453,,USD',
+      '"Parts / Minifigure, Head",Used,,,$0.10,1,3626,,USD',
+      'Instructions / Icons,Used,,,$4.00,1,10255-1,,USD',
+    );
+
+    expect(file).toMatchObject({
+      entries: [{ kind: 'set' }, { kind: 'minifig' }],
+      skippedRows: [{ reason: 'part' }, { reason: 'instructions' }],
+    });
+  });
+
+  it('settles a dollar sign by the currency column', () => {
+    const { entries } = readLines(
+      'bricklink',
+      HEADER,
+      'Sets / Icons,New,,,$320.00,1,10255-1,$5.100,CAD',
+    );
+
+    expect(entries[0].pricePaid).toEqual({ cents: 510, currencyMark: 'CAD' });
+  });
+
+  it('reads a quotation mark in the tab-separated export as text', () => {
+    const lines = [
+      HEADER,
+      'Minifigures / Town,Used,,"Big Al" the barber,$3.00,1,twn221,,USD',
+      'Sets / Icons,Used,Complete,,$200.00,1,10255-1,,USD',
+    ];
+
+    const { entries } = readLines('bricklink', ...lines.map((line) => line.replaceAll(',', '\t')));
+
+    expect(entries.map((entry) => entry.refId)).toEqual(['twn221', '10255']);
+  });
+});
