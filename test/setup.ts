@@ -1,3 +1,4 @@
+import { TextDecoder } from 'node:util';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-worklets', () =>
@@ -6,3 +7,7 @@ jest.mock('react-native-worklets', () =>
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+
+// Where Node's Buffer exists, @exodus/bytes takes the global TextDecoder for Node's, but jest-expo
+// installs Expo's, which lacks UTF-16. On a phone the library uses its own decoder.
+Object.assign(globalThis, { TextDecoder });
