@@ -4,6 +4,7 @@ import { catalog } from './catalog';
 import { collection } from './collection';
 import { common } from './common';
 import { discover } from './discover';
+import { forms } from './forms';
 import { importing } from './importing';
 import { insights } from './insights';
 import { investor } from './investor';
@@ -27,6 +28,7 @@ export const en = {
   collection,
   common,
   discover,
+  forms,
   importing,
   insights,
   investor,

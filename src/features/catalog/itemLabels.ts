@@ -1,0 +1,19 @@
+import { type CatalogItem, getDisplayNumber, type ItemRef } from '@/domain/catalog';
+import { i18n } from '@/i18n';
+
+/** Joins the facts that are present: `10255 · Sealed`. */
+export function joinFacts(facts: (string | false | null | undefined)[]): string {
+  return facts.filter(Boolean).join(' · ');
+}
+
+/** The name of a catalog item, or `Set 10255` for a reference that the catalog lacks. */
+export function getItemName(item: CatalogItem | ItemRef): string {
+  if ('name' in item) return item.name;
+  return i18n.t(`terms.unlistedItem.${item.kind}`, { refId: item.refId });
+}
+
+/** The item's number, and its theme or series. */
+export function getItemCaption(item: CatalogItem | ItemRef): string {
+  if (!('name' in item)) return i18n.t('forms.notInCatalog');
+  return joinFacts([getDisplayNumber(item), item.kind === 'set' ? item.theme : item.series]);
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
+
+import { CalendarField } from '@/components/ui/CalendarField';
+import type { CalendarDate } from '@/domain/dates';
+
+import type { FieldBinding } from '../fieldBinding';
+
+type Props = {
+  label: string;
+  hint?: string;
+  minimumDate?: CalendarDate;
+  maximumDate?: CalendarDate;
+};
+
+export function FormDateField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...calendarProps
+}: FieldBinding<Values, Output, CalendarDate | null> & Props): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <CalendarField
+      {...calendarProps}
+      value={field.value}
+      error={fieldState.error?.message}
+      onChange={field.onChange}
+    />
+  );
+}
