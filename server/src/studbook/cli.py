@@ -10,10 +10,12 @@ from studbook.database import open_configured_engine
 from studbook.jobs import commands as job_commands
 from studbook.migrations import check_database_is_migrated, migrate_database
 from studbook.sources.files import commands as import_commands
+from studbook.sync import commands as sync_commands
 from studbook.valuation import commands as valuation_commands
 
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 app.add_typer(import_commands.app, name="import")
+app.add_typer(sync_commands.app)
 app.add_typer(job_commands.app)
 app.add_typer(valuation_commands.app)
 

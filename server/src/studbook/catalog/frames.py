@@ -30,15 +30,16 @@ def load_sets(session: Session, today: datetime.date) -> pl.DataFrame:
     """Returns one row per set, withdrawn ones included, with its `status` on `today`.
 
     The columns are those of SetRow and SetDetailsRow, `barcodes`, `minifig_ids`,
-    `minifig_quantities`, `minifig_count` and `retail_price` (USD).
+    `minifig_quantities`, `minifig_count`, `has_inner_sets` and `retail_price` (USD).
     """
     barcodes = (
         read_frame(session, select(SetBarcodeRow))
         .group_by("set_number")
         .agg(barcodes=pl.col("barcode").sort())
     )
+    inner_sets = read_frame(session, select(InnerSetRow))
     minifigs = (
-        _load_nested_minifigs(session)
+        _add_nested_minifigs(read_frame(session, select(SetMinifigRow)), inner_sets)
         .sort("fig_id")
         .group_by("set_number")
         .agg(minifig_ids="fig_id", minifig_quantities="quantity")
@@ -53,6 +54,7 @@ def load_sets(session: Session, today: datetime.date) -> pl.DataFrame:
             status=compute_status(today),
             retail_price="retail_usd",
             minifig_count=pl.col("minifig_quantities").list.sum(),
+            has_inner_sets=pl.col("set_number").is_in(inner_sets["set_number"].implode()),
         )
         .sort("set_number")
     )
@@ -99,9 +101,8 @@ def load_bag_codes(session: Session) -> pl.DataFrame:
     return read_frame(session, select(BagCodeRow))
 
 
-def _load_nested_minifigs(session: Session) -> pl.DataFrame:
-    inner_sets = read_frame(session, select(InnerSetRow))
-    levels = [read_frame(session, select(SetMinifigRow))]
+def _add_nested_minifigs(set_minifigs: pl.DataFrame, inner_sets: pl.DataFrame) -> pl.DataFrame:
+    levels = [set_minifigs]
     for _ in range(MAXIMUM_BUNDLE_DEPTH):
         contents = inner_sets.join(
             levels[-1], left_on="inner_set_number", right_on="set_number", suffix="_per_set"

@@ -3,6 +3,11 @@
 import re
 
 BARCODE_LENGTH = 13
+BARCODE_PATTERN = r"^0?[0-9]{8,13}$"
+
+BAG_CODE_LENGTH = 7
+# A blind box's Data Matrix: the bag code, then production data.
+BAG_TEXT_PATTERN = r"^[0-9]{7}(\s|$)"
 
 
 def normalize_set_number(set_number: str) -> str:
@@ -27,15 +32,9 @@ def get_base_number(set_number: str) -> str:
 
 def normalize_barcode(code: str) -> str | None:
     """Pads an EAN-8, UPC-A, EAN-13 or zero-led GTIN-14 to 13 digits; None for anything else."""
-    if not re.fullmatch(r"0?[0-9]{8,13}", code):
+    if not re.fullmatch(BARCODE_PATTERN, code):
         return None
     return code[-BARCODE_LENGTH:].zfill(BARCODE_LENGTH)
-
-
-def parse_bag_code(text: str) -> str | None:
-    """Returns the seven digits that start a blind box's Data Matrix; None for anything else."""
-    match = re.match(r"\s*([0-9]{7})(?:\s|$)", text)
-    return match[1] if match else None
 
 
 def _has_variant(set_number: str) -> bool:

@@ -1,3 +1,43 @@
-from fastapi import APIRouter
+from typing import Annotated
 
-router = APIRouter(tags=["catalog"])
+from fastapi import APIRouter, HTTPException, Path, status
+
+from studbook.catalog.identifiers import (
+    BAG_CODE_LENGTH,
+    BAG_TEXT_PATTERN,
+    BARCODE_PATTERN,
+    normalize_barcode,
+)
+from studbook.catalog.schemas import BagMatch, BarcodeMatch
+from studbook.catalog.service import find_bag_match, find_barcode_match
+from studbook.database import RequestSession
+
+router = APIRouter(
+    prefix="/catalog", tags=["catalog"], responses={404: {"description": "The code is unknown."}}
+)
+
+
+@router.get("/barcode/{code}")
+def get_barcode_match(
+    session: RequestSession,
+    code: Annotated[str, Path(pattern=BARCODE_PATTERN, description="An EAN or UPC-A.")],
+) -> BarcodeMatch:
+    barcode = normalize_barcode(code)
+    match = find_barcode_match(session, barcode) if barcode else None
+    if match is None:
+        raise HTTPException(status.HTTP_404_NOT_FOUND, "No set has this barcode.")
+    return match
+
+
+@router.get("/bag/{code}")
+def get_bag_match(
+    session: RequestSession,
+    code: Annotated[
+        str,
+        Path(pattern=BAG_TEXT_PATTERN, description="A Data Matrix, or its first seven digits."),
+    ],
+) -> BagMatch:
+    match = find_bag_match(session, code[:BAG_CODE_LENGTH])
+    if match is None:
+        raise HTTPException(status.HTTP_404_NOT_FOUND, "No collectible has this bag code.")
+    return match

@@ -1,3 +1,21 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, HTTPException, status
+
+from studbook.database import RequestSession
+from studbook.discover.schemas import DiscoverList, DiscoverListName, SetOfDay
+from studbook.discover.service import find_latest_set_of_day, load_discover_list
 
 router = APIRouter(tags=["discover"])
+
+
+@router.get("/discover/{list_name}")
+def get_discover_list(session: RequestSession, list_name: DiscoverListName) -> DiscoverList:
+    """Returns up to 100 sets, best first."""
+    return load_discover_list(session, list_name)
+
+
+@router.get("/set-of-day", responses={404: {"description": "No retired set has a known gain."}})
+def get_set_of_day(session: RequestSession) -> SetOfDay:
+    set_of_day = find_latest_set_of_day(session)
+    if set_of_day is None:
+        raise HTTPException(status.HTTP_404_NOT_FOUND, "There is no Set of the Day yet.")
+    return set_of_day

@@ -1,0 +1,96 @@
+"""The rows that clients hold, and the detection of changes to them."""
+
+import datetime
+import hashlib
+from collections.abc import Sequence
+from dataclasses import dataclass
+from enum import StrEnum
+from typing import TypeVar
+
+import polars as pl
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from studbook.database import upsert_rows
+from studbook.frames import read_frame
+from studbook.schemas import ApiModel
+from studbook.sync.models import PublishedRow
+
+ModelT = TypeVar("ModelT", bound=ApiModel)
+
+
+class SectionName(StrEnum):
+    """The JSON keys of the row arrays of a CatalogPage."""
+
+    SETS = "sets"
+    MINIFIGS = "minifigs"
+    BAG_CODES = "bagCodes"
+    VALUATIONS = "valuations"
+    MINIFIG_PRICES = "minifigPrices"
+    PRICES = "prices"
+    PRICE_HISTORIES = "priceHistories"
+    FX_RATES = "fxRates"
+
+
+@dataclass(frozen=True)
+class Section:
+    """Candidate rows for publication. `rows` has a column for each field of `model`.
+
+    A row goes out again only if its `input_columns` changed; by default these are all fields.
+    """
+
+    name: SectionName
+    model: type[ApiModel]
+    rows: pl.DataFrame
+    key_columns: Sequence[str]
+    input_columns: Sequence[str] | None = None
+
+
+def publish_section(
+    session: Session, section: Section, published_at: datetime.datetime
+) -> pl.DataFrame:
+    """Stores the rows that changed, and returns every PublishedRow of the section."""
+    stored_rows = read_frame(
+        session, select(PublishedRow).where(PublishedRow.section == section.name)
+    )
+    fields = list(section.model.model_fields)
+    outdated_rows = (
+        section.rows.select(
+            *fields,
+            row_key=pl.concat_str(section.key_columns, separator=":"),
+            input_hash=_hash_rows(section.rows.select(section.input_columns or fields)),
+        )
+        .join(stored_rows, on="row_key", how="left", suffix="_stored")
+        .filter(pl.col("input_hash").ne_missing(pl.col("input_hash_stored")))
+        .sort("row_key")
+    )
+    content = _serialize_rows(outdated_rows.select(fields), section.model)
+    updated_rows = outdated_rows.with_columns(
+        section=pl.lit(section.name.value),
+        published_at=pl.when(pl.col("content") == content)
+        .then("published_at")
+        .otherwise(published_at),
+        content=content,
+    ).select(stored_rows.columns)
+    for batch in updated_rows.iter_slices():
+        upsert_rows(session, PublishedRow, batch.to_dicts())
+    return pl.concat([stored_rows, updated_rows]).unique("row_key", keep="last").sort("row_key")
+
+
+def find_published_row(
+    session: Session, section: SectionName, model: type[ModelT], row_key: str | None
+) -> ModelT | None:
+    row = session.get(PublishedRow, (section, row_key)) if row_key else None
+    return model.model_validate_json(row.content) if row else None
+
+
+def _hash_rows(rows: pl.DataFrame) -> pl.Series:
+    # Polars' own hash is not stable across its versions.
+    texts = rows.to_struct().struct.json_encode()
+    hashes = [hashlib.blake2b(text.encode(), digest_size=8).hexdigest() for text in texts]
+    return pl.Series(hashes, dtype=pl.String)
+
+
+def _serialize_rows(rows: pl.DataFrame, model: type[ApiModel]) -> pl.Series:
+    texts = [model.model_validate(row).model_dump_json() for row in rows.iter_rows(named=True)]
+    return pl.Series(texts, dtype=pl.String)

@@ -1,0 +1,127 @@
+"""Shapes the catalog and its valuations into the sections of a catalog page."""
+
+import datetime
+
+import polars as pl
+
+from studbook.catalog.bag_matching import match_bag_codes
+from studbook.catalog.schemas import BagCode, CatalogSet, Minifig
+from studbook.prices.current import (
+    CURRENT_PRICE_COLUMNS,
+    compute_market_prices,
+    fill_estimated_prices,
+    inherit_collectible_prices,
+)
+from studbook.prices.history import build_price_histories
+from studbook.prices.schemas import (
+    Currency,
+    Forecast,
+    FxRate,
+    ItemKind,
+    MinifigPrice,
+    PriceHistory,
+    PriceSnapshot,
+    PriceSource,
+    ScoreFactors,
+    Valuation,
+)
+from studbook.sync.fingerprints import compute_history_fingerprints, compute_valuation_fingerprints
+from studbook.sync.inputs import PublicationInputs
+from studbook.sync.models import CatalogVersionRow
+from studbook.sync.rows import Section, SectionName
+from studbook.valuation.service import value_sets
+
+RETAIL_CURRENCIES = (Currency.USD, Currency.GBP, Currency.EUR, Currency.CAD)
+
+
+def build_sections(inputs: PublicationInputs, version: CatalogVersionRow) -> list[Section]:
+    valued_sets = _value_sets(inputs, version)
+    bag_codes = match_bag_codes(inputs.bag_codes, inputs.sets, inputs.minifigs)
+    return [
+        _build_set_section(inputs.sets, version.published_at),
+        Section(SectionName.MINIFIGS, Minifig, inputs.minifigs, ["fig_id"]),
+        Section(SectionName.BAG_CODES, BagCode, bag_codes, ["code"]),
+        _build_valuation_section(valued_sets),
+        _build_minifig_price_section(inputs.minifig_series, valued_sets),
+        _build_snapshot_section(inputs.snapshots, valued_sets, version.published_at.date()),
+        _build_history_section(inputs.set_series, version),
+        Section(SectionName.FX_RATES, FxRate, inputs.fx_rates, ["currency", "date"]),
+    ]
+
+
+def _value_sets(inputs: PublicationInputs, version: CatalogVersionRow) -> pl.DataFrame:
+    """Returns the sets with their current prices, model outputs and `fingerprint`."""
+    series = inputs.set_series
+    valuations = value_sets(
+        inputs.sets, series, inputs.set_observations, version.published_at.date()
+    )
+    market_prices = compute_market_prices(series, "set_number")
+    priced_sets = inputs.sets.join(market_prices, on="set_number", how="left")
+    fingerprints = compute_valuation_fingerprints(priced_sets, series, version.revalued_at)
+    return fill_estimated_prices(
+        priced_sets.join(valuations, on="set_number").join(fingerprints, on="set_number")
+    )
+
+
+def _build_set_section(sets: pl.DataFrame, published_at: datetime.datetime) -> Section:
+    retail_columns = {
+        f"retail_{currency.lower()}": currency.value for currency in RETAIL_CURRENCIES
+    }
+    retail_prices = [
+        {currency: price for currency, price in row.items() if price}
+        for row in sets.select(retail_columns.keys()).rename(retail_columns).iter_rows(named=True)
+    ]
+    rows = sets.with_columns(
+        retail_prices=pl.Series(retail_prices, dtype=pl.Object), updated_at=published_at
+    )
+    input_columns = [name for name in CatalogSet.model_fields if name in sets.columns]
+    return Section(
+        SectionName.SETS, CatalogSet, rows, ["set_number"], [*input_columns, *retail_columns]
+    )
+
+
+def _build_valuation_section(valued_sets: pl.DataFrame) -> Section:
+    rows = valued_sets.with_columns(
+        factors=pl.struct(
+            pl.col(f"{name}_factor").alias(name) for name in ScoreFactors.model_fields
+        ),
+        forecast=pl.struct(pl.col(name).round(3) for name in Forecast.model_fields),
+    )
+    return Section(SectionName.VALUATIONS, Valuation, rows, ["set_number"], ["fingerprint"])
+
+
+def _build_minifig_price_section(series: pl.DataFrame, valued_sets: pl.DataFrame) -> Section:
+    own_prices = compute_market_prices(series, "fig_id").with_columns(
+        fingerprint=pl.struct(CURRENT_PRICE_COLUMNS).struct.json_encode()
+    )
+    inherited_prices = inherit_collectible_prices(valued_sets).select(own_prices.columns)
+    rows = pl.concat([own_prices, inherited_prices]).unique("fig_id", keep="first")
+    return Section(SectionName.MINIFIG_PRICES, MinifigPrice, rows, ["fig_id"], ["fingerprint"])
+
+
+def _build_snapshot_section(
+    snapshots: pl.DataFrame, valued_sets: pl.DataFrame, today: datetime.date
+) -> Section:
+    fields = list(PriceSnapshot.model_fields)
+    market_rows = snapshots.select(*fields, fingerprint=pl.struct(fields).struct.json_encode())
+    model_rows = valued_sets.drop_nulls("model_new_price").with_columns(
+        kind=pl.lit(ItemKind.SET.value),
+        ref_id="set_number",
+        source=pl.lit(PriceSource.MODEL.value),
+        date=today,
+        is_asking=False,
+        new_price="model_new_price",
+        used_price="model_used_price",
+        sold_count=pl.lit(None, pl.Int64),
+    )
+    rows = pl.concat([market_rows, model_rows.select(market_rows.columns)])
+    return Section(
+        SectionName.PRICES, PriceSnapshot, rows, ["kind", "ref_id", "source"], ["fingerprint"]
+    )
+
+
+def _build_history_section(series: pl.DataFrame, version: CatalogVersionRow) -> Section:
+    rows = build_price_histories(series, version.published_at.date()).join(
+        compute_history_fingerprints(series, version.revalued_at), on="set_number"
+    )
+    return Section(SectionName.PRICE_HISTORIES, PriceHistory, rows, ["set_number"], ["fingerprint"])
