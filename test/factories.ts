@@ -121,3 +121,11 @@ export function buildOwnedItem(overrides: Partial<OwnedItem> = {}): OwnedItem {
     ...overrides,
   };
 }
+
+export function buildHolding(
+  ownedItem: Partial<OwnedItem> = {},
+  listing: Partial<SetListing> = {},
+) {
+  const catalogItem = buildCatalogSet(listing);
+  return { ownedItem: buildOwnedItem({ refId: catalogItem.refId, ...ownedItem }), catalogItem };
+}

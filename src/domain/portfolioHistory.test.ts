@@ -1,0 +1,53 @@
+import { buildHolding, GBP_EXCHANGE, USD_EXCHANGE } from '@test/factories';
+
+import { toEpochDay } from './dates';
+import { valuePortfolio } from './portfolio';
+import { buildPortfolioHistory } from './portfolioHistory';
+
+/** The values on 6, 7 and 8 January of a set that rose from $100 to $120 over those days. */
+function listValues({ ownedItem = {}, savedPoints = [], exchange = USD_EXCHANGE }) {
+  const portfolio = valuePortfolio([buildHolding(ownedItem, { newPrice: 120 })], exchange);
+  const history = { days: [toEpochDay('2027-01-06')], new: [10000], used: [null] };
+  return buildPortfolioHistory({
+    portfolio,
+    historiesBySetNumber: new Map([['10255', history]]),
+    savedPoints,
+    exchange,
+    startDate: '2027-01-06',
+    today: '2027-01-08',
+  }).map((sample) => sample.valueCents);
+}
+
+const SAVED_POINT = { date: '2027-01-07', valueUsdCents: 11700, investedUsdCents: 0, copyCount: 1 };
+
+it('rebuilds days without a saved point from price history', () => {
+  expect(listValues({})).toEqual([10000, 11000, 12000]);
+});
+
+it('counts an item from its purchase date', () => {
+  expect(listValues({ ownedItem: { purchaseDate: '2027-01-07' } })).toEqual([0, 11000, 12000]);
+});
+
+it('counts a sold item until its sale date', () => {
+  const sale = { priceCents: 1, feesCents: 0, currency: 'USD', date: '2027-01-07' };
+
+  expect(listValues({ ownedItem: { sale } })).toEqual([10000, 0, 0]);
+});
+
+it('takes the saved point of a day', () => {
+  expect(listValues({ savedPoints: [SAVED_POINT] })).toEqual([10000, 11700, 12000]);
+});
+
+it('rebuilds a day whose saved point lacks a backdated copy', () => {
+  expect(listValues({ ownedItem: { quantity: 2 }, savedPoints: [SAVED_POINT] })).toEqual([
+    20000, 22000, 24000,
+  ]);
+});
+
+it('converts each day at its own rate', () => {
+  const fxTable = {
+    GBP: { dates: ['2027-01-06', '2027-01-08'], microsPerUsd: [500_000, 800_000] },
+  };
+
+  expect(listValues({ exchange: { ...GBP_EXCHANGE, fxTable } })).toEqual([5000, 5500, 9600]);
+});

@@ -1,0 +1,65 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { listPortfolioPoints } from '@/db/repositories/portfolioPoints';
+import { createTestApp } from '@test/createTestApp';
+import { buildOwnedItem } from '@test/factories';
+import { flushPendingWork, renderApp } from '@test/renderApp';
+
+async function renderAppWithFailingDatabase() {
+  const { services, connection } = await createTestApp();
+  const openConnection = jest
+    .fn()
+    .mockRejectedValueOnce(new Error('SQLITE_CANTOPEN'))
+    .mockResolvedValue(connection);
+  await renderApp({ services: { ...services, openConnection } });
+}
+
+async function renderAppWithNewerDatabase() {
+  const { services, connection } = await createTestApp();
+  await connection.execAsync('PRAGMA user_version = 999');
+  await renderApp({ services: { ...services } });
+  return connection;
+}
+
+it('explains a database that does not open', async () => {
+  await renderAppWithFailingDatabase();
+
+  expect(screen.getByText('Your collection could not be opened')).toBeOnTheScreen();
+});
+
+it('opens the database on a retry', async () => {
+  await renderAppWithFailingDatabase();
+
+  fireEvent.press(screen.getByText('Try again'));
+  await flushPendingWork();
+
+  expect(screen.getByText('Wishlists')).toBeOnTheScreen();
+});
+
+it('asks for an update if the database is from a newer release', async () => {
+  await renderAppWithNewerDatabase();
+
+  expect(screen.getByText('Update Studbook to continue')).toBeOnTheScreen();
+});
+
+it('leaves the version of a newer database unchanged', async () => {
+  const connection = await renderAppWithNewerDatabase();
+
+  expect(await connection.getAllAsync('PRAGMA user_version', [])).toEqual([{ user_version: 999 }]);
+});
+
+it('saves the portfolio point of the day', async () => {
+  const app = await createTestApp({ ownedItems: [buildOwnedItem({ quantity: 2 })] });
+
+  await renderApp(app);
+
+  expect(await listPortfolioPoints(app.connection)).toEqual([
+    { date: '2027-01-08', valueUsdCents: 50000, investedUsdCents: 10000, copyCount: 2 },
+  ]);
+});
+
+it('explains a link to a route that does not exist', async () => {
+  await renderApp(await createTestApp(), '/no-such-page');
+
+  expect(screen.getByText('This page does not exist')).toBeOnTheScreen();
+});
