@@ -11,6 +11,7 @@ import { investor } from './investor';
 import { leaderboard } from './leaderboard';
 import { minifigs } from './minifigs';
 import { navigation } from './navigation';
+import { notificationChannels } from './notificationChannels';
 import { onboarding } from './onboarding';
 import { profitCheck } from './profitCheck';
 import { scanner } from './scanner';
@@ -35,6 +36,7 @@ export const en = {
   leaderboard,
   minifigs,
   navigation,
+  notificationChannels,
   onboarding,
   profitCheck,
   scanner,

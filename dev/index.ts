@@ -1,0 +1,5 @@
+import { registerApp } from '@/registerApp';
+
+import { createDevServices } from './createDevServices';
+
+registerApp(createDevServices());

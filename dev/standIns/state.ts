@@ -1,0 +1,15 @@
+import type { BillingStatus } from '@/services/billing';
+import type { PermissionState } from '@/services/types';
+
+/** What the stand-ins remember across reloads. End-to-end tests write it to arrange a state. */
+export interface StandInState {
+  subscription: BillingStatus['state'];
+  purchaseOutcome: BillingStatus['state'];
+  isStoreReachable: boolean;
+  notificationPermission: PermissionState;
+  /** The lines that every photo yields. Null selects the sample box. */
+  recognizedLines: string[] | null;
+}
+
+/** Each field is a JSON value under its own key in `localStorage`. */
+export const STORAGE_KEY_PREFIX = 'standIn.';

@@ -1,0 +1,51 @@
+import type { Page } from '@playwright/test';
+import path from 'node:path';
+
+const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
+/** The last viewport and the last colour scheme are the defaults, so a capture restores them. */
+const VIEWPORTS = [
+  { width: 320, height: 568 },
+  { width: 390, height: 844 },
+];
+const COLOR_SCHEMES = ['dark', 'light'] as const;
+const MAX_PAGE_HEIGHT = 4000;
+/** Covers the layout passes and JavaScript animations, which have no completion event. */
+const RENDER_DELAY_MS = 400;
+
+/** The largest height that a visible scroll view hides, in CSS pixels. */
+function measureScrollOverflow(page: Page): Promise<number> {
+  return page.evaluate(() => {
+    const overflows = [...document.querySelectorAll('div')]
+      .filter((element) => ['auto', 'scroll'].includes(getComputedStyle(element).overflowY))
+      .filter((element) => !element.closest('[aria-hidden="true"]'))
+      .map((element) => element.scrollHeight - element.clientHeight);
+    return Math.max(0, ...overflows);
+  });
+}
+
+/**
+ * Writes the current state to screenshots/<name>-<width>-<scheme>.png, for both widths and colour
+ * schemes. `fullPage` makes the viewport as tall as the scrolling content.
+ */
+export async function captureScreen(
+  page: Page,
+  name: string,
+  { fullPage = false } = {},
+): Promise<void> {
+  for (const { width, height } of VIEWPORTS) {
+    await page.setViewportSize({ width, height });
+    if (fullPage) {
+      await page.waitForTimeout(RENDER_DELAY_MS);
+      const contentHeight = height + (await measureScrollOverflow(page));
+      await page.setViewportSize({ width, height: Math.min(contentHeight, MAX_PAGE_HEIGHT) });
+    }
+    for (const colorScheme of COLOR_SCHEMES) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(RENDER_DELAY_MS);
+      await page.screenshot({
+        path: path.join(OUTPUT_DIRECTORY, `${name}-${width}-${colorScheme}.png`),
+        animations: 'disabled',
+      });
+    }
+  }
+}

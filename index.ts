@@ -1,0 +1,4 @@
+import { registerApp } from '@/registerApp';
+import { createServices } from '@/services/createServices';
+
+registerApp(createServices());

@@ -1,0 +1,4 @@
+export const notificationChannels = {
+  priceAlerts: 'Price alerts',
+  newSets: 'New sets',
+} as const;

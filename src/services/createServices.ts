@@ -1,0 +1,29 @@
+import { randomUUID } from 'expo-crypto';
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import { createHttpClient } from '@/api/httpClient';
+
+import { parseApiUrl } from './apiUrl';
+import { registerBackgroundTask } from './backgroundTask';
+import { unavailableBilling } from './billing';
+import { deviceFiles } from './files';
+import { createNotifier } from './notifier';
+import { SystemDatePicker } from './SystemDatePicker';
+import { deviceTextRecognizer } from './textRecognizer';
+import type { Services } from './types';
+
+const DATABASE_NAME = 'studbook.db';
+
+export function createServices(apiUrl = parseApiUrl(process.env.EXPO_PUBLIC_API_URL)): Services {
+  return {
+    http: createHttpClient(apiUrl),
+    openConnection: () => openDatabaseAsync(DATABASE_NAME),
+    createId: randomUUID,
+    billing: unavailableBilling,
+    notifier: createNotifier(),
+    files: deviceFiles,
+    textRecognizer: deviceTextRecognizer,
+    registerBackgroundTask,
+    DatePicker: SystemDatePicker,
+  };
+}
