@@ -1,3 +1,4 @@
+import datetime
 from decimal import Decimal
 
 from studbook.catalog.records import CatalogRecords, SetRecord
@@ -5,6 +6,9 @@ from studbook.catalog.store import store_catalog
 from studbook.prices.schemas import PriceSource
 from studbook.sources.market import MarketQuote
 from studbook.sync.schemas import SourceCredit
+from tests.sources.responses import TODAY
+
+NOW = datetime.datetime.combine(TODAY, datetime.time(3), datetime.UTC)
 
 
 class FakeMarket:
@@ -41,3 +45,12 @@ def store_numbered_sets(session, set_count):
     set_numbers = [str(1001 + index) for index in range(set_count)]
     store_catalog(session, CatalogRecords(sets=[build_set(number) for number in set_numbers]))
     return set_numbers
+
+
+def download_rows(client, section):
+    page = client.get("/catalog").json()
+    rows = page[section]
+    while page["nextCursor"]:
+        page = client.get("/catalog", params={"cursor": page["nextCursor"]}).json()
+        rows += page[section]
+    return rows

@@ -96,6 +96,21 @@ def test_stored_history_is_not_rewritten(engine, session):
     assert list_prices(session) == [("1001", TODAY, 100), ("1001", TOMORROW, 105)]
 
 
+def test_repricing_stores_only_the_latest_quote_of_each_condition(engine, session):
+    store_numbered_sets(session, 1)
+    run_market(engine, FakeMarket(), EARLIER_DATE)
+    used_date = datetime.date(2026, 10, 1)
+    quotes = [
+        MarketQuote(used_date, None, Decimal(60)),
+        MarketQuote(datetime.date(2026, 12, 1), Decimal(105), None),
+        MarketQuote(TODAY, Decimal(105), None),
+    ]
+
+    run_market(engine, FakeMarket({"1001": quotes}))
+
+    assert [row.date for row in list_prices(session)] == [EARLIER_DATE, used_date, TODAY]
+
+
 def test_item_without_a_price_is_not_requested_the_next_day(engine, session):
     store_numbered_sets(session, 2)
     run_market(engine, FakeMarket({"1001": []}))

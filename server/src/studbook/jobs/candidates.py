@@ -7,6 +7,7 @@ from dataclasses import dataclass
 from sqlalchemy import func, select, tuple_
 from sqlalchemy.orm import Session
 
+from studbook.catalog.identifiers import get_base_number
 from studbook.catalog.models import ExternalIdRow, MinifigRow, SetDetailsRow, SetRow
 from studbook.catalog.records import ExternalSystem
 from studbook.catalog.schemas import SetCategory
@@ -14,7 +15,6 @@ from studbook.jobs.models import MarketAttemptRow
 from studbook.jobs.priority import Attempt, Candidate
 from studbook.prices.models import PriceObservationRow
 from studbook.prices.schemas import ItemKind, PriceSource
-from studbook.sources.collectibles import split_set_number
 from studbook.sources.market import MarketItem
 
 USD_PER_PIECE = 0.1
@@ -76,7 +76,7 @@ def _load_sets(
             ref_id=set_number,
             name=name,
             pieces=pieces,
-            is_series_entry=split_set_number(set_number)[0] in series_numbers,
+            is_series_entry=get_base_number(set_number) in series_numbers,
             bricklink_id=bricklink_ids.get((ItemKind.SET, set_number)),
         )
         yield _CatalogEntry(
@@ -89,7 +89,7 @@ def _load_sets(
 def _load_series_numbers(session: Session) -> set[str]:
     """A base number is a blind-packed series if it has a variant 0, the unopened random pack."""
     pack_numbers = session.scalars(select(SetRow.set_number).where(SetRow.set_number.like("%-0")))
-    return {split_set_number(set_number)[0] for set_number in pack_numbers}
+    return {get_base_number(set_number) for set_number in pack_numbers}
 
 
 def _load_minifigs(session: Session, bricklink_ids: dict[ItemKey, str]) -> Iterator[_CatalogEntry]:

@@ -1,3 +1,59 @@
+import datetime
+import logging
+import signal
+from collections.abc import Iterator
+from contextlib import contextmanager
+
 import typer
+from sqlalchemy import Engine
+
+from studbook.database import open_configured_engine
+from studbook.jobs.daily import run_daily_job
+from studbook.jobs.scheduler import create_scheduler
+from studbook.jobs.settings import ScheduleSettings
+from studbook.migrations import check_database_is_migrated
+from studbook.push.expo import ExpoPushClient, open_push_client
+from studbook.settings import load_settings
+from studbook.sources.http import create_http_client
+from studbook.sources.protocols import Sources
+from studbook.sources.settings import SourceSettings, create_sources
+
+logger = logging.getLogger(__name__)
 
 app = typer.Typer()
+
+
+@app.command("refresh")
+def refresh_catalog() -> None:
+    """Run the daily job once: read the enabled sources, then value and publish the catalog."""
+    with _open_job_resources() as (engine, sources, push_client):
+        run_daily_job(engine, sources, push_client)
+
+
+@app.command("run-scheduler")
+def run_scheduler() -> None:
+    """Run the daily job every day at REFRESH_TIME_UTC, until this process is stopped."""
+    refresh_time = load_settings(ScheduleSettings).refresh_time_utc
+    with _open_job_resources() as (engine, sources, push_client):
+        now = datetime.datetime.now(datetime.UTC)
+        scheduler = create_scheduler(engine, sources, push_client, refresh_time, now)
+        # KeyboardInterrupt would wait hours for a running job, which is safe to kill.
+        signal.signal(signal.SIGINT, signal.SIG_DFL)
+        logger.info("The daily job runs at %s UTC", f"{refresh_time:%H:%M}")
+        scheduler.start()
+
+
+@contextmanager
+def _open_job_resources() -> Iterator[tuple[Engine, Sources, ExpoPushClient]]:
+    logging.basicConfig(level=logging.INFO, format="%(asctime)s %(levelname)s %(message)s")
+    logging.getLogger("alembic").setLevel(logging.WARNING)
+    with (
+        open_configured_engine() as engine,
+        create_http_client() as http_client,
+        open_push_client() as push_client,
+    ):
+        sources = create_sources(load_settings(SourceSettings), http_client)
+        check_database_is_migrated(engine)
+        if sources == Sources():
+            logger.warning("No source is enabled, so only stored data is published")
+        yield engine, sources, push_client

@@ -91,10 +91,8 @@ class MarketRun:
 
     def _price_candidate(self, candidate: Candidate) -> None:
         item, last_attempt = candidate.item, candidate.last_attempt
-        # Stored history is kept: a later response lacks the oldest sales that it came from.
-        stored_until = last_attempt.last_quote_date or datetime.date.min
         quotes = self._market.fetch_quotes(item, self._context)
-        new_quotes = [quote for quote in quotes if quote.date > stored_until]
+        new_quotes = _select_new_quotes(quotes, last_attempt.last_quote_date)
         if new_quotes:
             self._priced_count += 1
             self._pending_observations += (self._convert_quote(item, quote) for quote in new_quotes)
@@ -141,6 +139,23 @@ class MarketRun:
             upsert_rows(session, MarketAttemptRow, self._pending_attempt_rows)
         self._pending_observations.clear()
         self._pending_attempt_rows.clear()
+
+
+def _select_new_quotes(
+    quotes: list[MarketQuote], last_quote_date: datetime.date | None
+) -> list[MarketQuote]:
+    """Backfill history only once, then keep the latest quote of each condition.
+
+    A price change must carry the date of the run that found it to count in that day's profit.
+    """
+    if last_quote_date is None:
+        return quotes
+    later_quotes = [quote for quote in quotes if quote.date > last_quote_date]
+    latest_dates = {
+        max((quote.date for quote in later_quotes if quote.new_price), default=None),
+        max((quote.date for quote in later_quotes if quote.used_price), default=None),
+    }
+    return [quote for quote in later_quotes if quote.date in latest_dates]
 
 
 def _load_gbp_rate(session: Session) -> Decimal | None:

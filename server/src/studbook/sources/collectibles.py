@@ -71,12 +71,6 @@ MAX_FIGURE_PIECES = 40
 COMPLETE_SERIES_NAME = re.compile(r"(All Sets|- Complete)$")
 
 
-def split_set_number(set_number: str) -> tuple[str, str]:
-    """Return the base number and the variant: `75192` gives `("75192", "1")`."""
-    base_number, _, variant = add_set_variant(set_number).rpartition("-")
-    return base_number, variant
-
-
 def is_single_figure(series_entry: MarketItem) -> bool:
     return 0 < series_entry.pieces <= MAX_FIGURE_PIECES
 
@@ -85,7 +79,7 @@ def get_bricklink_number(item: MarketItem) -> str | None:
     """Return None if the number is unknown, since a guess could price another product."""
     if item.bricklink_id is not None or item.kind is ItemKind.MINIFIG:
         return item.bricklink_id
-    base_number, variant = split_set_number(item.ref_id)
+    base_number, _, variant = add_set_variant(item.ref_id).rpartition("-")
     prefix = BRICKLINK_PREFIX_BY_SERIES.get(base_number)
     if prefix is None:
         return None if item.is_series_entry else f"{base_number}-{variant}"

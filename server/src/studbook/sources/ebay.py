@@ -9,9 +9,10 @@ from statistics import median
 import httpx
 from pydantic import BaseModel
 
+from studbook.catalog.identifiers import get_base_number
 from studbook.prices.schemas import ItemKind, PriceSource
 from studbook.schemas import ApiModel
-from studbook.sources.collectibles import is_single_figure, split_set_number
+from studbook.sources.collectibles import is_single_figure
 from studbook.sources.credits import MARKET_CREDITS
 from studbook.sources.http import AuthenticationError, InvalidResponseError, ServiceClient, Sleep
 from studbook.sources.market import FetchContext, MarketItem, MarketQuote, round_to_cents
@@ -144,7 +145,7 @@ def _get_item_number(item: MarketItem) -> str | None:
         return item.bricklink_id
     if item.is_series_entry and not is_single_figure(item):
         return None
-    return split_set_number(item.ref_id)[0]
+    return get_base_number(item.ref_id)
 
 
 def _build_search_params(item: MarketItem, item_number: str) -> dict[str, str]:

@@ -1,0 +1,26 @@
+import logging
+
+from sqlalchemy import Engine
+
+from studbook.errors import OperatorError
+from studbook.jobs.refresh import run_refresh
+from studbook.push.digest import send_new_set_digest
+from studbook.push.expo import ExpoPushClient
+from studbook.sources.http import ServiceError
+from studbook.sources.protocols import Sources
+
+logger = logging.getLogger(__name__)
+
+
+def run_daily_job(engine: Engine, sources: Sources, push_client: ExpoPushClient) -> None:
+    """Refresh and publish, then announce new sets. Raise OperatorError if any service failed."""
+    failed_names = list(run_refresh(engine, sources).failed_source_names)
+    try:
+        logger.info("Announced new sets to %d devices", send_new_set_digest(engine, push_client))
+    except ServiceError as error:
+        logger.error("The new-set digest failed: %s", error)
+        failed_names.append("Expo push")
+    if failed_names:
+        raise OperatorError(
+            f"A catalog version was published, but these failed: {', '.join(failed_names)}."
+        )

@@ -1,0 +1,46 @@
+import datetime
+
+from apscheduler.schedulers.blocking import BlockingScheduler
+from apscheduler.triggers.cron import CronTrigger
+from apscheduler.triggers.interval import IntervalTrigger
+from sqlalchemy import Engine, func, select
+
+from studbook.database import begin_session
+from studbook.jobs.daily import run_daily_job
+from studbook.push.expo import ExpoPushClient
+from studbook.push.receipts import RECEIPT_DELAY, process_push_receipts
+from studbook.sources.protocols import Sources
+from studbook.sync.models import CatalogVersionRow
+
+
+def create_scheduler(
+    engine: Engine,
+    sources: Sources,
+    push_client: ExpoPushClient,
+    refresh_time: datetime.time,
+    now: datetime.datetime,
+) -> BlockingScheduler:
+    """The daily job starts at once if its latest scheduled run published nothing."""
+    scheduler = BlockingScheduler(
+        timezone=datetime.UTC, job_defaults={"coalesce": True, "misfire_grace_time": None}
+    )
+    daily_trigger = CronTrigger(
+        hour=refresh_time.hour, minute=refresh_time.minute, timezone=datetime.UTC
+    )
+    with begin_session(engine) as session:
+        published_at = session.scalar(select(func.max(CatalogVersionRow.published_at)))
+    due_at = daily_trigger.get_next_fire_time(None, published_at) if published_at else now
+    scheduler.add_job(
+        run_daily_job,
+        daily_trigger,
+        args=(engine, sources, push_client),
+        id="daily-job",
+        next_run_time=max(due_at, now),
+    )
+    scheduler.add_job(
+        process_push_receipts,
+        IntervalTrigger(seconds=RECEIPT_DELAY.total_seconds(), timezone=datetime.UTC),
+        args=(engine, push_client),
+        id="push-receipts",
+    )
+    return scheduler

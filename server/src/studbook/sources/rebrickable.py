@@ -1,0 +1,41 @@
+"""The catalog from Rebrickable's daily downloads."""
+
+import logging
+import time
+
+import httpx
+
+from studbook.catalog.records import CatalogRecords
+from studbook.sources.credits import REBRICKABLE_CREDIT
+from studbook.sources.files.rebrickable import (
+    OPTIONAL_FILE_NAMES,
+    REQUIRED_FILE_NAMES,
+    parse_rebrickable_catalog,
+)
+from studbook.sources.http import RequestRejectedError, ServiceClient, Sleep
+
+logger = logging.getLogger(__name__)
+
+DOWNLOADS_URL = "https://cdn.rebrickable.com/media/downloads"
+
+
+class RebrickableSource:
+    credit = REBRICKABLE_CREDIT
+
+    def __init__(self, http_client: httpx.Client, sleep: Sleep = time.sleep) -> None:
+        self._client = ServiceClient(self.credit.name, http_client, sleep)
+
+    def fetch_catalog(self) -> CatalogRecords:
+        files = {name: self._download_file(name) for name in REQUIRED_FILE_NAMES}
+        for name in OPTIONAL_FILE_NAMES:
+            try:
+                files[name] = self._download_file(name)
+            except RequestRejectedError as error:
+                if error.status_code != httpx.codes.NOT_FOUND:
+                    raise
+                logger.warning("Rebrickable has no %s file", name)
+        return parse_rebrickable_catalog(files)
+
+    def _download_file(self, name: str) -> bytes:
+        url = f"{DOWNLOADS_URL}/{name}.csv.gz"
+        return self._client.send_request("GET", url, follow_redirects=True).content

@@ -1,0 +1,39 @@
+import datetime
+from unittest.mock import Mock
+
+import pytest
+
+from studbook.jobs.scheduler import create_scheduler
+from studbook.sources.protocols import Sources
+from studbook.sync.publication import publish_catalog
+from tests.jobs.fakes import store_numbered_sets
+
+
+def build_time(day, hour):
+    return datetime.datetime(2026, 12, day, hour, tzinfo=datetime.UTC)
+
+
+NOW = build_time(16, 12)
+
+
+def get_job(engine, job_id):
+    return create_scheduler(engine, Sources(), Mock(), datetime.time(3, 0), NOW).get_job(job_id)
+
+
+def test_first_run_starts_at_once(engine):
+    assert get_job(engine, "daily-job").next_run_time == NOW
+
+
+@pytest.mark.parametrize(
+    ("published_at", "expected"),
+    [(build_time(15, 5), NOW), (build_time(16, 5), build_time(17, 3))],
+)
+def test_only_a_missed_run_starts_at_once(engine, session, published_at, expected):
+    store_numbered_sets(session, 1)
+    publish_catalog(engine, published_at)
+
+    assert get_job(engine, "daily-job").next_run_time == expected
+
+
+def test_receipts_are_checked_every_15_minutes(engine):
+    assert get_job(engine, "push-receipts").trigger.interval == datetime.timedelta(minutes=15)
