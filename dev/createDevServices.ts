@@ -5,6 +5,7 @@ import { createServices } from '@/services/createServices';
 import type { Services } from '@/services/types';
 
 import { getDevApiUrl } from './apiUrl';
+import { SampleCollectionButton } from './sampleCollection/SampleCollectionButton';
 import { installBarcodeDecoder } from './standIns/barcodeDecoder';
 import { persistentFakeBilling } from './standIns/billing';
 import { BrowserDatePicker } from './standIns/BrowserDatePicker';
@@ -18,6 +19,7 @@ function skipBackgroundTask(): void {}
 export function createDevServices(): Services {
   const services = createServices(getDevApiUrl());
   services.billing = persistentFakeBilling;
+  services.CollectionStarter = SampleCollectionButton;
 
   if (!requireOptionalNativeModule('ExpoTextExtractor')) {
     services.textRecognizer = fixedTextRecognizer;

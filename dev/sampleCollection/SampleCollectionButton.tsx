@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { useCommand } from '@/features/forms/useCommand';
+import { useCatalogDate } from '@/features/sync/hooks/useSyncState';
+
+import { loadSampleCollection } from './loadSampleCollection';
+
+/** Hidden until the catalog, which the sample refers to, has been downloaded. */
+export function SampleCollectionButton(): ReactElement | null {
+  const hasCatalog = useCatalogDate() !== null;
+  const { run, isPending } = useCommand(loadSampleCollection, { isSingleUse: true });
+  if (!hasCatalog) return null;
+  return (
+    <Button
+      label="Load a sample collection"
+      variant="plain"
+      loading={isPending}
+      onPress={() => run()}
+    />
+  );
+}
