@@ -1,0 +1,1 @@
+"""The development server: a sample catalog, simulated markets and a stand-in app store."""
