@@ -11,7 +11,15 @@ export type SetStatus = 'upcoming' | 'available' | 'retiring' | 'retired';
 export type SetCategory = 'set' | 'collectible' | 'bundle' | 'book' | 'gear' | 'placeholder';
 export type PriceSource = 'marketA' | 'marketB' | 'auctions' | 'model';
 export type Tier = 'A' | 'B' | 'C' | 'D';
-export type ScoreFactor = 'retirement' | 'growth' | 'demand' | 'supply' | 'theme' | 'pieceValue';
+export const SCORE_FACTORS = [
+  'retirement',
+  'growth',
+  'demand',
+  'supply',
+  'theme',
+  'pieceValue',
+] as const;
+export type ScoreFactor = (typeof SCORE_FACTORS)[number];
 
 export interface ItemRef {
   kind: ItemKind;

@@ -130,10 +130,10 @@ export function buildPortfolioHistory(inputs: PortfolioHistoryInputs): Portfolio
   return [...pastSamples, { date: today, valueCents, investedCents: costCents }];
 }
 
-/** The earliest purchase date, and at least a month ago. An undated item counts as a year old. */
+/** The earliest purchase date, or `today` if there is none. An undated item counts as a year old. */
 export function getCollectionStart(portfolio: Portfolio, today: CalendarDate): CalendarDate {
   const yearAgo = addCalendarDays(today, -365);
   return portfolio.holdings
     .map(({ ownedItem }) => ownedItem.purchaseDate ?? yearAgo)
-    .reduce((earliest, date) => (date < earliest ? date : earliest), addCalendarDays(today, -30));
+    .reduce((earliest, date) => (date < earliest ? date : earliest), today);
 }

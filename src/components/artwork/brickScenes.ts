@@ -67,6 +67,8 @@ const LARGE_STACKS: NonEmptyArray<readonly [Placement, Placement, Placement]> = 
   ],
 ];
 
+const TOWER_PITCH = 2.25;
+
 export const BRICK_SCENES = {
   stack: [
     placeBrick([0, 0, 0, 4, 4], blue),
@@ -79,7 +81,18 @@ export const BRICK_SCENES = {
     placeBrick([4, 1, 0, 1, 2], red),
     placeBrick([1.5, 3.2, 0, 2, 2], yellow),
   ],
-  /** Three rising steps, like a bar chart: the app's mark. */
+  /** Four rising towers, like a bar chart. */
+  growth: [
+    [white],
+    [red, red],
+    [green, teal, green],
+    [yellow, orange, yellow, orange, yellow],
+  ].flatMap((colors, index) =>
+    colors.map((color, level) =>
+      placeBrick([index * TOWER_PITCH, -index * TOWER_PITCH, level, 2, 2], color),
+    ),
+  ),
+  /** Three rising steps: the app's mark. */
   logo: [
     placeBrick([0, 0, 0, 2, 3], white),
     placeBrick([0, 0, 1, 2, 2], red),

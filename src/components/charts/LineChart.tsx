@@ -4,21 +4,22 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { useLayoutWidth } from '@/components/ui/useLayoutWidth';
+import { fromEpochDay } from '@/domain/dates';
 import type { Currency } from '@/domain/money';
-import { formatMoney } from '@/i18n/format';
+import { formatDate, formatMoney } from '@/i18n/format';
 import { useTheme } from '@/theme';
 
 import { ChartAxes, DATE_AXIS_HEIGHT } from './ChartAxes';
 import { ChartPlaceholder } from './ChartPlaceholder';
 import { ChartScrubber } from './ChartScrubber';
 import { traceArea } from './geometry';
-import { layOutChart, listChartDays, type ChartData } from './lineChartLayout';
+import { layOutChart, listChartDays, type ChartData, type ChartSeries } from './lineChartLayout';
 import { SeriesLine } from './SeriesLine';
 
 type Props = ChartData & {
   currency: Currency;
-  /** What the chart shows, in a sentence with its key figures. */
-  accessibilityLabel: string;
+  /** Replaces the default, which gives the first and last figure of each series. */
+  accessibilityLabel?: string;
   height?: number;
   /** Replaces the default text for a chart of fewer than two days. */
   placeholder?: string;
@@ -44,6 +45,19 @@ export function LineChart({
     return <ChartPlaceholder height={height} message={message} pointTone={pointTone} />;
   }
 
+  function describeSeries({ label, points }: ChartSeries): string {
+    const [first] = points;
+    const last = points.at(-1);
+    if (!first || !last) return '';
+    return t('common.chart.series', {
+      label,
+      start: formatMoney(first.cents, currency),
+      startDate: formatDate(fromEpochDay(first.day), 'long'),
+      end: formatMoney(last.cents, currency),
+      endDate: formatDate(fromEpochDay(last.day), 'long'),
+    });
+  }
+
   const layout = layOutChart(data, { width, height: height - DATE_AXIS_HEIGHT }, (cents) =>
     formatMoney(cents, currency, { isRounded: true }),
   );
@@ -53,7 +67,7 @@ export function LineChart({
     <View
       accessible
       accessibilityRole="image"
-      accessibilityLabel={accessibilityLabel}
+      accessibilityLabel={accessibilityLabel ?? data.series.map(describeSeries).join(' ').trim()}
       onLayout={handleLayout}
       style={{ height }}
     >

@@ -1,11 +1,11 @@
 import type { EpochDay } from '@/domain/dates';
 import type { Cents } from '@/domain/money';
+import type { ChartPoint } from '@/domain/priceChart';
 import type { Tone } from '@/theme';
 
 import { createScale, getExtent, type Interval, type Scale } from './geometry';
 import { getValueTicks } from './ticks';
 
-export type ChartPoint = { day: EpochDay; cents: Cents };
 export type BandPoint = { day: EpochDay; lowCents: Cents; highCents: Cents };
 
 export type ChartSeries = {

@@ -5,6 +5,10 @@ import { createStyles } from '@/theme';
 
 export type SegmentPosition = { isFirst?: boolean; isLast?: boolean };
 
+export function getSegmentPosition(index: number, rowCount: number): SegmentPosition {
+  return { isFirst: index === 0, isLast: index === rowCount - 1 };
+}
+
 /** One row's share of a card, so that the rows of a virtualised list read as a single card. */
 export function CardSegment({
   isFirst,

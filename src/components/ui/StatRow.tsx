@@ -1,4 +1,5 @@
 import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { createStyles, useTheme, type Tone } from '@/theme';
@@ -8,10 +9,12 @@ import { useFittedFontSize } from './useFittedFontSize';
 
 export type Stat = {
   label: string;
-  value: string;
+  /** Null shows a dash for an unknown figure. */
+  value: string | null;
   tone?: Tone;
   /** A small line under the value, such as "Estimated". */
   caption?: string;
+  captionTone?: Tone;
   /** Drawn before the label, such as a chart's legend key. */
   marker?: ReactNode;
 };
@@ -21,10 +24,11 @@ type Props = { stats: readonly Stat[]; size?: 'regular' | 'large' };
 /** Two or three labelled figures. They shrink together until the longest fits its column. */
 export function StatRow({ stats, size = 'regular' }: Props): ReactElement {
   const styles = useStyles();
+  const { t } = useTranslation();
   const variant = size === 'large' ? 'sectionTitle' : 'heading';
   // Words can wrap, so only the longest unbroken run limits the size.
   const longestWord = stats
-    .flatMap(({ value }) => value.split(' '))
+    .flatMap(({ value }) => value?.split(' ') ?? [])
     .reduce((longest, word) => (word.length > longest.length ? word : longest), '');
   const [fontSize, handleColumnLayout] = useFittedFontSize(
     longestWord,
@@ -33,7 +37,7 @@ export function StatRow({ stats, size = 'regular' }: Props): ReactElement {
 
   return (
     <View style={styles.row}>
-      {stats.map(({ label, value, tone, caption, marker }, index) => (
+      {stats.map(({ label, value, tone, caption, captionTone, marker }, index) => (
         <Fragment key={label}>
           {index > 0 && <View style={styles.divider} />}
           <View
@@ -49,14 +53,18 @@ export function StatRow({ stats, size = 'regular' }: Props): ReactElement {
             </View>
             <Typography
               variant={variant}
-              tone={tone}
+              tone={value === null ? 'secondary' : tone}
+              accessibilityLabel={value === null ? t('common.unknown') : undefined}
               allowFontScaling={false}
               style={{ fontSize, lineHeight: fontSize * 1.35 }}
             >
-              {value}
+              {value ?? '–'}
             </Typography>
             {!!caption && (
-              <Typography variant="footnote" tone="secondary">
+              <Typography
+                variant={captionTone ? 'captionStrong' : 'footnote'}
+                tone={captionTone ?? 'secondary'}
+              >
                 {caption}
               </Typography>
             )}

@@ -5,7 +5,7 @@ import { type CalendarDate, getToday } from '@/domain/dates';
 
 const CLOCK_POLL_INTERVAL_MS = 60_000;
 
-function subscribeToClock(onChange: () => void): () => void {
+export function subscribeToClock(onChange: () => void): () => void {
   const timer = setInterval(onChange, CLOCK_POLL_INTERVAL_MS);
   const subscription = AppState.addEventListener('change', onChange);
   return () => {

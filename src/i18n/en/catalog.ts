@@ -1,1 +1,97 @@
-export const catalog = {} as const;
+export const catalog = {
+  gain: {
+    thisWeek: '{{change}} this week',
+    period: '{{change}}, {{start}} to {{end}}',
+  },
+  search: {
+    title: 'Search',
+    kind: { set: 'Sets', minifig: 'Minifigures' },
+    placeholder: { set: 'Name, number or theme', minifig: 'Name, number or series' },
+    suggestionsTitle: 'Try a search',
+    suggestions: {
+      set: [
+        'Star Wars',
+        'Icons',
+        'Ideas',
+        'Technic',
+        'Harry Potter',
+        'Ninjago',
+        'Architecture',
+        'City',
+      ],
+      minifig: [
+        'Darth Vader',
+        'Boba Fett',
+        'Batman',
+        'Hermione',
+        'Spider-Man',
+        'Gandalf',
+        'Lloyd',
+        'Astronaut',
+      ],
+    },
+    noResultsTitle: 'No matches',
+    noResults: 'Nothing matches “{{query}}”. Try fewer words, or the number on the box.',
+    owned: 'Owned',
+  },
+  detail: {
+    pieceCount_one: '{{count, number}} piece',
+    pieceCount_other: '{{count, number}} pieces',
+    datedStatus: {
+      upcoming: 'Coming {{date}}',
+      retiring: 'Retiring {{date}}',
+      retired: 'Retired {{date}}',
+    },
+    withdrawn: 'This set has left the catalog, so its prices are no longer updated.',
+    unknownTitle: 'Set not found',
+    unknownMessage: 'The catalog on this phone has no set {{setNumber}}.',
+    searchCatalog: 'Search the catalog',
+    profitCheck: 'Profit check',
+    addToCollection: 'Add to collection',
+    minifigs: 'Minifigures · {{count, number}}',
+    exclusive: 'Exclusive',
+  },
+  price: {
+    converted: 'Converted',
+    neverSold: 'No sales recorded yet',
+    tooFewInRange: 'Too few prices in this period to draw a line',
+  },
+  score: {
+    title: 'Brick Score',
+    label: 'Brick Score {{score}} of 100',
+    howItWorks: 'How it works',
+    confidence: 'Confidence',
+    trend: '90-day trend',
+    outOf100: '{{score}} of 100',
+    factors: {
+      retirement: 'Retirement',
+      growth: 'Growth',
+      demand: 'Demand',
+      supply: 'Supply',
+      theme: 'Theme',
+      pieceValue: 'Piece value',
+    },
+    sheetTitle: 'How the Brick Score works',
+    introduction:
+      'The score ranks a set’s prospects from 0 to 100. It blends six factors, and those that best foretold past price rises count the most.',
+    explanations: {
+      retirement:
+        'Where the set is in its life. Prices tend to climb fastest in the first years off the shelves.',
+      growth: 'How its price has moved so far, and what followed for sets that moved the same way.',
+      demand: 'How many collectors want it, against how many already own it.',
+      supply: 'How hard it is to find. Fewer copies around means a higher score.',
+      theme: 'How other sets of its theme have done.',
+      pieceValue: 'How many pieces you get for the money.',
+    },
+    confidenceExplanation:
+      'How far the price can be trusted, from 0 to 100. It rises with more sales, newer sales and markets that agree.',
+    disclaimer: 'The score is a guide drawn from past prices, not financial advice.',
+  },
+  prediction: {
+    title: '2-year prediction',
+    price: { new: 'New in 2 years', used: 'Used in 2 years' },
+    note: 'An estimate from how similar sets have done. Prices can fall as well as rise.',
+    comparables: 'Comparable retired sets',
+    againstRetail: '{{change}} on retail',
+  },
+} as const;

@@ -10,6 +10,7 @@ export const common = {
   seeAll: 'See all',
   tryAgain: 'Try again',
   undo: 'Undo',
+  unknown: 'Unknown',
   loading: 'Loading',
   errorTitle: 'Something went wrong',
   clearSearch: 'Clear search',
@@ -19,6 +20,7 @@ export const common = {
   changeCurrency: 'Change currency, now {{currency}}',
   chart: {
     empty: 'No history to draw yet',
+    series: '{{label}} went from {{start}} on {{startDate}} to {{end}} on {{endDate}}.',
     outOf100: 'of 100',
     range: 'Chart period',
     singlePoint: 'The line starts here and grows with each new price',

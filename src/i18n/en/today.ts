@@ -1,1 +1,39 @@
-export const today = {} as const;
+export const today = {
+  openSearch: 'Search',
+  openSettings: 'Settings',
+  value: {
+    title: 'Collection value',
+    change: '{{amount}} ({{percent}}%) {{day}}',
+    noChange: 'No change {{day}}',
+    series: 'Value',
+    invested: 'Invested',
+    profit: 'Profit',
+    sets: 'Sets',
+    firstDay: 'Your chart starts today and grows from here',
+    estimated_one: '{{count, number}} item has an estimated price',
+    estimated_other: '{{count, number}} items have estimated prices',
+    unpriced_one: '{{count, number}} item has no price yet',
+    unpriced_other: '{{count, number}} items have no price yet',
+  },
+  changeDay: { today: 'today', date: 'on {{date}}' },
+  unknownCost: {
+    title: 'Add prices paid',
+    message_one: '{{count, number}} item is left out of your profit',
+    message_other: '{{count, number}} items are left out of your profit',
+  },
+  empty: {
+    title: 'No sets yet',
+    message: 'Scan a box or bring your list from another site to see what it is worth.',
+    scan: 'Scan a set',
+    import: 'Import a collection',
+  },
+  movers: {
+    title: 'Top movers',
+    allTitle: 'Movers',
+    summary: '{{count, number}} of your sets changed in price {{day}}',
+    noneTitle: 'No movers',
+    none: 'None of your sets changed in price {{day}}.',
+  },
+  mostValuable: 'Most valuable',
+  setOfDay: 'Set of the Day',
+} as const;

@@ -1,6 +1,77 @@
-import type { ReactElement } from 'react';
+import { getLocales } from 'expo-localization';
+import { Redirect, router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-// SLOT
-export function OnboardingScreen(): ReactElement | null {
-  return null;
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { LabeledField } from '@/components/ui/LabeledField';
+import { Screen } from '@/components/ui/Screen';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { CURRENCIES } from '@/domain/money';
+import { useCommand } from '@/features/forms/useCommand';
+import { useSetting } from '@/features/settings/hooks/useSetting';
+import { saveSettings } from '@/features/settings/services/saveSettings';
+import { SyncStatus } from '@/features/sync/components/SyncStatus';
+
+import { getDefaultCurrency } from '../getDefaultCurrency';
+import { BenefitList } from './BenefitList';
+import { WelcomeCard } from './WelcomeCard';
+
+const CURRENCY_OPTIONS = CURRENCIES.map((code) => ({ value: code, label: code }));
+
+export function OnboardingScreen(): ReactElement {
+  const { t } = useTranslation();
+  // Read once: finishing here navigates by itself, and a redirect would replace that route.
+  const [wasOnboarded] = useState(useSetting('isOnboarded'));
+  const [currency, setCurrency] = useState(() => getDefaultCurrency(getLocales()));
+
+  const completion = useCommand<'/import' | '/restore' | null>(
+    (runtime) => saveSettings(runtime, { currency, isOnboarded: true }),
+    {
+      isSingleUse: true,
+      onSuccess: (_result, nextPath) => {
+        router.replace('/');
+        if (nextPath) router.push(nextPath);
+      },
+    },
+  );
+
+  if (wasOnboarded) return <Redirect href="/" />;
+
+  return (
+    <Screen
+      footer={
+        <>
+          <LabeledField
+            label={t('onboarding.chosenCurrency', { name: t(`terms.currency.${currency}`) })}
+          >
+            <SegmentedControl
+              options={CURRENCY_OPTIONS}
+              value={currency}
+              onChange={setCurrency}
+              accessibilityLabel={t('onboarding.currencyLabel')}
+            />
+          </LabeledField>
+          <ButtonRow>
+            <Button
+              label={t('onboarding.import')}
+              variant="secondary"
+              onPress={() => completion.run('/import')}
+            />
+            <Button label={t('onboarding.startEmpty')} onPress={() => completion.run(null)} />
+          </ButtonRow>
+          <Button
+            label={t('onboarding.restore')}
+            variant="plain"
+            onPress={() => completion.run('/restore')}
+          />
+        </>
+      }
+    >
+      <WelcomeCard />
+      <SyncStatus />
+      <BenefitList />
+    </Screen>
+  );
 }

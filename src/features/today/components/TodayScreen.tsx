@@ -1,6 +1,71 @@
+import { router } from 'expo-router';
+import Search from 'lucide-react-native/icons/search';
+import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-// SLOT
-export function TodayScreen(): ReactElement | null {
-  return null;
+import { CardSkeleton } from '@/components/ui/CardSkeleton';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListSkeleton } from '@/components/ui/ListSkeleton';
+import { Screen } from '@/components/ui/Screen';
+import { TabHeader } from '@/components/ui/TabHeader';
+import { StreakPill } from '@/features/achievements/components/StreakPill';
+import { useToday } from '@/features/calendar/useToday';
+import { SimulatedPricesNote } from '@/features/catalog/components/SimulatedPricesNote';
+import { usePortfolio } from '@/features/collection/hooks/usePortfolio';
+import { SyncStatus } from '@/features/sync/components/SyncStatus';
+import { useManualRefresh } from '@/features/sync/hooks/useManualRefresh';
+import { formatDate } from '@/i18n/format';
+
+import { TodayContent } from './TodayContent';
+
+export function TodayScreen(): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const portfolio = usePortfolio();
+  const { isRefreshing, onRefresh } = useManualRefresh();
+
+  function renderContent(): ReactElement {
+    if (portfolio.data) return <TodayContent portfolio={portfolio.data} />;
+    if (portfolio.isError) return <ErrorState onRetry={portfolio.refetch} />;
+    return (
+      <>
+        <CardSkeleton height={260} />
+        <ListSkeleton rowCount={3} />
+      </>
+    );
+  }
+
+  return (
+    <Screen
+      refreshing={isRefreshing}
+      onRefresh={onRefresh}
+      header={
+        <TabHeader
+          title={t('navigation.today')}
+          overline={formatDate(today, 'weekday')}
+          actions={
+            <>
+              <StreakPill />
+              <IconButton
+                icon={Search}
+                label={t('today.openSearch')}
+                onPress={() => router.push('/search')}
+              />
+              <IconButton
+                icon={Settings}
+                label={t('today.openSettings')}
+                onPress={() => router.push('/settings')}
+              />
+            </>
+          }
+        />
+      }
+    >
+      <SyncStatus />
+      {renderContent()}
+      <SimulatedPricesNote />
+    </Screen>
+  );
 }

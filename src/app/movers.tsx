@@ -1,0 +1,1 @@
+export { MoversScreen as default } from '@/features/today/components/MoversScreen';

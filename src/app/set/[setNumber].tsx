@@ -1,0 +1,1 @@
+export { SetDetailScreen as default } from '@/features/catalog/components/SetDetailScreen';

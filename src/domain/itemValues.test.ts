@@ -1,0 +1,28 @@
+import { buildCatalogSet, buildOwnedItem, USD_EXCHANGE } from '@test/factories';
+
+import { rankItemsByValue } from './itemValues';
+import { valueHolding } from './portfolio';
+
+function buildHolding(listing, ownedItem = {}) {
+  return valueHolding(
+    { ownedItem: buildOwnedItem(ownedItem), catalogItem: buildCatalogSet(listing) },
+    USD_EXCHANGE,
+  );
+}
+
+test('copies of one set in several conditions rank by their total', () => {
+  const holdings = [
+    buildHolding({ setNumber: '1', newPrice: 400 }),
+    buildHolding({ setNumber: '2', newPrice: 250 }),
+    buildHolding({ setNumber: '2', usedPrice: 100 }, { condition: 'built', quantity: 2 }),
+  ];
+
+  expect(rankItemsByValue(holdings)).toMatchObject([
+    { item: { refId: '2' }, quantity: 3, valueCents: 45_000 },
+    { item: { refId: '1' }, quantity: 1, valueCents: 40_000 },
+  ]);
+});
+
+test('an item without a price is left out', () => {
+  expect(rankItemsByValue([buildHolding({ newPrice: null })])).toEqual([]);
+});

@@ -1,0 +1,102 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+
+import { ScoreRing } from '@/components/charts/ScoreRing';
+import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { StatRow } from '@/components/ui/StatRow';
+import { Typography } from '@/components/ui/Typography';
+import { useIsCompact } from '@/components/ui/useIsCompact';
+import { SCORE_FACTORS, type Valuation } from '@/domain/catalog';
+import { formatPercentChange } from '@/i18n/format';
+import { createStyles, getChangeTone, MAX_FONT_SCALE } from '@/theme';
+
+import { ScoreExplanationSheet } from './ScoreExplanationSheet';
+
+const FACTOR_NAME_WIDTH = 76;
+const FACTOR_SCORE_WIDTH = 26;
+
+export function BrickScoreCard({ valuation }: { valuation: Valuation }): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const isCompact = useIsCompact();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const [isExplaining, setIsExplaining] = useState(false);
+  const { brickScore, factors, confidence, trend90 } = valuation;
+
+  return (
+    <Card>
+      <SectionHeader
+        variant="card"
+        title={t('catalog.score.title')}
+        action={{ label: t('catalog.score.howItWorks'), onPress: () => setIsExplaining(true) }}
+      />
+      <View style={[styles.body, !isCompact && styles.sideBySide]}>
+        <ScoreRing
+          score={brickScore}
+          accessibilityLabel={t('catalog.score.label', { score: brickScore })}
+        />
+        <View style={styles.factors}>
+          {SCORE_FACTORS.map((factor) => {
+            const name = t(`catalog.score.factors.${factor}`);
+            return (
+              <View
+                key={factor}
+                accessible
+                accessibilityLabel={`${name} ${factors[factor]}`}
+                style={styles.factor}
+              >
+                <Typography
+                  variant="caption"
+                  tone="secondary"
+                  style={{ width: FACTOR_NAME_WIDTH * fontScale }}
+                >
+                  {name}
+                </Typography>
+                <ProgressBar
+                  progress={factors[factor] / 100}
+                  accessibilityLabel={name}
+                  style={styles.bar}
+                />
+                <Typography
+                  variant="captionStrong"
+                  align="right"
+                  tabular
+                  style={{ width: FACTOR_SCORE_WIDTH * fontScale }}
+                >
+                  {factors[factor]}
+                </Typography>
+              </View>
+            );
+          })}
+        </View>
+      </View>
+      <Divider />
+      <StatRow
+        stats={[
+          {
+            label: t('catalog.score.confidence'),
+            value: t('catalog.score.outOf100', { score: confidence }),
+          },
+          {
+            label: t('catalog.score.trend'),
+            value: trend90 === null ? null : formatPercentChange(trend90),
+            tone: getChangeTone(trend90),
+          },
+        ]}
+      />
+      <ScoreExplanationSheet visible={isExplaining} onClose={() => setIsExplaining(false)} />
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  body: { alignItems: 'center', gap: spacing.lg },
+  sideBySide: { flexDirection: 'row' },
+  factors: { flexGrow: 1, alignSelf: 'stretch', gap: spacing.xs },
+  factor: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  bar: { flex: 1 },
+}));

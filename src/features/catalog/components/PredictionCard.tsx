@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CardSegment } from '@/components/ui/CardSegment';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { StatRow } from '@/components/ui/StatRow';
+import { Typography } from '@/components/ui/Typography';
+import { PRICE_TYPES, type CatalogSet } from '@/domain/catalog';
+import { getPercentChange } from '@/domain/money';
+import { getPrediction24, getUnitPrice } from '@/domain/prices';
+import { useExchange } from '@/features/sync/hooks/useExchange';
+import { formatMoney, formatPercentChange } from '@/i18n/format';
+import { createStyles, getChangeTone } from '@/theme';
+
+import { ComparableRow } from './ComparableRow';
+import { useCatalogSets } from '../hooks/useCatalogSets';
+
+export function PredictionCard({
+  set,
+  comparableNumbers,
+}: {
+  set: CatalogSet;
+  comparableNumbers: string[];
+}): ReactElement | null {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const exchange = useExchange();
+  const { data: comparables = [] } = useCatalogSets(comparableNumbers);
+
+  const stats = PRICE_TYPES.flatMap((priceType) => {
+    const predictedCents = getPrediction24(set, priceType, exchange);
+    if (predictedCents === null) return [];
+    const price = getUnitPrice(set, priceType, exchange);
+    const percent = price && getPercentChange(price.cents, predictedCents);
+    return {
+      label: t(`catalog.prediction.price.${priceType}`),
+      value: formatMoney(predictedCents, exchange.currency),
+      caption: percent === null ? undefined : formatPercentChange(percent),
+      captionTone: getChangeTone(percent),
+    };
+  });
+  if (stats.length === 0) return null;
+
+  return (
+    <View>
+      <CardSegment isFirst isLast={comparables.length === 0}>
+        <View style={styles.summary}>
+          <SectionHeader variant="card" title={t('catalog.prediction.title')} />
+          <StatRow stats={stats} size="large" />
+          <Typography variant="footnote" tone="secondary">
+            {t('catalog.prediction.note')}
+          </Typography>
+        </View>
+        {comparables.length > 0 && (
+          <Typography variant="captionStrong" accessibilityRole="header" style={styles.listTitle}>
+            {t('catalog.prediction.comparables')}
+          </Typography>
+        )}
+      </CardSegment>
+      {comparables.map((comparable, index) => (
+        <ComparableRow
+          key={comparable.refId}
+          set={comparable}
+          isLast={index === comparables.length - 1}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  summary: { gap: spacing.md, padding: spacing.lg },
+  listTitle: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+}));

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LegendKey } from '@/components/charts/LegendKey';
+import { Banner } from '@/components/ui/Banner';
+import { Card } from '@/components/ui/Card';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { StatRow } from '@/components/ui/StatRow';
+import { PRICE_TYPES, type CatalogSet } from '@/domain/catalog';
+import { getRetailPrice, getUnitPrice } from '@/domain/prices';
+import { useToday } from '@/features/calendar/useToday';
+import { useExchange } from '@/features/sync/hooks/useExchange';
+import { formatMoney } from '@/i18n/format';
+
+import { usePriceHistories } from '../hooks/usePriceHistories';
+import { formatPriceStatus } from '../marketLabels';
+import { PRICE_LINES, PriceChart } from './PriceChart';
+
+export function PriceCard({ set }: { set: CatalogSet }): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const exchange = useExchange();
+  const { data: histories, isError, refetch } = usePriceHistories([set.refId]);
+
+  const marketStats = PRICE_TYPES.map((priceType) => {
+    const price = getUnitPrice(set, priceType, exchange);
+    return {
+      label: t(`terms.priceType.${priceType}`),
+      value: price && formatMoney(price.cents, exchange.currency),
+      caption: formatPriceStatus(price, today),
+      marker: <LegendKey {...PRICE_LINES[priceType]} />,
+    };
+  });
+  const retailCents = getRetailPrice(set, exchange);
+  const isRetailConverted = retailCents !== null && !(exchange.currency in set.retailPrices);
+  const retailStat = {
+    label: t('terms.retail'),
+    value: retailCents === null ? null : formatMoney(retailCents, exchange.currency),
+    caption: isRetailConverted ? t('catalog.price.converted') : undefined,
+  };
+
+  function renderChart(): ReactElement {
+    if (histories) return <PriceChart set={set} history={histories.get(set.refId)} />;
+    if (!isError) return <Skeleton height={206} radius={14} />;
+    return (
+      <Banner
+        variant="error"
+        message={t('terms.readFailed')}
+        action={{ label: t('common.tryAgain'), onPress: refetch }}
+      />
+    );
+  }
+
+  return (
+    <Card>
+      <StatRow stats={[...marketStats, retailStat]} />
+      {renderChart()}
+    </Card>
+  );
+}

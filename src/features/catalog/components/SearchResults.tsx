@@ -1,0 +1,72 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BrickIllustration } from '@/components/artwork/BrickIllustration';
+import { Badge } from '@/components/ui/Badge';
+import { getSegmentPosition } from '@/components/ui/CardSegment';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { ListSkeleton } from '@/components/ui/ListSkeleton';
+import { useScrollContentStyle } from '@/components/ui/useScrollContentStyle';
+import { getItemKey, type CatalogItem, type ItemKind } from '@/domain/catalog';
+import { usePortfolio } from '@/features/collection/hooks/usePortfolio';
+
+import { useCatalogSearch } from '../hooks/useCatalogSearch';
+import { joinFacts } from '../itemLabels';
+import { CatalogItemRow } from './CatalogItemRow';
+
+export function SearchResults({ kind, query }: { kind: ItemKind; query: string }): ReactElement {
+  const { t } = useTranslation();
+  const contentStyle = useScrollContentStyle();
+  const list = useRef<FlashListRef<CatalogItem>>(null);
+  const { data: items = [], isPending, isError, refetch } = useCatalogSearch(kind, query);
+  const holdings = usePortfolio().data?.unsoldHoldings;
+  const ownedItemKeys = useMemo(
+    () => new Set(holdings?.map(({ ownedItem }) => getItemKey(ownedItem))),
+    [holdings],
+  );
+
+  useEffect(() => {
+    list.current?.scrollToTop();
+  }, [query]);
+
+  function renderPlaceholder(): ReactElement {
+    if (isError) return <ErrorState onRetry={refetch} />;
+    if (isPending) return <ListSkeleton />;
+    return (
+      <EmptyState
+        artwork={<BrickIllustration scene="scattered" />}
+        title={t('catalog.search.noResultsTitle')}
+        message={t('catalog.search.noResults', { query: query.trim() })}
+      />
+    );
+  }
+
+  return (
+    <FlashList
+      ref={list}
+      data={items}
+      keyExtractor={getItemKey}
+      renderItem={({ item, index }) => (
+        <CatalogItemRow
+          item={item}
+          {...(item.kind === 'set' && {
+            subtitle: joinFacts([item.refId, item.theme, String(item.year)]),
+          })}
+          extra={
+            ownedItemKeys.has(getItemKey(item)) && (
+              <Badge label={t('catalog.search.owned')} tone="accent" size="small" />
+            )
+          }
+          {...getSegmentPosition(index, items.length)}
+        />
+      )}
+      contentContainerStyle={contentStyle}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListEmptyComponent={renderPlaceholder()}
+    />
+  );
+}

@@ -1,0 +1,72 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Screen } from '@/components/ui/Screen';
+import { StackHeader } from '@/components/ui/StackHeader';
+import type { CatalogSet } from '@/domain/catalog';
+import { OwnedCopies } from '@/features/collection/components/OwnedCopies';
+import { SetAnalystPanels } from '@/features/investor/components/SetAnalystPanels';
+import { getAddItemHref, getProfitCheckHref } from '@/features/navigation/routes';
+import { SyncStatus } from '@/features/sync/components/SyncStatus';
+import { useManualRefresh } from '@/features/sync/hooks/useManualRefresh';
+import { WishButton } from '@/features/wishlists/components/WishButton';
+
+import { BrickScoreCard } from './BrickScoreCard';
+import { PredictionCard } from './PredictionCard';
+import { PriceCard } from './PriceCard';
+import { SetMinifigs } from './SetMinifigs';
+import { SET_PICTURE_HEIGHT, SetSummary } from './SetSummary';
+import { SimulatedPricesNote } from './SimulatedPricesNote';
+
+/** The scroll offset at which the set's name has passed under the header. */
+const NAME_SCROLL_OFFSET = SET_PICTURE_HEIGHT + 40;
+
+export function SetDetail({ set }: { set: CatalogSet }): ReactElement {
+  const { t } = useTranslation();
+  const { isRefreshing, onRefresh } = useManualRefresh();
+  const [isNameHidden, setIsNameHidden] = useState(false);
+
+  return (
+    <Screen
+      refreshing={isRefreshing}
+      onRefresh={onRefresh}
+      onScroll={({ nativeEvent }) =>
+        setIsNameHidden(nativeEvent.contentOffset.y > NAME_SCROLL_OFFSET)
+      }
+      header={
+        <StackHeader
+          title={isNameHidden ? set.name : set.refId}
+          actions={<WishButton item={set} />}
+        />
+      }
+      footer={
+        <ButtonRow>
+          <Button
+            label={t('catalog.detail.profitCheck')}
+            variant="secondary"
+            onPress={() => router.push(getProfitCheckHref(set.refId))}
+          />
+          <Button
+            label={t('catalog.detail.addToCollection')}
+            onPress={() => router.push(getAddItemHref(set))}
+          />
+        </ButtonRow>
+      }
+    >
+      <SetSummary set={set} />
+      <SyncStatus />
+      {set.isWithdrawn && <Banner variant="warning" message={t('catalog.detail.withdrawn')} />}
+      <PriceCard set={set} />
+      {set.valuation && <BrickScoreCard valuation={set.valuation} />}
+      {set.valuation && <PredictionCard set={set} comparableNumbers={set.valuation.comparables} />}
+      <SetAnalystPanels set={set} />
+      <OwnedCopies item={set} />
+      <SetMinifigs setNumber={set.refId} />
+      <SimulatedPricesNote />
+    </Screen>
+  );
+}

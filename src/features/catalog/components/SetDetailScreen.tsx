@@ -1,0 +1,58 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Search from 'lucide-react-native/icons/search';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BrickIllustration } from '@/components/artwork/BrickIllustration';
+import { CardSkeleton } from '@/components/ui/CardSkeleton';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { Screen } from '@/components/ui/Screen';
+import { StackHeader } from '@/components/ui/StackHeader';
+import { normalizeSetNumber } from '@/domain/catalog';
+import { OwnedCopies } from '@/features/collection/components/OwnedCopies';
+import { SyncStatus } from '@/features/sync/components/SyncStatus';
+
+import { SetDetail } from './SetDetail';
+import { useCatalogItem } from '../hooks/useCatalogItem';
+
+export function SetDetailScreen(): ReactElement {
+  const { t } = useTranslation();
+  const setNumber = normalizeSetNumber(useLocalSearchParams<{ setNumber: string }>().setNumber);
+  const { data: set, isPending, isError, refetch } = useCatalogItem('set', setNumber);
+  if (set) return <SetDetail set={set} />;
+
+  function renderPlaceholder(): ReactElement {
+    if (isError) return <ErrorState onRetry={refetch} />;
+    if (isPending) {
+      return (
+        <>
+          <CardSkeleton height={170} />
+          <CardSkeleton height={260} />
+        </>
+      );
+    }
+    return (
+      <>
+        <EmptyState
+          artwork={<BrickIllustration scene="scattered" />}
+          title={t('catalog.detail.unknownTitle')}
+          message={t('catalog.detail.unknownMessage', { setNumber })}
+          action={{
+            label: t('catalog.detail.searchCatalog'),
+            icon: Search,
+            onPress: () => router.replace('/search'),
+          }}
+        />
+        <OwnedCopies item={{ kind: 'set', refId: setNumber }} />
+      </>
+    );
+  }
+
+  return (
+    <Screen header={<StackHeader title={setNumber} />}>
+      <SyncStatus />
+      {renderPlaceholder()}
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import type { CatalogSet } from '@/domain/catalog';
+import { countDaysBetween, type CalendarDate } from '@/domain/dates';
+import type { PriceGain } from '@/domain/highlights';
+import { isLivePrice, type UnitPrice } from '@/domain/prices';
+import { i18n } from '@/i18n';
+import { formatDate, formatPercentChange } from '@/i18n/format';
+
+const DAYS_PER_WEEK = 7;
+const MAX_RECENT_PERIOD_DAYS = 90;
+
+/** "Live price", "Last price, 22 Feb 2025", "Estimated" or "No price yet". */
+export function formatPriceStatus(price: UnitPrice | null, today: CalendarDate): string {
+  if (!price) return i18n.t('terms.noPrice');
+  if (price.isEstimated || !price.date) return i18n.t('terms.estimated');
+  if (isLivePrice(price, today)) return i18n.t('terms.livePrice');
+  return i18n.t('terms.lastPrice', { date: formatDate(price.date) });
+}
+
+/** "Retired Dec 2023", or the bare status if its date is unknown. */
+export function formatSetStatus({ status, launchDate, exitDate }: CatalogSet): string {
+  const date = status === 'upcoming' ? launchDate : exitDate;
+  if (status === 'available' || !date) return i18n.t(`terms.status.${status}`);
+  return i18n.t(`catalog.detail.datedStatus.${status}`, { date: formatDate(date, 'monthYear') });
+}
+
+/** "+6.2% this week", or the gain with its own period if that is not the week up to now. */
+export function formatGain(
+  { percent, startDate, endDate }: PriceGain,
+  today: CalendarDate,
+): string {
+  const change = formatPercentChange(percent);
+  const startAgeDays = countDaysBetween(startDate, today);
+  // The device's day can be one ahead of the server's.
+  if (startAgeDays <= DAYS_PER_WEEK + 1) return i18n.t('catalog.gain.thisWeek', { change });
+
+  const style = startAgeDays <= MAX_RECENT_PERIOD_DAYS ? 'dayMonth' : 'monthYear';
+  return i18n.t('catalog.gain.period', {
+    change,
+    start: formatDate(startDate, style),
+    end: formatDate(endDate, style),
+  });
+}

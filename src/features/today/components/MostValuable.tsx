@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getSegmentPosition } from '@/components/ui/CardSegment';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { rankItemsByValue } from '@/domain/itemValues';
+import type { ValuedHolding } from '@/domain/portfolio';
+import { CatalogItemRow } from '@/features/catalog/components/CatalogItemRow';
+import { useExchange } from '@/features/sync/hooks/useExchange';
+import { formatMoney } from '@/i18n/format';
+
+const ROW_COUNT = 3;
+
+export function MostValuable({ holdings }: { holdings: ValuedHolding[] }): ReactElement | null {
+  const { t } = useTranslation();
+  const { currency } = useExchange();
+  const topItems = useMemo(() => rankItemsByValue(holdings).slice(0, ROW_COUNT), [holdings]);
+  if (topItems.length === 0) return null;
+
+  return (
+    <>
+      <SectionHeader
+        title={t('today.mostValuable')}
+        action={{ label: t('common.seeAll'), onPress: () => router.navigate('/collection') }}
+      />
+      <View>
+        {topItems.map(({ item, quantity, valueCents, isEstimated }, index) => (
+          <CatalogItemRow
+            key={item.refId}
+            item={item}
+            quantity={quantity}
+            value={formatMoney(valueCents, currency)}
+            change={isEstimated ? t('terms.estimated') : undefined}
+            {...getSegmentPosition(index, topItems.length)}
+          />
+        ))}
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Sparkline } from '@/components/charts/Sparkline';
+import type { SegmentPosition } from '@/components/ui/CardSegment';
+import type { PriceHistory } from '@/domain/catalog';
+import type { PriceMove } from '@/domain/dailyChange';
+import { listPricePoints } from '@/domain/prices';
+import { CatalogItemRow } from '@/features/catalog/components/CatalogItemRow';
+import { joinFacts } from '@/features/catalog/itemLabels';
+import { useExchange } from '@/features/sync/hooks/useExchange';
+import { formatMoney, formatPercentChange } from '@/i18n/format';
+import { getChangeTone } from '@/theme';
+
+const SPARKLINE_POINT_COUNT = 10;
+
+type Props = SegmentPosition & { move: PriceMove; history: PriceHistory | undefined };
+
+export function MoverRow({ move, history, ...position }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { currency } = useExchange();
+  const { item, priceType, priceCents, percent } = move;
+  const tone = getChangeTone(percent);
+  const recentPoints = listPricePoints(item, history, priceType).slice(-SPARKLINE_POINT_COUNT);
+
+  return (
+    <CatalogItemRow
+      {...position}
+      item={item}
+      subtitle={joinFacts([item.refId, t(`terms.priceType.${priceType}`)])}
+      decoration={<Sparkline values={recentPoints.map(({ usdCents }) => usdCents)} tone={tone} />}
+      value={formatMoney(priceCents, currency)}
+      change={formatPercentChange(percent)}
+      changeTone={tone}
+    />
+  );
+}

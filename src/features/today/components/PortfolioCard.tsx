@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { LargeAmount } from '@/components/ui/LargeAmount';
+import { Typography } from '@/components/ui/Typography';
+import { ValueCard } from '@/components/ui/ValueCard';
+import type { DailyChange } from '@/domain/dailyChange';
+import type { HoldingTotals } from '@/domain/portfolio';
+import { useExchange } from '@/features/sync/hooks/useExchange';
+import { formatMoney } from '@/i18n/format';
+
+import { DailyChangeBadge } from './DailyChangeBadge';
+import { PortfolioChart } from './PortfolioChart';
+import { PortfolioStats } from './PortfolioStats';
+
+export function PortfolioCard({
+  totals,
+  change,
+}: {
+  totals: HoldingTotals;
+  change: DailyChange;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { currency } = useExchange();
+  const hasItems = totals.copyCount > 0;
+
+  return (
+    <ValueCard>
+      <View style={styles.headline}>
+        <Typography variant="label" tone="secondary">
+          {t('today.value.title')}
+        </Typography>
+        <LargeAmount amount={formatMoney(totals.valueCents, currency)} />
+        {hasItems && <DailyChangeBadge change={change} currency={currency} />}
+      </View>
+      {hasItems && <PortfolioChart currency={currency} />}
+      {hasItems && <PortfolioStats totals={totals} currency={currency} />}
+    </ValueCard>
+  );
+}
+
+const styles = StyleSheet.create({ headline: { gap: 2 } });

@@ -1,0 +1,58 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LineChart } from '@/components/charts/LineChart';
+import { RangeControl } from '@/components/charts/RangeControl';
+import { Skeleton } from '@/components/ui/Skeleton';
+import type { ChartRange } from '@/domain/chartRange';
+import { toEpochDay } from '@/domain/dates';
+import type { Currency } from '@/domain/money';
+import { usePortfolioHistory } from '@/features/collection/hooks/usePortfolioHistory';
+
+export const INVESTED_LINE = { tone: 'secondary', isDashed: true } as const;
+const RANGES = ['1M', '3M', '1Y', 'All'] as const;
+const CHART_HEIGHT = 124;
+const FIRST_DAY_HEIGHT = 72;
+
+export function PortfolioChart({ currency }: { currency: Currency }): ReactElement {
+  const { t } = useTranslation();
+  const [range, setRange] = useState<ChartRange>('1Y');
+  const samples = usePortfolioHistory(range) ?? [];
+  const [first] = samples;
+  const last = samples.at(-1);
+  if (!first || !last) return <Skeleton height={CHART_HEIGHT} radius={14} />;
+
+  const isFirstDay = samples.length === 1;
+  const valuePoints = samples.map(({ date, valueCents }) => ({
+    day: toEpochDay(date),
+    cents: valueCents,
+  }));
+  const investedPoints = samples.map(({ date, investedCents }) => ({
+    day: toEpochDay(date),
+    cents: investedCents,
+  }));
+
+  return (
+    <>
+      <LineChart
+        series={[
+          {
+            label: t('today.value.series'),
+            points: valuePoints,
+            tone: last.valueCents < first.valueCents ? 'loss' : 'gain',
+            hasArea: true,
+          },
+          {
+            ...INVESTED_LINE,
+            label: t('today.value.invested'),
+            points: last.investedCents > 0 ? investedPoints : [],
+          },
+        ]}
+        currency={currency}
+        height={isFirstDay ? FIRST_DAY_HEIGHT : CHART_HEIGHT}
+        placeholder={t('today.value.firstDay')}
+      />
+      {!isFirstDay && <RangeControl ranges={RANGES} value={range} onChange={setRange} />}
+    </>
+  );
+}

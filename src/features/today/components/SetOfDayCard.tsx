@@ -1,0 +1,67 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Typography } from '@/components/ui/Typography';
+import { getUnitPrice } from '@/domain/prices';
+import { useToday } from '@/features/calendar/useToday';
+import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
+import { useHighlightedSets } from '@/features/catalog/hooks/useHighlightedSets';
+import { joinFacts } from '@/features/catalog/itemLabels';
+import { formatGain, formatSetStatus } from '@/features/catalog/marketLabels';
+import { getItemPath } from '@/features/navigation/routes';
+import { useExchange } from '@/features/sync/hooks/useExchange';
+import { formatMoney } from '@/i18n/format';
+import { getChangeTone } from '@/theme';
+
+export function SetOfDayCard(): ReactElement | null {
+  const { t } = useTranslation();
+  const today = useToday();
+  const exchange = useExchange();
+  const highlight = useHighlightedSets('setOfDay').data?.[0];
+  if (!highlight) return null;
+
+  const { set, gain } = highlight;
+  const price = getUnitPrice(set, 'new', exchange);
+
+  return (
+    <Card onPress={() => router.push(getItemPath(set))} style={styles.card}>
+      <CatalogPicture item={set} size={80} />
+      <View style={styles.text}>
+        <Typography variant="captionStrong" tone="accent">
+          {t('today.setOfDay')}
+        </Typography>
+        <Typography variant="heading" numberOfLines={2}>
+          {set.name}
+        </Typography>
+        <Typography variant="caption" tone="secondary">
+          {joinFacts([set.refId, formatSetStatus(set)])}
+        </Typography>
+        <View style={styles.figures}>
+          {price && (
+            <Typography variant="heading">{formatMoney(price.cents, exchange.currency)}</Typography>
+          )}
+          {gain && (
+            <Typography variant="captionStrong" tone={getChangeTone(gain.percent)}>
+              {formatGain(gain, today)}
+            </Typography>
+          )}
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center' },
+  text: { flex: 1 },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 6,
+    marginTop: 2,
+  },
+});
