@@ -1,7 +1,7 @@
 import { type CatalogItemFacts, normalizeSetNumber } from './catalog';
 
 /** Lower case, without accents or apostrophes. */
-function foldText(text: string): string {
+export function foldText(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f'’]/g, '')

@@ -9,7 +9,7 @@ import { useRuntime } from './context';
 export function useSqlQuery<Result>(
   queryKey: [QueryScope, ...unknown[]],
   operation: SqlOperation<Result>,
-  options?: Pick<UseQueryOptions<Result>, 'enabled' | 'placeholderData'>,
+  options?: Pick<UseQueryOptions<Result>, 'enabled' | 'gcTime' | 'placeholderData'>,
 ): UseQueryResult<Result> {
   const { database } = useRuntime();
   return useQuery({ queryKey, queryFn: () => database.read(operation), ...options });
