@@ -66,6 +66,14 @@ export async function listOwnedItems(sql: SqlConnection): Promise<OwnedItem[]> {
   return rows.map(toOwnedItem);
 }
 
+export async function listOwnedItemsByIds(sql: SqlConnection, ids: string[]): Promise<OwnedItem[]> {
+  const rows = await sql.getAllAsync<OwnedItemRow>(
+    'SELECT * FROM owned_items WHERE id IN (SELECT value FROM json_each(?))',
+    [JSON.stringify(ids)],
+  );
+  return rows.map(toOwnedItem);
+}
+
 export async function findOwnedItem(sql: SqlConnection, id: string): Promise<OwnedItem | null> {
   const [row] = await sql.getAllAsync<OwnedItemRow>('SELECT * FROM owned_items WHERE id = ?', [id]);
   return row ? toOwnedItem(row) : null;

@@ -57,3 +57,9 @@ export function saveWishItems(sql: SqlConnection, wishItems: WishItem[]): Promis
   }));
   return upsertRows(sql, 'wish_items', rows);
 }
+
+export async function deleteWishItems(sql: SqlConnection, ids: string[]): Promise<void> {
+  await sql.runAsync('DELETE FROM wish_items WHERE id IN (SELECT value FROM json_each(?))', [
+    JSON.stringify(ids),
+  ]);
+}
