@@ -1,8 +1,36 @@
+import { disconnectApi } from '../support/api';
 import { completeOnboarding } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
-import { test } from '../support/test';
+import { API_URL } from '../support/environment';
+import { expect, test } from '../support/test';
 
-test('first launch', async ({ page }) => {
+test('onboarding', async ({ page }) => {
+  await page.goto('/');
+  await expect(page.getByRole('button', { name: 'Start empty' })).toBeVisible();
+  await expect(page.getByRole('progressbar')).toBeHidden();
+  await captureScreen(page, 'onboarding');
+});
+
+test('onboarding during the first download', async ({ page }) => {
+  // A handler that never answers keeps the request pending.
+  await page.route(`${API_URL}/**`, () => undefined);
+  await page.goto('/');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'onboarding-downloading');
+});
+
+test('first launch offline', async ({ page }) => {
+  await disconnectApi(page);
+  await page.goto('/');
+  await expect(page.getByText('The catalog is still to download')).toBeVisible();
+  await captureScreen(page, 'onboarding-offline');
+
+  await page.getByRole('button', { name: 'Start empty' }).click();
+  await expect(page.getByText('No sets yet')).toBeVisible();
+  await captureScreen(page, 'today-no-catalog');
+});
+
+test('empty Today', async ({ page }) => {
   await completeOnboarding(page);
-  await captureScreen(page, 'first-launch', { fullPage: true });
+  await captureScreen(page, 'today-empty', { fullPage: true });
 });

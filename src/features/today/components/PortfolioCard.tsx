@@ -23,15 +23,18 @@ export function PortfolioCard({
 }): ReactElement {
   const { t } = useTranslation();
   const { currency } = useExchange();
+  const value = formatMoney(totals.valueCents, currency);
   const hasItems = totals.copyCount > 0;
 
   return (
     <ValueCard>
       <View style={styles.headline}>
-        <Typography variant="label" tone="secondary">
-          {t('today.value.title')}
-        </Typography>
-        <LargeAmount amount={formatMoney(totals.valueCents, currency)} />
+        <View accessible accessibilityLabel={`${t('today.value.title')} ${value}`}>
+          <Typography variant="label" tone="secondary">
+            {t('today.value.title')}
+          </Typography>
+          <LargeAmount amount={value} />
+        </View>
         {hasItems && <DailyChangeBadge change={change} currency={currency} />}
       </View>
       {hasItems && <PortfolioChart currency={currency} />}
@@ -40,4 +43,4 @@ export function PortfolioCard({
   );
 }
 
-const styles = StyleSheet.create({ headline: { gap: 2 } });
+const styles = StyleSheet.create({ headline: { gap: 4 } });

@@ -1,0 +1,22 @@
+import { disconnectApi } from '../support/api';
+import { loadSampleCollection } from '../support/app';
+import { captureScreen } from '../support/captureScreen';
+import { expect, test } from '../support/test';
+
+test('Today and its movers', async ({ page }) => {
+  await loadSampleCollection(page);
+  await expect(page.getByText('Top movers')).toBeVisible();
+  await captureScreen(page, 'today', { fullPage: true });
+
+  await page.goto('/movers');
+  await expect(page.getByText('of your sets changed in price')).toBeVisible();
+  await captureScreen(page, 'movers');
+});
+
+test('Today offline', async ({ page }) => {
+  await loadSampleCollection(page);
+  await disconnectApi(page);
+  await page.reload();
+  await expect(page.getByText('Prices as of')).toBeVisible();
+  await captureScreen(page, 'today-offline');
+});

@@ -1,0 +1,45 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createTestApp } from '@test/createTestApp';
+import { flushPendingWork, renderApp } from '@test/renderApp';
+
+jest.mock('expo-localization', () => ({ getLocales: () => [{ currencyCode: 'GBP' }] }));
+
+async function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await flushPendingWork();
+}
+
+test('the currency of the device is the default', async () => {
+  await renderApp(await createTestApp({ isFreshInstall: true }));
+
+  await pressButton('Start empty');
+
+  expect(screen.getByText('£0.00')).toBeOnTheScreen();
+});
+
+test('a chosen currency replaces the default', async () => {
+  await renderApp(await createTestApp({ isFreshInstall: true }));
+
+  fireEvent.press(screen.getByRole('tab', { name: 'USD' }));
+  await pressButton('Start empty');
+
+  expect(screen.getByText('$0.00')).toBeOnTheScreen();
+});
+
+test('without a connection, onboarding completes and says that the catalog is missing', async () => {
+  const app = await createTestApp({ isFreshInstall: true });
+  app.server.isReachable = false;
+  await renderApp(app);
+
+  await pressButton('Start empty');
+
+  expect(screen.getByText('No sets yet')).toBeOnTheScreen();
+  expect(screen.getByText(/The catalog is still to download/)).toBeOnTheScreen();
+});
+
+test('a link to onboarding opens Today once it is complete', async () => {
+  await renderApp(await createTestApp(), '/onboarding');
+
+  expect(screen.getByText('No sets yet')).toBeOnTheScreen();
+});

@@ -1,0 +1,89 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createTestApp } from '@test/createTestApp';
+import { buildOwnedItem, buildSetListing } from '@test/factories';
+import { flushPendingWork, renderApp } from '@test/renderApp';
+
+function createAppOwning(listings, ownedItem = {}) {
+  const sets = listings.map(buildSetListing);
+  const ownedItems = sets.map(({ setNumber }) =>
+    buildOwnedItem({ refId: setNumber, ...ownedItem }),
+  );
+  return createTestApp({ sets, ownedItems });
+}
+
+/** A set whose new price went from $100 to `newPrice` today. */
+function buildMover(newPrice) {
+  return {
+    setNumber: `10${newPrice}`,
+    name: `Mover ${newPrice}`,
+    newPrice,
+    previousNewPrice: 100,
+    changedOn: '2027-01-08',
+  };
+}
+
+test("today's change shows its amount and percentage", async () => {
+  await renderApp(await createAppOwning([buildMover(110)], { quantity: 2 }));
+
+  expect(screen.getByText('+$20.00 (10.00%) today')).toBeOnTheScreen();
+});
+
+test('a change that is over a day old shows its date', async () => {
+  const app = await createAppOwning([buildMover(90)]);
+  jest.setSystemTime(new Date('2027-01-09T00:01:00Z'));
+
+  await renderApp(app);
+
+  expect(screen.getByText('−$10.00 (10.00%) on 8 January')).toBeOnTheScreen();
+});
+
+test('the five largest moves are listed, falls included', async () => {
+  await renderApp(await createAppOwning([101, 102, 103, 80, 105, 130].map(buildMover)));
+
+  const names = screen.getAllByText(/^Mover \d+$/).map(({ props }) => props.children);
+
+  expect(names).toEqual(['Mover 130', 'Mover 80', 'Mover 105', 'Mover 103', 'Mover 102']);
+});
+
+test('"See all" opens every mover', async () => {
+  await renderApp(await createAppOwning([101, 102, 103, 104, 105, 106].map(buildMover)));
+
+  fireEvent.press(screen.getByRole('button', { name: 'See all' }));
+  await flushPendingWork();
+
+  expect(screen.getByText('Mover 101')).toBeOnTheScreen();
+});
+
+test('the total says how many items are estimated or unpriced', async () => {
+  const listings = [
+    { setNumber: '1', newPriceBasis: 'model', newPriceDate: null },
+    { setNumber: '2', newPrice: null },
+  ];
+
+  await renderApp(await createAppOwning(listings));
+
+  expect(
+    screen.getByText('1 item has an estimated price · 1 item has no price yet'),
+  ).toBeOnTheScreen();
+});
+
+test('an item without a price paid is reported as left out of the profit', async () => {
+  await renderApp(await createAppOwning([{}], { purchasePrice: null }));
+
+  expect(screen.getByText('1 item is left out of your profit')).toBeOnTheScreen();
+});
+
+test('the chart follows the chosen range', async () => {
+  await renderApp(await createAppOwning([{}]));
+
+  fireEvent.press(screen.getByRole('tab', { name: '1M' }));
+
+  expect(screen.getByLabelText(/^Value went from \$250\.00 on 9 December 2026/)).toBeOnTheScreen();
+});
+
+test('the chart starts no earlier than the first purchase', async () => {
+  await renderApp(await createAppOwning([{}], { purchaseDate: '2026-06-01' }));
+
+  expect(screen.getByLabelText(/^Value went from \$250\.00 on 1 June 2026/)).toBeOnTheScreen();
+});

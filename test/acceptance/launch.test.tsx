@@ -1,0 +1,33 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createTestApp } from '@test/createTestApp';
+import { buildOwnedItem } from '@test/factories';
+import { flushPendingWork, renderApp } from '@test/renderApp';
+
+test('check 1: after "Start empty", Today shows 0, "No sets yet" and the Set of the Day', async () => {
+  const app = await createTestApp({ isFreshInstall: true });
+  const gain = { percent: 6.2, startDate: '2027-01-01', endDate: '2027-01-08' };
+  app.server.setResponse('GET /set-of-day', { status: 200, body: { setNumber: '10255', gain } });
+  await renderApp(app);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Start empty' }));
+  await flushPendingWork();
+
+  expect(screen.getByText('$0.00')).toBeOnTheScreen();
+  expect(screen.getByText('No sets yet')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /Set of the Day/ })).toHaveTextContent(
+    /Assembly Square.*\+6\.2% this week/,
+  );
+});
+
+test('check 7: offline, the app opens with cached values and the "Prices as of" banner', async () => {
+  const app = await createTestApp({ ownedItems: [buildOwnedItem({ quantity: 2 })] });
+  app.server.isReachable = false;
+  jest.setSystemTime(new Date(2027, 0, 10, 12));
+
+  // New services start a new runtime, which has only the database to read from.
+  await renderApp({ services: { ...app.services } });
+
+  expect(screen.getByText('Prices as of 8 January')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Collection value $500.00')).toBeOnTheScreen();
+});
