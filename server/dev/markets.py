@@ -2,7 +2,7 @@
 
 import datetime
 from collections.abc import Mapping, Sequence
-from dataclasses import dataclass, field
+from dataclasses import asdict, dataclass, field
 from decimal import Decimal
 
 from dev.simulation import (
@@ -13,8 +13,9 @@ from dev.simulation import (
     simulate_new_price,
     simulate_used_ratio,
 )
+from studbook.prices.records import PriceObservation
 from studbook.prices.schemas import ItemKind, PriceSource
-from studbook.sources.market import FetchContext, Market, MarketItem, MarketQuote, round_to_cents
+from studbook.sources.market import FetchContext, MarketItem, MarketQuote, round_to_cents
 from studbook.sync.schemas import SourceCredit
 
 SIMULATION_CREDIT = SourceCredit(
@@ -42,13 +43,31 @@ class SimulatedMarket:
         return item.ref_id in self.items
 
     def fetch_quotes(self, item: MarketItem, context: FetchContext) -> list[MarketQuote]:
-        """Returns the whole history, from which the job takes the dates that it lacks."""
-        traded_item = self.items[item.ref_id]
+        return self._simulate_history(self.items[item.ref_id], context.today)
+
+    def list_missed_observations(
+        self, last_run_date: datetime.date, today: datetime.date
+    ) -> list[PriceObservation]:
+        """Returns what the job would have stored had it run on the days between the two dates."""
+        return [
+            PriceObservation(
+                kind=item.kind,
+                ref_id=item.ref_id,
+                source=self.source,
+                is_asking=self.is_asking,
+                **asdict(quote),
+            )
+            for item in self.items.values()
+            for quote in self._simulate_history(item, today)
+            if last_run_date < quote.date < today
+        ]
+
+    def _simulate_history(self, item: TradedItem, today: datetime.date) -> list[MarketQuote]:
         history_days = self.history_days
         if item.kind is ItemKind.MINIFIG:
             history_days = min(history_days, DAILY_HISTORY_DAYS)
-        dates = _list_trade_dates(traded_item, context.today, history_days)
-        return [self._simulate_quote(traded_item, date) for date in dates]
+        dates = _list_trade_dates(item, today, history_days)
+        return [self._simulate_quote(item, date) for date in dates]
 
     def _simulate_quote(self, item: TradedItem, date: datetime.date) -> MarketQuote:
         seed = f"{item.ref_id} {self.source}"
@@ -70,7 +89,7 @@ class SimulatedMarket:
         return round(market_share * draw_constant(f"{item.ref_id} sold", 15, 140))
 
 
-def create_simulated_markets(items: Sequence[TradedItem]) -> list[Market]:
+def create_simulated_markets(items: Sequence[TradedItem]) -> list[SimulatedMarket]:
     all_items = {item.ref_id: item for item in items}
     liquid_items = {item.ref_id: item for item in items if not item.is_thinly_traded}
     return [

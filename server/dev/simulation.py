@@ -9,7 +9,7 @@ from functools import cache
 
 from dev.sample.rows import REFERENCE_DATE, Sample
 from studbook.prices.records import FxRateRecord
-from studbook.prices.schemas import Currency
+from studbook.prices.schemas import Currency, ItemKind
 
 HISTORY_DAYS = 3 * 365
 # The period in days and the relative amplitude of each sine wave of a price.
@@ -27,6 +27,7 @@ REFERENCE_RATES = {
 
 @dataclass(frozen=True)
 class TradedItem:
+    kind: ItemKind
     ref_id: str
     theme: str
     reference_price: float
@@ -39,6 +40,7 @@ class TradedItem:
 def list_traded_items(sample: Sample) -> list[TradedItem]:
     sets = [
         TradedItem(
+            kind=ItemKind.SET,
             ref_id=row.set_number,
             theme=row.theme,
             reference_price=row.reference_price,
@@ -53,6 +55,7 @@ def list_traded_items(sample: Sample) -> list[TradedItem]:
     sets_by_number = {row.set_number: row for row in sample.sets}
     minifigs = [
         TradedItem(
+            kind=ItemKind.MINIFIG,
             ref_id=row.fig_id,
             theme=sets_by_number[row.set_number].theme,
             reference_price=row.reference_price,

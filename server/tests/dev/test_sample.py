@@ -1,10 +1,12 @@
 import datetime
 
+import polars as pl
 import pytest
 
 from dev.sample.rows import read_sample
 from dev.simulation import list_traded_items, simulate_new_price
 from dev.subscriptions import StandInVerifier
+from studbook.catalog.status import compute_status
 
 TODAY = datetime.date(2027, 1, 8)
 SAMPLE = read_sample(TODAY)
@@ -19,6 +21,18 @@ def test_every_barcode_has_a_valid_check_digit():
     barcodes = [barcode for row in SAMPLE.codes for barcode in (row.ean, row.upc) if barcode]
 
     assert {has_valid_check_digit(barcode) for barcode in barcodes} == {True}
+
+
+@pytest.mark.parametrize("today", [TODAY, datetime.date(2035, 7, 31)], ids=str)
+def test_every_status_occurs_on_any_date(today):
+    sets = pl.DataFrame(
+        {"year": row.launch_date.year, "launch_date": row.launch_date, "exit_date": row.exit_date}
+        for row in read_sample(today).sets
+    )
+
+    statuses = sets.select(compute_status(today)).to_series()
+
+    assert set(statuses) == {"upcoming", "available", "retiring", "retired"}
 
 
 def test_set_numbers_are_unique():
