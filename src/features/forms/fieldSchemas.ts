@@ -17,12 +17,15 @@ export const amountSchema = optionalAmountSchema.pipe(
   z.number(i18n.t('terms.validation.amountRequired')),
 );
 
-const QUANTITY_MESSAGE = i18n.t('terms.validation.quantityRange', { max: MAX_QUANTITY });
+/** Text to a whole number of copies, from 1 to `max`. */
+export function createQuantitySchema(max: number): z.ZodType<number, string> {
+  const message = i18n.t('terms.validation.quantityRange', { max });
+  return z
+    .string()
+    .trim()
+    .regex(/^\d+$/, message)
+    .transform(Number)
+    .pipe(z.number().min(1, message).max(max, message));
+}
 
-/** Text to a whole number of copies. */
-export const quantitySchema = z
-  .string()
-  .trim()
-  .regex(/^\d+$/, QUANTITY_MESSAGE)
-  .transform(Number)
-  .pipe(z.number().min(1, QUANTITY_MESSAGE).max(MAX_QUANTITY, QUANTITY_MESSAGE));
+export const quantitySchema = createQuantitySchema(MAX_QUANTITY);

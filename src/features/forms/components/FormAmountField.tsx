@@ -8,7 +8,6 @@ import type { Currency } from '@/domain/money';
 
 import type { FieldBinding } from '../fieldBinding';
 import { useTextBinding } from '../useTextBinding';
-
 import { CurrencySheet } from './CurrencySheet';
 
 type Props<Values extends FieldValues> = LabeledInputProps & {

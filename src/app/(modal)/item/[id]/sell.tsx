@@ -1,0 +1,1 @@
+export { SellItemScreen as default } from '@/features/collection/components/SellItemScreen';

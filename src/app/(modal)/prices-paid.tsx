@@ -1,0 +1,1 @@
+export { PricesPaidScreen as default } from '@/features/collection/components/PricesPaidScreen';

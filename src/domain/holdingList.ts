@@ -1,0 +1,81 @@
+import type { Condition, OwnedItem } from './ownedItem';
+import type { Holding, ValuedHolding } from './portfolio';
+import { foldText, getSearchText, matchesSearchTerms } from './searchText';
+
+export const SORT_KEYS = ['value', 'gain', 'name', 'date'] as const;
+export type SortKey = (typeof SORT_KEYS)[number];
+export type SortDirection = 'ascending' | 'descending';
+
+export interface SortOrder {
+  key: SortKey;
+  direction: SortDirection;
+}
+
+export const SALE_STATUSES = ['unsold', 'sold'] as const;
+export type SaleStatus = (typeof SALE_STATUSES)[number];
+
+export interface HoldingFilter {
+  saleStatus: SaleStatus;
+  condition: Condition | null;
+}
+
+const SORT_VALUE_GETTERS: Record<SortKey, (holding: ValuedHolding) => number | string | null> = {
+  value: ({ valueCents }) => valueCents,
+  gain: ({ profitCents }) => profitCents,
+  name: ({ catalogItem }) => catalogItem && foldText(catalogItem.name),
+  date: ({ ownedItem }) => ownedItem.sale?.date ?? ownedItem.purchaseDate,
+};
+
+export function getDefaultSortOrder(key: SortKey): SortOrder {
+  return { key, direction: key === 'name' ? 'ascending' : 'descending' };
+}
+
+/** Holdings whose sort value is unknown come last in both directions. */
+export function sortHoldings(
+  holdings: ValuedHolding[],
+  { key, direction }: SortOrder,
+): ValuedHolding[] {
+  const knownEntries: { holding: ValuedHolding; value: number | string }[] = [];
+  const unknownHoldings: ValuedHolding[] = [];
+  for (const holding of holdings) {
+    const value = SORT_VALUE_GETTERS[key](holding);
+    if (value === null) unknownHoldings.push(holding);
+    else knownEntries.push({ holding, value });
+  }
+  knownEntries.sort((first, second) => {
+    if (first.value === second.value) return 0;
+    return first.value < second.value ? -1 : 1;
+  });
+  if (direction === 'descending') knownEntries.reverse();
+  return knownEntries.map(({ holding }) => holding).concat(unknownHoldings);
+}
+
+/** Unsold figures are left out: the Minifigures list holds them. */
+export function filterHoldings(
+  holdings: ValuedHolding[],
+  { saleStatus, condition }: HoldingFilter,
+): ValuedHolding[] {
+  return holdings.filter(({ ownedItem }) => {
+    if (condition !== null && ownedItem.condition !== condition) return false;
+    if (saleStatus === 'sold') return ownedItem.sale !== null;
+    return ownedItem.sale === null && ownedItem.kind === 'set';
+  });
+}
+
+// Each database read makes new OwnedItem objects, so an entry is never out of date.
+const searchTextCache = new WeakMap<OwnedItem, string>();
+
+function getHoldingSearchText({ ownedItem, catalogItem }: Holding): string {
+  const cachedText = searchTextCache.get(ownedItem);
+  if (cachedText !== undefined) return cachedText;
+  const itemText = catalogItem ? getSearchText(catalogItem) : foldText(ownedItem.refId);
+  const searchText = `${itemText} ${foldText(ownedItem.notes)}`;
+  searchTextCache.set(ownedItem, searchText);
+  return searchText;
+}
+
+/** The holdings whose name, number, theme or notes contain every one of `terms`. */
+export function searchHoldings(holdings: ValuedHolding[], terms: string[]): ValuedHolding[] {
+  if (terms.length === 0) return holdings;
+  return holdings.filter((holding) => matchesSearchTerms(getHoldingSearchText(holding), terms));
+}

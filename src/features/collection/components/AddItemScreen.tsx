@@ -1,0 +1,49 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { NewOwnedItem } from '@/domain/ownedItem';
+import { useToday } from '@/features/calendar/useToday';
+import { useCatalogItem } from '@/features/catalog/hooks/useCatalogItem';
+import { useExchange } from '@/features/sync/hooks/useExchange';
+
+import { FormFallback } from './FormFallback';
+import { OwnedItemForm } from './OwnedItemForm';
+import { addItemParamsSchema } from '../schemas/addItemParamsSchema';
+import { addOwnedItem } from '../services/addOwnedItem';
+
+
+const DEFAULT_CONDITIONS = { set: 'sealed', minifig: 'opened' } as const;
+
+export function AddItemScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { kind, refId, priceCents, condition, source, wishItemId } =
+    addItemParamsSchema.parse(useLocalSearchParams());
+  const query = useCatalogItem(kind, refId);
+  const { currency } = useExchange();
+  const today = useToday();
+  const title = t('collection.itemForm.addTitle');
+  const catalogItem = query.data;
+  if (!catalogItem) return <FormFallback title={title} query={query} subject="catalog" />;
+
+  const initialItem: NewOwnedItem = {
+    kind,
+    refId: catalogItem.refId,
+    quantity: 1,
+    purchasePrice: priceCents === null ? null : { cents: priceCents, currency },
+    purchaseDate: today,
+    condition: condition ?? DEFAULT_CONDITIONS[kind],
+    source,
+    notes: '',
+  };
+  return (
+    <OwnedItemForm
+      title={title}
+      holding={{ catalogItem, ownedItem: { ...initialItem, id: '', createdAt: '', sale: null } }}
+      saveDetails={(runtime, details) =>
+        addOwnedItem(runtime, { ...initialItem, ...details }, wishItemId)
+      }
+      savedMessage={t('collection.itemForm.added', { name: catalogItem.name })}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BrickIllustration } from '@/components/artwork/BrickIllustration';
+import { CardSkeleton } from '@/components/ui/CardSkeleton';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { Screen } from '@/components/ui/Screen';
+import { navigateBack, StackHeader } from '@/components/ui/StackHeader';
+
+type Props = {
+  title: string;
+  /** The read that has no data: it is loading, has failed, or found null. */
+  query: Pick<UseQueryResult, 'data' | 'isError'> & { refetch: () => unknown };
+  /** What a null result lacks. */
+  subject?: 'catalog' | 'record';
+};
+
+/** Stands in for a modal form until the item that it is about has loaded. */
+export function FormFallback({ title, query, subject = 'record' }: Props): ReactElement {
+  const { t } = useTranslation();
+
+  function renderContent(): ReactElement {
+    if (query.isError) return <ErrorState onRetry={query.refetch} />;
+    if (query.data === undefined) return <CardSkeleton />;
+    return (
+      <EmptyState
+        title={t(`collection.missing.${subject}Title`)}
+        message={t(`collection.missing.${subject}Message`)}
+        artwork={<BrickIllustration scene="scattered" />}
+        action={{ label: t('common.back'), onPress: navigateBack }}
+      />
+    );
+  }
+
+  return <Screen header={<StackHeader title={title} isModal />}>{renderContent()}</Screen>;
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { type UseFormSetValue, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { CatalogItem } from '@/domain/catalog';
+import { getRetailAmount } from '@/domain/pricePaid';
+import { FormAmountField } from '@/features/forms/components/FormAmountField';
+import { useExchange } from '@/features/sync/hooks/useExchange';
+
+import { AmountShortcut } from './AmountShortcut';
+import type { OwnedItemControl, OwnedItemFields } from '../schemas/ownedItemSchema';
+
+
+type Props = {
+  control: OwnedItemControl;
+  setValue: UseFormSetValue<OwnedItemFields>;
+  catalogItem: CatalogItem | null;
+};
+
+export function PricePaidField({ control, setValue, catalogItem }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { fxTable } = useExchange();
+  const currency = useWatch({ control, name: 'currency' });
+  const retailAmount = getRetailAmount(catalogItem, { currency, fxTable });
+  return (
+    <View>
+      <FormAmountField
+        control={control}
+        name="price"
+        currencyName="currency"
+        label={t('collection.itemForm.price')}
+        hint={t('collection.itemForm.priceHint')}
+        placeholder={t('collection.unknown')}
+      />
+      {retailAmount && (
+        <AmountShortcut
+          label={t('collection.paidRetail')}
+          amount={retailAmount}
+          onSelect={(text) => setValue('price', text, { shouldDirty: true, shouldValidate: true })}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { navigateBack, StackHeader } from '@/components/ui/StackHeader';
+import type { Holding, ValuedHolding } from '@/domain/portfolio';
+import { applyPricesPaid, lacksPricePaid, listHoldingsWithoutPricePaid } from '@/domain/pricePaid';
+
+import { PricesPaidStep } from './PricesPaidStep';
+
+/** Steps through those of `holdings` that lacked a price paid when the flow opened. */
+export function PricesPaidFlow({ holdings }: { holdings: ValuedHolding[] }): ReactElement {
+  const { t } = useTranslation();
+  const [queue, setQueue] = useState<Holding[]>(() => listHoldingsWithoutPricePaid(holdings));
+  const [index, setIndex] = useState(0);
+  const holding = queue[index];
+
+  if (holding) {
+    return (
+      <PricesPaidStep
+        queue={queue}
+        index={index}
+        holding={holding}
+        onSaved={(prices) => setQueue(applyPricesPaid(queue, prices))}
+        onChangeIndex={setIndex}
+      />
+    );
+  }
+
+  const skippedCount = queue.filter(lacksPricePaid).length;
+  const outcome = skippedCount === 0 ? 'complete' : 'partial';
+  return (
+    <Screen header={<StackHeader title={t('collection.pricesPaid.title')} isModal />}>
+      <EmptyState
+        title={t(`collection.pricesPaid.${outcome}Title`)}
+        message={t(`collection.pricesPaid.${outcome}Message`, { count: skippedCount })}
+        action={{ label: t('common.done'), onPress: navigateBack }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,151 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { type ReactElement, useEffect } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useThrottledCallback } from 'use-debounce';
+
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { FormScreen } from '@/components/ui/FormScreen';
+import { IconButton } from '@/components/ui/IconButton';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { type Money, toAmountText } from '@/domain/money';
+import type { Holding } from '@/domain/portfolio';
+import { getRetailAmount, type PricePaid } from '@/domain/pricePaid';
+import { joinFacts } from '@/features/catalog/itemLabels';
+import { DiscardSheet } from '@/features/forms/components/DiscardSheet';
+import { FormAmountField } from '@/features/forms/components/FormAmountField';
+import { FormItemCard } from '@/features/forms/components/FormItemCard';
+import { useDiscardGuard } from '@/features/forms/useDiscardGuard';
+import { useFormCommand } from '@/features/forms/useFormCommand';
+import { useExchange } from '@/features/sync/hooks/useExchange';
+import { formatDate, formatMoney } from '@/i18n/format';
+
+import { getHoldingCaption } from '../holdingLabels';
+import { RetailForAllButton } from './RetailForAllButton';
+import { pricePaidSchema } from '../schemas/pricePaidSchema';
+import { editOwnedItems } from '../services/editOwnedItems';
+
+
+/** The next item appears under the finger, where a double tap would price it too. */
+const DOUBLE_TAP_INTERVAL_MS = 350;
+
+type Props = {
+  queue: Holding[];
+  index: number;
+  /** The element of `queue` at `index`. */
+  holding: Holding;
+  onSaved: (prices: PricePaid[]) => void;
+  onChangeIndex: (index: number) => void;
+};
+
+/** Stays mounted from step to step, which keeps the keyboard open and the chosen currency. */
+export function PricesPaidStep({
+  queue,
+  index,
+  holding,
+  onSaved,
+  onChangeIndex,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const { currency: displayCurrency, fxTable } = useExchange();
+  const { ownedItem, catalogItem } = holding;
+  const savedPrice = ownedItem.purchasePrice;
+  const { control, formState, handleSubmit, reset } = useForm({
+    resolver: zodResolver(pricePaidSchema),
+    defaultValues: { price: '', currency: displayCurrency },
+  });
+  const currency = useWatch({ control, name: 'currency' });
+  const guard = useDiscardGuard(formState.dirtyFields.price ?? false);
+  const saveCommand = useFormCommand<PricePaid[], void>(editOwnedItems, {
+    onSuccess: (_result, prices) => {
+      onSaved(prices);
+      onChangeIndex(index + 1);
+    },
+  });
+  const savePrice = useThrottledCallback(
+    (purchasePrice: Money) => saveCommand.run([{ id: ownedItem.id, purchasePrice }]),
+    DOUBLE_TAP_INTERVAL_MS,
+    { trailing: false },
+  );
+
+  useEffect(() => {
+    reset((fields) => ({
+      price: toAmountText(savedPrice?.cents),
+      currency: savedPrice?.currency ?? fields.currency,
+    }));
+  }, [index, reset, savedPrice]);
+
+  const retailAmount = getRetailAmount(catalogItem, { currency, fxTable });
+  const progress = t('collection.pricesPaid.progress', {
+    position: index + 1,
+    total: queue.length,
+  });
+  const caption = joinFacts([
+    getHoldingCaption(holding),
+    ownedItem.purchaseDate && formatDate(ownedItem.purchaseDate),
+    ownedItem.sale && t('collection.saleStatus.sold'),
+  ]);
+
+  return (
+    <FormScreen
+      title={joinFacts([t('collection.pricesPaid.title'), progress])}
+      submitLabel={t(
+        index + 1 < queue.length ? 'collection.pricesPaid.next' : 'collection.pricesPaid.finish',
+      )}
+      onSubmit={handleSubmit(savePrice)}
+      error={saveCommand.errorMessage}
+      headerActions={
+        index > 0 && (
+          <IconButton
+            icon={Undo2}
+            label={t('collection.pricesPaid.previous')}
+            onPress={() => onChangeIndex(index - 1)}
+          />
+        )
+      }
+    >
+      <ProgressBar progress={(index + 1) / queue.length} accessibilityLabel={progress} />
+      <FormItemCard item={catalogItem ?? ownedItem} caption={caption} />
+      <FormAmountField
+        control={control}
+        name="price"
+        currencyName="currency"
+        label={t('collection.itemForm.price')}
+        hint={t('collection.pricesPaid.priceHint')}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={handleSubmit(savePrice)}
+      />
+      <ButtonRow>
+        {retailAmount && (
+          <Button
+            label={joinFacts([
+              t('collection.paidRetail'),
+              formatMoney(retailAmount.cents, currency),
+            ])}
+            variant="secondary"
+            size="small"
+            onPress={() => savePrice(retailAmount)}
+          />
+        )}
+        <Button
+          label={t('collection.pricesPaid.skip')}
+          variant="secondary"
+          size="small"
+          onPress={() => onChangeIndex(index + 1)}
+        />
+      </ButtonRow>
+      <RetailForAllButton
+        holdings={queue.slice(index)}
+        exchange={{ currency, fxTable }}
+        onSaved={(prices) => {
+          onSaved(prices);
+          onChangeIndex(queue.length);
+        }}
+      />
+      <DiscardSheet guard={guard} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,55 @@
+import ArrowDownWideNarrow from 'lucide-react-native/icons/arrow-down-wide-narrow';
+import ArrowUpNarrowWide from 'lucide-react-native/icons/arrow-up-narrow-wide';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '@/components/ui/Chip';
+import { OptionSheet } from '@/components/ui/OptionSheet';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { getDefaultSortOrder, SORT_KEYS, type SortOrder } from '@/domain/holdingList';
+
+const DIRECTIONS = ['descending', 'ascending'] as const;
+const DIRECTION_ICONS = { descending: ArrowDownWideNarrow, ascending: ArrowUpNarrowWide };
+
+type Props = { value: SortOrder; onChange: (sortOrder: SortOrder) => void };
+
+export function SortChip({ value: { key, direction }, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const label = t(`collection.sort.${key}.label`);
+  return (
+    <>
+      <Chip
+        label={label}
+        accessibilityLabel={t('collection.sort.current', {
+          key: label,
+          direction: t(`collection.sort.${key}.${direction}`),
+        })}
+        icon={DIRECTION_ICONS[direction]}
+        isSelected
+        onPress={() => setIsOpen(true)}
+      />
+      <OptionSheet
+        visible={isOpen}
+        title={t('collection.sort.title')}
+        options={SORT_KEYS.map((value) => ({ value, label: t(`collection.sort.${value}.label`) }))}
+        value={key}
+        onSelect={(nextKey) => onChange(getDefaultSortOrder(nextKey))}
+        onClose={() => setIsOpen(false)}
+        footer={
+          <SegmentedControl
+            options={DIRECTIONS.map((value) => ({
+              value,
+              label: t(`collection.sort.${key}.${value}`),
+            }))}
+            value={direction}
+            onChange={(nextDirection) => {
+              setIsOpen(false);
+              onChange({ key, direction: nextDirection });
+            }}
+          />
+        }
+      />
+    </>
+  );
+}

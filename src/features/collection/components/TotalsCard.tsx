@@ -1,0 +1,81 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
+import { StatRow } from '@/components/ui/StatRow';
+import { TextLink } from '@/components/ui/TextLink';
+import { Typography } from '@/components/ui/Typography';
+import type { SaleStatus } from '@/domain/holdingList';
+import type { Cents } from '@/domain/money';
+import type { HoldingTotals } from '@/domain/portfolio';
+import { joinFacts } from '@/features/catalog/itemLabels';
+import { useExchange } from '@/features/sync/hooks/useExchange';
+import { formatMoney } from '@/i18n/format';
+import { createStyles } from '@/theme';
+
+import { formatValue, getProfitStat } from '../holdingLabels';
+
+type Props = {
+  saleStatus: SaleStatus;
+  totals: HoldingTotals;
+  isProfitKnown: boolean;
+  /** The part of the collection's value that the Minifigures list holds. */
+  minifigValueCents: Cents;
+};
+
+export function TotalsCard({
+  saleStatus,
+  totals,
+  isProfitKnown,
+  minifigValueCents,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { currency } = useExchange();
+  const { copyCount, estimatedCount, unpricedCount, unknownCostCount } = totals;
+  const isValueKnown = copyCount === 0 || unpricedCount < copyCount;
+  const footnote = joinFacts([
+    unknownCostCount > 0 && t('collection.totals.unknownCost', { count: unknownCostCount }),
+    estimatedCount > 0 && t('collection.totals.estimated', { count: estimatedCount }),
+    unpricedCount > 0 && t('collection.totals.unpriced', { count: unpricedCount }),
+    minifigValueCents > 0 &&
+      t('collection.totals.minifigs', { amount: formatMoney(minifigValueCents, currency) }),
+  ]);
+  const stats = [
+    {
+      label: t(`collection.value.${saleStatus}`),
+      value: formatValue(isValueKnown ? totals.valueCents : null, currency),
+    },
+    getProfitStat(saleStatus, isProfitKnown ? totals.profitCents : null, currency),
+  ];
+
+  return (
+    <Card>
+      <StatRow size="large" stats={stats} />
+      {footnote !== '' && (
+        <>
+          <Divider />
+          <View style={styles.footer}>
+            <Typography variant="footnote" tone="secondary" style={styles.footnote}>
+              {footnote}
+            </Typography>
+            {unknownCostCount > 0 && (
+              <TextLink
+                label={t('collection.totals.addPrices')}
+                onPress={() => router.push('/prices-paid')}
+              />
+            )}
+          </View>
+        </>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  footnote: { flex: 1 },
+}));

@@ -1,0 +1,54 @@
+import type { Stat } from '@/components/ui/StatRow';
+import { getDisplayNumber } from '@/domain/catalog';
+import type { SaleStatus } from '@/domain/holdingList';
+import type { Cents, Currency } from '@/domain/money';
+import type { OwnedItem } from '@/domain/ownedItem';
+import type { Holding, ValuedHolding } from '@/domain/portfolio';
+import { joinFacts } from '@/features/catalog/itemLabels';
+import { i18n } from '@/i18n';
+import { formatMoney } from '@/i18n/format';
+import { getChangeTone } from '@/theme';
+
+/** `Sealed · ×2` */
+export function formatCopies({ condition, quantity }: OwnedItem): string {
+  return joinFacts([
+    i18n.t(`terms.condition.${condition}`),
+    quantity > 1 && i18n.t('collection.quantity', { count: quantity }),
+  ]);
+}
+
+/** `70620 · Sealed · ×2`. The name of an item that the catalog lacks already holds its number. */
+export function getHoldingCaption({ ownedItem, catalogItem }: Holding): string {
+  return joinFacts([catalogItem && getDisplayNumber(catalogItem), formatCopies(ownedItem)]);
+}
+
+export function formatValue(valueCents: Cents | null, currency: Currency): string {
+  return valueCents === null ? i18n.t('terms.noPrice') : formatMoney(valueCents, currency);
+}
+
+export function formatProfit(profitCents: Cents | null, currency: Currency): string {
+  if (profitCents === null) return i18n.t('collection.profitUnknown');
+  return formatMoney(profitCents, currency, { isSigned: true });
+}
+
+export function getValueStat(holding: ValuedHolding, currency: Currency): Stat {
+  const isSold = holding.ownedItem.sale !== null;
+  return {
+    label: i18n.t(isSold ? 'collection.value.sold' : 'collection.value.unsold'),
+    value: formatValue(holding.valueCents, currency),
+    tone: holding.valueCents === null ? 'secondary' : 'primary',
+    caption: !isSold && holding.unitPrice?.isEstimated ? i18n.t('terms.estimated') : undefined,
+  };
+}
+
+export function getProfitStat(
+  saleStatus: SaleStatus,
+  profitCents: Cents | null,
+  currency: Currency,
+): Stat {
+  return {
+    label: i18n.t(`collection.profit.${saleStatus}`),
+    value: formatProfit(profitCents, currency),
+    tone: getChangeTone(profitCents),
+  };
+}

@@ -1,0 +1,41 @@
+import { useMemo, useState } from 'react';
+
+import {
+  filterHoldings,
+  getDefaultSortOrder,
+  type HoldingFilter,
+  searchHoldings,
+  sortHoldings,
+  type SortOrder,
+} from '@/domain/holdingList';
+import { type HoldingTotals, sumHoldings, type ValuedHolding } from '@/domain/portfolio';
+import { useSearchTerms } from '@/features/catalog/hooks/useSearchTerms';
+
+export interface HoldingListState {
+  query: string;
+  setQuery: (query: string) => void;
+  filter: HoldingFilter;
+  setFilter: (filter: HoldingFilter) => void;
+  sortOrder: SortOrder;
+  setSortOrder: (sortOrder: SortOrder) => void;
+  /** Whether a search or a condition hides holdings. */
+  isNarrowed: boolean;
+  rows: ValuedHolding[];
+  /** Of `rows`. */
+  totals: HoldingTotals;
+}
+
+export function useHoldingList(holdings: ValuedHolding[]): HoldingListState {
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState<HoldingFilter>({ saleStatus: 'unsold', condition: null });
+  const [sortOrder, setSortOrder] = useState(getDefaultSortOrder('value'));
+  const terms = useSearchTerms(query);
+  const sortedHoldings = useMemo(
+    () => sortHoldings(filterHoldings(holdings, filter), sortOrder),
+    [holdings, filter, sortOrder],
+  );
+  const rows = useMemo(() => searchHoldings(sortedHoldings, terms), [sortedHoldings, terms]);
+  const totals = useMemo(() => sumHoldings(rows), [rows]);
+  const isNarrowed = terms.length > 0 || filter.condition !== null;
+  return { query, setQuery, filter, setFilter, sortOrder, setSortOrder, isNarrowed, rows, totals };
+}

@@ -1,0 +1,28 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useTranslation } from 'react-i18next';
+
+import type { Runtime } from '@/runtime/runtime';
+
+import { type Command, type CommandOptions, useCommand } from './useCommand';
+
+export interface FormCommand<Input> extends Command<Input> {
+  /** For the `error` of a `FormScreen` or `ConfirmSheet`. */
+  errorMessage: string | undefined;
+}
+
+/** `useCommand` with haptic feedback, for a form or sheet that shows its own failure. */
+export function useFormCommand<Input, Result>(
+  service: (runtime: Runtime, input: Input) => Promise<Result>,
+  { onSuccess, isSingleUse }: Omit<CommandOptions<Input, Result>, 'onError'>,
+): FormCommand<Input> {
+  const { t } = useTranslation();
+  const command = useCommand(service, {
+    isSingleUse,
+    onSuccess: (result, input) => {
+      void notificationAsync(NotificationFeedbackType.Success);
+      onSuccess?.(result, input);
+    },
+    onError: () => void notificationAsync(NotificationFeedbackType.Error),
+  });
+  return { ...command, errorMessage: command.error ? t('terms.saveFailed') : undefined };
+}

@@ -1,0 +1,51 @@
+import Constants from 'expo-constants';
+import { router } from 'expo-router';
+import Database from 'lucide-react-native/icons/database';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { BrickIllustration } from '@/components/artwork/BrickIllustration';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Typography } from '@/components/ui/Typography';
+import { createStyles } from '@/theme';
+
+export function AboutSettings(): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionHeader title={t('settings.about')} />
+      <RowGroup>
+        <ListRow
+          icon={ShieldCheck}
+          title={t('settings.privacy.title')}
+          subtitle={t('settings.privacy.summary')}
+          onPress={() => router.push('/settings/privacy')}
+        />
+        <ListRow
+          icon={Database}
+          title={t('settings.credits.title')}
+          subtitle={t('settings.credits.summary')}
+          onPress={() => router.push('/settings/credits')}
+        />
+      </RowGroup>
+      <View style={styles.footer}>
+        <BrickIllustration scene="logo" size={44} />
+        <Typography variant="captionStrong">
+          {t('settings.version', { version: Constants.expoConfig?.version ?? '' })}
+        </Typography>
+        <Typography variant="footnote" tone="secondary" align="center">
+          {t('settings.trademark')}
+        </Typography>
+      </View>
+    </>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  footer: { alignItems: 'center', gap: spacing.xs, padding: spacing.lg },
+}));
