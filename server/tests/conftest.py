@@ -1,47 +1,30 @@
 """Tests run in a temporary database on the server that DATABASE_URL names."""
 
-import os
-import uuid
+import datetime
 
 import pytest
 from fastapi.testclient import TestClient
-from sqlalchemy import make_url, text
 from sqlalchemy.orm import Session
 from typer.testing import CliRunner
 
+from dev.temporary_database import create_temporary_database, delete_all_rows
 from studbook import cli
 from studbook.app import create_app
-from studbook.database import create_database_engine
-from studbook.migrations import load_model_metadata, migrate_database
 from studbook.settings import Settings
-
-DEFAULT_SERVER_URL = "mysql://root@127.0.0.1:3306"
+from studbook.sync.publication import publish_catalog
+from tests.factories import NOW
 
 
 @pytest.fixture(scope="session")
 def migrated_engine():
-    server_url = make_url(os.environ.get("DATABASE_URL") or DEFAULT_SERVER_URL).set(database="")
-    database_name = f"studbook_test_{uuid.uuid4().hex[:12]}"
-    server_engine = create_database_engine(server_url)
-    with server_engine.begin() as connection:
-        connection.execute(text(f"CREATE DATABASE {database_name}"))
-    engine = create_database_engine(server_url.set(database=database_name))
-    try:
-        migrate_database(engine)
+    with create_temporary_database("studbook_test") as engine:
         yield engine
-    finally:
-        engine.dispose()
-        with server_engine.begin() as connection:
-            connection.execute(text(f"DROP DATABASE {database_name}"))
-        server_engine.dispose()
 
 
 @pytest.fixture
 def engine(migrated_engine):
     """An engine on empty tables. Tests may commit."""
-    with migrated_engine.begin() as connection:
-        for table in reversed(load_model_metadata().sorted_tables):
-            connection.execute(table.delete())
+    delete_all_rows(migrated_engine)
     return migrated_engine
 
 
@@ -79,3 +62,14 @@ def run_command(database_url):
         )
 
     return run
+
+
+@pytest.fixture
+def publish_version(engine):
+    """Publishes `day_offset` days after NOW, and returns the `since` of the next sync."""
+
+    def publish(day_offset=0, **options):
+        now = NOW + datetime.timedelta(days=day_offset)
+        return publish_catalog(engine, now, **options).published_at.isoformat()
+
+    return publish

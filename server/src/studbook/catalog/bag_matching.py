@@ -50,9 +50,12 @@ def match_bag_codes(
 def _select_minifig(
     name: str, fig_ids: Sequence[str], minifig_names: Mapping[str, str]
 ) -> str | None:
-    """A pack can hold a companion, such as a baby, beside the figure that `name` refers to."""
+    """Of a pair such as "Fiona and Donkey", returns the figure that `name` mentions first."""
+    first_name = re.split(" & | and ", name)[0]
     return max(
-        fig_ids, key=lambda fig_id: _compute_similarity(name, minifig_names[fig_id]), default=None
+        fig_ids,
+        key=lambda fig_id: _compute_similarity(first_name, minifig_names[fig_id]),
+        default=None,
     )
 
 

@@ -14,23 +14,22 @@ from studbook.valuation.schemas import SETS_SCHEMA
 # These drift daily for most sets, so only their first arrival counts as a change.
 DEMAND_COLUMNS = ("owner_count", "wishlist_count")
 
+# Routine polling adds prices of up to this age. An older one is a backfill.
+BACKFILL_AGE = datetime.timedelta(days=14)
+
 
 def compute_history_fingerprints(
     series: pl.DataFrame, revalued_at: datetime.datetime
 ) -> pl.DataFrame:
-    """The fingerprint changes with `revalued_at`, and with the prices dated before it."""
-    is_earlier = pl.col("date") < revalued_at.date()
-    earlier_cents = pl.when(is_earlier).then(pl.col("new_price", "used_price") * 100).round()
+    """The fingerprint changes with `revalued_at`, the first date, and any backfilled price."""
+    prices = pl.col("new_price", "used_price")
+    old_cents = pl.when(_is_old(revalued_at)).then(prices * 100).round()
+    fingerprint = pl.concat_str(prices, "date", pl.lit(revalued_at.isoformat()), separator=" ")
     return (
-        series.select("set_number", earlier_cents)
+        series.with_columns(old_cents)
         .group_by("set_number")
-        .sum()
-        .select(
-            "set_number",
-            fingerprint=pl.concat_str(
-                "new_price", "used_price", pl.lit(revalued_at.isoformat()), separator=" "
-            ),
-        )
+        .agg(prices.sum(), pl.col("date").min())
+        .select("set_number", fingerprint=fingerprint)
     )
 
 
@@ -42,7 +41,7 @@ def compute_valuation_fingerprints(
     All change with `revalued_at`, and whenever a backfill doubles the model's training data.
     """
     histories = compute_history_fingerprints(series, revalued_at)
-    training_row_count = series.filter(pl.col("date") < revalued_at.date()).height
+    training_row_count = series.filter(_is_old(revalued_at)).height
     inputs = pl.struct(
         *(name for name in SETS_SCHEMA if name not in DEMAND_COLUMNS),
         *CURRENT_PRICE_COLUMNS,
@@ -54,3 +53,7 @@ def compute_valuation_fingerprints(
     return priced_sets.join(histories, on="set_number", how="left").select(
         "set_number", fingerprint=inputs.struct.json_encode()
     )
+
+
+def _is_old(revalued_at: datetime.datetime) -> pl.Expr:
+    return pl.col("date") < revalued_at.date() - BACKFILL_AGE

@@ -8,6 +8,7 @@ from studbook.catalog.frames import load_bag_codes, load_minifigs, load_sets
 from studbook.prices.frames import load_fx_rates, load_latest_snapshots, load_sold_observations
 from studbook.prices.schemas import ItemKind
 from studbook.prices.series import build_price_series
+from studbook.sync.rows import load_published_rows
 
 
 @dataclass(frozen=True)
@@ -20,6 +21,7 @@ class PublicationInputs:
     minifig_series: pl.DataFrame
     snapshots: pl.DataFrame
     fx_rates: pl.DataFrame
+    published_rows: pl.DataFrame
 
 
 def load_publication_inputs(session: Session, today: datetime.date) -> PublicationInputs:
@@ -34,4 +36,5 @@ def load_publication_inputs(session: Session, today: datetime.date) -> Publicati
         minifig_series=build_price_series(minifig_observations, "fig_id"),
         snapshots=load_latest_snapshots(session),
         fx_rates=load_fx_rates(session),
+        published_rows=load_published_rows(session),
     )

@@ -63,7 +63,8 @@ def publish_catalog(
             _publish_discover(session, inputs, version.published_at.date())
         with track_step("Storing changed rows"):
             rows = pl.concat(
-                publish_section(session, section, version.published_at) for section in sections
+                publish_section(session, section, inputs.published_rows, version.published_at)
+                for section in sections
             )
         with track_step("Compressing pages"):
             pages = list(build_pages(version, rows, list_source_credits(session)))

@@ -46,13 +46,18 @@ class Section:
     input_columns: Sequence[str] | None = None
 
 
+def load_published_rows(session: Session) -> pl.DataFrame:
+    return read_frame(session, select(PublishedRow))
+
+
 def publish_section(
-    session: Session, section: Section, published_at: datetime.datetime
+    session: Session,
+    section: Section,
+    published_rows: pl.DataFrame,
+    published_at: datetime.datetime,
 ) -> pl.DataFrame:
-    """Stores the rows that changed, and returns every PublishedRow of the section."""
-    stored_rows = read_frame(
-        session, select(PublishedRow).where(PublishedRow.section == section.name)
-    )
+    """Stores the rows that differ from `published_rows`, and returns all rows of the section."""
+    stored_rows = published_rows.filter(section=section.name.value)
     fields = list(section.model.model_fields)
     outdated_rows = (
         section.rows.select(

@@ -6,6 +6,7 @@ import polars as pl
 
 from studbook.catalog.bag_matching import match_bag_codes
 from studbook.catalog.schemas import BagCode, CatalogSet, Minifig
+from studbook.prices.changes import align_changes_with_published
 from studbook.prices.current import (
     CURRENT_PRICE_COLUMNS,
     compute_market_prices,
@@ -35,6 +36,7 @@ RETAIL_CURRENCIES = (Currency.USD, Currency.GBP, Currency.EUR, Currency.CAD)
 
 
 def build_sections(inputs: PublicationInputs, version: CatalogVersionRow) -> list[Section]:
+    today = version.published_at.date()
     valued_sets = _value_sets(inputs, version)
     bag_codes = match_bag_codes(inputs.bag_codes, inputs.sets, inputs.minifigs)
     return [
@@ -42,8 +44,8 @@ def build_sections(inputs: PublicationInputs, version: CatalogVersionRow) -> lis
         Section(SectionName.MINIFIGS, Minifig, inputs.minifigs, ["fig_id"]),
         Section(SectionName.BAG_CODES, BagCode, bag_codes, ["code"]),
         _build_valuation_section(valued_sets),
-        _build_minifig_price_section(inputs.minifig_series, valued_sets),
-        _build_snapshot_section(inputs.snapshots, valued_sets, version.published_at.date()),
+        _build_minifig_price_section(inputs, valued_sets, today),
+        _build_snapshot_section(inputs.snapshots, valued_sets, today),
         _build_history_section(inputs.set_series, version),
         Section(SectionName.FX_RATES, FxRate, inputs.fx_rates, ["currency", "date"]),
     ]
@@ -51,11 +53,14 @@ def build_sections(inputs: PublicationInputs, version: CatalogVersionRow) -> lis
 
 def _value_sets(inputs: PublicationInputs, version: CatalogVersionRow) -> pl.DataFrame:
     """Returns the sets with their current prices, model outputs and `fingerprint`."""
-    series = inputs.set_series
-    valuations = value_sets(
-        inputs.sets, series, inputs.set_observations, version.published_at.date()
+    series, today = inputs.set_series, version.published_at.date()
+    valuations = value_sets(inputs.sets, series, inputs.set_observations, today)
+    market_prices = align_changes_with_published(
+        compute_market_prices(series, "set_number"),
+        inputs.published_rows.filter(section=SectionName.VALUATIONS.value),
+        "set_number",
+        today,
     )
-    market_prices = compute_market_prices(series, "set_number")
     priced_sets = inputs.sets.join(market_prices, on="set_number", how="left")
     fingerprints = compute_valuation_fingerprints(priced_sets, series, version.revalued_at)
     return fill_estimated_prices(
@@ -90,10 +95,15 @@ def _build_valuation_section(valued_sets: pl.DataFrame) -> Section:
     return Section(SectionName.VALUATIONS, Valuation, rows, ["set_number"], ["fingerprint"])
 
 
-def _build_minifig_price_section(series: pl.DataFrame, valued_sets: pl.DataFrame) -> Section:
-    own_prices = compute_market_prices(series, "fig_id").with_columns(
-        fingerprint=pl.struct(CURRENT_PRICE_COLUMNS).struct.json_encode()
-    )
+def _build_minifig_price_section(
+    inputs: PublicationInputs, valued_sets: pl.DataFrame, today: datetime.date
+) -> Section:
+    own_prices = align_changes_with_published(
+        compute_market_prices(inputs.minifig_series, "fig_id"),
+        inputs.published_rows.filter(section=SectionName.MINIFIG_PRICES.value),
+        "fig_id",
+        today,
+    ).with_columns(fingerprint=pl.struct(CURRENT_PRICE_COLUMNS).struct.json_encode())
     inherited_prices = inherit_collectible_prices(valued_sets).select(own_prices.columns)
     rows = pl.concat([own_prices, inherited_prices]).unique("fig_id", keep="first")
     return Section(SectionName.MINIFIG_PRICES, MinifigPrice, rows, ["fig_id"], ["fingerprint"])

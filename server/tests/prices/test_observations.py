@@ -1,0 +1,31 @@
+import pytest
+
+from studbook.prices.frames import load_sold_observations
+from studbook.prices.store import store_price_observations
+from tests.factories import build_observation, build_set, store_sets
+
+
+@pytest.mark.parametrize(
+    ("observation", "expected_reason"),
+    [
+        (build_observation(0, 10, ref_id="9999"), "not in the catalog"),
+        (build_observation(0, 0), "no usable price"),
+        (build_observation(50_000, 10), "dated in the future"),
+        (build_observation(0, 10, source="model"), "model prices are computed, not imported"),
+    ],
+)
+def test_an_unusable_observation_is_skipped_with_a_reason(session, observation, expected_reason):
+    store_sets(session, build_set())
+
+    report = store_price_observations(session, [observation])
+
+    assert (report.loaded_count, list(report.skipped_keys)) == (0, [expected_reason])
+
+
+def test_observations_of_one_source_and_date_are_merged(session):
+    store_sets(session, build_set())
+    store_price_observations(session, [build_observation(0, new_price=100, used_price=60)])
+
+    store_price_observations(session, [build_observation(0, new_price=105)])
+
+    assert load_sold_observations(session).select("new_price", "used_price").rows() == [(105, 60)]

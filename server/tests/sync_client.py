@@ -1,0 +1,29 @@
+"""Follows the sync protocol as the app does."""
+
+ROW_KEYS = {
+    "sets": lambda row: row["setNumber"],
+    "minifigs": lambda row: row["figId"],
+    "bagCodes": lambda row: row["code"],
+    "valuations": lambda row: row["setNumber"],
+    "minifigPrices": lambda row: row["figId"],
+    "prices": lambda row: (row["refId"], row["source"]),
+    "priceHistories": lambda row: row["setNumber"],
+    "fxRates": lambda row: (row["currency"], row["date"]),
+}
+
+
+def fetch_pages(client, **parameters):
+    pages = [client.get("/catalog", params=parameters).raise_for_status().json()]
+    while cursor := pages[-1]["nextCursor"]:
+        response = client.get("/catalog", params=parameters | {"cursor": cursor})
+        pages.append(response.raise_for_status().json())
+    return pages
+
+
+def fetch_catalog(client, **parameters):
+    """Returns the rows of each section by key."""
+    pages = fetch_pages(client, **parameters)
+    return {
+        section: {get_key(row): row for page in pages for row in page[section]}
+        for section, get_key in ROW_KEYS.items()
+    }
