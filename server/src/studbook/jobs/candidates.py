@@ -18,6 +18,7 @@ from studbook.prices.schemas import ItemKind, PriceSource
 from studbook.sources.market import MarketItem
 
 USD_PER_PIECE = 0.1
+USD_PER_MINIFIG = 10
 RECENT_YEAR_COUNT = 5
 ACTIVE_SOLD_COUNT = 25
 
@@ -28,7 +29,7 @@ ItemKey = tuple[str, str]
 @dataclass(frozen=True, slots=True)
 class _CatalogEntry:
     item: MarketItem
-    retail_usd: float = 0
+    fallback_value_usd: float
     is_recent: bool = False
 
 
@@ -44,7 +45,7 @@ def load_candidates(session: Session, source: PriceSource, today: datetime.date)
         candidates.append(
             Candidate(
                 item=entry.item,
-                value_usd=price_usd or entry.retail_usd,
+                value_usd=price_usd or entry.fallback_value_usd,
                 is_active=entry.is_recent or sold_count >= ACTIVE_SOLD_COUNT,
                 last_attempt=attempts.get(key, Attempt()),
             )
@@ -81,7 +82,7 @@ def _load_sets(
         )
         yield _CatalogEntry(
             item,
-            retail_usd=float(retail_usd or pieces * USD_PER_PIECE),
+            fallback_value_usd=float(retail_usd or pieces * USD_PER_PIECE),
             is_recent=today.year - year < RECENT_YEAR_COUNT,
         )
 
@@ -100,7 +101,8 @@ def _load_minifigs(session: Session, bricklink_ids: dict[ItemKey, str]) -> Itera
     )
     for fig_id, name in rows:
         bricklink_id = bricklink_ids.get((ItemKind.MINIFIG, fig_id))
-        yield _CatalogEntry(MarketItem(ItemKind.MINIFIG, fig_id, name, bricklink_id=bricklink_id))
+        item = MarketItem(ItemKind.MINIFIG, fig_id, name, bricklink_id=bricklink_id)
+        yield _CatalogEntry(item, fallback_value_usd=USD_PER_MINIFIG)
 
 
 def _load_bricklink_ids(session: Session) -> dict[ItemKey, str]:
