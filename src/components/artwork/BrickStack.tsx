@@ -5,15 +5,14 @@ import { drawBricks, type Brick } from './brickGeometry';
 
 type Props = {
   bricks: readonly Brick[];
-  /** The height, and the width too unless `isFullWidth`. */
-  size: number;
-  isFullWidth?: boolean;
+  /** The side of a square, or `100%` to fill the parent. */
+  size: number | '100%';
 };
 
-export function BrickStack({ bricks, size, isFullWidth }: Props): ReactElement {
+export function BrickStack({ bricks, size }: Props): ReactElement {
   const { viewBox, paths } = drawBricks(bricks);
   return (
-    <Svg aria-hidden width={isFullWidth ? '100%' : size} height={size} viewBox={viewBox}>
+    <Svg aria-hidden width={size} height={size} viewBox={viewBox}>
       {paths.map((path, index) => (
         <Path key={index} {...path} />
       ))}

@@ -8,7 +8,7 @@ import { getArtworkColors } from './brickScenes';
 import { ItemArtwork, type ArtworkSubject } from './ItemArtwork';
 import { mixColors } from './mixColors';
 
-const ARTWORK_SCALE = 0.72;
+const ARTWORK_SCALES = { set: 0.7, minifig: 0.8 };
 const PHOTO_MARGIN_SCALE = 0.06;
 
 type Props = ArtworkSubject & {
@@ -46,7 +46,7 @@ export function ItemPicture({
         },
       ]}
     >
-      <ItemArtwork {...subject} size={Math.round(size * ARTWORK_SCALE)} />
+      <ItemArtwork {...subject} size={Math.round(size * ARTWORK_SCALES[subject.kind ?? 'set'])} />
       {!!imageUrl && (
         <View
           style={[

@@ -1,6 +1,7 @@
 import { BRICK_COLORS } from '@/theme/colors';
 
 import type { Brick } from './brickGeometry';
+import { darkenColor } from './mixColors';
 
 const { blue, yellow, red, green, purple, orange, teal, slate, pink, charcoal, white } =
   BRICK_COLORS;
@@ -14,14 +15,17 @@ function placeBrick([x, y, level, width, depth]: Placement, color: string): Bric
   return { x, y, level, width, depth, color };
 }
 
-const COLOR_PAIRS: NonEmptyArray<ArtworkColors> = [
-  { base: blue, top: yellow },
-  { base: orange, top: teal },
-  { base: green, top: yellow },
-  { base: slate, top: red },
-  { base: purple, top: yellow },
-  { base: red, top: charcoal },
-  { base: teal, top: pink },
+/** The best-known themes get distinct colours. Any other theme gets one of these by its hash. */
+const COLOR_PAIRS: NonEmptyArray<ArtworkColors & { themeName: string }> = [
+  { themeName: 'Ideas', base: blue, top: yellow },
+  { themeName: 'Icons', base: orange, top: teal },
+  { themeName: 'Ninjago', base: green, top: yellow },
+  { themeName: 'Star Wars', base: slate, top: red },
+  { themeName: 'Harry Potter', base: purple, top: yellow },
+  { themeName: 'Technic', base: red, top: charcoal },
+  { themeName: 'Architecture', base: teal, top: orange },
+  { themeName: 'City', base: yellow, top: blue },
+  { themeName: 'Friends', base: pink, top: purple },
 ];
 
 /** A base brick and the brick on top of it. */
@@ -69,6 +73,17 @@ const LARGE_STACKS: NonEmptyArray<readonly [Placement, Placement, Placement]> = 
 
 const TOWER_PITCH = 2.25;
 
+/** The `index`-th tower of a row. Alternate bricks are darker, so that each one shows. */
+function buildTower(index: number, brickCount: number, color: string): Brick[] {
+  const offset = index * TOWER_PITCH;
+  return Array.from({ length: brickCount }, (_, level) =>
+    placeBrick(
+      [offset, -offset, level, 2, 2],
+      (brickCount - level) % 2 === 0 ? darkenColor(color, 0.09) : color,
+    ),
+  );
+}
+
 export const BRICK_SCENES = {
   stack: [
     placeBrick([0, 0, 0, 4, 4], blue),
@@ -83,15 +98,11 @@ export const BRICK_SCENES = {
   ],
   /** Four rising towers, like a bar chart. */
   growth: [
-    [white],
-    [red, red],
-    [green, teal, green],
-    [yellow, orange, yellow, orange, yellow],
-  ].flatMap((colors, index) =>
-    colors.map((color, level) =>
-      placeBrick([index * TOWER_PITCH, -index * TOWER_PITCH, level, 2, 2], color),
-    ),
-  ),
+    ...buildTower(0, 1, white),
+    ...buildTower(1, 2, red),
+    ...buildTower(2, 4, green),
+    ...buildTower(3, 7, yellow),
+  ],
   /** Three rising steps: the app's mark. */
   logo: [
     placeBrick([0, 0, 0, 2, 3], white),
@@ -107,7 +118,10 @@ function pickByHash<Item>(items: NonEmptyArray<Item>, key: string): Item {
 }
 
 export function getArtworkColors(colorKey: string): ArtworkColors {
-  return pickByHash(COLOR_PAIRS, colorKey);
+  return (
+    COLOR_PAIRS.find(({ themeName }) => colorKey.includes(themeName)) ??
+    pickByHash(COLOR_PAIRS, colorKey)
+  );
 }
 
 export function buildSmallStack(setNumber: string, colors: ArtworkColors): Brick[] {

@@ -77,7 +77,7 @@ export function LineChart({
             <Path
               d={valueTicks.map(({ y }) => `M0 ${y}H${plotWidth}`).join('')}
               stroke={colors.border}
-              strokeOpacity={0.8}
+              strokeOpacity={0.7}
             />
             {!!data.band?.length && (
               <Path

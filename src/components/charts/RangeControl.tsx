@@ -7,6 +7,7 @@ import type { ChartRange } from '@/domain/chartRange';
 type Props = {
   ranges: readonly ChartRange[];
   value: ChartRange;
+  variant?: 'filled' | 'plain';
   onChange: (range: ChartRange) => void;
 };
 

@@ -22,6 +22,8 @@ type Props = SegmentPosition &
     valueTone?: Tone;
     change?: string;
     changeTone?: Tone;
+    /** Makes the figures a link of their own, for a `change` such as "Add price paid". */
+    onPressChange?: () => void;
     /** Sits after the value, such as a badge or a check mark. */
     trailing?: ReactNode;
     swipeActions?: SwipeAction[];
@@ -38,6 +40,7 @@ export function ItemRow({
   valueTone,
   change,
   changeTone = 'secondary',
+  onPressChange,
   trailing,
   swipeActions,
   isFirst,
@@ -48,7 +51,12 @@ export function ItemRow({
   const isCompact = useIsCompact();
 
   const figures = !!(value || change) && (
-    <View style={isCompact ? styles.inlineFigures : styles.figures}>
+    <OptionalTouchable
+      onPress={onPressChange}
+      accessibilityRole={onPressChange && 'link'}
+      hitSlop={12}
+      style={isCompact ? styles.inlineFigures : styles.figures}
+    >
       {!!value && (
         <Typography variant="bodyStrong" tone={valueTone} tabular>
           {value}
@@ -59,7 +67,7 @@ export function ItemRow({
           {change}
         </Typography>
       )}
-    </View>
+    </OptionalTouchable>
   );
 
   const row = (
@@ -79,7 +87,7 @@ export function ItemRow({
           </Typography>
         )}
         {isCompact && figures}
-        {extra}
+        {extra ? <View style={styles.extra}>{extra}</View> : null}
       </View>
       {!isCompact && decoration}
       {!isCompact && figures}
@@ -110,6 +118,7 @@ const useStyles = createStyles(({ spacing }) => ({
     paddingVertical: 11,
   },
   text: { flex: 1, gap: 1 },
+  extra: { top: 2, gap: 2 },
   figures: { maxWidth: '45%', alignItems: 'flex-end', gap: 1 },
   inlineFigures: {
     flexDirection: 'row',

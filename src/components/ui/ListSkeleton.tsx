@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { createStyles } from '@/theme';
 
-import { CardSegment } from './CardSegment';
+import { CardSegment, getSegmentPosition } from './CardSegment';
 import { Skeleton } from './Skeleton';
 import { SkeletonGroup } from './SkeletonGroup';
 
@@ -13,7 +13,7 @@ export function ListSkeleton({ rowCount = 6 }: { rowCount?: number }): ReactElem
   return (
     <SkeletonGroup>
       {Array.from({ length: rowCount }, (_, index) => (
-        <CardSegment key={index} isFirst={index === 0} isLast={index === rowCount - 1}>
+        <CardSegment key={index} {...getSegmentPosition(index, rowCount)}>
           <View style={styles.row}>
             <Skeleton width={52} height={52} radius={14} />
             <View style={styles.text}>

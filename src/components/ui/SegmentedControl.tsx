@@ -11,6 +11,8 @@ type Props<Value> = {
   value: Value;
   onChange: (value: Value) => void;
   accessibilityLabel?: string;
+  /** `plain` has no track and a smaller thumb, for a busy card. */
+  variant?: 'filled' | 'plain';
 };
 
 export function SegmentedControl<Value extends string>({
@@ -18,10 +20,15 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
   accessibilityLabel,
+  variant = 'filled',
 }: Props<Value>): ReactElement {
   const styles = useStyles();
   return (
-    <View accessibilityRole="tablist" accessibilityLabel={accessibilityLabel} style={styles.track}>
+    <View
+      accessibilityRole="tablist"
+      accessibilityLabel={accessibilityLabel}
+      style={[styles.track, variant === 'filled' && styles.filledTrack]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -30,7 +37,11 @@ export function SegmentedControl<Value extends string>({
             accessibilityRole="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, options.length === 2 && styles.half]}
+            style={[
+              styles.segment,
+              options.length === 2 && styles.half,
+              variant === 'plain' && styles.plainSegment,
+            ]}
           >
             <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
               <Typography
@@ -52,8 +63,16 @@ export function SegmentedControl<Value extends string>({
 const THUMB_INSET = 3;
 
 const useStyles = createStyles(({ colors, spacing, radii, touchTarget }) => ({
-  track: { flexDirection: 'row', borderRadius: radii.input, backgroundColor: colors.surfaceMuted },
-  segment: { flexGrow: 1, flexShrink: 1, minHeight: touchTarget, padding: THUMB_INSET },
+  track: { flexDirection: 'row', borderRadius: radii.input },
+  filledTrack: { backgroundColor: colors.surfaceMuted },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: touchTarget,
+    minWidth: touchTarget,
+    padding: THUMB_INSET,
+  },
+  plainSegment: { flexBasis: 0, padding: 7 },
   half: { flexBasis: 0 },
   thumb: {
     flexGrow: 1,

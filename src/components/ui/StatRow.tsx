@@ -46,7 +46,7 @@ export function StatRow({ stats, size = 'regular' }: Props): ReactElement {
             style={styles.column}
           >
             <View style={styles.labelRow}>
-              {marker}
+              {marker ? <View>{marker}</View> : null}
               <Typography variant="caption" tone="secondary" style={styles.label}>
                 {label}
               </Typography>
@@ -81,9 +81,9 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   divider: {
     width: 1,
     marginLeft: spacing.xs,
-    marginRight: spacing.md,
+    marginRight: 10,
     backgroundColor: colors.border,
   },
-  labelRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  labelRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   label: { flexShrink: 1 },
 }));

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { BRICK_SCENES } from '@/components/artwork/brickScenes';
 import { BrickStack } from '@/components/artwork/BrickStack';
@@ -21,8 +21,10 @@ export function WelcomeCard(): ReactElement {
           {t('onboarding.headline')}
         </Typography>
       </View>
-      <View>
-        <BrickStack bricks={BRICK_SCENES.growth} size={150} isFullWidth />
+      <View style={styles.artwork}>
+        <View style={StyleSheet.absoluteFill}>
+          <BrickStack bricks={BRICK_SCENES.growth} size="100%" />
+        </View>
       </View>
     </ValueCard>
   );
@@ -31,12 +33,13 @@ export function WelcomeCard(): ReactElement {
 const useStyles = createStyles(({ colors, spacing }) => ({
   card: {
     flexGrow: 1,
-    justifyContent: 'space-between',
+
     gap: 0,
     marginTop: spacing.lg,
     padding: spacing.xl,
   },
   text: { gap: spacing.xs },
   appName: { color: colors.brand },
+  artwork: { flexGrow: 1, minHeight: 120, marginTop: -spacing.xs },
   headline: { maxWidth: 260 },
 }));

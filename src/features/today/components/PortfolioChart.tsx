@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { LineChart } from '@/components/charts/LineChart';
 import { RangeControl } from '@/components/charts/RangeControl';
@@ -33,7 +34,7 @@ export function PortfolioChart({ currency }: { currency: Currency }): ReactEleme
   }));
 
   return (
-    <>
+    <View style={styles.chart}>
       <LineChart
         series={[
           {
@@ -52,7 +53,11 @@ export function PortfolioChart({ currency }: { currency: Currency }): ReactEleme
         height={isFirstDay ? FIRST_DAY_HEIGHT : CHART_HEIGHT}
         placeholder={t('today.value.firstDay')}
       />
-      {!isFirstDay && <RangeControl ranges={RANGES} value={range} onChange={setRange} />}
-    </>
+      {!isFirstDay && (
+        <RangeControl variant="plain" ranges={RANGES} value={range} onChange={setRange} />
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ chart: { gap: 4, marginBottom: -4 } });
