@@ -1,10 +1,12 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const path = require('node:path');
 
+// The virtual environment is large, and each image that Playwright writes would start a refresh.
+const UNWATCHED_DIRECTORY_PATTERN = /(^|[\\/])(\.venv|screenshots|test-results)([\\/]|$)/;
+
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, '..')];
-// The server's virtual environment holds tens of thousands of files that Metro need not watch.
-config.resolver.blockList = [config.resolver.blockList, /(^|[\\/])\.venv([\\/]|$)/].flat();
+config.resolver.blockList = [config.resolver.blockList, UNWATCHED_DIRECTORY_PATTERN].flat();
 // In a browser, SQLite and the barcode decoder are WebAssembly.
 config.resolver.assetExts.push('wasm');
 

@@ -9,6 +9,7 @@ const VIEWPORTS = [
 ];
 const COLOR_SCHEMES = ['dark', 'light'] as const;
 const MAX_PAGE_HEIGHT = 4000;
+const MAX_RESIZE_COUNT = 2;
 /** Covers the layout passes and JavaScript animations, which have no completion event. */
 const RENDER_DELAY_MS = 400;
 
@@ -23,6 +24,18 @@ function measureScrollOverflow(page: Page): Promise<number> {
   });
 }
 
+/** Repeats, because a virtualised list only estimates the height of the rows that it hides. */
+async function growViewportToContent(page: Page, width: number, minHeight: number): Promise<void> {
+  let height = minHeight;
+  for (let resizeCount = 0; resizeCount < MAX_RESIZE_COUNT; resizeCount += 1) {
+    await page.waitForTimeout(RENDER_DELAY_MS);
+    const overflow = await measureScrollOverflow(page);
+    if (overflow === 0) return;
+    height = Math.min(height + overflow, MAX_PAGE_HEIGHT);
+    await page.setViewportSize({ width, height });
+  }
+}
+
 /**
  * Writes the current state to screenshots/<name>-<width>-<scheme>.png, for both widths and colour
  * schemes. `fullPage` makes the viewport as tall as the scrolling content.
@@ -34,11 +47,7 @@ export async function captureScreen(
 ): Promise<void> {
   for (const { width, height } of VIEWPORTS) {
     await page.setViewportSize({ width, height });
-    if (fullPage) {
-      await page.waitForTimeout(RENDER_DELAY_MS);
-      const contentHeight = height + (await measureScrollOverflow(page));
-      await page.setViewportSize({ width, height: Math.min(contentHeight, MAX_PAGE_HEIGHT) });
-    }
+    if (fullPage) await growViewportToContent(page, width, height);
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(RENDER_DELAY_MS);
