@@ -6,7 +6,7 @@ export const importing = {
   chooseAnotherFile: 'Choose another file',
   chooseAnotherSite: 'Pick another site',
   privacyNote: 'The file is read on this phone. Nothing is added until you confirm.',
-  restorePrompt: 'Have a Studbook backup? Restore it',
+  restorePrompt: 'Restore a Studbook backup',
   sites: {
     brickset: { name: 'Brickset', hint: 'My Sets › Sets I own › Download as CSV' },
     bricklink: { name: 'BrickLink', hint: 'Wanted list or store inventory › Download' },
@@ -19,8 +19,8 @@ export const importing = {
     action: 'Read it as {{site}}',
   },
   noCatalog: {
-    title: 'The catalog is still to download',
-    message: 'Your file is matched against it. The preview opens as soon as it has arrived.',
+    title: 'Your file is ready',
+    message: 'The preview opens as soon as the catalog has downloaded.',
   },
   problemTitle: 'This file can’t be imported',
   problems: {
@@ -46,13 +46,10 @@ export const importing = {
   },
   previewTitle: 'Check your import',
   fileSummary: '{{site}} export',
-  questionsTitle_one: 'One thing the file doesn’t say',
-  questionsTitle_other: 'What the file doesn’t say',
   questions: {
     destination: {
       title: 'Do you own these or want them?',
-      detail_one: 'This kind of list is used for both.',
-      detail_other: 'This kind of list is used for both.',
+      detail: 'This kind of list is used for both.',
     },
     markedNewCondition: {
       title: 'What condition are the “new” ones in?',
@@ -81,7 +78,7 @@ export const importing = {
       detail_other: '{{count, number}} rows have it. A gift counts as pure profit.',
     },
     dateOrder: {
-      title: 'When did you get {{number}}?',
+      title: 'When did you get {{item}}?',
       detail_one: 'Its date can be read day first or month first.',
       detail_other:
         '{{count, number}} dates can be read day first or month first. This settles them all.',
@@ -106,7 +103,7 @@ export const importing = {
   totals: { sets: 'Sets', minifigs: 'Minifigures', wishes: 'Wanted' },
   row: {
     position: 'Row {{rowNumber}}',
-    quantity: '×{{count}}',
+    quantity: '×{{quantity}}',
     merge: '{{from}} → {{to}}',
     mergeAtPrice: '{{from}} → {{to}}, at your {{price}}',
     target: 'target',
@@ -148,19 +145,17 @@ export const importing = {
   confirm_other: 'Import {{count, number}} items',
   nothingToImport: 'Nothing new to import',
   nothingToImportDetail: 'Each row below says why.',
-  commitFailed: 'The import could not be saved, so nothing was added. Please try again.',
   result: {
     title: 'Import complete',
     message: 'Your {{site}} list is now in Studbook.',
-    wishlist: 'Wanted items are in the wishlist “{{name}}”.',
-    skipped_one: '1 row was skipped.',
-    skipped_other: '{{count, number}} rows were skipped.',
+    added: 'Added',
+    skipped_zero: 'No row was skipped',
+    skipped_one: '1 row was skipped',
+    skipped_other: '{{count, number}} rows were skipped',
     addPricesTitle: 'Add prices paid',
-    addPrices_one: '1 item has no price yet, so its profit is unknown',
-    addPrices_other: '{{count, number}} items have no price yet, so their profit is unknown',
-    undo: 'Undo import',
+    addPrices: 'Profit needs what you paid. Type it, or tap “Paid retail”.',
+    wishlist: 'The items you want are in this wishlist.',
     undone: 'Import undone',
-    undoFailed: 'The import could not be undone. Please try again.',
   },
   wishlistName: '{{site}} wanted',
 } as const;

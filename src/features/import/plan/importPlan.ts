@@ -1,9 +1,9 @@
 import { type CatalogItem, getItemKey, type ItemRef, type PriceType } from '@/domain/catalog';
 import type { CalendarDate } from '@/domain/dates';
 import type { ImportedCopies } from '@/domain/importSite';
+import { countItems, type ItemCounts } from '@/domain/itemCounts';
 import type { Money } from '@/domain/money';
 import type { NewOwnedItem, OwnedItem } from '@/domain/ownedItem';
-
 
 import { allocateImportedCopies, canMergePurchase } from './duplicates';
 import type { MatchedEntry, MatchedFile } from './matching';
@@ -11,9 +11,9 @@ import { type Answers, isWishEntry, resolvePrice, resolvePurchase } from './ques
 import type { RowLabel, RowWarning, SkippedRow } from '../readers/types';
 
 export interface ImportChoices extends Answers {
-  skipsOwnedItems: boolean;
+  skipsOwnedItems?: boolean;
   /** Adds the file's copies even if this site's exports have added them before. */
-  repeatsImportedCopies: boolean;
+  repeatsImportedCopies?: boolean;
 }
 
 /** What the device holds before the import. `importedCopies` are those of the file's site. */
@@ -81,8 +81,9 @@ export function buildImportPlan(
   };
 }
 
-export function countAddedCopies(addedRows: AddedRow[]): number {
-  return addedRows.reduce((total, row) => total + row.purchase.quantity, 0);
+export function countPlannedItems({ addedRows, wishRows }: ImportPlan): ItemCounts {
+  const purchases = addedRows.map((row) => row.purchase);
+  return countItems(purchases, wishRows.length);
 }
 
 function planPurchases(

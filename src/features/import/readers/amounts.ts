@@ -67,9 +67,11 @@ export function parseCurrencyMark(symbol: string): CurrencyMark {
 }
 
 /** Returns null unless `text` is a whole number of zero or more, such as `2`, `2.0` or `1,234`. */
-export function parseQuantity(text: string, separator: DecimalSeparator | null): number | null {
+export function parseQuantity(text: string): number | null {
   const parts = splitAmount(text);
-  const value = parts?.symbol === '' ? parseDigits(parts.digits, separator) : null;
+  if (parts?.symbol !== '') return null;
+  // A count has no fraction, so a separator before three digits groups thousands.
+  const value = parseDigits(parts.digits, parts.digits.includes(',') ? '.' : ',');
   return Number.isInteger(value) ? value : null;
 }
 

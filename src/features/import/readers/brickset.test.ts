@@ -35,6 +35,12 @@ describe('Brickset sets', () => {
     expect(entries.map((entry) => entry.refId)).toEqual(['620-3', '620']);
   });
 
+  it.each(['10255.0', '"10,255"', '10 255'])('reads a number that was re-saved as %s', (number) => {
+    const { entries } = readBrickset('Number,Variant,QtyOwned', `${number},1.0,1`);
+
+    expect(entries[0].refId).toBe('10255');
+  });
+
   it('keeps the leading zeros of a number', () => {
     expect(readBrickset('Number,QtyOwned', '001-1,1').entries[0].refId).toBe('001');
   });

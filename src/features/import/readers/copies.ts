@@ -1,6 +1,6 @@
 import type { Condition } from '@/domain/ownedItem';
 
-import { type DecimalSeparator, parseQuantity } from './amounts';
+import { parseQuantity } from './amounts';
 import type { Layout } from './layouts';
 import type { TableRow } from './table';
 import type { FileCondition } from './types';
@@ -22,7 +22,10 @@ export function parseCondition({
   condition = '',
   subCondition = '',
 }: TableRow['fields']): FileCondition {
-  const text = (condition + subCondition).toLowerCase().replace(/[^a-z]/g, '');
+  const text = (condition + subCondition)
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[^a-z]/g, '');
   return CONDITION_PATTERNS.find(([pattern]) => pattern.test(text))?.[1] ?? 'unstated';
 }
 
@@ -31,13 +34,9 @@ export function isFlagSet(text = ''): boolean {
 }
 
 /** The row's copies by condition, which is empty if it has none; null if a count is unreadable. */
-export function parseCopyGroups(
-  fields: TableRow['fields'],
-  layout: Layout,
-  separator: DecimalSeparator | null,
-): CopyGroup[] | null {
-  const newCount = parseQuantity(fields.newQuantity ?? '0', separator);
-  const usedCount = parseQuantity(fields.usedQuantity ?? '0', separator);
+export function parseCopyGroups(fields: TableRow['fields'], layout: Layout): CopyGroup[] | null {
+  const newCount = parseQuantity(fields.newQuantity ?? '0');
+  const usedCount = parseQuantity(fields.usedQuantity ?? '0');
   if (newCount === null || usedCount === null) return null;
 
   const defaultCount = isFlagSet(fields.ownedFlag) ? 1 : layout.defaultQuantity;
@@ -46,7 +45,7 @@ export function parseCopyGroups(
     fields.quantity === undefined || (layout.site === 'bricklink' && fields.quantity === '-1');
   const totalCount = isUnstated
     ? Math.max(newCount + usedCount, defaultCount)
-    : parseQuantity(fields.quantity ?? '', separator);
+    : parseQuantity(fields.quantity ?? '');
   if (totalCount === null) return null;
 
   const builtCount = Math.min(usedCount, totalCount);

@@ -63,7 +63,7 @@ function readRow(row: TableRow, format: FileFormat): FileEntry[] | SkipReason {
   if (typeof reference === 'string') return reference;
   if (isFlagSet(fields.deletedFlag)) return 'deleted';
   if (readDate(fields.saleDate, 'dayFirst').value.dayFirst !== null) return 'sold';
-  const copyGroups = parseCopyGroups(fields, layout, separator);
+  const copyGroups = parseCopyGroups(fields, layout);
   if (copyGroups === null) return 'invalidQuantity';
 
   const pricePaid = readPrice([fields.pricePaid, fields.additionalCost], row, separator);
@@ -89,7 +89,7 @@ function readRow(row: TableRow, format: FileFormat): FileEntry[] | SkipReason {
       warnings: [quantity, pricePaid, purchaseDate].flatMap(({ warning }) => warning ?? []),
     };
   });
-  if (isWishRow(row, separator)) {
+  if (isWishRow(row)) {
     entries.push({
       ...details,
       destination: 'wishlist',
@@ -102,9 +102,9 @@ function readRow(row: TableRow, format: FileFormat): FileEntry[] | SkipReason {
   return layout.itemKind === 'minifig' ? 'insideSets' : 'notOwned';
 }
 
-function isWishRow({ fields }: TableRow, separator: DecimalSeparator | null): boolean {
+function isWishRow({ fields }: TableRow): boolean {
   return [fields.wishFlag, fields.wishQuantity].some(
-    (text) => text !== undefined && (isFlagSet(text) || (parseQuantity(text, separator) ?? 0) > 0),
+    (text) => text !== undefined && (isFlagSet(text) || (parseQuantity(text) ?? 0) > 0),
   );
 }
 

@@ -1,5 +1,6 @@
 import { type ItemKind, type ItemRef, normalizeSetNumber } from '@/domain/catalog';
 
+import { parseQuantity } from './amounts';
 import { COLLECTIBLE_SERIES } from './collectibleSeries';
 import type { Layout } from './layouts';
 import { normalizeLabel, type TableRow } from './table';
@@ -61,9 +62,10 @@ export function joinNumber(fields: TableRow['fields']): string {
   return isComplete ? number : `${number}-${variant}`;
 }
 
-/** Undoes what other programs do to a number: `10255.0`, `'001-1`, a typographic dash. */
+/** Undoes what other programs do to a number: `10255.0`, `10,255`, `'001-1`, a typographic dash. */
 function cleanNumberCell(text = ''): string {
-  return text.replace(/^'|[.,]0$/g, '').replace(/ ?[-‐-―] ?/g, '-');
+  const formattedNumber = /^[\d-]*$/.test(text) ? null : parseQuantity(text);
+  return formattedNumber?.toString() ?? text.replace(/^['#]/, '').replace(/ ?[-‐-―] ?/g, '-');
 }
 
 function getItemKind(

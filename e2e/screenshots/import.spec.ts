@@ -1,0 +1,77 @@
+import { disconnectApi } from '../support/api';
+import { completeOnboarding } from '../support/app';
+import { captureScreen } from '../support/captureScreen';
+import { chooseFile } from '../support/files';
+import { expect, test } from '../support/test';
+
+const UPDATED_EXPORT = {
+  name: 'BrickEconomy-Sets (edited in a spreadsheet, January 2027).csv',
+  text: [
+    'Number,SetName,Paid,Condition,Date,Quantity',
+    '10264-1,Corner Garage,,New,,3',
+    '70617-1,Temple,"$1,234,567.89",UsedComplete,04/08/2025,1',
+    '75280-1,Clone Troopers,ask Sam,,,"1,234"',
+  ].join('\n'),
+};
+
+test('first import', async ({ page }) => {
+  await completeOnboarding(page);
+  await page.getByRole('button', { name: 'Import a collection' }).click();
+  await captureScreen(page, 'import-site');
+
+  await chooseFile(page, 'Choose file', 'dev/samples/brickset.csv');
+  await expect(page.getByText('8 matched')).toBeVisible();
+  await captureScreen(page, 'import-preview');
+  await page.getByRole('button', { name: '1 skipped' }).click();
+  await captureScreen(page, 'import-skipped', { fullPage: true });
+
+  await page.getByRole('button', { name: 'Import 12 items' }).click();
+  await expect(page.getByText('Import complete')).toBeVisible();
+  await captureScreen(page, 'import-result');
+
+  await page.goto('/import');
+  await chooseFile(page, 'Choose file', 'dev/samples/brickset.csv');
+  await expect(page.getByText('Nothing new to import')).toBeVisible();
+  await captureScreen(page, 'import-repeated');
+});
+
+test('updated export with open questions and warnings', async ({ page }) => {
+  await completeOnboarding(page);
+  await page.goto('/import');
+  await page.getByRole('radio', { name: 'BrickEconomy' }).click();
+  await chooseFile(page, 'Choose file', 'dev/samples/brickeconomy.csv');
+  await page.getByRole('button', { name: 'Import 6 items' }).click();
+  await expect(page.getByText('Import complete')).toBeVisible();
+
+  await page.goto('/import');
+  await page.getByRole('radio', { name: 'BrickEconomy' }).click();
+  await chooseFile(page, 'Choose file', UPDATED_EXPORT);
+  await expect(page.getByText('3 matched')).toBeVisible();
+  await captureScreen(page, 'import-questions', { fullPage: true });
+});
+
+test("refused file, then another site's export", async ({ page }) => {
+  await completeOnboarding(page);
+  await page.goto('/import');
+  await chooseFile(page, 'Choose file', {
+    name: 'parts.csv',
+    text: 'Part,Color,Quantity\n3001,4,2',
+  });
+  await expect(page.getByText('This is a parts list')).toBeVisible();
+  await captureScreen(page, 'import-problem');
+
+  await chooseFile(page, 'Choose another file', 'dev/samples/bricklink.xml');
+  await captureScreen(page, 'import-other-site');
+
+  await page.getByRole('button', { name: 'Read it as BrickLink' }).click();
+  await expect(page.getByText('4 wanted')).toBeVisible();
+  await captureScreen(page, 'import-wanted', { fullPage: true });
+});
+
+test('import before the catalog has downloaded', async ({ page }) => {
+  await disconnectApi(page);
+  await page.goto('/import');
+  await chooseFile(page, 'Choose file', 'dev/samples/brickset.csv');
+  await expect(page.getByText('Your file is ready')).toBeVisible();
+  await captureScreen(page, 'import-offline');
+});

@@ -1,0 +1,18 @@
+import type { Page } from '@playwright/test';
+
+/** Presses `buttonName` and answers the file picker with a path, or with a file made of `text`. */
+export async function chooseFile(
+  page: Page,
+  buttonName: string,
+  file: string | { name: string; text: string },
+): Promise<void> {
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: buttonName }).click();
+  await (
+    await fileChooser
+  ).setFiles(
+    typeof file === 'string'
+      ? file
+      : { name: file.name, mimeType: 'text/plain', buffer: Buffer.from(file.text) },
+  );
+}

@@ -1,0 +1,16 @@
+import type { SqlConnection } from '../database';
+
+export async function deleteWishlistIfEmpty(sql: SqlConnection, id: string): Promise<void> {
+  await sql.runAsync(
+    'DELETE FROM wishlists WHERE id = ?1 AND ?1 NOT IN (SELECT wishlist_id FROM wish_items)',
+    [id],
+  );
+}
+
+/** `instant` is in ISO 8601 and UTC, as `earned_at` is, so the two compare as text. */
+export async function deleteSetBadgesEarnedSince(
+  sql: SqlConnection,
+  instant: string,
+): Promise<void> {
+  await sql.runAsync("DELETE FROM badges WHERE code LIKE 'sets%' AND earned_at >= ?", [instant]);
+}

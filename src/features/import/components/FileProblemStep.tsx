@@ -1,0 +1,32 @@
+import FileUp from 'lucide-react-native/icons/file-up';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BrickIllustration } from '@/components/artwork/BrickIllustration';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { StackHeader } from '@/components/ui/StackHeader';
+
+import { describeFileProblem } from '../messages';
+import { ImportFileError } from '../readers/errors';
+
+type Props = { error: Error; onPickFile: () => void; onBack: () => void };
+
+export function FileProblemStep({ error, onPickFile, onBack }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<StackHeader title={t('importing.title')} onBack={onBack} />}>
+      <EmptyState
+        artwork={<BrickIllustration scene="scattered" />}
+        title={t('importing.problemTitle')}
+        message={
+          error instanceof ImportFileError
+            ? describeFileProblem(error.problem)
+            : t('importing.problems.unreadable')
+        }
+        action={{ label: t('importing.chooseAnotherFile'), icon: FileUp, onPress: onPickFile }}
+        secondaryAction={{ label: t('importing.chooseAnotherSite'), onPress: onBack }}
+      />
+    </Screen>
+  );
+}

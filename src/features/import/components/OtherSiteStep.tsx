@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { StackHeader } from '@/components/ui/StackHeader';
+import type { ImportSite } from '@/domain/importSite';
+
+import { getSiteName } from '../messages';
+
+type Props = {
+  pickedSite: ImportSite;
+  detectedSite: ImportSite;
+  onAccept: () => void;
+  onPickFile: () => void;
+  onBack: () => void;
+};
+
+export function OtherSiteStep({
+  pickedSite,
+  detectedSite,
+  onAccept,
+  onPickFile,
+  onBack,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const siteNames = { site: getSiteName(detectedSite), pickedSite: getSiteName(pickedSite) };
+  return (
+    <Screen header={<StackHeader title={t('importing.title')} onBack={onBack} />}>
+      <EmptyState
+        title={t('importing.otherSite.title', siteNames)}
+        message={t('importing.otherSite.message', siteNames)}
+        action={{ label: t('importing.otherSite.action', siteNames), onPress: onAccept }}
+        secondaryAction={{ label: t('importing.chooseAnotherFile'), onPress: onPickFile }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,99 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { useToday } from '@/features/calendar/useToday';
+import { useFormCommand } from '@/features/forms/useFormCommand';
+import { useSetting } from '@/features/settings/hooks/useSetting';
+
+import type { PlanInputs } from '../hooks/usePlanInputs';
+import { getSiteName } from '../messages';
+import { DuplicateOptions } from './DuplicateOptions';
+import { ItemCountCard } from './ItemCountCard';
+import { PlanList } from './PlanList';
+import { QuestionCard } from './QuestionCard';
+import { buildImportPlan, countPlannedItems, type ImportChoices } from '../plan/importPlan';
+import { getDefaultAnswers } from '../plan/questions';
+import { commitImport, type ImportReceipt } from '../services/commitImport';
+
+type Props = PlanInputs & {
+  header: ReactNode;
+  fileName: string;
+  onImported: (receipt: ImportReceipt) => void;
+  onPickFile: () => void;
+};
+
+export function PlanReview({
+  header,
+  fileName,
+  file,
+  collection,
+  onImported,
+  onPickFile,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const currency = useSetting('currency');
+  const [choices, setChoices] = useState<ImportChoices>(() => getDefaultAnswers(file, currency));
+  const plan = useMemo(
+    () => buildImportPlan(file, choices, collection, today),
+    [file, choices, collection, today],
+  );
+  const commit = useFormCommand(commitImport, { isSingleUse: true, onSuccess: onImported });
+
+  const counts = countPlannedItems(plan);
+  const itemCount = counts.setCount + counts.minifigCount + counts.wishCount;
+  const mainAction =
+    itemCount > 0 ? (
+      <Button
+        label={t('importing.confirm', { count: itemCount })}
+        loading={commit.isPending}
+        onPress={() => commit.run({ file, choices })}
+      />
+    ) : (
+      <Button label={t('importing.chooseAnotherFile')} variant="secondary" onPress={onPickFile} />
+    );
+
+  return (
+    <Screen
+      header={header}
+      footer={
+        <>
+          {commit.errorMessage && <Banner variant="error" message={commit.errorMessage} />}
+          {mainAction}
+        </>
+      }
+      scrollable={false}
+    >
+      <PlanList plan={plan}>
+        <ItemCountCard
+          icon={FileText}
+          title={fileName}
+          subtitle={t('importing.fileSummary', { site: getSiteName(file.site) })}
+          counts={counts}
+        />
+        {itemCount === 0 && (
+          <Banner
+            title={t('importing.nothingToImport')}
+            message={t('importing.nothingToImportDetail')}
+          />
+        )}
+        <QuestionCard
+          file={file}
+          plan={plan}
+          answers={choices}
+          onChange={(answers) => setChoices({ ...choices, ...answers })}
+        />
+        <DuplicateOptions
+          plan={plan}
+          ownedItems={collection.ownedItems}
+          choices={choices}
+          onChange={setChoices}
+        />
+      </PlanList>
+    </Screen>
+  );
+}

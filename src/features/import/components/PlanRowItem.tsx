@@ -1,0 +1,110 @@
+import CircleSlash from 'lucide-react-native/icons/circle-slash';
+import type { ComponentProps, ReactElement } from 'react';
+
+import type { SegmentPosition } from '@/components/ui/CardSegment';
+import { ItemRow } from '@/components/ui/ItemRow';
+import { TintedIcon } from '@/components/ui/TintedIcon';
+import { Typography } from '@/components/ui/Typography';
+import { type CatalogItem, getDisplayNumber } from '@/domain/catalog';
+import type { Money } from '@/domain/money';
+import type { OwnedItem } from '@/domain/ownedItem';
+import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
+import { joinFacts } from '@/features/catalog/itemLabels';
+import { i18n } from '@/i18n';
+import { formatDate, formatMoney } from '@/i18n/format';
+
+import { describeWarning } from '../messages';
+import type { AddedRow, RepeatedRow, WishRow } from '../plan/importPlan';
+import type { SkippedRow } from '../readers/types';
+
+export type PlanRow = AddedRow | WishRow | RepeatedRow | SkippedRow;
+type ItemRowProps = ComponentProps<typeof ItemRow>;
+
+export function PlanRowItem({
+  row,
+  ...position
+}: SegmentPosition & { row: PlanRow }): ReactElement {
+  return <ItemRow {...position} {...getRowProps(row)} />;
+}
+
+function getRowProps(row: PlanRow): ItemRowProps {
+  if ('purchase' in row) return getAddedRowProps(row);
+  if ('reason' in row) return getSkippedRowProps(row);
+  if ('copyCount' in row) {
+    const { catalogItem, copyCount } = row;
+    const detail =
+      copyCount === null
+        ? i18n.t('importing.row.alreadyWished')
+        : i18n.t('importing.row.importedBefore', { count: copyCount });
+    return getCatalogItemProps(catalogItem, detail);
+  }
+  return {
+    ...getCatalogItemProps(row.catalogItem, i18n.t(`terms.priceType.${row.priceType}`)),
+    value: formatPrice(row.targetPrice),
+    change: row.targetPrice ? i18n.t('importing.row.target') : undefined,
+  };
+}
+
+function getCatalogItemProps(item: CatalogItem, ...details: string[]): ItemRowProps {
+  return {
+    thumbnail: <CatalogPicture item={item} />,
+    title: item.name,
+    subtitle: joinFacts([getDisplayNumber(item), ...details]),
+  };
+}
+
+function getAddedRowProps({
+  catalogItem,
+  purchase,
+  mergeTarget,
+  warnings,
+}: AddedRow): ItemRowProps {
+  const { quantity, condition, purchasePrice, purchaseDate } = purchase;
+  const quantityDetails = quantity > 1 ? [i18n.t('importing.row.quantity', { quantity })] : [];
+  return {
+    ...getCatalogItemProps(catalogItem, i18n.t(`terms.condition.${condition}`), ...quantityDetails),
+    value: formatPrice(purchasePrice),
+    change: purchaseDate ? formatDate(purchaseDate) : undefined,
+    extra: (
+      <>
+        {mergeTarget && (
+          <Typography variant="label" tone="accent">
+            {describeMerge(mergeTarget, quantity)}
+          </Typography>
+        )}
+        {warnings.map((warning) => (
+          <Typography key={warning.code} variant="label" tone="watch" numberOfLines={4}>
+            {describeWarning(warning)}
+          </Typography>
+        ))}
+      </>
+    ),
+  };
+}
+
+function getSkippedRowProps({ label, reason }: SkippedRow): ItemRowProps {
+  const position = i18n.t('importing.row.position', { rowNumber: label.rowNumber });
+  const [title = position, ...details] = [label.name, label.number, position].filter(Boolean);
+  return {
+    thumbnail: <TintedIcon icon={CircleSlash} tone="neutral" size={44} />,
+    title,
+    subtitle: joinFacts(details),
+    extra: (
+      <Typography variant="label" tone="watch">
+        {i18n.t(`importing.skipReasons.${reason}`)}
+      </Typography>
+    ),
+  };
+}
+
+function describeMerge(record: OwnedItem, addedQuantity: number): string {
+  const price = formatPrice(record.purchasePrice);
+  const quantities = { from: record.quantity, to: record.quantity + addedQuantity };
+  return price
+    ? i18n.t('importing.row.mergeAtPrice', { ...quantities, price })
+    : i18n.t('importing.row.merge', quantities);
+}
+
+function formatPrice(price: Money | null): string | undefined {
+  return price ? formatMoney(price.cents, price.currency) : undefined;
+}

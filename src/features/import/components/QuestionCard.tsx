@@ -1,0 +1,69 @@
+import { Fragment, type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { Divider } from '@/components/ui/Divider';
+import { Typography } from '@/components/ui/Typography';
+import { createStyles } from '@/theme';
+
+import { getAnswerLabel } from '../messages';
+import type { ImportPlan } from '../plan/importPlan';
+import { type Answers, listQuestions, QUESTION_OPTIONS } from '../plan/questions';
+import type { ImportFile } from '../readers/types';
+
+type Props = {
+  file: ImportFile;
+  plan: ImportPlan;
+  answers: Answers;
+  onChange: (answers: Answers) => void;
+};
+
+/** Asks, once each, what the file leaves open. */
+export function QuestionCard({ file, plan, answers, onChange }: Props): ReactElement | null {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const hasNewRows = plan.addedRows.length + plan.wishRows.length > 0;
+  // With nothing to add, only another destination could change the result.
+  const questions = useMemo(
+    () => listQuestions(file, answers).filter(({ name }) => hasNewRows || name === 'destination'),
+    [file, answers, hasNewRows],
+  );
+  if (questions.length === 0) return null;
+
+  return (
+    <Card>
+      {questions.map(({ name, entryCount, example }, index) => (
+        <Fragment key={name}>
+          {index > 0 && <Divider />}
+          <View style={styles.question}>
+            <Typography variant="bodyStrong" accessibilityRole="header">
+              {t(`importing.questions.${name}.title`, {
+                item: example.label.name || example.label.number,
+              })}
+            </Typography>
+            <Typography variant="caption" tone="secondary">
+              {t(`importing.questions.${name}.detail`, { count: entryCount })}
+            </Typography>
+            <View style={styles.options}>
+              {QUESTION_OPTIONS[name].map((option) => (
+                <Chip
+                  key={option}
+                  label={getAnswerLabel(option, example)}
+                  isSelected={answers[name] === option}
+                  onPress={() => onChange({ ...answers, [name]: option })}
+                />
+              ))}
+            </View>
+          </View>
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  question: { gap: 2 },
+  options: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginTop: spacing.xs },
+}));

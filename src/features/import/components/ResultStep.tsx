@@ -1,0 +1,87 @@
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import Heart from 'lucide-react-native/icons/heart';
+import Layers from 'lucide-react-native/icons/layers';
+import Tag from 'lucide-react-native/icons/tag';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Screen } from '@/components/ui/Screen';
+import { StackHeader } from '@/components/ui/StackHeader';
+import { TintedIcon } from '@/components/ui/TintedIcon';
+import { showToast } from '@/components/ui/Toast';
+import { useCommand } from '@/features/forms/useCommand';
+
+import { getSiteName } from '../messages';
+import { ItemCountCard } from './ItemCountCard';
+import { StepHeading } from './StepHeading';
+import { countPlannedItems } from '../plan/importPlan';
+import type { ImportReceipt } from '../services/commitImport';
+import { undoImport } from '../services/undoImport';
+
+type Props = { receipt: ImportReceipt; onUndone: () => void };
+
+export function ResultStep({ receipt, onUndone }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { site, plan, wishes } = receipt;
+  const hasMissingPrices = plan.addedRows.some(
+    (row) => (row.mergeTarget ?? row.purchase).purchasePrice === null,
+  );
+  const undo = useCommand(undoImport, {
+    isSingleUse: true,
+    onSuccess: () => {
+      showToast({ message: t('importing.result.undone') });
+      onUndone();
+    },
+  });
+
+  return (
+    <Screen
+      header={<StackHeader title={t('importing.title')} />}
+      footer={
+        <ButtonRow>
+          <Button
+            label={t('common.undo')}
+            icon={Undo2}
+            variant="secondary"
+            loading={undo.isPending}
+            onPress={() => undo.run(receipt)}
+          />
+          <Button label={t('common.done')} onPress={() => router.dismissTo('/')} />
+        </ButtonRow>
+      }
+    >
+      <StepHeading
+        artwork={<TintedIcon icon={Check} tone="gain" size={72} />}
+        title={t('importing.result.title')}
+        message={t('importing.result.message', { site: getSiteName(site) })}
+      />
+      <ItemCountCard
+        icon={Layers}
+        title={t('importing.result.added')}
+        subtitle={t('importing.result.skipped', { count: plan.skippedRows.length })}
+        counts={countPlannedItems(plan)}
+      />
+      {hasMissingPrices && (
+        <Banner
+          icon={Tag}
+          title={t('importing.result.addPricesTitle')}
+          message={t('importing.result.addPrices')}
+          onPress={() => router.push('/prices-paid')}
+        />
+      )}
+      {wishes && (
+        <Banner
+          icon={Heart}
+          title={wishes.wishlist.name}
+          message={t('importing.result.wishlist')}
+          onPress={() => router.dismissTo('/wishlists')}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,78 @@
+import { router } from 'expo-router';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import FileUp from 'lucide-react-native/icons/file-up';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { BrickIllustration } from '@/components/artwork/BrickIllustration';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Screen } from '@/components/ui/Screen';
+import { StackHeader } from '@/components/ui/StackHeader';
+import { IMPORT_SITES, type ImportSite } from '@/domain/importSite';
+
+import { getSiteName } from '../messages';
+import { StepHeading } from './StepHeading';
+
+type Props = {
+  site: ImportSite;
+  isReading: boolean;
+  onSiteChange: (site: ImportSite) => void;
+  onPickFile: () => void;
+};
+
+export function SiteStep({ site, isReading, onSiteChange, onPickFile }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      header={<StackHeader title={t('importing.title')} />}
+      footer={
+        <Button
+          label={t('importing.chooseFile')}
+          icon={FileUp}
+          loading={isReading}
+          onPress={onPickFile}
+        />
+      }
+    >
+      <StepHeading
+        artwork={<BrickIllustration size={88} />}
+        title={t('importing.sitePrompt')}
+        message={t('importing.siteIntro')}
+      />
+      <View accessibilityRole="radiogroup" accessibilityLabel={t('importing.sitePrompt')}>
+        <RowGroup>
+          {IMPORT_SITES.map((option) => (
+            <ListRow
+              key={option}
+              title={getSiteName(option)}
+              subtitle={t(`importing.sites.${option}.hint`)}
+              accessibilityRole="radio"
+              aria-checked={option === site}
+              trailing={
+                option === site ? (
+                  <Icon icon={CircleCheck} tone="accent" size={24} />
+                ) : (
+                  <Icon icon={Circle} tone="secondary" size={24} />
+                )
+              }
+              onPress={() => onSiteChange(option)}
+            />
+          ))}
+        </RowGroup>
+      </View>
+      <Banner icon={ShieldCheck} message={t('importing.privacyNote')} />
+      <Button
+        label={t('importing.restorePrompt')}
+        variant="plain"
+        onPress={() => router.push('/restore')}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Typography } from '@/components/ui/Typography';
+import { createStyles } from '@/theme';
+
+type Props = { artwork: ReactNode; title: string; message: string };
+
+export function StepHeading({ artwork, title, message }: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.heading}>
+      <View style={styles.artwork}>{artwork}</View>
+      <Typography variant="title" align="center" accessibilityRole="header">
+        {title}
+      </Typography>
+      <Typography tone="secondary" align="center">
+        {message}
+      </Typography>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  heading: { gap: spacing.xs, padding: spacing.sm },
+  artwork: { alignItems: 'center', paddingBottom: spacing.sm },
+}));

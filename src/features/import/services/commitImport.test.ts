@@ -1,0 +1,235 @@
+import { saveBadges } from '@/db/repositories/achievements';
+import { saveOwnedItems } from '@/db/repositories/ownedItems';
+import { readUserData } from '@/db/repositories/userData';
+import { createTestApp } from '@test/createTestApp';
+import { buildMinifigListing, buildOwnedItem } from '@test/factories';
+import { readLines, readPurchaseRows, readXmlItems } from '@test/importFiles';
+
+import { commitImport } from './commitImport';
+import { matchImportFile } from './readPlanInputs';
+import { undoImport } from './undoImport';
+import { getDefaultAnswers } from '../plan/questions';
+
+const SEALED_COPY = '10255-1,,New,,';
+const SALE = { priceCents: 12000, feesCents: 0, currency: 'USD', date: '2026-12-01' };
+
+async function importFile({ runtime }, parsedFile, choices = {}) {
+  const file = await runtime.database.read((sql) => matchImportFile(sql, parsedFile));
+  return commitImport(runtime, {
+    file,
+    choices: { ...getDefaultAnswers(file, 'USD'), ...choices },
+  });
+}
+
+const readData = ({ runtime }) => runtime.database.read(readUserData);
+const readQuantities = async (app) => (await readData(app)).ownedItems.map((item) => item.quantity);
+const readMixedFile = () => readLines('brickset', 'Number,QtyOwned,Want', '10255-1,2,X');
+
+describe('commitImport', () => {
+  it('stores identical rows as copies of one record', async () => {
+    const app = await createTestApp();
+
+    await importFile(app, readPurchaseRows(SEALED_COPY, SEALED_COPY));
+
+    expect(await readQuantities(app)).toEqual([2]);
+  });
+
+  it('stores a gift and an unknown price as separate records', async () => {
+    const app = await createTestApp();
+
+    await importFile(app, readPurchaseRows('10255-1,$0.00,New,,', SEALED_COPY));
+
+    expect((await readData(app)).ownedItems).toMatchObject([
+      { purchasePrice: { cents: 0 } },
+      { purchasePrice: null },
+    ]);
+  });
+
+  it('stores a figure under its catalog id', async () => {
+    const app = await createTestApp({
+      minifigs: [buildMinifigListing({ figId: 'fig-004412', bricklinkId: 'sw0453' })],
+    });
+
+    await importFile(app, readLines('brickset', 'MinifigNumber,OwnedLoose', 'sw453,1'));
+
+    expect((await readData(app)).ownedItems).toMatchObject([
+      { kind: 'minifig', refId: 'fig-004412' },
+    ]);
+  });
+
+  it("puts wanted rows, with their targets, in the site's wishlist", async () => {
+    const app = await createTestApp();
+
+    await importFile(
+      app,
+      readXmlItems({ ITEMTYPE: 'S', ITEMID: '10255-1', MAXPRICE: '180.0000', CONDITION: 'U' }),
+    );
+
+    expect(await readData(app)).toMatchObject({
+      ownedItems: [],
+      wishlists: [{ name: 'BrickLink wanted' }],
+      wishItems: [
+        { refId: '10255', priceType: 'used', targetPrice: { cents: 18000, currency: 'USD' } },
+      ],
+    });
+  });
+
+  it('writes nothing if its last statement fails', async () => {
+    const app = await createTestApp();
+    const dataBefore = await readData(app);
+    await app.connection.execAsync(
+      "CREATE TRIGGER fail_insert BEFORE INSERT ON wish_items BEGIN SELECT RAISE(ABORT, 'disk full'); END",
+    );
+
+    await expect(importFile(app, readMixedFile())).rejects.toThrow('disk full');
+
+    expect(await readData(app)).toEqual(dataBefore);
+  });
+});
+
+describe('a row for a set that is already owned', () => {
+  it.each([
+    ['states nothing', SEALED_COPY],
+    ['states the same price and date', '10255-1,$50.00,New,2026-06-01,'],
+  ])('raises the quantity if it %s', async (_, row) => {
+    const app = await createTestApp({ ownedItems: [buildOwnedItem()] });
+
+    await importFile(app, readPurchaseRows(row, row));
+
+    expect((await readData(app)).ownedItems).toMatchObject([
+      { quantity: 3, purchasePrice: { cents: 5000 } },
+    ]);
+  });
+
+  it.each([
+    ['price', '10255-1,$60.00,New,,'],
+    ['currency', '10255-1,€50.00,New,,'],
+    ['date', '10255-1,,New,2026-06-02,'],
+    ['note', '10255-1,,New,,Dented box'],
+    ['condition', '10255-1,,UsedComplete,,'],
+  ])('is its own record if it states a different %s', async (_, row) => {
+    const app = await createTestApp({ ownedItems: [buildOwnedItem()] });
+
+    await importFile(app, readPurchaseRows(row));
+
+    expect(await readQuantities(app)).toEqual([1, 1]);
+  });
+
+  it('does not raise a sold record', async () => {
+    const app = await createTestApp({ ownedItems: [buildOwnedItem({ sale: SALE })] });
+
+    await importFile(app, readPurchaseRows(SEALED_COPY));
+
+    expect(await readQuantities(app)).toEqual([1, 1]);
+  });
+
+  it('does not raise a record past 999', async () => {
+    const app = await createTestApp({ ownedItems: [buildOwnedItem({ quantity: 999 })] });
+
+    await importFile(app, readPurchaseRows(SEALED_COPY));
+
+    expect(await readQuantities(app)).toEqual([999, 1]);
+  });
+
+  it('is skipped if the user skips owned sets', async () => {
+    const app = await createTestApp({ ownedItems: [buildOwnedItem({ condition: 'built' })] });
+
+    const { plan } = await importFile(app, readPurchaseRows(SEALED_COPY), {
+      skipsOwnedItems: true,
+    });
+
+    expect(plan).toMatchObject({ addedRows: [], skippedRows: [{ reason: 'alreadyOwned' }] });
+  });
+});
+
+describe('a second import', () => {
+  it('changes nothing for the same file, whatever the answers', async () => {
+    const app = await createTestApp();
+    await importFile(app, readMixedFile(), { unstatedCondition: 'built' });
+    const dataBefore = await readData(app);
+
+    await importFile(app, readMixedFile(), { unstatedCondition: 'sealed' });
+
+    expect(await readData(app)).toEqual(dataBefore);
+  });
+
+  it('adds only the copies beyond those imported before', async () => {
+    const app = await createTestApp();
+    await importFile(app, readLines('rebrickable', 'Set Number,Quantity', '10255-1,2'));
+
+    await importFile(app, readLines('rebrickable', 'Set Number,Quantity', '10255-1,5'));
+
+    expect(await readQuantities(app)).toEqual([5]);
+  });
+
+  it('finds the new copy when the export lists it first', async () => {
+    const app = await createTestApp();
+    await importFile(app, readPurchaseRows('10255-1,$200.00,New,,'));
+
+    await importFile(app, readPurchaseRows('10255-1,$275.00,New,,', '10255-1,$200.00,New,,'));
+
+    expect((await readData(app)).ownedItems).toMatchObject([
+      { quantity: 1, purchasePrice: { cents: 20000 } },
+      { quantity: 1, purchasePrice: { cents: 27500 } },
+    ]);
+  });
+
+  it('does not bring back a copy that was sold since', async () => {
+    const app = await createTestApp();
+    await importFile(app, readPurchaseRows(SEALED_COPY));
+    const [item] = (await readData(app)).ownedItems;
+    await app.runtime.database.write((sql) => saveOwnedItems(sql, [{ ...item, sale: SALE }]));
+
+    await importFile(app, readPurchaseRows(SEALED_COPY));
+
+    expect(await readQuantities(app)).toEqual([1]);
+  });
+
+  it('adds the same copies again if the user says so', async () => {
+    const app = await createTestApp();
+    await importFile(app, readPurchaseRows(SEALED_COPY));
+
+    await importFile(app, readPurchaseRows(SEALED_COPY), { repeatsImportedCopies: true });
+
+    expect(await readQuantities(app)).toEqual([2]);
+  });
+
+  it("counts each site's copies separately", async () => {
+    const app = await createTestApp();
+    await importFile(app, readLines('brickset', 'Number,QtyOwned', '10255-1,1'));
+
+    await importFile(app, readLines('rebrickable', 'Set Number,Quantity', '10255-1,1'));
+
+    expect(await readQuantities(app)).toEqual([2]);
+  });
+});
+
+describe('undoImport', () => {
+  it.each([
+    ['created a record', 'sealed'],
+    ['raised a record', 'built'],
+  ])('restores the data after an import that %s', async (_, condition) => {
+    const app = await createTestApp({ ownedItems: [buildOwnedItem({ condition })] });
+    const dataBefore = await readData(app);
+    const receipt = await importFile(app, readMixedFile());
+
+    await undoImport(app.runtime, receipt);
+
+    expect(await readData(app)).toEqual(dataBefore);
+  });
+
+  it('takes back only the badges that the import earned', async () => {
+    const app = await createTestApp();
+    const receipt = await importFile(app, readMixedFile());
+    await app.runtime.database.write((sql) =>
+      saveBadges(sql, [
+        { code: 'sets1', earnedAt: '2026-06-01T12:00:00.000Z' },
+        { code: 'sets10', earnedAt: new Date().toISOString() },
+      ]),
+    );
+
+    await undoImport(app.runtime, receipt);
+
+    expect((await readData(app)).badges).toMatchObject([{ code: 'sets1' }]);
+  });
+});
