@@ -1,0 +1,44 @@
+import type { CalendarDate } from '@/domain/dates';
+import type { UserData } from '@/domain/userData';
+
+import type { SqlConnection } from '../database';
+import { defineStoredValue } from '../storedValue';
+import { listBadges, saveBadges, storedStreak } from './achievements';
+import { addImportedCopies, listImportedCopies } from './importedCopies';
+import { listOwnedItems, saveOwnedItems } from './ownedItems';
+import { listPortfolioPoints, savePortfolioPoints } from './portfolioPoints';
+import { storedSettings } from './settings';
+import { listWishItems, listWishlists, saveWishItems, saveWishlists } from './wishlists';
+
+export const storedLastBackupDate = defineStoredValue<CalendarDate | null>('lastBackupDate', null);
+
+export async function readUserData(sql: SqlConnection): Promise<UserData> {
+  return {
+    settings: await storedSettings.read(sql),
+    ownedItems: await listOwnedItems(sql),
+    importedCopies: await listImportedCopies(sql),
+    wishlists: await listWishlists(sql),
+    wishItems: await listWishItems(sql),
+    portfolioPoints: await listPortfolioPoints(sql),
+    badges: await listBadges(sql),
+    streak: await storedStreak.read(sql),
+  };
+}
+
+export async function writeUserData(sql: SqlConnection, userData: UserData): Promise<void> {
+  await sql.execAsync(`
+    DELETE FROM owned_items;
+    DELETE FROM imported_copies;
+    DELETE FROM wish_items;
+    DELETE FROM wishlists;
+    DELETE FROM portfolio_points;
+    DELETE FROM badges;`);
+  await storedSettings.write(sql, userData.settings);
+  await saveOwnedItems(sql, userData.ownedItems);
+  await addImportedCopies(sql, userData.importedCopies);
+  await saveWishlists(sql, userData.wishlists);
+  await saveWishItems(sql, userData.wishItems);
+  await savePortfolioPoints(sql, userData.portfolioPoints);
+  await saveBadges(sql, userData.badges);
+  await storedStreak.write(sql, userData.streak);
+}

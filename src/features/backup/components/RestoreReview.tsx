@@ -1,0 +1,91 @@
+import { router } from 'expo-router';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Share from 'lucide-react-native/icons/share';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { StackHeader } from '@/components/ui/StackHeader';
+import { showToast } from '@/components/ui/Toast';
+import { countUnsoldItems, type UserData } from '@/domain/userData';
+import { joinFacts } from '@/features/catalog/itemLabels';
+import { useCommand } from '@/features/forms/useCommand';
+import { ItemCountCard } from '@/features/import/components/ItemCountCard';
+import { i18n } from '@/i18n';
+import { formatDate } from '@/i18n/format';
+
+import { useBackupExport } from '../hooks/useBackupExport';
+import type { RestorePreview } from '../services/pickBackup';
+import { restoreBackup } from '../services/replaceUserData';
+
+function describeRecords({ ownedItems, wishlists, badges }: UserData): string {
+  return joinFacts([
+    i18n.t('backup.restore.saleCount', { count: ownedItems.filter((item) => item.sale).length }),
+    i18n.t('backup.restore.wishlistCount', { count: wishlists.length }),
+    i18n.t('backup.restore.badgeCount', { count: badges.length }),
+  ]);
+}
+
+export function RestoreReview({
+  backup,
+  currentData,
+  onBack,
+}: RestorePreview & { onBack: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const hasCurrentData = currentData.ownedItems.length + currentData.wishItems.length > 0;
+  const backupExport = useBackupExport();
+  const restore = useCommand(restoreBackup, {
+    isSingleUse: true,
+    onSuccess: () => {
+      showToast({ message: t('backup.restore.done') });
+      router.dismissTo('/');
+    },
+  });
+
+  return (
+    <Screen
+      header={<StackHeader title={t('backup.restoreTitle')} onBack={onBack} />}
+      footer={
+        <Button
+          label={t(hasCurrentData ? 'backup.restore.confirmReplacement' : 'backup.restore.confirm')}
+          variant={hasCurrentData ? 'destructive' : 'primary'}
+          loading={restore.isPending}
+          disabled={backupExport.isPending}
+          onPress={() => restore.run(backup)}
+        />
+      }
+    >
+      <ItemCountCard
+        icon={ArchiveRestore}
+        title={t('backup.restore.backupTitle', { date: formatDate(backup.createdOn) })}
+        subtitle={describeRecords(backup.data)}
+        counts={countUnsoldItems(backup.data)}
+      />
+      {hasCurrentData && (
+        <>
+          <ItemCountCard
+            icon={Smartphone}
+            title={t('backup.restore.phoneTitle')}
+            subtitle={describeRecords(currentData)}
+            counts={countUnsoldItems(currentData)}
+          />
+          <Banner
+            variant="warning"
+            title={t('backup.restore.warningTitle')}
+            message={t('backup.restore.warningMessage')}
+          />
+          <Button
+            label={t('backup.restore.backUpFirst')}
+            icon={Share}
+            variant="secondary"
+            loading={backupExport.isPending}
+            onPress={() => backupExport.run()}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,100 @@
+import { z } from 'zod';
+
+import { BADGE_CODES } from '@/domain/badges';
+import { getItemKey, ITEM_KINDS, PRICE_TYPES } from '@/domain/catalog';
+import { IMPORT_SITES } from '@/domain/importSite';
+import { CURRENCIES, MAX_AMOUNT_CENTS } from '@/domain/money';
+import { CONDITIONS, ITEM_SOURCES, MAX_QUANTITY } from '@/domain/ownedItem';
+import { APPEARANCES } from '@/domain/settings';
+import type { UserData } from '@/domain/userData';
+import { getWishlistNameKey } from '@/domain/wishlist';
+
+const idSchema = z.string().min(1);
+const countSchema = z.int().min(0);
+const centsSchema = countSchema.max(MAX_AMOUNT_CENTS);
+const moneySchema = z.object({ cents: centsSchema, currency: z.enum(CURRENCIES) });
+const itemRefFields = { kind: z.enum(ITEM_KINDS), refId: idSchema };
+
+const settingsSchema = z.object({
+  isOnboarded: z.boolean(),
+  currency: z.enum(CURRENCIES),
+  appearance: z.enum(APPEARANCES),
+  analystMode: z.boolean(),
+  notifyNewSets: z.boolean(),
+  anonId: z.guid().nullable(),
+  sellingFeePercent: z.number().min(0).max(100),
+});
+
+const ownedItemSchema = z.object({
+  id: idSchema,
+  ...itemRefFields,
+  quantity: z.int().min(1).max(MAX_QUANTITY),
+  purchasePrice: moneySchema.nullable(),
+  purchaseDate: z.iso.date().nullable(),
+  condition: z.enum(CONDITIONS),
+  source: z.enum(ITEM_SOURCES),
+  notes: z.string(),
+  sale: z
+    .object({
+      priceCents: centsSchema,
+      feesCents: centsSchema,
+      currency: z.enum(CURRENCIES),
+      date: z.iso.date(),
+    })
+    .nullable(),
+  createdAt: z.iso.datetime(),
+});
+
+const wishItemSchema = z.object({
+  id: idSchema,
+  wishlistId: idSchema,
+  ...itemRefFields,
+  priceType: z.enum(PRICE_TYPES),
+  targetPrice: moneySchema.nullable(),
+  alerted: z.boolean(),
+  createdAt: z.iso.datetime(),
+});
+
+function areUnique(keys: string[]): boolean {
+  return new Set(keys).size === keys.length;
+}
+
+/** Rows are written as upserts, so a repeated key would drop a row without an error. */
+function hasConsistentKeys({ ownedItems, wishlists, wishItems }: UserData): boolean {
+  const wishlistIds = wishlists.map((wishlist) => wishlist.id);
+  return (
+    areUnique(ownedItems.map((item) => item.id)) &&
+    areUnique(wishlistIds) &&
+    areUnique(wishlists.map((wishlist) => getWishlistNameKey(wishlist.name))) &&
+    areUnique(wishItems.map((item) => item.id)) &&
+    areUnique(wishItems.map((item) => `${item.wishlistId} ${getItemKey(item)}`)) &&
+    wishItems.every((item) => wishlistIds.includes(item.wishlistId))
+  );
+}
+
+/** Drops unknown keys. A field added later needs a default, so that older backups still open. */
+export const userDataSchema: z.ZodType<UserData> = z
+  .object({
+    settings: settingsSchema,
+    ownedItems: z.array(ownedItemSchema),
+    importedCopies: z.array(
+      z.object({ site: z.enum(IMPORT_SITES), ...itemRefFields, quantity: z.int().min(1) }),
+    ),
+    wishlists: z.array(z.object({ id: idSchema, name: z.string().min(1), order: z.int() })),
+    wishItems: z.array(wishItemSchema),
+    portfolioPoints: z.array(
+      z.object({
+        date: z.iso.date(),
+        valueUsdCents: countSchema,
+        investedUsdCents: countSchema,
+        copyCount: countSchema,
+      }),
+    ),
+    badges: z.array(z.object({ code: z.enum(BADGE_CODES), earnedAt: z.iso.datetime() })),
+    streak: z.object({
+      current: countSchema,
+      best: countSchema,
+      lastOpenDate: z.iso.date().nullable(),
+    }),
+  })
+  .refine(hasConsistentKeys);

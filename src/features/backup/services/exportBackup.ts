@@ -1,0 +1,18 @@
+import { readUserData, storedLastBackupDate } from '@/db/repositories/userData';
+import { getToday } from '@/domain/dates';
+import { commitChanges } from '@/runtime/commitChanges';
+import type { Runtime } from '@/runtime/runtime';
+
+import { serializeBackup } from '../backupFile';
+
+/** The share sheet does not report a cancellation, so the date is recorded whenever it closes. */
+export async function exportBackup(runtime: Runtime): Promise<void> {
+  const createdOn = getToday();
+  const data = await runtime.database.read(readUserData);
+  await runtime.services.files.shareTextFile({
+    name: `studbook-backup-${createdOn}.json`,
+    mimeType: 'application/json',
+    text: serializeBackup({ createdOn, data }),
+  });
+  await commitChanges(runtime, ['device'], (sql) => storedLastBackupDate.write(sql, createdOn));
+}

@@ -1,0 +1,71 @@
+import fc from 'fast-check';
+
+import { countCatalogSets } from '@/db/repositories/catalog';
+import { readUserData, writeUserData } from '@/db/repositories/userData';
+import { EMPTY_USER_DATA } from '@/domain/userData';
+import { createTestApp } from '@test/createTestApp';
+import { buildOwnedItem } from '@test/factories';
+import { userDataArbitrary } from '@test/userDataArbitrary';
+
+import { exportBackup } from './exportBackup';
+import { pickBackup } from './pickBackup';
+import { deleteAllData, restoreBackup } from './replaceUserData';
+import VERSION_1_BACKUP from '../fixtures/backupVersion1.json';
+
+describe('restoreBackup', () => {
+  it('brings back exactly what another device exported', async () => {
+    const source = await createTestApp();
+    const target = await createTestApp({ ownedItems: [buildOwnedItem()] });
+
+    const property = fc.asyncProperty(userDataArbitrary, async (userData) => {
+      await source.runtime.database.write((sql) => writeUserData(sql, userData));
+      await exportBackup(source.runtime);
+      const { name, text } = source.services.files.sharedFiles.pop();
+      target.services.files.setPickedFile(name, text);
+
+      await restoreBackup(target.runtime, (await pickBackup(target.runtime)).backup);
+
+      expect(await target.runtime.database.read(readUserData)).toEqual(userData);
+    });
+    await fc.assert(property, { seed: 20270108 });
+  });
+
+  it("applies the backup's settings to the running app", async () => {
+    const { runtime } = await createTestApp();
+
+    await restoreBackup(runtime, VERSION_1_BACKUP);
+
+    expect(runtime.settingsStore.getState().currency).toBe('GBP');
+  });
+
+  it('changes nothing if a statement fails', async () => {
+    const { runtime, connection } = await createTestApp({ ownedItems: [buildOwnedItem()] });
+    const dataBefore = await runtime.database.read(readUserData);
+    await connection.execAsync(
+      "CREATE TRIGGER fail_insert BEFORE INSERT ON badges BEGIN SELECT RAISE(ABORT, 'disk full'); END",
+    );
+
+    await expect(restoreBackup(runtime, VERSION_1_BACKUP)).rejects.toThrow('disk full');
+
+    expect(await runtime.database.read(readUserData)).toEqual(dataBefore);
+  });
+});
+
+describe('deleteAllData', () => {
+  it('leaves the data of a fresh install', async () => {
+    const { runtime } = await createTestApp();
+    await restoreBackup(runtime, VERSION_1_BACKUP);
+
+    await deleteAllData(runtime);
+
+    expect(await runtime.database.read(readUserData)).toEqual(EMPTY_USER_DATA);
+  });
+
+  it('keeps the cached catalog', async () => {
+    const { runtime } = await createTestApp();
+
+    await deleteAllData(runtime);
+
+    expect(await runtime.database.read(countCatalogSets)).toBe(1);
+  });
+});

@@ -1,0 +1,31 @@
+import { storedLastBackupDate, writeUserData } from '@/db/repositories/userData';
+import type { CalendarDate } from '@/domain/dates';
+import { EMPTY_USER_DATA, type UserData } from '@/domain/userData';
+import { commitChanges } from '@/runtime/commitChanges';
+import type { Runtime } from '@/runtime/runtime';
+
+import type { Backup } from '../backupFile';
+
+async function replaceUserData(
+  runtime: Runtime,
+  userData: UserData,
+  lastBackupDate: CalendarDate | null,
+): Promise<void> {
+  await commitChanges(
+    runtime,
+    ['collection', 'wishlists', 'achievements', 'device'],
+    async (sql) => {
+      await writeUserData(sql, userData);
+      await storedLastBackupDate.write(sql, lastBackupDate);
+    },
+  );
+  runtime.settingsStore.setState(userData.settings);
+}
+
+export function restoreBackup(runtime: Runtime, { createdOn, data }: Backup): Promise<void> {
+  return replaceUserData(runtime, data, createdOn);
+}
+
+export function deleteAllData(runtime: Runtime): Promise<void> {
+  return replaceUserData(runtime, EMPTY_USER_DATA, null);
+}

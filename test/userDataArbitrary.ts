@@ -1,0 +1,102 @@
+import fc from 'fast-check';
+
+import { BADGE_CODES } from '@/domain/badges';
+import { ITEM_KINDS, PRICE_TYPES } from '@/domain/catalog';
+import { fromEpochDay } from '@/domain/dates';
+import { IMPORT_SITES } from '@/domain/importSite';
+import { CURRENCIES, MAX_AMOUNT_CENTS } from '@/domain/money';
+import { CONDITIONS, ITEM_SOURCES, MAX_QUANTITY } from '@/domain/ownedItem';
+import { APPEARANCES, DEFAULT_SETTINGS } from '@/domain/settings';
+import { getWishlistNameKey } from '@/domain/wishlist';
+
+import { createTestId } from './factories';
+
+const id = fc.constant(null).map(createTestId);
+const text = fc.oneof(fc.string(), fc.string({ unit: 'grapheme' }), fc.json({ maxDepth: 1 }));
+const date = fc.integer({ min: -7000, max: 21000 }).map(fromEpochDay);
+const instant = fc.integer({ min: 0, max: 2e12 }).map((time) => new Date(time).toISOString());
+const cents = fc.nat(MAX_AMOUNT_CENTS);
+const currency = fc.constantFrom(...CURRENCIES);
+const optionalMoney = fc.option(fc.record({ cents, currency }));
+const quantity = fc.integer({ min: 1, max: MAX_QUANTITY });
+const kind = fc.constantFrom(...ITEM_KINDS);
+const refId = fc.constantFrom('001', '10255', '620-3', '1e3', 'fig-014655');
+
+/** Unique by `getKey`, and in the order in which SQLite returns that primary key. */
+function buildKeyedArray<Row>(row: fc.Arbitrary<Row>, getKey: (row: Row) => string) {
+  return fc
+    .uniqueArray(row, { selector: getKey })
+    .map((rows) => rows.sort((first, second) => (getKey(first) < getKey(second) ? -1 : 1)));
+}
+
+const wishItem = fc.record({
+  id,
+  kind,
+  refId,
+  priceType: fc.constantFrom(...PRICE_TYPES),
+  targetPrice: optionalMoney,
+  alerted: fc.boolean(),
+  createdAt: instant,
+});
+
+const filledWishlist = fc.record({
+  id,
+  name: text.filter((name) => name.trim() !== ''),
+  items: buildKeyedArray(wishItem, (item) => item.refId),
+});
+
+export const userDataArbitrary = fc
+  .record({
+    settings: fc.record({
+      isOnboarded: fc.constant(true),
+      currency,
+      appearance: fc.constantFrom(...APPEARANCES),
+      analystMode: fc.boolean(),
+      notifyNewSets: fc.boolean(),
+      anonId: fc.option(fc.uuid()),
+      sellingFeePercent: fc.nat(10_000).map((basisPoints) => basisPoints / 100),
+    }),
+    ownedItems: fc.array(
+      fc.record({
+        id,
+        kind,
+        refId,
+        quantity,
+        purchasePrice: optionalMoney,
+        purchaseDate: fc.option(date),
+        condition: fc.constantFrom(...CONDITIONS),
+        source: fc.constantFrom(...ITEM_SOURCES),
+        notes: text,
+        sale: fc.option(fc.record({ priceCents: cents, feesCents: cents, currency, date })),
+        createdAt: instant,
+      }),
+    ),
+    importedCopies: buildKeyedArray(
+      fc.record({ site: fc.constantFrom(...IMPORT_SITES), kind, refId, quantity }),
+      (copies) => `${copies.site} ${copies.kind} ${copies.refId}`,
+    ),
+    filledWishlists: buildKeyedArray(filledWishlist, (wishlist) =>
+      getWishlistNameKey(wishlist.name),
+    ),
+    portfolioPoints: buildKeyedArray(
+      fc.record({ date, valueUsdCents: cents, investedUsdCents: cents, copyCount: fc.nat() }),
+      (point) => point.date,
+    ),
+    badges: buildKeyedArray(
+      fc.record({ code: fc.constantFrom(...BADGE_CODES), earnedAt: instant }),
+      (badge) => badge.code,
+    ),
+    streak: fc.record({ current: fc.nat(), best: fc.nat(), lastOpenDate: fc.option(date) }),
+  })
+  .map(({ settings, filledWishlists, ...tables }) => ({
+    ...tables,
+    settings: { ...DEFAULT_SETTINGS, ...settings },
+    wishlists: filledWishlists.map((wishlist, order) => ({
+      id: wishlist.id,
+      name: wishlist.name,
+      order,
+    })),
+    wishItems: filledWishlists.flatMap((wishlist) =>
+      wishlist.items.map((item) => ({ ...item, wishlistId: wishlist.id })),
+    ),
+  }));
