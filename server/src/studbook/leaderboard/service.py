@@ -48,7 +48,8 @@ def compute_rank(session: Session, entry: LeaderboardEntry) -> LeaderboardRank:
 
 
 def count_entries_by_band(session: Session) -> list[int]:
-    counts = {row.value_band: row.entry_count for row in session.scalars(select(BandTotalRow))}
+    rows = session.execute(select(BandTotalRow.value_band, BandTotalRow.entry_count))
+    counts = {row.value_band: row.entry_count for row in rows}
     return [counts.get(value_band, 0) for value_band in range(BAND_COUNT)]
 
 
