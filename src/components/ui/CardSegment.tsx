@@ -24,26 +24,19 @@ export function CardSegment({
   );
 }
 
-const useStyles = createStyles(({ colors, spacing, radii, isDark }) => {
-  const borderWidth = isDark ? 1 : 0;
-  return {
-    segment: {
-      overflow: 'hidden',
-      backgroundColor: colors.surface,
-      borderColor: colors.border,
-      borderLeftWidth: borderWidth,
-      borderRightWidth: borderWidth,
-    },
-    first: {
-      borderTopWidth: borderWidth,
-      borderTopLeftRadius: radii.card,
-      borderTopRightRadius: radii.card,
-    },
-    last: {
-      borderBottomWidth: borderWidth,
-      borderBottomLeftRadius: radii.card,
-      borderBottomRightRadius: radii.card,
-    },
-    divider: { height: 1, marginHorizontal: spacing.lg, backgroundColor: colors.border },
-  };
-});
+const useStyles = createStyles(({ colors, radii, isDark }) => ({
+  segment: {
+    overflow: 'hidden',
+    backgroundColor: colors.surface,
+    borderColor: isDark ? colors.border : colors.surface,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+  },
+  first: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  last: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
+  divider: { height: 1, marginHorizontal: 14, backgroundColor: colors.border },
+}));

@@ -21,14 +21,19 @@ export function MoverRow({ move, history, ...position }: Props): ReactElement {
   const { currency } = useExchange();
   const { item, priceType, priceCents, percent } = move;
   const tone = getChangeTone(percent);
-  const recentPoints = listPricePoints(item, history, priceType).slice(-SPARKLINE_POINT_COUNT);
+  const recentPrices = listPricePoints(item, history, priceType)
+    .slice(-SPARKLINE_POINT_COUNT)
+    .map(({ usdCents }) => usdCents);
+  // History is weekly, so the previous price makes the line's last step the move that the row shows.
+  const previousUsdCents = item.prices[priceType]?.previousUsdCents;
+  if (previousUsdCents) recentPrices.splice(-1, 0, previousUsdCents);
 
   return (
     <CatalogItemRow
       {...position}
       item={item}
       subtitle={joinFacts([item.refId, t(`terms.priceType.${priceType}`)])}
-      decoration={<Sparkline values={recentPoints.map(({ usdCents }) => usdCents)} tone={tone} />}
+      decoration={<Sparkline values={recentPrices} tone={tone} />}
       value={formatMoney(priceCents, currency)}
       change={formatPercentChange(percent)}
       changeTone={tone}
