@@ -1,1 +1,140 @@
-export const scanner = {} as const;
+const marketReasons = {
+  lowConfidence: 'Too few sales are known to judge this set.',
+  highScoreNearRetail: 'Scores {{score}} and sells {{comparison}} its retail price.',
+  predictedGain: 'Predicted to rise to {{prediction}} in two years.',
+  lowScore: 'Scores only {{score}}, with no strong gain predicted.',
+  highScoreAboveRetail: 'Scores {{score}}, but sells {{comparison}} its retail price.',
+  noClearGain: 'Scores {{score}}, with no strong gain predicted.',
+} as const;
+
+export const scanner = {
+  title: 'Scan',
+  modeLabel: 'What to scan',
+  mode: { barcode: 'Barcode', box: 'Set box', bag: 'Blind bag' },
+  torchOn: 'Turn the torch on',
+  torchOff: 'Turn the torch off',
+  takePhoto: 'Take a photo',
+  dismissResult: 'Dismiss the result',
+  searchManually: 'Search manually',
+  instruction: {
+    barcode: 'Point at the barcode on the box',
+    box: 'Photograph the front, with the set number in view',
+    bag: 'Point at the small square code under the box',
+    barcodeShelf: 'Move from one barcode to the next',
+    boxShelf: 'Photograph several boxes, with their set numbers in view',
+    bagHint: 'That barcode is the same for the whole series. Scan the square code beside it.',
+    reading: 'Reading the photo…',
+  },
+  camera: {
+    undetermined: {
+      title: 'Scan a set for its verdict',
+      message:
+        'Studbook uses the camera to read barcodes, boxes and blind bags. Pictures never leave your phone.',
+    },
+    denied: {
+      title: 'Camera access is off',
+      message:
+        'Studbook needs the camera to read barcodes and boxes. Turn it on in Settings, or search above for the same verdict.',
+    },
+    unavailable: {
+      title: 'The camera did not start',
+      message: 'Another app may be using it. Try again, or search above for the same verdict.',
+    },
+    allow: 'Use the camera',
+    askAgain: 'Ask me again',
+    openSettings: 'Open settings',
+    settingsFailed: 'Open your settings and allow the camera for Studbook.',
+  },
+  search: {
+    placeholder: 'Name, number or barcode',
+    idleTitle: 'Find it by hand',
+    idleMessage:
+      'Type a set’s name or number, the digits under its barcode, or the first seven digits of a blind bag’s square code.',
+    lookUp: { barcode: 'Look up this barcode', bag: 'Look up this bag code' },
+  },
+  verdict: {
+    lastPrice: 'Last price',
+    trend: '90 days',
+    confidence: 'Confidence',
+    addToCollection: 'Add to collection',
+    addToWishlist: 'Add to wishlist',
+    profitCheck: 'Profit check',
+    owned: 'You own {{count, number}}',
+    wished: 'On your wishlist',
+  },
+  reason: {
+    market: marketReasons,
+    offer: {
+      ...marketReasons,
+      highScoreNearRetail: 'Scores {{score}}, and your cost is {{comparison}} its retail price.',
+      predictedGain: 'Predicted at {{prediction}} in two years, well above your cost.',
+      highScoreAboveRetail: 'Scores {{score}}, but your cost is {{comparison}} its retail price.',
+    },
+    comparison: {
+      below: '{{percent, number}}% below',
+      equal: 'at',
+      above: '{{percent, number}}% above',
+    },
+    withCheaperMarket: '{{reason}} The market sells it for less: {{price}}.',
+  },
+  bag: {
+    seriesTitle: 'Which one is inside?',
+    seriesMessage: 'Scan the square code beside this barcode to find out.',
+    notOwned: 'New to you',
+    unlisted: 'This one is not in the catalog yet, so it has no price and cannot be added.',
+    add: 'Add',
+    next: 'Check another',
+  },
+  choice: {
+    title: 'Which set is it?',
+    sharedBarcode: 'These sets share one barcode. Check the number on the box.',
+    uncertainBox: 'The photo was not clear enough to be sure. Check the number on the box.',
+  },
+  pending: {
+    title: 'Checking online',
+    message: 'This code is not in the catalog on your phone, so Studbook is looking it up.',
+  },
+  notFound: {
+    title: 'Not found — search manually',
+    unknownBarcode: 'No set in the catalog has the barcode {{digits}}. Try its name or number.',
+    invalidBarcode: '{{digits}} is not a valid barcode. Check each digit, the first and last too.',
+    unknownBag: 'The bag code {{digits}} is not known yet. Only Series 25 and later can be read.',
+    unsupportedCode: 'That is not a set’s barcode or a blind bag’s code.',
+    unknownBox: 'No set matches that photo. Move closer, so that the set number is sharp.',
+    serverUnreachable:
+      '{{digits}} is not in the catalog on your phone, and it could not be checked online.',
+  },
+  failure: {
+    title: 'That did not scan',
+    photo: 'The photo could not be read. Hold still and take another.',
+    storage: 'Studbook could not read the catalog from your phone’s storage.',
+  },
+  shelf: {
+    start: 'Scan a whole shelf',
+    stop: 'Stop shelf scan',
+    title: 'Shelf',
+    found_one: '{{count, number}} set found',
+    found_other: '{{count, number}} sets found',
+    emptyTitle: 'No sets on the list',
+    emptySummary: 'Each set you scan appears here.',
+    emptyMessage: 'Scan along a shelf, and every set appears here with its verdict.',
+    keepScanning: 'Keep scanning',
+    openCollection: 'See my collection',
+    nothingNew: 'Every set read from that photo is already on the list.',
+    review: 'Review',
+    select: 'Select {{name}}',
+    selectAll: 'Select all',
+    selectNone: 'Select none',
+    clear: 'Clear the list',
+    cleared: 'List cleared',
+    tickToAdd: 'Tick the sets to add',
+    add_one: 'Add {{count, number}} set',
+    add_other: 'Add {{count, number}} sets',
+    formTitle: 'Price and condition',
+    formHint:
+      'Sets still on sale start at their retail price. Leave a price blank to add it later.',
+    priceOf: 'Price paid for {{name}}',
+    added_one: '{{count, number}} set added to your collection',
+    added_other: '{{count, number}} sets added to your collection',
+  },
+} as const;

@@ -1,0 +1,18 @@
+import type { AxiosInstance } from 'axios';
+
+import { fetchOptional } from './httpClient';
+import type { ApiSchemas } from './types';
+
+export function fetchBarcodeMatch(
+  http: AxiosInstance,
+  digits: string,
+): Promise<ApiSchemas['BarcodeMatch'] | null> {
+  return fetchOptional(http, `/catalog/barcode/${digits}`);
+}
+
+export function fetchBagMatch(
+  http: AxiosInstance,
+  digits: string,
+): Promise<ApiSchemas['BagMatch'] | null> {
+  return fetchOptional(http, `/catalog/bag/${digits}`);
+}

@@ -1,0 +1,1 @@
+export { ShelfPurchaseScreen as default } from '@/features/scanner/components/ShelfPurchaseScreen';

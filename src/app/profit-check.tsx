@@ -1,0 +1,1 @@
+export { ProfitCheckScreen as default } from '@/features/profitCheck/components/ProfitCheckScreen';

@@ -1,0 +1,1 @@
+export { ManualSearchScreen as default } from '@/features/scanner/components/ManualSearchScreen';

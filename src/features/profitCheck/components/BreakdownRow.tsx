@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Typography } from '@/components/ui/Typography';
+import type { Tone } from '@/theme';
+
+/** A null `text` shows a dash for an unknown figure. */
+export type BreakdownCell = { text: string | null; tone?: Tone };
+
+type Props = { label: string; cells: BreakdownCell[] };
+
+export function BreakdownRow({ label, cells }: Props): ReactElement {
+  return (
+    <View accessible style={styles.row}>
+      <Typography variant="caption" tone="secondary" style={styles.cell}>
+        {label}
+      </Typography>
+      {cells.map(({ text, tone }, index) => (
+        <Typography
+          key={index}
+          variant="captionStrong"
+          tone={tone}
+          align="right"
+          tabular
+          style={styles.cell}
+        >
+          {text ?? '–'}
+        </Typography>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: 4 }, cell: { flex: 1 } });

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Typography } from '@/components/ui/Typography';
+import type { Cents } from '@/domain/money';
+import type { Deal, DealOutlook } from '@/domain/profitCheck';
+import { useToday } from '@/features/calendar/useToday';
+import { formatPriceStatus } from '@/features/catalog/marketLabels';
+import { useExchange } from '@/features/sync/hooks/useExchange';
+import { formatMoney, formatPercentChange } from '@/i18n/format';
+import { getChangeTone } from '@/theme';
+
+import { type BreakdownCell, BreakdownRow } from './BreakdownRow';
+
+type Props = { deal: Deal; outlook: DealOutlook };
+
+/** The sum behind each margin. */
+export function DealBreakdown({ deal, outlook }: Props): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { currency } = useExchange();
+  const resales = [outlook.currentResale, outlook.predictedResale];
+
+  function toAmountCell(cents: Cents | null): BreakdownCell {
+    return { text: cents === null ? null : formatMoney(cents, currency) };
+  }
+
+  const costCell = toAmountCell(-deal.costCents);
+  const marginCells = resales.map((resale) => ({
+    text: resale && formatMoney(resale.marginCents, currency, { isSigned: true }),
+    tone: getChangeTone(resale && resale.marginCents),
+  }));
+  const percentCells = resales.map((resale) => {
+    const percent = resale && resale.marginPercent;
+    return {
+      text: percent === null ? null : formatPercentChange(percent),
+      tone: getChangeTone(percent),
+    };
+  });
+
+  return (
+    <Card>
+      <SectionHeader title={t('profitCheck.breakdown.title')} variant="card" />
+      <BreakdownRow
+        label=""
+        cells={[
+          { text: t('profitCheck.breakdown.now'), tone: 'secondary' },
+          { text: t('profitCheck.breakdown.later'), tone: 'secondary' },
+        ]}
+      />
+      <BreakdownRow
+        label={t('profitCheck.breakdown.salePrice')}
+        cells={[outlook.currentPrice?.cents ?? null, outlook.predictionCents].map(toAmountCell)}
+      />
+      <BreakdownRow
+        label={t('profitCheck.breakdown.fee')}
+        cells={resales.map((resale) => toAmountCell(resale && -resale.feeCents))}
+      />
+      <BreakdownRow label={t('profitCheck.breakdown.cost')} cells={[costCell, costCell]} />
+      <Divider />
+      <BreakdownRow label={t('profitCheck.breakdown.margin')} cells={marginCells} />
+      <BreakdownRow label={t('profitCheck.breakdown.marginPercent')} cells={percentCells} />
+      <Typography variant="footnote" tone="secondary">
+        {t('profitCheck.breakdown.note', {
+          priceStatus: formatPriceStatus(outlook.currentPrice, today),
+        })}
+      </Typography>
+    </Card>
+  );
+}

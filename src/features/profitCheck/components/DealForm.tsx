@@ -1,0 +1,114 @@
+import { router } from 'expo-router';
+import Search from 'lucide-react-native/icons/search';
+import type { ReactElement } from 'react';
+import { type UseFormReturn, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { AmountField } from '@/components/ui/AmountField';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { KeyboardSafeView } from '@/components/ui/KeyboardSafeView';
+import { Screen } from '@/components/ui/Screen';
+import { StackHeader } from '@/components/ui/StackHeader';
+import type { CatalogSet } from '@/domain/catalog';
+import { getPriceType } from '@/domain/ownedItem';
+import { getDealOutlook, getResale } from '@/domain/profitCheck';
+import { getVerdict } from '@/domain/verdict';
+import { SimulatedPricesNote } from '@/features/catalog/components/SimulatedPricesNote';
+import { getItemCaption, joinFacts } from '@/features/catalog/itemLabels';
+import { FormConditionField } from '@/features/forms/components/FormConditionField';
+import { FormItemCard } from '@/features/forms/components/FormItemCard';
+import { useTextBinding } from '@/features/forms/useTextBinding';
+import { AnalystLine } from '@/features/investor/components/AnalystLine';
+import { ForecastCases } from '@/features/investor/components/ForecastCases';
+import { getAddItemHref } from '@/features/navigation/routes';
+import { VerdictBanner } from '@/features/scanner/components/VerdictBanner';
+import { useOwnedCount } from '@/features/scanner/hooks/useOwnedCounts';
+import { formatVerdictReason } from '@/features/scanner/verdictReason';
+import { SyncStatus } from '@/features/sync/components/SyncStatus';
+import { useExchange } from '@/features/sync/hooks/useExchange';
+
+import { type DealFields, dealSchema, type ParsedDeal } from '../schemas/dealSchema';
+import { BreakEvenCard } from './BreakEvenCard';
+import { CostFields } from './CostFields';
+import { DealBreakdown } from './DealBreakdown';
+import { DealMargins } from './DealMargins';
+
+type Props = {
+  set: CatalogSet;
+  form: UseFormReturn<DealFields, unknown, ParsedDeal>;
+  onChangeSet: () => void;
+};
+
+/** The margins and the verdict sit beside the asking price, so they stay above the keyboard. */
+export function DealForm({ set, form, onChangeSet }: Props): ReactElement {
+  const { t } = useTranslation();
+  const exchange = useExchange();
+  const { control, handleSubmit } = form;
+  const fields = useWatch({ control });
+  const priceType = getPriceType(useWatch({ control, name: 'condition' }));
+  const askingPriceProps = useTextBinding({ control, name: 'askingPrice' });
+  const ownedCount = useOwnedCount(set);
+  const deal = dealSchema.safeParse(fields).data ?? null;
+  const verdict = deal && getVerdict(set, exchange, { priceCents: deal.costCents, priceType });
+  const outlook = getDealOutlook(set, priceType, exchange, deal);
+
+  function recordPurchase({ costCents, condition }: ParsedDeal): void {
+    router.push(getAddItemHref(set, { priceCents: costCents, condition }));
+  }
+
+  const changeButton = (
+    <IconButton icon={Search} label={t('profitCheck.changeSet')} onPress={onChangeSet} />
+  );
+  const caption = joinFacts([
+    getItemCaption(set),
+    !!ownedCount && t('scanner.verdict.owned', { count: ownedCount }),
+  ]);
+
+  return (
+    <KeyboardSafeView>
+      <Screen
+        header={<StackHeader title={t('profitCheck.title')} actions={changeButton} />}
+        footer={<Button label={t('profitCheck.bought')} onPress={handleSubmit(recordPurchase)} />}
+      >
+        <SyncStatus />
+        <FormItemCard item={set} caption={caption}>
+          <DealMargins outlook={outlook} />
+          <AnalystLine set={set} priceType={priceType} />
+        </FormItemCard>
+        <AmountField
+          label={t('profitCheck.askingPrice')}
+          currency={exchange.currency}
+          {...askingPriceProps}
+        />
+        {verdict ? (
+          <VerdictBanner
+            code={verdict.code}
+            reason={formatVerdictReason(verdict, exchange.currency, 'offer')}
+          />
+        ) : (
+          <Banner
+            message={t(
+              fields.askingPrice ? 'profitCheck.awaitingCorrection' : 'profitCheck.awaitingPrice',
+            )}
+          />
+        )}
+        <FormConditionField control={control} name="condition" />
+        <CostFields control={control} />
+        {deal && (
+          <>
+            <BreakEvenCard deal={deal} />
+            <DealBreakdown deal={deal} outlook={outlook} />
+            <ForecastCases
+              set={set}
+              priceType={priceType}
+              getMargin={(salePriceCents) => getResale(deal, salePriceCents).marginCents}
+            />
+          </>
+        )}
+        <SimulatedPricesNote />
+      </Screen>
+    </KeyboardSafeView>
+  );
+}

@@ -1,0 +1,21 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { BrickIllustration } from '@/components/artwork/BrickIllustration';
+import { TintedIcon } from '@/components/ui/TintedIcon';
+import { useIsCompact } from '@/components/ui/useIsCompact';
+
+/** The brick stack, with an icon that says what an empty state is about. */
+export function BadgedIllustration({ icon }: { icon: LucideIcon }): ReactElement {
+  return (
+    <View>
+      <BrickIllustration size={useIsCompact() ? 72 : 104} />
+      <View style={styles.badge}>
+        <TintedIcon icon={icon} tone="brand" size={40} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ badge: { position: 'absolute', right: -20, bottom: -2 } });

@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ItemPicture } from '@/components/artwork/ItemPicture';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { SheetPanel } from '@/components/ui/SheetPanel';
+import { getDisplayNumber } from '@/domain/catalog';
+import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
+import { joinFacts } from '@/features/catalog/itemLabels';
+import { getItemPath } from '@/features/navigation/routes';
+import { SyncStatus } from '@/features/sync/components/SyncStatus';
+
+import { openAddForm } from '../navigation';
+import { dismissResult } from '../scannerStore';
+import type { ScanResultOf } from '../scanResult';
+import { BagPrices } from './BagPrices';
+import { OwnershipBadges } from './OwnershipBadges';
+import { ResultHeader } from './ResultHeader';
+
+const PICTURE_SIZE = 96;
+
+/** What a blind bag holds. */
+export function BagSheet({
+  result: { bagCode, item },
+}: {
+  result: ScanResultOf<'bag'>;
+}): ReactElement {
+  const { t } = useTranslation();
+
+  if (!item) {
+    return (
+      <SheetPanel
+        onClose={dismissResult}
+        footer={<Button label={t('common.close')} variant="secondary" onPress={dismissResult} />}
+      >
+        <ResultHeader
+          picture={<ItemPicture kind="minifig" refId={bagCode.code} size={PICTURE_SIZE} />}
+          name={bagCode.name}
+          caption={bagCode.series}
+        />
+        <Banner message={t('scanner.bag.unlisted')} />
+      </SheetPanel>
+    );
+  }
+
+  return (
+    <SheetPanel
+      onClose={dismissResult}
+      footer={
+        <>
+          <Button
+            label={t('scanner.bag.add')}
+            onPress={() => openAddForm(item, { source: 'collectiblePull' })}
+          />
+          <Button label={t('scanner.bag.next')} variant="secondary" onPress={dismissResult} />
+        </>
+      }
+    >
+      <ResultHeader
+        picture={<CatalogPicture item={item} size={PICTURE_SIZE} />}
+        name={bagCode.name}
+        caption={joinFacts([bagCode.series, getDisplayNumber(item)])}
+        onPress={() => router.push(getItemPath(item))}
+      >
+        <OwnershipBadges item={item} showsUnowned />
+      </ResultHeader>
+      <BagPrices item={item} />
+      <SyncStatus />
+    </SheetPanel>
+  );
+}

@@ -1,0 +1,51 @@
+import Search from 'lucide-react-native/icons/search';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { getSegmentPosition } from '@/components/ui/CardSegment';
+import { SheetPanel } from '@/components/ui/SheetPanel';
+import { Typography } from '@/components/ui/Typography';
+
+import { useOwnedSetCounts } from '../hooks/useOwnedCounts';
+import { dismissResult, showResult } from '../scannerStore';
+import type { ScanResultOf } from '../scanResult';
+import { VerdictRow } from './VerdictRow';
+
+type Props = { result: ScanResultOf<'choice'>; onSearch?: () => void };
+
+export function ChoiceSheet({ result: { cause, sets }, onSearch }: Props): ReactElement {
+  const { t } = useTranslation();
+  const ownedCounts = useOwnedSetCounts();
+
+  return (
+    <SheetPanel
+      title={t('scanner.choice.title')}
+      onClose={dismissResult}
+      footer={
+        onSearch && (
+          <Button
+            label={t('scanner.searchManually')}
+            icon={Search}
+            variant="secondary"
+            onPress={onSearch}
+          />
+        )
+      }
+    >
+      <Typography tone="secondary">{t(`scanner.choice.${cause}`)}</Typography>
+      <View>
+        {sets.map((set, index) => (
+          <VerdictRow
+            key={set.refId}
+            set={set}
+            ownedCount={ownedCounts?.get(set.refId)}
+            onPress={() => showResult({ type: 'set', set })}
+            {...getSegmentPosition(index, sets.length)}
+          />
+        ))}
+      </View>
+    </SheetPanel>
+  );
+}

@@ -1,0 +1,77 @@
+import Barcode from 'lucide-react-native/icons/barcode';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { KeyboardSafeView } from '@/components/ui/KeyboardSafeView';
+import { LabeledField } from '@/components/ui/LabeledField';
+import { ListRow } from '@/components/ui/ListRow';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Screen } from '@/components/ui/Screen';
+import { SearchField } from '@/components/ui/SearchField';
+import { StackHeader } from '@/components/ui/StackHeader';
+import { parseProductCode } from '@/domain/productCode';
+import { useRuntime } from '@/runtime/context';
+
+import { showResult } from '../scannerStore';
+import { lookUpCode } from '../services/scanCode';
+import { ResultSheetHost } from './ResultSheetHost';
+import { SetSearch } from './SetSearch';
+
+type Props = {
+  title: string;
+  /** Shown above the field, if the title does not say what the field is for. */
+  label?: string;
+  autoFocus?: boolean;
+  /** Shown until the user types. */
+  children: ReactNode;
+};
+
+/** Leads from a typed name, number, barcode or bag code to the same sheets as the camera. */
+export function ManualSearch({ title, label, autoFocus, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const runtime = useRuntime();
+  const [query, setQuery] = useState('');
+  const code = parseProductCode(query);
+
+  function submitCode(): void {
+    if (code) void lookUpCode(runtime, code);
+  }
+
+  const field = (
+    <SearchField
+      autoFocus={autoFocus}
+      value={query}
+      placeholder={t('scanner.search.placeholder')}
+      onChangeText={setQuery}
+      onSubmitEditing={submitCode}
+    />
+  );
+  const codeRow = code && (
+    <RowGroup>
+      <ListRow
+        icon={code.kind === 'bag' ? QrCode : Barcode}
+        title={t(`scanner.search.lookUp.${code.kind}`)}
+        subtitle={code.digits}
+        onPress={submitCode}
+      />
+    </RowGroup>
+  );
+
+  return (
+    <ResultSheetHost>
+      <KeyboardSafeView>
+        <Screen scrollable={false} header={<StackHeader title={title} />}>
+          <SetSearch
+            query={query}
+            field={label ? <LabeledField label={label}>{field}</LabeledField> : field}
+            firstRow={codeRow}
+            onSelect={(set) => showResult({ type: 'set', set })}
+          >
+            {children}
+          </SetSearch>
+        </Screen>
+      </KeyboardSafeView>
+    </ResultSheetHost>
+  );
+}

@@ -1,0 +1,63 @@
+import Search from 'lucide-react-native/icons/search';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+
+import { BrickIllustration } from '@/components/artwork/BrickIllustration';
+import { Button } from '@/components/ui/Button';
+import { SheetPanel } from '@/components/ui/SheetPanel';
+import { Typography } from '@/components/ui/Typography';
+import { SyncStatus } from '@/features/sync/components/SyncStatus';
+import { useCatalogDate } from '@/features/sync/hooks/useSyncState';
+import { createStyles, useTheme } from '@/theme';
+
+import { dismissResult } from '../scannerStore';
+
+const ARTWORK_SIZE = 88;
+
+type Props = { title: string; message: string; isPending?: boolean; onSearch?: () => void };
+
+export function NoMatchSheet({ title, message, isPending, onSearch }: Props): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const hasCatalog = useCatalogDate() !== null;
+
+  return (
+    <SheetPanel
+      onClose={dismissResult}
+      footer={
+        <>
+          {onSearch && (
+            <Button label={t('scanner.searchManually')} icon={Search} onPress={onSearch} />
+          )}
+          <Button
+            label={t(isPending ? 'common.cancel' : 'common.close')}
+            variant="secondary"
+            onPress={dismissResult}
+          />
+        </>
+      }
+    >
+      <View aria-live="polite" style={styles.content}>
+        {isPending ? (
+          <ActivityIndicator size="large" color={colors.accent} style={styles.spinner} />
+        ) : (
+          <BrickIllustration scene="scattered" size={ARTWORK_SIZE} />
+        )}
+        <Typography variant="sectionTitle" align="center" accessibilityRole="header">
+          {title}
+        </Typography>
+        <Typography tone="secondary" align="center">
+          {message}
+        </Typography>
+      </View>
+      {!hasCatalog && <SyncStatus />}
+    </SheetPanel>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  content: { alignItems: 'center', gap: spacing.xs },
+  spinner: { height: ARTWORK_SIZE },
+}));

@@ -1,0 +1,65 @@
+import QrCode from 'lucide-react-native/icons/qr-code';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/Banner';
+
+import { openManualSearch } from '../navigation';
+import { selectMode } from '../scannerStore';
+import type { ScanResult } from '../scanResult';
+import { BagSheet } from './BagSheet';
+import { ChoiceSheet } from './ChoiceSheet';
+import { NoMatchSheet } from './NoMatchSheet';
+import { VerdictSheet } from './VerdictSheet';
+
+type Props = { result: ScanResult; isOverCamera: boolean };
+
+export function ResultSheet({ result, isOverCamera }: Props): ReactElement {
+  const { t } = useTranslation();
+  const onSearch = isOverCamera ? openManualSearch : undefined;
+
+  switch (result.type) {
+    case 'set':
+      return (
+        <VerdictSheet set={result.set}>
+          {result.isBlindBag && (
+            <Banner
+              icon={QrCode}
+              title={t('scanner.bag.seriesTitle')}
+              message={t('scanner.bag.seriesMessage')}
+              onPress={isOverCamera ? () => selectMode('bag') : undefined}
+            />
+          )}
+        </VerdictSheet>
+      );
+    case 'bag':
+      return <BagSheet result={result} />;
+    case 'choice':
+      return <ChoiceSheet result={result} onSearch={onSearch} />;
+    case 'pending':
+      return (
+        <NoMatchSheet
+          isPending
+          title={t('scanner.pending.title')}
+          message={t('scanner.pending.message')}
+          onSearch={onSearch}
+        />
+      );
+    case 'notFound':
+      return (
+        <NoMatchSheet
+          title={t('scanner.notFound.title')}
+          message={t(`scanner.notFound.${result.cause}`, { digits: result.digits ?? '' })}
+          onSearch={onSearch}
+        />
+      );
+    case 'failure':
+      return (
+        <NoMatchSheet
+          title={t('scanner.failure.title')}
+          message={t(`scanner.failure.${result.cause}`)}
+          onSearch={onSearch}
+        />
+      );
+  }
+}

@@ -1,0 +1,66 @@
+import { useIsFocused } from 'expo-router';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles } from '@/theme';
+
+import { dismissResult, useScannerStore } from '../scannerStore';
+import { ResultSheet } from './ResultSheet';
+
+type Props = {
+  /** Over the camera the sheet has no scrim, and it can lead to manual search. */
+  isOverCamera?: boolean;
+  children: ReactNode;
+};
+
+/**
+ * Shows the scan result over `children`. The sheet is part of the screen, not a system modal, so
+ * it can open another screen and still be there when the user comes back.
+ */
+export function ResultSheetHost({ isOverCamera = false, children }: Props): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const paddingTop = useSafeAreaInsets().top;
+  const isFocused = useIsFocused();
+  const result = useScannerStore((state) => (isFocused ? state.result : null));
+  const isOpen = result !== null;
+
+  useEffect(() => dismissResult, []);
+
+  useEffect(() => {
+    if (!isOpen) return;
+    Keyboard.dismiss();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      dismissResult();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isOpen]);
+
+  return (
+    <View style={styles.fill}>
+      <View aria-hidden={isOpen} style={styles.fill}>
+        {children}
+      </View>
+      {result && (
+        <View style={[styles.overlay, !isOverCamera && styles.scrim, { paddingTop }]}>
+          <Pressable
+            accessibilityRole="button"
+            accessibilityLabel={t('scanner.dismissResult')}
+            onPress={dismissResult}
+            style={styles.fill}
+          />
+          <ResultSheet result={result} isOverCamera={isOverCamera} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  fill: { flex: 1 },
+  overlay: { position: 'absolute', inset: 0, overflow: 'hidden' },
+  scrim: { backgroundColor: colors.scrim },
+}));

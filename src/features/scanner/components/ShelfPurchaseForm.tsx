@@ -1,0 +1,74 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormScreen } from '@/components/ui/FormScreen';
+import { showToast } from '@/components/ui/Toast';
+import { Typography } from '@/components/ui/Typography';
+import type { CatalogSet } from '@/domain/catalog';
+import { useToday } from '@/features/calendar/useToday';
+import { DiscardSheet } from '@/features/forms/components/DiscardSheet';
+import { FormAmountField } from '@/features/forms/components/FormAmountField';
+import { FormConditionField } from '@/features/forms/components/FormConditionField';
+import { FormDateField } from '@/features/forms/components/FormDateField';
+import { FormItemCard } from '@/features/forms/components/FormItemCard';
+import { useDiscardGuard } from '@/features/forms/useDiscardGuard';
+import { useFormCommand } from '@/features/forms/useFormCommand';
+import { useExchange } from '@/features/sync/hooks/useExchange';
+
+import { getShelfPurchaseDefaults, shelfPurchaseSchema } from '../schemas/shelfPurchaseSchema';
+import { addShelfSets } from '../services/addShelfSets';
+
+/** Confirms the price and condition of each of `sets`, and adds them all at once. */
+export function ShelfPurchaseForm({ sets }: { sets: CatalogSet[] }): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const exchange = useExchange();
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(shelfPurchaseSchema),
+    defaultValues: getShelfPurchaseDefaults(sets, exchange, today),
+  });
+  const guard = useDiscardGuard(formState.isDirty);
+  const addCommand = useFormCommand(addShelfSets, {
+    isSingleUse: true,
+    onSuccess: () => {
+      guard.closeForm();
+      showToast({ message: t('scanner.shelf.added', { count: sets.length }) });
+    },
+  });
+
+  return (
+    <FormScreen
+      title={t('scanner.shelf.formTitle')}
+      submitLabel={t('scanner.verdict.addToCollection')}
+      onSubmit={handleSubmit(addCommand.run)}
+      isSubmitting={addCommand.isPending}
+      error={addCommand.errorMessage}
+    >
+      <Typography variant="caption" tone="secondary">
+        {t('scanner.shelf.formHint')}
+      </Typography>
+      {sets.map((set, index) => (
+        <FormItemCard key={set.refId} item={set}>
+          <FormAmountField
+            control={control}
+            name={`rows.${index}.price`}
+            currencyName="currency"
+            label={t('collection.itemForm.price')}
+            accessibilityLabel={t('scanner.shelf.priceOf', { name: set.name })}
+            placeholder={t('common.unknown')}
+          />
+          <FormConditionField control={control} name={`rows.${index}.condition`} />
+        </FormItemCard>
+      ))}
+      <FormDateField
+        control={control}
+        name="purchaseDate"
+        label={t('collection.itemForm.date')}
+        maximumDate={today}
+      />
+      <DiscardSheet guard={guard} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,92 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { CardSegment, type SegmentPosition } from '@/components/ui/CardSegment';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { Typography } from '@/components/ui/Typography';
+import type { CatalogSet } from '@/domain/catalog';
+import { getUnitPrice } from '@/domain/prices';
+import { getVerdict } from '@/domain/verdict';
+import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
+import { VerdictBadge } from '@/features/catalog/components/VerdictBadge';
+import { getItemCaption, joinFacts } from '@/features/catalog/itemLabels';
+import { useExchange } from '@/features/sync/hooks/useExchange';
+import { formatMoney } from '@/i18n/format';
+import { createStyles } from '@/theme';
+
+type Props = SegmentPosition & {
+  set: CatalogSet;
+  ownedCount?: number;
+  /** A control of its own before the row, such as a checkbox. */
+  leading?: ReactNode;
+  onPress: () => void;
+};
+
+/** A set in a list, with its verdict and its new price. */
+export function VerdictRow({
+  set,
+  ownedCount = 0,
+  leading,
+  onPress,
+  ...position
+}: Props): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const exchange = useExchange();
+  const price = getUnitPrice(set, 'new', exchange);
+  const notes = joinFacts([
+    !price && t('terms.noPrice'),
+    price?.isEstimated && t('terms.estimated'),
+    ownedCount > 0 && t('scanner.verdict.owned', { count: ownedCount }),
+  ]);
+
+  return (
+    <CardSegment {...position}>
+      <View style={[styles.row, !!leading && styles.rowWithControl]}>
+        {leading}
+        <Touchable onPress={onPress} style={styles.target}>
+          <CatalogPicture item={set} />
+          <View style={styles.text}>
+            <Typography variant="bodyStrong" numberOfLines={2}>
+              {set.name}
+            </Typography>
+            <Typography variant="caption" tone="secondary">
+              {joinFacts([getItemCaption(set), String(set.year)])}
+            </Typography>
+            <View style={styles.figures}>
+              <VerdictBadge code={getVerdict(set, exchange).code} size="small" />
+              {price && (
+                <Typography variant="captionStrong">
+                  {formatMoney(price.cents, exchange.currency)}
+                </Typography>
+              )}
+              {notes !== '' && (
+                <Typography variant="caption" tone="secondary">
+                  {notes}
+                </Typography>
+              )}
+            </View>
+          </View>
+          <Icon icon={ChevronRight} tone="secondary" size={18} />
+        </Touchable>
+      </View>
+    </CardSegment>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  row: { flexDirection: 'row', paddingLeft: 14, paddingRight: spacing.md },
+  rowWithControl: { paddingLeft: spacing.xs },
+  target: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 11 },
+  text: { flex: 1, gap: 1 },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    marginTop: 3,
+  },
+}));

@@ -1,0 +1,72 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { SheetPanel } from '@/components/ui/SheetPanel';
+import type { CatalogSet } from '@/domain/catalog';
+import { getVerdict } from '@/domain/verdict';
+import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
+import { getItemCaption, joinFacts } from '@/features/catalog/itemLabels';
+import { AnalystLine } from '@/features/investor/components/AnalystLine';
+import { getAddWishHref, getItemPath, getProfitCheckHref } from '@/features/navigation/routes';
+import { SyncStatus } from '@/features/sync/components/SyncStatus';
+import { useExchange } from '@/features/sync/hooks/useExchange';
+
+import { openAddForm } from '../navigation';
+import { dismissResult } from '../scannerStore';
+import { formatVerdictReason } from '../verdictReason';
+import { OwnershipBadges } from './OwnershipBadges';
+import { ResultHeader } from './ResultHeader';
+import { VerdictBanner } from './VerdictBanner';
+import { VerdictFigures } from './VerdictFigures';
+
+type Props = {
+  set: CatalogSet;
+  /** A notice above the verdict. */
+  children?: ReactNode;
+};
+
+export function VerdictSheet({ set, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const exchange = useExchange();
+  const verdict = getVerdict(set, exchange);
+
+  return (
+    <SheetPanel
+      onClose={dismissResult}
+      footer={
+        <>
+          <Button label={t('scanner.verdict.addToCollection')} onPress={() => openAddForm(set)} />
+          <ButtonRow>
+            <Button
+              label={t('scanner.verdict.addToWishlist')}
+              variant="secondary"
+              onPress={() => router.push(getAddWishHref(set))}
+            />
+            <Button
+              label={t('scanner.verdict.profitCheck')}
+              variant="secondary"
+              onPress={() => router.push(getProfitCheckHref(set.refId))}
+            />
+          </ButtonRow>
+        </>
+      }
+    >
+      <ResultHeader
+        picture={<CatalogPicture item={set} size={60} />}
+        name={set.name}
+        caption={joinFacts([getItemCaption(set), t(`terms.status.${set.status}`)])}
+        onPress={() => router.push(getItemPath(set))}
+      >
+        <OwnershipBadges item={set} />
+      </ResultHeader>
+      {children}
+      <VerdictBanner code={verdict.code} reason={formatVerdictReason(verdict, exchange.currency)} />
+      <VerdictFigures set={set} />
+      <AnalystLine set={set} />
+      <SyncStatus />
+    </SheetPanel>
+  );
+}

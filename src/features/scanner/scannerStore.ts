@@ -1,0 +1,100 @@
+import { create } from 'zustand';
+
+import type { ScanResult } from './scanResult';
+
+export const SCAN_MODES = ['barcode', 'box', 'bag'] as const;
+export type ScanMode = (typeof SCAN_MODES)[number];
+
+/** How long a code must be out of view before the camera reads it again. */
+const REPEAT_TIMEOUT_MS = 2500;
+
+export interface ScannerState {
+  mode: ScanMode;
+  isShelfEnabled: boolean;
+  /** Newest first. */
+  shelfSetNumbers: string[];
+  /** What the sheet shows. */
+  result: ScanResult | null;
+  /** True while a code or a photo is matched on the device. */
+  isMatching: boolean;
+  /** True once Blind bag mode has read an ordinary barcode instead of the Data Matrix. */
+  isBagHintVisible: boolean;
+  lastCode: string | null;
+  /** When the camera last reported each handled code, in epoch milliseconds. */
+  seenTimesByCode: Map<string, number>;
+}
+
+/** Outlives the screen, so that closing the scanner does not lose a shelf. */
+export const useScannerStore = create<ScannerState>(() => ({
+  mode: 'barcode',
+  isShelfEnabled: false,
+  shelfSetNumbers: [],
+  result: null,
+  isMatching: false,
+  isBagHintVisible: false,
+  lastCode: null,
+  seenTimesByCode: new Map(),
+}));
+
+const { getState, setState } = useScannerStore;
+
+export function isShelfActive({ isShelfEnabled, mode }: ScannerState): boolean {
+  return isShelfEnabled && mode !== 'bag';
+}
+
+/** Closes the sheet and lets every code be read again. The mode and the shelf stay. */
+export function resetScan(): void {
+  setState({ result: null, isBagHintVisible: false, lastCode: null, seenTimesByCode: new Map() });
+}
+
+export function selectMode(mode: ScanMode): void {
+  resetScan();
+  setState({ mode });
+}
+
+export function toggleShelf(): void {
+  resetScan();
+  setState({ isShelfEnabled: !getState().isShelfEnabled });
+}
+
+/** Returns how many of `setNumbers` were not on the shelf yet. */
+export function addToShelf(setNumbers: string[]): number {
+  const { shelfSetNumbers } = getState();
+  const newSetNumbers = setNumbers.filter((setNumber) => !shelfSetNumbers.includes(setNumber));
+  if (newSetNumbers.length > 0)
+    setState({ shelfSetNumbers: [...newSetNumbers, ...shelfSetNumbers] });
+  return newSetNumbers.length;
+}
+
+export function removeFromShelf(setNumbers: string[]): void {
+  setState(({ shelfSetNumbers }) => ({
+    shelfSetNumbers: shelfSetNumbers.filter((setNumber) => !setNumbers.includes(setNumber)),
+  }));
+}
+
+/** During a shelf scan, a set that the user chose or searched for joins the shelf too. */
+export function showResult(result: ScanResult): void {
+  if (result.type === 'set' && isShelfActive(getState())) addToShelf([result.set.refId]);
+  setState({ result, isBagHintVisible: false });
+}
+
+export function dismissResult(): void {
+  restartRepeatTimeout();
+  setState({ result: null });
+}
+
+export function isRepeatedCode(code: string): boolean {
+  const seenTime = getState().seenTimesByCode.get(code);
+  return seenTime !== undefined && Date.now() - seenTime < REPEAT_TIMEOUT_MS;
+}
+
+export function markCodeSeen(code: string): void {
+  const seenTimesByCode = new Map(getState().seenTimesByCode).set(code, Date.now());
+  setState({ lastCode: code, seenTimesByCode });
+}
+
+/** Call when scanning resumes: the last box is probably still in front of the camera. */
+export function restartRepeatTimeout(): void {
+  const { lastCode } = getState();
+  if (lastCode !== null) markCodeSeen(lastCode);
+}

@@ -1,0 +1,95 @@
+import { fetchBagMatch, fetchBarcodeMatch } from '@/api/productCodes';
+import type { ApiSchemas } from '@/api/types';
+import { runBulkStatements } from '@/db/bulkInsert';
+import type { SqlConnection } from '@/db/database';
+import { findCatalogItem, listCatalogItems } from '@/db/repositories/catalog';
+import { buildCatalogUpdate } from '@/db/repositories/catalogUpdate';
+import { findBagCode, hasBagCodes, listSetsByBarcode } from '@/db/repositories/productCodes';
+import { getPrintedNumber } from '@/domain/boxMatch';
+import type { CatalogSet } from '@/domain/catalog';
+import { hasValidCheckDigit, type ProductCode } from '@/domain/productCode';
+import { commitChanges } from '@/runtime/commitChanges';
+import type { Runtime } from '@/runtime/runtime';
+
+import type { ScanResult } from '../scanResult';
+
+async function toBarcodeResult(sql: SqlConnection, sets: CatalogSet[]): Promise<ScanResult | null> {
+  const [set] = sets;
+  if (!set) return null;
+  if (sets.length > 1) return { type: 'choice', cause: 'sharedBarcode', sets };
+  const isBlindBag =
+    set.category === 'collectible' && (await hasBagCodes(sql, getPrintedNumber(set.refId)));
+  return { type: 'set', set, isBlindBag };
+}
+
+async function findBagResult(sql: SqlConnection, digits: string): Promise<ScanResult | null> {
+  const bagCode = await findBagCode(sql, digits);
+  if (!bagCode) return null;
+  const { figId, setNumber } = bagCode;
+  const minifig = figId === null ? null : await findCatalogItem(sql, 'minifig', figId);
+  const set = setNumber === null ? null : await findCatalogItem(sql, 'set', setNumber);
+  return { type: 'bag', bagCode, item: minifig ?? set };
+}
+
+async function findCachedResult(
+  sql: SqlConnection,
+  { kind, digits }: ProductCode,
+): Promise<ScanResult | null> {
+  if (kind === 'bag') return findBagResult(sql, digits);
+  return toBarcodeResult(sql, await listSetsByBarcode(sql, digits));
+}
+
+function cacheRows(runtime: Runtime, rows: Partial<ApiSchemas['CatalogPage']>): Promise<void> {
+  return commitChanges(runtime, ['catalog', 'collection', 'wishlists'], (sql) =>
+    runBulkStatements(sql, buildCatalogUpdate(rows)),
+  );
+}
+
+async function fetchBarcodeResult(runtime: Runtime, digits: string): Promise<ScanResult | null> {
+  const match = await fetchBarcodeMatch(runtime.services.http, digits);
+  if (!match) return null;
+  await cacheRows(runtime, { sets: [match], valuations: match.valuation ? [match.valuation] : [] });
+  const setNumbers = [match.setNumber, ...match.otherSetNumbers];
+  return runtime.database.read(async (sql) =>
+    toBarcodeResult(sql, await listCatalogItems(sql, 'set', setNumbers)),
+  );
+}
+
+async function fetchBagResult(runtime: Runtime, digits: string): Promise<ScanResult | null> {
+  const match = await fetchBagMatch(runtime.services.http, digits);
+  if (!match) return null;
+  await cacheRows(runtime, {
+    bagCodes: [match],
+    minifigs: match.minifig ? [match.minifig] : [],
+    minifigPrices: match.minifigPrice ? [match.minifigPrice] : [],
+  });
+  return runtime.database.read((sql) => findBagResult(sql, digits));
+}
+
+function toNotFoundResult({ kind, digits }: ProductCode): ScanResult {
+  if (kind === 'bag') return { type: 'notFound', cause: 'unknownBag', digits };
+  const cause = hasValidCheckDigit(digits) ? 'unknownBarcode' : 'invalidBarcode';
+  return { type: 'notFound', cause, digits };
+}
+
+/** Resolves to null if the cached catalog lacks `code`. Never rejects. */
+export async function matchCachedCode(
+  runtime: Runtime,
+  code: ProductCode,
+): Promise<ScanResult | null> {
+  try {
+    return await runtime.database.read((sql) => findCachedResult(sql, code));
+  } catch {
+    return { type: 'failure', cause: 'storage' };
+  }
+}
+
+/** Asks the server for `code` and caches its answer. Never rejects. */
+export async function matchCodeOnline(runtime: Runtime, code: ProductCode): Promise<ScanResult> {
+  const fetchResult = code.kind === 'bag' ? fetchBagResult : fetchBarcodeResult;
+  try {
+    return (await fetchResult(runtime, code.digits)) ?? toNotFoundResult(code);
+  } catch {
+    return { type: 'notFound', cause: 'serverUnreachable', digits: code.digits };
+  }
+}

@@ -1,0 +1,39 @@
+import { showToast } from '@/components/ui/Toast';
+import { type BoxCandidate, selectBoxMatch, selectShelfSets } from '@/domain/boxMatch';
+import { i18n } from '@/i18n';
+import type { Runtime } from '@/runtime/runtime';
+
+import { isShelfActive, useScannerStore } from '../scannerStore';
+import type { ScanResult } from '../scanResult';
+import { announceResult, collectSets } from './feedback';
+import { matchBoxText } from './matchBoxText';
+
+const { getState, setState } = useScannerStore;
+
+function toBoxResult(candidates: BoxCandidate[]): ScanResult {
+  const { sets, isCertain } = selectBoxMatch(candidates);
+  const [set] = sets;
+  if (!set) return { type: 'notFound', cause: 'unknownBox' };
+  return isCertain ? { type: 'set', set } : { type: 'choice', cause: 'uncertainBox', sets };
+}
+
+function announceCandidates(candidates: BoxCandidate[]): void {
+  const shelfSets = isShelfActive(getState()) ? selectShelfSets(candidates) : [];
+  if (shelfSets.length === 0) return announceResult(toBoxResult(candidates));
+  const addedCount = collectSets(shelfSets);
+  if (addedCount === 0) showToast({ message: i18n.t('scanner.shelf.nothingNew') });
+}
+
+/** Matches the text of a photo. `takePhoto` resolves to the photo's URI. Never rejects. */
+export async function scanPhoto(runtime: Runtime, takePhoto: () => Promise<string>): Promise<void> {
+  if (getState().isMatching) return;
+  setState({ isMatching: true });
+  try {
+    const lines = await runtime.services.textRecognizer.recognizeText(await takePhoto());
+    announceCandidates(await matchBoxText(runtime, lines));
+  } catch {
+    announceResult({ type: 'failure', cause: 'photo' });
+  } finally {
+    setState({ isMatching: false });
+  }
+}
