@@ -5,6 +5,7 @@ from typing import Annotated
 import typer
 import uvicorn
 
+from studbook.app import create_production_app
 from studbook.console import exit_on_operator_error, show_progress
 from studbook.database import open_configured_engine
 from studbook.jobs import commands as job_commands
@@ -42,6 +43,8 @@ def serve_api(
     """Serve the HTTP API."""
     with open_configured_engine() as engine:
         check_database_is_migrated(engine)
+    # Uvicorn restarts failing workers for ever, so invalid settings must fail here.
+    create_production_app()
     # An access log would link client addresses to scanned codes.
     uvicorn.run(
         "studbook.app:create_production_app",

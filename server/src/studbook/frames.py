@@ -2,12 +2,15 @@
 
 import datetime
 from decimal import Decimal
+from typing import TypeVarTuple
 
 import polars as pl
-from sqlalchemy import SelectBase
+from sqlalchemy import Select
 from sqlalchemy.orm import Session
 
 BATCH_ROW_COUNT = 20_000
+
+ColumnTypes = TypeVarTuple("ColumnTypes")
 
 _POLARS_TYPES: dict[type, pl.DataType] = {
     str: pl.String(),
@@ -19,7 +22,7 @@ _POLARS_TYPES: dict[type, pl.DataType] = {
 }
 
 
-def read_frame(session: Session, query: SelectBase) -> pl.DataFrame:
+def read_frame(session: Session, query: Select[*ColumnTypes]) -> pl.DataFrame:
     """Streams the result in batches, which bounds memory. DECIMAL columns become Float64."""
     schema = {
         name: _POLARS_TYPES[column.type.python_type]

@@ -3,6 +3,7 @@ from decimal import Decimal
 import pytest
 
 from studbook.catalog.frames import load_minifigs, load_sets
+from studbook.catalog.records import ExternalIdRecord
 from studbook.errors import OperatorError
 from tests.factories import TODAY, build_set, store_details, store_sets
 
@@ -36,6 +37,18 @@ def test_a_withdrawn_set_is_restored_when_it_returns(session):
 def test_an_empty_catalog_is_refused(session):
     with pytest.raises(OperatorError, match="holds no sets"):
         store_sets(session)
+
+
+def test_a_catalog_without_mappings_keeps_the_stored_ones(session):
+    record = build_set(minifig_quantities={"fig-1": 1})
+    mapping = ExternalIdRecord(
+        kind="minifig", ref_id="fig-1", external_system="BL", external_id="sw0001"
+    )
+    store_sets(session, record, external_ids=[mapping])
+
+    store_sets(session, record)
+
+    assert load_minifig(session, "fig-1")["bricklink_id"] == "sw0001"
 
 
 def test_unknown_details_keep_their_stored_values(session):

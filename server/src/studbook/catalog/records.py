@@ -52,6 +52,7 @@ class CatalogRecords:
 
     sets: Sequence[SetRecord]
     minifigs: Sequence[MinifigRecord] = ()
+    # If empty, the stored ones are kept.
     external_ids: Sequence[ExternalIdRecord] = ()
 
 

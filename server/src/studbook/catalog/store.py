@@ -32,8 +32,9 @@ def store_catalog(session: Session, catalog: CatalogRecords) -> ImportReport:
     _replace_rows(session, SetRow, [_build_set_row(record) for record in catalog.sets])
     _replace_rows(session, MinifigRow, [asdict(record) for record in catalog.minifigs])
     _replace_set_contents(session, catalog.sets)
-    session.execute(delete(ExternalIdRow))
-    upsert_rows(session, ExternalIdRow, [asdict(record) for record in catalog.external_ids])
+    if catalog.external_ids:
+        session.execute(delete(ExternalIdRow))
+        upsert_rows(session, ExternalIdRow, [asdict(record) for record in catalog.external_ids])
     return ImportReport(loaded_count=len(catalog.sets) + len(catalog.minifigs))
 
 

@@ -7,7 +7,7 @@ from studbook.sources.files.values import parse_count, parse_date, parse_money
 
 
 @pytest.mark.parametrize(
-    "text", ["1299.5", "1,299.50", "1299,50", "1.299,50", "1 299,50", "$1,299.50", "1299.5000 USD"]
+    "text", ["1299.5", "1.2995E+03", "1,299.50", "1299,50", "1.299,50", "1 299,50", "$1,299.50", "1299.5000 USD"]
 )
 def test_money_is_read_in_any_common_notation(text):
     assert parse_money(text) == Decimal("1299.50")
@@ -19,7 +19,7 @@ def test_an_ambiguous_amount_is_rejected(text):
         parse_money(text)
 
 
-@pytest.mark.parametrize("text", ["€49.99", "-5", "free", "1,2,3", "Infinity", "1e5"])
+@pytest.mark.parametrize("text", ["€49.99", "-5", "free", "1,2,3", "Infinity"])
 def test_text_that_is_not_a_dollar_amount_is_rejected(text):
     with pytest.raises(ValueError, match="not a non-negative number"):
         parse_money(text)

@@ -19,7 +19,7 @@ _CURRENCY_MARKS = {
 }
 _GROUPING_SPACE = re.compile(r"(?<=\d)[\s'\u2019](?=\d{3})")
 _GROUPED_INTEGER = re.compile(r"[1-9]\d{0,2}([.,])\d{3}(\1\d{3})*")
-_POINT_DECIMAL = re.compile(r"(\d+|[1-9]\d{0,2}(,\d{3})+)(\.\d+)?|\.\d+")
+_POINT_DECIMAL = re.compile(r"(\d+|[1-9]\d{0,2}(,\d{3})+)(\.\d+)?([eE][+-]?\d{1,2})?|\.\d+")
 _COMMA_DECIMAL = re.compile(r"(\d+|[1-9]\d{0,2}(\.\d{3})+)(,\d+)?")
 _TIME_SUFFIX = re.compile(r"[T ]\d{1,2}:\d{2}.*$")
 _DATE_FORMATS = (
