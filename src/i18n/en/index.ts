@@ -12,6 +12,7 @@ import { leaderboard } from './leaderboard';
 import { minifigs } from './minifigs';
 import { navigation } from './navigation';
 import { notificationChannels } from './notificationChannels';
+import { notifications } from './notifications';
 import { onboarding } from './onboarding';
 import { profitCheck } from './profitCheck';
 import { scanner } from './scanner';
@@ -37,6 +38,7 @@ export const en = {
   minifigs,
   navigation,
   notificationChannels,
+  notifications,
   onboarding,
   profitCheck,
   scanner,

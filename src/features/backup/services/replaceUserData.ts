@@ -1,6 +1,7 @@
 import { storedLastBackupDate, writeUserData } from '@/db/repositories/userData';
 import type { CalendarDate } from '@/domain/dates';
 import { EMPTY_USER_DATA, type UserData } from '@/domain/userData';
+import { syncPushToken } from '@/features/notifications/services/syncPushToken';
 import { commitChanges } from '@/runtime/commitChanges';
 import type { Runtime } from '@/runtime/runtime';
 
@@ -26,6 +27,8 @@ export function restoreBackup(runtime: Runtime, { createdOn, data }: Backup): Pr
   return replaceUserData(runtime, data, createdOn);
 }
 
-export function deleteAllData(runtime: Runtime): Promise<void> {
-  return replaceUserData(runtime, EMPTY_USER_DATA, null);
+export async function deleteAllData(runtime: Runtime): Promise<void> {
+  await replaceUserData(runtime, EMPTY_USER_DATA, null);
+  // Not awaited: the deletion must succeed offline. A failure is retried after onboarding.
+  syncPushToken(runtime).catch(console.warn);
 }

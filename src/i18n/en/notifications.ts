@@ -1,0 +1,21 @@
+export const notifications = {
+  title: 'Notifications',
+  priceAlerts: 'Price alerts',
+  permission: {
+    granted: { label: 'On', description: 'When a wishlist item hits its target' },
+    undetermined: { label: 'Off', description: 'Tap to allow notifications' },
+    denied: {
+      label: 'Off',
+      description: 'Shown on Today only. Tap to open your phone’s settings.',
+    },
+  },
+  newSets: {
+    title: 'New sets',
+    description: 'When sets join the catalog',
+    denied: 'Allow notifications for Studbook in your phone’s settings first.',
+    pending: 'Saved. Notices start as soon as Studbook can connect.',
+  },
+  alertsOff: 'Notifications are off, so alerts show on Today only.',
+  turnOn: 'Turn on',
+  openSettingsFailed: 'Open your phone’s settings and choose Studbook, then Notifications.',
+} as const;
