@@ -1,8 +1,32 @@
+"""Entry points of the valuation model. They are pure: equal frames give equal results."""
+
 import datetime
+from collections.abc import Sequence
 
 import polars as pl
 
-from studbook.valuation.schemas import VALUATIONS_SCHEMA
+from studbook.prices.series import build_price_series
+from studbook.valuation.comparables import add_comparables
+from studbook.valuation.estimates import add_estimates, round_price
+from studbook.valuation.features import add_features, build_snapshot, normalize_sets
+from studbook.valuation.forecast import (
+    add_forecast_parameters,
+    compute_high_ratio,
+    compute_low_ratio,
+    compute_mid_ratio,
+    compute_used_mid_ratio,
+)
+from studbook.valuation.history import DAYS_PER_YEAR, join_by_set
+from studbook.valuation.market import add_confidence, add_trend, add_volatility
+from studbook.valuation.schemas import (
+    OBSERVATIONS_SCHEMA,
+    PRICE_SERIES_SCHEMA,
+    VALUATIONS_SCHEMA,
+)
+from studbook.valuation.score import add_brick_score, compute_tier
+from studbook.valuation.training import build_training_rows
+
+RATIO_DECIMALS = 3
 
 
 def value_sets(
@@ -11,47 +35,86 @@ def value_sets(
     observations: pl.DataFrame,
     as_of: datetime.date,
 ) -> pl.DataFrame:
-    """Returns one `VALUATIONS_SCHEMA` row per row of `sets`, in the same order."""
-    latest_prices = (
-        price_series.filter(pl.col("date") <= as_of)
-        .sort("date")
-        .group_by("set_number")
-        .agg(pl.col("new_price", "used_price").drop_nulls().last())
-    )
-    observation_counts = observations.group_by("set_number").len("observation_count")
-    exit_date = pl.coalesce("exit_date", pl.date(pl.col("year") + 1, 12, 31))
-    retirement_age = (pl.lit(as_of) - exit_date).dt.total_days() / 365.25
-    growth = pl.when(retirement_age < -1).then(0).when(retirement_age < 3).then(0.1).otherwise(0.04)
-    new_price = pl.coalesce("new_price", "retail_price")
-    used_price = pl.coalesce("used_price", new_price * 0.6)
-    score = (30 + 450 * growth).round()
-    return (
-        sets.join(latest_prices, on="set_number", how="left", maintain_order="left")
-        .join(observation_counts, on="set_number", how="left", maintain_order="left")
+    """Returns one VALUATIONS_SCHEMA row per row of `sets`, in the same order."""
+    price_series = _select_known_rows(price_series, PRICE_SERIES_SCHEMA, as_of)
+    observations = _select_known_rows(observations, OBSERVATIONS_SCHEMA, as_of)
+    ratios = {
+        "growth": compute_mid_ratio(years=1) - 1,
+        "used_growth": compute_used_mid_ratio(years=1) - 1,
+        "low_ratio12": compute_low_ratio(years=1),
+        "high_ratio12": compute_high_ratio(years=1),
+        "low_ratio24": compute_low_ratio(years=2),
+        "high_ratio24": compute_high_ratio(years=2),
+    }
+    valuations = (
+        _run_model(sets, price_series, observations, as_of)
+        .pipe(add_trend, price_series, as_of)
+        .pipe(add_volatility, price_series)
+        .pipe(add_confidence, observations)
+        .pipe(add_comparables)
         .with_columns(
-            model_new_price=new_price.round(2),
-            model_used_price=used_price.round(2),
-            brick_score=score,
-            retirement_factor=score,
-            growth_factor=50,
-            demand_factor=50,
-            supply_factor=50,
-            theme_factor=50,
-            piece_value_factor=50,
-            confidence=(15 + 10 * pl.col("observation_count").fill_null(0)).clip(0, 90),
-            trend90=None,
-            volatility=None,
-            tier=pl.when(score >= 70).then(pl.lit("A")).otherwise(pl.lit("C")),
-            growth=growth,
-            used_growth=0,
-            low_ratio12=0.8,
-            high_ratio12=1.25,
-            low_ratio24=0.75,
-            high_ratio24=1.33,
-            prediction24=(new_price * (1 + growth) ** 2).round(2),
-            used_prediction24=used_price.round(2),
-            comparables=pl.lit([], pl.List(pl.String)),
+            **{name: ratio.round(RATIO_DECIMALS) for name, ratio in ratios.items()},
+            prediction24=round_price(pl.col("base_price") * compute_mid_ratio(years=2)),
+            used_prediction24=round_price(
+                pl.col("used_base_price") * compute_used_mid_ratio(years=2)
+            ),
+            tier=compute_tier(),
         )
         .select(VALUATIONS_SCHEMA.names())
-        .cast(VALUATIONS_SCHEMA)
     )
+    return join_by_set(sets.select("set_number"), valuations).cast(VALUATIONS_SCHEMA)
+
+
+def forecast_prices(
+    sets: pl.DataFrame,
+    observations: pl.DataFrame,
+    as_of: datetime.date,
+    end_dates: Sequence[datetime.date],
+) -> pl.DataFrame:
+    """Forecasts the new price of each set that had a market price on `as_of`.
+
+    Returns `set_number`, `end_date`, `brick_score`, `base_price`, `mid`, `low` and `high`.
+    """
+    # Truncating before cleaning keeps a later price from confirming or refuting an outlier.
+    observations = _select_known_rows(observations, OBSERVATIONS_SCHEMA, as_of)
+    price_series = build_price_series(observations)
+    traded_sets = sets.join(price_series.drop_nulls("new_price"), on="set_number", how="semi")
+    rows = _run_model(traded_sets, price_series, observations, as_of)
+    return pl.concat(_expand_forecast(rows, as_of, end_date) for end_date in end_dates)
+
+
+def _run_model(
+    sets: pl.DataFrame,
+    price_series: pl.DataFrame,
+    observations: pl.DataFrame,
+    as_of: datetime.date,
+) -> pl.DataFrame:
+    sets = normalize_sets(sets)
+    snapshot = add_estimates(build_snapshot(sets, price_series, observations, as_of))
+    features, training_rows = add_forecast_parameters(
+        add_features(snapshot, price_series, as_of),
+        build_training_rows(sets, price_series, observations, as_of),
+    )
+    return add_brick_score(features, training_rows)
+
+
+def _expand_forecast(
+    rows: pl.DataFrame, as_of: datetime.date, end_date: datetime.date
+) -> pl.DataFrame:
+    years = (end_date - as_of).days / DAYS_PER_YEAR
+    mid = pl.col("base_price") * compute_mid_ratio(years)
+    return rows.select(
+        "set_number",
+        "brick_score",
+        "base_price",
+        end_date=end_date,
+        mid=round_price(mid),
+        low=round_price(mid * compute_low_ratio(years)),
+        high=round_price(mid * compute_high_ratio(years)),
+    )
+
+
+def _select_known_rows(
+    frame: pl.DataFrame, schema: pl.Schema, as_of: datetime.date
+) -> pl.DataFrame:
+    return frame.select(schema.names()).filter(pl.col("date") <= as_of).sort("date")

@@ -1,0 +1,114 @@
+"""The model's own price of each set, from its attributes and the prices of similar sets."""
+
+import polars as pl
+from sklearn.model_selection import KFold
+from sklearn.preprocessing import TargetEncoder
+
+from studbook.catalog.schemas import SetStatus
+from studbook.valuation.regression import BoostingParameters, fit_regressor
+from studbook.valuation.retirement import (
+    NEW_TO_RETAIL_CURVE,
+    USED_TO_NEW_CURVE,
+    interpolate_curve,
+)
+
+MIN_TRADED_SETS = 300
+# An unknown retail price in USD is taken as a base price plus a price per piece.
+RETAIL_BASE_PRICE = 4.0
+RETAIL_PRICE_PER_PIECE = 0.1
+# The share of one condition's log distance from its estimate that the other condition repeats.
+CROSS_CONDITION_WEIGHT = 0.7
+MAX_USED_TO_NEW_RATIO = 0.9
+MIN_PRICE = 0.01
+
+ESTIMATE_PARAMETERS = BoostingParameters(
+    "squared_error", tree_count=200, learning_rate=0.07, leaf_count=31, min_leaf_rows=20
+)
+ATTRIBUTE_NAMES = ("year", "retirement_age", "pieces", "minifig_count", "retail_price")
+GROUP_KEYS = {
+    "category_mean": ("category",),
+    "theme_mean": ("theme",),
+    "subtheme_mean": ("theme", "subtheme"),
+    "subtheme_year_mean": ("theme", "subtheme", "year"),
+}
+
+
+def add_estimates(snapshot: pl.DataFrame) -> pl.DataFrame:
+    """Adds `model_new_price`, `model_used_price`, and the current `base_price`, `used_base_price`.
+
+    `is_estimated` marks a `base_price` that is neither a market price nor a retail price.
+    """
+    new_estimate, used_estimate = _estimate_from_attributes(snapshot)
+    new_price, used_price = pl.col("new_price"), pl.col("used_price")
+    new_correction = (used_price / used_estimate).fill_null(1) ** CROSS_CONDITION_WEIGHT
+    used_correction = (new_price / new_estimate).fill_null(1) ** CROSS_CONDITION_WEIGHT
+    has_evidence = pl.any_horizontal(
+        pl.col("retail_price", "pieces", "new_price", "used_price").is_not_null()
+    )
+    on_sale_price = pl.when(pl.col("status") != SetStatus.RETIRED.value, new_price.is_null()).then(
+        "retail_price"
+    )
+    model_new_price = pl.coalesce(
+        on_sale_price, pl.max_horizontal(new_estimate * new_correction, used_price)
+    )
+    max_used_price = MAX_USED_TO_NEW_RATIO * pl.min_horizontal(new_price, model_new_price)
+    model_used_price = pl.min_horizontal(used_estimate * used_correction, max_used_price)
+    return snapshot.with_columns(
+        model_new_price=pl.when(has_evidence).then(round_price(model_new_price)),
+        model_used_price=pl.when(has_evidence).then(round_price(model_used_price)),
+        is_estimated=new_price.is_null() & on_sale_price.is_null(),
+    ).with_columns(
+        base_price=pl.coalesce(new_price, "model_new_price"),
+        used_base_price=pl.coalesce(used_price, "model_used_price"),
+    )
+
+
+def round_price(price: pl.Expr) -> pl.Expr:
+    return price.round(2).clip(lower_bound=MIN_PRICE)
+
+
+def estimate_retail_price() -> pl.Expr:
+    assumed_price = RETAIL_BASE_PRICE + RETAIL_PRICE_PER_PIECE * pl.col("pieces").fill_null(0)
+    return pl.col("retail_price").fill_null(assumed_price)
+
+
+def estimate_from_curves(snapshot: pl.DataFrame) -> tuple[pl.Series, pl.Series]:
+    """Returns new and used prices from the retail price and the retirement age alone."""
+    retail_prices = snapshot.select(estimate_retail_price()).to_series()
+    new_prices = retail_prices * interpolate_curve(NEW_TO_RETAIL_CURVE, snapshot["retirement_age"])
+    return new_prices, new_prices * interpolate_curve(USED_TO_NEW_CURVE, snapshot["retirement_age"])
+
+
+def _estimate_from_attributes(snapshot: pl.DataFrame) -> tuple[pl.Expr, pl.Expr]:
+    new_prices, used_prices = estimate_from_curves(snapshot)
+    return (
+        pl.lit(_refine_estimates(snapshot, new_prices, "new_price")),
+        pl.lit(_refine_estimates(snapshot, used_prices, "used_price")),
+    )
+
+
+def _refine_estimates(
+    snapshot: pl.DataFrame, curve_prices: pl.Series, price_column: str
+) -> pl.Series:
+    """Learns how far market prices lie from `curve_prices`, if enough sets were traded."""
+    rows = snapshot.select(
+        *ATTRIBUTE_NAMES,
+        *(
+            pl.concat_str(keys, separator="/", ignore_nulls=True).alias(name)
+            for name, keys in GROUP_KEYS.items()
+        ),
+        target=(pl.col(price_column) / curve_prices).log(),
+    )
+    traded_rows = rows.drop_nulls("target")
+    if traded_rows.height < MIN_TRADED_SETS:
+        return curve_prices
+
+    group_names, targets = list(GROUP_KEYS), traded_rows["target"]
+    encoder = TargetEncoder(target_type="continuous", cv=KFold(10, shuffle=True, random_state=0))
+    encoder.set_output(transform="polars")
+    # fit_transform is cross-fitted: no row's group means contain its own target.
+    traded_rows = traded_rows.with_columns(encoder.fit_transform(traded_rows[group_names], targets))
+    feature_names = [*ATTRIBUTE_NAMES, *group_names]
+    regressor = fit_regressor(traded_rows, feature_names, ESTIMATE_PARAMETERS, targets)
+    log_ratios = regressor.predict(rows.with_columns(encoder.transform(rows[group_names])))
+    return curve_prices * log_ratios.exp()
