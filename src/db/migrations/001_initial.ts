@@ -75,6 +75,9 @@ CREATE TABLE catalog_items (
   PRIMARY KEY (kind, ref_id)
 ) STRICT;
 
+-- Covers the search, so that its scan reads no document and fits SQLite's page cache.
+CREATE INDEX catalog_items_search ON catalog_items (kind, search_rank, search_text, ref_id);
+
 CREATE TABLE current_prices (
   kind TEXT NOT NULL,
   ref_id TEXT NOT NULL COLLATE NOCASE,

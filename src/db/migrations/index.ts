@@ -1,5 +1,4 @@
 import type { Database } from '../database';
-
 import { initialMigration } from './001_initial';
 
 /** Append only: the script at index N upgrades a database from `user_version` N to N + 1. */
@@ -19,9 +18,11 @@ export async function migrateDatabase(database: Database): Promise<void> {
   const version = row?.user_version ?? 0;
   if (version > MIGRATIONS.length) throw new NewerDatabaseError(version);
 
-  // These pragmas have no effect inside a transaction.
+  // These pragmas have no effect inside a transaction. A negative cache_size is in KiB.
   await database.read((sql) =>
-    sql.execAsync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON'),
+    sql.execAsync(
+      'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA cache_size = -32768',
+    ),
   );
   if (version === MIGRATIONS.length) return;
 

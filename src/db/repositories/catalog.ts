@@ -1,7 +1,6 @@
 import type { CatalogItem, CatalogSet, ItemKind, Minifig } from '@/domain/catalog';
 
 import type { SqlConnection } from '../database';
-
 import {
   CATALOG_ITEM_COLUMNS,
   type CatalogItemRow,
@@ -51,7 +50,7 @@ export async function searchCatalog<Kind extends ItemKind>(
   if (terms.length === 0) return [];
   const termConditions = terms.map((_, index) => `instr(search_text, ?${index + 3})`);
   const rows = await sql.getAllAsync<{ ref_id: string }>(
-    `SELECT ref_id FROM catalog_items NOT INDEXED
+    `SELECT ref_id FROM catalog_items INDEXED BY catalog_items_search
      WHERE kind = ?1 AND ${termConditions.join(' AND ')}
      ORDER BY replace(ref_id, '-', ' ') = ?2 DESC,
        instr(search_text, ?2) = 1 DESC,
