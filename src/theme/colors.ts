@@ -80,7 +80,7 @@ export const BRICK_COLORS = {
   purple: '#8A4FD0',
   orange: '#DC7728',
   teal: '#2A9D8F',
-  slate: '#5B6B86',
+  slate: '#56709C',
   pink: '#E8619D',
   charcoal: '#343C4E',
   white: '#ECEAE3',

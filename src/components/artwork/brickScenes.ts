@@ -134,7 +134,7 @@ export function buildLargeStack(setNumber: string, colors: ArtworkColors): Brick
   return [
     placeBrick([0, 0, 0, 4, 4], colors.base),
     placeBrick(back, colors.top),
-    placeBrick(side, colors.top === yellow ? red : yellow),
+    placeBrick(side, [colors.base, colors.top].includes(yellow) ? red : yellow),
     placeBrick(cap, white),
   ];
 }

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { Text, View } from 'react-native';
+import { Text, useWindowDimensions, View } from 'react-native';
 
 import { useTheme, type Tone } from '@/theme';
 
+import { fitFontSize } from './fitFontSize';
 import { Typography } from './Typography';
-import { useFittedFontSize } from './useFittedFontSize';
+import { useLayoutWidth } from './useLayoutWidth';
 
 /** A decimal separator with exactly two digits, and any currency symbol that follows. */
 const CENTS_PATTERN = /[.,]\d{2}\D*$/;
@@ -13,7 +14,9 @@ const CENTS_SCALE = 0.64;
 /** A formatted amount at display size with smaller cents. It shrinks to fit its parent's width. */
 export function LargeAmount({ amount, tone }: { amount: string; tone?: Tone }): ReactElement {
   const { colors, text } = useTheme();
-  const [fontSize, handleLayout] = useFittedFontSize(amount, text.display.fontSize);
+  const [width, handleLayout] = useLayoutWidth();
+  const { fontScale } = useWindowDimensions();
+  const fontSize = fitFontSize(amount.length, text.display.fontSize * fontScale, width);
 
   return (
     <View onLayout={handleLayout}>

@@ -38,7 +38,13 @@ export function SectionHeader({
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
   spaced: { marginTop: spacing.sm },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
 }));

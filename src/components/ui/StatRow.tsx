@@ -1,11 +1,16 @@
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createStyles, useTheme, type Tone } from '@/theme';
 
+import { fitFontSize } from './fitFontSize';
 import { Typography } from './Typography';
-import { useFittedFontSize } from './useFittedFontSize';
+import { useLayoutWidth } from './useLayoutWidth';
+
+const COLUMN_GAP = 15;
+const MIN_COLUMN_WIDTH = 66;
+const MIN_FONT_SIZE = 12;
 
 export type Stat = {
   label: string;
@@ -21,31 +26,33 @@ export type Stat = {
 
 type Props = { stats: readonly Stat[]; size?: 'regular' | 'large' };
 
-/** Two or three labelled figures. They shrink together until the longest fits its column. */
+/** Two or three labelled figures. They shrink together to fit, and stack if that is too small. */
 export function StatRow({ stats, size = 'regular' }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
+  const [width, handleLayout] = useLayoutWidth();
   const variant = size === 'large' ? 'sectionTitle' : 'heading';
-  // Words can wrap, so only the longest unbroken run limits the size.
-  const longestWord = stats
+  const preferredSize = (useTheme().text[variant].fontSize + 1) * fontScale;
+
+  // Words can wrap, so only the longest one limits the size.
+  const wordLengths = stats
     .flatMap(({ value }) => value?.split(' ') ?? [])
-    .reduce((longest, word) => (word.length > longest.length ? word : longest), '');
-  const [fontSize, handleColumnLayout] = useFittedFontSize(
-    longestWord,
-    useTheme().text[variant].fontSize + 1,
-  );
+    .map((word) => word.length);
+  const columnWidth = (width - COLUMN_GAP * (stats.length - 1)) / stats.length;
+  const fittedSize = fitFontSize(Math.max(1, ...wordLengths), preferredSize, columnWidth);
+  const isStacked =
+    width > 0 &&
+    (fittedSize < MIN_FONT_SIZE * fontScale || columnWidth < MIN_COLUMN_WIDTH * fontScale);
+  const fontSize = isStacked ? preferredSize : fittedSize;
 
   return (
-    <View style={styles.row}>
+    <View onLayout={handleLayout} style={isStacked ? styles.stack : styles.row}>
       {stats.map(({ label, value, tone, caption, captionTone, marker }, index) => (
         <Fragment key={label}>
-          {index > 0 && <View style={styles.divider} />}
-          <View
-            accessible
-            onLayout={index === 0 ? handleColumnLayout : undefined}
-            style={styles.column}
-          >
-            <View style={styles.labelRow}>
+          {index > 0 && !isStacked && <View style={styles.divider} />}
+          <View accessible style={isStacked ? styles.line : styles.column}>
+            <View style={[styles.labelRow, isStacked && styles.stackedLabel]}>
               {marker ? <View>{marker}</View> : null}
               <Typography variant="caption" tone="secondary" style={styles.label}>
                 {label}
@@ -64,6 +71,7 @@ export function StatRow({ stats, size = 'regular' }: Props): ReactElement {
               <Typography
                 variant={captionTone ? 'captionStrong' : 'footnote'}
                 tone={captionTone ?? 'secondary'}
+                style={isStacked && styles.stackedCaption}
               >
                 {caption}
               </Typography>
@@ -79,11 +87,21 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   row: { flexDirection: 'row' },
   column: { flex: 1, gap: 2 },
   divider: {
-    width: 1,
+    width: COLUMN_GAP - spacing.xs,
     marginLeft: spacing.xs,
-    marginRight: 10,
-    backgroundColor: colors.border,
+    borderLeftWidth: 1,
+    borderColor: colors.border,
   },
   labelRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   label: { flexShrink: 1 },
+  stack: { gap: spacing.sm },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
+  },
+  stackedLabel: { flexGrow: 1 },
+  stackedCaption: { width: '100%', textAlign: 'right' },
 }));

@@ -52,6 +52,7 @@ export const catalog = {
     exclusive: 'Exclusive',
   },
   price: {
+    title: 'Prices',
     converted: 'Converted',
     neverSold: 'No sales recorded yet',
     tooFewInRange: 'Too few prices in this period to draw a line',
@@ -91,6 +92,7 @@ export const catalog = {
     title: '2-year prediction',
     price: { new: 'New in 2 years', used: 'Used in 2 years' },
     note: 'An estimate from how similar sets have done. Prices can fall as well as rise.',
+    unchanged: 'No change',
     comparables: 'Comparable retired sets',
     againstRetail: '{{change}} on retail',
   },

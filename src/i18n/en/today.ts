@@ -9,7 +9,7 @@ export const today = {
     invested: 'Invested',
     profit: 'Profit',
     sets: 'Sets',
-    firstDay: 'Your chart starts today and grows from here',
+    firstDay: 'Your chart starts today',
     estimated_one: '{{count, number}} item has an estimated price',
     estimated_other: '{{count, number}} items have estimated prices',
     unpriced_one: '{{count, number}} item has no price yet',

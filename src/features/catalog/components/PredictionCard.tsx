@@ -28,6 +28,9 @@ export function PredictionCard({
   const exchange = useExchange();
   const { data: comparables = [] } = useCatalogSets(comparableNumbers);
 
+  const formatChange = (percent: number): string =>
+    percent === 0 ? t('catalog.prediction.unchanged') : formatPercentChange(percent);
+
   const stats = PRICE_TYPES.flatMap((priceType) => {
     const predictedCents = getPrediction24(set, priceType, exchange);
     if (predictedCents === null) return [];
@@ -36,7 +39,7 @@ export function PredictionCard({
     return {
       label: t(`catalog.prediction.price.${priceType}`),
       value: formatMoney(predictedCents, exchange.currency),
-      caption: percent === null ? undefined : formatPercentChange(percent),
+      caption: percent === null ? undefined : formatChange(percent),
       captionTone: getChangeTone(percent),
     };
   });

@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LegendKey } from '@/components/charts/LegendKey';
+import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { StatRow } from '@/components/ui/StatRow';
 import { PRICE_TYPES, type CatalogSet } from '@/domain/catalog';
@@ -27,10 +29,12 @@ export function PriceCard({ set }: { set: CatalogSet }): ReactElement {
     return {
       label: t(`terms.priceType.${priceType}`),
       value: price && formatMoney(price.cents, exchange.currency),
-      caption: formatPriceStatus(price, today),
+      status: formatPriceStatus(price, today),
       marker: <LegendKey {...PRICE_LINES[priceType]} />,
     };
   });
+  const [newStatus, usedStatus] = marketStats.map(({ status }) => status);
+  const sharedStatus = newStatus === usedStatus ? newStatus : undefined;
   const retailCents = getRetailPrice(set, exchange);
   const isRetailConverted = retailCents !== null && !(exchange.currency in set.retailPrices);
   const retailStat = {
@@ -53,7 +57,28 @@ export function PriceCard({ set }: { set: CatalogSet }): ReactElement {
 
   return (
     <Card>
-      <StatRow stats={[...marketStats, retailStat]} />
+      <SectionHeader
+        variant="card"
+        title={t('catalog.price.title')}
+        trailing={
+          sharedStatus && (
+            <Badge
+              label={sharedStatus}
+              size="small"
+              tone={sharedStatus === t('terms.livePrice') ? 'gain' : 'neutral'}
+            />
+          )
+        }
+      />
+      <StatRow
+        stats={[
+          ...marketStats.map((stat) => ({
+            ...stat,
+            caption: sharedStatus ? undefined : stat.status,
+          })),
+          retailStat,
+        ]}
+      />
       {renderChart()}
     </Card>
   );

@@ -61,10 +61,10 @@ export function SetDetail({ set }: { set: CatalogSet }): ReactElement {
       <SyncStatus />
       {set.isWithdrawn && <Banner variant="warning" message={t('catalog.detail.withdrawn')} />}
       <PriceCard set={set} />
+      <OwnedCopies item={set} />
       {set.valuation && <BrickScoreCard valuation={set.valuation} />}
       {set.valuation && <PredictionCard set={set} comparableNumbers={set.valuation.comparables} />}
       <SetAnalystPanels set={set} />
-      <OwnedCopies item={set} />
       <SetMinifigs setNumber={set.refId} />
       <SimulatedPricesNote />
     </Screen>

@@ -14,6 +14,12 @@ import { CatalogPicture } from './CatalogPicture';
 import { VerdictBadge } from './VerdictBadge';
 
 export const SET_PICTURE_HEIGHT = 176;
+const STATUS_TONES = {
+  upcoming: 'accent',
+  available: 'gain',
+  retiring: 'watch',
+  retired: 'primary',
+} as const;
 
 export function SetSummary({ set }: { set: CatalogSet }): ReactElement {
   const styles = useStyles();
@@ -24,12 +30,18 @@ export function SetSummary({ set }: { set: CatalogSet }): ReactElement {
     set.theme,
     String(set.year),
     set.pieces > 0 && t('catalog.detail.pieceCount', { count: set.pieces }),
-    formatSetStatus(set),
   ]);
 
   return (
     <>
-      <CatalogPicture item={set} size={SET_PICTURE_HEIGHT} radius={radii.valueCard} isFullWidth />
+      <View>
+        <CatalogPicture item={set} size={SET_PICTURE_HEIGHT} radius={radii.valueCard} isFullWidth />
+        <View style={styles.status}>
+          <Typography variant="micro" tone={STATUS_TONES[set.status]}>
+            {formatSetStatus(set)}
+          </Typography>
+        </View>
+      </View>
       <View style={styles.text}>
         <View style={styles.titleRow}>
           <Typography variant="title" accessibilityRole="header" style={styles.name}>
@@ -45,7 +57,16 @@ export function SetSummary({ set }: { set: CatalogSet }): ReactElement {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createStyles(({ colors, spacing, radii }) => ({
+  status: {
+    position: 'absolute',
+    top: spacing.md,
+    left: spacing.md,
+    paddingHorizontal: 10,
+    paddingVertical: 5,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
   text: { gap: 2, paddingVertical: 2 },
   titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   name: { flex: 1 },

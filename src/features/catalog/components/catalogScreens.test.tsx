@@ -100,7 +100,7 @@ describe('Search', () => {
     fireEvent.press(screen.getByText('Assembly Square'));
     await flushPendingWork();
 
-    expect(screen.getByText('Icons · 2017 · 4,002 pieces · Retired Dec 2023')).toBeOnTheScreen();
+    expect(screen.getByText('Icons · 2017 · 4,002 pieces')).toBeOnTheScreen();
   });
 
   test('an owned result is marked', async () => {

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Typography } from '@/components/ui/Typography';
+import { useIsCompact } from '@/components/ui/useIsCompact';
 import { getUnitPrice } from '@/domain/prices';
 import { useToday } from '@/features/calendar/useToday';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
@@ -20,6 +21,7 @@ export function SetOfDayCard(): ReactElement | null {
   const { t } = useTranslation();
   const today = useToday();
   const exchange = useExchange();
+  const isCompact = useIsCompact();
   const highlight = useHighlightedSets('setOfDay').data?.[0];
   if (!highlight) return null;
 
@@ -28,7 +30,7 @@ export function SetOfDayCard(): ReactElement | null {
 
   return (
     <Card onPress={() => router.push(getItemPath(set))} style={styles.card}>
-      <CatalogPicture item={set} size={80} />
+      <CatalogPicture item={set} size={isCompact ? 56 : 80} />
       <View style={styles.text}>
         <Typography variant="captionStrong" tone="accent">
           {t('today.setOfDay')}
