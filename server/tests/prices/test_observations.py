@@ -1,8 +1,9 @@
 import pytest
+from polars.testing import assert_frame_equal
 
 from studbook.prices.frames import load_sold_observations
 from studbook.prices.store import store_price_observations
-from tests.factories import build_observation, build_set, store_sets
+from tests.factories import build_observation, build_observation_frame, build_set, store_sets
 
 
 @pytest.mark.parametrize(
@@ -29,3 +30,14 @@ def test_observations_of_one_source_and_date_are_merged(session):
     store_price_observations(session, [build_observation(0, new_price=105)])
 
     assert load_sold_observations(session).select("new_price", "used_price").rows() == [(105, 60)]
+
+
+def test_a_long_history_is_loaded_completely(session):
+    store_sets(session, build_set("1000"), build_set("2000"))
+    observations = [build_observation(-age, 100 + age, sold_count=age) for age in range(400)]
+    observations.append(build_observation(0, used_price=0.05, ref_id="2000", listed_count=3))
+    store_price_observations(session, observations)
+
+    loaded_frame = load_sold_observations(session)
+
+    assert_frame_equal(loaded_frame, build_observation_frame(*observations), check_row_order=False)

@@ -1,7 +1,7 @@
 """Loads price observations as Polars frames."""
 
 import polars as pl
-from sqlalchemy import and_, func, select
+from sqlalchemy import and_, func, select, text
 from sqlalchemy.orm import Session
 
 from studbook.frames import read_frame
@@ -11,20 +11,42 @@ from studbook.prices.series import LIVE_PERIOD
 
 ID_COLUMNS = {ItemKind.SET: "set_number", ItemKind.MINIFIG: "fig_id"}
 
+# GROUP_CONCAT truncates at this many bytes. It is centuries of one item's daily prices.
+MAXIMUM_CSV_BYTE_COUNT = 4_000_000
+
+_CSV_SCHEMA = pl.Schema(
+    {
+        "date": pl.Date(),
+        "new_price": pl.Float64(),
+        "used_price": pl.Float64(),
+        "sold_count": pl.Int64(),
+        "listed_count": pl.Int64(),
+    }
+)
+
 
 def load_sold_observations(session: Session, kind: ItemKind = ItemKind.SET) -> pl.DataFrame:
-    """Returns the observations of sold prices, with `ref_id` named as in ID_COLUMNS."""
+    """Returns the observations of sold prices, with `ref_id` named as in ID_COLUMNS.
+
+    MySQL sends one CSV text per item and source, because PyMySQL decodes each field in Python.
+    """
     row = PriceObservationRow
-    query = select(
-        row.ref_id.label(ID_COLUMNS[kind]),
-        row.source,
-        row.date,
-        row.new_price,
-        row.used_price,
-        row.sold_count,
-        row.listed_count,
-    ).where(row.kind == kind, ~row.is_asking)
-    return read_frame(session, query)
+    cells = (func.coalesce(row.__table__.c[name], "") for name in _CSV_SCHEMA)
+    query = (
+        select(
+            row.ref_id.label(ID_COLUMNS[kind]),
+            row.source,
+            func.count().label("line_count"),
+            func.aggregate_strings(func.concat_ws(",", *cells), "\n").label("csv"),
+        )
+        .where(row.kind == kind, ~row.is_asking)
+        .group_by(row.ref_id, row.source)
+    )
+    session.execute(text(f"SET SESSION group_concat_max_len = {MAXIMUM_CSV_BYTE_COUNT}"))
+    groups = read_frame(session, query)
+    keys = groups.select(pl.col(ID_COLUMNS[kind], "source").repeat_by("line_count").explode())
+    csv_text = "\n".join([",".join(_CSV_SCHEMA), *groups["csv"]])
+    return keys.hstack(pl.read_csv(csv_text.encode(), schema=_CSV_SCHEMA)).rechunk()
 
 
 def load_latest_snapshots(session: Session) -> pl.DataFrame:

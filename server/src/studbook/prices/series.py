@@ -20,26 +20,27 @@ def build_price_series(observations: pl.DataFrame, id_column: str = "set_number"
     A price is the median of each source's latest price within LIVE_PERIOD, outliers aside. It
     is null on a date on which no source reported that condition.
     """
+    # Integer keys sort several times faster than strings.
+    item_type = pl.Enum(observations[id_column].unique().sort())
+    keyed_observations = observations.with_columns(
+        item=pl.col(id_column).cast(item_type),
+        source=pl.col("source").cast(pl.Enum(MARKET_SOURCES)),
+    )
     new_prices, used_prices = (
-        _build_condition_series(observations, id_column, f"{condition}_price")
+        _build_condition_series(keyed_observations, f"{condition}_price")
         for condition in CONDITIONS
     )
     return (
         new_prices.join(used_prices, on=["item", "date"], how="full", coalesce=True)
+        .sort("item", "date")
         .select(pl.col("item").cast(pl.String).alias(id_column), "date", "new_price", "used_price")
-        .sort(id_column, "date")
     )
 
 
-def _build_condition_series(
-    observations: pl.DataFrame, id_column: str, price_column: str
-) -> pl.DataFrame:
-    prices = observations.filter(pl.col(price_column) > 0).select(
-        "date",
-        item=pl.col(id_column).cast(pl.Categorical),
-        source=pl.col("source").cast(pl.Categorical),
-        cents=(pl.col(price_column) * 100).round(),
-    )
+def _build_condition_series(observations: pl.DataFrame, price_column: str) -> pl.DataFrame:
+    prices = observations.select(
+        "item", "source", "date", cents=(pl.col(price_column) * 100).round()
+    ).filter(pl.col("cents") > 0)
     live_prices = [_get_live_price(source) for source in MARKET_SOURCES]
     median_cents = pl.concat_list(live_prices).list.median().round(mode="half_away_from_zero")
     return (

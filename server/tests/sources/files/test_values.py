@@ -7,7 +7,17 @@ from studbook.sources.files.values import parse_count, parse_date, parse_money
 
 
 @pytest.mark.parametrize(
-    "text", ["1299.5", "1.2995E+03", "1,299.50", "1299,50", "1.299,50", "1 299,50", "$1,299.50", "1299.5000 USD"]
+    "text",
+    [
+        "1299.5",
+        "1.2995E+03",
+        "1,299.50",
+        "1299,50",
+        "1.299,50",
+        "1 299,50",
+        "$1,299.50",
+        "1299.5000 USD",
+    ],
 )
 def test_money_is_read_in_any_common_notation(text):
     assert parse_money(text) == Decimal("1299.50")
