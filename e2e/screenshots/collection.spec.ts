@@ -1,0 +1,114 @@
+import type { Page } from '@playwright/test';
+
+import { disconnectApi } from '../support/api';
+import { completeOnboarding, loadSampleCollection, openTab } from '../support/app';
+import { captureScreen } from '../support/captureScreen';
+import { expect, test } from '../support/test';
+
+async function pressButton(page: Page, name: string | RegExp) {
+  await page.getByRole('button', { name, exact: true }).click();
+}
+
+async function openSampleCollection(page: Page) {
+  await loadSampleCollection(page);
+  await openTab(page, 'Collection');
+  await expect(page.getByText('Unrealised profit')).toBeVisible();
+}
+
+test('empty collection', async ({ page }) => {
+  await completeOnboarding(page);
+  await openTab(page, 'Collection');
+  await captureScreen(page, 'collection-empty');
+});
+
+test('collection list', async ({ page }) => {
+  await openSampleCollection(page);
+  await captureScreen(page, 'collection');
+  await pressButton(page, /^Sort by/);
+  await captureScreen(page, 'collection-sort');
+  await pressButton(page, 'Close');
+  await page.getByRole('textbox').fill('ideas');
+  await captureScreen(page, 'collection-search', { fullPage: true });
+  await page.getByRole('textbox').fill('submarine');
+  await captureScreen(page, 'collection-no-results');
+  await pressButton(page, 'Clear search and filter');
+  await pressButton(page, 'Unsold');
+  await page.getByRole('radio', { name: /^Sold/ }).click();
+  await captureScreen(page, 'collection-sold');
+  await pressButton(page, /Central Perk/);
+  await captureScreen(page, 'sale-edit');
+  await pressButton(page, 'Undo sale');
+  await captureScreen(page, 'sale-undo');
+});
+
+test('selection and swipe actions, offline', async ({ page }) => {
+  await openSampleCollection(page);
+  await disconnectApi(page);
+  await page.reload();
+  await expect(page.getByText(/^Prices as of/)).toBeVisible();
+  await page.mouse.move(340, 520);
+  await page.mouse.down();
+  await page.mouse.move(60, 520, { steps: 12 });
+  await page.mouse.up();
+  await captureScreen(page, 'collection-swipe');
+  await pressButton(page, 'Select');
+  await page.getByRole('checkbox').nth(0).click();
+  await page.getByRole('checkbox').nth(2).click();
+  await captureScreen(page, 'collection-selection');
+  await pressButton(page, 'Delete');
+  await captureScreen(page, 'collection-delete');
+});
+
+test('add form', async ({ page }) => {
+  await completeOnboarding(page);
+  await page.goto('/item/add?kind=set&refId=10255');
+  await page.getByLabel('Price paid').fill('200');
+  await captureScreen(page, 'item-add');
+  await page.getByLabel('Price paid').fill('1.299');
+  await page.getByLabel('Quantity').fill('1000');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'item-add-errors');
+  await pressButton(page, 'Close');
+  await captureScreen(page, 'item-discard');
+  await page.goto('/item/add?kind=minifig&refId=fig-014651');
+  await expect(page.getByText('How you got it')).toBeVisible();
+  await captureScreen(page, 'item-add-minifig', { fullPage: true });
+  await page.goto('/item/add?kind=set&refId=0');
+  await expect(page.getByText('Not in the catalog')).toBeVisible();
+  await captureScreen(page, 'item-unknown');
+});
+
+test('owned copies, edit and sale forms', async ({ page }) => {
+  await loadSampleCollection(page);
+  await page.goto('/set/75280');
+  await pressButton(page, 'Edit');
+  await page.getByLabel('Price paid').fill('9,999,999.99');
+  await page.getByLabel('Quantity').fill('999');
+  await captureScreen(page, 'item-edit-long-amounts');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Discard');
+  await pressButton(page, 'Mark sold');
+  await page.getByLabel('Sale price').fill('59,99');
+  await page.getByLabel('Fees').fill('7.80');
+  await captureScreen(page, 'sale');
+  await pressButton(page, 'Mark as sold');
+  await page.getByRole('button', { name: 'Edit sale' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'owned-copies');
+});
+
+test('prices paid', async ({ page }) => {
+  await loadSampleCollection(page);
+  for (const setNumber of ['75192', '10297']) {
+    await page.goto(`/item/add?kind=set&refId=${setNumber}`);
+    await pressButton(page, 'Save');
+    await expect(page.getByText(/is in your collection/)).toBeVisible();
+  }
+  await openTab(page, 'Collection');
+  await pressButton(page, 'Add prices');
+  await pressButton(page, 'Skip');
+  await captureScreen(page, 'prices-paid');
+  await pressButton(page, /^Use retail for all/);
+  await captureScreen(page, 'prices-paid-all');
+  await pressButton(page, 'Use retail prices');
+  await captureScreen(page, 'prices-paid-done');
+});

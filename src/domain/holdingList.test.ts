@@ -1,0 +1,82 @@
+import { buildCatalogSet, buildOwnedItem, type SetListing, USD_EXCHANGE } from '@test/factories';
+
+import { filterHoldings, searchHoldings, sortHoldings } from './holdingList';
+import type { OwnedItem } from './ownedItem';
+import { type Holding, valueHolding } from './portfolio';
+import { getSearchTerms } from './searchText';
+
+const sale = { priceCents: 12000, feesCents: 0, currency: 'USD', date: '2027-01-02' } as const;
+
+function buildHolding(ownedItem: Partial<OwnedItem>, set: Partial<SetListing> | null = {}) {
+  const catalogItem = set && buildCatalogSet(set);
+  return valueHolding({ ownedItem: buildOwnedItem(ownedItem), catalogItem }, USD_EXCHANGE);
+}
+
+function listIds(holdings: Holding[]) {
+  return holdings.map(({ ownedItem }) => ownedItem.id);
+}
+
+const holdings = [
+  buildHolding({ id: 'unlisted', refId: '99999', purchaseDate: null }, null),
+  buildHolding(
+    { id: 'tower', purchaseDate: '2024-01-01', purchasePrice: { cents: 70000, currency: 'USD' } },
+    { name: 'Éiffel Tower', newPrice: 600 },
+  ),
+  buildHolding({ id: 'zoo', purchaseDate: '2026-01-01' }, { name: 'Zoo', newPrice: 60 }),
+  buildHolding(
+    { id: 'fort', purchaseDate: '2025-01-01', notes: 'In the Attic' },
+    { name: 'fort', theme: 'Pirates', newPrice: 300 },
+  ),
+];
+
+describe('sortHoldings', () => {
+  it.each([
+    ['value', 'descending', ['tower', 'fort', 'zoo', 'unlisted']],
+    ['value', 'ascending', ['zoo', 'fort', 'tower', 'unlisted']],
+    ['gain', 'descending', ['fort', 'zoo', 'tower', 'unlisted']],
+    ['name', 'ascending', ['tower', 'fort', 'zoo', 'unlisted']],
+    ['date', 'descending', ['zoo', 'fort', 'tower', 'unlisted']],
+  ] as const)('sorts by %s, %s, with unknown values last', (key, direction, expectedIds) => {
+    expect(listIds(sortHoldings(holdings, { key, direction }))).toEqual(expectedIds);
+  });
+
+  it('dates a sold item by its sale', () => {
+    const sales = [
+      buildHolding({ id: 'later', purchaseDate: '2020-01-01', sale }),
+      buildHolding({ id: 'earlier', sale: { ...sale, date: '2026-12-01' } }),
+    ];
+
+    const sorted = sortHoldings(sales, { key: 'date', direction: 'ascending' });
+
+    expect(listIds(sorted)).toEqual(['earlier', 'later']);
+  });
+});
+
+describe('filterHoldings', () => {
+  const mixedHoldings = [
+    buildHolding({ id: 'sealed set' }),
+    buildHolding({ id: 'built set', condition: 'built' }),
+    buildHolding({ id: 'sold set', sale }),
+    buildHolding({ id: 'figure', kind: 'minifig' }, null),
+    buildHolding({ id: 'sold figure', kind: 'minifig', sale }, null),
+  ];
+
+  it.each([
+    ['unsold', null, ['sealed set', 'built set']],
+    ['unsold', 'built', ['built set']],
+    ['sold', null, ['sold set', 'sold figure']],
+  ] as const)('lists %s items of condition %s', (saleStatus, condition, expectedIds) => {
+    expect(listIds(filterHoldings(mixedHoldings, { saleStatus, condition }))).toEqual(expectedIds);
+  });
+});
+
+describe('searchHoldings', () => {
+  it.each([
+    ['name, ignoring accents and word order', 'TOWER eiffel', 'tower'],
+    ['theme', 'pirates', 'fort'],
+    ['notes', 'attic', 'fort'],
+    ['number, even if the catalog lacks it', '99999-1', 'unlisted'],
+  ])('finds an item by its %s', (_title, query, expectedId) => {
+    expect(listIds(searchHoldings(holdings, getSearchTerms(query)))).toEqual([expectedId]);
+  });
+});

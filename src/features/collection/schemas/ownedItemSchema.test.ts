@@ -1,0 +1,43 @@
+import { buildOwnedItem } from '@test/factories';
+
+import { createOwnedItemSchema, type OwnedItemFields, toOwnedItemFields } from './ownedItemSchema';
+
+function parseFields(changes: Partial<OwnedItemFields>, saleDate: string | null = null) {
+  const fields = { ...toOwnedItemFields(buildOwnedItem(), 'USD'), ...changes };
+  return createOwnedItemSchema(saleDate).safeParse(fields);
+}
+
+beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 8, 23, 59) }));
+
+it.each([
+  ['49,99', { cents: 4999, currency: 'EUR' }],
+  ['1,299.00', { cents: 129900, currency: 'EUR' }],
+  ['0', { cents: 0, currency: 'EUR' }],
+  [' ', null],
+])('reads the price "%s"', (price, expectedPrice) => {
+  expect(parseFields({ price, currency: 'EUR' }).data.purchasePrice).toEqual(expectedPrice);
+});
+
+it.each([
+  ['quantity', '999'],
+  ['purchaseDate', '2027-01-08'],
+  ['purchaseDate', null],
+])('accepts the %s %s', (name, value) => {
+  expect(parseFields({ [name]: value }).success).toBe(true);
+});
+
+it.each([
+  ['price', '-5', 'Enter an amount like 49.99 or 1,299.00.'],
+  ['quantity', '0', 'Enter a quantity from 1 to 999.'],
+  ['quantity', '1000', 'Enter a quantity from 1 to 999.'],
+  ['quantity', '1.5', 'Enter a quantity from 1 to 999.'],
+  ['purchaseDate', '2027-01-09', 'Choose today or an earlier date.'],
+])('rejects the %s %s', (name, value, message) => {
+  expect(parseFields({ [name]: value }).error.issues).toMatchObject([{ path: [name], message }]);
+});
+
+it('rejects a purchase date after the sale', () => {
+  expect(parseFields({ purchaseDate: '2026-12-02' }, '2026-12-01').error.issues).toMatchObject([
+    { path: ['purchaseDate'], message: 'Choose a date on or before the sale, 1 December 2026.' },
+  ]);
+});

@@ -1,0 +1,27 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { flushPendingWork } from './renderApp';
+
+type Name = string | RegExp;
+
+export async function pressControl(role: 'button' | 'checkbox' | 'link' | 'radio' | 'tab', name: Name) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await flushPendingWork();
+}
+
+export function pressButton(name: Name) {
+  return pressControl('button', name);
+}
+
+/** Both presses arrive before the first has had any effect. */
+export async function doublePressButton(name: Name) {
+  const button = screen.getByRole('button', { name });
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await flushPendingWork();
+}
+
+export async function fillField(label: Name, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await flushPendingWork();
+}
