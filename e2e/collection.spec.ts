@@ -30,7 +30,7 @@ test('a collector adds a set, and sees its value in two currencies and offline',
   await test.step('see its value and profit', async () => {
     await page.goto('/collection');
     // The sample's prices are simulated and change daily, so only their relation is fixed.
-    const [valueCents, profitCents] = await readAmounts(row);
+    const [valueCents = 0, profitCents] = await readAmounts(row);
     expect(valueCents).toBeGreaterThan(0);
     expect(profitCents).toBe(valueCents - 200_00);
   });

@@ -56,7 +56,10 @@ const holdings = fc.record({
 const itemsWithSoldCopies = ownedItems.chain((ownedItem) =>
   fc.record({
     ownedItem: fc.constant(ownedItem),
-    soldCopies: fc.record({ quantity: fc.integer({ min: 1, max: ownedItem.quantity }), sale: sales }),
+    soldCopies: fc.record({
+      quantity: fc.integer({ min: 1, max: ownedItem.quantity }),
+      sale: sales,
+    }),
   }),
 );
 
@@ -103,12 +106,16 @@ test('a partial sale conserves quantity', () => {
 });
 
 test('a partial sale conserves cost in every currency', () => {
-  const property = fc.property(itemsWithSoldCopies, exchanges, ({ ownedItem, soldCopies }, exchange) => {
-    const records = applySale(ownedItem, soldCopies, 'split');
+  const property = fc.property(
+    itemsWithSoldCopies,
+    exchanges,
+    ({ ownedItem, soldCopies }, exchange) => {
+      const records = applySale(ownedItem, soldCopies, 'split');
 
-    const costs = records.map((record) => getPurchaseCost(record, exchange));
-    expect(sumExactly(costs)).toBe(getPurchaseCost(ownedItem, exchange) ?? 0);
-  });
+      const costs = records.map((record) => getPurchaseCost(record, exchange));
+      expect(sumExactly(costs)).toBe(getPurchaseCost(ownedItem, exchange) ?? 0);
+    },
+  );
   fc.assert(property, { seed: SEED });
 });
 

@@ -4,7 +4,10 @@ import { flushPendingWork } from './renderApp';
 
 type Name = string | RegExp;
 
-export async function pressControl(role: 'button' | 'checkbox' | 'link' | 'radio' | 'tab', name: Name) {
+export async function pressControl(
+  role: 'button' | 'checkbox' | 'link' | 'radio' | 'tab',
+  name: Name,
+) {
   fireEvent.press(screen.getByRole(role, { name }));
   await flushPendingWork();
 }

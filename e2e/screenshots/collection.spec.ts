@@ -15,6 +15,16 @@ async function openSampleCollection(page: Page) {
   await expect(page.getByText('Unrealised profit')).toBeVisible();
 }
 
+/** With a finger: the browser would end a mouse drag with a click on the row. */
+async function swipeLeft(page: Page, y: number) {
+  const session = await page.context().newCDPSession(page);
+  for (let x = 340; x >= 60; x -= 20) {
+    const type = x === 340 ? 'touchStart' : 'touchMove';
+    await session.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y }] });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
 test('empty collection', async ({ page }) => {
   await completeOnboarding(page);
   await openTab(page, 'Collection');
@@ -46,10 +56,7 @@ test('selection and swipe actions, offline', async ({ page }) => {
   await disconnectApi(page);
   await page.reload();
   await expect(page.getByText(/^Prices as of/)).toBeVisible();
-  await page.mouse.move(340, 520);
-  await page.mouse.down();
-  await page.mouse.move(60, 520, { steps: 12 });
-  await page.mouse.up();
+  await swipeLeft(page, 520);
   await captureScreen(page, 'collection-swipe');
   await pressButton(page, 'Select');
   await page.getByRole('checkbox').nth(0).click();
@@ -107,7 +114,7 @@ test('prices paid', async ({ page }) => {
   await pressButton(page, 'Add prices');
   await pressButton(page, 'Skip');
   await captureScreen(page, 'prices-paid');
-  await pressButton(page, /^Use retail for all/);
+  await pressButton(page, /^Use retail for the remaining/);
   await captureScreen(page, 'prices-paid-all');
   await pressButton(page, 'Use retail prices');
   await captureScreen(page, 'prices-paid-done');

@@ -1,6 +1,6 @@
-import type { Condition, OwnedItem } from './ownedItem';
-import type { Holding, ValuedHolding } from './portfolio';
-import { foldText, getSearchText, matchesSearchTerms } from './searchText';
+import type { Condition } from './ownedItem';
+import type { ValuedHolding } from './portfolio';
+import { foldText } from './searchText';
 
 export const SORT_KEYS = ['value', 'gain', 'name', 'date'] as const;
 export type SortKey = (typeof SORT_KEYS)[number];
@@ -60,22 +60,4 @@ export function filterHoldings(
     if (saleStatus === 'sold') return ownedItem.sale !== null;
     return ownedItem.sale === null && ownedItem.kind === 'set';
   });
-}
-
-// Each database read makes new OwnedItem objects, so an entry is never out of date.
-const searchTextCache = new WeakMap<OwnedItem, string>();
-
-function getHoldingSearchText({ ownedItem, catalogItem }: Holding): string {
-  const cachedText = searchTextCache.get(ownedItem);
-  if (cachedText !== undefined) return cachedText;
-  const itemText = catalogItem ? getSearchText(catalogItem) : foldText(ownedItem.refId);
-  const searchText = `${itemText} ${foldText(ownedItem.notes)}`;
-  searchTextCache.set(ownedItem, searchText);
-  return searchText;
-}
-
-/** The holdings whose name, number, theme or notes contain every one of `terms`. */
-export function searchHoldings(holdings: ValuedHolding[], terms: string[]): ValuedHolding[] {
-  if (terms.length === 0) return holdings;
-  return holdings.filter((holding) => matchesSearchTerms(getHoldingSearchText(holding), terms));
 }

@@ -48,7 +48,10 @@ export function getProfitStat(
 ): Stat {
   return {
     label: i18n.t(`collection.profit.${saleStatus}`),
-    value: formatProfit(profitCents, currency),
+    value:
+      profitCents === null && saleStatus === 'unsold'
+        ? i18n.t('collection.unknown')
+        : formatProfit(profitCents, currency),
     tone: getChangeTone(profitCents),
   };
 }

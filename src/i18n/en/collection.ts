@@ -87,7 +87,7 @@ export const collection = {
     addTitle: 'Add to collection',
     editTitle: 'Edit item',
     price: 'Price paid',
-    priceHint: 'For one copy. Enter 0 for a gift, or leave it blank if you don’t know.',
+    priceHint: 'Per copy. 0 for a gift, blank if unknown.',
     date: 'Purchase date',
     source: 'How you got it',
     notes: 'Notes',
@@ -122,12 +122,12 @@ export const collection = {
   pricesPaid: {
     title: 'Prices paid',
     progress: '{{position, number}} of {{total, number}}',
-    priceHint: 'For one copy. Enter 0 for a gift.',
+    priceHint: 'Per copy. Enter 0 for a gift.',
     next: 'Save and next',
     finish: 'Save and finish',
     skip: 'Skip',
     previous: 'Previous item',
-    retailForAll: 'Use retail for all {{count, number}}',
+    retailForAll: 'Use retail for the remaining {{count, number}}',
     retailForAllTitle: 'Paid retail for {{count, number}} sets?',
     retailForAllMessage:
       'Every remaining set with a known retail price gets it as its price paid. You can edit each one later.',

@@ -12,7 +12,6 @@ import { OwnedItemForm } from './OwnedItemForm';
 import { addItemParamsSchema } from '../schemas/addItemParamsSchema';
 import { addOwnedItem } from '../services/addOwnedItem';
 
-
 const DEFAULT_CONDITIONS = { set: 'sealed', minifig: 'opened' } as const;
 
 export function AddItemScreen(): ReactElement {

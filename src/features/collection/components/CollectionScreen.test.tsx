@@ -15,7 +15,10 @@ const sets = [
   buildSetListing({ setNumber: '1', name: 'Rare Promo', newPrice: 40, newPriceBasis: 'model' }),
   buildSetListing({ setNumber: '2', name: 'Recalled Osprey', isWithdrawn: true }),
 ];
-const TWO_SETS = [{ id: 'a', quantity: 2 }, { refId: '21318', condition: 'built' as const }];
+const TWO_SETS = [
+  { id: 'a', quantity: 2 },
+  { refId: '21318', condition: 'built' as const },
+];
 
 async function openCollection(items: Partial<OwnedItem>[], url = '/collection') {
   const ownedItems = items.map(buildOwnedItem);
@@ -31,6 +34,17 @@ function getRow(name: string) {
 function listRowNames() {
   return screen.queryAllByText(/^(Assembly Square|Tree House)$/).map((text) => text.props.children);
 }
+
+it('recovers from a failed read on "Try again"', async () => {
+  const app = await createTestApp({ ownedItems: [buildOwnedItem()] });
+  await app.connection.execAsync('ALTER TABLE owned_items RENAME TO unreadable');
+  await renderApp(app, '/collection');
+
+  await app.connection.execAsync('ALTER TABLE unreadable RENAME TO owned_items');
+  await pressButton('Try again');
+
+  expect(listRowNames()).toEqual(['Assembly Square']);
+});
 
 describe('totals', () => {
   it('add up the value and unrealised profit of all copies', async () => {
@@ -55,7 +69,7 @@ describe('totals', () => {
   it('show an unknown profit, not zero, if no price paid is known', async () => {
     await openCollection([{ purchasePrice: null }]);
 
-    expect(screen.getByText('Profit unknown')).toBeOnTheScreen();
+    expect(screen.getByText('Unknown')).toBeOnTheScreen();
   });
 
   it('name the value of standalone figures apart', async () => {
@@ -95,6 +109,7 @@ describe('search, sort and filters', () => {
 
     await pressButton(/^Sort by/);
     await pressControl('tab', 'Lowest first');
+    // FlashList moves recycled rows without reordering the tree, so the list is remounted.
     await pressControl('tab', /^Minifigures/);
     await pressControl('tab', /^Sets/);
 
@@ -160,7 +175,7 @@ describe('owned copies on Set Detail', () => {
     const purchasePrice = { cents: 8000, currency: 'GBP' } as const;
     await openCollection([{ quantity: 2, purchasePrice }], '/set/10255');
 
-    expect(screen.getByText('Paid £80.00 each · 1 Jun 2026')).toBeOnTheScreen();
+    expect(screen.getByText('Paid £80.00 ($100.00) each · 1 Jun 2026')).toBeOnTheScreen();
   });
 
   it('show a sale with its fees', async () => {

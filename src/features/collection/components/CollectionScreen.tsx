@@ -11,7 +11,6 @@ import type { ItemKind } from '@/domain/catalog';
 import type { ValuedHolding } from '@/domain/portfolio';
 import { MinifigList } from '@/features/minifigs/components/MinifigList';
 
-
 import { HoldingList } from './HoldingList';
 import { KindSegments } from './KindSegments';
 import { SelectionActions } from './SelectionActions';
@@ -37,12 +36,12 @@ export function CollectionScreen(): ReactElement {
           <IconButton
             icon={ChartPie}
             label={t('collection.insights')}
-            onPress={() => router.push('/insights')}
+            onPress={() => router.navigate('/insights')}
           />
           <IconButton
             icon={Plus}
             label={t(`collection.add.${kind}`)}
-            onPress={() => router.push({ pathname: '/search', params: { kind } })}
+            onPress={() => router.navigate({ pathname: '/search', params: { kind } })}
           />
         </>
       }

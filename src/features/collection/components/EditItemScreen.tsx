@@ -7,7 +7,6 @@ import { OwnedItemForm } from './OwnedItemForm';
 import { useHoldingSnapshot } from '../hooks/useHoldingSnapshot';
 import { editOwnedItems } from '../services/editOwnedItems';
 
-
 export function EditItemScreen(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -7,7 +7,6 @@ import type { ValuedHolding } from '@/domain/portfolio';
 import { useExchange } from '@/features/sync/hooks/useExchange';
 import { useManualRefresh } from '@/features/sync/hooks/useManualRefresh';
 
-
 import { DeleteItemsSheet } from './DeleteItemsSheet';
 import { HoldingListHeader } from './HoldingListHeader';
 import { HoldingListPlaceholder } from './HoldingListPlaceholder';

@@ -12,7 +12,6 @@ import { SortChip } from './SortChip';
 import type { HoldingListState } from '../hooks/useHoldingList';
 import type { HoldingSelection } from '../hooks/useHoldingSelection';
 
-
 type Props = { list: HoldingListState; selection: HoldingSelection };
 
 export function HoldingListControls({ list, selection }: Props): ReactElement {

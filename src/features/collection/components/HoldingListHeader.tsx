@@ -12,7 +12,6 @@ import { TotalsCard } from './TotalsCard';
 import type { HoldingListState } from '../hooks/useHoldingList';
 import type { HoldingSelection } from '../hooks/useHoldingSelection';
 
-
 type Props = {
   portfolio: Portfolio | undefined;
   list: HoldingListState;

@@ -54,11 +54,11 @@ export function HoldingListPlaceholder({ portfolioQuery, list }: Props): ReactEl
       action={{
         label: t('collection.empty.search'),
         icon: Search,
-        onPress: () => router.push('/search?kind=set'),
+        onPress: () => router.navigate('/search?kind=set'),
       }}
       secondaryAction={{
         label: t('collection.empty.import'),
-        onPress: () => router.push('/import'),
+        onPress: () => router.navigate('/import'),
       }}
     />
   );

@@ -69,14 +69,14 @@ export const HoldingRow = memo(function HoldingRow({
     );
   }
 
-  const openEditForm = (): void => router.push(getEditItemHref(id));
+  const openEditForm = (): void => router.navigate(getEditItemHref(id));
   const swipeActions: SwipeAction[] = [
     { label: t('common.edit'), icon: Pencil, tone: 'accent', onPress: openEditForm },
     {
       label: t(sale ? 'collection.editSale' : 'collection.sell'),
       icon: HandCoins,
       tone: 'gain',
-      onPress: () => router.push(getSellItemHref(id)),
+      onPress: () => router.navigate(getSellItemHref(id)),
     },
     { label: t('common.delete'), icon: Trash, tone: 'loss', onPress: () => onDelete(holding) },
   ];
@@ -90,7 +90,7 @@ export const HoldingRow = memo(function HoldingRow({
       {...rowProps}
       {...(!purchasePrice && !sale && addPriceProps)}
       swipeActions={swipeActions}
-      onPress={() => router.push(getHoldingHref(holding))}
+      onPress={() => router.navigate(getHoldingHref(holding))}
       onLongPress={() => onToggle(id)}
     />
   );

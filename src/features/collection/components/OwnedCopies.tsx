@@ -9,7 +9,6 @@ import { isUnsold } from '@/domain/portfolio';
 import { OwnedCopyCard } from './OwnedCopyCard';
 import { usePortfolio } from '../hooks/usePortfolio';
 
-
 /** The user's copies of `item`, then its sales. Nothing if there are neither. */
 export function OwnedCopies({ item }: { item: ItemRef }): ReactElement {
   const { t } = useTranslation();

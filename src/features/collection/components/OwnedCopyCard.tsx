@@ -8,6 +8,9 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
 import { StatRow } from '@/components/ui/StatRow';
 import { Typography } from '@/components/ui/Typography';
+import type { CalendarDate } from '@/domain/dates';
+import { convertMoney, type Exchange } from '@/domain/exchange';
+import type { Money } from '@/domain/money';
 import type { OwnedItem, Sale } from '@/domain/ownedItem';
 import type { ValuedHolding } from '@/domain/portfolio';
 import { joinFacts } from '@/features/catalog/itemLabels';
@@ -18,25 +21,35 @@ import { formatDate, formatMoney } from '@/i18n/format';
 
 import { formatCopies, getProfitStat, getValueStat } from '../holdingLabels';
 
-function formatPricePaid({ purchasePrice, quantity }: OwnedItem): string {
+/** The amount as the user typed it, then its value in the display currency if that differs. */
+function formatTypedAmount(amount: Money, exchange: Exchange, date: CalendarDate | null): string {
+  const typedText = formatMoney(amount.cents, amount.currency);
+  const convertedCents = convertMoney(amount, exchange, date);
+  if (amount.currency === exchange.currency || convertedCents === null) return typedText;
+  return `${typedText} (${formatMoney(convertedCents, exchange.currency)})`;
+}
+
+function formatPricePaid(ownedItem: OwnedItem, exchange: Exchange): string {
+  const { purchasePrice, purchaseDate, quantity } = ownedItem;
   if (!purchasePrice) return i18n.t('collection.copies.noPricePaid');
   if (purchasePrice.cents === 0) return i18n.t('collection.copies.gift');
-  const amount = formatMoney(purchasePrice.cents, purchasePrice.currency);
+  const amount = formatTypedAmount(purchasePrice, exchange, purchaseDate);
   return i18n.t('collection.copies.paid', { amount, count: quantity });
 }
 
-function formatSale({ priceCents, feesCents, currency, date }: Sale): string {
+function formatSale({ priceCents, feesCents, currency, date }: Sale, exchange: Exchange): string {
+  const priceText = formatTypedAmount({ cents: priceCents, currency }, exchange, date);
+  const feesText = formatTypedAmount({ cents: feesCents, currency }, exchange, date);
   return joinFacts([
-    i18n.t('collection.copies.soldFor', { amount: formatMoney(priceCents, currency) }),
-    feesCents > 0 && i18n.t('collection.copies.fees', { amount: formatMoney(feesCents, currency) }),
+    i18n.t('collection.copies.soldFor', { amount: priceText }),
+    feesCents > 0 && i18n.t('collection.copies.fees', { amount: feesText }),
     formatDate(date),
   ]);
 }
 
-/** One record. Amounts that the user typed keep their own currency. */
 export function OwnedCopyCard({ holding }: { holding: ValuedHolding }): ReactElement {
   const { t } = useTranslation();
-  const { currency } = useExchange();
+  const exchange = useExchange();
   const { ownedItem, profitCents } = holding;
   const { id, kind, notes, purchaseDate, purchasePrice, sale, source } = ownedItem;
   const editLabel = t(sale ? 'collection.copies.editPurchase' : 'common.edit');
@@ -47,11 +60,14 @@ export function OwnedCopyCard({ holding }: { holding: ValuedHolding }): ReactEle
           {joinFacts([formatCopies(ownedItem), kind === 'minifig' && t(`terms.source.${source}`)])}
         </Typography>
         <Typography variant="caption" tone="secondary">
-          {joinFacts([formatPricePaid(ownedItem), purchaseDate && formatDate(purchaseDate)])}
+          {joinFacts([
+            formatPricePaid(ownedItem, exchange),
+            purchaseDate && formatDate(purchaseDate),
+          ])}
         </Typography>
         {sale && (
           <Typography variant="caption" tone="secondary">
-            {formatSale(sale)}
+            {formatSale(sale, exchange)}
           </Typography>
         )}
         {notes !== '' && (
@@ -62,8 +78,8 @@ export function OwnedCopyCard({ holding }: { holding: ValuedHolding }): ReactEle
       </View>
       <StatRow
         stats={[
-          getValueStat(holding, currency),
-          getProfitStat(sale ? 'sold' : 'unsold', profitCents, currency),
+          getValueStat(holding, exchange.currency),
+          getProfitStat(sale ? 'sold' : 'unsold', profitCents, exchange.currency),
         ]}
       />
       <ButtonRow>
@@ -71,13 +87,13 @@ export function OwnedCopyCard({ holding }: { holding: ValuedHolding }): ReactEle
           label={purchasePrice ? editLabel : t('collection.addPricePaid')}
           variant="secondary"
           size="small"
-          onPress={() => router.push(getEditItemHref(id))}
+          onPress={() => router.navigate(getEditItemHref(id))}
         />
         <Button
           label={t(sale ? 'collection.editSale' : 'collection.markSold')}
           variant="secondary"
           size="small"
-          onPress={() => router.push(getSellItemHref(id))}
+          onPress={() => router.navigate(getSellItemHref(id))}
         />
       </ButtonRow>
     </Card>

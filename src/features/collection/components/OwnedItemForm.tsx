@@ -20,7 +20,6 @@ import { useFormCommand } from '@/features/forms/useFormCommand';
 import { useExchange } from '@/features/sync/hooks/useExchange';
 import type { Runtime } from '@/runtime/runtime';
 
-
 import { DeleteItemsSheet } from './DeleteItemsSheet';
 import { OwnedItemPreview } from './OwnedItemPreview';
 import { PricePaidField } from './PricePaidField';

@@ -11,7 +11,6 @@ import { useExchange } from '@/features/sync/hooks/useExchange';
 import { AmountShortcut } from './AmountShortcut';
 import type { OwnedItemControl, OwnedItemFields } from '../schemas/ownedItemSchema';
 
-
 type Props = {
   control: OwnedItemControl;
   setValue: UseFormSetValue<OwnedItemFields>;

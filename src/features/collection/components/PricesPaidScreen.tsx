@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-
 import { FormFallback } from './FormFallback';
 import { PricesPaidFlow } from './PricesPaidFlow';
 import { usePortfolio } from '../hooks/usePortfolio';

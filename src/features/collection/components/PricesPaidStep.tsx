@@ -9,7 +9,6 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { IconButton } from '@/components/ui/IconButton';
-import { ProgressBar } from '@/components/ui/ProgressBar';
 import { type Money, toAmountText } from '@/domain/money';
 import type { Holding } from '@/domain/portfolio';
 import { getRetailAmount, type PricePaid } from '@/domain/pricePaid';
@@ -24,9 +23,9 @@ import { formatDate, formatMoney } from '@/i18n/format';
 
 import { getHoldingCaption } from '../holdingLabels';
 import { RetailForAllButton } from './RetailForAllButton';
+import { StepProgress } from './StepProgress';
 import { pricePaidSchema } from '../schemas/pricePaidSchema';
 import { editOwnedItems } from '../services/editOwnedItems';
-
 
 /** The next item appears under the finger, where a double tap would price it too. */
 const DOUBLE_TAP_INTERVAL_MS = 350;
@@ -78,10 +77,6 @@ export function PricesPaidStep({
   }, [index, reset, savedPrice]);
 
   const retailAmount = getRetailAmount(catalogItem, { currency, fxTable });
-  const progress = t('collection.pricesPaid.progress', {
-    position: index + 1,
-    total: queue.length,
-  });
   const caption = joinFacts([
     getHoldingCaption(holding),
     ownedItem.purchaseDate && formatDate(ownedItem.purchaseDate),
@@ -90,7 +85,7 @@ export function PricesPaidStep({
 
   return (
     <FormScreen
-      title={joinFacts([t('collection.pricesPaid.title'), progress])}
+      title={t('collection.pricesPaid.title')}
       submitLabel={t(
         index + 1 < queue.length ? 'collection.pricesPaid.next' : 'collection.pricesPaid.finish',
       )}
@@ -106,7 +101,7 @@ export function PricesPaidStep({
         )
       }
     >
-      <ProgressBar progress={(index + 1) / queue.length} accessibilityLabel={progress} />
+      <StepProgress index={index} stepCount={queue.length} />
       <FormItemCard item={catalogItem ?? ownedItem} caption={caption} />
       <FormAmountField
         control={control}

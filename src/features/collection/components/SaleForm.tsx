@@ -24,7 +24,6 @@ import { UndoSaleButton } from './UndoSaleButton';
 import { createSaleSchema, toSaleFields } from '../schemas/saleSchema';
 import { saveSale } from '../services/sales';
 
-
 /** Sells copies of `holding`, or edits the sale that it has. */
 export function SaleForm({ holding }: { holding: Holding }): ReactElement {
   const { t } = useTranslation();

@@ -16,7 +16,6 @@ import { DeleteItemsSheet } from './DeleteItemsSheet';
 import type { HoldingSelection } from '../hooks/useHoldingSelection';
 import { editOwnedItems } from '../services/editOwnedItems';
 
-
 /** The bar above the tabs that acts on the selected rows. */
 export function SelectionActions({ selection }: { selection: HoldingSelection }): ReactElement {
   const styles = useStyles();

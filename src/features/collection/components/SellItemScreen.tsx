@@ -2,7 +2,6 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-
 import { FormFallback } from './FormFallback';
 import { SaleForm } from './SaleForm';
 import { useHoldingSnapshot } from '../hooks/useHoldingSnapshot';

@@ -37,13 +37,15 @@ export function TotalsCard({
   const { currency } = useExchange();
   const { copyCount, estimatedCount, unpricedCount, unknownCostCount } = totals;
   const isValueKnown = copyCount === 0 || unpricedCount < copyCount;
-  const footnote = joinFacts([
+  const countsNote = joinFacts([
     unknownCostCount > 0 && t('collection.totals.unknownCost', { count: unknownCostCount }),
     estimatedCount > 0 && t('collection.totals.estimated', { count: estimatedCount }),
     unpricedCount > 0 && t('collection.totals.unpriced', { count: unpricedCount }),
-    minifigValueCents > 0 &&
-      t('collection.totals.minifigs', { amount: formatMoney(minifigValueCents, currency) }),
   ]);
+  const minifigsNote =
+    minifigValueCents > 0 &&
+    t('collection.totals.minifigs', { amount: formatMoney(minifigValueCents, currency) });
+  const footnote = [countsNote, minifigsNote].filter(Boolean).join('\n');
   const stats = [
     {
       label: t(`collection.value.${saleStatus}`),
@@ -65,7 +67,7 @@ export function TotalsCard({
             {unknownCostCount > 0 && (
               <TextLink
                 label={t('collection.totals.addPrices')}
-                onPress={() => router.push('/prices-paid')}
+                onPress={() => router.navigate('/prices-paid')}
               />
             )}
           </View>

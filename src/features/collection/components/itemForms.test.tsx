@@ -74,7 +74,8 @@ describe('adding an item', () => {
   });
 
   it('starts from the defaults in its link', async () => {
-    const url = '/item/add?kind=minifig&refId=fig-014655&priceCents=499&condition=sealed&source=trade';
+    const url =
+      '/item/add?kind=minifig&refId=fig-014655&priceCents=499&condition=sealed&source=trade';
     await openForm(url, { minifigs: [buildMinifigListing()] });
 
     await pressButton('Save');
@@ -313,6 +314,14 @@ describe('the prices paid flow', () => {
     expect(screen.getByText(/^1 item still has no price paid/)).toBeOnTheScreen();
   });
 
+  it('ignores the second half of a double tap that reaches the next item', async () => {
+    fireEvent.press(screen.getByRole('button', { name: 'Paid retail · $30.00' }));
+    await act(() => jest.advanceTimersByTimeAsync(150));
+    await pressButton('Paid retail · $20.00');
+
+    expect(await readPricesPaid()).toEqual([3000, null, null]);
+  });
+
   it('starts the next item with an empty field', async () => {
     await fillField('Price paid', '25');
     await pressButton('Save and next');
@@ -332,7 +341,7 @@ describe('the prices paid flow', () => {
     await pressButton('Save and next');
     await pressButton('Previous item');
 
-    await pressButton('Use retail for all 2');
+    await pressButton('Use retail for the remaining 2');
     await pressButton('Use retail prices');
 
     expect(await readPricesPaid()).toEqual([2500, 2000, 1000]);

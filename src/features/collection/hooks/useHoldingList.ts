@@ -1,15 +1,17 @@
 import { useMemo, useState } from 'react';
 
+import { readOwnedSearchTexts } from '@/db/repositories/ownedSearchTexts';
 import {
   filterHoldings,
   getDefaultSortOrder,
   type HoldingFilter,
-  searchHoldings,
   sortHoldings,
   type SortOrder,
 } from '@/domain/holdingList';
 import { type HoldingTotals, sumHoldings, type ValuedHolding } from '@/domain/portfolio';
+import { matchesSearchTerms } from '@/domain/searchText';
 import { useSearchTerms } from '@/features/catalog/hooks/useSearchTerms';
+import { useSqlQuery } from '@/runtime/useSqlQuery';
 
 export interface HoldingListState {
   query: string;
@@ -30,11 +32,21 @@ export function useHoldingList(holdings: ValuedHolding[]): HoldingListState {
   const [filter, setFilter] = useState<HoldingFilter>({ saleStatus: 'unsold', condition: null });
   const [sortOrder, setSortOrder] = useState(getDefaultSortOrder('value'));
   const terms = useSearchTerms(query);
+  const { data: searchTextsById } = useSqlQuery(
+    ['collection', 'searchTexts'],
+    readOwnedSearchTexts,
+  );
   const sortedHoldings = useMemo(
     () => sortHoldings(filterHoldings(holdings, filter), sortOrder),
     [holdings, filter, sortOrder],
   );
-  const rows = useMemo(() => searchHoldings(sortedHoldings, terms), [sortedHoldings, terms]);
+  const rows = useMemo(
+    () =>
+      sortedHoldings.filter(({ ownedItem }) =>
+        matchesSearchTerms(searchTextsById?.get(ownedItem.id) ?? '', terms),
+      ),
+    [sortedHoldings, searchTextsById, terms],
+  );
   const totals = useMemo(() => sumHoldings(rows), [rows]);
   const isNarrowed = terms.length > 0 || filter.condition !== null;
   return { query, setQuery, filter, setFilter, sortOrder, setSortOrder, isNarrowed, rows, totals };

@@ -24,13 +24,13 @@ export function AboutSettings(): ReactElement {
           icon={ShieldCheck}
           title={t('settings.privacy.title')}
           subtitle={t('settings.privacy.summary')}
-          onPress={() => router.push('/settings/privacy')}
+          onPress={() => router.navigate('/settings/privacy')}
         />
         <ListRow
           icon={Database}
           title={t('settings.credits.title')}
           subtitle={t('settings.credits.summary')}
-          onPress={() => router.push('/settings/credits')}
+          onPress={() => router.navigate('/settings/credits')}
         />
       </RowGroup>
       <View style={styles.footer}>

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
+import { Typography } from '@/components/ui/Typography';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
 import { useManualRefresh } from '@/features/sync/hooks/useManualRefresh';
 import { useSyncState } from '@/features/sync/hooks/useSyncState';
 
-import { CreditRow } from './CreditRow';
+import { CreditCard } from './CreditCard';
 
 /** The credits that the cached catalog version carries. */
 export function CreditsScreen(): ReactElement {
@@ -24,11 +24,12 @@ export function CreditsScreen(): ReactElement {
     >
       <SyncStatus />
       {credits.length > 0 ? (
-        <RowGroup>
+        <>
+          <Typography tone="secondary">{t('settings.credits.introduction')}</Typography>
           {credits.map((credit) => (
-            <CreditRow key={credit.name} credit={credit} />
+            <CreditCard key={credit.name} credit={credit} />
           ))}
-        </RowGroup>
+        </>
       ) : (
         <EmptyState
           title={t('settings.credits.emptyTitle')}

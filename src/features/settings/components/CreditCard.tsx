@@ -4,12 +4,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import { showToast } from '@/components/ui/Toast';
+import { Typography } from '@/components/ui/Typography';
 import type { SourceCredit } from '@/domain/catalog';
 
-export function CreditRow({ credit }: { credit: SourceCredit }): ReactElement {
+export function CreditCard({ credit }: { credit: SourceCredit }): ReactElement {
   const { t } = useTranslation();
   const { name, notice, url, isSimulated } = credit;
 
@@ -18,19 +20,25 @@ export function CreditRow({ credit }: { credit: SourceCredit }): ReactElement {
   }
 
   return (
-    <ListRow
-      title={name}
-      subtitle={notice}
+    <Card
       accessibilityRole={url ? 'link' : undefined}
       onPress={url ? () => openLink(url) : undefined}
-      trailing={
-        <>
-          {isSimulated && (
-            <Badge label={t('settings.credits.simulated')} tone="watch" size="small" />
-          )}
-          {!!url && <Icon icon={ExternalLink} tone="accent" size={18} />}
-        </>
-      }
-    />
+    >
+      <SectionHeader
+        variant="card"
+        title={name}
+        trailing={
+          <>
+            {isSimulated && (
+              <Badge label={t('settings.credits.simulated')} tone="watch" size="small" />
+            )}
+            {!!url && <Icon icon={ExternalLink} tone="accent" size={18} />}
+          </>
+        }
+      />
+      <Typography variant="caption" tone="secondary">
+        {notice}
+      </Typography>
+    </Card>
   );
 }

@@ -1,0 +1,26 @@
+import { getSearchTerms, matchesSearchTerms } from '@/domain/searchText';
+import { createTestApp } from '@test/createTestApp';
+import { buildOwnedItem, buildSetListing } from '@test/factories';
+
+import { readOwnedSearchTexts } from './ownedSearchTexts';
+
+it.each([
+  ['name, ignoring accents and word order', 'CORNER cafe', ['listed']],
+  ['theme', 'icons', ['listed']],
+  ['notes', 'attic', ['unlisted']],
+  ['number, even if the catalog lacks it', '99999-1', ['unlisted']],
+])('finds an item by its %s', async (_title, query, expectedIds) => {
+  const { connection } = await createTestApp({
+    sets: [buildSetListing({ name: 'Café Corner' })],
+    ownedItems: [
+      buildOwnedItem({ id: 'listed' }),
+      buildOwnedItem({ id: 'unlisted', refId: '99999', notes: 'In the Attic' }),
+    ],
+  });
+
+  const matches = [...(await readOwnedSearchTexts(connection))].filter(([, searchText]) =>
+    matchesSearchTerms(searchText, getSearchTerms(query)),
+  );
+
+  expect(matches.map(([id]) => id)).toEqual(expectedIds);
+});
