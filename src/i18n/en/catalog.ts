@@ -74,19 +74,20 @@ export const catalog = {
     },
     sheetTitle: 'How the Brick Score works',
     introduction:
-      'The score ranks a set’s prospects from 0 to 100. It blends six factors, and those that best foretold past price rises count the most.',
+      'A score of 80 means better prospects than 80% of traded sets. It blends six factors, and those that best foretold past price rises count the most.',
     explanations: {
       retirement:
         'Where the set is in its life. Prices tend to climb fastest in the first years off the shelves.',
-      growth: 'How its price has moved so far, and what followed for sets that moved the same way.',
-      demand: 'How many collectors want it, against how many already own it.',
-      supply: 'How hard it is to find. Fewer copies around means a higher score.',
+      growth: 'How much its price is expected to rise, going by sets with a similar history.',
+      demand: 'How often it sells, and how many collectors want it for each one who owns it.',
+      supply: 'How few copies are for sale, compared with how many get sold.',
       theme: 'How other sets of its theme have done.',
-      pieceValue: 'How many pieces you get for the money.',
+      pieceValue: 'How many pieces you get for the money, against sets of the same age.',
     },
     confidenceExplanation:
       'How far the price can be trusted, from 0 to 100. It rises with more sales, newer sales and markets that agree.',
-    disclaimer: 'The score is a guide drawn from past prices, not financial advice.',
+    disclaimer:
+      'A factor with no data counts as 50. The score is a guide drawn from past prices, not financial advice.',
   },
   prediction: {
     title: '2-year prediction',

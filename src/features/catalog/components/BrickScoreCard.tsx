@@ -4,13 +4,16 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { ScoreRing } from '@/components/charts/ScoreRing';
 import { Card } from '@/components/ui/Card';
-import { Divider } from '@/components/ui/Divider';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StatRow } from '@/components/ui/StatRow';
 import { Typography } from '@/components/ui/Typography';
 import { useIsCompact } from '@/components/ui/useIsCompact';
-import { SCORE_FACTORS, type Valuation } from '@/domain/catalog';
+import { SCORE_FACTORS, type CatalogSet, type Valuation } from '@/domain/catalog';
+import { getVerdict } from '@/domain/verdict';
+import { VerdictBanner } from '@/features/scanner/components/VerdictBanner';
+import { formatVerdictReason } from '@/features/scanner/verdictReason';
+import { useExchange } from '@/features/sync/hooks/useExchange';
 import { formatPercentChange } from '@/i18n/format';
 import { createStyles, getChangeTone, MAX_FONT_SCALE } from '@/theme';
 
@@ -19,12 +22,20 @@ import { ScoreExplanationSheet } from './ScoreExplanationSheet';
 const FACTOR_NAME_WIDTH = 76;
 const FACTOR_SCORE_WIDTH = 26;
 
-export function BrickScoreCard({ valuation }: { valuation: Valuation }): ReactElement {
+export function BrickScoreCard({
+  set,
+  valuation,
+}: {
+  set: CatalogSet;
+  valuation: Valuation;
+}): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const isCompact = useIsCompact();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const [isExplaining, setIsExplaining] = useState(false);
+  const exchange = useExchange();
+  const verdict = getVerdict(set, exchange);
   const { brickScore, factors, confidence, trend90 } = valuation;
 
   return (
@@ -74,7 +85,7 @@ export function BrickScoreCard({ valuation }: { valuation: Valuation }): ReactEl
           })}
         </View>
       </View>
-      <Divider />
+      <VerdictBanner code={verdict.code} reason={formatVerdictReason(verdict, exchange.currency)} />
       <StatRow
         stats={[
           {

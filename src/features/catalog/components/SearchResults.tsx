@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BrickIllustration } from '@/components/artwork/BrickIllustration';
@@ -7,6 +7,7 @@ import { Badge } from '@/components/ui/Badge';
 import { getSegmentPosition } from '@/components/ui/CardSegment';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
+import type { ItemRow } from '@/components/ui/ItemRow';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { useScrollContentStyle } from '@/components/ui/useScrollContentStyle';
 import { getItemKey, type CatalogItem, type ItemKind } from '@/domain/catalog';
@@ -16,7 +17,12 @@ import { useCatalogSearch } from '../hooks/useCatalogSearch';
 import { joinFacts } from '../itemLabels';
 import { CatalogItemRow } from './CatalogItemRow';
 
-export function SearchResults({ kind, query }: { kind: ItemKind; query: string }): ReactElement {
+/** Overrides a result's row, for a search that picks an item instead of opening it. */
+export type RowPropsGetter = (item: CatalogItem) => Partial<ComponentProps<typeof ItemRow>>;
+
+type Props = { kind: ItemKind; query: string; getRowProps?: RowPropsGetter };
+
+export function SearchResults({ kind, query, getRowProps }: Props): ReactElement {
   const { t } = useTranslation();
   const contentStyle = useScrollContentStyle();
   const list = useRef<FlashListRef<CatalogItem>>(null);
@@ -60,6 +66,7 @@ export function SearchResults({ kind, query }: { kind: ItemKind; query: string }
             )
           }
           {...getSegmentPosition(index, items.length)}
+          {...getRowProps?.(item)}
         />
       )}
       contentContainerStyle={contentStyle}

@@ -13,10 +13,12 @@ import { getSearchTerms } from '@/domain/searchText';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
 import { createStyles } from '@/theme';
 
-import { SearchResults } from './SearchResults';
+import { SearchResults, type RowPropsGetter } from './SearchResults';
 import { SearchSuggestions } from './SearchSuggestions';
 
-export function SearchScreen(): ReactElement {
+type Props = { title?: string; getRowProps?: RowPropsGetter };
+
+export function SearchScreen({ title, getRowProps }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const params = useLocalSearchParams<{ kind?: string }>();
@@ -29,7 +31,10 @@ export function SearchScreen(): ReactElement {
 
   return (
     <KeyboardSafeView>
-      <Screen scrollable={false} header={<StackHeader title={t('catalog.search.title')} />}>
+      <Screen
+        scrollable={false}
+        header={<StackHeader title={title ?? t('catalog.search.title')} />}
+      >
         <View style={styles.controls}>
           <SearchField
             autoFocus
@@ -41,7 +46,7 @@ export function SearchScreen(): ReactElement {
           <SyncStatus />
         </View>
         {getSearchTerms(query).length > 0 ? (
-          <SearchResults key={kind} kind={kind} query={query} />
+          <SearchResults key={kind} kind={kind} query={query} getRowProps={getRowProps} />
         ) : (
           <SearchSuggestions kind={kind} onSelect={setQuery} />
         )}

@@ -62,7 +62,7 @@ export function SetDetail({ set }: { set: CatalogSet }): ReactElement {
       {set.isWithdrawn && <Banner variant="warning" message={t('catalog.detail.withdrawn')} />}
       <PriceCard set={set} />
       <OwnedCopies item={set} />
-      {set.valuation && <BrickScoreCard valuation={set.valuation} />}
+      {set.valuation && <BrickScoreCard set={set} valuation={set.valuation} />}
       {set.valuation && <PredictionCard set={set} comparableNumbers={set.valuation.comparables} />}
       <SetAnalystPanels set={set} />
       <SetMinifigs setNumber={set.refId} />

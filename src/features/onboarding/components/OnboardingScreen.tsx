@@ -59,7 +59,11 @@ export function OnboardingScreen(): ReactElement {
               variant="secondary"
               onPress={() => completion.run('/import')}
             />
-            <Button label={t('onboarding.startEmpty')} onPress={() => completion.run(null)} />
+            <Button
+              label={t('onboarding.startEmpty')}
+              loading={completion.isPending}
+              onPress={() => completion.run(null)}
+            />
           </ButtonRow>
           <Button
             label={t('onboarding.restore')}
