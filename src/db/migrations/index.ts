@@ -4,6 +4,14 @@ import { initialMigration } from './001_initial';
 /** Append only: the script at index N upgrades a database from `user_version` N to N + 1. */
 const MIGRATIONS = [initialMigration];
 
+/** The cache, in KiB, holds a whole catalog. `page_size` must precede the switch to WAL. */
+const CONNECTION_PRAGMAS = `
+PRAGMA page_size = 16384;
+PRAGMA cache_size = -65536;
+PRAGMA journal_mode = WAL;
+PRAGMA foreign_keys = ON;
+`;
+
 export class NewerDatabaseError extends Error {
   constructor(version: number) {
     super(`Database user_version ${version} exceeds the supported ${MIGRATIONS.length}.`);
@@ -18,12 +26,8 @@ export async function migrateDatabase(database: Database): Promise<void> {
   const version = row?.user_version ?? 0;
   if (version > MIGRATIONS.length) throw new NewerDatabaseError(version);
 
-  // These pragmas have no effect inside a transaction. A negative cache_size is in KiB.
-  await database.read((sql) =>
-    sql.execAsync(
-      'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA cache_size = -32768',
-    ),
-  );
+  // These pragmas have no effect inside a transaction.
+  await database.read((sql) => sql.execAsync(CONNECTION_PRAGMAS));
   if (version === MIGRATIONS.length) return;
 
   await database.write(async (sql) => {

@@ -50,7 +50,7 @@ export async function searchCatalog<Kind extends ItemKind>(
   if (terms.length === 0) return [];
   const termConditions = terms.map((_, index) => `instr(search_text, ?${index + 3})`);
   const rows = await sql.getAllAsync<{ ref_id: string }>(
-    `SELECT ref_id FROM catalog_items INDEXED BY catalog_items_search
+    `SELECT ref_id FROM catalog_items
      WHERE kind = ?1 AND ${termConditions.join(' AND ')}
      ORDER BY replace(ref_id, '-', ' ') = ?2 DESC,
        instr(search_text, ?2) = 1 DESC,
