@@ -30,6 +30,8 @@ const apiServer = {
   name: 'API',
   command: `uv run --directory server python -m dev.temporary_server --port ${API_PORT}`,
   url: `${API_URL}/health`,
+  // Playwright sets FORCE_COLOR, which would print every frame of the progress spinner.
+  env: { TTY_COMPATIBLE: '0' },
   // The server drops its database on SIGINT.
   gracefulShutdown: { signal: 'SIGINT', timeout: 30_000 } as const,
 };

@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 /** Opens a fresh install, chooses "Start empty" and waits until Today shows the catalog. */
 export async function completeOnboarding(page: Page): Promise<void> {
@@ -17,4 +17,9 @@ export async function loadSampleCollection(page: Page): Promise<void> {
 
 export async function openTab(page: Page, name: string): Promise<void> {
   await page.getByRole('tab', { name, exact: true }).click();
+}
+
+/** The first visible match. The navigator keeps covered screens in the document. */
+export function getVisibleText(page: Page, text: string): Locator {
+  return page.getByText(text).filter({ visible: true }).first();
 }

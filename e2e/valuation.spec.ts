@@ -1,0 +1,73 @@
+import type { APIRequestContext, Page } from '@playwright/test';
+
+import type { ApiSchemas } from '@/api/types';
+
+import { disconnectApi, reconnectApi } from './support/api';
+import { completeOnboarding, getVisibleText } from './support/app';
+import { API_URL } from './support/environment';
+import { expect, test } from './support/test';
+
+const ASSEMBLY_SQUARE_BARCODE = '5702015865272';
+
+/** Simulated prices change daily, so the expected value comes from the server. */
+async function fetchNewPrice(request: APIRequestContext): Promise<number> {
+  const response = await request.get(`${API_URL}/catalog/barcode/${ASSEMBLY_SQUARE_BARCODE}`);
+  const match: ApiSchemas['BarcodeMatch'] = await response.json();
+  return Number(match.valuation?.newPrice);
+}
+
+async function addAssemblySquare(page: Page, pricePaid: string): Promise<void> {
+  await page.getByRole('button', { name: 'Search', exact: true }).first().click();
+  await page.getByPlaceholder('Name, number or theme').fill('square assembly');
+  await getVisibleText(page, 'Assembly Square').click();
+  await page.getByRole('button', { name: 'Add to collection' }).click();
+  await page.getByRole('textbox', { name: 'Price paid' }).fill(pricePaid);
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await expect(getVisibleText(page, 'Your copies')).toBeVisible();
+}
+
+test('a set found by search shows its profit in the collection', async ({ page, request }) => {
+  const expectedProfit = (await fetchNewPrice(request)) - 50;
+  await completeOnboarding(page);
+
+  await addAssemblySquare(page, '50');
+  await page.goto('/collection');
+
+  await expect(getVisibleText(page, `+$${expectedProfit.toFixed(2)}`)).toBeVisible();
+});
+
+test('the collection keeps its value without the server', async ({ page, request }) => {
+  const expectedValue = await fetchNewPrice(request);
+  await completeOnboarding(page);
+  await addAssemblySquare(page, '50');
+
+  await disconnectApi(page);
+  await page.goto('/collection');
+
+  await expect(getVisibleText(page, 'Prices as of')).toBeVisible();
+  await expect(getVisibleText(page, `$${expectedValue.toFixed(2)}`)).toBeVisible();
+});
+
+test('switching to GBP shows the native retail price', async ({ page }) => {
+  await completeOnboarding(page);
+
+  await page.getByRole('button', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Currency' }).click();
+  await page.getByRole('radio', { name: 'GBP' }).click();
+  await expect(page.getByRole('button', { name: 'British pound' })).toBeVisible();
+  await page.goto('/set/10255');
+
+  await expect(getVisibleText(page, '£259.99')).toBeVisible();
+});
+
+test('a first launch without the server downloads the catalog on retry', async ({ page }) => {
+  await disconnectApi(page);
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Start empty' }).click();
+  await expect(getVisibleText(page, 'The catalog is still to download')).toBeVisible();
+
+  await reconnectApi(page);
+  await page.getByRole('button', { name: 'Retry' }).click();
+
+  await expect(getVisibleText(page, 'Set of the Day')).toBeVisible();
+});
