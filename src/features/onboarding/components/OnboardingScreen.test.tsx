@@ -38,6 +38,17 @@ test('without a connection, onboarding completes and says that the catalog is mi
   expect(screen.getByText(/The catalog is still to download/)).toBeOnTheScreen();
 });
 
+test.each([
+  ['Import', '/import'],
+  ['Restore a backup', '/restore'],
+])('"%s" opens %s', async (buttonName, expectedPath) => {
+  await renderApp(await createTestApp({ isFreshInstall: true }));
+
+  await pressButton(buttonName);
+
+  expect(screen).toHavePathname(expectedPath);
+});
+
 test('a link to onboarding opens Today once it is complete', async () => {
   await renderApp(await createTestApp(), '/onboarding');
 

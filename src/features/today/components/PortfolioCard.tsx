@@ -6,7 +6,7 @@ import { LargeAmount } from '@/components/ui/LargeAmount';
 import { Typography } from '@/components/ui/Typography';
 import { ValueCard } from '@/components/ui/ValueCard';
 import type { DailyChange } from '@/domain/dailyChange';
-import type { HoldingTotals } from '@/domain/portfolio';
+import type { Portfolio } from '@/domain/portfolio';
 import { useExchange } from '@/features/sync/hooks/useExchange';
 import { formatMoney } from '@/i18n/format';
 
@@ -15,14 +15,15 @@ import { PortfolioChart } from './PortfolioChart';
 import { PortfolioStats } from './PortfolioStats';
 
 export function PortfolioCard({
-  totals,
+  portfolio,
   change,
 }: {
-  totals: HoldingTotals;
+  portfolio: Portfolio;
   change: DailyChange;
 }): ReactElement {
   const { t } = useTranslation();
   const { currency } = useExchange();
+  const { totals } = portfolio;
   const value = formatMoney(totals.valueCents, currency);
   const hasItems = totals.copyCount > 0;
 
@@ -38,7 +39,7 @@ export function PortfolioCard({
         {hasItems && <DailyChangeBadge change={change} currency={currency} />}
       </View>
       {hasItems && <PortfolioChart currency={currency} />}
-      {hasItems && <PortfolioStats totals={totals} currency={currency} />}
+      {hasItems && <PortfolioStats portfolio={portfolio} currency={currency} />}
     </ValueCard>
   );
 }

@@ -5,7 +5,9 @@ import { LegendKey } from '@/components/charts/LegendKey';
 import { StatRow } from '@/components/ui/StatRow';
 import { Typography } from '@/components/ui/Typography';
 import type { Currency } from '@/domain/money';
-import type { HoldingTotals } from '@/domain/portfolio';
+import type { Portfolio } from '@/domain/portfolio';
+import { isLivePrice } from '@/domain/prices';
+import { useToday } from '@/features/calendar/useToday';
 import { joinFacts } from '@/features/catalog/itemLabels';
 import { formatCount, formatMoney } from '@/i18n/format';
 import { getChangeTone } from '@/theme';
@@ -16,19 +18,24 @@ import { INVESTED_LINE } from './PortfolioChart';
 const MIN_ROUNDED_CENTS = 100_000;
 
 export function PortfolioStats({
-  totals,
+  portfolio: { totals, unsoldHoldings },
   currency,
 }: {
-  totals: HoldingTotals;
+  portfolio: Portfolio;
   currency: Currency;
 }): ReactElement {
   const { t } = useTranslation();
+  const today = useToday();
   const { costCents, profitCents, estimatedCount, unpricedCount } = totals;
   const isRounded = Math.max(costCents, Math.abs(profitCents)) >= MIN_ROUNDED_CENTS;
   const hasKnownCost = totals.unknownCostCount < totals.copyCount;
-  const note = joinFacts([
+  const outdatedCount = unsoldHoldings
+    .filter(({ unitPrice }) => unitPrice?.date && !isLivePrice(unitPrice, today))
+    .reduce((sum, { ownedItem }) => sum + ownedItem.quantity, 0);
+  const counts = joinFacts([
     estimatedCount > 0 && t('today.value.estimated', { count: estimatedCount }),
     unpricedCount > 0 && t('today.value.unpriced', { count: unpricedCount }),
+    outdatedCount > 0 && t('today.value.outdated', { count: outdatedCount }),
   ]);
 
   return (
@@ -50,9 +57,9 @@ export function PortfolioStats({
           { label: t('today.value.sets'), value: formatCount(totals.setCount) },
         ]}
       />
-      {note !== '' && (
+      {counts !== '' && (
         <Typography variant="footnote" tone="secondary">
-          {note}
+          {t('today.value.priceNote', { counts })}
         </Typography>
       )}
     </>

@@ -26,7 +26,7 @@ export function TodayContent({ portfolio }: { portfolio: Portfolio }): ReactElem
   if (totals.copyCount === 0) {
     return (
       <>
-        <PortfolioCard totals={totals} change={change} />
+        <PortfolioCard portfolio={portfolio} change={change} />
         <TriggeredAlerts />
         <EmptyState
           title={t('today.empty.title')}
@@ -49,7 +49,7 @@ export function TodayContent({ portfolio }: { portfolio: Portfolio }): ReactElem
 
   return (
     <>
-      <PortfolioCard totals={totals} change={change} />
+      <PortfolioCard portfolio={portfolio} change={change} />
       <TriggeredAlerts />
       <TopMovers moves={moves} />
       {moves.length === 0 && <MostValuable holdings={portfolio.unsoldHoldings} />}

@@ -55,16 +55,18 @@ test('"See all" opens every mover', async () => {
   expect(screen.getByText('Mover 101')).toBeOnTheScreen();
 });
 
-test('the total says how many items are estimated or unpriced', async () => {
+test('the total says how many prices are estimated, unknown or old', async () => {
   const listings = [
     { setNumber: '1', newPriceBasis: 'model', newPriceDate: null },
     { setNumber: '2', newPrice: null },
+    { setNumber: '3', newPriceDate: '2025-02-22' },
+    { setNumber: '4' },
   ];
 
   await renderApp(await createAppOwning(listings));
 
   expect(
-    screen.getByText('1 item has an estimated price · 1 item has no price yet'),
+    screen.getByText('Prices: 1 estimated · 1 unknown · 1 over 30 days old'),
   ).toBeOnTheScreen();
 });
 
