@@ -1,10 +1,12 @@
+import type { ApiSchemas } from '@/api/types';
+
 import { completeOnboarding } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
+import { API_URL } from '../support/environment';
 import { expect, test } from '../support/test';
 
-test.beforeEach(({ page }) => completeOnboarding(page));
-
 test('search', async ({ page }) => {
+  await completeOnboarding(page);
   await page.getByRole('button', { name: 'Search', exact: true }).click();
   await captureScreen(page, 'search');
 
@@ -22,6 +24,7 @@ test('search', async ({ page }) => {
 });
 
 test('Set Detail', async ({ page }) => {
+  await completeOnboarding(page);
   await page.goto('/set/10255');
   const chart = page.getByRole('img', { name: /^New went from/ });
   await expect(chart).toBeVisible();
@@ -37,7 +40,22 @@ test('Set Detail', async ({ page }) => {
 });
 
 test('unknown set', async ({ page }) => {
+  await completeOnboarding(page);
   await page.goto('/set/99999');
   await expect(page.getByText('Set not found')).toBeVisible();
   await captureScreen(page, 'set-detail-unknown');
+});
+
+test('withdrawn set with a very long name', async ({ page }) => {
+  const name = 'Assembly Square Tenth Anniversary Modular Building, Limited Collector’s Edition';
+  await page.route(`${API_URL}/catalog*`, async (route) => {
+    const response = await route.fetch();
+    const catalogPage: ApiSchemas['CatalogPage'] = await response.json();
+    const sets = catalogPage.sets.map((set) => ({ ...set, name, isWithdrawn: true }));
+    await route.fulfill({ json: { ...catalogPage, sets } });
+  });
+  await completeOnboarding(page);
+  await page.goto('/set/10255');
+  await expect(page.getByText('This set has left the catalog')).toBeVisible();
+  await captureScreen(page, 'set-detail-withdrawn');
 });

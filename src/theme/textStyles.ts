@@ -22,3 +22,6 @@ export type TextVariant = keyof typeof TEXT_STYLES;
 
 /** The largest system text scale that layouts follow. */
 export const MAX_FONT_SCALE = 2;
+
+/** A header's title shares one line with its buttons. */
+export const MAX_HEADER_FONT_SCALE = 1.2;

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createTestApp } from '@test/createTestApp';
 import { buildOwnedItem } from '@test/factories';
-import { flushPendingWork, renderApp } from '@test/renderApp';
+import { renderApp } from '@test/renderApp';
+import { pressButton } from '@test/userActions';
 
 test('check 1: after "Start empty", Today shows 0, "No sets yet" and the Set of the Day', async () => {
   const app = await createTestApp({ isFreshInstall: true });
@@ -10,8 +11,7 @@ test('check 1: after "Start empty", Today shows 0, "No sets yet" and the Set of 
   app.server.setResponse('GET /set-of-day', { status: 200, body: { setNumber: '10255', gain } });
   await renderApp(app);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Start empty' }));
-  await flushPendingWork();
+  await pressButton('Start empty');
 
   expect(screen.getByText('$0.00')).toBeOnTheScreen();
   expect(screen.getByText('No sets yet')).toBeOnTheScreen();

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createStyles } from '@/theme';
 
@@ -23,11 +23,17 @@ export function SegmentedControl<Value extends string>({
   variant = 'filled',
 }: Props<Value>): ReactElement {
   const styles = useStyles();
+  // At a large text size, four or more labels would have to shrink too far to share a line.
+  const canWrap = useWindowDimensions().fontScale > 1 && options.length > 3;
   return (
     <View
       accessibilityRole="tablist"
       accessibilityLabel={accessibilityLabel}
-      style={[styles.track, variant === 'filled' && styles.filledTrack]}
+      style={[
+        styles.track,
+        variant === 'filled' && styles.filledTrack,
+        canWrap && styles.wrappingTrack,
+      ]}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -64,6 +70,7 @@ const THUMB_INSET = 3;
 
 const useStyles = createStyles(({ colors, spacing, radii, touchTarget }) => ({
   track: { flexDirection: 'row', borderRadius: radii.input },
+  wrappingTrack: { flexWrap: 'wrap' },
   filledTrack: { backgroundColor: colors.surfaceMuted },
   segment: {
     flexGrow: 1,

@@ -5,7 +5,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { createStyles } from '@/theme';
+import { createStyles, MAX_HEADER_FONT_SCALE } from '@/theme';
 
 import { IconButton } from './IconButton';
 import { Typography } from './Typography';
@@ -41,6 +41,7 @@ export function StackHeader({
       />
       <Typography
         variant="heading"
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         align="center"
         accessibilityRole="header"
         numberOfLines={1}

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createStyles } from '@/theme';
+import { createStyles, MAX_HEADER_FONT_SCALE } from '@/theme';
 
 import { Typography } from './Typography';
 
@@ -18,12 +18,19 @@ export function TabHeader({ title, overline, actions }: Props): ReactElement {
     <View style={styles.header}>
       <View style={styles.text}>
         {!!overline && (
-          <Typography variant="caption" tone="secondary" numberOfLines={1} adjustsFontSizeToFit>
+          <Typography
+            variant="caption"
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            tone="secondary"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {overline}
           </Typography>
         )}
         <Typography
           variant="screenTitle"
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           accessibilityRole="header"
           numberOfLines={1}
           adjustsFontSizeToFit

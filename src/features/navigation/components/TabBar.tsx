@@ -49,13 +49,7 @@ export function TabBar({
         style={styles.tab}
       >
         <Icon icon={icon} tone={tone} size={24} />
-        <Typography
-          variant="micro"
-          tone={tone}
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.2}
-          adjustsFontSizeToFit
-        >
+        <Typography variant="micro" tone={tone} numberOfLines={1} allowFontScaling={false}>
           {descriptors[route.key]?.options.title}
         </Typography>
       </Touchable>

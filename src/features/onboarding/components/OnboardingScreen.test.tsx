@@ -1,14 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestApp } from '@test/createTestApp';
-import { flushPendingWork, renderApp } from '@test/renderApp';
+import { renderApp } from '@test/renderApp';
+import { pressButton } from '@test/userActions';
 
 jest.mock('expo-localization', () => ({ getLocales: () => [{ currencyCode: 'GBP' }] }));
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await flushPendingWork();
-}
 
 test('the currency of the device is the default', async () => {
   await renderApp(await createTestApp({ isFreshInstall: true }));

@@ -41,8 +41,8 @@ export function TodayContent({ portfolio }: { portfolio: Portfolio }): ReactElem
             onPress: () => router.push('/import'),
           }}
         />
-        <SetOfDayCard />
         {CollectionStarter && <CollectionStarter />}
+        <SetOfDayCard />
       </>
     );
   }

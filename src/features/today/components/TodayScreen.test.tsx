@@ -2,7 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestApp } from '@test/createTestApp';
 import { buildOwnedItem, buildSetListing } from '@test/factories';
-import { flushPendingWork, renderApp } from '@test/renderApp';
+import { renderApp } from '@test/renderApp';
+import { pressButton } from '@test/userActions';
 
 function createAppOwning(listings, ownedItem = {}) {
   const sets = listings.map(buildSetListing);
@@ -49,8 +50,7 @@ test('the five largest moves are listed, falls included', async () => {
 test('"See all" opens every mover', async () => {
   await renderApp(await createAppOwning([101, 102, 103, 104, 105, 106].map(buildMover)));
 
-  fireEvent.press(screen.getByRole('button', { name: 'See all' }));
-  await flushPendingWork();
+  await pressButton('See all');
 
   expect(screen.getByText('Mover 101')).toBeOnTheScreen();
 });

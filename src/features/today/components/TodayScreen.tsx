@@ -10,6 +10,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
+import { useIsCompact } from '@/components/ui/useIsCompact';
 import { StreakPill } from '@/features/achievements/components/StreakPill';
 import { useToday } from '@/features/calendar/useToday';
 import { SimulatedPricesNote } from '@/features/catalog/components/SimulatedPricesNote';
@@ -23,6 +24,7 @@ import { TodayContent } from './TodayContent';
 export function TodayScreen(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
+  const isCompact = useIsCompact();
   const portfolio = usePortfolio();
   const { isRefreshing, onRefresh } = useManualRefresh();
 
@@ -44,7 +46,7 @@ export function TodayScreen(): ReactElement {
       header={
         <TabHeader
           title={t('navigation.today')}
-          overline={formatDate(today, 'weekday')}
+          overline={formatDate(today, isCompact ? 'dayMonthLong' : 'weekday')}
           actions={
             <>
               <StreakPill />
