@@ -28,6 +28,8 @@ test('first import', async ({ page }) => {
   await page.getByRole('button', { name: 'Import 12 items' }).click();
   await expect(page.getByText('Import complete')).toBeVisible();
   await captureScreen(page, 'import-result');
+  await page.getByRole('button', { name: 'Undo' }).click();
+  await captureScreen(page, 'import-undo');
 
   await page.goto('/import');
   await chooseFile(page, 'Choose file', 'dev/samples/brickset.csv');

@@ -78,6 +78,7 @@ describe('import', () => {
     fireEvent.press(screen.getByText('Import 1 item'));
     await pressText('Import 1 item');
     await pressText('Undo');
+    await pressText('Undo import');
 
     expect(await readOwnedItems(app)).toEqual([]);
   });
@@ -88,6 +89,7 @@ describe('import', () => {
     await pressText('Import 1 item');
 
     await pressText('Undo');
+    await pressText('Undo import');
 
     expect(await readOwnedItems(app)).toEqual([]);
   });
@@ -139,5 +141,63 @@ describe('restore', () => {
     await openBackupFile(await createTestApp(), JSON.stringify(VERSION_1_BACKUP).slice(0, 300));
 
     expect(screen.getByText(/The backup is damaged/)).toBeOnTheScreen();
+  });
+});
+
+describe('data settings', () => {
+  async function openSettings() {
+    const app = await createTestApp({ ownedItems: [buildOwnedItem()] });
+    await renderApp(app, '/settings');
+    return app;
+  }
+
+  it('shows the date of the last backup', async () => {
+    await openSettings();
+
+    await pressText('Export backup');
+
+    expect(screen.getByText('Last backup: 8 January 2027')).toBeOnTheScreen();
+  });
+
+  it('records no backup date if the export fails', async () => {
+    const app = await openSettings();
+    jest.spyOn(app.services.files, 'shareTextFile').mockRejectedValue(new Error('Disk full'));
+
+    await pressText('Export backup');
+
+    expect(screen.getByText(/No backup yet/)).toBeOnTheScreen();
+  });
+
+  it('shares the collection as CSV', async () => {
+    const app = await openSettings();
+
+    await pressText('Export as CSV');
+
+    expect(app.services.files.sharedFiles).toMatchObject([
+      {
+        name: 'studbook-collection-2027-01-08.csv',
+        text: expect.stringContaining('Assembly Square'),
+      },
+    ]);
+  });
+
+  it('offers a backup before deleting all data', async () => {
+    const app = await openSettings();
+    await pressText('Delete all data');
+
+    await pressText('Export a backup first');
+
+    expect(app.services.files.sharedFiles).toMatchObject([
+      { name: 'studbook-backup-2027-01-08.json' },
+    ]);
+  });
+
+  it('returns to onboarding after deleting all data', async () => {
+    await openSettings();
+    await pressText('Delete all data');
+
+    await pressText('Delete everything');
+
+    expect(screen.getByText('Start empty')).toBeOnTheScreen();
   });
 });

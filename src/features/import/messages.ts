@@ -40,7 +40,7 @@ export function getAnswerLabel(answer: Answers[QuestionName], example: FileEntry
     case 'dayFirst':
     case 'monthFirst': {
       const date = example.purchaseDate[answer];
-      return date === null ? '' : formatDate(date, 'long');
+      return date === null ? '' : formatDate(date);
     }
     case 'sealed':
     case 'opened':

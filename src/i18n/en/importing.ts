@@ -91,7 +91,7 @@ export const importing = {
     unknown: 'Price unknown',
   },
   skipOwned: 'Skip sets I already own',
-  skipOwnedDetail: 'Otherwise they are added as further copies',
+  skipOwnedDetail: 'Otherwise they count as extra copies',
   repeatImported: 'Add already imported copies again',
   repeatImportedDetail: 'Only if this file lists different copies',
   groups: {
@@ -100,7 +100,7 @@ export const importing = {
     wishRows: '{{count, number}} wanted',
     skippedRows: '{{count, number}} skipped',
   },
-  totals: { sets: 'Sets', minifigs: 'Minifigures', wishes: 'Wanted' },
+  totals: { sets: 'Sets', minifigs: 'Figures', wishes: 'Wanted' },
   row: {
     position: 'Row {{rowNumber}}',
     quantity: '×{{quantity}}',
@@ -155,7 +155,12 @@ export const importing = {
     addPricesTitle: 'Add prices paid',
     addPrices: 'Profit needs what you paid. Type it, or tap “Paid retail”.',
     wishlist: 'The items you want are in this wishlist.',
-    undone: 'Import undone',
+  },
+  undo: {
+    title: 'Undo this import?',
+    message: 'The items it added are removed, with any prices you have entered for them.',
+    confirm: 'Undo import',
+    done: 'Import undone',
   },
   wishlistName: '{{site}} wanted',
 } as const;

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chip';
 import { Divider } from '@/components/ui/Divider';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Typography } from '@/components/ui/Typography';
 import { createStyles } from '@/theme';
 
@@ -47,14 +47,14 @@ export function QuestionCard({ file, plan, answers, onChange }: Props): ReactEle
               {t(`importing.questions.${name}.detail`, { count: entryCount })}
             </Typography>
             <View style={styles.options}>
-              {QUESTION_OPTIONS[name].map((option) => (
-                <Chip
-                  key={option}
-                  label={getAnswerLabel(option, example)}
-                  isSelected={answers[name] === option}
-                  onPress={() => onChange({ ...answers, [name]: option })}
-                />
-              ))}
+              <SegmentedControl
+                options={QUESTION_OPTIONS[name].map((value) => ({
+                  value,
+                  label: getAnswerLabel(value, example),
+                }))}
+                value={answers[name]}
+                onChange={(value) => onChange({ ...answers, [name]: value })}
+              />
             </View>
           </View>
         </Fragment>
@@ -65,5 +65,6 @@ export function QuestionCard({ file, plan, answers, onChange }: Props): ReactEle
 
 const useStyles = createStyles(({ spacing }) => ({
   question: { gap: 2 },
-  options: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginTop: spacing.xs },
+  // The negative margin fits six 44-point segments on a 320-point screen.
+  options: { marginTop: spacing.sm, marginHorizontal: -spacing.sm },
 }));

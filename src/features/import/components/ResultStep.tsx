@@ -4,17 +4,18 @@ import Heart from 'lucide-react-native/icons/heart';
 import Layers from 'lucide-react-native/icons/layers';
 import Tag from 'lucide-react-native/icons/tag';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { TintedIcon } from '@/components/ui/TintedIcon';
 import { showToast } from '@/components/ui/Toast';
-import { useCommand } from '@/features/forms/useCommand';
+import { useFormCommand } from '@/features/forms/useFormCommand';
 
 import { getSiteName } from '../messages';
 import { ItemCountCard } from './ItemCountCard';
@@ -31,10 +32,11 @@ export function ResultStep({ receipt, onUndone }: Props): ReactElement {
   const hasMissingPrices = plan.addedRows.some(
     (row) => (row.mergeTarget ?? row.purchase).purchasePrice === null,
   );
-  const undo = useCommand(undoImport, {
+  const [isUndoSheetVisible, setIsUndoSheetVisible] = useState(false);
+  const undo = useFormCommand(undoImport, {
     isSingleUse: true,
     onSuccess: () => {
-      showToast({ message: t('importing.result.undone') });
+      showToast({ message: t('importing.undo.done') });
       onUndone();
     },
   });
@@ -48,8 +50,7 @@ export function ResultStep({ receipt, onUndone }: Props): ReactElement {
             label={t('common.undo')}
             icon={Undo2}
             variant="secondary"
-            loading={undo.isPending}
-            onPress={() => undo.run(receipt)}
+            onPress={() => setIsUndoSheetVisible(true)}
           />
           <Button label={t('common.done')} onPress={() => router.dismissTo('/')} />
         </ButtonRow>
@@ -82,6 +83,17 @@ export function ResultStep({ receipt, onUndone }: Props): ReactElement {
           onPress={() => router.dismissTo('/wishlists')}
         />
       )}
+      <ConfirmSheet
+        visible={isUndoSheetVisible}
+        title={t('importing.undo.title')}
+        message={t('importing.undo.message')}
+        confirmLabel={t('importing.undo.confirm')}
+        isDestructive
+        loading={undo.isPending}
+        error={undo.errorMessage}
+        onConfirm={() => undo.run(receipt)}
+        onClose={() => setIsUndoSheetVisible(false)}
+      />
     </Screen>
   );
 }

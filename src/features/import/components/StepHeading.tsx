@@ -2,15 +2,17 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Typography } from '@/components/ui/Typography';
+import { useIsCompact } from '@/components/ui/useIsCompact';
 import { createStyles } from '@/theme';
 
 type Props = { artwork: ReactNode; title: string; message: string };
 
 export function StepHeading({ artwork, title, message }: Props): ReactElement {
   const styles = useStyles();
+  const isCompact = useIsCompact();
   return (
     <View style={styles.heading}>
-      <View style={styles.artwork}>{artwork}</View>
+      {!isCompact && <View style={styles.artwork}>{artwork}</View>}
       <Typography variant="title" align="center" accessibilityRole="header">
         {title}
       </Typography>

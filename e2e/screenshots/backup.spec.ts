@@ -1,0 +1,41 @@
+import { loadSampleCollection } from '../support/app';
+import { captureScreen } from '../support/captureScreen';
+import { chooseFile } from '../support/files';
+import { expect, test } from '../support/test';
+
+test('backup, deletion and restore', async ({ page }) => {
+  await loadSampleCollection(page);
+  await page.getByRole('button', { name: 'Settings' }).click();
+  await captureScreen(page, 'backup-settings', { fullPage: true });
+
+  await page.getByRole('button', { name: 'Delete all data' }).click();
+  await captureScreen(page, 'backup-deletion');
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Export a backup first' }).click();
+  const backupPath = await (await download).path();
+  await page.getByRole('button', { name: 'Delete everything' }).click();
+
+  await expect(page.getByRole('button', { name: 'Start empty' })).toBeVisible();
+  await page.getByRole('button', { name: 'Restore' }).click();
+  await captureScreen(page, 'restore-intro');
+  await chooseFile(page, 'Choose backup file', backupPath);
+  await captureScreen(page, 'restore-preview');
+
+  await page.getByRole('button', { name: 'Restore this backup' }).click();
+  await expect(page.getByText('Top movers')).toBeVisible();
+});
+
+test('damaged backup, then one that replaces a collection', async ({ page }) => {
+  await loadSampleCollection(page);
+  await page.goto('/restore');
+  await chooseFile(page, 'Choose backup file', {
+    name: 'backup.json',
+    text: '{"format":"studbook-backup",',
+  });
+  await expect(page.getByText('The backup is damaged')).toBeVisible();
+  await captureScreen(page, 'restore-problem');
+
+  await chooseFile(page, 'Choose another file', 'src/features/backup/fixtures/backupVersion1.json');
+  await expect(page.getByText('On this phone now')).toBeVisible();
+  await captureScreen(page, 'restore-replacement', { fullPage: true });
+});
