@@ -2,7 +2,7 @@ import { XMLParser, XMLValidator } from 'fast-xml-parser';
 
 import { assertRowCount, ImportFileError } from './errors';
 import { XML_LAYOUTS } from './layouts';
-import { extractFields, findColumnMapping, type Table } from './table';
+import { extractFields, findColumnMapping, normalizeLabel, type Table } from './table';
 
 type XmlElement = Record<string, unknown>;
 
@@ -14,14 +14,23 @@ const parser = new XMLParser({
   transformTagName: (tagName) => tagName.toUpperCase(),
 });
 
+const USED_TAG_NAMES = XML_LAYOUTS.flatMap((layout) => Object.values(layout.columns).flat()).map(normalizeLabel);
+/** Over half of a store inventory's elements. Each match is within one line, so line numbers stay. */
+const UNUSED_ELEMENT_PATTERN = new RegExp(
+  `<(?!(?:${USED_TAG_NAMES.join('|')})>)([a-z0-9]+)>[^<\\n]*</\\1>`,
+  'gi',
+);
+
 /** Reads BrickLink's `<INVENTORY>` of `<ITEM>` elements: a wanted list or a store inventory. */
 export function readXmlTable(text: string): Table {
   if (!/<INVENTORY\b/i.test(text)) throw new ImportFileError({ code: 'unknownXml' });
-  assertRowCount(text.match(/<ITEM[\s>]/gi)?.length ?? 0);
-  assertWellFormed(text);
+  const itemCount = text.match(/<ITEM[\s>]/gi)?.length ?? 0;
+  if (itemCount === 0) throw new ImportFileError({ code: 'noRows' });
+  assertRowCount(itemCount);
+  const reducedText = text.replace(UNUSED_ELEMENT_PATTERN, '');
+  assertWellFormed(reducedText);
 
-  const items = findItems(parser.parse(text));
-  if (items.length === 0) throw new ImportFileError({ code: 'noRows' });
+  const items = findItems(parser.parse(reducedText));
   const tagNames = [...new Set(items.flatMap((item) => Object.keys(item)))];
   const mapping = findColumnMapping(tagNames, XML_LAYOUTS);
   if (mapping === null) throw new ImportFileError({ code: 'unknownXml' });
