@@ -3,7 +3,13 @@ const tsx = require('tsx/cjs/api');
 
 const { parseApiUrl } = tsx.require('./src/services/apiUrl.ts', __filename);
 
-// Fails the build of a bundle that would otherwise throw at launch.
-if (process.env.NODE_ENV === 'production') parseApiUrl(process.env.EXPO_PUBLIC_API_URL);
+const config = getDefaultConfig(__dirname);
 
-module.exports = getDefaultConfig(__dirname);
+if (process.env.NODE_ENV === 'production') {
+  // Fails the build of a bundle that would otherwise throw at launch.
+  const apiUrl = parseApiUrl(process.env.EXPO_PUBLIC_API_URL);
+  // The URL is inlined into cached transforms, so another URL needs another cache key.
+  config.cacheVersion = apiUrl;
+}
+
+module.exports = config;
