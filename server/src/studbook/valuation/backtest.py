@@ -99,10 +99,10 @@ def evaluate_forecasts(
 def summarize_window(
     rows: pl.DataFrame, start_date: datetime.date, end_date: datetime.date
 ) -> WindowResult:
-    """Compares returns, so the model gains nothing where its `base_price` omits an outlier."""
+    """`rows` holds `start_price`, `end_price`, `mid`, `low`, `high` and `brick_score`."""
     real_return = (pl.col("end_price") / pl.col("start_price")).log()
     mid, low, high = (
-        (pl.col(name) / pl.col("base_price")).log() for name in ("mid", "low", "high")
+        (pl.col(name) / pl.col("start_price")).log() for name in ("mid", "low", "high")
     )
     years = (end_date - start_date).days / DAYS_PER_YEAR
     fixed_return = math.log1p(BASELINE_ANNUAL_GROWTH) * years

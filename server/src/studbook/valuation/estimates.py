@@ -22,7 +22,7 @@ MAX_USED_TO_NEW_RATIO = 0.9
 MIN_PRICE = 0.01
 
 ESTIMATE_PARAMETERS = BoostingParameters(
-    "squared_error", tree_count=200, learning_rate=0.07, leaf_count=31, min_leaf_rows=20
+    "squared_error", tree_count=120, learning_rate=0.1, leaf_count=31, min_leaf_rows=20
 )
 ATTRIBUTE_NAMES = ("year", "retirement_age", "pieces", "minifig_count", "retail_price")
 GROUP_KEYS = {
@@ -38,7 +38,9 @@ def add_estimates(snapshot: pl.DataFrame) -> pl.DataFrame:
 
     `is_estimated` marks a `base_price` that is neither a market price nor a retail price.
     """
-    new_estimate, used_estimate = _estimate_from_attributes(snapshot)
+    curve_new_prices, curve_used_prices = estimate_from_curves(snapshot)
+    new_estimate = pl.lit(_refine_estimates(snapshot, curve_new_prices, "new_price"))
+    used_estimate = pl.lit(_refine_estimates(snapshot, curve_used_prices, "used_price"))
     new_price, used_price = pl.col("new_price"), pl.col("used_price")
     new_correction = (used_price / used_estimate).fill_null(1) ** CROSS_CONDITION_WEIGHT
     used_correction = (new_price / new_estimate).fill_null(1) ** CROSS_CONDITION_WEIGHT
@@ -77,14 +79,6 @@ def estimate_from_curves(snapshot: pl.DataFrame) -> tuple[pl.Series, pl.Series]:
     retail_prices = snapshot.select(estimate_retail_price()).to_series()
     new_prices = retail_prices * interpolate_curve(NEW_TO_RETAIL_CURVE, snapshot["retirement_age"])
     return new_prices, new_prices * interpolate_curve(USED_TO_NEW_CURVE, snapshot["retirement_age"])
-
-
-def _estimate_from_attributes(snapshot: pl.DataFrame) -> tuple[pl.Expr, pl.Expr]:
-    new_prices, used_prices = estimate_from_curves(snapshot)
-    return (
-        pl.lit(_refine_estimates(snapshot, new_prices, "new_price")),
-        pl.lit(_refine_estimates(snapshot, used_prices, "used_price")),
-    )
 
 
 def _refine_estimates(

@@ -6,7 +6,7 @@ import numpy as np
 import polars as pl
 
 from studbook.valuation.features import FEATURE_NAMES
-from studbook.valuation.regression import BoostingParameters, fit_regressor
+from studbook.valuation.regression import BoostingParameters, Regressor, fit_regressor
 from studbook.valuation.retirement import RELATIVE_RETURN_CURVE, interpolate_curve
 
 # Fixed, because a drift fitted to a few years extrapolates their boom or slump. Used prices
@@ -19,6 +19,7 @@ MIN_TRAINING_PRICE = 10
 # Clipping makes squared error estimate nearly the median, whatever the outliers.
 MAX_TARGET = 0.25
 FOLD_COUNT = 3
+RECENT_PRICE_YEARS = 0.5
 RETURN_PARAMETERS = BoostingParameters(
     "squared_error", tree_count=120, learning_rate=0.06, leaf_count=12, min_leaf_rows=60
 )
@@ -48,16 +49,16 @@ def add_forecast_parameters(
     used_rows = training_rows.filter(price_column="used_price")
 
     if used_rows.height >= MIN_TRAINING_ROWS:
-        expected_used_returns, _ = _predict_returns(features, used_rows)
-        features = features.with_columns(expected_used_return=expected_used_returns)
+        used_returns = _fit_return_regressor(used_rows).predict(features)
+        features = features.with_columns(expected_used_return=_center_returns(used_returns))
     else:
         features = features.with_columns(expected_used_return=0.0)
 
     if new_rows.height < MIN_TRAINING_ROWS:
         return _add_fallback_parameters(features), _add_fallback_parameters(new_rows)
-    expected_returns, out_of_fold_returns = _predict_returns(features, new_rows)
+    new_returns, out_of_fold_returns = _cross_fit_returns(features, new_rows)
     new_rows = new_rows.with_columns(expected_return=out_of_fold_returns)
-    features = features.with_columns(expected_return=expected_returns)
+    features = features.with_columns(expected_return=_center_returns(new_returns))
     return _add_band_widths(features, new_rows), new_rows
 
 
@@ -96,24 +97,35 @@ def _add_fallback_parameters(rows: pl.DataFrame) -> pl.DataFrame:
     )
 
 
-def _predict_returns(
+def _fit_return_regressor(rows: pl.DataFrame) -> Regressor:
+    targets = rows["target"].clip(-MAX_TARGET, MAX_TARGET)
+    return fit_regressor(rows, FEATURE_NAMES, RETURN_PARAMETERS, targets, rows["weight"])
+
+
+def _cross_fit_returns(
     features: pl.DataFrame, training_rows: pl.DataFrame
 ) -> tuple[pl.Series, pl.Series]:
     """Returns the folds' mean prediction for `features`, and out-of-fold ones for the rows."""
-    folds = (training_rows["set_number"].rank("dense") % FOLD_COUNT).to_numpy()
+    set_indices = training_rows["set_number"].rank("dense").to_numpy() - 1
+    folds = np.random.default_rng(0).permutation(set_indices.max() + 1)[set_indices] % FOLD_COUNT
     predictions = np.zeros(features.height)
     out_of_fold_predictions = np.zeros(training_rows.height)
     for fold in range(FOLD_COUNT):
         is_held_out = folds == fold
-        rows = training_rows.filter(~is_held_out)
-        targets = rows["target"].clip(-MAX_TARGET, MAX_TARGET)
-        regressor = fit_regressor(rows, FEATURE_NAMES, RETURN_PARAMETERS, targets, rows["weight"])
+        regressor = _fit_return_regressor(training_rows.filter(~is_held_out))
         predictions += regressor.predict(features).to_numpy() / FOLD_COUNT
         out_of_fold_predictions[is_held_out] = regressor.predict(training_rows.filter(is_held_out))
-    # Like the targets, predictions are relative to their median: the median set earns the drift.
-    is_reference = (features["new_price"] >= MIN_TRAINING_PRICE).fill_null(False)
-    median_prediction = np.median(predictions[is_reference]) if is_reference.any() else 0
-    return pl.Series(predictions - median_prediction), pl.Series(out_of_fold_predictions)
+    return pl.Series(predictions), pl.Series(out_of_fold_predictions)
+
+
+def _center_returns(predictions: pl.Series) -> pl.Expr:
+    """Subtracts the median of the recently priced sets, so that the median set earns the drift."""
+    price_age = pl.col("price_age")
+    reference_predictions = pl.lit(predictions).filter(
+        pl.col("new_price") >= MIN_TRAINING_PRICE,
+        price_age <= price_age.min() + RECENT_PRICE_YEARS,
+    )
+    return pl.lit(predictions) - reference_predictions.median().fill_null(0)
 
 
 def _add_band_widths(features: pl.DataFrame, training_rows: pl.DataFrame) -> pl.DataFrame:

@@ -12,7 +12,15 @@ from studbook.valuation.history import compute_years_between
 Curve = Mapping[float, float]
 
 # One-year log return of the new price, relative to the market's median.
-RELATIVE_RETURN_CURVE: Curve = {-1.5: -0.1, -0.5: 0, 0.5: 0.07, 1.5: 0.05, 3: 0.02, 6: 0, 25: -0.04}
+RELATIVE_RETURN_CURVE: Curve = {
+    -1.5: -0.1,
+    -0.5: 0.03,
+    0.5: 0.07,
+    1.5: 0.05,
+    3: 0.02,
+    6: 0,
+    25: -0.04,
+}
 NEW_TO_RETAIL_CURVE: Curve = {0: 0.9, 3: 1.1, 5: 1.4, 9: 1.8, 15: 3, 26: 5}
 USED_TO_NEW_CURVE: Curve = {0: 0.75, 5: 0.62, 15: 0.43, 26: 0.31}
 

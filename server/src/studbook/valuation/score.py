@@ -29,21 +29,24 @@ HIGH_VOLATILITY = 30
 
 def add_brick_score(features: pl.DataFrame, training_rows: pl.DataFrame) -> pl.DataFrame:
     """Adds the six factors and `brick_score`, the percentile of their weighted sum."""
-    factors = compute_factors(features).fill_null(NEUTRAL_PERCENTILE)
-    weights = fit_factor_weights(compute_factors(training_rows), training_rows["target"])
+    # Without a fitted forecast, the expected return would only repeat the retirement factor.
+    is_fitted = training_rows.height >= MIN_TRAINING_ROWS
+    growth = pl.col("expected_return" if is_fitted else "relative_premium")
+    factors = compute_factors(features, growth).fill_null(NEUTRAL_PERCENTILE)
+    weights = fit_factor_weights(compute_factors(training_rows, growth), training_rows["target"])
     weighted_factors = factors.select(pl.col(name) * weight for name, weight in weights.items())
     brick_scores = _compute_percentiles(features, pl.lit(weighted_factors.sum_horizontal()))
     scores = factors.with_columns(brick_score=brick_scores)
     return features.hstack(scores.select(pl.all().round().cast(pl.Int64)))
 
 
-def compute_factors(rows: pl.DataFrame) -> pl.DataFrame:
+def compute_factors(rows: pl.DataFrame, growth: pl.Expr) -> pl.DataFrame:
     """Returns each factor as the mean percentile of its signals; null where all are unknown."""
     signals = {
         "retirement_factor": [
             pl.lit(interpolate_curve(RELATIVE_RETURN_CURVE, rows["retirement_age"]))
         ],
-        "growth_factor": [pl.col("expected_return")],
+        "growth_factor": [growth],
         "demand_factor": [
             pl.col("wishlist_count") / (pl.col("owner_count") + PRIOR_OWNER_COUNT),
             pl.col("sold_count"),

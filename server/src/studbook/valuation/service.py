@@ -17,6 +17,7 @@ from studbook.valuation.forecast import (
     compute_used_mid_ratio,
 )
 from studbook.valuation.history import DAYS_PER_YEAR, join_by_set
+from studbook.valuation.jumps import apply_plausible_jumps
 from studbook.valuation.market import add_confidence, add_trend, add_volatility
 from studbook.valuation.schemas import (
     OBSERVATIONS_SCHEMA,
@@ -38,8 +39,10 @@ def value_sets(
     """Returns one VALUATIONS_SCHEMA row per row of `sets`, in the same order."""
     price_series = _select_known_rows(price_series, PRICE_SERIES_SCHEMA, as_of)
     observations = _select_known_rows(observations, OBSERVATIONS_SCHEMA, as_of)
+    # `growth` is relative to the current price, which differs from `base_price` after a jump.
+    jump_ratio = (pl.col("jump_price") / pl.col("new_price")).fill_null(1)
     ratios = {
-        "growth": compute_mid_ratio(years=1) - 1,
+        "growth": jump_ratio * compute_mid_ratio(years=1) - 1,
         "used_growth": compute_used_mid_ratio(years=1) - 1,
         "low_ratio12": compute_low_ratio(years=1),
         "high_ratio12": compute_high_ratio(years=1),
@@ -90,7 +93,11 @@ def _run_model(
     as_of: datetime.date,
 ) -> pl.DataFrame:
     sets = normalize_sets(sets)
-    snapshot = add_estimates(build_snapshot(sets, price_series, observations, as_of))
+    snapshot = (
+        build_snapshot(sets, price_series, observations, as_of)
+        .pipe(add_estimates)
+        .pipe(apply_plausible_jumps, observations)
+    )
     features, training_rows = add_forecast_parameters(
         add_features(snapshot, price_series, as_of),
         build_training_rows(sets, price_series, observations, as_of),
