@@ -3,6 +3,7 @@ import type { ApiSchemas } from '@/api/types';
 import type { CatalogSet, Minifig } from '@/domain/catalog';
 import type { Exchange } from '@/domain/exchange';
 import type { OwnedItem } from '@/domain/ownedItem';
+import type { WishItem } from '@/domain/wishlist';
 
 /** A set and its valuation as the server sends them. Amounts are in US dollars, not cents. */
 export type SetListing = ApiSchemas['CatalogSet'] & ApiSchemas['Valuation'];
@@ -128,4 +129,19 @@ export function buildHolding(
 ) {
   const catalogItem = buildCatalogSet(listing);
   return { ownedItem: buildOwnedItem({ refId: catalogItem.refId, ...ownedItem }), catalogItem };
+}
+
+/** A target of $100 on the new price. */
+export function buildWishItem(overrides: Partial<WishItem> = {}): WishItem {
+  return {
+    id: createTestId(),
+    wishlistId: 'Birthday',
+    kind: 'set',
+    refId: '10255',
+    priceType: 'new',
+    targetPrice: { cents: 10_000, currency: 'USD' },
+    alerted: false,
+    createdAt: '2026-06-01T12:00:00.000Z',
+    ...overrides,
+  };
 }

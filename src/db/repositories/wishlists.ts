@@ -1,8 +1,10 @@
+import { type CatalogItem, getItemKey, ITEM_KINDS } from '@/domain/catalog';
 import type { Cents, Currency } from '@/domain/money';
-import { getWishlistNameKey, type WishItem, type Wishlist } from '@/domain/wishlist';
+import { getWishlistNameKey, type Wish, type WishItem, type Wishlist, type WishlistContents } from '@/domain/wishlist';
 
 import { upsertRows } from '../bulkInsert';
 import type { SqlConnection } from '../database';
+import { listCatalogItems } from './catalog';
 
 interface WishItemRow extends Omit<WishItem, 'targetPrice' | 'alerted'> {
   cents: Cents | null;
@@ -28,6 +30,11 @@ export async function saveWishlists(sql: SqlConnection, wishlists: Wishlist[]): 
   }
 }
 
+/** Also deletes the list's items. */
+export async function deleteWishlist(sql: SqlConnection, id: string): Promise<void> {
+  await sql.runAsync('DELETE FROM wishlists WHERE id = ?', [id]);
+}
+
 export async function listWishItems(sql: SqlConnection): Promise<WishItem[]> {
   const rows = await sql.getAllAsync<WishItemRow>(
     `SELECT id, wishlist_id AS wishlistId, kind, ref_id AS refId, price_type AS priceType,
@@ -39,6 +46,29 @@ export async function listWishItems(sql: SqlConnection): Promise<WishItem[]> {
     ...fields,
     targetPrice: cents === null ? null : { cents, currency },
     alerted: alerted === 1,
+  }));
+}
+
+/** Every wish item with its catalog entry, newest first. */
+export async function listWishes(sql: SqlConnection): Promise<Wish[]> {
+  const wishItems = await listWishItems(sql);
+  const catalogItemsByKey = new Map<string, CatalogItem>();
+  for (const kind of ITEM_KINDS) {
+    const refIds = wishItems.filter((item) => item.kind === kind).map((item) => item.refId);
+    for (const catalogItem of await listCatalogItems(sql, kind, refIds)) {
+      catalogItemsByKey.set(getItemKey(catalogItem), catalogItem);
+    }
+  }
+  return wishItems
+    .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt))
+    .map((wishItem) => ({ wishItem, catalogItem: catalogItemsByKey.get(getItemKey(wishItem)) ?? null }));
+}
+
+export async function listWishlistContents(sql: SqlConnection): Promise<WishlistContents[]> {
+  const wishes = await listWishes(sql);
+  return (await listWishlists(sql)).map((wishlist) => ({
+    ...wishlist,
+    wishes: wishes.filter(({ wishItem }) => wishItem.wishlistId === wishlist.id),
   }));
 }
 

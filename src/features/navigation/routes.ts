@@ -34,6 +34,15 @@ export function getProfitCheckHref(setNumber: string): Href {
   return { pathname: '/profit-check', params: { setNumber } };
 }
 
-export function getAddWishHref({ kind, refId }: ItemRef): Href {
-  return { pathname: '/wish/add', params: { kind, refId } };
+/** Without `wishlistId`, the form starts on the first list that lacks the item. */
+export function getAddWishHref({ kind, refId }: ItemRef, wishlistId?: string): Href {
+  return { pathname: '/wish/add', params: { kind, refId, ...(wishlistId && { wishlistId }) } };
+}
+
+export function getEditWishHref(id: string): Href {
+  return { pathname: '/wish/[id]', params: { id } };
+}
+
+export function getWishSearchHref(wishlistId?: string): Href {
+  return { pathname: '/wish/search', params: wishlistId ? { wishlistId } : {} };
 }

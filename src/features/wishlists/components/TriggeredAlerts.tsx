@@ -1,6 +1,51 @@
-import type { ReactElement } from 'react';
+import { router } from 'expo-router';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-// SLOT
-export function TriggeredAlerts(): ReactElement | null {
-  return null;
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { listActiveAlerts } from '@/domain/wishTargets';
+import { useToday } from '@/features/calendar/useToday';
+import { useExchange } from '@/features/sync/hooks/useExchange';
+
+import { useWishlistContents } from '../hooks/useWishlistContents';
+import { describeAlert } from '../wishLabels';
+
+const COLLAPSED_ALERT_COUNT = 3;
+
+export function TriggeredAlerts(): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const exchange = useExchange();
+  const { data: wishlists = [] } = useWishlistContents();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const wishes = wishlists.flatMap((wishlist) => wishlist.wishes);
+  const alerts = listActiveAlerts(wishes, exchange.fxTable);
+  const visibleAlerts = isExpanded ? alerts : alerts.slice(0, COLLAPSED_ALERT_COUNT);
+  const hiddenCount = alerts.length - visibleAlerts.length;
+
+  return (
+    <>
+      {visibleAlerts.map((alert) => {
+        const { title, body, url } = describeAlert(alert, exchange, today);
+        return (
+          <Banner
+            key={alert.wishItem.id}
+            icon={BellRing}
+            title={title}
+            message={body}
+            onPress={() => router.push(url)}
+          />
+        );
+      })}
+      {hiddenCount > 0 && (
+        <Button
+          label={t('wishlists.alert.showMore', { count: hiddenCount })}
+          variant="plain"
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </>
+  );
 }

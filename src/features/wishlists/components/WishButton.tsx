@@ -1,8 +1,80 @@
-import type { ReactElement } from 'react';
+import { type Href, router } from 'expo-router';
+import Heart from 'lucide-react-native/icons/heart';
+import HeartOff from 'lucide-react-native/icons/heart-off';
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import { Fragment, type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { Divider } from '@/components/ui/Divider';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/ui/Sheet';
 import type { CatalogItem } from '@/domain/catalog';
+import { listMemberships } from '@/domain/wishlist';
+import { joinFacts } from '@/features/catalog/itemLabels';
+import { getAddWishHref, getEditWishHref } from '@/features/navigation/routes';
+import { useExchange } from '@/features/sync/hooks/useExchange';
 
-// SLOT
-export function WishButton(_props: { item: CatalogItem }): ReactElement | null {
-  return null;
+import { useWishlistContents } from '../hooks/useWishlistContents';
+import { useWishRemoval } from '../hooks/useWishRemoval';
+import { formatTarget } from '../wishLabels';
+
+/** The heart of a detail screen. It adds `item`, or shows the lists that already hold it. */
+export function WishButton({ item }: { item: CatalogItem }): ReactElement {
+  const { t } = useTranslation();
+  const exchange = useExchange();
+  const removeWishes = useWishRemoval();
+  const { data: wishlists = [] } = useWishlistContents();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const memberships = listMemberships(wishlists, item);
+
+  function openForm(href: Href): void {
+    setIsSheetOpen(false);
+    router.push(href);
+  }
+
+  function removeFromAllLists(): void {
+    setIsSheetOpen(false);
+    removeWishes({ name: item.name, wishItems: memberships.map(({ wishItem }) => wishItem) });
+  }
+
+  const openAddForm = (): void => openForm(getAddWishHref(item));
+  if (memberships.length === 0) {
+    return <IconButton icon={Heart} label={t('wishlists.add')} onPress={openAddForm} />;
+  }
+
+  const title = t('wishlists.heart.wished');
+  return (
+    <>
+      <IconButton icon={Heart} label={title} tone="loss" isFilled onPress={() => setIsSheetOpen(true)} />
+      <Sheet visible={isSheetOpen} title={title} onClose={() => setIsSheetOpen(false)}>
+        <View>
+          {memberships.map(({ wishlist, wishItem }) => (
+            <Fragment key={wishItem.id}>
+              <ListRow
+                icon={Heart}
+                title={wishlist.name}
+                subtitle={joinFacts([
+                  t(`wishlists.item.price.${wishItem.priceType}`),
+                  formatTarget(wishItem.targetPrice, exchange),
+                ])}
+                onPress={() => openForm(getEditWishHref(wishItem.id))}
+              />
+              <Divider />
+            </Fragment>
+          ))}
+          <ListRow icon={ListPlus} title={t('wishlists.heart.addToAnother')} onPress={openAddForm} />
+          <Divider />
+          <ListRow
+            icon={HeartOff}
+            title={t('wishlists.heart.remove', { count: memberships.length })}
+            trailing={null}
+            isDestructive
+            onPress={removeFromAllLists}
+          />
+        </View>
+      </Sheet>
+    </>
+  );
 }

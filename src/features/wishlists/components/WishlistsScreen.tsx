@@ -1,6 +1,108 @@
-import type { ReactElement } from 'react';
+import { router } from 'expo-router';
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-// SLOT
-export function WishlistsScreen(): ReactElement | null {
-  return null;
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListHeader } from '@/components/ui/ListHeader';
+import { ListSkeleton } from '@/components/ui/ListSkeleton';
+import { Screen } from '@/components/ui/Screen';
+import { TabHeader } from '@/components/ui/TabHeader';
+import { joinFacts } from '@/features/catalog/itemLabels';
+import { PermissionBanner } from '@/features/notifications/components/PermissionBanner';
+import { getWishSearchHref } from '@/features/navigation/routes';
+import { SyncStatus } from '@/features/sync/components/SyncStatus';
+import { formatCount } from '@/i18n/format';
+
+import { ListNameSheet } from './ListNameSheet';
+import { ListSummaryCard } from './ListSummaryCard';
+import { WishRows } from './WishRows';
+import { useWishlistContents } from '../hooks/useWishlistContents';
+import { createWishlist } from '../services/editWishlists';
+
+export function WishlistsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { data: wishlists = [], isPending, isError, refetch } = useWishlistContents();
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const [isCreating, setIsCreating] = useState(false);
+  const wishlist = wishlists.find(({ id }) => id === selectedId) ?? wishlists[0];
+  // Pins the default selection, so that reordering the lists does not change it.
+  if (wishlist && selectedId === null) setSelectedId(wishlist.id);
+
+  const openSearch = (): void => router.push(getWishSearchHref(wishlist?.id));
+  const createAction = { label: t('wishlists.list.new'), onPress: () => setIsCreating(true) };
+
+  function renderPlaceholder(): ReactElement {
+    if (isError) return <ErrorState onRetry={refetch} />;
+    if (isPending) return <ListSkeleton />;
+    const textKey = wishlist ? 'emptyList' : 'empty';
+    return (
+      <EmptyState
+        title={t(`wishlists.${textKey}.title`)}
+        message={t(`wishlists.${textKey}.message`)}
+        action={{ label: t('wishlists.find'), icon: Search, onPress: openSearch }}
+        secondaryAction={wishlist ? undefined : createAction}
+      />
+    );
+  }
+
+  const listHeader = (
+    <ListHeader>
+      <SyncStatus />
+      {wishlists.length > 1 && (
+        <ChipRow>
+          {wishlists.map(({ id, name, wishes }) => (
+            <Chip
+              key={id}
+              label={joinFacts([name, formatCount(wishes.length)])}
+              isSelected={id === wishlist?.id}
+              onPress={() => setSelectedId(id)}
+            />
+          ))}
+        </ChipRow>
+      )}
+      {wishlist && <ListSummaryCard wishlist={wishlist} wishlists={wishlists} />}
+      {wishlist?.wishes.some(({ wishItem }) => wishItem.targetPrice) && <PermissionBanner />}
+    </ListHeader>
+  );
+
+  return (
+    <Screen
+      scrollable={false}
+      header={
+        <TabHeader
+          title={t('navigation.wishlists')}
+          actions={
+            <>
+              {wishlist && <IconButton icon={ListPlus} {...createAction} />}
+              <IconButton icon={Plus} label={t('wishlists.add')} onPress={openSearch} />
+            </>
+          }
+        />
+      }
+    >
+      <WishRows
+        wishes={wishlist?.wishes ?? []}
+        wishlists={wishlists}
+        header={listHeader}
+        placeholder={renderPlaceholder()}
+      />
+      {isCreating && (
+        <ListNameSheet
+          title={t('wishlists.list.new')}
+          submitLabel={t('wishlists.list.create')}
+          otherLists={wishlists}
+          saveName={createWishlist}
+          onSaved={({ id }) => setSelectedId(id)}
+          onClose={() => setIsCreating(false)}
+        />
+      )}
+    </Screen>
+  );
 }

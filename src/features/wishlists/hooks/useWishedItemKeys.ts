@@ -1,5 +1,14 @@
-// SLOT
+import { useMemo } from 'react';
+
+import { getItemKey } from '@/domain/catalog';
+
+import { useWishlistContents } from './useWishlistContents';
+
 /** The `getItemKey` of every item on any wishlist. */
 export function useWishedItemKeys(): Set<string> {
-  return new Set();
+  const { data: wishlists } = useWishlistContents();
+  return useMemo(() => {
+    const wishes = wishlists?.flatMap((wishlist) => wishlist.wishes);
+    return new Set(wishes?.map(({ wishItem }) => getItemKey(wishItem)));
+  }, [wishlists]);
 }

@@ -1,4 +1,29 @@
+import { listWishes, saveWishItems } from '@/db/repositories/wishlists';
+import { getToday } from '@/domain/dates';
+import { evaluateAlerts, type WishAlert } from '@/domain/wishTargets';
+import { commitChanges } from '@/runtime/commitChanges';
 import type { Runtime } from '@/runtime/runtime';
 
-// SLOT
-export async function checkWishAlerts(_runtime: Runtime): Promise<void> {}
+import { describeAlert } from '../wishLabels';
+
+async function showAlertNotifications(runtime: Runtime, alerts: WishAlert[]): Promise<void> {
+  const { notifier } = runtime.services;
+  if (alerts.length === 0 || (await notifier.getPermission()) !== 'granted') return;
+  const { currency } = runtime.settingsStore.getState();
+  const { fxTable } = runtime.syncStore.getState();
+  for (const alert of alerts) {
+    await notifier.showNotification(describeAlert(alert, { currency, fxTable }, getToday()));
+  }
+}
+
+/** Fires and re-arms alerts against the cached prices. */
+export async function checkWishAlerts(runtime: Runtime): Promise<void> {
+  const { fxTable } = runtime.syncStore.getState();
+  const alerts = await commitChanges(runtime, ['wishlists'], async (sql) => {
+    const { newAlerts, changedItems } = evaluateAlerts(await listWishes(sql), fxTable);
+    await saveWishItems(sql, changedItems);
+    return newAlerts;
+  });
+  // A failed notification must not fail the sync: Today still shows the alert.
+  await showAlertNotifications(runtime, alerts).catch(console.warn);
+}

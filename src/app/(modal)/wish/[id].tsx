@@ -1,0 +1,1 @@
+export { EditWishScreen as default } from '@/features/wishlists/components/EditWishScreen';

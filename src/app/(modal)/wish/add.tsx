@@ -1,0 +1,1 @@
+export { AddWishScreen as default } from '@/features/wishlists/components/AddWishScreen';

@@ -1,0 +1,1 @@
+export { WishSearchScreen as default } from '@/features/wishlists/components/WishSearchScreen';

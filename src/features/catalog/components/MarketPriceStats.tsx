@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { type Stat, StatRow } from '@/components/ui/StatRow';
+import { type CatalogItem, PRICE_TYPES } from '@/domain/catalog';
+import { getUnitPrice } from '@/domain/prices';
+import { useToday } from '@/features/calendar/useToday';
+import { useExchange } from '@/features/sync/hooks/useExchange';
+import { formatMoney } from '@/i18n/format';
+
+import { formatPriceStatus } from '../marketLabels';
+
+type Props = { item: CatalogItem; trailingStats?: Stat[] };
+
+/** An item's new and used price, each with its status. */
+export function MarketPriceStats({ item, trailingStats = [] }: Props): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const exchange = useExchange();
+  const priceStats = PRICE_TYPES.map((priceType) => {
+    const price = getUnitPrice(item, priceType, exchange);
+    return {
+      label: t(`terms.priceType.${priceType}`),
+      value: price && formatMoney(price.cents, exchange.currency),
+      caption: formatPriceStatus(price, today),
+    };
+  });
+  return <StatRow stats={[...priceStats, ...trailingStats]} />;
+}

@@ -1,0 +1,58 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Heart from 'lucide-react-native/icons/heart';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Banner } from '@/components/ui/Banner';
+import { ITEM_KINDS } from '@/domain/catalog';
+import { containsItem, listMemberships } from '@/domain/wishlist';
+import { useCatalogItem } from '@/features/catalog/hooks/useCatalogItem';
+import { FormFallback } from '@/features/collection/components/FormFallback';
+
+import { WishForm } from './WishForm';
+import { useWishlistSnapshot } from '../hooks/useWishlistContents';
+import { addWishItem } from '../services/editWishItems';
+
+/** The query of `getAddWishHref`. An invalid value counts as absent. */
+const paramsSchema = z.object({
+  kind: z.enum(ITEM_KINDS).catch('set'),
+  refId: z.string().catch(''),
+  wishlistId: z.string().nullable().catch(null),
+});
+
+export function AddWishScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { kind, refId, wishlistId } = paramsSchema.parse(useLocalSearchParams());
+  const itemQuery = useCatalogItem(kind, refId);
+  const listsQuery = useWishlistSnapshot(refId);
+  const title = t('wishlists.add');
+  const { data: catalogItem } = itemQuery;
+  const { data: wishlists } = listsQuery;
+  if (!catalogItem) return <FormFallback title={title} query={itemQuery} subject="catalog" />;
+  if (!wishlists) return <FormFallback title={title} query={listsQuery} />;
+
+  const selectableLists = wishlists.filter((wishlist) => !containsItem(wishlist, catalogItem));
+  const initialList = selectableLists.find(({ id }) => id === wishlistId) ?? selectableLists[0];
+  return (
+    <WishForm
+      title={title}
+      item={catalogItem}
+      wishlists={wishlists}
+      selectableLists={selectableLists}
+      initialValues={{ priceType: 'new', targetPrice: null, wishlistId: initialList?.id ?? null }}
+      saveDetails={(runtime, details) => addWishItem(runtime, catalogItem, details)}
+      notices={listMemberships(wishlists, catalogItem).map(({ wishlist, wishItem }) => (
+        <Banner
+          key={wishItem.id}
+          icon={Heart}
+          message={t('wishlists.form.alreadyOn', { list: wishlist.name })}
+          action={{
+            label: t('common.edit'),
+            onPress: () => router.replace(getEditWishHref(wishItem.id)),
+          }}
+        />
+      ))}
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/ui/Card';
+import { type Stat, StatRow } from '@/components/ui/StatRow';
+import { Typography } from '@/components/ui/Typography';
+import type { Wish } from '@/domain/wishlist';
+import { valueWish } from '@/domain/wishValues';
+import { useToday } from '@/features/calendar/useToday';
+import { formatPriceStatus } from '@/features/catalog/marketLabels';
+import { useExchange } from '@/features/sync/hooks/useExchange';
+import { formatMoney } from '@/i18n/format';
+
+import { formatConverted } from '../wishLabels';
+
+/** The current price, the target and the distance between them. */
+export function TargetCard({ wish }: { wish: Wish }): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const exchange = useExchange();
+  const { priceType, targetPrice } = wish.wishItem;
+  const { price, gapCents, isReached } = valueWish(wish, exchange);
+
+  const stats: Stat[] = [
+    {
+      label: t(`wishlists.item.price.${priceType}`),
+      value: price && formatMoney(price.cents, exchange.currency),
+      caption: formatPriceStatus(price, today),
+    },
+    {
+      label: t('wishlists.target.label'),
+      value: targetPrice ? formatConverted(targetPrice, exchange) : t('wishlists.totals.noTargets'),
+      tone: targetPrice ? 'primary' : 'secondary',
+      caption:
+        targetPrice && targetPrice.currency !== exchange.currency
+          ? t('wishlists.target.typedAs', { amount: formatMoney(targetPrice.cents, targetPrice.currency) })
+          : undefined,
+    },
+  ];
+  if (price && gapCents !== null) {
+    const value = formatMoney(Math.abs(gapCents), exchange.currency);
+    const percent = ((gapCents / price.cents) * 100).toFixed(1);
+    stats.push(
+      isReached
+        ? { label: t('wishlists.target.gapBelow'), value, tone: 'gain', caption: t('wishlists.target.reached') }
+        : { label: t('wishlists.target.gapAbove'), value, caption: t('wishlists.target.drop', { percent }) },
+    );
+  }
+
+  return (
+    <Card variant="outlined">
+      <StatRow stats={stats} />
+      {targetPrice && gapCents === null && (
+        <Typography variant="footnote" tone="secondary">
+          {t('wishlists.target.awaitingMarket')}
+        </Typography>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,82 @@
+import Bell from 'lucide-react-native/icons/bell';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import FolderInput from 'lucide-react-native/icons/folder-input';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@/components/ui/Badge';
+import type { SegmentPosition } from '@/components/ui/CardSegment';
+import { ItemRow } from '@/components/ui/ItemRow';
+import type { SwipeAction } from '@/components/ui/SwipeActions';
+import { getDisplayNumber } from '@/domain/catalog';
+import type { Wish } from '@/domain/wishlist';
+import { valueWish } from '@/domain/wishValues';
+import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
+import { getItemName, joinFacts } from '@/features/catalog/itemLabels';
+import { AnalystLine } from '@/features/investor/components/AnalystLine';
+import { useExchange } from '@/features/sync/hooks/useExchange';
+import { formatMoney } from '@/i18n/format';
+
+import { formatTarget } from '../wishLabels';
+import type { WishAction } from './WishSheet';
+
+type Props = SegmentPosition & {
+  wish: Wish;
+  onPress: () => void;
+  onAction: (action: WishAction) => void;
+};
+
+export function WishRow({ wish, onAction, ...rowProps }: Props): ReactElement {
+  const { t } = useTranslation();
+  const exchange = useExchange();
+  const { wishItem, catalogItem } = wish;
+  const { priceType, targetPrice } = wishItem;
+  const set = catalogItem?.kind === 'set' ? catalogItem : null;
+  const { price, gapCents, isReached } = valueWish(wish, exchange);
+
+  function getStatusText(): string | undefined {
+    if (!price) return t('terms.noPrice');
+    if (price.isEstimated) return t('terms.estimated');
+    if (isReached) return t('wishlists.target.reached');
+    if (gapCents === null) return undefined;
+    return t('wishlists.target.remaining', { amount: formatMoney(gapCents, exchange.currency) });
+  }
+
+  const swipeActions: SwipeAction[] = [
+    { label: t('wishlists.item.boughtShort'), icon: ShoppingBag, tone: 'gain', onPress: () => onAction('buy') },
+    { label: t('wishlists.item.move'), icon: FolderInput, tone: 'accent', onPress: () => onAction('move') },
+    { label: t('wishlists.item.remove'), icon: Trash, tone: 'loss', onPress: () => onAction('remove') },
+  ];
+
+  return (
+    <ItemRow
+      {...rowProps}
+      thumbnail={<CatalogPicture item={catalogItem ?? wishItem} />}
+      title={getItemName(catalogItem ?? wishItem)}
+      subtitle={joinFacts([
+        catalogItem ? getDisplayNumber(catalogItem) : t('forms.notInCatalog'),
+        t(`terms.priceType.${priceType}`),
+        set?.status === 'retiring' && t('terms.status.retiring'),
+      ])}
+      extra={
+        <>
+          {targetPrice && (
+            <Badge
+              label={formatTarget(targetPrice, exchange)}
+              icon={isReached ? BellRing : Bell}
+              tone={isReached ? 'gain' : 'accent'}
+              size="small"
+            />
+          )}
+          {set && <AnalystLine set={set} priceType={priceType} />}
+        </>
+      }
+      value={price ? formatMoney(price.cents, exchange.currency) : undefined}
+      change={getStatusText()}
+      changeTone={isReached ? 'gain' : 'secondary'}
+      swipeActions={swipeActions}
+    />
+  );
+}

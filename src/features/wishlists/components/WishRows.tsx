@@ -1,0 +1,93 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { type ReactElement, useMemo, useState } from 'react';
+
+import { getSegmentPosition } from '@/components/ui/CardSegment';
+import { useScrollContentStyle } from '@/components/ui/useScrollContentStyle';
+import type { Wish, WishlistContents } from '@/domain/wishlist';
+import { sortWishes } from '@/domain/wishValues';
+import { getItemName } from '@/features/catalog/itemLabels';
+import { getAddItemHref, getEditWishHref, getItemPath } from '@/features/navigation/routes';
+import { useExchange } from '@/features/sync/hooks/useExchange';
+import { useManualRefresh } from '@/features/sync/hooks/useManualRefresh';
+
+import { MoveWishSheet } from './MoveWishSheet';
+import { WishRow } from './WishRow';
+import { type WishAction, WishSheet } from './WishSheet';
+import { useWishRemoval } from '../hooks/useWishRemoval';
+
+const CONDITION_BY_PRICE_TYPE = { new: 'sealed', used: 'opened' } as const;
+
+type Props = {
+  wishes: Wish[];
+  /** Every list, as the destinations of a move. */
+  wishlists: WishlistContents[];
+  header: ReactElement;
+  placeholder: ReactElement;
+};
+
+/** The items of one list, and the sheets that act on an item. */
+export function WishRows({ wishes, wishlists, header, placeholder }: Props): ReactElement {
+  const contentStyle = useScrollContentStyle();
+  const exchange = useExchange();
+  const { isRefreshing, onRefresh } = useManualRefresh();
+  const removeWishes = useWishRemoval();
+  const [sheet, setSheet] = useState<{ name: 'details' | 'move'; id: string } | null>(null);
+  const rows = useMemo(() => sortWishes(wishes, exchange), [wishes, exchange]);
+  const sheetWish = wishes.find(({ wishItem }) => wishItem.id === sheet?.id);
+  const closeSheet = (): void => setSheet(null);
+
+  function runAction({ wishItem, catalogItem }: Wish, action: WishAction): void {
+    const { id, priceType } = wishItem;
+    closeSheet();
+    switch (action) {
+      case 'open':
+        return router.push(getItemPath(wishItem));
+      case 'edit':
+        return router.push(getEditWishHref(id));
+      case 'buy':
+        return router.push(
+          getAddItemHref(wishItem, { wishItemId: id, condition: CONDITION_BY_PRICE_TYPE[priceType] }),
+        );
+      case 'move':
+        return setSheet({ name: 'move', id });
+      case 'remove':
+        return removeWishes({ name: getItemName(catalogItem ?? wishItem), wishItems: [wishItem] });
+    }
+  }
+
+  return (
+    <>
+      <FlashList
+        data={rows}
+        keyExtractor={({ wishItem }) => wishItem.id}
+        renderItem={({ item: wish, index }) => (
+          <WishRow
+            wish={wish}
+            {...getSegmentPosition(index, rows.length)}
+            onPress={() => setSheet({ name: 'details', id: wish.wishItem.id })}
+            onAction={(action) => runAction(wish, action)}
+          />
+        )}
+        ListHeaderComponent={header}
+        ListEmptyComponent={placeholder}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={contentStyle}
+        // A tap in a sheet that the header opens passes through this list's responder first.
+        keyboardShouldPersistTaps="handled"
+        refreshing={isRefreshing}
+        onRefresh={onRefresh}
+      />
+      {sheetWish && sheet?.name === 'details' && (
+        <WishSheet
+          wish={sheetWish}
+          onAction={(action) => runAction(sheetWish, action)}
+          onClose={closeSheet}
+        />
+      )}
+      {sheetWish && sheet?.name === 'move' && (
+        <MoveWishSheet wish={sheetWish} wishlists={wishlists} onClose={closeSheet} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import { deleteWishItems, listWishItems, saveWishItems } from '@/db/repositories/wishlists';
+import { getItemKey, type ItemRef } from '@/domain/catalog';
+import type { WishItem, Wishlist } from '@/domain/wishlist';
+import { isSameTarget, type WishTarget } from '@/domain/wishTargets';
+import { requestNotificationPermission } from '@/features/notifications/services/permission';
+import { commitChanges } from '@/runtime/commitChanges';
+import type { Runtime } from '@/runtime/runtime';
+
+import { appendWishlist } from './editWishlists';
+
+/** An existing list, or the name of one to create in the same transaction. */
+export type WishDestination = Wishlist | Pick<Wishlist, 'name'>;
+
+export interface WishDetails extends WishTarget {
+  destination: WishDestination;
+}
+
+/** A wish item without the fields that `saveWishItem` determines. */
+type WishDraft = Omit<WishItem, 'wishlistId' | 'alerted'>;
+
+export class DuplicateWishError extends Error {
+  readonly listName: string;
+
+  constructor(listName: string, itemKey: string) {
+    super(`Wishlist "${listName}" already holds ${itemKey}.`);
+    this.listName = listName;
+  }
+}
+
+/**
+ * Inserts, updates or moves `wishItem`. A changed target re-arms its alert. Rejects with
+ * `DuplicateWishError` if `destination` already holds the same item.
+ */
+export function saveWishItem(
+  runtime: Runtime,
+  wishItem: WishDraft,
+  destination: WishDestination,
+): Promise<void> {
+  const itemKey = getItemKey(wishItem);
+  return commitChanges(runtime, ['wishlists'], async (sql) => {
+    const { id: wishlistId, name } =
+      'id' in destination ? destination : await appendWishlist(runtime, sql, destination.name);
+    const storedItems = await listWishItems(sql);
+    const hasDuplicate = storedItems.some(
+      (item) => item.id !== wishItem.id && item.wishlistId === wishlistId && getItemKey(item) === itemKey,
+    );
+    if (hasDuplicate) throw new DuplicateWishError(name, itemKey);
+    const alerted = storedItems.some(
+ (item) => item.id === wishItem.id && item.alerted && isSameTarget(item, wishItem));
+    await saveWishItems(sql, [{ ...wishItem, wishlistId, alerted }]);
+  });
+}
+
+/** Saves a form's result. A target also asks for the notification permission. */
+export async function saveWishDetails(
+  runtime: Runtime,
+  wishItem: Omit<WishDraft, keyof WishTarget>,
+  { destination, ...target }: WishDetails,
+): Promise<void> {
+  await saveWishItem(runtime, { ...wishItem, ...target }, destination);
+  // Not awaited: the save is complete whatever the user answers.
+  if (target.targetPrice) requestNotificationPermission(runtime).catch(console.warn);
+}
+
+export function addWishItem(
+  runtime: Runtime,
+  { kind, refId }: ItemRef,
+  details: WishDetails,
+): Promise<void> {
+  const id = runtime.services.createId();
+  const createdAt = new Date().toISOString();
+  return saveWishDetails(runtime, { id, kind, refId, createdAt }, details);
+}
+
+export function removeWishItems(runtime: Runtime, wishItems: WishItem[]): Promise<void> {
+  const ids = wishItems.map((wishItem) => wishItem.id);
+  return commitChanges(runtime, ['wishlists'], (sql) => deleteWishItems(sql, ids));
+}
+
+/** Reverts `removeWishItems`. */
+export function restoreWishItems(runtime: Runtime, wishItems: WishItem[]): Promise<void> {
+  return commitChanges(runtime, ['wishlists'], (sql) => saveWishItems(sql, wishItems));
+}

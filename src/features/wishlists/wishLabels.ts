@@ -1,0 +1,47 @@
+import type { CalendarDate } from '@/domain/dates';
+import { convertMoney, type Exchange } from '@/domain/exchange';
+import type { Money } from '@/domain/money';
+import { isLivePrice } from '@/domain/prices';
+import type { WishAlert } from '@/domain/wishTargets';
+import { valueWish } from '@/domain/wishValues';
+import { joinFacts } from '@/features/catalog/itemLabels';
+import { getItemPath } from '@/features/navigation/routes';
+import { i18n } from '@/i18n';
+import { formatDate, formatMoney } from '@/i18n/format';
+import type { LocalNotification } from '@/services/types';
+
+/** `money` in the exchange's currency at the latest rate, or unchanged if that rate is missing. */
+export function formatConverted(money: Money, exchange: Exchange): string {
+  const cents = convertMoney(money, exchange);
+  return cents === null
+    ? formatMoney(money.cents, money.currency)
+    : formatMoney(cents, exchange.currency);
+}
+
+export function formatTarget(target: Money | null, exchange: Exchange): string {
+  if (!target) return i18n.t('wishlists.target.none');
+  return i18n.t('wishlists.target.amount', { amount: formatConverted(target, exchange) });
+}
+
+/** The text and route of an alert, for its notification and for its banner on Today. */
+export function describeAlert(
+  alert: WishAlert,
+  exchange: Exchange,
+  today: CalendarDate,
+): LocalNotification {
+  const { catalogItem, wishItem, price, target } = alert;
+  const displayPrice = valueWish(alert, exchange).price;
+  const priceAge = isLivePrice(price, today) ? 'livePrice' : 'lastPrice';
+  const priceText = i18n.t(`wishlists.alert.${priceAge}.${wishItem.priceType}`, {
+    price: displayPrice
+      ? formatMoney(displayPrice.cents, exchange.currency)
+      : formatMoney(price.cents, target.currency),
+    date: price.date && formatDate(price.date),
+  });
+  const targetText = i18n.t('wishlists.alert.target', { amount: formatConverted(target, exchange) });
+  return {
+    title: i18n.t('wishlists.alert.title', { name: catalogItem.name }),
+    body: joinFacts([priceText, targetText]),
+    url: getItemPath(catalogItem),
+  };
+}
