@@ -1,1 +1,42 @@
-export const minifigs = {} as const;
+export const minifigs = {
+  search: 'Search by name, number or set',
+  searchShort: 'Name, number or set',
+  figureCount_one: '{{count, number}} figure',
+  figureCount_other: '{{count, number}} figures',
+  inSet: 'In {{setNumber}}',
+  inSets: 'In {{count, number}} sets',
+  unitPrice: '{{amount}} each',
+  mixedPrices: 'New and used',
+  totals: {
+    inSets: 'In your sets',
+    standalone: 'Standalone',
+    note: 'Only standalone figures add to your collection’s value.',
+  },
+  sort: { current: 'Sort by {{key}}', value: 'Value', quantity: 'Quantity', name: 'Name' },
+  filter: {
+    title: 'Source',
+    any: 'Any source',
+    exclusive: 'Exclusives',
+    standalone: 'Standalone',
+    standaloneDescription: 'Every figure that you added by itself',
+  },
+  empty: {
+    title: 'No minifigures yet',
+    message: 'The figures in your sets show up here by themselves. You can add loose ones too.',
+    search: 'Find a minifigure',
+    scan: 'Scan a blind bag',
+  },
+  noResults: 'Try other words, or another filter.',
+  detail: {
+    owned: 'You own',
+    ownedInSets: '{{count, number}} in your sets',
+    exclusiveNote: 'Found in one set only',
+    sets_one: 'Appears in 1 set',
+    sets_other: 'Appears in {{count, number}} sets',
+    noSets: 'No set in the catalog holds this figure.',
+    bundle: 'Bundle',
+    withdrawn: 'This figure has left the catalog, so its prices are no longer updated.',
+    unknownTitle: 'Minifigure not found',
+    unknownMessage: 'The catalog on this phone has no minifigure {{figId}}.',
+  },
+} as const;

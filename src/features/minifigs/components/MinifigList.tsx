@@ -1,6 +1,48 @@
+import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 
-// SLOT
-export function MinifigList(): ReactElement | null {
-  return null;
+import { getSegmentPosition } from '@/components/ui/CardSegment';
+import { ListHeader } from '@/components/ui/ListHeader';
+import { useScrollContentStyle } from '@/components/ui/useScrollContentStyle';
+import { SyncStatus } from '@/features/sync/components/SyncStatus';
+import { useManualRefresh } from '@/features/sync/hooks/useManualRefresh';
+
+import { MinifigListControls } from './MinifigListControls';
+import { MinifigListPlaceholder } from './MinifigListPlaceholder';
+import { MinifigRow } from './MinifigRow';
+import { MinifigTotalsCard } from './MinifigTotalsCard';
+import { useMinifigList } from '../hooks/useMinifigList';
+
+export function MinifigList(): ReactElement {
+  const contentStyle = useScrollContentStyle();
+  const { isRefreshing, onRefresh } = useManualRefresh();
+  const list = useMinifigList();
+  const { rows, minifigsQuery } = list;
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={({ figId }) => figId}
+      renderItem={({ item, index }) => (
+        <MinifigRow figure={item} {...getSegmentPosition(index, rows.length)} />
+      )}
+      ListHeaderComponent={
+        <ListHeader>
+          <SyncStatus />
+          {!!minifigsQuery.data?.length && (
+            <>
+              <MinifigTotalsCard figures={rows} />
+              <MinifigListControls list={list} />
+            </>
+          )}
+        </ListHeader>
+      }
+      ListEmptyComponent={<MinifigListPlaceholder list={list} />}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={contentStyle}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      refreshing={isRefreshing}
+      onRefresh={onRefresh}
+    />
+  );
 }

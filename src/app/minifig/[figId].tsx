@@ -1,0 +1,1 @@
+export { MinifigDetailScreen as default } from '@/features/minifigs/components/MinifigDetailScreen';

@@ -1,0 +1,88 @@
+import { router } from 'expo-router';
+import Star from 'lucide-react-native/icons/star';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Screen } from '@/components/ui/Screen';
+import { StackHeader } from '@/components/ui/StackHeader';
+import { Typography } from '@/components/ui/Typography';
+import { getDisplayNumber } from '@/domain/catalog';
+import { isStandalone, type MinifigCopies } from '@/domain/ownedMinifigs';
+import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
+import { MarketPriceStats } from '@/features/catalog/components/MarketPriceStats';
+import { SimulatedPricesNote } from '@/features/catalog/components/SimulatedPricesNote';
+import { getItemCaption, joinFacts } from '@/features/catalog/itemLabels';
+import { OwnedCopies } from '@/features/collection/components/OwnedCopies';
+import { SourcePricePanel } from '@/features/investor/components/SourcePricePanel';
+import { getAddItemHref } from '@/features/navigation/routes';
+import { SyncStatus } from '@/features/sync/components/SyncStatus';
+import { useManualRefresh } from '@/features/sync/hooks/useManualRefresh';
+import { WishButton } from '@/features/wishlists/components/WishButton';
+import { formatCount } from '@/i18n/format';
+import { createStyles, useTheme } from '@/theme';
+
+import { MinifigSets } from './MinifigSets';
+import type { MinifigDetailData } from '../hooks/useMinifigDetail';
+
+const PICTURE_HEIGHT = 200;
+
+function sumQuantities(copies: MinifigCopies[]): number {
+  return copies.reduce((sum, { quantity }) => sum + quantity, 0);
+}
+
+export function MinifigDetail({ minifig, sets, copies }: MinifigDetailData): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { radii } = useTheme();
+  const { isRefreshing, onRefresh } = useManualRefresh();
+  const inSetsCount = sumQuantities(copies.filter((entry) => !isStandalone(entry)));
+  const ownedStat = {
+    label: t('minifigs.detail.owned'),
+    value: formatCount(sumQuantities(copies)),
+    caption: inSetsCount > 0 ? t('minifigs.detail.ownedInSets', { count: inSetsCount }) : undefined,
+  };
+
+  return (
+    <Screen
+      refreshing={isRefreshing}
+      onRefresh={onRefresh}
+      header={<StackHeader title={getDisplayNumber(minifig)} actions={<WishButton item={minifig} />} />}
+      footer={
+        <Button label={t('catalog.detail.addToCollection')} onPress={() => router.push(getAddItemHref(minifig))} />
+      }
+    >
+      <CatalogPicture item={minifig} size={PICTURE_HEIGHT} radius={radii.valueCard} isFullWidth />
+      <View style={styles.summary}>
+        <Typography variant="title" accessibilityRole="header">
+          {minifig.name}
+        </Typography>
+        <View style={styles.captionRow}>
+          {minifig.exclusive && <Badge label={t('catalog.detail.exclusive')} tone="watch" icon={Star} />}
+          <Typography variant="caption" tone="secondary" style={styles.caption}>
+            {joinFacts([getItemCaption(minifig), minifig.exclusive && t('minifigs.detail.exclusiveNote')])}
+          </Typography>
+        </View>
+      </View>
+      <SyncStatus />
+      {minifig.isWithdrawn && <Banner variant="warning" message={t('minifigs.detail.withdrawn')} />}
+      <Card>
+        <MarketPriceStats item={minifig} trailingStats={[ownedStat]} />
+      </Card>
+      <OwnedCopies item={minifig} />
+      <MinifigSets sets={sets} copies={copies} />
+      <SourcePricePanel item={minifig} />
+      <SimulatedPricesNote />
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  summary: { gap: spacing.xs, paddingVertical: 2 },
+  captionRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  caption: { flex: 1 },
+}));

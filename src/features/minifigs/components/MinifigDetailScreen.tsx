@@ -1,0 +1,46 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Search from 'lucide-react-native/icons/search';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BrickIllustration } from '@/components/artwork/BrickIllustration';
+import { CardSkeleton } from '@/components/ui/CardSkeleton';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { Screen } from '@/components/ui/Screen';
+import { StackHeader } from '@/components/ui/StackHeader';
+import { OwnedCopies } from '@/features/collection/components/OwnedCopies';
+import { SyncStatus } from '@/features/sync/components/SyncStatus';
+
+import { MinifigDetail } from './MinifigDetail';
+import { useMinifigDetail } from '../hooks/useMinifigDetail';
+
+export function MinifigDetailScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { figId } = useLocalSearchParams<{ figId: string }>();
+  const { data: detail, status, refetch } = useMinifigDetail(figId);
+  if (detail) return <MinifigDetail {...detail} />;
+
+  return (
+    <Screen header={<StackHeader title={figId} />}>
+      <SyncStatus />
+      {status === 'pending' && <CardSkeleton height={260} />}
+      {status === 'error' && <ErrorState onRetry={refetch} />}
+      {status === 'success' && (
+        <>
+          <EmptyState
+            artwork={<BrickIllustration scene="scattered" />}
+            title={t('minifigs.detail.unknownTitle')}
+            message={t('minifigs.detail.unknownMessage', { figId })}
+            action={{
+              label: t('catalog.detail.searchCatalog'),
+              icon: Search,
+              onPress: () => router.replace('/search?kind=minifig'),
+            }}
+          />
+          <OwnedCopies item={{ kind: 'minifig', refId: figId }} />
+        </>
+      )}
+    </Screen>
+  );
+}

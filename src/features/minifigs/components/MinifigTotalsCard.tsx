@@ -1,0 +1,51 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
+import { type Stat, StatRow } from '@/components/ui/StatRow';
+import { Typography } from '@/components/ui/Typography';
+import { isStandalone, type MinifigTotals, type OwnedMinifig, sumMinifigs } from '@/domain/ownedMinifigs';
+import { joinFacts } from '@/features/catalog/itemLabels';
+import { useExchange } from '@/features/sync/hooks/useExchange';
+import { formatMoney } from '@/i18n/format';
+
+export const MinifigTotalsCard = memo(function MinifigTotalsCard({
+  figures,
+}: {
+  figures: OwnedMinifig[];
+}): ReactElement {
+  const { t } = useTranslation();
+  const exchange = useExchange();
+
+  function buildStat(label: string, totals: MinifigTotals): Stat {
+    const { valueCents, copyCount, estimatedCount, unpricedCount } = totals;
+    return {
+      label,
+      value: valueCents === null ? null : formatMoney(valueCents, exchange.currency),
+      caption: joinFacts([
+        t('minifigs.figureCount', { count: copyCount }),
+        estimatedCount > 0 && t('collection.totals.estimated', { count: estimatedCount }),
+        unpricedCount > 0 && t('collection.totals.unpriced', { count: unpricedCount }),
+      ]),
+    };
+  }
+
+  const inSetsTotals = sumMinifigs(figures, exchange, (copies) => !isStandalone(copies));
+  const standaloneTotals = sumMinifigs(figures, exchange, isStandalone);
+  return (
+    <Card>
+      <StatRow
+        size="large"
+        stats={[
+          buildStat(t('minifigs.totals.inSets'), inSetsTotals),
+          buildStat(t('minifigs.totals.standalone'), standaloneTotals),
+        ]}
+      />
+      <Divider />
+      <Typography variant="footnote" tone="secondary">
+        {t('minifigs.totals.note')}
+      </Typography>
+    </Card>
+  );
+});
