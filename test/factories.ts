@@ -145,3 +145,7 @@ export function buildWishItem(overrides: Partial<WishItem> = {}): WishItem {
     ...overrides,
   };
 }
+
+export function buildWish(listing: Partial<SetListing>, wishItem: Partial<WishItem> = {}) {
+  return { catalogItem: buildCatalogSet(listing), wishItem: buildWishItem(wishItem) };
+}

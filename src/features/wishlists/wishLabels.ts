@@ -36,7 +36,7 @@ export function describeAlert(
     price: displayPrice
       ? formatMoney(displayPrice.cents, exchange.currency)
       : formatMoney(price.cents, target.currency),
-    date: price.date && formatDate(price.date),
+    date: formatDate(price.date ?? today),
   });
   const targetText = i18n.t('wishlists.alert.target', { amount: formatConverted(target, exchange) });
   return {

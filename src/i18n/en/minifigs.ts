@@ -24,7 +24,7 @@ export const minifigs = {
     title: 'No minifigures yet',
     message: 'The figures in your sets show up here by themselves. You can add loose ones too.',
     search: 'Find a minifigure',
-    scan: 'Scan a blind bag',
+    scan: 'Scan a set or blind bag',
   },
   noResults: 'Try other words, or another filter.',
   detail: {

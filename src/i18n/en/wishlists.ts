@@ -59,6 +59,7 @@ export const wishlists = {
     boughtShort: 'Bought',
     move: 'Move',
     moveTitle: 'Move to',
+    createAndMove: 'Create and move',
     moved: 'Moved to “{{list}}”',
     duplicate: '{{name}} is already on “{{list}}”.',
     remove: 'Remove',

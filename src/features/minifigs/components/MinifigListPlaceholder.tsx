@@ -37,7 +37,7 @@ export function MinifigListPlaceholder({ list }: { list: MinifigListState }): Re
         icon: Search,
         onPress: () => router.push('/search?kind=minifig'),
       }}
-      secondaryAction={{ label: t('minifigs.empty.scan'), onPress: () => router.push('/scan?mode=bag') }}
+      secondaryAction={{ label: t('minifigs.empty.scan'), onPress: () => router.push('/scan') }}
     />
   );
 }

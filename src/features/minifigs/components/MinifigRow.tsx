@@ -25,7 +25,7 @@ function formatSources(copies: MinifigCopies[]): string {
   const setNumbers = [...new Set(copies.flatMap(({ setNumber }) => setNumber ?? []))];
   const standaloneSources = new Set(copies.filter(isStandalone).map(({ source }) => source));
   return joinFacts([
-    setNumbers.length === 1 && i18n.t('minifigs.inSet', { setNumber: setNumbers[0] }),
+    setNumbers.length === 1 && i18n.t('minifigs.inSet', { setNumber: setNumbers.join() }),
     setNumbers.length > 1 && i18n.t('minifigs.inSets', { count: setNumbers.length }),
     ...[...standaloneSources].map((source) => i18n.t(`terms.source.${source}`)),
   ]);

@@ -9,6 +9,7 @@ import { ITEM_KINDS } from '@/domain/catalog';
 import { containsItem, listMemberships } from '@/domain/wishlist';
 import { useCatalogItem } from '@/features/catalog/hooks/useCatalogItem';
 import { FormFallback } from '@/features/collection/components/FormFallback';
+import { getEditWishHref } from '@/features/navigation/routes';
 
 import { WishForm } from './WishForm';
 import { useWishlistSnapshot } from '../hooks/useWishlistContents';

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,7 +17,7 @@ export function EditWishScreen(): ReactElement {
   const { data: wishlists } = query;
   if (!wishlists) return <FormFallback title={title} query={query} />;
   const wish = wishlists.flatMap(({ wishes }) => wishes).find(({ wishItem }) => wishItem.id === id);
-  if (!wish) return <FormFallback title={title} query={{ ...query, data: null }} />;
+  if (!wish) return <Redirect href="/wishlists" />;
 
   const { wishItem, catalogItem } = wish;
   return (

@@ -1,0 +1,77 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createTestApp } from '@test/createTestApp';
+import { buildMinifigListing, buildOwnedItem, buildSetListing } from '@test/factories';
+import { flushPendingWork, pressButton, renderApp } from '@test/renderApp';
+
+const FIG_ID = 'fig-014655';
+
+/** A $250 set holds two figures at $8 new. A third came from a trade, at $6 used. */
+async function renderWithFigures(url: string) {
+  const contents = { minifigIds: [FIG_ID], minifigQuantities: [2] };
+  const app = await createTestApp({
+    sets: [
+      buildSetListing(contents),
+      buildSetListing({ ...contents, setNumber: '10246', name: 'Detective’s Office', year: 2020 }),
+    ],
+    minifigs: [buildMinifigListing()],
+    ownedItems: [
+      buildOwnedItem(),
+      buildOwnedItem({ kind: 'minifig', refId: FIG_ID, condition: 'opened', source: 'trade' }),
+    ],
+  });
+  await renderApp(app, url);
+}
+
+async function renderMinifigList() {
+  await renderWithFigures('/collection');
+  fireEvent.press(screen.getByRole('tab', { name: 'Minifigures · 3' }));
+  await flushPendingWork();
+}
+
+test("only the standalone figure adds to the collection's value", async () => {
+  await renderWithFigures('/');
+
+  expect(screen.getByLabelText('Collection value $256.00')).toBeOnTheScreen();
+});
+
+describe('the Minifigures list', () => {
+  it("shows a figure's sources, quantity and value in one row", async () => {
+    await renderMinifigList();
+
+    expect(screen.getByRole('button', { name: /Film Noir Detective/ })).toHaveTextContent(
+      /In 10255 · Trade · ×3.*\$22\.00/,
+    );
+  });
+
+  it('offers to clear a filter that matches nothing', async () => {
+    await renderMinifigList();
+    await pressButton('Exclusives');
+
+    await pressButton('Clear search and filter');
+
+    expect(screen.getByText('Film Noir Detective')).toBeOnTheScreen();
+  });
+});
+
+describe("a figure's detail screen", () => {
+  it('lists the sets that hold it, the owned one first', async () => {
+    await renderWithFigures(`/minifig/${FIG_ID}`);
+
+    const [firstRow, secondRow] = screen.getAllByRole('button', { name: /Icons/ });
+    expect(firstRow).toHaveTextContent(/Assembly Square.*Owned/);
+    expect(secondRow).toHaveTextContent(/Detective’s Office/);
+  });
+
+  it('offers to sell only the standalone copy', async () => {
+    await renderWithFigures(`/minifig/${FIG_ID}`);
+
+    expect(screen.getAllByRole('button', { name: 'Mark sold' })).toHaveLength(1);
+  });
+
+  it('explains an unknown id', async () => {
+    await renderWithFigures('/minifig/fig-999999');
+
+    expect(screen.getByText('Minifigure not found')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,143 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { listOwnedItems } from '@/db/repositories/ownedItems';
+import { listWishItems, listWishlistContents, listWishlists } from '@/db/repositories/wishlists';
+import { createTestApp } from '@test/createTestApp';
+import { flushPendingWork, pressButton, renderApp } from '@test/renderApp';
+import { seedWishlists } from '@test/seedWishlists';
+
+/** Assembly Square costs $250 new and $200 used. */
+async function renderWithLists(itemsByListName: Parameters<typeof seedWishlists>[1], url = '/wishlists') {
+  const app = await createTestApp();
+  await seedWishlists(app, itemsByListName);
+  await renderApp(app, url);
+  return app.runtime.database;
+}
+
+describe('adding an item', () => {
+  it('needs no list to exist first', async () => {
+    const database = await renderWithLists({}, '/set/10255');
+
+    await pressButton('Add to wishlist');
+    await pressButton('Save');
+
+    expect(await database.read(listWishlistContents)).toMatchObject([
+      { name: 'My wishlist', wishes: [{ wishItem: { refId: '10255', targetPrice: null } }] },
+    ]);
+  });
+
+  it('takes a discount from the chosen price as the target', async () => {
+    const database = await renderWithLists({ A: [] }, '/wish/add?kind=set&refId=10255');
+
+    fireEvent.press(screen.getByRole('tab', { name: 'Used' }));
+    await pressButton('20% off');
+    await pressButton('Save');
+
+    expect(await database.read(listWishItems)).toMatchObject([
+      { priceType: 'used', targetPrice: { cents: 16_000, currency: 'USD' } },
+    ]);
+  });
+
+  it('adds a search result to the list that was open', async () => {
+    const database = await renderWithLists({ A: [], B: [] });
+    await pressButton('B · 0');
+    await pressButton('Add to wishlist');
+    fireEvent.changeText(screen.getByPlaceholderText('Name, number or theme'), 'assembly');
+    await flushPendingWork();
+
+    await pressButton(/Assembly Square/);
+    await pressButton('Save');
+
+    expect(await database.read(listWishItems)).toMatchObject([{ wishlistId: 'B' }]);
+  });
+
+  it('says which list already holds the item', async () => {
+    await renderWithLists({ A: [{}] }, '/wish/add?kind=set&refId=10255');
+
+    expect(screen.getByText('Already on “A”.')).toBeOnTheScreen();
+  });
+});
+
+describe('a wishlist item', () => {
+  it("shows its distance from today's price", async () => {
+    await renderWithLists({ A: [{}] });
+
+    expect(screen.getByText('$150.00 to go')).toBeOnTheScreen();
+  });
+
+  it('shows an edited target', async () => {
+    await renderWithLists({ A: [{}] });
+    await pressButton(/Assembly Square/);
+    await pressButton('Edit target');
+
+    fireEvent.changeText(screen.getByLabelText('Target price'), '199,50');
+    await pressButton('Save');
+
+    expect(screen.getByText('Target $199.50')).toBeOnTheScreen();
+  });
+
+  it('moves to the collection with "I bought it"', async () => {
+    const database = await renderWithLists({ A: [{ priceType: 'used' }] });
+    await pressButton(/Assembly Square/);
+
+    await pressButton('I bought it');
+    await pressButton('Save');
+
+    expect(await database.read(listOwnedItems)).toMatchObject([{ refId: '10255', condition: 'opened' }]);
+    expect(screen.getByText('This list is empty')).toBeOnTheScreen();
+  });
+
+  it('returns with its target when its removal is undone', async () => {
+    await renderWithLists({ A: [{}] });
+    await pressButton(/Assembly Square/);
+    await pressButton('Remove');
+    expect(screen.getByText('This list is empty')).toBeOnTheScreen();
+
+    await pressButton('Undo');
+
+    expect(screen.getByText('Target $100.00')).toBeOnTheScreen();
+  });
+});
+
+describe('a list', () => {
+  it('opens once it is created', async () => {
+    await renderWithLists({ A: [{}] });
+    await pressButton('New list');
+
+    fireEvent.changeText(screen.getByLabelText('List name'), 'Gifts');
+    await pressButton('Create list');
+
+    expect(screen.getByRole('header', { name: 'Gifts' })).toBeOnTheScreen();
+  });
+
+  it('can be renamed to its own name in another case', async () => {
+    await renderWithLists({ gifts: [] });
+    await pressButton('Options for gifts');
+    await pressButton('Rename list');
+
+    fireEvent.changeText(screen.getByLabelText('List name'), 'GIFTS');
+    await pressButton('Save');
+
+    expect(screen.getByRole('header', { name: 'GIFTS' })).toBeOnTheScreen();
+  });
+
+  it('moves down in the reorder sheet', async () => {
+    const database = await renderWithLists({ A: [], B: [] });
+    await pressButton('Options for A');
+    await pressButton('Reorder lists');
+
+    await pressButton('Move A down');
+
+    expect(await database.read(listWishlists)).toMatchObject([{ name: 'B' }, { name: 'A' }]);
+  });
+
+  it('is deleted after a confirmation', async () => {
+    await renderWithLists({ A: [{}] });
+    await pressButton('Options for A');
+    await pressButton('Delete list');
+
+    await pressButton('Delete');
+
+    expect(screen.getByText('Nothing on your wishlist yet')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,77 @@
+import { syncCatalog } from '@/features/sync/services/syncCatalog';
+import { createTestApp, type TestApp, type TestAppOptions } from '@test/createTestApp';
+import { buildMinifigListing, buildSetListing, type SetListing } from '@test/factories';
+import { seedWishlists } from '@test/seedWishlists';
+
+/** Set 10255 costs $250 and has a target of $100. */
+async function createAppWithTarget(options?: TestAppOptions) {
+  const app = await createTestApp(options);
+  app.services.notifier.permission = 'granted';
+  await seedWishlists(app, { Birthday: [{}] });
+  return app;
+}
+
+function syncListing({ server, runtime }: TestApp, listing: Partial<SetListing>) {
+  server.publish({ sets: [buildSetListing(listing)] });
+  return syncCatalog(runtime);
+}
+
+describe('checkWishAlerts, after a sync', () => {
+  it('notifies with the price, the target and the route of the item', async () => {
+    const app = await createAppWithTarget();
+
+    await syncListing(app, { newPrice: 95 });
+
+    expect(app.services.notifier.shownNotifications).toEqual([
+      { title: 'Assembly Square hit your target', body: 'Now $95.00 · target $100.00', url: '/set/10255' },
+    ]);
+  });
+
+  it('notifies again only after the price has risen above the target', async () => {
+    const app = await createAppWithTarget();
+
+    for (const newPrice of [95, 90, 101, 99]) await syncListing(app, { newPrice });
+
+    expect(app.services.notifier.shownNotifications).toMatchObject([
+      { body: 'Now $95.00 · target $100.00' },
+      { body: 'Now $99.00 · target $100.00' },
+    ]);
+  });
+
+  it('states both amounts in the display currency', async () => {
+    const app = await createAppWithTarget({ settings: { currency: 'GBP' } });
+
+    await syncListing(app, { newPrice: 95 });
+
+    expect(app.services.notifier.shownNotifications).toMatchObject([{ body: 'Now £76.00 · target £80.00' }]);
+  });
+
+  it('dates a price that is over 30 days old', async () => {
+    const app = await createAppWithTarget();
+
+    await syncListing(app, { newPrice: 95, newPriceDate: '2025-02-22' });
+
+    expect(app.services.notifier.shownNotifications).toMatchObject([
+      { body: '$95.00 on 22 Feb 2025 · target $100.00' },
+    ]);
+  });
+
+  it('notifies for the used price of a minifigure', async () => {
+    const app = await createAppWithTarget({ minifigs: [buildMinifigListing()] });
+    await seedWishlists(app, { Figures: [{ kind: 'minifig', refId: 'fig-014655', priceType: 'used' }] });
+
+    await syncCatalog(app.runtime);
+
+    expect(app.services.notifier.shownNotifications).toMatchObject([
+      { body: 'Now $6.00 used · target $100.00', url: '/minifig/fig-014655' },
+    ]);
+  });
+
+  it('completes the sync if the notification fails', async () => {
+    const app = await createAppWithTarget();
+    jest.spyOn(app.services.notifier, 'showNotification').mockRejectedValue(new Error('Refused'));
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+
+    expect(await syncListing(app, { newPrice: 95 })).toBeNull();
+  });
+});
