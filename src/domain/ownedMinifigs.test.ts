@@ -8,11 +8,24 @@ import {
   sumMinifigs,
 } from './ownedMinifigs';
 
-const IN_SEALED_SET: MinifigCopies = { quantity: 2, condition: 'sealed', setNumber: '10255', source: 'set' };
-const TRADED: MinifigCopies = { quantity: 1, condition: 'opened', setNumber: null, source: 'trade' };
+const IN_SEALED_SET: MinifigCopies = {
+  quantity: 2,
+  condition: 'sealed',
+  setNumber: '10255',
+  source: 'set',
+};
+const TRADED: MinifigCopies = {
+  quantity: 1,
+  condition: 'opened',
+  setNumber: null,
+  source: 'trade',
+};
 
 /** Costs $8 new and $6 used unless `listing` overrides that. */
-function buildOwnedMinifig(listing: Partial<MinifigListing> = {}, copies = [IN_SEALED_SET, TRADED]) {
+function buildOwnedMinifig(
+  listing: Partial<MinifigListing> = {},
+  copies = [IN_SEALED_SET, TRADED],
+) {
   const minifig = buildMinifig(listing);
   return { figId: minifig.refId, minifig, searchText: '', copies };
 }
@@ -34,7 +47,10 @@ describe('sumMinifigs', () => {
   it('has an unknown value if no copy has a price', () => {
     const figure = buildOwnedMinifig({ newPrice: null, usedPrice: null });
 
-    expect(sumMinifigs([figure], USD_EXCHANGE)).toMatchObject({ valueCents: null, unpricedCount: 3 });
+    expect(sumMinifigs([figure], USD_EXCHANGE)).toMatchObject({
+      valueCents: null,
+      unpricedCount: 3,
+    });
   });
 });
 

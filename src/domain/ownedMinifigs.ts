@@ -70,7 +70,9 @@ export function sumMinifigs(
 
 /** The price type that values every copy, or null if some are new and some used. */
 export function findSharedPriceType({ copies }: OwnedMinifig): PriceType | null {
-  const [priceType, ...otherTypes] = new Set(copies.map(({ condition }) => getPriceType(condition)));
+  const [priceType, ...otherTypes] = new Set(
+    copies.map(({ condition }) => getPriceType(condition)),
+  );
   return priceType && otherTypes.length === 0 ? priceType : null;
 }
 
@@ -94,7 +96,11 @@ export function searchMinifigs(ownedMinifigs: OwnedMinifig[], terms: string[]): 
 }
 
 /** Ascending order of this value puts the highest amount, or the first name, first. */
-function getSortValue(figure: OwnedMinifig, key: MinifigSortKey, exchange: Exchange): number | string {
+function getSortValue(
+  figure: OwnedMinifig,
+  key: MinifigSortKey,
+  exchange: Exchange,
+): number | string {
   if (key === 'name') return foldText(figure.minifig?.name ?? figure.figId);
   const { valueCents, copyCount } = sumMinifigs([figure], exchange);
   if (key === 'quantity') return -copyCount;

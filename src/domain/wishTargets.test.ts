@@ -9,11 +9,14 @@ describe('evaluateAlerts', () => {
     { newPrice: 99.99, expectedCount: 1 },
     { newPrice: 100, expectedCount: 1 },
     { newPrice: 100.01, expectedCount: 0 },
-  ])('fires $expectedCount alerts at $newPrice for a target of 100', ({ newPrice, expectedCount }) => {
-    const { newAlerts } = evaluateAlerts([buildWish({ newPrice })], fxTable);
+  ])(
+    'fires $expectedCount alerts at $newPrice for a target of 100',
+    ({ newPrice, expectedCount }) => {
+      const { newAlerts } = evaluateAlerts([buildWish({ newPrice })], fxTable);
 
-    expect(newAlerts).toHaveLength(expectedCount);
-  });
+      expect(newAlerts).toHaveLength(expectedCount);
+    },
+  );
 
   it('compares a target on the used price with the used price', () => {
     const wish = buildWish({ newPrice: 150, usedPrice: 90 }, { priceType: 'used' });
@@ -38,7 +41,10 @@ describe('evaluateAlerts', () => {
     ['a retail estimate', buildWish({ newPriceBasis: 'retail', retailPrices: { USD: 95 } })],
     ['a missing price', buildWish({ newPrice: null })],
     ['a missing target', buildWish({ newPrice: 95 }, { targetPrice: null })],
-    ['a missing rate', buildWish({ newPrice: 1 }, { targetPrice: { cents: 900, currency: 'ILS' } })],
+    [
+      'a missing rate',
+      buildWish({ newPrice: 1 }, { targetPrice: { cents: 900, currency: 'ILS' } }),
+    ],
     ['an item that the catalog lacks', { wishItem: buildWishItem(), catalogItem: null }],
   ])('does not fire on %s', (_description, wish) => {
     expect(evaluateAlerts([wish], fxTable)).toEqual({ newAlerts: [], changedItems: [] });

@@ -78,4 +78,3 @@ export function listActiveAlerts(wishes: Wish[], fxTable: FxTable): WishAlert[] 
   const alertedWishes = wishes.filter(({ wishItem }) => wishItem.alerted);
   return listReachedTargets(alertedWishes, fxTable);
 }
-

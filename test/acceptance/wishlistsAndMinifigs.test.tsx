@@ -3,7 +3,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { syncCatalog } from '@/features/sync/services/syncCatalog';
 import { createTestApp } from '@test/createTestApp';
 import { buildMinifigListing, buildOwnedItem, buildSetListing } from '@test/factories';
-import { flushPendingWork, pressButton, renderApp } from '@test/renderApp';
+import { flushPendingWork, renderApp } from '@test/renderApp';
+import { pressButton } from '@test/userActions';
 import { seedWishlists } from '@test/seedWishlists';
 
 test('check 5: a target of 100 at a price of 95 alerts once over two refreshes', async () => {
@@ -59,7 +60,10 @@ test("check 10: a set's 4 figures are listed, and a standalone figure makes 5", 
   );
   const minifigIds = minifigs.slice(0, 4).map(({ figId }) => figId);
   const sets = [buildSetListing({ minifigIds, minifigQuantities: [1, 1, 1, 1] })];
-  await renderApp(await createTestApp({ sets, minifigs, ownedItems: [buildOwnedItem()] }), '/collection');
+  await renderApp(
+    await createTestApp({ sets, minifigs, ownedItems: [buildOwnedItem()] }),
+    '/collection',
+  );
 
   fireEvent.press(screen.getByRole('tab', { name: 'Minifigures · 4' }));
   await flushPendingWork();
@@ -68,7 +72,8 @@ test("check 10: a set's 4 figures are listed, and a standalone figure makes 5", 
   await pressButton('Add a minifigure');
   fireEvent.changeText(screen.getByPlaceholderText('Name, number or series'), 'pirate');
   await flushPendingWork();
-  for (const name of [/Pirate/, 'Add to collection', 'Save', 'Back', 'Back']) await pressButton(name);
+  for (const name of [/Pirate/, 'Add to collection', 'Save', 'Back', 'Back'])
+    await pressButton(name);
 
   expect(screen.getByRole('tab', { name: 'Minifigures · 5' })).toBeOnTheScreen();
   expect(screen.getByText('Pirate')).toBeOnTheScreen();

@@ -28,7 +28,10 @@ describe('countOwnedMinifigs', () => {
   });
 
   it('leaves out sold sets and sold figures', async () => {
-    const { runtime } = await createAppOwning([{ sale: SALE }, { ...STANDALONE_FIGURE, sale: SALE }]);
+    const { runtime } = await createAppOwning([
+      { sale: SALE },
+      { ...STANDALONE_FIGURE, sale: SALE },
+    ]);
 
     expect(await runtime.database.read(countOwnedMinifigs)).toBe(0);
   });

@@ -1,6 +1,12 @@
 import { type CatalogItem, getItemKey, ITEM_KINDS } from '@/domain/catalog';
 import type { Cents, Currency } from '@/domain/money';
-import { getWishlistNameKey, type Wish, type WishItem, type Wishlist, type WishlistContents } from '@/domain/wishlist';
+import {
+  getWishlistNameKey,
+  type Wish,
+  type WishItem,
+  type Wishlist,
+  type WishlistContents,
+} from '@/domain/wishlist';
 
 import { upsertRows } from '../bulkInsert';
 import type { SqlConnection } from '../database';
@@ -61,7 +67,10 @@ export async function listWishes(sql: SqlConnection): Promise<Wish[]> {
   }
   return wishItems
     .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt))
-    .map((wishItem) => ({ wishItem, catalogItem: catalogItemsByKey.get(getItemKey(wishItem)) ?? null }));
+    .map((wishItem) => ({
+      wishItem,
+      catalogItem: catalogItemsByKey.get(getItemKey(wishItem)) ?? null,
+    }));
 }
 
 export async function listWishlistContents(sql: SqlConnection): Promise<WishlistContents[]> {

@@ -4,10 +4,14 @@ import { openSettings } from 'expo-linking';
 import type { PermissionState } from '@/services/types';
 import { createTestApp } from '@test/createTestApp';
 import { buildSetListing } from '@test/factories';
-import { flushPendingWork, pressButton, renderApp } from '@test/renderApp';
+import { flushPendingWork, renderApp } from '@test/renderApp';
+import { pressButton } from '@test/userActions';
 import { seedWishlists } from '@test/seedWishlists';
 
-jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openSettings: jest.fn() }));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  openSettings: jest.fn(),
+}));
 
 describe('a notification tap', () => {
   it('opens the item from a cold start', async () => {

@@ -38,7 +38,9 @@ export function describeAlert(
       : formatMoney(price.cents, target.currency),
     date: formatDate(price.date ?? today),
   });
-  const targetText = i18n.t('wishlists.alert.target', { amount: formatConverted(target, exchange) });
+  const targetText = i18n.t('wishlists.alert.target', {
+    amount: formatConverted(target, exchange),
+  });
   return {
     title: i18n.t('wishlists.alert.title', { name: catalogItem.name }),
     body: joinFacts([priceText, targetText]),

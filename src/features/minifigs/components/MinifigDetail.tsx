@@ -51,9 +51,14 @@ export function MinifigDetail({ minifig, sets, copies }: MinifigDetailData): Rea
     <Screen
       refreshing={isRefreshing}
       onRefresh={onRefresh}
-      header={<StackHeader title={getDisplayNumber(minifig)} actions={<WishButton item={minifig} />} />}
+      header={
+        <StackHeader title={getDisplayNumber(minifig)} actions={<WishButton item={minifig} />} />
+      }
       footer={
-        <Button label={t('catalog.detail.addToCollection')} onPress={() => router.push(getAddItemHref(minifig))} />
+        <Button
+          label={t('catalog.detail.addToCollection')}
+          onPress={() => router.push(getAddItemHref(minifig))}
+        />
       }
     >
       <CatalogPicture item={minifig} size={PICTURE_HEIGHT} radius={radii.valueCard} isFullWidth />
@@ -62,9 +67,14 @@ export function MinifigDetail({ minifig, sets, copies }: MinifigDetailData): Rea
           {minifig.name}
         </Typography>
         <View style={styles.captionRow}>
-          {minifig.exclusive && <Badge label={t('catalog.detail.exclusive')} tone="watch" icon={Star} />}
+          {minifig.exclusive && (
+            <Badge label={t('catalog.detail.exclusive')} tone="watch" icon={Star} />
+          )}
           <Typography variant="caption" tone="secondary" style={styles.caption}>
-            {joinFacts([getItemCaption(minifig), minifig.exclusive && t('minifigs.detail.exclusiveNote')])}
+            {joinFacts([
+              getItemCaption(minifig),
+              minifig.exclusive && t('minifigs.detail.exclusiveNote'),
+            ])}
           </Typography>
         </View>
       </View>

@@ -8,7 +8,11 @@ import { ChipRow } from '@/components/ui/ChipRow';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { SearchField } from '@/components/ui/SearchField';
 import { useIsCompact } from '@/components/ui/useIsCompact';
-import { MINIFIG_SORT_KEYS, MINIFIG_SOURCE_FILTERS, type MinifigSourceFilter } from '@/domain/ownedMinifigs';
+import {
+  MINIFIG_SORT_KEYS,
+  MINIFIG_SOURCE_FILTERS,
+  type MinifigSourceFilter,
+} from '@/domain/ownedMinifigs';
 
 import type { MinifigListState } from '../hooks/useMinifigList';
 
@@ -66,7 +70,8 @@ export function MinifigListControls({ list }: { list: MinifigListState }): React
         options={MINIFIG_SOURCE_FILTERS.map((value) => ({
           value,
           label: getSourceLabel(value),
-          description: value === 'standalone' ? t('minifigs.filter.standaloneDescription') : undefined,
+          description:
+            value === 'standalone' ? t('minifigs.filter.standaloneDescription') : undefined,
         }))}
         value={filter.source}
         onSelect={(source) => setFilter({ ...filter, source })}

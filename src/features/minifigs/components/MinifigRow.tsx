@@ -48,7 +48,9 @@ export const MinifigRow = memo(function MinifigRow({
     const priceType = findSharedPriceType(figure);
     if (!priceType) return t('minifigs.mixedPrices');
     if (copyCount === 1) return t(`terms.priceType.${priceType}`);
-    return t('minifigs.unitPrice', { amount: formatMoney(valueCents / copyCount, exchange.currency) });
+    return t('minifigs.unitPrice', {
+      amount: formatMoney(valueCents / copyCount, exchange.currency),
+    });
   }
 
   return (
@@ -61,7 +63,11 @@ export const MinifigRow = memo(function MinifigRow({
         formatSources(copies),
         copyCount > 1 && t('collection.quantity', { count: copyCount }),
       ])}
-      extra={minifig?.exclusive && <Badge label={t('catalog.detail.exclusive')} tone="watch" size="small" />}
+      extra={
+        minifig?.exclusive && (
+          <Badge label={t('catalog.detail.exclusive')} tone="watch" size="small" />
+        )
+      }
       value={valueCents === null ? undefined : formatMoney(valueCents, exchange.currency)}
       change={getPriceCaption()}
       onPress={() => router.push(getItemPath(item))}

@@ -24,7 +24,10 @@ export function MinifigSets({ sets, copies }: Props): ReactElement {
   const ownedSetNumbers = new Set(copies.map(({ setNumber }) => setNumber));
   const isOwned = (set: CatalogSet): boolean => ownedSetNumbers.has(set.refId);
   const rows = [...sets]
-    .sort((first, second) => Number(isOwned(second)) - Number(isOwned(first)) || second.year - first.year)
+    .sort(
+      (first, second) =>
+        Number(isOwned(second)) - Number(isOwned(first)) || second.year - first.year,
+    )
     .slice(0, maxRowCount);
   const expandAction = { label: t('common.seeAll'), onPress: () => setMaxRowCount(Infinity) };
 
@@ -44,7 +47,9 @@ export function MinifigSets({ sets, copies }: Props): ReactElement {
               set.category === 'bundle' ? t('minifigs.detail.bundle') : set.theme,
               String(set.year),
             ])}
-            extra={isOwned(set) && <Badge label={t('catalog.search.owned')} tone="accent" size="small" />}
+            extra={
+              isOwned(set) && <Badge label={t('catalog.search.owned')} tone="accent" size="small" />
+            }
             {...getSegmentPosition(index, rows.length)}
           />
         ))}

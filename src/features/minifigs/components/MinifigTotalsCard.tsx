@@ -5,7 +5,12 @@ import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { type Stat, StatRow } from '@/components/ui/StatRow';
 import { Typography } from '@/components/ui/Typography';
-import { isStandalone, type MinifigTotals, type OwnedMinifig, sumMinifigs } from '@/domain/ownedMinifigs';
+import {
+  isStandalone,
+  type MinifigTotals,
+  type OwnedMinifig,
+  sumMinifigs,
+} from '@/domain/ownedMinifigs';
 import { joinFacts } from '@/features/catalog/itemLabels';
 import { useExchange } from '@/features/sync/hooks/useExchange';
 import { formatMoney } from '@/i18n/format';

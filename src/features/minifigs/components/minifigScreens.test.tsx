@@ -2,7 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestApp } from '@test/createTestApp';
 import { buildMinifigListing, buildOwnedItem, buildSetListing } from '@test/factories';
-import { flushPendingWork, pressButton, renderApp } from '@test/renderApp';
+import { flushPendingWork, renderApp } from '@test/renderApp';
+import { pressButton } from '@test/userActions';
 
 const FIG_ID = 'fig-014655';
 

@@ -47,5 +47,15 @@ export function useMinifigList(): MinifigListState {
     setFilter(NO_FILTER);
   }
 
-  return { minifigsQuery, query, setQuery, filter, setFilter, clearSearchAndFilter, sortKey, setSortKey, rows };
+  return {
+    minifigsQuery,
+    query,
+    setQuery,
+    filter,
+    setFilter,
+    clearSearchAndFilter,
+    sortKey,
+    setSortKey,
+    rows,
+  };
 }

@@ -27,7 +27,11 @@ export function DestinationField({ control, wishlists }: Props): ReactElement {
           <View style={styles.chips}>
             {wishlists.map(({ id, name }) => (
               <View key={id} style={styles.chip}>
-                <Chip label={name} isSelected={id === field.value} onPress={() => field.onChange(id)} />
+                <Chip
+                  label={name}
+                  isSelected={id === field.value}
+                  onPress={() => field.onChange(id)}
+                />
               </View>
             ))}
             <Chip
@@ -53,6 +57,11 @@ export function DestinationField({ control, wishlists }: Props): ReactElement {
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, marginVertical: -spacing.xs },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    marginVertical: -spacing.xs,
+  },
   chip: { maxWidth: '100%' },
 }));

@@ -28,7 +28,11 @@ export function MoveWishSheet({ wish, wishlists, onClose }: Props): ReactElement
     showToast({ message: t('wishlists.item.moved', { list: listName }) });
   }
 
-  const { run: moveToList, error, errorMessage } = useFormCommand(
+  const {
+    run: moveToList,
+    error,
+    errorMessage,
+  } = useFormCommand(
     (runtime, destination: Wishlist) => saveWishItem(runtime, wishItem, destination),
     { isSingleUse: true, onSuccess: (_result, { name }) => confirmMove(name) },
   );
@@ -48,7 +52,10 @@ export function MoveWishSheet({ wish, wishlists, onClose }: Props): ReactElement
 
   const failureMessage =
     error instanceof DuplicateWishError
-      ? t('wishlists.item.duplicate', { name: getItemName(catalogItem ?? wishItem), list: error.listName })
+      ? t('wishlists.item.duplicate', {
+          name: getItemName(catalogItem ?? wishItem),
+          list: error.listName,
+        })
       : errorMessage;
   const otherLists = wishlists.filter(({ id }) => id !== wishItem.wishlistId);
   return (
@@ -71,7 +78,11 @@ export function MoveWishSheet({ wish, wishlists, onClose }: Props): ReactElement
             <Divider />
           </Fragment>
         ))}
-        <ListRow icon={Plus} title={t('wishlists.list.new')} onPress={() => setIsNamingList(true)} />
+        <ListRow
+          icon={Plus}
+          title={t('wishlists.list.new')}
+          onPress={() => setIsNamingList(true)}
+        />
       </View>
     </Sheet>
   );

@@ -33,7 +33,9 @@ export function TargetCard({ wish }: { wish: Wish }): ReactElement {
       tone: targetPrice ? 'primary' : 'secondary',
       caption:
         targetPrice && targetPrice.currency !== exchange.currency
-          ? t('wishlists.target.typedAs', { amount: formatMoney(targetPrice.cents, targetPrice.currency) })
+          ? t('wishlists.target.typedAs', {
+              amount: formatMoney(targetPrice.cents, targetPrice.currency),
+            })
           : undefined,
     },
   ];
@@ -42,8 +44,17 @@ export function TargetCard({ wish }: { wish: Wish }): ReactElement {
     const percent = ((gapCents / price.cents) * 100).toFixed(1);
     stats.push(
       isReached
-        ? { label: t('wishlists.target.gapBelow'), value, tone: 'gain', caption: t('wishlists.target.reached') }
-        : { label: t('wishlists.target.gapAbove'), value, caption: t('wishlists.target.drop', { percent }) },
+        ? {
+            label: t('wishlists.target.gapBelow'),
+            value,
+            tone: 'gain',
+            caption: t('wishlists.target.reached'),
+          }
+        : {
+            label: t('wishlists.target.gapAbove'),
+            value,
+            caption: t('wishlists.target.drop', { percent }),
+          },
     );
   }
 

@@ -37,7 +37,9 @@ export function TargetField({ control, catalogItem }: Props): ReactElement {
     const comparison = compareWithTarget(catalogItem, { priceType, targetPrice }, fxTable);
     if (!comparison) return t('wishlists.target.awaitingMarket');
     if (comparison.isReached) return t('wishlists.form.hint.reached');
-    return t('wishlists.form.hint.remaining', { amount: formatMoney(comparison.gapCents, currency) });
+    return t('wishlists.form.hint.remaining', {
+      amount: formatMoney(comparison.gapCents, currency),
+    });
   }
 
   function listShortcuts(priceCents: number): { label: string; cents: number }[] {

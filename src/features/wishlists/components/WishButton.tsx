@@ -47,7 +47,13 @@ export function WishButton({ item }: { item: CatalogItem }): ReactElement {
   const title = t('wishlists.heart.wished');
   return (
     <>
-      <IconButton icon={Heart} label={title} tone="loss" isFilled onPress={() => setIsSheetOpen(true)} />
+      <IconButton
+        icon={Heart}
+        label={title}
+        tone="loss"
+        isFilled
+        onPress={() => setIsSheetOpen(true)}
+      />
       <Sheet visible={isSheetOpen} title={title} onClose={() => setIsSheetOpen(false)}>
         <View>
           {memberships.map(({ wishlist, wishItem }) => (
@@ -64,7 +70,11 @@ export function WishButton({ item }: { item: CatalogItem }): ReactElement {
               <Divider />
             </Fragment>
           ))}
-          <ListRow icon={ListPlus} title={t('wishlists.heart.addToAnother')} onPress={openAddForm} />
+          <ListRow
+            icon={ListPlus}
+            title={t('wishlists.heart.addToAnother')}
+            onPress={openAddForm}
+          />
           <Divider />
           <ListRow
             icon={HeartOff}

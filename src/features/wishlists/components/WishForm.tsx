@@ -86,7 +86,10 @@ export function WishForm({
           render={({ field }) => (
             <SegmentedControl
               accessibilityLabel={t('wishlists.form.priceType')}
-              options={PRICE_TYPES.map((value) => ({ value, label: t(`terms.priceType.${value}`) }))}
+              options={PRICE_TYPES.map((value) => ({
+                value,
+                label: t(`terms.priceType.${value}`),
+              }))}
               value={field.value}
               onChange={field.onChange}
             />

@@ -45,9 +45,24 @@ export function WishRow({ wish, onAction, ...rowProps }: Props): ReactElement {
   }
 
   const swipeActions: SwipeAction[] = [
-    { label: t('wishlists.item.boughtShort'), icon: ShoppingBag, tone: 'gain', onPress: () => onAction('buy') },
-    { label: t('wishlists.item.move'), icon: FolderInput, tone: 'accent', onPress: () => onAction('move') },
-    { label: t('wishlists.item.remove'), icon: Trash, tone: 'loss', onPress: () => onAction('remove') },
+    {
+      label: t('wishlists.item.boughtShort'),
+      icon: ShoppingBag,
+      tone: 'gain',
+      onPress: () => onAction('buy'),
+    },
+    {
+      label: t('wishlists.item.move'),
+      icon: FolderInput,
+      tone: 'accent',
+      onPress: () => onAction('move'),
+    },
+    {
+      label: t('wishlists.item.remove'),
+      icon: Trash,
+      tone: 'loss',
+      onPress: () => onAction('remove'),
+    },
   ];
 
   return (

@@ -31,15 +31,27 @@ export function WishSheet({ wish, onAction, onClose }: Props): ReactElement {
 
   const actions = (
     <>
-      <Button label={t('wishlists.item.bought')} icon={ShoppingBag} onPress={() => onAction('buy')} />
+      <Button
+        label={t('wishlists.item.bought')}
+        icon={ShoppingBag}
+        onPress={() => onAction('buy')}
+      />
       <ButtonRow>
         <Button
           label={t(wishItem.targetPrice ? 'wishlists.target.edit' : 'wishlists.target.set')}
           variant="secondary"
           onPress={() => onAction('edit')}
         />
-        <Button label={t('wishlists.item.move')} variant="secondary" onPress={() => onAction('move')} />
-        <Button label={t('wishlists.item.remove')} variant="destructive" onPress={() => onAction('remove')} />
+        <Button
+          label={t('wishlists.item.move')}
+          variant="secondary"
+          onPress={() => onAction('move')}
+        />
+        <Button
+          label={t('wishlists.item.remove')}
+          variant="destructive"
+          onPress={() => onAction('remove')}
+        />
       </ButtonRow>
     </>
   );
@@ -57,7 +69,10 @@ export function WishSheet({ wish, onAction, onClose }: Props): ReactElement {
             {name}
           </Typography>
           <Typography variant="caption" tone="secondary">
-            {joinFacts([getItemCaption(item), catalogItem?.kind === 'set' && formatSetStatus(catalogItem)])}
+            {joinFacts([
+              getItemCaption(item),
+              catalogItem?.kind === 'set' && formatSetStatus(catalogItem),
+            ])}
           </Typography>
         </View>
         <Icon icon={ChevronRight} tone="secondary" />

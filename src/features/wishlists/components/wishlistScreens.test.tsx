@@ -3,11 +3,15 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { listOwnedItems } from '@/db/repositories/ownedItems';
 import { listWishItems, listWishlistContents, listWishlists } from '@/db/repositories/wishlists';
 import { createTestApp } from '@test/createTestApp';
-import { flushPendingWork, pressButton, renderApp } from '@test/renderApp';
+import { flushPendingWork, renderApp } from '@test/renderApp';
+import { pressButton } from '@test/userActions';
 import { seedWishlists } from '@test/seedWishlists';
 
 /** Assembly Square costs $250 new and $200 used. */
-async function renderWithLists(itemsByListName: Parameters<typeof seedWishlists>[1], url = '/wishlists') {
+async function renderWithLists(
+  itemsByListName: Parameters<typeof seedWishlists>[1],
+  url = '/wishlists',
+) {
   const app = await createTestApp();
   await seedWishlists(app, itemsByListName);
   await renderApp(app, url);
@@ -83,7 +87,9 @@ describe('a wishlist item', () => {
     await pressButton('I bought it');
     await pressButton('Save');
 
-    expect(await database.read(listOwnedItems)).toMatchObject([{ refId: '10255', condition: 'opened' }]);
+    expect(await database.read(listOwnedItems)).toMatchObject([
+      { refId: '10255', condition: 'opened' },
+    ]);
     expect(screen.getByText('This list is empty')).toBeOnTheScreen();
   });
 

@@ -7,9 +7,12 @@ describe('createListNameSchema', () => {
     expect(schema.parse('  Star   Wars ')).toBe('Star Wars');
   });
 
-  it.each(['a', 'a'.repeat(40), '🧱'.repeat(40), "'; DROP TABLE wishlists"])('accepts %s', (name) => {
-    expect(schema.parse(name)).toBe(name);
-  });
+  it.each(['a', 'a'.repeat(40), '🧱'.repeat(40), "'; DROP TABLE wishlists"])(
+    'accepts %s',
+    (name) => {
+      expect(schema.parse(name)).toBe(name);
+    },
+  );
 
   it.each([
     ['   ', 'Enter a name for the list.'],

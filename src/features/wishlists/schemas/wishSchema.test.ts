@@ -1,8 +1,17 @@
 import { createWishSchema, type WishFields } from './wishSchema';
 
 function parseFields(overrides: Partial<WishFields>) {
-  const fields = { priceType: 'new', target: '', currency: 'USD', wishlistId: '1', newListName: '' };
-  return createWishSchema([{ id: '1', name: 'Birthday', order: 0 }]).safeParse({ ...fields, ...overrides });
+  const fields = {
+    priceType: 'new',
+    target: '',
+    currency: 'USD',
+    wishlistId: '1',
+    newListName: '',
+  };
+  return createWishSchema([{ id: '1', name: 'Birthday', order: 0 }]).safeParse({
+    ...fields,
+    ...overrides,
+  });
 }
 
 describe('createWishSchema', () => {

@@ -23,7 +23,11 @@ describe('checkWishAlerts, after a sync', () => {
     await syncListing(app, { newPrice: 95 });
 
     expect(app.services.notifier.shownNotifications).toEqual([
-      { title: 'Assembly Square hit your target', body: 'Now $95.00 · target $100.00', url: '/set/10255' },
+      {
+        title: 'Assembly Square hit your target',
+        body: 'Now $95.00 · target $100.00',
+        url: '/set/10255',
+      },
     ]);
   });
 
@@ -43,7 +47,9 @@ describe('checkWishAlerts, after a sync', () => {
 
     await syncListing(app, { newPrice: 95 });
 
-    expect(app.services.notifier.shownNotifications).toMatchObject([{ body: 'Now £76.00 · target £80.00' }]);
+    expect(app.services.notifier.shownNotifications).toMatchObject([
+      { body: 'Now £76.00 · target £80.00' },
+    ]);
   });
 
   it('dates a price that is over 30 days old', async () => {
@@ -58,7 +64,9 @@ describe('checkWishAlerts, after a sync', () => {
 
   it('notifies for the used price of a minifigure', async () => {
     const app = await createAppWithTarget({ minifigs: [buildMinifigListing()] });
-    await seedWishlists(app, { Figures: [{ kind: 'minifig', refId: 'fig-014655', priceType: 'used' }] });
+    await seedWishlists(app, {
+      Figures: [{ kind: 'minifig', refId: 'fig-014655', priceType: 'used' }],
+    });
 
     await syncCatalog(app.runtime);
 

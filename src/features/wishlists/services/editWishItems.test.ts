@@ -25,15 +25,18 @@ describe('saveWishItem', () => {
     ['the amount', { targetPrice: { cents: 9000, currency: 'USD' } }, false],
     ['the currency', { targetPrice: { cents: 10_000, currency: 'GBP' } }, false],
     ['the price type', { priceType: 'used' }, false],
-  ] as const)('after a change of %s (%j), stores alerted as %s', async (_field, changes, alerted) => {
-    const app = await createTestApp();
-    const wishItem = buildWishItem({ wishlistId: 'A', alerted: true });
-    await seedWishlists(app, { A: [wishItem], B: [] });
+  ] as const)(
+    'after a change of %s (%j), stores alerted as %s',
+    async (_field, changes, alerted) => {
+      const app = await createTestApp();
+      const wishItem = buildWishItem({ wishlistId: 'A', alerted: true });
+      await seedWishlists(app, { A: [wishItem], B: [] });
 
-    await saveWishItem(app.runtime, { ...wishItem, ...changes }, LIST_B);
+      await saveWishItem(app.runtime, { ...wishItem, ...changes }, LIST_B);
 
-    expect(await app.runtime.database.read(listWishItems)).toMatchObject([{ alerted }]);
-  });
+      expect(await app.runtime.database.read(listWishItems)).toMatchObject([{ alerted }]);
+    },
+  );
 });
 
 describe('addWishItem', () => {

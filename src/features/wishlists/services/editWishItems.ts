@@ -42,11 +42,13 @@ export function saveWishItem(
       'id' in destination ? destination : await appendWishlist(runtime, sql, destination.name);
     const storedItems = await listWishItems(sql);
     const hasDuplicate = storedItems.some(
-      (item) => item.id !== wishItem.id && item.wishlistId === wishlistId && getItemKey(item) === itemKey,
+      (item) =>
+        item.id !== wishItem.id && item.wishlistId === wishlistId && getItemKey(item) === itemKey,
     );
     if (hasDuplicate) throw new DuplicateWishError(name, itemKey);
     const alerted = storedItems.some(
- (item) => item.id === wishItem.id && item.alerted && isSameTarget(item, wishItem));
+      (item) => item.id === wishItem.id && item.alerted && isSameTarget(item, wishItem),
+    );
     await saveWishItems(sql, [{ ...wishItem, wishlistId, alerted }]);
   });
 }

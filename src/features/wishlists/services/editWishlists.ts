@@ -21,7 +21,9 @@ export function createWishlist(runtime: Runtime, name: string): Promise<Wishlist
 }
 
 export function renameWishlist(runtime: Runtime, wishlist: Wishlist, name: string): Promise<void> {
-  return commitChanges(runtime, ['wishlists'], (sql) => saveWishlists(sql, [{ ...wishlist, name }]));
+  return commitChanges(runtime, ['wishlists'], (sql) =>
+    saveWishlists(sql, [{ ...wishlist, name }]),
+  );
 }
 
 export function moveWishlist(
