@@ -112,7 +112,7 @@ export const importing = {
     alreadyWished: 'Already on a wishlist',
   },
   skipReasons: {
-    notOwned: 'Not marked as owned or wanted',
+    notOwned: 'The row counts no owned or wanted copies',
     insideSets: 'No loose copy; figures in your sets appear by themselves',
     sold: 'Marked as sold',
     deleted: 'Marked as deleted',
@@ -131,9 +131,9 @@ export const importing = {
     unknownMinifig: 'No figure in the catalog has this number',
     alreadyOwned: 'You already own it',
   },
-  warningCount_one: '1 row has a detail that can’t be kept. It is listed first.',
+  warningCount_one: 'Check the first matched row: not all of it can be kept.',
   warningCount_other:
-    '{{count, number}} rows have a detail that can’t be kept. They are listed first.',
+    'Check the first {{count, number}} matched rows: not all of their details can be kept.',
   warnings: {
     quantityLimit: 'The file has {{cellText}} copies; {{limit}} is the limit',
     invalidPrice: 'Price “{{cellText}}” can’t be read and is left blank',

@@ -9,6 +9,7 @@ describe('parseFileAmount', () => {
     ['A$7', 700, 'AUD'],
     ['12.5 gbp', 1250, 'GBP'],
     ['1\u00A0234,5', 123450, 'missing'],
+    ['1\uFFFD234,50\uFFFD\uFFFD', 123450, 'missing'],
     ['1.0050', 101, 'missing'],
     ['1.25050E+03', 125050, 'missing'],
     ['NZ$12.00', 1200, 'unsupported'],

@@ -12,8 +12,6 @@ export interface FileAmount {
 
 const MARK_BY_SYMBOL = new Map<string, CurrencyMark>([
   ['', 'missing'],
-  // A `£` or `€` saved as Windows-1252 decodes to the replacement character.
-  ['\uFFFD', 'missing'],
   ['$', 'dollar'],
   ['US$', 'USD'],
   ['CA$', 'CAD'],
@@ -61,7 +59,8 @@ export function parseFileAmount(
 }
 
 export function parseCurrencyMark(symbol: string): CurrencyMark {
-  const text = symbol.toUpperCase().replace(/\s/g, '');
+  // A `£`, `€` or no-break space saved as Windows-1252 decodes to U+FFFD.
+  const text = symbol.toUpperCase().replace(/[\s\uFFFD]/g, '');
   const code = text.replace(/[$£€₪]/, '');
   return MARK_BY_SYMBOL.get(text) ?? CURRENCIES.find((name) => name === code) ?? 'unsupported';
 }

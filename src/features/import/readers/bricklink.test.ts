@@ -61,6 +61,20 @@ describe('BrickLink XML', () => {
     expect(entries[0].notes).toBe('Tom & Ann & Jo (attic)');
   });
 
+  it('reads past a bare less-than sign', () => {
+    const { entries } = readXmlItems(buildSetItem({ REMARKS: 'Buy if < 200' }));
+
+    expect(entries[0].notes).toBe('Buy if < 200');
+  });
+
+  it('treats an empty tag as absent', () => {
+    expect(readXmlItems(buildSetItem({ QTY: '', MINQTY: '2' })).entries[0].quantity).toBe(2);
+  });
+
+  it.each(['0', '-1'])('reads a minimum quantity of %s as one copy', (MINQTY) => {
+    expect(readXmlItems(buildSetItem({ MINQTY })).entries[0].quantity).toBe(1);
+  });
+
   it('limits 1,234 copies to 999 with a warning', () => {
     const { entries } = readXmlItems(buildSetItem({ MINQTY: '1,234' }));
 

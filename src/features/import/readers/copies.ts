@@ -40,9 +40,10 @@ export function parseCopyGroups(fields: TableRow['fields'], layout: Layout): Cop
   if (newCount === null || usedCount === null) return null;
 
   const defaultCount = isFlagSet(fields.ownedFlag) ? 1 : layout.defaultQuantity;
-  // BrickLink writes -1 for "no minimum quantity".
+  // In a wanted list, -1 and 0 mean "no minimum quantity".
   const isUnstated =
-    fields.quantity === undefined || (layout.site === 'bricklink' && fields.quantity === '-1');
+    fields.quantity === undefined ||
+    (layout.suggestedDestination === 'wishlist' && ['-1', '0'].includes(fields.quantity));
   const totalCount = isUnstated
     ? Math.max(newCount + usedCount, defaultCount)
     : parseQuantity(fields.quantity ?? '');

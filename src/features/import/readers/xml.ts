@@ -14,7 +14,11 @@ const parser = new XMLParser({
   transformTagName: (tagName) => tagName.toUpperCase(),
 });
 
-const USED_TAG_NAMES = XML_LAYOUTS.flatMap((layout) => Object.values(layout.columns).flat()).map(normalizeLabel);
+/** Free text such as `buy if < 200`, which no tag starts like. */
+const BARE_LESS_THAN_PATTERN = /<(?![a-z/?!])/gi;
+const USED_TAG_NAMES = XML_LAYOUTS.flatMap((layout) => Object.values(layout.columns).flat()).map(
+  normalizeLabel,
+);
 /** Over half of a store inventory's elements. Each match is within one line, so line numbers stay. */
 const UNUSED_ELEMENT_PATTERN = new RegExp(
   `<(?!(?:${USED_TAG_NAMES.join('|')})>)([a-z0-9]+)>[^<\\n]*</\\1>`,
@@ -27,11 +31,15 @@ export function readXmlTable(text: string): Table {
   const itemCount = text.match(/<ITEM[\s>]/gi)?.length ?? 0;
   if (itemCount === 0) throw new ImportFileError({ code: 'noRows' });
   assertRowCount(itemCount);
-  const reducedText = text.replace(UNUSED_ELEMENT_PATTERN, '');
+  const reducedText = text
+    .replace(BARE_LESS_THAN_PATTERN, '&lt;')
+    .replace(UNUSED_ELEMENT_PATTERN, '');
   assertWellFormed(reducedText);
 
   const items = findItems(parser.parse(reducedText));
-  const tagNames = [...new Set(items.flatMap((item) => Object.keys(item)))];
+  const tagNames = [
+    ...new Set(items.flatMap((item) => Object.keys(item).filter((name) => item[name] !== ''))),
+  ];
   const mapping = findColumnMapping(tagNames, XML_LAYOUTS);
   if (mapping === null) throw new ImportFileError({ code: 'unknownXml' });
 
