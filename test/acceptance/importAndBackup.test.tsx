@@ -1,7 +1,9 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { listOwnedItems } from '@/db/repositories/ownedItems';
+import { storedPushRegistration } from '@/db/repositories/pushRegistration';
 import VERSION_1_BACKUP from '@/features/backup/fixtures/backupVersion1.json';
+import { deleteAllData } from '@/features/backup/services/replaceUserData';
 import { syncCatalog } from '@/features/sync/services/syncCatalog';
 import { createTestApp } from '@test/createTestApp';
 import { buildOwnedItem, buildSetListing } from '@test/factories';
@@ -199,5 +201,24 @@ describe('data settings', () => {
     await pressText('Delete everything');
 
     expect(screen.getByText('Start empty')).toBeOnTheScreen();
+  });
+
+  it('removes the push token at the next launch after deleting all data offline', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    const app = await createTestApp({ settings: { notifyNewSets: true } });
+    await app.runtime.database.write((sql) =>
+      storedPushRegistration.write(sql, { token: 'device-token', confirmedOn: '2027-01-08' }),
+    );
+    app.server.isReachable = false;
+    await deleteAllData(app.runtime);
+    await flushPendingWork();
+    Object.assign(app.server, { isReachable: true, requests: [] });
+    app.server.setResponse('POST /push-tokens/removal', { status: 204 });
+
+    await renderApp(app);
+
+    expect(app.server.requests).toContainEqual(
+      expect.objectContaining({ path: '/push-tokens/removal', body: { token: 'device-token' } }),
+    );
   });
 });

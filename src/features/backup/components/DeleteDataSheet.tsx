@@ -50,6 +50,7 @@ export function DeleteDataSheet({ visible, onClose }: Props): ReactElement {
             disabled={backupExport.isPending}
             onPress={() => deletion.run()}
           />
+          <Button label={t('common.cancel')} variant="plain" onPress={onClose} />
         </>
       }
     >

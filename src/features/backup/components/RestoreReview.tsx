@@ -5,6 +5,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BrickIllustration } from '@/components/artwork/BrickIllustration';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
@@ -14,6 +15,7 @@ import { countUnsoldItems, type UserData } from '@/domain/userData';
 import { joinFacts } from '@/features/catalog/itemLabels';
 import { useCommand } from '@/features/forms/useCommand';
 import { ItemCountCard } from '@/features/import/components/ItemCountCard';
+import { StepHeading } from '@/features/import/components/StepHeading';
 import { i18n } from '@/i18n';
 import { formatDate } from '@/i18n/format';
 
@@ -58,6 +60,13 @@ export function RestoreReview({
         />
       }
     >
+      {!hasCurrentData && (
+        <StepHeading
+          artwork={<BrickIllustration />}
+          title={t('backup.restore.readyTitle')}
+          message={t('backup.restore.readyMessage')}
+        />
+      )}
       <ItemCountCard
         icon={ArchiveRestore}
         title={t('backup.restore.backupTitle', { date: formatDate(backup.createdOn) })}

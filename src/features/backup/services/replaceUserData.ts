@@ -29,6 +29,6 @@ export function restoreBackup(runtime: Runtime, { createdOn, data }: Backup): Pr
 
 export async function deleteAllData(runtime: Runtime): Promise<void> {
   await replaceUserData(runtime, EMPTY_USER_DATA, null);
-  // Not awaited: the deletion must succeed offline. A failure is retried after onboarding.
+  // Not awaited: the deletion must succeed offline. `RegistrationCleanup` retries a failure.
   syncPushToken(runtime).catch(console.warn);
 }

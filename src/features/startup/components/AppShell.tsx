@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ToastHost } from '@/components/ui/Toast';
+import { RegistrationCleanup } from '@/features/backup/components/RegistrationCleanup';
 import { RootNavigator } from '@/features/navigation/components/RootNavigator';
 import { useSetting } from '@/features/settings/hooks/useSetting';
 import { useAutomaticSync } from '@/features/sync/hooks/useAutomaticSync';
@@ -17,7 +18,7 @@ export function AppShell(): ReactElement {
     <ThemeProvider appearance={appearance}>
       <GestureHandlerRootView>
         <RootNavigator />
-        {isOnboarded && <AppEffects />}
+        {isOnboarded ? <AppEffects /> : <RegistrationCleanup />}
         <ToastHost />
       </GestureHandlerRootView>
     </ThemeProvider>
