@@ -6,6 +6,7 @@ export interface BoxCandidate {
   set: CatalogSet;
   points: Record<'number' | 'name' | 'theme' | 'pieces', number>;
   score: number;
+  matchedNameWordCount: number;
 }
 
 export interface BoxMatch {
@@ -50,13 +51,25 @@ function scorePieces({ pieces, refId }: CatalogSet, { pieceCounts, numbers }: Bo
   return isClose || isUnlabelled ? PIECE_POINTS.close : 0;
 }
 
-/** Scores each of `sets` against `text`. Best first, and the newer set first in a tie. */
+/** In a tie, the name that explains more of the text comes first, and then the newer set. */
+function compareCandidates(left: BoxCandidate, right: BoxCandidate): number {
+  return (
+    right.score - left.score ||
+    right.matchedNameWordCount - left.matchedNameWordCount ||
+    right.set.year - left.set.year
+  );
+}
+
+/** Scores each of `sets` against `text`, best first. */
 export function rankBoxCandidates(text: BoxText, sets: CatalogSet[]): BoxCandidate[] {
   const printedWords = new Set(text.words.map(replaceLookalikeLetters));
 
+  function countPrintedWords(words: string[]): number {
+    return words.filter((word) => printedWords.has(replaceLookalikeLetters(word))).length;
+  }
+
   function getPrintedRatio(words: string[]): number {
-    const matches = words.filter((word) => printedWords.has(replaceLookalikeLetters(word)));
-    return words.length === 0 ? 0 : matches.length / words.length;
+    return words.length === 0 ? 0 : countPrintedWords(words) / words.length;
   }
 
   function scoreSet(set: CatalogSet): BoxCandidate {
@@ -70,13 +83,21 @@ export function rankBoxCandidates(text: BoxText, sets: CatalogSet[]): BoxCandida
       theme: getPrintedRatio(themeWords) * THEME_POINTS,
       pieces: scorePieces(set, text),
     };
-    return { set, points, score: points.number + points.name + points.theme + points.pieces };
+    const score = points.number + points.name + points.theme + points.pieces;
+    return { set, points, score, matchedNameWordCount: countPrintedWords(nameWords) };
   }
 
   return sets
     .map(scoreSet)
     .filter(({ points, score }) => points.number + points.name > 0 && score >= MIN_CHOICE_SCORE)
-    .sort((left, right) => right.score - left.score || right.set.year - left.set.year);
+    .sort(compareCandidates);
+}
+
+/** Whether the number, the name and the piece count all agree. */
+export function isFullMatch({ points }: BoxCandidate): boolean {
+  return (
+    points.number >= NUMBER_POINTS.short && points.name >= NAME_POINTS.oneWord && points.pieces > 0
+  );
 }
 
 /** Many sets share a name, so a match without the number needs the exact piece count too. */

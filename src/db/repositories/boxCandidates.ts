@@ -1,4 +1,3 @@
-import type { BoxText } from '@/domain/boxText';
 import type { CatalogSet } from '@/domain/catalog';
 
 import type { SqlConnection } from '../database';
@@ -8,37 +7,40 @@ import { listCatalogItems } from './catalog';
 const MAX_SEARCH_WORD_COUNT = 24;
 const MAX_WORD_CANDIDATE_COUNT = 60;
 
+async function listCurrentSets(
+  sql: SqlConnection,
+  rows: { ref_id: string }[],
+): Promise<CatalogSet[]> {
+  const setNumbers = [...new Set(rows.map((row) => row.ref_id))];
+  const sets = await listCatalogItems(sql, 'set', setNumbers);
+  return sets.filter((set) => !set.isWithdrawn);
+}
+
 /** Includes variants: `620-3` sorts between `620` and `620.`, so the primary key finds it. */
-async function listSetNumbersByNumber(sql: SqlConnection, numbers: string[]): Promise<string[]> {
+export async function listSetsByNumbers(
+  sql: SqlConnection,
+  numbers: string[],
+): Promise<CatalogSet[]> {
   const rows = await sql.getAllAsync<{ ref_id: string }>(
     `SELECT ref_id FROM json_each(?) AS numbers CROSS JOIN catalog_items
      ON kind = 'set' AND ref_id >= numbers.value AND ref_id < numbers.value || '.'`,
     [JSON.stringify(numbers)],
   );
-  return rows.map((row) => row.ref_id);
+  return listCurrentSets(sql, rows);
 }
 
-/** The sets whose name and theme contain the most characters of `words`. */
-async function listSetNumbersByWords(sql: SqlConnection, words: string[]): Promise<string[]> {
+/** The sets whose name and theme contain the most characters of `words`. Scans the catalog. */
+export async function listSetsByWords(sql: SqlConnection, words: string[]): Promise<CatalogSet[]> {
   if (words.length === 0) return [];
-  const wordScores = words.map(
+  const prefixes = words.slice(0, MAX_SEARCH_WORD_COUNT).map((word) => ` ${word}`);
+  const wordScores = prefixes.map(
     (_, index) => `iif(instr(search_text, ?${index + 1}), length(?${index + 1}), 0)`,
   );
   const rows = await sql.getAllAsync<{ ref_id: string }>(
     `SELECT ref_id FROM catalog_items NOT INDEXED WHERE kind = 'set' AND search_rank >= 0
      ORDER BY ${wordScores.join(' + ')} DESC, length(search_text)
      LIMIT ${MAX_WORD_CANDIDATE_COUNT}`,
-    words.map((word) => ` ${word}`),
+    prefixes,
   );
-  return rows.map((row) => row.ref_id);
-}
-
-/** The few dozen sets that are worth scoring against `text`. */
-export async function listBoxCandidates(sql: SqlConnection, text: BoxText): Promise<CatalogSet[]> {
-  const setNumbers = new Set([
-    ...(await listSetNumbersByNumber(sql, text.numbers)),
-    ...(await listSetNumbersByWords(sql, text.words.slice(0, MAX_SEARCH_WORD_COUNT))),
-  ]);
-  const sets = await listCatalogItems(sql, 'set', [...setNumbers]);
-  return sets.filter((set) => !set.isWithdrawn);
+  return listCurrentSets(sql, rows);
 }

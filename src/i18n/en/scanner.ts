@@ -133,6 +133,8 @@ export const scanner = {
     formTitle: 'Price and condition',
     formHint:
       'Sets still on sale start at their retail price. Leave a price blank to add it later.',
+    purchaseDate_one: 'Purchase date',
+    purchaseDate_other: 'Purchase date of these sets',
     priceOf: 'Price paid for {{name}}',
     added_one: '{{count, number}} set added to your collection',
     added_other: '{{count, number}} sets added to your collection',

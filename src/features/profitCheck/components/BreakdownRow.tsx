@@ -12,7 +12,7 @@ type Props = { label: string; cells: BreakdownCell[] };
 export function BreakdownRow({ label, cells }: Props): ReactElement {
   return (
     <View accessible style={styles.row}>
-      <Typography variant="caption" tone="secondary" style={styles.cell}>
+      <Typography variant="caption" tone="secondary" style={styles.label}>
         {label}
       </Typography>
       {cells.map(({ text, tone }, index) => (
@@ -31,4 +31,9 @@ export function BreakdownRow({ label, cells }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: 4 }, cell: { flex: 1 } });
+const styles = StyleSheet.create({
+  // A very long amount moves to its own line rather than splitting from its sign.
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', columnGap: 8 },
+  label: { flexGrow: 1 },
+  cell: { minWidth: '30%' },
+});

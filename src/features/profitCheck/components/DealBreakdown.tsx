@@ -7,8 +7,6 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Typography } from '@/components/ui/Typography';
 import type { Cents } from '@/domain/money';
 import type { Deal, DealOutlook } from '@/domain/profitCheck';
-import { useToday } from '@/features/calendar/useToday';
-import { formatPriceStatus } from '@/features/catalog/marketLabels';
 import { useExchange } from '@/features/sync/hooks/useExchange';
 import { formatMoney, formatPercentChange } from '@/i18n/format';
 import { getChangeTone } from '@/theme';
@@ -20,7 +18,6 @@ type Props = { deal: Deal; outlook: DealOutlook };
 /** The sum behind each margin. */
 export function DealBreakdown({ deal, outlook }: Props): ReactElement {
   const { t } = useTranslation();
-  const today = useToday();
   const { currency } = useExchange();
   const resales = [outlook.currentResale, outlook.predictedResale];
 
@@ -64,9 +61,7 @@ export function DealBreakdown({ deal, outlook }: Props): ReactElement {
       <BreakdownRow label={t('profitCheck.breakdown.margin')} cells={marginCells} />
       <BreakdownRow label={t('profitCheck.breakdown.marginPercent')} cells={percentCells} />
       <Typography variant="footnote" tone="secondary">
-        {t('profitCheck.breakdown.note', {
-          priceStatus: formatPriceStatus(outlook.currentPrice, today),
-        })}
+        {t('profitCheck.breakdown.note')}
       </Typography>
     </Card>
   );

@@ -13,10 +13,12 @@ import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import type { CatalogSet } from '@/domain/catalog';
 import { getPriceType } from '@/domain/ownedItem';
+import { getRetailPrice } from '@/domain/prices';
 import { getDealOutlook, getResale } from '@/domain/profitCheck';
 import { getVerdict } from '@/domain/verdict';
 import { SimulatedPricesNote } from '@/features/catalog/components/SimulatedPricesNote';
 import { getItemCaption, joinFacts } from '@/features/catalog/itemLabels';
+import { AmountShortcut } from '@/features/collection/components/AmountShortcut';
 import { FormConditionField } from '@/features/forms/components/FormConditionField';
 import { FormItemCard } from '@/features/forms/components/FormItemCard';
 import { useTextBinding } from '@/features/forms/useTextBinding';
@@ -29,11 +31,11 @@ import { formatVerdictReason } from '@/features/scanner/verdictReason';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
 import { useExchange } from '@/features/sync/hooks/useExchange';
 
-import { type DealFields, dealSchema, type ParsedDeal } from '../schemas/dealSchema';
 import { BreakEvenCard } from './BreakEvenCard';
 import { CostFields } from './CostFields';
 import { DealBreakdown } from './DealBreakdown';
 import { DealMargins } from './DealMargins';
+import { type DealFields, dealSchema, type ParsedDeal } from '../schemas/dealSchema';
 
 type Props = {
   set: CatalogSet;
@@ -50,6 +52,7 @@ export function DealForm({ set, form, onChangeSet }: Props): ReactElement {
   const priceType = getPriceType(useWatch({ control, name: 'condition' }));
   const askingPriceProps = useTextBinding({ control, name: 'askingPrice' });
   const ownedCount = useOwnedCount(set);
+  const retailCents = getRetailPrice(set, exchange);
   const deal = dealSchema.safeParse(fields).data ?? null;
   const verdict = deal && getVerdict(set, exchange, { priceCents: deal.costCents, priceType });
   const outlook = getDealOutlook(set, priceType, exchange, deal);
@@ -82,6 +85,13 @@ export function DealForm({ set, form, onChangeSet }: Props): ReactElement {
           currency={exchange.currency}
           {...askingPriceProps}
         />
+        {!fields.askingPrice && retailCents !== null && (
+          <AmountShortcut
+            label={t('terms.retail')}
+            amount={{ cents: retailCents, currency: exchange.currency }}
+            onSelect={askingPriceProps.onChangeText}
+          />
+        )}
         {verdict ? (
           <VerdictBanner
             code={verdict.code}

@@ -3,12 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { type Stat, StatRow } from '@/components/ui/StatRow';
 import type { DealOutlook, Resale } from '@/domain/profitCheck';
+import { useToday } from '@/features/calendar/useToday';
+import { joinFacts } from '@/features/catalog/itemLabels';
+import { formatPriceStatus } from '@/features/catalog/marketLabels';
 import { useExchange } from '@/features/sync/hooks/useExchange';
 import { formatMoney } from '@/i18n/format';
 import { getChangeTone } from '@/theme';
 
 export function DealMargins({ outlook }: { outlook: DealOutlook }): ReactElement {
   const { t } = useTranslation();
+  const today = useToday();
   const { currency } = useExchange();
   const { currentPrice, predictionCents, currentResale, predictedResale } = outlook;
 
@@ -20,15 +24,14 @@ export function DealMargins({ outlook }: { outlook: DealOutlook }): ReactElement
     };
   }
 
-  const currentCaption = currentPrice
-    ? t(currentPrice.isEstimated ? 'profitCheck.estimatedAt' : 'profitCheck.sellsFor', {
-        price: formatMoney(currentPrice.cents, currency),
-      })
-    : t('terms.noPrice');
+  const currentCaption = joinFacts([
+    formatPriceStatus(currentPrice, today),
+    currentPrice && formatMoney(currentPrice.cents, currency),
+  ]);
   const predictedCaption =
     predictionCents === null
       ? t('profitCheck.noPrediction')
-      : t('profitCheck.predictedAt', { price: formatMoney(predictionCents, currency) });
+      : joinFacts([t('profitCheck.predicted'), formatMoney(predictionCents, currency)]);
 
   return (
     <StatRow

@@ -12,9 +12,9 @@ import type { CatalogSet } from '@/domain/catalog';
 import { useCatalogItem } from '@/features/catalog/hooks/useCatalogItem';
 import { useSetting } from '@/features/settings/hooks/useSetting';
 
-import { dealSchema } from '../schemas/dealSchema';
 import { DealForm } from './DealForm';
 import { SetPicker } from './SetPicker';
+import { dealSchema } from '../schemas/dealSchema';
 
 export function ProfitCheckScreen(): ReactElement {
   const { t } = useTranslation();

@@ -6,9 +6,7 @@ import { ItemPicture } from '@/components/artwork/ItemPicture';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { SheetPanel } from '@/components/ui/SheetPanel';
-import { getDisplayNumber } from '@/domain/catalog';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
-import { joinFacts } from '@/features/catalog/itemLabels';
 import { getItemPath } from '@/features/navigation/routes';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
 
@@ -61,7 +59,7 @@ export function BagSheet({
       <ResultHeader
         picture={<CatalogPicture item={item} size={PICTURE_SIZE} />}
         name={bagCode.name}
-        caption={joinFacts([bagCode.series, getDisplayNumber(item)])}
+        caption={bagCode.series}
         onPress={() => router.push(getItemPath(item))}
       >
         <OwnershipBadges item={item} showsUnowned />

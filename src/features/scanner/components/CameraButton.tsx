@@ -49,6 +49,7 @@ const useStyles = createStyles(({ colors, spacing, radii, touchTarget }) => ({
     gap: 6,
     borderRadius: radii.pill,
     backgroundColor: CAMERA_COLORS.control,
+    boxShadow: CAMERA_COLORS.controlOutline,
   },
   labelled: { paddingHorizontal: spacing.lg },
   active: { backgroundColor: colors.brand },

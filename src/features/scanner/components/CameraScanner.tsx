@@ -10,11 +10,11 @@ import { ThemeProvider } from '@/theme';
 import { CAMERA_COLORS } from '@/theme/cameraColors';
 
 import { restartRepeatTimeout, type ScanMode, useScannerStore } from '../scannerStore';
-import { scanCode } from '../services/scanCode';
-import { scanPhoto } from '../services/scanPhoto';
 import { CameraFooter } from './CameraFooter';
 import { CameraToolbar } from './CameraToolbar';
 import { Viewfinder } from './Viewfinder';
+import { scanCode } from '../services/scanCode';
+import { scanPhoto } from '../services/scanPhoto';
 
 const PHOTO_OPTIONS = { quality: 0.8, shutterSound: false };
 

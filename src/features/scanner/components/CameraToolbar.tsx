@@ -78,6 +78,7 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
     flexDirection: 'row',
     borderRadius: radii.input,
     backgroundColor: CAMERA_COLORS.control,
+    boxShadow: CAMERA_COLORS.controlOutline,
   },
   mode: {
     flexGrow: 1,

@@ -14,9 +14,9 @@ import { parseProductCode } from '@/domain/productCode';
 import { useRuntime } from '@/runtime/context';
 
 import { showResult } from '../scannerStore';
-import { lookUpCode } from '../services/scanCode';
 import { ResultSheetHost } from './ResultSheetHost';
 import { SetSearch } from './SetSearch';
+import { lookUpCode } from '../services/scanCode';
 
 type Props = {
   title: string;

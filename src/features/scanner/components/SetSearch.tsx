@@ -15,8 +15,8 @@ import { useCatalogSearch } from '@/features/catalog/hooks/useCatalogSearch';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
 import { createStyles } from '@/theme';
 
-import { useOwnedSetCounts } from '../hooks/useOwnedCounts';
 import { VerdictRow } from './VerdictRow';
+import { useOwnedSetCounts } from '../hooks/useOwnedCounts';
 
 type Props = {
   query: string;

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -50,7 +50,8 @@ export function ShelfPurchaseForm({ sets }: { sets: CatalogSet[] }): ReactElemen
         {t('scanner.shelf.formHint')}
       </Typography>
       {sets.map((set, index) => (
-        <FormItemCard key={set.refId} item={set}>
+        <Fragment key={set.refId}>
+          <FormItemCard item={set} />
           <FormAmountField
             control={control}
             name={`rows.${index}.price`}
@@ -60,12 +61,12 @@ export function ShelfPurchaseForm({ sets }: { sets: CatalogSet[] }): ReactElemen
             placeholder={t('common.unknown')}
           />
           <FormConditionField control={control} name={`rows.${index}.condition`} />
-        </FormItemCard>
+        </Fragment>
       ))}
       <FormDateField
         control={control}
         name="purchaseDate"
-        label={t('collection.itemForm.date')}
+        label={t('scanner.shelf.purchaseDate', { count: sets.length })}
         maximumDate={today}
       />
       <DiscardSheet guard={guard} />

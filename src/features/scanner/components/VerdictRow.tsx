@@ -7,6 +7,7 @@ import { CardSegment, type SegmentPosition } from '@/components/ui/CardSegment';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
+import { useIsCompact } from '@/components/ui/useIsCompact';
 import type { CatalogSet } from '@/domain/catalog';
 import { getUnitPrice } from '@/domain/prices';
 import { getVerdict } from '@/domain/verdict';
@@ -36,6 +37,7 @@ export function VerdictRow({
   const styles = useStyles();
   const { t } = useTranslation();
   const exchange = useExchange();
+  const isCompact = useIsCompact();
   const price = getUnitPrice(set, 'new', exchange);
   const notes = joinFacts([
     !price && t('terms.noPrice'),
@@ -70,7 +72,7 @@ export function VerdictRow({
               )}
             </View>
           </View>
-          <Icon icon={ChevronRight} tone="secondary" size={18} />
+          {!isCompact && <Icon icon={ChevronRight} tone="secondary" size={18} />}
         </Touchable>
       </View>
     </CardSegment>

@@ -29,7 +29,18 @@ export function Viewfinder(): ReactElement {
 
   return (
     <View style={styles.area}>
-      <View style={styles.spaceAbove} />
+      <View style={styles.spaceAbove}>
+        <View style={[styles.instruction, isHint && styles.hint, hasResult && styles.hidden]}>
+          <Typography
+            variant="label"
+            tone={isHint ? 'brand' : 'primary'}
+            align="center"
+            aria-live="polite"
+          >
+            {t(`scanner.instruction.${instructionKey}`)}
+          </Typography>
+        </View>
+      </View>
       <View style={[styles.frame, styles[mode]]} />
       {mode !== 'bag' && (
         <CameraButton
@@ -39,16 +50,6 @@ export function Viewfinder(): ReactElement {
           onPress={toggleShelf}
         />
       )}
-      <View style={[styles.instruction, isHint && styles.hint, hasResult && styles.hidden]}>
-        <Typography
-          variant="label"
-          tone={isHint ? 'brand' : 'primary'}
-          align="center"
-          aria-live="polite"
-        >
-          {t(`scanner.instruction.${instructionKey}`)}
-        </Typography>
-      </View>
       <View style={styles.spaceBelow} />
     </View>
   );
@@ -57,8 +58,8 @@ export function Viewfinder(): ReactElement {
 const useStyles = createStyles(({ colors, spacing, radii }) => ({
   area: { flex: 1, alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.gutter },
   // The frame sits high enough to stay in view above the sheet.
-  spaceAbove: { flexGrow: 1, minHeight: spacing.xs },
-  spaceBelow: { flexGrow: 4 },
+  spaceAbove: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: spacing.xs },
+  spaceBelow: { flexGrow: 7 },
   frame: {
     flexShrink: 1,
     marginBottom: spacing.sm,
@@ -75,7 +76,6 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: 6,
     borderRadius: radii.input,
-    backgroundColor: CAMERA_COLORS.mask,
   },
   hint: { paddingVertical: spacing.md, backgroundColor: colors.brand },
   hidden: { opacity: 0 },

@@ -1,5 +1,5 @@
-import { listBoxCandidates } from '@/db/repositories/boxCandidates';
-import { type BoxCandidate, rankBoxCandidates } from '@/domain/boxMatch';
+import { listSetsByNumbers, listSetsByWords } from '@/db/repositories/boxCandidates';
+import { type BoxCandidate, isFullMatch, rankBoxCandidates } from '@/domain/boxMatch';
 import { parseBoxText } from '@/domain/boxText';
 import type { Runtime } from '@/runtime/runtime';
 
@@ -9,5 +9,12 @@ export async function matchBoxText(
   lines: string[],
 ): Promise<BoxCandidate[]> {
   const text = parseBoxText(lines);
-  return rankBoxCandidates(text, await database.read((sql) => listBoxCandidates(sql, text)));
+  const numberedSets = await database.read((sql) => listSetsByNumbers(sql, text.numbers));
+  const numberedCandidates = rankBoxCandidates(text, numberedSets);
+  if (numberedCandidates.some(isFullMatch)) return numberedCandidates;
+
+  // The number may be misread or out of the picture.
+  const namedSets = await database.read((sql) => listSetsByWords(sql, text.words));
+  const setsByNumber = new Map([...numberedSets, ...namedSets].map((set) => [set.refId, set]));
+  return rankBoxCandidates(text, [...setsByNumber.values()]);
 }
