@@ -16,7 +16,7 @@ export const profitCheck = {
   marginNow: 'Margin now',
   marginLater: 'In 2 years',
   predicted: 'Predicted',
-  noPrediction: 'No prediction yet',
+  noPrediction: 'Too few sales to predict',
   breakdown: {
     title: 'How it adds up',
     now: 'Now',

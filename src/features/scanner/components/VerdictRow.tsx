@@ -14,6 +14,7 @@ import { getVerdict } from '@/domain/verdict';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
 import { VerdictBadge } from '@/features/catalog/components/VerdictBadge';
 import { getItemCaption, joinFacts } from '@/features/catalog/itemLabels';
+import { AnalystLine } from '@/features/investor/components/AnalystLine';
 import { useExchange } from '@/features/sync/hooks/useExchange';
 import { formatMoney } from '@/i18n/format';
 import { createStyles } from '@/theme';
@@ -71,6 +72,7 @@ export function VerdictRow({
                 </Typography>
               )}
             </View>
+            <AnalystLine set={set} />
           </View>
           {!isCompact && <Icon icon={ChevronRight} tone="secondary" size={18} />}
         </Touchable>

@@ -109,6 +109,12 @@ describe('the camera', () => {
     expect(screen.queryByTestId('camera', { includeHiddenElements: true })).toBeNull();
   });
 
+  test('starts in the mode that the link names', async () => {
+    await renderApp(await createTestApp(), '/scan?mode=bag');
+
+    expect(screen.getByRole('tab', { name: 'Blind bag' })).toBeSelected();
+  });
+
   test('lights the torch', async () => {
     await openScanner();
     fireEvent(screen.getByTestId('camera'), 'cameraReady');
