@@ -4,7 +4,7 @@ import { syncCatalog } from '@/features/sync/services/syncCatalog';
 import { createTestApp } from '@test/createTestApp';
 import { buildMinifigListing, buildOwnedItem, buildSetListing } from '@test/factories';
 import { flushPendingWork, renderApp } from '@test/renderApp';
-import { pressButton } from '@test/userActions';
+import { pressButton, pressControl } from '@test/userActions';
 import { seedWishlists } from '@test/seedWishlists';
 
 test('check 5: a target of 100 at a price of 95 alerts once over two refreshes', async () => {
@@ -65,8 +65,7 @@ test("check 10: a set's 4 figures are listed, and a standalone figure makes 5", 
     '/collection',
   );
 
-  fireEvent.press(screen.getByRole('tab', { name: 'Minifigures · 4' }));
-  await flushPendingWork();
+  await pressControl('tab', 'Minifigures · 4');
   for (const name of namesInSet) expect(screen.getByText(name)).toBeOnTheScreen();
 
   await pressButton('Add a minifigure');

@@ -28,6 +28,7 @@ export const minifigs = {
   },
   noResults: 'Try other words, or another filter.',
   detail: {
+    kind: 'Minifigure',
     owned: 'You own',
     ownedInSets: '{{count, number}} in your sets',
     exclusiveNote: 'Found in one set only',

@@ -48,7 +48,7 @@ export const wishlists = {
     remaining: '{{amount}} to go',
     gapAbove: 'To go',
     gapBelow: 'Under by',
-    drop: '{{percent}}% drop',
+    requiredChange: 'Needs {{change}}',
     typedAs: 'Set as {{amount}}',
     awaitingMarket: 'Alerts start once it has a market price.',
   },

@@ -16,7 +16,7 @@ import { isStandalone, type MinifigCopies } from '@/domain/ownedMinifigs';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
 import { MarketPriceStats } from '@/features/catalog/components/MarketPriceStats';
 import { SimulatedPricesNote } from '@/features/catalog/components/SimulatedPricesNote';
-import { getItemCaption, joinFacts } from '@/features/catalog/itemLabels';
+import { joinFacts } from '@/features/catalog/itemLabels';
 import { OwnedCopies } from '@/features/collection/components/OwnedCopies';
 import { SourcePricePanel } from '@/features/investor/components/SourcePricePanel';
 import { getAddItemHref } from '@/features/navigation/routes';
@@ -72,8 +72,8 @@ export function MinifigDetail({ minifig, sets, copies }: MinifigDetailData): Rea
           )}
           <Typography variant="caption" tone="secondary" style={styles.caption}>
             {joinFacts([
-              getItemCaption(minifig),
-              minifig.exclusive && t('minifigs.detail.exclusiveNote'),
+              t(minifig.exclusive ? 'minifigs.detail.exclusiveNote' : 'minifigs.detail.kind'),
+              minifig.series,
             ])}
           </Typography>
         </View>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 import type { SegmentPosition } from '@/components/ui/CardSegment';
 import { ItemRow } from '@/components/ui/ItemRow';
-import { getDisplayNumber, type ItemRef } from '@/domain/catalog';
+import type { ItemRef } from '@/domain/catalog';
 import {
   findSharedPriceType,
   isStandalone,
@@ -59,7 +59,7 @@ export const MinifigRow = memo(function MinifigRow({
       thumbnail={<CatalogPicture item={item} />}
       title={getItemName(item)}
       subtitle={joinFacts([
-        minifig && getDisplayNumber(minifig),
+        minifig?.bricklinkId,
         formatSources(copies),
         copyCount > 1 && t('collection.quantity', { count: copyCount }),
       ])}

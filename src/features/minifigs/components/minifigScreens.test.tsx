@@ -1,9 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createTestApp } from '@test/createTestApp';
 import { buildMinifigListing, buildOwnedItem, buildSetListing } from '@test/factories';
-import { flushPendingWork, renderApp } from '@test/renderApp';
-import { pressButton } from '@test/userActions';
+import { renderApp } from '@test/renderApp';
+import { pressButton, pressControl } from '@test/userActions';
 
 const FIG_ID = 'fig-014655';
 
@@ -26,8 +26,7 @@ async function renderWithFigures(url: string) {
 
 async function renderMinifigList() {
   await renderWithFigures('/collection');
-  fireEvent.press(screen.getByRole('tab', { name: 'Minifigures · 3' }));
-  await flushPendingWork();
+  await pressControl('tab', 'Minifigures · 3');
 }
 
 test("only the standalone figure adds to the collection's value", async () => {

@@ -2,12 +2,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { LabeledField } from '@/components/ui/LabeledField';
 import type { Wishlist } from '@/domain/wishlist';
 import { FormTextField } from '@/features/forms/components/FormTextField';
-import { View } from 'react-native';
 import { createStyles } from '@/theme';
 
 import type { WishControl } from '../schemas/wishSchema';

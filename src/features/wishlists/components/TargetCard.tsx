@@ -9,7 +9,7 @@ import { valueWish } from '@/domain/wishValues';
 import { useToday } from '@/features/calendar/useToday';
 import { formatPriceStatus } from '@/features/catalog/marketLabels';
 import { useExchange } from '@/features/sync/hooks/useExchange';
-import { formatMoney } from '@/i18n/format';
+import { formatMoney, formatPercentChange } from '@/i18n/format';
 
 import { formatConverted } from '../wishLabels';
 
@@ -41,7 +41,7 @@ export function TargetCard({ wish }: { wish: Wish }): ReactElement {
   ];
   if (price && gapCents !== null) {
     const value = formatMoney(Math.abs(gapCents), exchange.currency);
-    const percent = ((gapCents / price.cents) * 100).toFixed(1);
+    const change = formatPercentChange((-gapCents / price.cents) * 100);
     stats.push(
       isReached
         ? {
@@ -53,7 +53,7 @@ export function TargetCard({ wish }: { wish: Wish }): ReactElement {
         : {
             label: t('wishlists.target.gapAbove'),
             value,
-            caption: t('wishlists.target.drop', { percent }),
+            caption: t('wishlists.target.requiredChange', { change }),
           },
     );
   }

@@ -10,11 +10,10 @@ import { Badge } from '@/components/ui/Badge';
 import type { SegmentPosition } from '@/components/ui/CardSegment';
 import { ItemRow } from '@/components/ui/ItemRow';
 import type { SwipeAction } from '@/components/ui/SwipeActions';
-import { getDisplayNumber } from '@/domain/catalog';
 import type { Wish } from '@/domain/wishlist';
 import { valueWish } from '@/domain/wishValues';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
-import { getItemName, joinFacts } from '@/features/catalog/itemLabels';
+import { getItemCaption, getItemName, joinFacts } from '@/features/catalog/itemLabels';
 import { AnalystLine } from '@/features/investor/components/AnalystLine';
 import { useExchange } from '@/features/sync/hooks/useExchange';
 import { formatMoney } from '@/i18n/format';
@@ -33,6 +32,7 @@ export function WishRow({ wish, onAction, ...rowProps }: Props): ReactElement {
   const exchange = useExchange();
   const { wishItem, catalogItem } = wish;
   const { priceType, targetPrice } = wishItem;
+  const item = catalogItem ?? wishItem;
   const set = catalogItem?.kind === 'set' ? catalogItem : null;
   const { price, gapCents, isReached } = valueWish(wish, exchange);
 
@@ -65,15 +65,22 @@ export function WishRow({ wish, onAction, ...rowProps }: Props): ReactElement {
     },
   ];
 
+  const setTargetProps = {
+    change: t('wishlists.target.set'),
+    changeTone: 'accent',
+    onPressChange: () => onAction('edit'),
+  } as const;
+
   return (
     <ItemRow
       {...rowProps}
-      thumbnail={<CatalogPicture item={catalogItem ?? wishItem} />}
-      title={getItemName(catalogItem ?? wishItem)}
+      thumbnail={<CatalogPicture item={item} />}
+      title={getItemName(item)}
       subtitle={joinFacts([
-        catalogItem ? getDisplayNumber(catalogItem) : t('forms.notInCatalog'),
-        t(`terms.priceType.${priceType}`),
-        set?.status === 'retiring' && t('terms.status.retiring'),
+        set?.status === 'retiring'
+          ? joinFacts([set.refId, t('terms.status.retiring')])
+          : getItemCaption(item),
+        priceType === 'used' && t('terms.priceType.used'),
       ])}
       extra={
         <>
@@ -91,6 +98,7 @@ export function WishRow({ wish, onAction, ...rowProps }: Props): ReactElement {
       value={price ? formatMoney(price.cents, exchange.currency) : undefined}
       change={getStatusText()}
       changeTone={isReached ? 'gain' : 'secondary'}
+      {...(!targetPrice && price && !price.isEstimated && setTargetProps)}
       swipeActions={swipeActions}
     />
   );

@@ -23,14 +23,17 @@ export function WishSearchScreen(): ReactElement {
     const membership = listMemberships(wishlists, item).find(
       ({ wishlist }) => wishlist.id === wishlistId,
     );
+    const subtitle = getItemCaption(item);
     if (!membership) {
       return {
+        subtitle,
         trailing: <Heart size={20} color={colors.textSecondary} />,
         onPress: () => router.push(getAddWishHref(item, wishlistId)),
       };
     }
     return {
       'aria-selected': true,
+      subtitle,
       trailing: <Heart size={20} color={colors.loss} fill={colors.loss} />,
       onPress: () => router.push(getEditWishHref(membership.wishItem.id)),
     };

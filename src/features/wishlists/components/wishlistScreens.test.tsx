@@ -4,7 +4,7 @@ import { listOwnedItems } from '@/db/repositories/ownedItems';
 import { listWishItems, listWishlistContents, listWishlists } from '@/db/repositories/wishlists';
 import { createTestApp } from '@test/createTestApp';
 import { flushPendingWork, renderApp } from '@test/renderApp';
-import { pressButton } from '@test/userActions';
+import { fillField, pressButton, pressControl } from '@test/userActions';
 import { seedWishlists } from '@test/seedWishlists';
 
 /** Assembly Square costs $250 new and $200 used. */
@@ -33,7 +33,7 @@ describe('adding an item', () => {
   it('takes a discount from the chosen price as the target', async () => {
     const database = await renderWithLists({ A: [] }, '/wish/add?kind=set&refId=10255');
 
-    fireEvent.press(screen.getByRole('tab', { name: 'Used' }));
+    await pressControl('tab', 'Used');
     await pressButton('20% off');
     await pressButton('Save');
 
@@ -74,7 +74,7 @@ describe('a wishlist item', () => {
     await pressButton(/Assembly Square/);
     await pressButton('Edit target');
 
-    fireEvent.changeText(screen.getByLabelText('Target price'), '199,50');
+    await fillField('Target price', '199,50');
     await pressButton('Save');
 
     expect(screen.getByText('Target $199.50')).toBeOnTheScreen();
@@ -110,7 +110,7 @@ describe('a list', () => {
     await renderWithLists({ A: [{}] });
     await pressButton('New list');
 
-    fireEvent.changeText(screen.getByLabelText('List name'), 'Gifts');
+    await fillField('List name', 'Gifts');
     await pressButton('Create list');
 
     expect(screen.getByRole('header', { name: 'Gifts' })).toBeOnTheScreen();
@@ -121,7 +121,7 @@ describe('a list', () => {
     await pressButton('Options for gifts');
     await pressButton('Rename list');
 
-    fireEvent.changeText(screen.getByLabelText('List name'), 'GIFTS');
+    await fillField('List name', 'GIFTS');
     await pressButton('Save');
 
     expect(screen.getByRole('header', { name: 'GIFTS' })).toBeOnTheScreen();
