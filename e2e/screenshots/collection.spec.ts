@@ -1,8 +1,11 @@
 import type { Page } from '@playwright/test';
 
+import type { ApiSchemas } from '@/api/types';
+
 import { disconnectApi } from '../support/api';
 import { completeOnboarding, loadSampleCollection, openTab } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
+import { API_URL } from '../support/environment';
 import { expect, test } from '../support/test';
 
 async function pressButton(page: Page, name: string | RegExp) {
@@ -37,8 +40,6 @@ test('collection list', async ({ page }) => {
   await pressButton(page, /^Sort by/);
   await captureScreen(page, 'collection-sort');
   await pressButton(page, 'Close');
-  await page.getByRole('textbox').fill('ideas');
-  await captureScreen(page, 'collection-search', { fullPage: true });
   await page.getByRole('textbox').fill('submarine');
   await captureScreen(page, 'collection-no-results');
   await pressButton(page, 'Clear search and filter');
@@ -49,6 +50,27 @@ test('collection list', async ({ page }) => {
   await captureScreen(page, 'sale-edit');
   await pressButton(page, 'Undo sale');
   await captureScreen(page, 'sale-undo');
+});
+
+test('withdrawn, estimated and unlisted sets', async ({ page }) => {
+  await openSampleCollection(page);
+  await page.route(`${API_URL}/catalog*`, async (route) => {
+    const response = await route.fetch();
+    const json: ApiSchemas['CatalogPage'] = await response.json();
+    // Another catalogId makes the app replace its cached catalog.
+    json.catalogId = 'edited';
+    json.sets = json.sets.filter(({ setNumber }) => setNumber !== '75060');
+    for (const set of json.sets) set.isWithdrawn = set.setNumber === '75252';
+    for (const valuation of json.valuations) {
+      if (valuation.setNumber === '75313') valuation.newPriceBasis = 'model';
+    }
+    await route.fulfill({ json });
+  });
+  await page.reload();
+  await expect(page.getByText('No longer listed')).toBeVisible();
+  await page.getByRole('textbox').fill('75');
+  await expect(page.getByText('Not in the catalog')).toBeVisible();
+  await captureScreen(page, 'collection-qualified', { fullPage: true });
 });
 
 test('selection and swipe actions, offline', async ({ page }) => {

@@ -31,13 +31,13 @@ export function DisplaySettings(): ReactElement {
         <ListRow
           icon={Coins}
           title={t('forms.currency')}
-          value={t(`terms.currency.${currency}`)}
+          subtitle={t(`terms.currency.${currency}`)}
           onPress={() => setOpenSheet('currency')}
         />
         <ListRow
           icon={SunMoon}
           title={t('settings.appearance.title')}
-          value={t(`settings.appearance.${appearance}`)}
+          subtitle={t(`settings.appearance.${appearance}`)}
           onPress={() => setOpenSheet('appearance')}
         />
       </RowGroup>
