@@ -1,6 +1,6 @@
 """Packs published rows into the gzipped pages of a catalog version."""
 
-import gzip
+import zlib
 from collections.abc import Iterator, Sequence
 
 import polars as pl
@@ -12,6 +12,7 @@ from studbook.sync.rows import SectionName
 from studbook.sync.schemas import CatalogPage, SourceCredit
 
 PAGE_ROW_COUNT = 2000
+GZIP_WINDOW_BITS = 16 + zlib.MAX_WBITS
 
 # Rows of this many recent versions get pages of their own, so a recent client receives nothing
 # twice. Older versions share pages, which keeps a first sync to few requests.
@@ -41,15 +42,28 @@ def build_pages(
             published_at=version.published_at,
             page_index=page_index,
             newest_row_at=None if is_last else rows["published_at"][0],
-            gzip_body=gzip.compress(_serialize_page(envelope, rows).encode(), mtime=0),
+            gzip_body=_compress_page(_serialize_page(envelope, rows)),
         )
 
 
 def _split_rows(rows: pl.DataFrame) -> Iterator[pl.DataFrame]:
     version_index = pl.col("published_at").rle_id().clip(upper_bound=SEPARATE_VERSION_COUNT)
-    sorted_rows = rows.sort("published_at", descending=True, maintain_order=True)
+    sorted_rows = _order_for_compression(rows).sort(
+        "published_at", descending=True, maintain_order=True
+    )
     for group in sorted_rows.with_columns(group=version_index).partition_by("group"):
         yield from group.iter_slices(PAGE_ROW_COUNT)
+
+
+def _order_for_compression(rows: pl.DataFrame) -> pl.DataFrame:
+    """Puts rows of one source, date and similar price together, which gzips a tenth smaller."""
+    content = pl.col("content")
+    return rows.sort(
+        "section",
+        content.str.extract(r'"source":("\w+","date":"[-\d]+")').alias("source_and_date"),
+        content.str.extract(r'"newPrices?":\[?([\d.]+)').cast(pl.Float64).alias("first_price"),
+        "row_key",
+    )
 
 
 def _serialize_page(envelope: CatalogPage, rows: pl.DataFrame) -> str:
@@ -60,3 +74,9 @@ def _serialize_page(envelope: CatalogPage, rows: pl.DataFrame) -> str:
         for section in SectionName
     )
     return header.removesuffix("}") + "," + ",".join(arrays) + "}"
+
+
+def _compress_page(page: str) -> bytes:
+    # Z_FILTERED suits text with many digits, but the gzip module does not expose it.
+    compressor = zlib.compressobj(level=9, wbits=GZIP_WINDOW_BITS, strategy=zlib.Z_FILTERED)
+    return compressor.compress(page.encode()) + compressor.flush()

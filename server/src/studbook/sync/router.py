@@ -6,11 +6,9 @@ from typing import Annotated
 from fastapi import APIRouter, HTTPException, Query, Request, Response, status
 from fastapi.exceptions import RequestValidationError
 
-from studbook.database import RequestSession
-from studbook.sync.cursor import CURSOR_PATTERN, Cursor, format_cursor, parse_cursor
-from studbook.sync.models import CatalogPageRow
+from studbook.sync.cursor import CURSOR_PATTERN, format_cursor, parse_cursor
 from studbook.sync.schemas import CatalogPage
-from studbook.sync.service import find_next_page
+from studbook.sync.service import StoredPage, find_next_page
 
 _ACCEPTS_GZIP = re.compile(r"\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))", re.IGNORECASE)
 
@@ -27,7 +25,6 @@ router = APIRouter(tags=["catalog"])
 )
 def get_catalog_page(
     request: Request,
-    session: RequestSession,
     since: Annotated[
         str | None, Query(description="An ISO date or date-time; UTC unless it has an offset.")
     ] = None,
@@ -36,9 +33,9 @@ def get_catalog_page(
     ] = None,
 ) -> Response:
     """Returns the next page that holds a row newer than `since`."""
-    page = find_next_page(
-        session, _parse_since(since) if since else None, parse_cursor(cursor) if cursor else None
-    )
+    since_time = _parse_since(since) if since else None
+    with request.app.state.engine.connect() as connection:
+        page = find_next_page(connection, since_time, parse_cursor(cursor) if cursor else None)
     if page:
         return _build_page_response(request, page, is_pinned=cursor is not None)
     if cursor:
@@ -57,8 +54,8 @@ def _parse_since(text: str) -> datetime.datetime:
         ) from None
 
 
-def _build_page_response(request: Request, page: CatalogPageRow, *, is_pinned: bool) -> Response:
-    entity_tag = f'"{format_cursor(Cursor(page.published_at, page.page_index))}"'
+def _build_page_response(request: Request, page: StoredPage, *, is_pinned: bool) -> Response:
+    entity_tag = f'"{format_cursor(page.cursor)}"'
     headers = {
         "ETag": f"W/{entity_tag}",
         "Vary": "Accept-Encoding",

@@ -79,7 +79,7 @@ def publish_section(
     ).select(stored_rows.columns)
     for batch in updated_rows.iter_slices():
         upsert_rows(session, PublishedRow, batch.to_dicts())
-    return pl.concat([stored_rows, updated_rows]).unique("row_key", keep="last").sort("row_key")
+    return pl.concat([stored_rows, updated_rows]).unique("row_key", keep="last")
 
 
 def find_published_row(

@@ -16,10 +16,10 @@ from studbook.prices.current import (
 from studbook.prices.history import build_price_histories
 from studbook.prices.schemas import (
     Currency,
-    Forecast,
     FxRate,
     ItemKind,
     MinifigPrice,
+    PriceBasis,
     PriceHistory,
     PriceSnapshot,
     PriceSource,
@@ -33,10 +33,10 @@ from studbook.sync.rows import Section, SectionName
 from studbook.valuation.service import value_sets
 
 RETAIL_CURRENCIES = (Currency.USD, Currency.GBP, Currency.EUR, Currency.CAD)
+BAND_RATIO_COLUMNS = ("low_ratio12", "high_ratio12", "low_ratio24", "high_ratio24")
 
 
 def build_sections(inputs: PublicationInputs, version: CatalogVersionRow) -> list[Section]:
-    today = version.published_at.date()
     valued_sets = _value_sets(inputs, version)
     bag_codes = match_bag_codes(inputs.bag_codes, inputs.sets, inputs.minifigs)
     return [
@@ -44,8 +44,8 @@ def build_sections(inputs: PublicationInputs, version: CatalogVersionRow) -> lis
         Section(SectionName.MINIFIGS, Minifig, inputs.minifigs, ["fig_id"]),
         Section(SectionName.BAG_CODES, BagCode, bag_codes, ["code"]),
         _build_valuation_section(valued_sets),
-        _build_minifig_price_section(inputs, valued_sets, today),
-        _build_snapshot_section(inputs.snapshots, valued_sets, today),
+        _build_minifig_price_section(inputs, valued_sets, version.published_at.date()),
+        _build_snapshot_section(inputs.snapshots, valued_sets, version),
         _build_history_section(inputs.set_series, version),
         Section(SectionName.FX_RATES, FxRate, inputs.fx_rates, ["currency", "date"]),
     ]
@@ -90,7 +90,7 @@ def _build_valuation_section(valued_sets: pl.DataFrame) -> Section:
         factors=pl.struct(
             pl.col(f"{name}_factor").alias(name) for name in ScoreFactors.model_fields
         ),
-        forecast=pl.struct(pl.col(name).round(3) for name in Forecast.model_fields),
+        forecast=pl.struct("growth", "used_growth", pl.col(BAND_RATIO_COLUMNS).round(2)),
     )
     return Section(SectionName.VALUATIONS, Valuation, rows, ["set_number"], ["fingerprint"])
 
@@ -110,19 +110,25 @@ def _build_minifig_price_section(
 
 
 def _build_snapshot_section(
-    snapshots: pl.DataFrame, valued_sets: pl.DataFrame, today: datetime.date
+    snapshots: pl.DataFrame, valued_sets: pl.DataFrame, version: CatalogVersionRow
 ) -> Section:
     fields = list(PriceSnapshot.model_fields)
     market_rows = snapshots.select(*fields, fingerprint=pl.struct(fields).struct.json_encode())
+    # The model's price is only a second opinion on a traded set, so a weekly update is enough.
+    is_traded = pl.all_horizontal(
+        pl.col("new_price_basis", "used_price_basis") == PriceBasis.MARKET
+    )
+    weekly_fingerprint = pl.lit(version.revalued_at.isoformat())
     model_rows = valued_sets.drop_nulls("model_new_price").with_columns(
         kind=pl.lit(ItemKind.SET.value),
         ref_id="set_number",
         source=pl.lit(PriceSource.MODEL.value),
-        date=today,
+        date=version.published_at.date(),
         is_asking=False,
         new_price="model_new_price",
         used_price="model_used_price",
         sold_count=pl.lit(None, pl.Int64),
+        fingerprint=pl.when(is_traded).then(weekly_fingerprint).otherwise("fingerprint"),
     )
     rows = pl.concat([market_rows, model_rows.select(market_rows.columns)])
     return Section(

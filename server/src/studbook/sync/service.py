@@ -1,28 +1,51 @@
+"""Finds the catalog page to serve. This is the API's hot path, so it bypasses the ORM."""
+
 import datetime
+from functools import cache
+from typing import NamedTuple
 
-from sqlalchemy import func, or_, select
-from sqlalchemy.orm import Session
+from sqlalchemy import Connection, Select, bindparam, func, or_, select
 
+from studbook.database import UtcDateTime
 from studbook.sync.cursor import Cursor
 from studbook.sync.models import CatalogPageRow, CatalogVersionRow
 
 
+class StoredPage(NamedTuple):
+    cursor: Cursor
+    gzip_body: bytes
+
+
 def find_next_page(
-    session: Session, since: datetime.datetime | None, cursor: Cursor | None
-) -> CatalogPageRow | None:
+    connection: Connection, since: datetime.datetime | None, cursor: Cursor | None
+) -> StoredPage | None:
     """Returns the next page with a row newer than `since`, or else the last page.
 
     Returns None if nothing is published, or if the version of `cursor` has expired.
     """
+    version, first_index = cursor or (None, 0)
+    parameters = {"version": version, "first_index": first_index, "since": since}
+    row = connection.execute(_build_page_query(), parameters).first()
+    return StoredPage(Cursor(row.published_at, row.page_index), row.gzip_body) if row else None
+
+
+@cache
+def _build_page_query() -> Select[datetime.datetime, int, bytes]:
     page = CatalogPageRow
-    query = select(page).order_by(page.page_index).limit(1)
-    if cursor:
-        query = query.where(
-            page.published_at == cursor.published_at, page.page_index >= cursor.page_index
+    since = bindparam("since", type_=UtcDateTime)
+    latest_version = select(func.max(CatalogVersionRow.published_at)).scalar_subquery()
+    version = func.coalesce(bindparam("version", type_=UtcDateTime), latest_version)
+    # Selecting the index first keeps MySQL from reading the body of every skipped page.
+    next_index = (
+        select(func.min(page.page_index))
+        .where(
+            page.published_at == version,
+            page.page_index >= bindparam("first_index"),
+            or_(since.is_(None), page.newest_row_at.is_(None), page.newest_row_at > since),
         )
-    else:
-        latest_version = select(func.max(CatalogVersionRow.published_at)).scalar_subquery()
-        query = query.where(page.published_at == latest_version)
-    if since:
-        query = query.where(or_(page.newest_row_at > since, page.newest_row_at.is_(None)))
-    return session.scalar(query)
+        .correlate(None)
+        .scalar_subquery()
+    )
+    return select(page.published_at, page.page_index, page.gzip_body).where(
+        page.published_at == version, page.page_index == next_index
+    )
