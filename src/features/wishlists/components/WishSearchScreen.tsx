@@ -7,6 +7,7 @@ import type { ItemRow } from '@/components/ui/ItemRow';
 import type { CatalogItem } from '@/domain/catalog';
 import { listMemberships } from '@/domain/wishlist';
 import { SearchScreen } from '@/features/catalog/components/SearchScreen';
+import { getItemCaption } from '@/features/catalog/itemLabels';
 import { getAddWishHref, getEditWishHref } from '@/features/navigation/routes';
 import { useTheme } from '@/theme';
 
