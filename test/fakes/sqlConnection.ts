@@ -8,11 +8,18 @@ export async function openMemoryConnection(): Promise<SqlConnection> {
   const database = new Database();
   return {
     execAsync: async (script) => void database.exec(script),
-    runAsync: async (statement, parameters) => database.run(statement, parameters),
+    runAsync: async (statement, parameters) => void database.run(statement, parameters),
     getAllAsync: async (statement, parameters) => {
       const prepared = database.prepare(statement, parameters);
+      // `getAsObject` would read the column names again for every row.
+      const columnNames = prepared.getColumnNames();
       const rows = [];
-      while (prepared.step()) rows.push(prepared.getAsObject());
+      while (prepared.step()) {
+        const values = prepared.get();
+        const row: Record<string, unknown> = {};
+        columnNames.forEach((name, index) => (row[name] = values[index]));
+        rows.push(row);
+      }
       prepared.free();
       return rows as never[];
     },
