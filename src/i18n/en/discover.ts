@@ -1,1 +1,37 @@
-export const discover = {} as const;
+export const discover = {
+  openProfitChecker: 'Profit Checker',
+  search: 'Search sets',
+  searchCount_one: 'Search {{count, number}} set',
+  searchCount_other: 'Search {{count, number}} sets',
+  list: {
+    new: 'New',
+    retiring: 'Retiring soon',
+    upcoming: 'Coming soon',
+    gainers: 'Fastest gainers',
+  },
+  retiresIn: 'retires in {{month}}',
+  launchesOn: 'out {{date}}',
+  owned_one: 'Owned',
+  owned_other: 'Owned ×{{count, number}}',
+  wished: 'On a wishlist',
+  refresh: 'Check again',
+  empty: {
+    new: { title: 'No new sets', message: 'Sets show here for 90 days after they launch.' },
+    retiring: {
+      title: 'Nothing is retiring soon',
+      message: 'Sets show here in their last nine months on sale.',
+    },
+    upcoming: {
+      title: 'Nothing announced yet',
+      message: 'Sets show here as soon as they are announced.',
+    },
+    gainers: {
+      title: 'No gainers yet',
+      message: 'Sets show here once their market price has risen.',
+    },
+    noCatalog: {
+      title: 'Nothing to browse yet',
+      message: 'New, retiring and fast-rising sets arrive with the catalog.',
+    },
+  },
+} as const;

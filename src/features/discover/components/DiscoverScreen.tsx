@@ -1,6 +1,96 @@
-import type { ReactElement } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import Calculator from 'lucide-react-native/icons/calculator';
+import Trophy from 'lucide-react-native/icons/trophy';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
 
-// SLOT
-export function DiscoverScreen(): ReactElement | null {
-  return null;
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { TabHeader } from '@/components/ui/TabHeader';
+import { useScrollContentStyle } from '@/components/ui/useScrollContentStyle';
+import { getItemKey } from '@/domain/catalog';
+import type { DiscoverListName, HighlightedSet } from '@/domain/highlights';
+import { SimulatedPricesNote } from '@/features/catalog/components/SimulatedPricesNote';
+import { useHighlightedSets } from '@/features/catalog/hooks/useHighlightedSets';
+import { useOwnedSetCounts } from '@/features/scanner/hooks/useOwnedCounts';
+import { useManualRefresh } from '@/features/sync/hooks/useManualRefresh';
+import { useWishedItemKeys } from '@/features/wishlists/hooks/useWishedItemKeys';
+import { createStyles } from '@/theme';
+
+import { DiscoverControls } from './DiscoverControls';
+import { DiscoverPlaceholder } from './DiscoverPlaceholder';
+import { SetTile } from './SetTile';
+
+/** In points at the default text size. A narrower window shows one column. */
+const MIN_TWO_COLUMN_WIDTH = 290;
+
+export function DiscoverScreen(): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const contentStyle = useScrollContentStyle();
+  const { width, fontScale } = useWindowDimensions();
+  const { isRefreshing, onRefresh } = useManualRefresh();
+  const [listName, setListName] = useState<DiscoverListName>('new');
+  const { data: highlights } = useHighlightedSets(listName);
+  const ownedCounts = useOwnedSetCounts();
+  const wishedKeys = useWishedItemKeys();
+  const columnCount = width / fontScale < MIN_TWO_COLUMN_WIDTH ? 1 : 2;
+
+  const actions = (
+    <>
+      <IconButton
+        icon={Calculator}
+        label={t('discover.openProfitChecker')}
+        onPress={() => router.push('/profit-check')}
+      />
+      <IconButton
+        icon={Trophy}
+        label={t('leaderboard.title')}
+        onPress={() => router.push('/leaderboard')}
+      />
+    </>
+  );
+
+  function renderTile({ set, gain }: HighlightedSet, index: number): ReactElement {
+    const columnStyle = index % 2 === 0 ? styles.leftCell : styles.rightCell;
+    return (
+      <View style={[styles.cell, columnCount === 2 && columnStyle]}>
+        <SetTile
+          set={set}
+          gain={gain}
+          ownedCount={ownedCounts?.get(set.refId) ?? 0}
+          isWished={wishedKeys.has(getItemKey(set))}
+        />
+      </View>
+    );
+  }
+
+  return (
+    <Screen
+      scrollable={false}
+      header={<TabHeader title={t('navigation.discover')} actions={actions} />}
+    >
+      <FlashList
+        data={highlights}
+        numColumns={columnCount}
+        keyExtractor={({ set }) => set.refId}
+        renderItem={({ item, index }) => renderTile(item, index)}
+        ListHeaderComponent={<DiscoverControls listName={listName} onChangeList={setListName} />}
+        ListEmptyComponent={<DiscoverPlaceholder listName={listName} />}
+        ListFooterComponent={SimulatedPricesNote}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={contentStyle}
+        refreshing={isRefreshing}
+        onRefresh={onRefresh}
+      />
+    </Screen>
+  );
 }
+
+const useStyles = createStyles(({ spacing }) => ({
+  cell: { flexGrow: 1, paddingBottom: spacing.md },
+  leftCell: { paddingRight: spacing.md / 2 },
+  rightCell: { paddingLeft: spacing.md / 2 },
+}));

@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import Search from 'lucide-react-native/icons/search';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
+import { Icon } from '@/components/ui/Icon';
+import { useInputBoxStyle } from '@/components/ui/InputBox';
+import { ListHeader } from '@/components/ui/ListHeader';
+import { Touchable } from '@/components/ui/Touchable';
+import { Typography } from '@/components/ui/Typography';
+import { DISCOVER_LIST_NAMES, type DiscoverListName } from '@/domain/highlights';
+import { SyncStatus } from '@/features/sync/components/SyncStatus';
+import { createStyles } from '@/theme';
+
+import { useCatalogSetCount } from '../hooks/useCatalogSetCount';
+
+type Props = { listName: DiscoverListName; onChangeList: (listName: DiscoverListName) => void };
+
+export function DiscoverControls({ listName, onChangeList }: Props): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const boxStyle = useInputBoxStyle(false);
+  const setCount = useCatalogSetCount();
+
+  return (
+    <ListHeader>
+      <SyncStatus />
+      <Touchable onPress={() => router.push('/search')} style={[boxStyle, styles.search]}>
+        <Icon icon={Search} tone="secondary" />
+        <Typography tone="secondary" numberOfLines={1} style={styles.searchLabel}>
+          {setCount ? t('discover.searchCount', { count: setCount }) : t('discover.search')}
+        </Typography>
+      </Touchable>
+      <ChipRow>
+        {DISCOVER_LIST_NAMES.map((name) => (
+          <Chip
+            key={name}
+            label={t(`discover.list.${name}`)}
+            isSelected={name === listName}
+            onPress={() => onChangeList(name)}
+          />
+        ))}
+      </ChipRow>
+    </ListHeader>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  search: { minHeight: 48, gap: spacing.sm, paddingHorizontal: 14 },
+  searchLabel: { flex: 1 },
+}));

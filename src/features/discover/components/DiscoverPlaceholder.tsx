@@ -1,0 +1,33 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorState } from '@/components/ui/ErrorState';
+import type { DiscoverListName } from '@/domain/highlights';
+import { useHighlightedSets } from '@/features/catalog/hooks/useHighlightedSets';
+import { useManualRefresh } from '@/features/sync/hooks/useManualRefresh';
+import { useCatalogDate, useSyncState } from '@/features/sync/hooks/useSyncState';
+
+import { TileGridSkeleton } from './TileGridSkeleton';
+
+/** What a list shows while it has no rows: loading, a failed read, or why it is empty. */
+export function DiscoverPlaceholder({ listName }: { listName: DiscoverListName }): ReactElement {
+  const { t } = useTranslation();
+  const { isPending, isError, refetch } = useHighlightedSets(listName);
+  const { onRefresh } = useManualRefresh();
+  const hasCatalog = useCatalogDate() !== null;
+  const isSyncing = useSyncState((state) => state.activeSync !== null);
+
+  if (isError) return <ErrorState onRetry={() => refetch()} />;
+  if (isPending || isSyncing) return <TileGridSkeleton />;
+
+  const cause = hasCatalog ? listName : 'noCatalog';
+  return (
+    <EmptyState
+      title={t(`discover.empty.${cause}.title`)}
+      message={t(`discover.empty.${cause}.message`)}
+      action={{ label: t('discover.refresh'), icon: RefreshCw, onPress: onRefresh }}
+    />
+  );
+}

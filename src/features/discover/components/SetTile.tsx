@@ -1,0 +1,120 @@
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import Heart from 'lucide-react-native/icons/heart';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Typography } from '@/components/ui/Typography';
+import type { HighlightedSet } from '@/domain/highlights';
+import { getUnitPrice } from '@/domain/prices';
+import { getVerdict } from '@/domain/verdict';
+import { useToday } from '@/features/calendar/useToday';
+import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
+import { VerdictBadge } from '@/features/catalog/components/VerdictBadge';
+import { formatGain } from '@/features/catalog/marketLabels';
+import { AnalystLine } from '@/features/investor/components/AnalystLine';
+import { getItemPath } from '@/features/navigation/routes';
+import { useExchange } from '@/features/sync/hooks/useExchange';
+import { formatMoney } from '@/i18n/format';
+import { createStyles, getChangeTone, useTheme } from '@/theme';
+
+import { getPriceNote, getTileCaption } from '../tileLabels';
+
+export const TILE_PICTURE_HEIGHT = 118;
+
+type Props = HighlightedSet & { ownedCount: number; isWished: boolean };
+
+export function SetTile({ set, gain, ownedCount, isWished }: Props): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const today = useToday();
+  const exchange = useExchange();
+  const price = getUnitPrice(set, 'new', exchange);
+  const priceNote = getPriceNote(set, price, today);
+
+  return (
+    <Card onPress={() => router.push(getItemPath(set))} style={styles.tile}>
+      <CatalogPicture item={set} size={TILE_PICTURE_HEIGHT} isFullWidth />
+      <View style={styles.text}>
+        <Typography variant="bodyStrong" numberOfLines={2}>
+          {set.name}
+        </Typography>
+        <Typography variant="footnote" tone="secondary" numberOfLines={2}>
+          {getTileCaption(set)}
+        </Typography>
+        {gain && (
+          <Typography variant="captionStrong" tone={getChangeTone(gain.percent)}>
+            {formatGain(gain, today)}
+          </Typography>
+        )}
+        <AnalystLine set={set} />
+        <View style={styles.pricing}>
+          {priceNote !== null && (
+            <Typography variant="micro" tone="secondary">
+              {priceNote}
+            </Typography>
+          )}
+          {price && (
+            <View style={styles.priceRow}>
+              <Typography variant="bodyStrong">
+                {formatMoney(price.cents, exchange.currency)}
+              </Typography>
+              <VerdictBadge code={getVerdict(set, exchange).code} size="small" />
+            </View>
+          )}
+        </View>
+      </View>
+      <View style={styles.marks}>
+        {ownedCount > 0 && (
+          <Badge
+            icon={Check}
+            tone="inverse"
+            size="small"
+            label={t('discover.owned', { count: ownedCount })}
+          />
+        )}
+        {isWished && (
+          <View
+            accessibilityRole="image"
+            accessibilityLabel={t('discover.wished')}
+            style={styles.heart}
+          >
+            <Heart size={13} color={colors.loss} fill={colors.loss} />
+          </View>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing, radii }) => ({
+  tile: { flexGrow: 1, gap: spacing.sm, padding: spacing.sm, paddingBottom: spacing.md },
+  text: { flexGrow: 1, gap: 1, paddingHorizontal: spacing.xs },
+  pricing: { marginTop: 'auto', paddingTop: spacing.sm },
+  priceRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+  marks: {
+    position: 'absolute',
+    top: 14,
+    left: 14,
+    right: 14,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+  },
+  heart: {
+    marginLeft: 'auto',
+    padding: 5,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
+}));
