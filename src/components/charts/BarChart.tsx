@@ -1,12 +1,20 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Badge } from '@/components/ui/Badge';
 import { Typography } from '@/components/ui/Typography';
 import { createStyles, getToneColors, useTheme, type Tone } from '@/theme';
 
 import { createScale, getExtent } from './geometry';
 
-export type Bar = { label: string; value: number; valueLabel: string; tone?: Tone };
+export type Bar = {
+  label: string;
+  value: number;
+  valueLabel: string;
+  tone?: Tone;
+  /** Marks the bar with a badge after its label. */
+  badgeLabel?: string;
+};
 
 /** Labelled horizontal bars on one scale. Negative values extend to the left of zero. */
 export function BarChart({ bars }: { bars: readonly Bar[] }): ReactElement {
@@ -16,7 +24,7 @@ export function BarChart({ bars }: { bars: readonly Bar[] }): ReactElement {
 
   return (
     <View style={styles.chart}>
-      {bars.map(({ label, value, valueLabel, tone }) => {
+      {bars.map(({ label, value, valueLabel, tone, badgeLabel }) => {
         const [start, end] = getExtent([scalePercent(0), scalePercent(value)]);
         const backgroundColor = getToneColors(colors, tone ?? 'accent').foreground;
         return (
@@ -25,7 +33,8 @@ export function BarChart({ bars }: { bars: readonly Bar[] }): ReactElement {
               <Typography variant="label" tone="secondary" style={styles.label}>
                 {label}
               </Typography>
-              <Typography variant="captionStrong" tone={tone} tabular>
+              {!!badgeLabel && <Badge label={badgeLabel} tone="onAccent" size="small" />}
+              <Typography variant="captionStrong" tone={tone} tabular style={styles.value}>
                 {valueLabel}
               </Typography>
             </View>
@@ -33,6 +42,7 @@ export function BarChart({ bars }: { bars: readonly Bar[] }): ReactElement {
               <View
                 style={[
                   styles.bar,
+                  tone === 'secondary' && styles.mutedBar,
                   { left: `${start}%`, width: `${end - start}%`, backgroundColor },
                 ]}
               />
@@ -47,8 +57,10 @@ export function BarChart({ bars }: { bars: readonly Bar[] }): ReactElement {
 const useStyles = createStyles(({ colors, spacing, radii }) => ({
   chart: { gap: spacing.md },
   row: { gap: 6 },
-  labels: { flexDirection: 'row', gap: spacing.md },
-  label: { flex: 1 },
+  labels: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  label: { flexShrink: 1 },
+  value: { marginLeft: 'auto' },
   track: { borderRadius: radii.pill, backgroundColor: colors.surfaceMuted },
-  bar: { height: 10, borderRadius: radii.pill },
+  bar: { height: 8, borderRadius: radii.pill },
+  mutedBar: { opacity: 0.45 },
 }));

@@ -1,6 +1,7 @@
 import { storedLastBackupDate, writeUserData } from '@/db/repositories/userData';
 import type { CalendarDate } from '@/domain/dates';
 import { EMPTY_USER_DATA, type UserData } from '@/domain/userData';
+import { syncLeaderboard } from '@/features/leaderboard/services/syncLeaderboard';
 import { syncPushToken } from '@/features/notifications/services/syncPushToken';
 import { commitChanges } from '@/runtime/commitChanges';
 import type { Runtime } from '@/runtime/runtime';
@@ -21,6 +22,8 @@ async function replaceUserData(
     },
   );
   runtime.settingsStore.setState(userData.settings);
+  // `anonId` may have changed. Not awaited: the next open retries a failure.
+  syncLeaderboard(runtime).catch(console.warn);
 }
 
 export function restoreBackup(runtime: Runtime, { createdOn, data }: Backup): Promise<void> {

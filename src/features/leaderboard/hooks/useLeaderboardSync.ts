@@ -1,2 +1,8 @@
-// SLOT
-export function useLeaderboardSync(): void {}
+import { useForegroundTask } from '@/features/startup/hooks/useForegroundTask';
+
+import { syncLeaderboard } from '../services/syncLeaderboard';
+
+/** Posts the entry, or retries its removal, each time the app opens. */
+export function useLeaderboardSync(): void {
+  useForegroundTask(syncLeaderboard);
+}

@@ -2,6 +2,7 @@ import { registerPushToken, removePushToken } from '@/api/pushTokens';
 import { type PushRegistration, storedPushRegistration } from '@/db/repositories/pushRegistration';
 import { getToday } from '@/domain/dates';
 import type { Runtime } from '@/runtime/runtime';
+import { serializeTask } from '@/runtime/serializeTask';
 
 function saveRegistration(runtime: Runtime, registration: PushRegistration | null): Promise<void> {
   return runtime.database.write((sql) => storedPushRegistration.write(sql, registration));
@@ -33,15 +34,8 @@ async function reconcileRegistration(runtime: Runtime): Promise<void> {
   }
 }
 
-const lastSyncByRuntime = new WeakMap<Runtime, Promise<void>>();
-
 /**
  * Registers or removes this device's push token to match `notifyNewSets`. Calls run in sequence,
  * so a removal never overtakes a registration. After a rejection, the next call repeats the work.
  */
-export function syncPushToken(runtime: Runtime): Promise<void> {
-  const lastSync = lastSyncByRuntime.get(runtime) ?? Promise.resolve();
-  const sync = lastSync.catch(() => undefined).then(() => reconcileRegistration(runtime));
-  lastSyncByRuntime.set(runtime, sync);
-  return sync;
-}
+export const syncPushToken = serializeTask(reconcileRegistration);

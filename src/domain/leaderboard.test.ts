@@ -1,0 +1,30 @@
+import { buildHolding } from '@test/factories';
+
+import { getLeaderboardScore, getValueBand } from './leaderboard';
+
+test.each([
+  [1, 10_000],
+  [2, 50_000],
+  [3, 100_000],
+  [4, 500_000],
+  [5, 1_000_000],
+  [6, 2_500_000],
+  [7, 10_000_000],
+])('value band %i starts at %i US cents', (valueBand, usdCents) => {
+  expect([getValueBand(usdCents - 1), getValueBand(usdCents)]).toEqual([valueBand - 1, valueBand]);
+});
+
+describe('getLeaderboardScore', () => {
+  it('counts and values unsold copies only', () => {
+    const sale = { priceCents: 90_000, feesCents: 0, currency: 'USD', date: '2026-12-01' } as const;
+    const holdings = [buildHolding({ quantity: 2 }, { newPrice: 250 }), buildHolding({ sale })];
+
+    expect(getLeaderboardScore(holdings)).toEqual({ setCount: 2, valueBand: 2 });
+  });
+
+  it('caps setCount at the limit of the server', () => {
+    const holdings = Array.from({ length: 101 }, () => buildHolding({ quantity: 999 }));
+
+    expect(getLeaderboardScore(holdings).setCount).toBe(100_000);
+  });
+});
