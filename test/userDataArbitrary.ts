@@ -86,7 +86,12 @@ export const userDataArbitrary = fc
       fc.record({ code: fc.constantFrom(...BADGE_CODES), earnedAt: instant }),
       (badge) => badge.code,
     ),
-    streak: fc.record({ current: fc.nat(), best: fc.nat(), lastOpenDate: fc.option(date) }),
+    streak: fc.record({
+      current: fc.nat(),
+      best: fc.nat(),
+      lastOpenDate: fc.option(date),
+      lastUtcOffsetMinutes: fc.option(fc.integer({ min: -720, max: 840 })),
+    }),
   })
   .map(({ settings, filledWishlists, ...tables }) => ({
     ...tables,

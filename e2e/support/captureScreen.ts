@@ -12,6 +12,8 @@ const MAX_PAGE_HEIGHT = 4000;
 const MAX_RESIZE_COUNT = 2;
 /** Covers the layout passes and JavaScript animations, which have no completion event. */
 const RENDER_DELAY_MS = 400;
+/** A first set earns a badge, whose notice covers the header for a few seconds. */
+const HIDE_CELEBRATION_CSS = '[data-testid="badge-celebration"] { opacity: 0; }';
 
 /** The largest height that a visible scroll view hides, in CSS pixels. */
 function measureScrollOverflow(page: Page): Promise<number> {
@@ -54,6 +56,7 @@ export async function captureScreen(
       await page.screenshot({
         path: path.join(OUTPUT_DIRECTORY, `${name}-${width}-${colorScheme}.png`),
         animations: 'disabled',
+        style: HIDE_CELEBRATION_CSS,
       });
     }
   }

@@ -1,1 +1,35 @@
-export const achievements = {} as const;
+export const achievements = {
+  title: 'Achievements',
+  streak: {
+    title: '{{count, number}}-day streak',
+    best: 'Best {{count, number}}',
+    openAchievements: '{{count, number}}-day streak. Achievements',
+    hint: 'Open Studbook tomorrow to keep it going.',
+    countedDay: '{{date}}, in your streak',
+  },
+  badge: {
+    sets1: { name: 'First set', goal: 'Add your first set to your collection.' },
+    sets10: { name: '10 sets', goal: 'Own 10 sets at the same time.' },
+    sets50: { name: '50 sets', goal: 'Own 50 sets at the same time.' },
+    sets100: { name: '100 sets', goal: 'Own 100 sets at the same time.' },
+    sets500: { name: '500 sets', goal: 'Own 500 sets at the same time.' },
+    streak7: { name: '7 days', goal: 'Open Studbook 7 days in a row.' },
+    streak30: { name: '30 days', goal: 'Open Studbook 30 days in a row.' },
+    firstSale: { name: 'First sale', goal: 'Mark a set or minifigure as sold.' },
+  },
+  badgeLabel: '{{name}}, {{status}}',
+  progress: '{{count, number}} of {{threshold, number}}',
+  earned: 'earned',
+  earnedOn: 'Earned on {{date}}',
+  celebration_one: 'Badge earned',
+  celebration_other: '{{count, number}} badges earned',
+  card: {
+    title: 'My collection',
+    hideValue: 'Hide the value',
+    share: 'Share my card',
+    shareFailed: 'Your card could not be shared. Try again.',
+    emptyTitle: 'Your card starts with a set',
+    emptyMessage: 'Add a set to get a collection card that you can share.',
+    emptyAction: 'Find a set',
+  },
+} as const;

@@ -95,6 +95,7 @@ export const userDataSchema: z.ZodType<UserData> = z
       current: countSchema,
       best: countSchema,
       lastOpenDate: z.iso.date().nullable(),
+      lastUtcOffsetMinutes: z.int().nullable().default(null),
     }),
   })
   .refine(hasConsistentKeys);

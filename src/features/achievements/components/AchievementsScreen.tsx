@@ -1,0 +1,96 @@
+import { router } from 'expo-router';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Search from 'lucide-react-native/icons/search';
+import Share from 'lucide-react-native/icons/share';
+import { type ReactElement, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { CardSkeleton } from '@/components/ui/CardSkeleton';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { RowGroup } from '@/components/ui/RowGroup';
+import { Screen } from '@/components/ui/Screen';
+import { StackHeader } from '@/components/ui/StackHeader';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { showToast } from '@/components/ui/Toast';
+import { usePortfolio } from '@/features/collection/hooks/usePortfolio';
+import { useCommand } from '@/features/forms/useCommand';
+import { SyncStatus } from '@/features/sync/components/SyncStatus';
+
+import { BadgeGrid } from './BadgeGrid';
+import { CollectionCard } from './CollectionCard';
+import { StreakCard } from './StreakCard';
+import { useAchievements } from '../hooks/useAchievements';
+import { shareCollectionCard } from '../services/shareCollectionCard';
+
+export function AchievementsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const achievements = useAchievements();
+  const portfolio = usePortfolio();
+  const cardRef = useRef<View>(null);
+  const [isValueHidden, setIsValueHidden] = useState(false);
+  const share = useCommand(shareCollectionCard, {
+    onError: () => showToast({ message: t('achievements.card.shareFailed') }),
+  });
+  const header = <StackHeader title={t('achievements.title')} />;
+
+  if (!achievements.data || !portfolio.data) {
+    const failedQuery = [achievements, portfolio].find(({ isError }) => isError);
+    return (
+      <Screen header={header}>
+        {failedQuery ? (
+          <ErrorState onRetry={() => failedQuery.refetch()} />
+        ) : (
+          <>
+            <CardSkeleton height={124} />
+            <CardSkeleton height={230} />
+            <CardSkeleton height={220} />
+          </>
+        )}
+      </Screen>
+    );
+  }
+
+  const hasSets = portfolio.data.totals.setCount > 0;
+  const shareButton = (
+    <Button
+      label={t('achievements.card.share')}
+      icon={Share}
+      loading={share.isPending}
+      onPress={() => cardRef.current && share.run(cardRef.current)}
+    />
+  );
+
+  return (
+    <Screen header={header} footer={hasSets && shareButton}>
+      <StreakCard streak={achievements.data.streak} />
+      <BadgeGrid badges={achievements.data.badges} />
+      {hasSets ? (
+        <>
+          <SyncStatus />
+          <CollectionCard ref={cardRef} portfolio={portfolio.data} isValueHidden={isValueHidden} />
+          <RowGroup>
+            <SwitchRow
+              icon={EyeOff}
+              title={t('achievements.card.hideValue')}
+              value={isValueHidden}
+              onValueChange={setIsValueHidden}
+            />
+          </RowGroup>
+        </>
+      ) : (
+        <EmptyState
+          title={t('achievements.card.emptyTitle')}
+          message={t('achievements.card.emptyMessage')}
+          action={{
+            label: t('achievements.card.emptyAction'),
+            icon: Search,
+            onPress: () => router.push('/search'),
+          }}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,88 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import PartyPopper from 'lucide-react-native/icons/party-popper';
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { FadeInUp, ZoomIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon } from '@/components/ui/Icon';
+import { Typography } from '@/components/ui/Typography';
+import type { BadgeCode } from '@/domain/badges';
+import { joinFacts } from '@/features/catalog/itemLabels';
+import { createStyles } from '@/theme';
+
+import { BadgeMedal } from './BadgeMedal';
+
+const DURATION_MS = 3200;
+const MAX_MEDAL_COUNT = 3;
+const MEDAL_DELAY_MS = 140;
+
+type Props = { codes: BadgeCode[]; onEnd: () => void };
+
+/** A short notice at the top of the screen. Taps pass through it. */
+export function BadgeCelebration({ codes, onEnd }: Props): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const title = t('achievements.celebration', { count: codes.length });
+  const names = joinFacts(codes.map((code) => t(`achievements.badge.${code}.name`)));
+
+  useEffect(() => {
+    void notificationAsync(NotificationFeedbackType.Success);
+    AccessibilityInfo.announceForAccessibility(`${title}: ${names}`);
+    const timeout = setTimeout(onEnd, DURATION_MS);
+    return () => clearTimeout(timeout);
+  }, [title, names, onEnd]);
+
+  return (
+    <View testID="badge-celebration" style={[styles.host, { top }]}>
+      <Animated.View entering={FadeInUp.duration(240)} style={styles.notice}>
+        <View style={styles.medals}>
+          {codes.slice(-MAX_MEDAL_COUNT).map((code, index) => (
+            <Animated.View
+              key={code}
+              entering={ZoomIn.delay((index + 1) * MEDAL_DELAY_MS)}
+              style={index > 0 && styles.overlappingMedal}
+            >
+              <BadgeMedal code={code} isEarned size={40} />
+            </Animated.View>
+          ))}
+        </View>
+        <View style={styles.text}>
+          <Typography variant="captionStrong" tone="watch">
+            {title}
+          </Typography>
+          <Typography variant="bodyStrong" numberOfLines={2}>
+            {names}
+          </Typography>
+        </View>
+        <Icon icon={PartyPopper} tone="watch" size={24} />
+      </Animated.View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing, radii }) => ({
+  host: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    paddingTop: spacing.xs,
+    pointerEvents: 'none',
+  },
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderWidth: 1.5,
+    borderColor: colors.brand,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+    boxShadow: '0 8px 24px rgba(10, 14, 28, 0.25)',
+  },
+  medals: { flexDirection: 'row' },
+  overlappingMedal: { marginLeft: -spacing.xl },
+  text: { flex: 1 },
+}));

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Typography } from '@/components/ui/Typography';
+import type { CatalogItem } from '@/domain/catalog';
+import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
+import { createStyles } from '@/theme';
+
+export function TopSetTile({ item }: { item: CatalogItem }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.tile}>
+      <CatalogPicture item={item} size={72} radius={0} isFullWidth />
+      <View style={styles.caption}>
+        <Typography variant="micro" align="center" numberOfLines={2} allowFontScaling={false}>
+          {item.name}
+        </Typography>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, spacing, radii }) => ({
+  tile: {
+    flex: 1,
+    overflow: 'hidden',
+    borderRadius: radii.thumbnail,
+    backgroundColor: colors.surfaceMuted,
+  },
+  caption: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    paddingVertical: 6,
+  },
+}));

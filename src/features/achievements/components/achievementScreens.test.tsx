@@ -1,0 +1,109 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { advanceToNextDay } from '@test/advanceToNextDay';
+import { createTestApp } from '@test/createTestApp';
+import { buildOwnedItem, buildSetListing } from '@test/factories';
+import { renderApp } from '@test/renderApp';
+import { doublePressButton, fillField, pressButton } from '@test/userActions';
+
+test('an app left open overnight counts the new day', async () => {
+  await renderApp(await createTestApp());
+
+  await advanceToNextDay();
+
+  expect(screen.getByRole('button', { name: '2-day streak. Achievements' })).toBeOnTheScreen();
+});
+
+test('a badge that is not earned shows its progress', async () => {
+  await renderApp(
+    await createTestApp({ ownedItems: [buildOwnedItem({ quantity: 64 })] }),
+    '/achievements',
+  );
+
+  expect(screen.getByRole('button', { name: '50 sets, earned' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: '100 sets, 64 of 100' })).toBeOnTheScreen();
+});
+
+describe('a celebration', () => {
+  it('follows the first set, and lets taps through', async () => {
+    await renderApp(await createTestApp(), '/item/add?kind=set&refId=10255');
+
+    await fillField('Price paid', '50');
+    await pressButton('Save');
+
+    expect(screen.getByTestId('badge-celebration')).toHaveTextContent(/First set/);
+    expect(screen.getByTestId('badge-celebration')).toHaveStyle({ pointerEvents: 'none' });
+  });
+
+  it('waits until a modal has closed', async () => {
+    await renderApp(
+      await createTestApp({ ownedItems: [buildOwnedItem()] }),
+      '/item/add?kind=set&refId=10255',
+    );
+    expect(screen.queryByText('Badge earned')).not.toBeOnTheScreen();
+
+    await pressButton('Close');
+
+    expect(screen.getByText('Badge earned')).toBeOnTheScreen();
+  });
+
+  it('ends by itself', async () => {
+    await renderApp(await createTestApp({ ownedItems: [buildOwnedItem({ quantity: 10 })] }));
+    expect(screen.getByText('2 badges earned')).toBeOnTheScreen();
+
+    await act(() => jest.advanceTimersByTimeAsync(4000));
+
+    expect(screen.queryByText('2 badges earned')).not.toBeOnTheScreen();
+  });
+});
+
+describe('the collection card', () => {
+  async function renderCard() {
+    const sets = [100, 400, 200, 300].map((newPrice) =>
+      buildSetListing({ setNumber: String(newPrice), name: `Castle ${newPrice}`, newPrice }),
+    );
+    const ownedItems = sets.map(({ setNumber }) => buildOwnedItem({ refId: setNumber }));
+    const app = await createTestApp({ sets, ownedItems });
+    await renderApp(app, '/achievements');
+    return app.services.files;
+  }
+
+  it('shows the value, the set count and the three most valuable sets', async () => {
+    await renderCard();
+
+    expect(screen.getByText('$1,000')).toBeOnTheScreen();
+    expect(screen.getByText('My collection · 4 sets')).toBeOnTheScreen();
+    expect(screen.getAllByText(/^Castle/).map(({ props }) => props.children)).toEqual([
+      'Castle 400',
+      'Castle 300',
+      'Castle 200',
+    ]);
+  });
+
+  it('shows no amount once the value is hidden', async () => {
+    await renderCard();
+
+    fireEvent(screen.getByLabelText('Hide the value'), 'valueChange', true);
+
+    expect(screen.queryAllByText(/\$/)).toHaveLength(0);
+    expect(screen.getByText('4 sets')).toBeOnTheScreen();
+  });
+
+  it('goes to the share sheet once on a double tap', async () => {
+    const files = await renderCard();
+
+    await doublePressButton('Share my card');
+
+    expect(files.sharedImageNames).toEqual(['studbook-card-2027-01-08.png']);
+  });
+
+  it('reports a failed share', async () => {
+    jest
+      .spyOn(await renderCard(), 'shareViewImage')
+      .mockRejectedValue(new Error('Capture failed.'));
+
+    await pressButton('Share my card');
+
+    expect(screen.getByText('Your card could not be shared. Try again.')).toBeOnTheScreen();
+  });
+});

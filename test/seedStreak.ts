@@ -1,0 +1,7 @@
+import { storedStreak } from '@/db/repositories/achievements';
+import { INITIAL_STREAK, type Streak } from '@/domain/streak';
+import type { TestApp } from '@test/createTestApp';
+
+export function seedStreak({ runtime }: TestApp, streak: Partial<Streak>) {
+  return runtime.database.write((sql) => storedStreak.write(sql, { ...INITIAL_STREAK, ...streak }));
+}
