@@ -9,19 +9,35 @@ import type { ChartRange } from '@/domain/chartRange';
 import { toEpochDay } from '@/domain/dates';
 import type { Currency } from '@/domain/money';
 import { usePortfolioHistory } from '@/features/collection/hooks/usePortfolioHistory';
+import type { Tone } from '@/theme';
 
 export const INVESTED_LINE = { tone: 'secondary', isDashed: true } as const;
 const RANGES = ['1M', '3M', '1Y', 'All'] as const;
 const CHART_HEIGHT = 124;
 const FIRST_DAY_HEIGHT = 72;
 
-export function PortfolioChart({ currency }: { currency: Currency }): ReactElement {
+type Props = {
+  currency: Currency;
+  height?: number;
+  initialRange?: ChartRange;
+  /** By default, the tone of the value's change over the range. */
+  valueTone?: Tone;
+  rangeVariant?: 'filled' | 'plain';
+};
+
+export function PortfolioChart({
+  currency,
+  height = CHART_HEIGHT,
+  initialRange = '1Y',
+  valueTone,
+  rangeVariant = 'plain',
+}: Props): ReactElement {
   const { t } = useTranslation();
-  const [range, setRange] = useState<ChartRange>('1Y');
+  const [range, setRange] = useState(initialRange);
   const samples = usePortfolioHistory(range) ?? [];
   const [first] = samples;
   const last = samples.at(-1);
-  if (!first || !last) return <Skeleton height={CHART_HEIGHT} radius={14} />;
+  if (!first || !last) return <Skeleton height={height} radius={14} />;
 
   const isFirstDay = samples.length === 1;
   const valuePoints = samples.map(({ date, valueCents }) => ({
@@ -40,7 +56,7 @@ export function PortfolioChart({ currency }: { currency: Currency }): ReactEleme
           {
             label: t('today.value.series'),
             points: valuePoints,
-            tone: last.valueCents < first.valueCents ? 'loss' : 'gain',
+            tone: valueTone ?? (last.valueCents < first.valueCents ? 'loss' : 'gain'),
             hasArea: true,
           },
           {
@@ -50,11 +66,11 @@ export function PortfolioChart({ currency }: { currency: Currency }): ReactEleme
           },
         ]}
         currency={currency}
-        height={isFirstDay ? FIRST_DAY_HEIGHT : CHART_HEIGHT}
+        height={isFirstDay ? FIRST_DAY_HEIGHT : height}
         placeholder={t('today.value.firstDay')}
       />
       {!isFirstDay && (
-        <RangeControl variant="plain" ranges={RANGES} value={range} onChange={setRange} />
+        <RangeControl variant={rangeVariant} ranges={RANGES} value={range} onChange={setRange} />
       )}
     </View>
   );

@@ -1,0 +1,73 @@
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Divider } from '@/components/ui/Divider';
+import { LargeAmount } from '@/components/ui/LargeAmount';
+import { type Stat, StatRow } from '@/components/ui/StatRow';
+import { Typography } from '@/components/ui/Typography';
+import { ValueCard } from '@/components/ui/ValueCard';
+import { getAnnualReturn } from '@/domain/annualReturn';
+import { hasKnownProfit, type RealisedProfit } from '@/domain/insights';
+import type { Cents } from '@/domain/money';
+import type { Portfolio } from '@/domain/portfolio';
+import { useToday } from '@/features/calendar/useToday';
+import { useExchange } from '@/features/sync/hooks/useExchange';
+import { formatMoney, formatPercentChange } from '@/i18n/format';
+import { getChangeTone } from '@/theme';
+
+type Props = { portfolio: Portfolio; realisedProfit: RealisedProfit };
+
+export function AnnualReturnCard({ portfolio, realisedProfit }: Props): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { currency } = useExchange();
+  const { holdings, unsoldHoldings, totals } = portfolio;
+  const annualReturn = useMemo(() => getAnnualReturn(holdings, today), [holdings, today]);
+
+  const buildProfitStat = (label: string, cents: Cents | null): Stat => ({
+    label,
+    value: cents === null ? null : formatMoney(cents, currency, { isSigned: true }),
+    tone: getChangeTone(cents),
+  });
+  const unrealisedCents = unsoldHoldings.some(hasKnownProfit) ? totals.profitCents : null;
+  const realisedCents = realisedProfit.years.length > 0 ? realisedProfit.totals.profitCents : null;
+
+  return (
+    <ValueCard>
+      <View accessible style={styles.headline}>
+        <Typography variant="label" tone="secondary">
+          {t('insights.annualReturn.title')}
+        </Typography>
+        {annualReturn.status === 'known' ? (
+          <>
+            <LargeAmount amount={formatPercentChange(annualReturn.percent)} />
+            <Typography variant="footnote" tone="secondary">
+              {t('insights.annualReturn.method')}{' '}
+              {annualReturn.excludedCopyCount > 0 &&
+                t('insights.annualReturn.excluded', { count: annualReturn.excludedCopyCount })}
+            </Typography>
+          </>
+        ) : (
+          <>
+            <Typography variant="title">
+              {t(`insights.annualReturn.${annualReturn.status}.title`)}
+            </Typography>
+            <Typography variant="footnote" tone="secondary">
+              {t(`insights.annualReturn.${annualReturn.status}.message`)}
+            </Typography>
+          </>
+        )}
+      </View>
+      <Divider />
+      <StatRow
+        stats={[
+          buildProfitStat(t('insights.unrealisedProfit'), unrealisedCents),
+          buildProfitStat(t('insights.realisedProfit'), realisedCents),
+        ]}
+      />
+    </ValueCard>
+  );
+}
+
+const styles = StyleSheet.create({ headline: { gap: 2 } });

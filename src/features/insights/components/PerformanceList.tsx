@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getSegmentPosition } from '@/components/ui/CardSegment';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { getDisplayNumber, getItemKey } from '@/domain/catalog';
+import type { HoldingPerformance } from '@/domain/insights';
+import { CatalogItemRow } from '@/features/catalog/components/CatalogItemRow';
+import { joinFacts } from '@/features/catalog/itemLabels';
+import { useExchange } from '@/features/sync/hooks/useExchange';
+import { formatMoney, formatPercentChange } from '@/i18n/format';
+import { getChangeTone } from '@/theme';
+
+type Props = { title: string; performances: HoldingPerformance[] };
+
+export function PerformanceList({ title, performances }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const { currency } = useExchange();
+  if (performances.length === 0) return null;
+
+  return (
+    <>
+      <SectionHeader title={title} />
+      <View>
+        {performances.map(({ item, condition, quantity, profitCents, profitPercent }, index) => (
+          <CatalogItemRow
+            key={`${getItemKey(item)} ${condition}`}
+            item={item}
+            subtitle={joinFacts([
+              getDisplayNumber(item),
+              t(`terms.condition.${condition}`),
+              quantity > 1 && `×${quantity}`,
+            ])}
+            value={formatPercentChange(profitPercent)}
+            valueTone={getChangeTone(profitCents)}
+            change={formatMoney(profitCents, currency, { isSigned: true })}
+            {...getSegmentPosition(index, performances.length)}
+          />
+        ))}
+      </View>
+    </>
+  );
+}

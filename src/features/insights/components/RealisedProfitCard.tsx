@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BarChart } from '@/components/charts/BarChart';
+import { Card } from '@/components/ui/Card';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Typography } from '@/components/ui/Typography';
+import type { RealisedProfit } from '@/domain/insights';
+import type { Cents } from '@/domain/money';
+import { useExchange } from '@/features/sync/hooks/useExchange';
+import { formatMoney } from '@/i18n/format';
+import { getChangeTone } from '@/theme';
+
+import { TotalRow } from './TotalRow';
+
+export function RealisedProfitCard({ years, totals }: RealisedProfit): ReactElement {
+  const { t } = useTranslation();
+  const { currency } = useExchange();
+  const formatProfit = (cents: Cents): string => formatMoney(cents, currency, { isSigned: true });
+  const bars = years.map(({ year, profitCents }) => ({
+    label: year,
+    value: profitCents,
+    valueLabel: formatProfit(profitCents),
+    tone: getChangeTone(profitCents),
+  }));
+
+  return (
+    <Card>
+      <SectionHeader variant="card" title={t('insights.realised.title')} />
+      {totals.copyCount === 0 && (
+        <Typography variant="caption" tone="secondary">
+          {t('insights.realised.none')}
+        </Typography>
+      )}
+      {bars.length > 0 && (
+        <>
+          <BarChart bars={bars} />
+          <TotalRow
+            label={t('insights.realised.total')}
+            amount={formatProfit(totals.profitCents)}
+            tone={getChangeTone(totals.profitCents)}
+          />
+        </>
+      )}
+      {totals.unknownCostCount > 0 && (
+        <Typography variant="footnote" tone="secondary">
+          {t('insights.realised.unknownCost', { count: totals.unknownCostCount })}
+        </Typography>
+      )}
+    </Card>
+  );
+}
