@@ -4,8 +4,8 @@ import { syncCatalog } from '@/features/sync/services/syncCatalog';
 import { createTestApp } from '@test/createTestApp';
 import { buildMinifigListing, buildOwnedItem, buildSetListing } from '@test/factories';
 import { flushPendingWork, renderApp } from '@test/renderApp';
-import { pressButton, pressControl } from '@test/userActions';
 import { seedWishlists } from '@test/seedWishlists';
+import { pressButton, pressControl } from '@test/userActions';
 
 test('check 5: a target of 100 at a price of 95 alerts once over two refreshes', async () => {
   const app = await createTestApp({ sets: [buildSetListing({ newPrice: 95 })] });

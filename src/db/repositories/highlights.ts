@@ -3,7 +3,6 @@ import type { Highlight, HighlightedSet, HighlightListName, PriceGain } from '@/
 
 import { upsertRows } from '../bulkInsert';
 import type { SqlConnection } from '../database';
-
 import {
   CATALOG_ITEM_COLUMNS,
   type CatalogItemRow,

@@ -6,7 +6,6 @@ import type { Holding } from '@/domain/portfolio';
 
 import { upsertRows } from '../bulkInsert';
 import type { SqlConnection } from '../database';
-
 import {
   CATALOG_ITEM_COLUMNS,
   type CatalogItemRow,

@@ -5,8 +5,8 @@ import type { PermissionState } from '@/services/types';
 import { createTestApp } from '@test/createTestApp';
 import { buildSetListing } from '@test/factories';
 import { flushPendingWork, renderApp } from '@test/renderApp';
-import { pressButton } from '@test/userActions';
 import { seedWishlists } from '@test/seedWishlists';
+import { pressButton } from '@test/userActions';
 
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),

@@ -8,10 +8,10 @@ import { type ReactElement, useEffect } from 'react';
 import { RuntimeContext } from '@/runtime/context';
 import { FONT_ASSETS } from '@/theme/fonts';
 
-import { useStartup } from '../hooks/useStartup';
 
 import { AppShell } from './AppShell';
 import { FailureScreen } from './FailureScreen';
+import { useStartup } from '../hooks/useStartup';
 
 void SplashScreen.preventAutoHideAsync();
 

@@ -6,11 +6,11 @@ import { useToday } from '@/features/calendar/useToday';
 import { useSetting } from '@/features/settings/hooks/useSetting';
 import { formatRecentDate } from '@/i18n/format';
 
+import { DownloadProgress } from './DownloadProgress';
 import { useExchange } from '../hooks/useExchange';
 import { useManualRefresh } from '../hooks/useManualRefresh';
 import { useCatalogDate, useSyncState } from '../hooks/useSyncState';
 
-import { DownloadProgress } from './DownloadProgress';
 
 /** The first download, the "Prices as of" banner or a missing rate. Nothing if all is current. */
 export function SyncStatus(): ReactElement | null {

@@ -15,8 +15,8 @@ import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { joinFacts } from '@/features/catalog/itemLabels';
-import { PermissionBanner } from '@/features/notifications/components/PermissionBanner';
 import { getWishSearchHref } from '@/features/navigation/routes';
+import { PermissionBanner } from '@/features/notifications/components/PermissionBanner';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
 import { formatCount } from '@/i18n/format';
 

@@ -4,8 +4,8 @@ import { listOwnedItems } from '@/db/repositories/ownedItems';
 import { listWishItems, listWishlistContents, listWishlists } from '@/db/repositories/wishlists';
 import { createTestApp } from '@test/createTestApp';
 import { flushPendingWork, renderApp } from '@test/renderApp';
-import { fillField, pressButton, pressControl } from '@test/userActions';
 import { seedWishlists } from '@test/seedWishlists';
+import { fillField, pressButton, pressControl } from '@test/userActions';
 
 /** Assembly Square costs $250 new and $200 used. */
 async function renderWithLists(
