@@ -2,6 +2,7 @@ import { isRunningInExpoGo, requireOptionalNativeModule } from 'expo';
 import { Platform } from 'react-native';
 
 import { createServices } from '@/services/createServices';
+import { pickDocument } from '@/services/files';
 import type { Services } from '@/services/types';
 
 import { getDevApiUrl } from './apiUrl';
@@ -14,6 +15,8 @@ import { getStandInPushToken, toastNotifier } from './standIns/notifier';
 import { fixedTextRecognizer } from './standIns/textRecognizer';
 
 function skipBackgroundTask(): void {}
+
+function ignoreAppearance(): void {}
 
 /** The real services, with a stand-in for each one that the browser or Expo Go lacks. */
 export function createDevServices(): Services {
@@ -28,7 +31,15 @@ export function createDevServices(): Services {
     services.notifier = { ...services.notifier, getPushToken: getStandInPushToken };
     services.registerBackgroundTask = skipBackgroundTask;
   }
+  if (isRunningInExpoGo() && Platform.OS === 'android') {
+    // Expo Go rejects the creation of a notification channel.
+    services.notifier = toastNotifier;
+    // The picker's copy lands outside the directories that Expo Go lets a project read.
+    const pickFile = () => pickDocument({ copyToCacheDirectory: false });
+    services.files = { ...services.files, pickFile };
+  }
   if (Platform.OS === 'web') {
+    services.setNativeAppearance = ignoreAppearance;
     services.notifier = toastNotifier;
     services.registerBackgroundTask = skipBackgroundTask;
     services.files = browserFiles;

@@ -3,7 +3,7 @@ import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { captureRef } from 'react-native-view-shot';
 
-import type { Files } from './types';
+import type { Files, PickedFile } from './types';
 
 /** The system clears the cache. The receiving app may read the file after the sheet has closed. */
 function createCacheFile(name: string): File {
@@ -12,15 +12,19 @@ function createCacheFile(name: string): File {
   return file;
 }
 
+export async function pickDocument(options: {
+  copyToCacheDirectory: boolean;
+}): Promise<PickedFile | null> {
+  // File providers disagree on the MIME types of CSV and XML, so a filter would hide valid files.
+  const { assets } = await getDocumentAsync({ ...options, type: '*/*' });
+  const asset = assets?.[0];
+  if (!asset) return null;
+  const file = new File(asset.uri);
+  return { name: asset.name, byteCount: file.size, readBytes: () => file.bytes() };
+}
+
 export const deviceFiles: Files = {
-  async pickFile() {
-    // File providers disagree on the MIME types of CSV and XML, so a filter would hide valid files.
-    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
-    const asset = assets?.[0];
-    if (!asset) return null;
-    const file = new File(asset.uri);
-    return { name: asset.name, byteCount: file.size, readBytes: () => file.bytes() };
-  },
+  pickFile: () => pickDocument({ copyToCacheDirectory: true }),
 
   async shareTextFile({ name, mimeType, text }) {
     const file = createCacheFile(name);
