@@ -50,6 +50,7 @@ export async function createTestApp(options: TestAppOptions = {}) {
     files: new FakeFiles(),
     textRecognizer: { recognizeText: jest.fn(async (): Promise<string[]> => []) },
     registerBackgroundTask: jest.fn(),
+    setNativeAppearance: jest.fn(),
     DatePicker: FakeDatePicker,
   };
   const runtime = await getRuntime(services);

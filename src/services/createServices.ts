@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { openDatabaseAsync } from 'expo-sqlite';
+import { Appearance } from 'react-native';
 
 import { createHttpClient } from '@/api/httpClient';
 
@@ -17,13 +18,17 @@ const DATABASE_NAME = 'studbook.db';
 export function createServices(apiUrl = parseApiUrl(process.env.EXPO_PUBLIC_API_URL)): Services {
   return {
     http: createHttpClient(apiUrl),
-    openConnection: () => openDatabaseAsync(DATABASE_NAME),
+    // Android closes a shared connection when any handle to it is garbage-collected, such as the
+    // handle of a failed start.
+    openConnection: () => openDatabaseAsync(DATABASE_NAME, { useNewConnection: true }),
     createId: randomUUID,
     billing: unavailableBilling,
     notifier: createNotifier(),
     files: deviceFiles,
     textRecognizer: deviceTextRecognizer,
     registerBackgroundTask,
+    setNativeAppearance: (appearance) =>
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     DatePicker: SystemDatePicker,
   };
 }

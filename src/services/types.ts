@@ -4,6 +4,7 @@ import type { View } from 'react-native';
 
 import type { SqlConnection } from '@/db/database';
 import type { CalendarDate } from '@/domain/dates';
+import type { Settings } from '@/domain/settings';
 
 import type { Billing } from './billing';
 
@@ -72,6 +73,8 @@ export interface Services {
   textRecognizer: TextRecognizer;
   /** Asks the system to run `task` periodically. Must be called while the bundle loads. */
   registerBackgroundTask(task: () => Promise<void>): void;
+  /** Themes what the system draws: dialogs, pickers, the share sheet and scroll indicators. */
+  setNativeAppearance(appearance: Settings['appearance']): void;
   /** Open for as long as it is mounted. */
   DatePicker: ComponentType<DatePickerProps>;
   /** A further way to fill an empty collection, shown on Today. */

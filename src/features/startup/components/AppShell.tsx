@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ToastHost } from '@/components/ui/Toast';
@@ -6,6 +6,7 @@ import { RegistrationCleanup } from '@/features/backup/components/RegistrationCl
 import { RootNavigator } from '@/features/navigation/components/RootNavigator';
 import { useSetting } from '@/features/settings/hooks/useSetting';
 import { useAutomaticSync } from '@/features/sync/hooks/useAutomaticSync';
+import { useServices } from '@/services/context';
 import { ThemeProvider } from '@/theme';
 
 import { AppEffects } from './AppEffects';
@@ -13,6 +14,8 @@ import { AppEffects } from './AppEffects';
 export function AppShell(): ReactElement {
   const appearance = useSetting('appearance');
   const isOnboarded = useSetting('isOnboarded');
+  const { setNativeAppearance } = useServices();
+  useEffect(() => setNativeAppearance(appearance), [appearance, setNativeAppearance]);
   useAutomaticSync();
   return (
     <ThemeProvider appearance={appearance}>
