@@ -39,6 +39,8 @@ export function InputBox({
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.accent}
+        // iOS lifts a multiline input above the keyboard only if the input cannot scroll itself.
+        scrollEnabled={false}
         {...inputProps}
         onFocus={(event) => {
           setIsFocused(true);

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { useLayoutEffect, type ReactElement } from 'react';
+import { Keyboard, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,6 +7,7 @@ import { createStyles } from '@/theme';
 
 import { KeyboardSafeView } from './KeyboardSafeView';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
+import { ToastHost } from './Toast';
 
 // iOS refuses to present a modal while another animates out, and sheets often open one.
 const MODAL_ANIMATION = Platform.OS === 'ios' ? 'none' : 'fade';
@@ -18,6 +19,11 @@ export function Sheet({
 }: SheetPanelProps & { visible: boolean }): ReactElement {
   const styles = useStyles();
   const paddingTop = useSafeAreaInsets().top;
+
+  // `KeyboardSafeView` reacts only to a keyboard that opens after it has mounted.
+  useLayoutEffect(() => {
+    if (visible) Keyboard.dismiss();
+  }, [visible]);
 
   return (
     <Modal
@@ -40,6 +46,8 @@ export function Sheet({
             <SheetPanel {...panelProps} />
           </View>
         </KeyboardSafeView>
+        {/* An Android modal is a window of its own, which covers the root's toast. */}
+        {Platform.OS === 'android' && <ToastHost />}
       </GestureHandlerRootView>
     </Modal>
   );

@@ -1,7 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { navigateBack } from '@/components/ui/StackHeader';
 
@@ -24,12 +23,8 @@ export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
 
   // The navigator does not intercept the same action twice.
   usePreventRemove(hasChanges, ({ data: { action } }) => {
-    if (isClosing.current) {
-      navigation.dispatch(action);
-    } else {
-      Keyboard.dismiss();
-      setBlockedAction(action);
-    }
+    if (isClosing.current) navigation.dispatch(action);
+    else setBlockedAction(action);
   });
 
   return {

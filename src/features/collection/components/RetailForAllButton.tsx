@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
@@ -28,10 +27,7 @@ export function RetailForAllButton({ holdings, exchange, onSaved }: Props): Reac
       <Button
         label={t('collection.pricesPaid.retailForAll', { count: prices.length })}
         variant="plain"
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsConfirming(true);
-        }}
+        onPress={() => setIsConfirming(true)}
       />
       <ConfirmSheet
         visible={isConfirming}

@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 import { type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 
 import { AmountField } from '@/components/ui/AmountField';
 import type { LabeledInputProps } from '@/components/ui/TextField';
@@ -26,18 +25,13 @@ export function FormAmountField<Values extends FieldValues, Output>({
   const { field: currencyField } = useController({ control, name: currencyName });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsSheetOpen(true);
-  }
-
   return (
     <>
       <AmountField
         {...inputProps}
         {...boundProps}
         currency={currencyField.value}
-        onPressCurrency={openSheet}
+        onPressCurrency={() => setIsSheetOpen(true)}
       />
       <CurrencySheet
         visible={isSheetOpen}
