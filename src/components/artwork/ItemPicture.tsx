@@ -31,6 +31,7 @@ export function ItemPicture({
   const { colors, radii, isDark } = useTheme();
   // Holds the URL, not a flag, because a list recycles this component for other items.
   const [loadedUrl, setLoadedUrl] = useState<string>();
+  const isPhotoLoaded = !!imageUrl && loadedUrl === imageUrl;
   const { base } = getArtworkColors(subject.themeName ?? subject.refId);
 
   return (
@@ -46,13 +47,16 @@ export function ItemPicture({
         },
       ]}
     >
-      <ItemArtwork {...subject} size={Math.round(size * ARTWORK_SCALES[subject.kind ?? 'set'])} />
+      {/* Android fades each layer of a pressed row separately, so it would show through. */}
+      {!isPhotoLoaded && (
+        <ItemArtwork {...subject} size={Math.round(size * ARTWORK_SCALES[subject.kind ?? 'set'])} />
+      )}
       {!!imageUrl && (
         <View
           style={[
             StyleSheet.absoluteFill,
             { padding: size * PHOTO_MARGIN_SCALE },
-            loadedUrl === imageUrl && styles.loaded,
+            isPhotoLoaded && styles.loaded,
           ]}
         >
           <Image
@@ -61,7 +65,7 @@ export function ItemPicture({
             cachePolicy="memory-disk"
             contentFit="contain"
             onLoad={() => setLoadedUrl(imageUrl)}
-            style={[styles.photo, loadedUrl !== imageUrl && styles.hidden]}
+            style={[styles.photo, !isPhotoLoaded && styles.hidden]}
           />
         </View>
       )}

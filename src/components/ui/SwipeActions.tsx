@@ -1,9 +1,10 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { View, type AccessibilityProps } from 'react-native';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { createStore } from 'zustand/vanilla';
 
 import { createStyles, getToneColors, useTheme, type Tone } from '@/theme';
 
@@ -29,14 +30,28 @@ export function getSwipeAccessibilityProps(actions: SwipeAction[]): Accessibilit
   };
 }
 
+/** One row is open at a time. */
+const openRowStore = createStore<{ row: RefObject<SwipeableMethods | null> | null }>(() => ({
+  row: null,
+}));
+
 export function SwipeActions({ actions, recyclingKey, children }: Props): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const swipeable = useRef<SwipeableMethods>(null);
 
   useEffect(() => {
+    if (openRowStore.getState().row !== swipeable) return;
     swipeable.current?.reset();
+    // Only `close` turns off the tap-to-close gesture, which would swallow the row's presses.
+    swipeable.current?.close();
   }, [recyclingKey]);
+
+  function closeOtherRow(): void {
+    const { row } = openRowStore.getState();
+    if (row !== swipeable) row?.current?.close();
+    openRowStore.setState({ row: swipeable });
+  }
 
   const renderActions = (): ReactElement => (
     <View aria-hidden style={styles.actions}>
@@ -62,6 +77,7 @@ export function SwipeActions({ actions, recyclingKey, children }: Props): ReactE
     <ReanimatedSwipeable
       ref={swipeable}
       overshootRight={false}
+      onSwipeableOpenStartDrag={closeOtherRow}
       renderRightActions={renderActions}
       childrenContainerStyle={styles.content}
     >

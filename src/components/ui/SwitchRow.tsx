@@ -27,6 +27,7 @@ export function SwitchRow({ title, subtitle, icon, ...switchProps }: Props): Rea
           {...switchProps}
           accessibilityLabel={title}
           thumbColor={colors.switchThumb}
+          ios_backgroundColor={colors.textSecondary}
           trackColor={{ false: colors.textSecondary, true: colors.accent }}
         />
       }

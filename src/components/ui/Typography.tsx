@@ -34,6 +34,7 @@ export function Typography({
         { color: getToneColors(colors, tone).foreground },
         align && styles[align],
         tabular && styles.tabular,
+        textProps.adjustsFontSizeToFit && styles.fitted,
         style,
       ]}
     />
@@ -44,4 +45,6 @@ const styles = StyleSheet.create({
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
   tabular: { fontVariant: ['tabular-nums'] },
+  // iOS shrinks the font but not a fixed line height, so text that is too tall would end at 4 points.
+  fitted: { lineHeight: undefined },
 });

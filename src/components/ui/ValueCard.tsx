@@ -1,5 +1,5 @@
-import { useId, type ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useId, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type LayoutRectangle, type ViewProps } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Pattern, Rect, Stop } from 'react-native-svg';
 
 import { ThemeProvider } from '@/theme';
@@ -12,10 +12,17 @@ const STUD_PITCH = 28;
 export function ValueCard({ style, children, ...viewProps }: ViewProps): ReactElement {
   const gradientId = useId();
   const patternId = useId();
+  // Android keeps the first size of a shape given in percent, and the card grows as it loads.
+  const [layout, setLayout] = useState<LayoutRectangle>();
+  const size = { width: layout?.width ?? '100%', height: layout?.height ?? '100%' };
 
   return (
     <View {...viewProps} style={[styles.card, style]}>
-      <View aria-hidden style={StyleSheet.absoluteFill}>
+      <View
+        aria-hidden
+        onLayout={(event) => setLayout(event.nativeEvent.layout)}
+        style={StyleSheet.absoluteFill}
+      >
         <Svg width="100%" height="100%">
           <Defs>
             <LinearGradient id={gradientId} x1="0" y1="0" x2="0.8" y2="1">
@@ -37,8 +44,8 @@ export function ValueCard({ style, children, ...viewProps }: ViewProps): ReactEl
               />
             </Pattern>
           </Defs>
-          <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-          <Rect width="100%" height="100%" fill={`url(#${patternId})`} />
+          <Rect {...size} fill={`url(#${gradientId})`} />
+          <Rect {...size} fill={`url(#${patternId})`} />
         </Svg>
       </View>
       <ThemeProvider appearance="valueCard">{children}</ThemeProvider>
