@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { RefreshControl, ScrollView, View, type ScrollViewProps } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -16,6 +16,7 @@ type Props = {
   refreshing?: boolean;
   onRefresh?: () => void;
   onScroll?: ScrollViewProps['onScroll'];
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 };
 
@@ -26,6 +27,7 @@ export function Screen({
   refreshing = false,
   onRefresh,
   onScroll,
+  scrollRef,
   children,
 }: Props): ReactElement {
   const styles = useStyles();
@@ -37,6 +39,7 @@ export function Screen({
       {header}
       {scrollable ? (
         <ScrollView
+          ref={scrollRef}
           contentContainerStyle={[contentStyle, styles.scrollContent]}
           keyboardShouldPersistTaps="handled"
           onScroll={onScroll}

@@ -9,11 +9,13 @@ import { createStyles, MAX_HEADER_FONT_SCALE } from '@/theme';
 
 import { IconButton } from './IconButton';
 import { Typography } from './Typography';
+import { useAndroidBack } from './useAndroidBack';
 
 type Props = {
   title: string;
   /** A modal shows a close button in place of the back arrow. */
   isModal?: boolean;
+  /** Replaces leaving the screen, for this button and for Android's. */
   onBack?: () => void;
   actions?: ReactNode;
 };
@@ -24,20 +26,16 @@ export function navigateBack(): void {
   else router.replace('/');
 }
 
-export function StackHeader({
-  title,
-  isModal,
-  onBack = navigateBack,
-  actions,
-}: Props): ReactElement {
+export function StackHeader({ title, isModal, onBack, actions }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  useAndroidBack(onBack);
   return (
     <View style={styles.header}>
       <IconButton
         icon={isModal ? X : ChevronLeft}
         label={t(isModal ? 'common.close' : 'common.back')}
-        onPress={onBack}
+        onPress={onBack ?? navigateBack}
       />
       <Typography
         variant="heading"

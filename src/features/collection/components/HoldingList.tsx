@@ -1,8 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 
 import { getSegmentPosition } from '@/components/ui/CardSegment';
 import { useScrollContentStyle } from '@/components/ui/useScrollContentStyle';
+import { useTabScrollRef } from '@/components/ui/useTabScrollRef';
 import type { ValuedHolding } from '@/domain/portfolio';
 import { useExchange } from '@/features/sync/hooks/useExchange';
 import { useManualRefresh } from '@/features/sync/hooks/useManualRefresh';
@@ -23,6 +24,7 @@ type Props = {
 
 export function HoldingList({ portfolioQuery, list, selection }: Props): ReactElement {
   const contentStyle = useScrollContentStyle();
+  const listRef = useTabScrollRef<FlashListRef<ValuedHolding>>();
   const { currency } = useExchange();
   const { isRefreshing, onRefresh } = useManualRefresh();
   const [holdingToDelete, setHoldingToDelete] = useState<ValuedHolding | null>(null);
@@ -31,6 +33,7 @@ export function HoldingList({ portfolioQuery, list, selection }: Props): ReactEl
   return (
     <>
       <FlashList
+        ref={listRef}
         data={rows}
         keyExtractor={({ ownedItem }) => ownedItem.id}
         renderItem={({ item, index }) => (

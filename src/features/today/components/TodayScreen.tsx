@@ -3,6 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
 import { CardSkeleton } from '@/components/ui/CardSkeleton';
 import { ErrorState } from '@/components/ui/ErrorState';
@@ -11,6 +12,7 @@ import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { useIsCompact } from '@/components/ui/useIsCompact';
+import { useTabScrollRef } from '@/components/ui/useTabScrollRef';
 import { StreakPill } from '@/features/achievements/components/StreakPill';
 import { useToday } from '@/features/calendar/useToday';
 import { SimulatedPricesNote } from '@/features/catalog/components/SimulatedPricesNote';
@@ -27,6 +29,7 @@ export function TodayScreen(): ReactElement {
   const isCompact = useIsCompact();
   const portfolio = usePortfolio();
   const { isRefreshing, onRefresh } = useManualRefresh();
+  const scrollRef = useTabScrollRef<ScrollView>();
 
   function renderContent(): ReactElement {
     if (portfolio.data) return <TodayContent portfolio={portfolio.data} />;
@@ -41,6 +44,7 @@ export function TodayScreen(): ReactElement {
 
   return (
     <Screen
+      scrollRef={scrollRef}
       refreshing={isRefreshing}
       onRefresh={onRefresh}
       header={

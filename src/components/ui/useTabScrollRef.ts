@@ -1,0 +1,11 @@
+import { useScrollToTop } from 'expo-router';
+import { useRef, type RefObject } from 'react';
+
+type Scrollable = NonNullable<Parameters<typeof useScrollToTop>[0]['current']>;
+
+/** The ref of a tab's list or scroll view. A tap on the open tab scrolls it to the top. */
+export function useTabScrollRef<View extends Scrollable>(): RefObject<View | null> {
+  const ref = useRef<View>(null);
+  useScrollToTop(ref);
+  return ref;
+}
