@@ -5,10 +5,12 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import { fromEpochDay, type EpochDay } from '@/domain/dates';
 import type { Currency } from '@/domain/money';
-import { formatDate, formatMoney } from '@/i18n/format';
+import { formatDate } from '@/i18n/format';
+import { playHaptic } from '@/services/haptics';
 import { getToneColors, useTheme } from '@/theme';
 
 import { ChartTooltip } from './ChartTooltip';
+import { formatDayFigures, listDayPoints } from './dayFigures';
 import { findNearest } from './geometry';
 import { listChartDays, type ChartData, type ChartLayout } from './lineChartLayout';
 
@@ -28,28 +30,17 @@ export function ChartScrubber({ data, layout, width, currency }: Props): ReactEl
     .activeOffsetX([-5, 5])
     .failOffsetY([-10, 10])
     .onBegin(selectDay)
+    .onStart(() => playHaptic('selection'))
     .onUpdate(selectDay)
     .onFinalize(() => setSelectedDay(null));
 
   function renderSelection(day: EpochDay): ReactElement {
     const x = layout.scaleX(day);
-    const selectedPoints = data.series.flatMap(({ label, tone, points }) =>
-      points.filter((point) => point.day === day).map(({ cents }) => ({ label, tone, cents })),
-    );
-    const lines = selectedPoints.map(
-      ({ label, cents }) => `${label} ${formatMoney(cents, currency)}`,
-    );
-    const range = data.band?.find((point) => point.day === day && point.lowCents < point.highCents);
-    if (range)
-      lines.push(
-        `${formatMoney(range.lowCents, currency)} – ${formatMoney(range.highCents, currency)}`,
-      );
-
     return (
       <View style={[StyleSheet.absoluteFill, styles.selection]}>
         <Svg width={layout.plotWidth} height={layout.plotHeight}>
           <Path d={`M${x} 0V${layout.plotHeight}`} stroke={colors.textSecondary} />
-          {selectedPoints.map(({ label, tone, cents }) => (
+          {listDayPoints(data, day).map(({ label, tone, cents }) => (
             <Circle
               key={label}
               cx={x}
@@ -63,7 +54,7 @@ export function ChartScrubber({ data, layout, width, currency }: Props): ReactEl
         </Svg>
         <ChartTooltip
           title={formatDate(fromEpochDay(day))}
-          lines={lines}
+          lines={formatDayFigures(data, day, currency)}
           x={x}
           chartWidth={width}
         />

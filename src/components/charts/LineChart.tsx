@@ -15,6 +15,7 @@ import { ChartScrubber } from './ChartScrubber';
 import { traceArea } from './geometry';
 import { layOutChart, listChartDays, type ChartData, type ChartSeries } from './lineChartLayout';
 import { SeriesLine } from './SeriesLine';
+import { useDayStepActions } from './useDayStepActions';
 
 type Props = ChartData & {
   currency: Currency;
@@ -36,6 +37,7 @@ export function LineChart({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [width, handleLayout] = useLayoutWidth();
+  const dayStepActions = useDayStepActions(data, currency);
   const dayCount = listChartDays(data).length;
 
   if (dayCount < 2) {
@@ -68,6 +70,7 @@ export function LineChart({
       accessible
       accessibilityRole="image"
       accessibilityLabel={accessibilityLabel ?? data.series.map(describeSeries).join(' ').trim()}
+      {...dayStepActions}
       onLayout={handleLayout}
       style={{ height }}
     >

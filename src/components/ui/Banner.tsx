@@ -9,6 +9,7 @@ import { View } from 'react-native';
 
 import { createStyles, getToneColors, useTheme } from '@/theme';
 
+import { useAnnouncement } from './announcements';
 import type { Action } from './Button';
 import { Icon } from './Icon';
 import { OptionalTouchable } from './OptionalTouchable';
@@ -44,10 +45,12 @@ export function Banner({
   const styles = useStyles();
   const { tone } = VARIANTS[variant];
   const backgroundColor = getToneColors(useTheme().colors, tone).background;
+  const isError = variant === 'error';
+  useAnnouncement(isError ? message : undefined);
 
   return (
     <OptionalTouchable
-      aria-live="polite"
+      aria-live={isError ? 'off' : 'polite'}
       onPress={onPress}
       style={[styles.banner, !!title && styles.notice, { backgroundColor }]}
     >
@@ -57,7 +60,7 @@ export function Banner({
         <Typography
           variant={title ? 'caption' : 'label'}
           tone={title ? 'secondary' : tone}
-          accessibilityRole={variant === 'error' ? 'alert' : undefined}
+          accessibilityRole={isError ? 'alert' : undefined}
         >
           {message}
         </Typography>

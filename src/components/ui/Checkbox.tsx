@@ -1,10 +1,9 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
+import { playHaptic } from '@/services/haptics';
 import { createStyles } from '@/theme';
 
-import { Icon } from './Icon';
+import { CheckMark } from './CheckMark';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
@@ -23,18 +22,19 @@ export function Checkbox({ label, isLabelHidden, checked, onChange }: Props): Re
       accessibilityRole="checkbox"
       accessibilityLabel={label}
       aria-checked={checked}
-      onPress={() => onChange(!checked)}
+      onPress={() => {
+        playHaptic('selection');
+        onChange(!checked);
+      }}
       style={styles.target}
     >
-      <View style={[styles.box, checked && styles.checked]}>
-        {checked && <Icon icon={Check} tone="onAccent" size={16} />}
-      </View>
+      <CheckMark checked={checked} />
       {!isLabelHidden && <Typography style={styles.label}>{label}</Typography>}
     </Touchable>
   );
 }
 
-const useStyles = createStyles(({ colors, spacing, touchTarget }) => ({
+const useStyles = createStyles(({ spacing, touchTarget }) => ({
   target: {
     minHeight: touchTarget,
     minWidth: touchTarget,
@@ -43,15 +43,5 @@ const useStyles = createStyles(({ colors, spacing, touchTarget }) => ({
     justifyContent: 'center',
     gap: spacing.md,
   },
-  box: {
-    width: 24,
-    height: 24,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 1.5,
-    borderColor: colors.textSecondary,
-    borderRadius: 8,
-  },
-  checked: { borderColor: colors.accent, backgroundColor: colors.accent },
   label: { flex: 1 },
 }));

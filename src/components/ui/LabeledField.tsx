@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from './announcements';
 import { Typography } from './Typography';
 
 export type FieldLabels = { label: string; hint?: string; error?: string };
@@ -12,6 +13,7 @@ export function LabeledField({
   error,
   children,
 }: FieldLabels & { children: ReactNode }): ReactElement {
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <View style={styles.field}>
       <Typography variant="label" tone="secondary">
@@ -19,7 +21,7 @@ export function LabeledField({
       </Typography>
       {children}
       {!!error && (
-        <Typography variant="label" tone="loss" accessibilityRole="alert" aria-live="polite">
+        <Typography variant="label" tone="loss" accessibilityRole="alert">
           {error}
         </Typography>
       )}

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { createStyles, getToneColors, useTheme, type Tone } from '@/theme';
+import { TIMINGS } from '@/theme/motion';
 
 type Props = {
   /** From 0 to 1. */
@@ -20,6 +22,9 @@ export function ProgressBar({
   const styles = useStyles();
   const backgroundColor = getToneColors(useTheme().colors, tone).foreground;
   const percent = Math.round(Math.min(1, Math.max(0, progress)) * 100);
+  const widthStyle = useAnimatedStyle(() => ({
+    width: withTiming(`${percent}%`, TIMINGS.movement),
+  }));
 
   return (
     <View
@@ -31,7 +36,7 @@ export function ProgressBar({
       aria-valuenow={percent}
       style={[styles.track, style]}
     >
-      <View style={[styles.fill, { width: `${percent}%`, backgroundColor }]} />
+      <Animated.View style={[styles.fill, { backgroundColor }, widthStyle]} />
     </View>
   );
 }

@@ -3,8 +3,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { playHaptic } from '@/services/haptics';
 import { createStyles } from '@/theme';
 
+import { announceMessage } from './announcements';
 import { IconButton } from './IconButton';
 import { TextField, type LabeledInputProps } from './TextField';
 
@@ -21,8 +23,12 @@ export function QuantityStepper({ min = 1, max, ...fieldProps }: Props): ReactEl
   const { t } = useTranslation();
   const quantity = Number.parseInt(fieldProps.value, 10) || 0;
 
-  const stepQuantity = (step: number): void =>
-    fieldProps.onChangeText(String(Math.min(max, Math.max(min, quantity + step))));
+  function stepQuantity(step: number): void {
+    const text = String(Math.min(max, Math.max(min, quantity + step)));
+    fieldProps.onChangeText(text);
+    playHaptic('selection');
+    announceMessage(text);
+  }
 
   return (
     <TextField

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { playHaptic } from '@/services/haptics';
 import { createStyles } from '@/theme';
 
+import { TAB_LIST_ROLE } from './tabListRole';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
 
@@ -27,7 +29,7 @@ export function SegmentedControl<Value extends string>({
   const canWrap = useWindowDimensions().fontScale > 1 && options.length > 3;
   return (
     <View
-      accessibilityRole="tablist"
+      accessibilityRole={TAB_LIST_ROLE}
       accessibilityLabel={accessibilityLabel}
       style={[
         styles.track,
@@ -42,7 +44,10 @@ export function SegmentedControl<Value extends string>({
             key={option.value}
             accessibilityRole="tab"
             aria-selected={isSelected}
-            onPress={() => onChange(option.value)}
+            onPress={() => {
+              if (!isSelected) playHaptic('selection');
+              onChange(option.value);
+            }}
             style={[
               styles.segment,
               options.length === 2 && styles.half,

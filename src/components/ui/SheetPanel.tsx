@@ -3,22 +3,20 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { createStyles } from '@/theme';
+import { TIMINGS } from '@/theme/motion';
 
 import { IconButton } from './IconButton';
 import { Typography } from './Typography';
 
 const ENTRY_OFFSET = 160;
 const DISMISS_DISTANCE = 80;
-const SLIDE_TIMING = { duration: 240, easing: Easing.out(Easing.cubic) };
+/** In points per second. */
+const DISMISS_VELOCITY = 800;
 
 export type SheetPanelProps = {
   /** With a title, the sheet also shows a close button. */
@@ -37,16 +35,15 @@ export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
   useEffect(() => {
-    offset.set(withTiming(0, SLIDE_TIMING));
+    offset.set(withTiming(0, TIMINGS.movement));
   }, [offset]);
 
   const dragGesture = Gesture.Pan()
-    .runOnJS(true)
     .activeOffsetY(8)
     .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
-    .onEnd(({ translationY }) => {
-      if (translationY > DISMISS_DISTANCE) onClose();
-      offset.set(withTiming(0, SLIDE_TIMING));
+    .onEnd(({ translationY, velocityY }) => {
+      if (translationY > DISMISS_DISTANCE || velocityY > DISMISS_VELOCITY) scheduleOnRN(onClose);
+      offset.set(withTiming(0, TIMINGS.movement));
     });
 
   return (

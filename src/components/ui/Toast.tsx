@@ -1,12 +1,14 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { create } from 'zustand';
 
 import { createStyles } from '@/theme';
+import { TIMINGS } from '@/theme/motion';
 
+import { announceMessage } from './announcements';
 import type { Action } from './Button';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
@@ -23,14 +25,14 @@ const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
 /** Shows a short confirmation in `ToastHost`, replacing the one on screen. */
 export function showToast(toast: Toast): void {
   useToastStore.setState({ toast });
-  AccessibilityInfo.announceForAccessibility(toast.message);
+  announceMessage(toast.message);
 }
 
 function hideToast(): void {
   useToastStore.setState({ toast: null });
 }
 
-/** Render once, after the root navigator. */
+/** Render once per window, after its content. */
 export function ToastHost(): ReactElement | null {
   const styles = useStyles();
   const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
@@ -47,7 +49,11 @@ export function ToastHost(): ReactElement | null {
 
   const content = (
     <View style={[styles.host, { bottom }]}>
-      <Animated.View key={message} entering={FadeInDown.duration(200)} style={styles.toast}>
+      <Animated.View
+        key={message}
+        entering={FadeInDown.duration(TIMINGS.movement.duration)}
+        style={styles.toast}
+      >
         <Typography variant="label" tone="inverse" style={styles.message}>
           {message}
         </Typography>

@@ -1,7 +1,7 @@
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 
 import type { Runtime } from '@/runtime/runtime';
+import { playHaptic } from '@/services/haptics';
 
 import { type Command, type CommandOptions, useCommand } from './useCommand';
 
@@ -19,10 +19,10 @@ export function useFormCommand<Input, Result>(
   const command = useCommand(service, {
     isSingleUse,
     onSuccess: (result, input) => {
-      void notificationAsync(NotificationFeedbackType.Success);
+      playHaptic('success');
       onSuccess?.(result, input);
     },
-    onError: () => void notificationAsync(NotificationFeedbackType.Error),
+    onError: () => playHaptic('error'),
   });
   return { ...command, errorMessage: command.error ? t('terms.saveFailed') : undefined };
 }

@@ -21,6 +21,8 @@ export const common = {
   chart: {
     empty: 'No history to draw yet',
     series: '{{label}} went from {{start}} on {{startDate}} to {{end}} on {{endDate}}.',
+    nextDay: 'Read a later date',
+    previousDay: 'Read an earlier date',
     outOf100: 'of 100',
     range: 'Chart period',
     singlePoint: 'The line starts here and grows with each new price',

@@ -67,11 +67,9 @@ export function BrickScoreCard({
                 >
                   {name}
                 </Typography>
-                <ProgressBar
-                  progress={factors[factor] / 100}
-                  accessibilityLabel={name}
-                  style={styles.bar}
-                />
+                <View aria-hidden style={styles.bar}>
+                  <ProgressBar progress={factors[factor] / 100} accessibilityLabel={name} />
+                </View>
                 <Typography
                   variant="captionStrong"
                   align="right"

@@ -1,9 +1,8 @@
-import { selectionAsync } from 'expo-haptics';
-import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
 
+import { useAndroidBack } from '@/components/ui/useAndroidBack';
 import type { ValuedHolding } from '@/domain/portfolio';
+import { playHaptic } from '@/services/haptics';
 
 export interface HoldingSelection {
   /** Null outside selection mode. */
@@ -18,14 +17,13 @@ export interface HoldingSelection {
 
 export function useHoldingSelection(rows: ValuedHolding[]): HoldingSelection {
   const [ids, setIds] = useState<ReadonlySet<string> | null>(null);
-  const isActive = ids !== null;
   const holdings = useMemo(
     () => (ids ? rows.filter(({ ownedItem }) => ids.has(ownedItem.id)) : []),
     [ids, rows],
   );
 
   const toggleId = useCallback((id: string) => {
-    void selectionAsync();
+    playHaptic('selection');
     setIds((currentIds) => {
       const nextIds = new Set(currentIds);
       if (!nextIds.delete(id)) nextIds.add(id);
@@ -33,22 +31,14 @@ export function useHoldingSelection(rows: ValuedHolding[]): HoldingSelection {
     });
   }, []);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isActive || Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setIds(null);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isActive]),
-  );
+  const endSelection = (): void => setIds(null);
+  useAndroidBack(ids ? endSelection : undefined);
 
   return {
     ids,
     holdings,
     selectHoldings: (selected) => setIds(new Set(selected.map(({ ownedItem }) => ownedItem.id))),
     toggleId,
-    endSelection: () => setIds(null),
+    endSelection,
   };
 }

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
+import { TAB_LIST_ROLE } from '@/components/ui/tabListRole';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { createStyles, useTheme } from '@/theme';
@@ -58,7 +59,7 @@ export function TabBar({
 
   return (
     <View
-      accessibilityRole="tablist"
+      accessibilityRole={TAB_LIST_ROLE}
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}
     >
       {renderTab('index', House)}
