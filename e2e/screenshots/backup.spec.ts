@@ -1,6 +1,6 @@
 import { loadSampleCollection } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
-import { chooseFile } from '../support/files';
+import { chooseFile, downloadFile } from '../support/files';
 import { expect, test } from '../support/test';
 
 test('backup, deletion and restore', async ({ page }) => {
@@ -10,9 +10,7 @@ test('backup, deletion and restore', async ({ page }) => {
 
   await page.getByRole('button', { name: 'Delete all data' }).click();
   await captureScreen(page, 'backup-deletion');
-  const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Export a backup first' }).click();
-  const backupPath = await (await download).path();
+  const backupPath = await downloadFile(page, 'Export a backup first');
   await page.getByRole('button', { name: 'Delete everything' }).click();
 
   await expect(page.getByRole('button', { name: 'Start empty' })).toBeVisible();

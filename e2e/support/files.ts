@@ -16,3 +16,10 @@ export async function chooseFile(
       : { name: file.name, mimeType: 'text/plain', buffer: Buffer.from(file.text) },
   );
 }
+
+/** Presses `buttonName` and returns the path of the file that the app shares. */
+export async function downloadFile(page: Page, buttonName: string): Promise<string> {
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: buttonName }).click();
+  return (await download).path();
+}

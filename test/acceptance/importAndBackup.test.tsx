@@ -96,6 +96,36 @@ describe('import', () => {
     expect(await readOwnedItems(app)).toEqual([]);
   });
 
+  it('stops asking for prices paid once every imported item has one', async () => {
+    await openImportFile(await createTestApp(), BRICKSET_FILE);
+    await pressText('Import 1 item');
+    await pressText('Add prices paid');
+
+    await pressText(/^Paid retail/);
+    await pressText('Done');
+
+    expect(screen.getByText('Import complete')).toBeOnTheScreen();
+    expect(screen.queryByText('Add prices paid')).toBeNull();
+  });
+
+  it('offers the skipped items again at the end of prices paid', async () => {
+    const app = await createTestApp({ ownedItems: [buildOwnedItem({ purchasePrice: null })] });
+    await renderApp(app, '/prices-paid');
+    await pressText('Skip');
+
+    await pressText('Enter the missing prices');
+
+    expect(screen.getByLabelText('1 of 1')).toBeOnTheScreen();
+  });
+
+  it('leads to Restore when the file is a backup', async () => {
+    await openImportFile(await createTestApp(), JSON.stringify(VERSION_1_BACKUP));
+
+    await pressText('Restore a backup');
+
+    expect(screen.getByText('Choose backup file')).toBeOnTheScreen();
+  });
+
   it("offers to read another site's export as that site's", async () => {
     await openImportFile(await createTestApp(), 'Set Number,Quantity\n10255-1,1');
 
@@ -192,6 +222,15 @@ describe('data settings', () => {
     expect(app.services.files.sharedFiles).toMatchObject([
       { name: 'studbook-backup-2027-01-08.json' },
     ]);
+  });
+
+  it('deletes nothing when a double tap reaches the confirmation', async () => {
+    const app = await openSettings();
+
+    fireEvent.press(screen.getByText('Delete all data'));
+    await pressText('Delete everything');
+
+    expect(await readOwnedItems(app)).toHaveLength(1);
   });
 
   it('returns to onboarding after deleting all data', async () => {

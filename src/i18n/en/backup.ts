@@ -16,9 +16,10 @@ export const backup = {
     message:
       'Your collection, sales, wishlists, history, badges and settings are erased from this phone, and your leaderboard entry and new-set notices are removed. This can’t be undone.',
     subscriptionNote: 'This does not cancel a subscription.',
+    onlyCopy: 'This phone has the only copy.',
+    checkBackup: 'Check that you still have that file.',
     backUpFirst: 'Export a backup first',
     confirm: 'Delete everything',
-    done: 'All your data was deleted',
   },
   restore: {
     introTitle: 'Pick up where you left off',

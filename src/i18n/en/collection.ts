@@ -134,6 +134,7 @@ export const collection = {
     retailForAllConfirm: 'Use retail prices',
     completeTitle: 'Every price is in',
     completeMessage: 'Your profit now covers everything that has a value.',
+    restart: 'Enter the missing prices',
     partialTitle: 'That was the last one',
     partialMessage_one: '1 item still has no price paid. It counts toward value, but not profit.',
     partialMessage_other:

@@ -33,7 +33,7 @@ export const importing = {
       'This is a spreadsheet workbook or a ZIP archive. Open it, save it as CSV and choose that file.',
     webPage:
       'This is a saved web page, not an export. Sign in to the site and use its download link.',
-    backupFile: 'This is a Studbook backup. Open it with “Restore a backup” in Settings.',
+    backupFile: 'This is a Studbook backup. Restore it to get everything in it back.',
     partsList:
       'This is a parts list. Studbook tracks sets and minifigures, so export a list of those.',
     unknownXml: 'This XML file is not a BrickLink wanted list or store inventory.',
@@ -45,7 +45,8 @@ export const importing = {
       'The file does not have the columns of a {{site}} export, such as {{headings}}.',
   },
   previewTitle: 'Check your import',
-  fileSummary: '{{site}} export',
+  fileSummary_one: '1 row from {{site}}',
+  fileSummary_other: '{{count, number}} rows from {{site}}',
   questions: {
     destination: {
       title: 'Do you own these or want them?',
@@ -126,6 +127,7 @@ export const importing = {
     numberIsDate: 'A spreadsheet turned this number into a date; use the original download',
     invalidQuantity: 'The quantity can’t be read',
     extraCells: 'More cells than the file has columns',
+    totalRow: 'A row of totals',
     seriesMultipack: 'A multipack that the catalog numbers differently',
     unknownSet: 'Not in the catalog',
     unknownMinifig: 'No figure in the catalog has this number',

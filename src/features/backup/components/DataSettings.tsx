@@ -15,13 +15,13 @@ import { useCommand } from '@/features/forms/useCommand';
 import { useExchange } from '@/features/sync/hooks/useExchange';
 
 import { DeleteDataSheet } from './DeleteDataSheet';
-import { useBackupExport, useLastBackupLabel } from '../hooks/useBackupExport';
+import { useBackupExport, useLastBackup } from '../hooks/useBackupExport';
 import { exportCollectionCsv } from '../services/exportCollectionCsv';
 
 export function DataSettings(): ReactElement {
   const { t } = useTranslation();
   const exchange = useExchange();
-  const lastBackupLabel = useLastBackupLabel();
+  const lastBackup = useLastBackup();
   const backupExport = useBackupExport();
   const csvExport = useCommand(exportCollectionCsv, {
     onError: () => showToast({ message: t('backup.exportFailed') }),
@@ -41,7 +41,7 @@ export function DataSettings(): ReactElement {
         <ListRow
           icon={Share}
           title={t('backup.exportTitle')}
-          subtitle={lastBackupLabel}
+          subtitle={lastBackup?.label}
           onPress={() => backupExport.run()}
         />
         <ListRow

@@ -7,24 +7,23 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
-import { showToast } from '@/components/ui/Toast';
 import { Typography } from '@/components/ui/Typography';
+import { DoubleTapGuard } from '@/features/forms/components/DoubleTapGuard';
 import { useFormCommand } from '@/features/forms/useFormCommand';
 
-import { useBackupExport, useLastBackupLabel } from '../hooks/useBackupExport';
+import { useBackupExport, useLastBackup } from '../hooks/useBackupExport';
 import { deleteAllData } from '../services/replaceUserData';
 
 type Props = { visible: boolean; onClose: () => void };
 
 export function DeleteDataSheet({ visible, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const lastBackupLabel = useLastBackupLabel();
+  const lastBackup = useLastBackup();
   const backupExport = useBackupExport();
   const deletion = useFormCommand<void, void>(deleteAllData, {
     isSingleUse: true,
     onSuccess: () => {
       onClose();
-      showToast({ message: t('backup.deletion.done') });
       // The tabs redirect to onboarding, which the deletion has reset.
       router.dismissTo('/');
     },
@@ -43,13 +42,15 @@ export function DeleteDataSheet({ visible, onClose }: Props): ReactElement {
             loading={backupExport.isPending}
             onPress={() => backupExport.run()}
           />
-          <Button
-            label={t('backup.deletion.confirm')}
-            variant="destructive"
-            loading={deletion.isPending}
-            disabled={backupExport.isPending}
-            onPress={() => deletion.run()}
-          />
+          <DoubleTapGuard>
+            <Button
+              label={t('backup.deletion.confirm')}
+              variant="destructive"
+              loading={deletion.isPending}
+              disabled={backupExport.isPending}
+              onPress={() => deletion.run()}
+            />
+          </DoubleTapGuard>
           <Button label={t('common.cancel')} variant="plain" onPress={onClose} />
         </>
       }
@@ -60,8 +61,15 @@ export function DeleteDataSheet({ visible, onClose }: Props): ReactElement {
       <Typography variant="caption" tone="secondary">
         {t('backup.deletion.subscriptionNote')}
       </Typography>
-      {lastBackupLabel !== undefined && (
-        <Banner variant="warning" icon={Archive} message={lastBackupLabel} />
+      {lastBackup && (
+        <Banner
+          variant="warning"
+          icon={Archive}
+          title={lastBackup.label}
+          message={t(
+            lastBackup.exists ? 'backup.deletion.checkBackup' : 'backup.deletion.onlyCopy',
+          )}
+        />
       )}
     </Sheet>
   );

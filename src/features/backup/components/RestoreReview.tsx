@@ -24,10 +24,11 @@ import type { RestorePreview } from '../services/pickBackup';
 import { restoreBackup } from '../services/replaceUserData';
 
 function describeRecords({ ownedItems, wishlists, badges }: UserData): string {
+  const saleCount = ownedItems.filter((item) => item.sale).length;
   return joinFacts([
-    i18n.t('backup.restore.saleCount', { count: ownedItems.filter((item) => item.sale).length }),
-    i18n.t('backup.restore.wishlistCount', { count: wishlists.length }),
-    i18n.t('backup.restore.badgeCount', { count: badges.length }),
+    saleCount > 0 && i18n.t('backup.restore.saleCount', { count: saleCount }),
+    wishlists.length > 0 && i18n.t('backup.restore.wishlistCount', { count: wishlists.length }),
+    badges.length > 0 && i18n.t('backup.restore.badgeCount', { count: badges.length }),
   ]);
 }
 

@@ -16,9 +16,11 @@ export function useBackupExport(): Command<void> {
 }
 
 /** Undefined while the date loads. */
-export function useLastBackupLabel(): string | undefined {
+export function useLastBackup(): { exists: boolean; label: string } | undefined {
   const { t } = useTranslation();
   const { data: date } = useSqlQuery(['device', 'lastBackupDate'], storedLastBackupDate.read);
-  if (date === null) return t('backup.noBackup');
-  return date && t('backup.lastBackup', { date: formatDate(date, 'long') });
+  if (date === undefined) return undefined;
+  return date === null
+    ? { exists: false, label: t('backup.noBackup') }
+    : { exists: true, label: t('backup.lastBackup', { date: formatDate(date, 'long') }) };
 }

@@ -22,16 +22,15 @@ async function replaceUserData(
     },
   );
   runtime.settingsStore.setState(userData.settings);
-  // `anonId` may have changed. Not awaited: the next open retries a failure.
+  // `anonId` and `notifyNewSets` may have changed. Not awaited: the next open retries a failure.
   syncLeaderboard(runtime).catch(console.warn);
+  syncPushToken(runtime).catch(console.warn);
 }
 
 export function restoreBackup(runtime: Runtime, { createdOn, data }: Backup): Promise<void> {
   return replaceUserData(runtime, data, createdOn);
 }
 
-export async function deleteAllData(runtime: Runtime): Promise<void> {
-  await replaceUserData(runtime, EMPTY_USER_DATA, null);
-  // Not awaited: the deletion must succeed offline. `RegistrationCleanup` retries a failure.
-  syncPushToken(runtime).catch(console.warn);
+export function deleteAllData(runtime: Runtime): Promise<void> {
+  return replaceUserData(runtime, EMPTY_USER_DATA, null);
 }

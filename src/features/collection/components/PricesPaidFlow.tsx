@@ -28,7 +28,15 @@ export function PricesPaidFlow({ holdings }: { holdings: ValuedHolding[] }): Rea
     );
   }
 
-  const skippedCount = queue.filter(lacksPricePaid).length;
+  const skippedHoldings = queue.filter(lacksPricePaid);
+  const skippedCount = skippedHoldings.reduce((sum, { ownedItem }) => sum + ownedItem.quantity, 0);
+  const restartAction = {
+    label: t('collection.pricesPaid.restart'),
+    onPress: () => {
+      setQueue(skippedHoldings);
+      setIndex(0);
+    },
+  };
   const outcome = skippedCount === 0 ? 'complete' : 'partial';
   return (
     <Screen header={<StackHeader title={t('collection.pricesPaid.title')} isModal />}>
@@ -36,6 +44,7 @@ export function PricesPaidFlow({ holdings }: { holdings: ValuedHolding[] }): Rea
         title={t(`collection.pricesPaid.${outcome}Title`)}
         message={t(`collection.pricesPaid.${outcome}Message`, { count: skippedCount })}
         action={{ label: t('common.done'), onPress: navigateBack }}
+        secondaryAction={skippedCount > 0 ? restartAction : undefined}
       />
     </Screen>
   );

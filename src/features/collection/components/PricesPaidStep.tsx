@@ -14,6 +14,7 @@ import type { Holding } from '@/domain/portfolio';
 import { getRetailAmount, type PricePaid } from '@/domain/pricePaid';
 import { joinFacts } from '@/features/catalog/itemLabels';
 import { DiscardSheet } from '@/features/forms/components/DiscardSheet';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/features/forms/components/DoubleTapGuard';
 import { FormAmountField } from '@/features/forms/components/FormAmountField';
 import { FormItemCard } from '@/features/forms/components/FormItemCard';
 import { useDiscardGuard } from '@/features/forms/useDiscardGuard';
@@ -26,9 +27,6 @@ import { RetailForAllButton } from './RetailForAllButton';
 import { StepProgress } from './StepProgress';
 import { pricePaidSchema } from '../schemas/pricePaidSchema';
 import { editOwnedItems } from '../services/editOwnedItems';
-
-/** The next item appears under the finger, where a double tap would price it too. */
-const DOUBLE_TAP_INTERVAL_MS = 350;
 
 type Props = {
   queue: Holding[];
@@ -63,6 +61,7 @@ export function PricesPaidStep({
       onChangeIndex(index + 1);
     },
   });
+  // The next item appears under the finger, where a double tap would price it too.
   const savePrice = useThrottledCallback(
     (purchasePrice: Money) => saveCommand.run([{ id: ownedItem.id, purchasePrice }]),
     DOUBLE_TAP_INTERVAL_MS,

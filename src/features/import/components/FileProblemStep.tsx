@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,18 +15,19 @@ type Props = { error: Error; onPickFile: () => void; onBack: () => void };
 
 export function FileProblemStep({ error, onPickFile, onBack }: Props): ReactElement {
   const { t } = useTranslation();
+  const problem = error instanceof ImportFileError ? error.problem : null;
+  const secondaryAction =
+    problem?.code === 'backupFile'
+      ? { label: t('backup.restoreTitle'), onPress: () => router.push('/restore') }
+      : { label: t('importing.chooseAnotherSite'), onPress: onBack };
   return (
     <Screen header={<StackHeader title={t('importing.title')} onBack={onBack} />}>
       <EmptyState
         artwork={<BrickIllustration scene="scattered" />}
         title={t('importing.problemTitle')}
-        message={
-          error instanceof ImportFileError
-            ? describeFileProblem(error.problem)
-            : t('importing.problems.unreadable')
-        }
+        message={problem ? describeFileProblem(problem) : t('importing.problems.unreadable')}
         action={{ label: t('importing.chooseAnotherFile'), icon: FileUp, onPress: onPickFile }}
-        secondaryAction={{ label: t('importing.chooseAnotherSite'), onPress: onBack }}
+        secondaryAction={secondaryAction}
       />
     </Screen>
   );

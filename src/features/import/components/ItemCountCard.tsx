@@ -26,9 +26,11 @@ export function ItemCountCard({ icon, title, subtitle, counts }: Props): ReactEl
           <Typography variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
             {title}
           </Typography>
-          <Typography variant="caption" tone="secondary">
-            {subtitle}
-          </Typography>
+          {subtitle !== '' && (
+            <Typography variant="caption" tone="secondary">
+              {subtitle}
+            </Typography>
+          )}
         </View>
       </View>
       <Divider />

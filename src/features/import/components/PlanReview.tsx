@@ -72,7 +72,10 @@ export function PlanReview({
         <ItemCountCard
           icon={FileText}
           title={fileName}
-          subtitle={t('importing.fileSummary', { site: getSiteName(file.site) })}
+          subtitle={t('importing.fileSummary', {
+            site: getSiteName(file.site),
+            count: file.rowCount,
+          })}
           counts={counts}
         />
         {itemCount === 0 && (

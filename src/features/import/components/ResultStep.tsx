@@ -15,6 +15,9 @@ import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { TintedIcon } from '@/components/ui/TintedIcon';
 import { showToast } from '@/components/ui/Toast';
+import { lacksPricePaid } from '@/domain/pricePaid';
+import { usePortfolio } from '@/features/collection/hooks/usePortfolio';
+import { DoubleTapGuard } from '@/features/forms/components/DoubleTapGuard';
 import { useFormCommand } from '@/features/forms/useFormCommand';
 
 import { getSiteName } from '../messages';
@@ -28,9 +31,9 @@ type Props = { receipt: ImportReceipt; onUndone: () => void };
 
 export function ResultStep({ receipt, onUndone }: Props): ReactElement {
   const { t } = useTranslation();
-  const { site, plan, wishes } = receipt;
-  const hasMissingPrices = plan.addedRows.some(
-    (row) => (row.mergeTarget ?? row.purchase).purchasePrice === null,
+  const { site, plan, quantityChangeById, wishes } = receipt;
+  const hasMissingPrices = usePortfolio().data?.holdings.some(
+    (holding) => quantityChangeById.has(holding.ownedItem.id) && lacksPricePaid(holding),
   );
   const [isUndoSheetVisible, setIsUndoSheetVisible] = useState(false);
   const undo = useFormCommand(undoImport, {
@@ -45,15 +48,17 @@ export function ResultStep({ receipt, onUndone }: Props): ReactElement {
     <Screen
       header={<StackHeader title={t('importing.title')} />}
       footer={
-        <ButtonRow>
-          <Button
-            label={t('common.undo')}
-            icon={Undo2}
-            variant="secondary"
-            onPress={() => setIsUndoSheetVisible(true)}
-          />
-          <Button label={t('common.done')} onPress={() => router.dismissTo('/')} />
-        </ButtonRow>
+        <DoubleTapGuard>
+          <ButtonRow>
+            <Button
+              label={t('common.undo')}
+              icon={Undo2}
+              variant="secondary"
+              onPress={() => setIsUndoSheetVisible(true)}
+            />
+            <Button label={t('common.done')} onPress={() => router.dismissTo('/')} />
+          </ButtonRow>
+        </DoubleTapGuard>
       }
     >
       <StepHeading

@@ -22,6 +22,6 @@ export function usePlanInputs(
       file: await matchImportFile(sql, file),
       collection: await readCollectionState(sql, file.site),
     }),
-    { enabled: isEnabled },
+    { enabled: isEnabled, gcTime: 0 },
   );
 }

@@ -80,6 +80,12 @@ describe('Brickset sets', () => {
     expect(entries).toMatchObject([{ refId: '10255', destination: 'wishlist' }]);
   });
 
+  it('reads a list of wanted sets that has no owned columns', () => {
+    const { entries } = readBrickset('Number,Set name,Wanted,Qty wanted', '10255-1,Square,Yes,1');
+
+    expect(entries).toMatchObject([{ refId: '10255', destination: 'wishlist' }]);
+  });
+
   it('lists a set that is both owned and on the wishlist in both', () => {
     const { entries } = readBrickset('Number,Variant,Own,Want,QtyOwned', '10255,1,X,X,1');
 

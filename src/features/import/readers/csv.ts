@@ -8,12 +8,15 @@ import {
   findColumnMapping,
   normalizeLabel,
   type Table,
+  type TableRow,
 } from './table';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 /** Title rows and export details may precede the header. */
 const MAX_HEADER_LINE_NUMBER = 30;
 const MAX_HEADER_LENGTH = 10_000;
+/** A spreadsheet's total row also sums the set numbers, which gives another valid number. */
+const TOTAL_LABEL_PATTERN = /^\s*(grand |sub)?totals?:?\s*$/i;
 
 interface Header {
   lineIndex: number;
@@ -34,10 +37,11 @@ export function readCsvTable(text: string): Table | null {
   );
   for (const header of candidates) {
     const mapping = findColumnMapping(header.headings, CSV_LAYOUTS);
-    if (mapping !== null) {
-      const bodyOffset = leadingLines.slice(0, header.lineIndex + 1).join('\n').length + 1;
-      return readBody(text.slice(bodyOffset), header, mapping);
-    }
+    if (mapping === null) continue;
+    // A parts list that names each part's set has the columns of Rebrickable's set list.
+    if (mapping.layout.site === 'rebrickable' && isPartsListHeader(header)) break;
+    const bodyOffset = leadingLines.slice(0, header.lineIndex + 1).join('\n').length + 1;
+    return readBody(text.slice(bodyOffset), header, mapping);
   }
   if (candidates.some(isPartsListHeader)) throw new ImportFileError({ code: 'partsList' });
   return null;
@@ -68,9 +72,14 @@ function readBody(body: string, header: Header, mapping: ColumnMapping): Table {
     rows: records.map(({ rowNumber, cells }) => ({
       rowNumber,
       fields: extractFields(cells, mapping),
-      hasExtraCells: hasText(cells.slice(columnCount)),
+      skipReason: getSkipReason(cells, columnCount),
     })),
   };
+}
+
+function getSkipReason(cells: string[], columnCount: number): TableRow['skipReason'] {
+  if (TOTAL_LABEL_PATTERN.test(cells[0] ?? '')) return 'totalRow';
+  return hasText(cells.slice(columnCount)) ? 'extraCells' : undefined;
 }
 
 function parseRecords(body: string, header: Header, quoteChar = '"'): CsvRecord[] {

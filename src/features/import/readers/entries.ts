@@ -58,7 +58,7 @@ function getLabel({ rowNumber, fields }: TableRow): RowLabel {
 function readRow(row: TableRow, format: FileFormat): FileEntry[] | SkipReason {
   const { fields } = row;
   const { layout, separator } = format;
-  if (row.hasExtraCells) return 'extraCells';
+  if (row.skipReason) return row.skipReason;
   const reference = resolveReference(fields, layout);
   if (typeof reference === 'string') return reference;
   if (isFlagSet(fields.deletedFlag)) return 'deleted';

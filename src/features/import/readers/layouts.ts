@@ -64,6 +64,13 @@ const BRICKSET_SET_COLUMNS = {
   notes: ['User notes', 'Notes'],
 };
 
+const BRICKSET_SET_LAYOUT: Omit<Layout, 'requiredFields'> = {
+  site: 'brickset',
+  columns: BRICKSET_SET_COLUMNS,
+  itemKind: 'set',
+  defaultQuantity: 0,
+};
+
 const BRICKSET_COPY_COLUMNS = {
   ...PURCHASE_COLUMNS,
   number: ['Set number', 'Number'],
@@ -109,20 +116,9 @@ export const CSV_LAYOUTS: Layout[] = [
     itemKind: 'minifig',
     defaultQuantity: 0,
   },
-  {
-    site: 'brickset',
-    columns: BRICKSET_SET_COLUMNS,
-    requiredFields: ['number', 'quantity'],
-    itemKind: 'set',
-    defaultQuantity: 0,
-  },
-  {
-    site: 'brickset',
-    columns: BRICKSET_SET_COLUMNS,
-    requiredFields: ['number', 'variant', 'ownedFlag'],
-    itemKind: 'set',
-    defaultQuantity: 0,
-  },
+  { ...BRICKSET_SET_LAYOUT, requiredFields: ['number', 'quantity'] },
+  { ...BRICKSET_SET_LAYOUT, requiredFields: ['number', 'wishQuantity'] },
+  { ...BRICKSET_SET_LAYOUT, requiredFields: ['number', 'variant', 'ownedFlag'] },
   {
     site: 'brickset',
     columns: BRICKSET_COPY_COLUMNS,

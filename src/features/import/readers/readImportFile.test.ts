@@ -67,6 +67,20 @@ describe('a re-saved file', () => {
     expect(entries[0].label.rowNumber).toBe(5);
   });
 
+  it('skips a row of totals', () => {
+    const file = readLines(
+      'brickset',
+      'SetID,Number,Variant,QtyOwned',
+      '7,620,3,1',
+      'Total,620,3,1',
+    );
+
+    expect(file).toMatchObject({
+      entries: [{ refId: '620-3' }],
+      skippedRows: [{ reason: 'totalRow' }],
+    });
+  });
+
   it('skips a row whose unquoted comma has shifted its cells', () => {
     const { skippedRows } = readPurchaseRows('10255-1,$5.00,New,,', '75192-1,$1,250.50,New,,Attic');
 
@@ -96,6 +110,7 @@ describe('a file that is refused', () => {
       ['workbook', encodeLines('PK\x03\x04\x14\x00[Content_Types].xml')],
       ['workbook', Uint8Array.of(0xd0, 0xcf, 0x11, 0xe0, 0xa1, 0xb1, 0x1a, 0xe1, 0, 0)],
       ['partsList', encodeLines('Part,Color,Quantity', '3001,4,12')],
+      ['partsList', encodeLines('Part,Color,Quantity,Set Num', '3001,4,12,75192-1')],
       [
         'partsList',
         encodeLines(

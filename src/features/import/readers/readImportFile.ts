@@ -34,7 +34,7 @@ export function readImportFile(bytes: Uint8Array, expectedSite: ImportSite): Imp
     throw new ImportFileError({ code: 'partsList' });
   }
   const { site, suggestedDestination = null } = table.layout;
-  return { site, suggestedDestination, entries, skippedRows };
+  return { site, suggestedDestination, rowCount: table.rows.length, entries, skippedRows };
 }
 
 function readTable(text: string, site: ImportSite): Table {

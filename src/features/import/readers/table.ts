@@ -5,8 +5,8 @@ export interface TableRow {
   rowNumber: number;
   /** Trimmed cell text. A blank cell and a missing column are both absent. */
   fields: Partial<Record<Field, string>>;
-  /** The row has values past the last column, so its cells may be under the wrong headings. */
-  hasExtraCells: boolean;
+  /** `extraCells` is a value past the last column, so cells may be under the wrong headings. */
+  skipReason?: 'extraCells' | 'totalRow';
 }
 
 /** A CSV or XML export, reduced to the fields that its layout names. */

@@ -29,6 +29,7 @@ export type SkipReason =
   | 'numberIsDate'
   | 'invalidQuantity'
   | 'extraCells'
+  | 'totalRow'
   | 'seriesMultipack'
   | 'unknownSet'
   | 'unknownMinifig'
@@ -74,6 +75,8 @@ export interface ImportFile {
   site: ImportSite;
   /** Set where the file does not say whether its items are owned. Every entry then has it. */
   suggestedDestination: Destination | null;
+  /** Excludes the header and blank rows. */
+  rowCount: number;
   entries: FileEntry[];
   skippedRows: SkippedRow[];
 }

@@ -51,7 +51,6 @@ export function readXmlTable(text: string): Table {
       return {
         rowNumber: itemIndex + 1,
         fields: extractFields(cells, mapping),
-        hasExtraCells: false,
       };
     }),
   };

@@ -25,6 +25,11 @@ const readData = ({ runtime }) => runtime.database.read(readUserData);
 const readQuantities = async (app) => (await readData(app)).ownedItems.map((item) => item.quantity);
 const readMixedFile = () => readLines('brickset', 'Number,QtyOwned,Want', '10255-1,2,X');
 
+async function editFirstRecord(app, changes) {
+  const [item] = (await readData(app)).ownedItems;
+  await app.runtime.database.write((sql) => saveOwnedItems(sql, [{ ...item, ...changes }]));
+}
+
 describe('commitImport', () => {
   it('stores identical rows as copies of one record', async () => {
     const app = await createTestApp();
@@ -177,8 +182,7 @@ describe('a second import', () => {
   it('does not bring back a copy that was sold since', async () => {
     const app = await createTestApp();
     await importFile(app, readPurchaseRows(SEALED_COPY));
-    const [item] = (await readData(app)).ownedItems;
-    await app.runtime.database.write((sql) => saveOwnedItems(sql, [{ ...item, sale: SALE }]));
+    await editFirstRecord(app, { sale: SALE });
 
     await importFile(app, readPurchaseRows(SEALED_COPY));
 
@@ -216,6 +220,36 @@ describe('undoImport', () => {
     await undoImport(app.runtime, receipt);
 
     expect(await readData(app)).toEqual(dataBefore);
+  });
+
+  it('keeps a sale recorded since the import', async () => {
+    const app = await createTestApp();
+    const receipt = await importFile(app, readPurchaseRows(SEALED_COPY));
+    await editFirstRecord(app, { sale: SALE });
+
+    await undoImport(app.runtime, receipt);
+
+    expect((await readData(app)).ownedItems).toMatchObject([{ quantity: 1, sale: SALE }]);
+  });
+
+  it('keeps the copies added to an imported record since', async () => {
+    const app = await createTestApp();
+    const receipt = await importFile(app, readPurchaseRows(SEALED_COPY));
+    await editFirstRecord(app, { quantity: 3 });
+
+    await undoImport(app.runtime, receipt);
+
+    expect(await readQuantities(app)).toEqual([2]);
+  });
+
+  it('keeps the earlier copies of a raised record that was lowered since', async () => {
+    const app = await createTestApp({ ownedItems: [buildOwnedItem({ quantity: 4 })] });
+    const receipt = await importFile(app, readPurchaseRows(SEALED_COPY, SEALED_COPY));
+    await editFirstRecord(app, { quantity: 4 });
+
+    await undoImport(app.runtime, receipt);
+
+    expect(await readQuantities(app)).toEqual([4]);
   });
 
   it('takes back only the badges that the import earned', async () => {

@@ -4,6 +4,7 @@ import { saveOwnedItems } from '@/db/repositories/ownedItems';
 import { listWishlists, saveWishItems, saveWishlists } from '@/db/repositories/wishlists';
 import { getToday } from '@/domain/dates';
 import type { ImportedCopies, ImportSite } from '@/domain/importSite';
+import type { OwnedItem } from '@/domain/ownedItem';
 import { getWishlistNameKey, type Wishlist } from '@/domain/wishlist';
 import { createOwnedItem } from '@/features/collection/services/addOwnedItems';
 import { i18n } from '@/i18n';
@@ -33,13 +34,19 @@ interface SavedWishes {
   wishItemIds: string[];
 }
 
+/** Copies that an import added to a record. `previousQuantity` is 0 for a record that it created. */
+export interface QuantityChange {
+  previousQuantity: number;
+  addedQuantity: number;
+}
+
 /** What an import wrote: enough to report it and to undo it. */
 export interface ImportReceipt {
   site: ImportSite;
   plan: ImportPlan;
   /** An ISO 8601 instant. */
   committedAt: string;
-  createdItemIds: string[];
+  quantityChangeById: Map<string, QuantityChange>;
   importedCopies: ImportedCopies[];
   wishes: SavedWishes | null;
 }
@@ -51,8 +58,10 @@ export function commitImport(
 ): Promise<ImportReceipt> {
   const { site } = file;
   return commitChanges(runtime, ['collection', 'wishlists'], async (sql) => {
-    const plan = buildImportPlan(file, choices, await readCollectionState(sql, site), getToday());
-    const createdItemIds = await savePurchases(runtime, sql, plan.addedRows);
+    const collection = await readCollectionState(sql, site);
+    const plan = buildImportPlan(file, choices, collection, getToday());
+    const changedItems = buildChangedItems(runtime, plan.addedRows);
+    await saveOwnedItems(sql, changedItems);
     const importedCopies = plan.addedRows.map(({ purchase: { kind, refId, quantity } }) => ({
       site,
       kind,
@@ -66,31 +75,38 @@ export function commitImport(
       site,
       plan,
       committedAt: new Date().toISOString(),
-      createdItemIds,
+      quantityChangeById: mapQuantityChanges(collection.ownedItems, changedItems),
       importedCopies,
       wishes,
     };
   });
 }
 
-/** Returns the ids of the records that it creates. */
-async function savePurchases(
-  runtime: Runtime,
-  sql: SqlConnection,
-  addedRows: AddedRow[],
-): Promise<string[]> {
+/** A record that several rows raise appears once for each, and last with its final quantity. */
+function buildChangedItems(runtime: Runtime, addedRows: AddedRow[]): OwnedItem[] {
   const newPurchases = addedRows
     .filter((row) => row.mergeTarget === null)
     .map((row) => row.purchase);
   const createdItems = combinePurchases(newPurchases).map((purchase) =>
     createOwnedItem(runtime, purchase),
   );
-  // Of several rows that raise one record, the last holds the final quantity and is written last.
   const raisedItems = addedRows.flatMap(({ mergeTarget, purchase }) =>
     mergeTarget ? { ...mergeTarget, quantity: mergeTarget.quantity + purchase.quantity } : [],
   );
-  await saveOwnedItems(sql, [...raisedItems, ...createdItems]);
-  return createdItems.map((item) => item.id);
+  return [...raisedItems, ...createdItems];
+}
+
+function mapQuantityChanges(
+  previousItems: OwnedItem[],
+  changedItems: OwnedItem[],
+): Map<string, QuantityChange> {
+  const previousQuantityById = new Map(previousItems.map(({ id, quantity }) => [id, quantity]));
+  return new Map(
+    changedItems.map(({ id, quantity }) => {
+      const previousQuantity = previousQuantityById.get(id) ?? 0;
+      return [id, { previousQuantity, addedQuantity: quantity - previousQuantity }];
+    }),
+  );
 }
 
 async function saveWishes(

@@ -2,34 +2,29 @@ import { addImportedCopies } from '@/db/repositories/importedCopies';
 import { deleteSetBadgesEarnedSince, deleteWishlistIfEmpty } from '@/db/repositories/importUndo';
 import { deleteOwnedItems, listOwnedItems, saveOwnedItems } from '@/db/repositories/ownedItems';
 import { deleteWishItems } from '@/db/repositories/wishlists';
-import type { OwnedItem } from '@/domain/ownedItem';
 import { commitChanges } from '@/runtime/commitChanges';
 import type { Runtime } from '@/runtime/runtime';
 
-import type { ImportReceipt } from './commitImport';
-import type { AddedRow } from '../plan/importPlan';
+import type { ImportReceipt, QuantityChange } from './commitImport';
 
-/** The records that `addedRows` raised, lowered again. Their other fields keep any later edit. */
-function subtractMergedCopies(ownedItems: OwnedItem[], addedRows: AddedRow[]): OwnedItem[] {
-  const mergedCountById = new Map<string, number>();
-  for (const { mergeTarget, purchase } of addedRows) {
-    if (mergeTarget === null) continue;
-    mergedCountById.set(
-      mergeTarget.id,
-      (mergedCountById.get(mergeTarget.id) ?? 0) + purchase.quantity,
-    );
-  }
-  return ownedItems.flatMap((item) => {
-    const mergedCount = mergedCountById.get(item.id);
-    return mergedCount ? { ...item, quantity: Math.max(1, item.quantity - mergedCount) } : [];
-  });
+/** The user may have lowered `quantity` since, so the copies from before the import are kept. */
+function revertQuantity(quantity: number, change: QuantityChange): number {
+  return Math.max(quantity - change.addedQuantity, Math.min(quantity, change.previousQuantity));
 }
 
+/** Removes only the copies that the import added. A sale recorded since then stays. */
 export function undoImport(runtime: Runtime, receipt: ImportReceipt): Promise<void> {
-  const { plan, committedAt, createdItemIds, importedCopies, wishes } = receipt;
+  const { committedAt, quantityChangeById, importedCopies, wishes } = receipt;
   return commitChanges(runtime, ['collection', 'wishlists', 'achievements'], async (sql) => {
-    await deleteOwnedItems(sql, createdItemIds);
-    await saveOwnedItems(sql, subtractMergedCopies(await listOwnedItems(sql), plan.addedRows));
+    const revertedItems = (await listOwnedItems(sql)).flatMap((item) => {
+      const change = quantityChangeById.get(item.id);
+      if (!change || item.sale) return [];
+      return { ...item, quantity: revertQuantity(item.quantity, change) };
+    });
+    const remainingItems = revertedItems.filter((item) => item.quantity > 0);
+    const emptyItemIds = revertedItems.filter((item) => item.quantity === 0).map(({ id }) => id);
+    await saveOwnedItems(sql, remainingItems);
+    await deleteOwnedItems(sql, emptyItemIds);
     await addImportedCopies(
       sql,
       importedCopies.map((copies) => ({ ...copies, quantity: -copies.quantity })),
