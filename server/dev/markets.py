@@ -13,9 +13,10 @@ from dev.simulation import (
     simulate_new_price,
     simulate_used_ratio,
 )
+from studbook.prices.money import round_to_cents
 from studbook.prices.records import PriceObservation
 from studbook.prices.schemas import ItemKind, PriceSource
-from studbook.sources.market import FetchContext, MarketItem, MarketQuote, round_to_cents
+from studbook.sources.market import FetchContext, MarketItem, MarketQuote
 from studbook.sync.schemas import SourceCredit
 
 SIMULATION_CREDIT = SourceCredit(

@@ -8,7 +8,7 @@ from typing import NamedTuple
 
 import polars as pl
 
-from studbook.catalog.identifiers import get_base_number
+from studbook.catalog.identifiers import RANDOM_PACK_SUFFIX, get_base_number
 from studbook.catalog.schemas import SetCategory
 
 MINIMUM_WORD_SIMILARITY = 0.85
@@ -29,8 +29,7 @@ def match_bag_codes(
     """Adds `set_number` and `fig_id` to `bag_codes`; each is null if the catalog has none."""
     collectibles = sets.filter(
         pl.col("category") == SetCategory.COLLECTIBLE,
-        # Variant 0 stands for an unopened pack.
-        ~pl.col("set_number").str.ends_with("-0"),
+        ~pl.col("set_number").str.ends_with(RANDOM_PACK_SUFFIX),
         has_inner_sets=False,
         is_withdrawn=False,
     )

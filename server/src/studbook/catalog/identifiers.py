@@ -5,6 +5,8 @@ import re
 BARCODE_LENGTH = 13
 BARCODE_PATTERN = r"^0?[0-9]{8,13}$"
 
+# Variant 0 of a blind-packed series stands for one unopened pack.
+RANDOM_PACK_SUFFIX = "-0"
 BAG_CODE_LENGTH = 7
 # A blind box's Data Matrix: the bag code, then production data.
 BAG_TEXT_PATTERN = r"^[0-9]{7}(\s|$)"
@@ -28,6 +30,10 @@ def add_set_variant(set_number: str) -> str:
 def get_base_number(set_number: str) -> str:
     """Returns the number that all variants share: `71045-3` becomes `71045`."""
     return add_set_variant(set_number).rpartition("-")[0]
+
+
+def get_variant(set_number: str) -> int:
+    return int(add_set_variant(set_number).rpartition("-")[2])
 
 
 def normalize_barcode(code: str) -> str | None:

@@ -12,8 +12,6 @@ from studbook.prices.schemas import ItemKind
 
 class ExternalSystem(StrEnum):
     BRICKLINK = "BL"
-    BRICK_OWL = "BO"
-    BRICKSET = "BS"
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -54,6 +52,8 @@ class CatalogRecords:
     minifigs: Sequence[MinifigRecord] = ()
     # If empty, the stored ones are kept.
     external_ids: Sequence[ExternalIdRecord] = ()
+    # Ids that set contents refer to, but that the source does not define.
+    unknown_content_ids: Sequence[str] = ()
 
 
 @dataclass(frozen=True, kw_only=True)

@@ -3,6 +3,7 @@
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from studbook.catalog.identifiers import RANDOM_PACK_SUFFIX
 from studbook.catalog.models import SetBarcodeRow, SetRow
 from studbook.catalog.schemas import BagCode, BagMatch, BarcodeMatch, CatalogSet, Minifig
 from studbook.prices.schemas import MinifigPrice, Valuation
@@ -19,8 +20,12 @@ def find_barcode_match(session: Session, barcode: str) -> BarcodeMatch | None:
             SetRow.first_published_at.is_not(None),
             ~SetRow.is_withdrawn,
         )
-        # Every pack of a blind series has the same barcode, and variant 0 stands for any pack.
-        .order_by(SetRow.set_number.endswith("-0").desc(), SetRow.year.desc(), SetRow.set_number)
+        # Every figure of a blind-packed series has the barcode of its pack.
+        .order_by(
+            SetRow.set_number.endswith(RANDOM_PACK_SUFFIX).desc(),
+            SetRow.year.desc(),
+            SetRow.set_number,
+        )
     ).all()
     set_number = set_numbers[0] if set_numbers else None
     catalog_set = find_published_row(session, SectionName.SETS, CatalogSet, set_number)

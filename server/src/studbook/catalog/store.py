@@ -29,13 +29,19 @@ def store_catalog(session: Session, catalog: CatalogRecords) -> ImportReport:
     """Replaces the catalog. Sets and figures that `catalog` lacks are withdrawn, not deleted."""
     if not catalog.sets:
         raise OperatorError("The catalog holds no sets; storing it would withdraw every set.")
+    withdrawn_ids = _list_missing_ids(session, catalog)
     _replace_rows(session, SetRow, [_build_set_row(record) for record in catalog.sets])
     _replace_rows(session, MinifigRow, [asdict(record) for record in catalog.minifigs])
     _replace_set_contents(session, catalog.sets)
     if catalog.external_ids:
         session.execute(delete(ExternalIdRow))
         upsert_rows(session, ExternalIdRow, [asdict(record) for record in catalog.external_ids])
-    return ImportReport(loaded_count=len(catalog.sets) + len(catalog.minifigs))
+
+    report = ImportReport(loaded_count=len(catalog.sets) + len(catalog.minifigs))
+    for content_id in catalog.unknown_content_ids:
+        report.skip_row(content_id, "set contents with an unknown id")
+    report.add_note("withdrawn: absent from this catalog", withdrawn_ids)
+    return report
 
 
 def store_set_details(session: Session, records: Sequence[SetDetailsRecord]) -> ImportReport:
@@ -68,6 +74,15 @@ def store_bag_codes(session: Session, records: Sequence[BagCodeRecord]) -> Impor
     rows = [asdict(record) | {"is_withdrawn": False} for record in records]
     upsert_rows(session, BagCodeRow, rows)
     return ImportReport(loaded_count=len(rows))
+
+
+def _list_missing_ids(session: Session, catalog: CatalogRecords) -> list[str]:
+    stored_ids = {
+        *session.scalars(select(SetRow.set_number).where(~SetRow.is_withdrawn)),
+        *session.scalars(select(MinifigRow.fig_id).where(~MinifigRow.is_withdrawn)),
+    }
+    set_numbers = {record.set_number for record in catalog.sets}
+    return sorted(stored_ids - set_numbers - {record.fig_id for record in catalog.minifigs})
 
 
 def _build_set_row(record: SetRecord) -> dict[str, object]:

@@ -7,10 +7,10 @@ from dataclasses import dataclass
 from sqlalchemy import func, select, tuple_
 from sqlalchemy.orm import Session
 
-from studbook.catalog.identifiers import get_base_number
 from studbook.catalog.models import ExternalIdRow, MinifigRow, SetDetailsRow, SetRow
 from studbook.catalog.records import ExternalSystem
 from studbook.catalog.schemas import SetCategory
+from studbook.catalog.series import load_series_entry_names
 from studbook.jobs.models import MarketAttemptRow
 from studbook.jobs.priority import Attempt, Candidate
 from studbook.prices.models import PriceObservationRow
@@ -70,14 +70,14 @@ def _load_sets(
         .where(~SetRow.is_withdrawn, SetRow.category != SetCategory.PLACEHOLDER, has_launched)
         .order_by(SetRow.set_number)
     )
-    series_numbers = _load_series_numbers(session)
+    series_entry_names = load_series_entry_names(session)
     for set_number, name, pieces, year, retail_usd in rows:
         item = MarketItem(
             kind=ItemKind.SET,
             ref_id=set_number,
             name=name,
             pieces=pieces,
-            is_series_entry=get_base_number(set_number) in series_numbers,
+            is_series_entry=set_number in series_entry_names,
             bricklink_id=bricklink_ids.get((ItemKind.SET, set_number)),
         )
         yield _CatalogEntry(
@@ -85,12 +85,6 @@ def _load_sets(
             fallback_value_usd=float(retail_usd or pieces * USD_PER_PIECE),
             is_recent=today.year - year < RECENT_YEAR_COUNT,
         )
-
-
-def _load_series_numbers(session: Session) -> set[str]:
-    """A base number is a blind-packed series if it has a variant 0, the unopened random pack."""
-    pack_numbers = session.scalars(select(SetRow.set_number).where(SetRow.set_number.like("%-0")))
-    return {get_base_number(set_number) for set_number in pack_numbers}
 
 
 def _load_minifigs(session: Session, bricklink_ids: dict[ItemKey, str]) -> Iterator[_CatalogEntry]:

@@ -8,11 +8,12 @@ import httpx
 from pydantic import BaseModel, BeforeValidator, Field, RootModel
 
 from studbook.errors import OperatorError
+from studbook.prices.money import round_to_cents
 from studbook.prices.schemas import ItemKind, PriceSource
 from studbook.sources.collectibles import get_bricklink_number
 from studbook.sources.credits import MARKET_CREDITS
 from studbook.sources.http import RequestRejectedError, ServiceClient, Sleep
-from studbook.sources.market import FetchContext, MarketItem, MarketQuote, round_to_cents
+from studbook.sources.market import FetchContext, MarketItem, MarketQuote
 
 BASE_URL = "https://api.brickowl.com/v1"
 ITEM_TYPES = {ItemKind.SET: "Set", ItemKind.MINIFIG: "Minifigure"}

@@ -10,12 +10,13 @@ import httpx
 from pydantic import BaseModel
 
 from studbook.catalog.identifiers import get_base_number
+from studbook.prices.money import round_to_cents
 from studbook.prices.schemas import ItemKind, PriceSource
 from studbook.schemas import ApiModel
 from studbook.sources.collectibles import is_single_figure
 from studbook.sources.credits import MARKET_CREDITS
 from studbook.sources.http import AuthenticationError, InvalidResponseError, ServiceClient, Sleep
-from studbook.sources.market import FetchContext, MarketItem, MarketQuote, round_to_cents
+from studbook.sources.market import FetchContext, MarketItem, MarketQuote
 
 TOKEN_URL = "https://api.ebay.com/identity/v1/oauth2/token"
 TOKEN_SCOPE = "https://api.ebay.com/oauth/api_scope"

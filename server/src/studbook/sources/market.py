@@ -3,7 +3,7 @@
 import datetime
 from collections.abc import Callable
 from dataclasses import dataclass
-from decimal import ROUND_HALF_UP, Decimal
+from decimal import Decimal
 from typing import Protocol
 
 from studbook.prices.schemas import ItemKind, PriceSource
@@ -56,7 +56,3 @@ class Market(Protocol):
 
     def fetch_quotes(self, item: MarketItem, context: FetchContext) -> list[MarketQuote]:
         """Return quotes oldest first, or none without a price. Raise ServiceError on failure."""
-
-
-def round_to_cents(amount: Decimal) -> Decimal:
-    return amount.quantize(Decimal("0.01"), ROUND_HALF_UP)

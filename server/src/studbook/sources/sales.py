@@ -6,7 +6,7 @@ from decimal import Decimal
 from itertools import pairwise
 from statistics import median
 
-from studbook.sources.market import round_to_cents
+from studbook.prices.money import round_to_cents
 
 CONFIRMATION_RATIO = Decimal("1.5")
 PRICE_WINDOW = datetime.timedelta(days=30)

@@ -1,3 +1,4 @@
+import codecs
 import io
 import zipfile
 
@@ -22,8 +23,8 @@ def create_zip(content):
 
 @pytest.mark.parametrize(
     "content",
-    [HISTORY_CSV, DAILY_CSV, XML, create_zip(HISTORY_CSV)],
-    ids=["history", "daily", "xml", "zip"],
+    [HISTORY_CSV, DAILY_CSV, XML, codecs.BOM_UTF8 + XML, create_zip(HISTORY_CSV)],
+    ids=["history", "daily", "xml", "xml-with-bom", "zip"],
 )
 def test_rates_per_euro_become_rates_per_dollar(content):
     rates = [

@@ -125,3 +125,45 @@ def test_a_malformed_bag_code_file_is_named(run_command, tmp_path):
     result = run_command("import", "bag-codes", tmp_path)
 
     assert "series.json, minifigures: Field required" in result.stderr
+
+
+def test_the_report_names_corrected_series_prices(import_lines, import_catalog):
+    names = ["Random Box", "Chef", "Diver", "Pilot", "Series 1 - Complete"]
+    import_catalog(sets=[f"7100-{index},{name},2024,1,8," for index, name in enumerate(names)])
+
+    result = import_lines(
+        "set-prices",
+        PRICE_HEADER,
+        "7100-1,2025-02-22,marketA,4,",
+        "7100-2,2025-02-22,marketA,50,",
+        "7100-3,2025-02-22,marketA,120,",
+    )
+
+    assert result.stdout.splitlines() == [
+        "Loaded 2, skipped 1.",
+        "  1 skipped: one collectible figure at the price of its series or a box (such as 7100-3)",
+        "  2 renumbered as a random pack or a complete series (such as 7100, 7100-2)",
+    ]
+
+
+def test_the_report_names_withdrawn_entries(import_catalog):
+    import_catalog()
+
+    result = import_catalog(sets=["2000-1,Airport,2018,1,5,"])
+
+    assert "1 withdrawn: absent from this catalog (such as 1000)" in result.stdout
+
+
+@pytest.mark.parametrize("line", ["7,fig-999999,1", "8,fig-000001,1"])
+def test_a_content_row_with_an_unknown_id_is_reported(import_catalog, line):
+    result = import_catalog(inventories=["7,1,1000-1"], inventory_minifigs=[line])
+
+    assert "1 skipped: set contents with an unknown id" in result.stdout
+
+
+def test_the_dates_of_a_file_share_one_order(import_lines, session):
+    import_lines(
+        "set-prices", PRICE_HEADER, "1000,01/02/2025,marketA,80,", "1000,22/02/2025,marketA,81,"
+    )
+
+    assert str(load_sold_observations(session)["date"].min()) == "2025-02-01"

@@ -84,3 +84,7 @@ def test_a_missing_file_is_named():
 def test_a_cycle_of_themes_is_rejected():
     with pytest.raises(MalformedFileError, match="does not lead to a root theme"):
         parse_first_set(themes=["1,City,2", "2,Town,1"])
+
+
+def test_a_no_break_space_in_a_name_becomes_a_space():
+    assert parse_first_set(sets=["1000-1,Fire\u00a0Station,2018,1,500,"]).name == "Fire Station"

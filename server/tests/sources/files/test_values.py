@@ -3,7 +3,7 @@ from decimal import Decimal
 
 import pytest
 
-from studbook.sources.files.values import parse_count, parse_date, parse_money
+from studbook.sources.files.values import create_date_parser, parse_count, parse_date, parse_money
 
 
 @pytest.mark.parametrize(
@@ -61,3 +61,18 @@ def test_a_date_is_read_in_any_unambiguous_notation(text):
 def test_an_ambiguous_date_is_rejected():
     with pytest.raises(ValueError, match="day-first or month-first"):
         parse_date("01/02/2025")
+
+
+@pytest.mark.parametrize(
+    ("other_text", "expected_month"), [("22/02/2025", 2), ("2/22/2025 0:00", 1)]
+)
+def test_another_date_of_the_file_resolves_an_ambiguous_one(other_text, expected_month):
+    assert create_date_parser(["01/02/2025", other_text])("01/02/2025").month == expected_month
+
+
+@pytest.mark.parametrize(
+    "other_texts", [["03/04/2025", "2025-02-22", "22.02.2025"], ["22/02/2025", "2/22/2025"]]
+)
+def test_a_date_stays_ambiguous_without_one_proven_order(other_texts):
+    with pytest.raises(ValueError, match="day-first or month-first"):
+        create_date_parser(other_texts)("01/02/2025")

@@ -1,12 +1,16 @@
 """Reads one series of the blind-box table of github.com/le0pard/lego-scanner."""
 
 import codecs
+from typing import Annotated
 
-from pydantic import Field, ValidationError
+from pydantic import AfterValidator, Field, ValidationError
 
 from studbook.catalog.records import BagCodeRecord
 from studbook.schemas import ApiModel
 from studbook.sources.files.errors import MalformedFileError
+from studbook.sources.files.values import normalize_whitespace
+
+_Name = Annotated[str, AfterValidator(normalize_whitespace), Field(min_length=1)]
 
 
 class _Identifier(ApiModel):
@@ -14,12 +18,12 @@ class _Identifier(ApiModel):
 
 
 class _Figure(ApiModel):
-    name: str = Field(min_length=1)
+    name: _Name
     identifiers: list[_Identifier]
 
 
 class _Series(ApiModel):
-    display_name: str = Field(min_length=1)
+    display_name: _Name
     release_year: int | None = None
     minifigures: list[_Figure]
 

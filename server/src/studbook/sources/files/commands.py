@@ -11,6 +11,7 @@ from sqlalchemy.exc import DataError
 from sqlalchemy.orm import Session
 
 from studbook.catalog.frames import load_minifig_bricklink_ids
+from studbook.catalog.series import load_series_entry_names
 from studbook.catalog.store import store_bag_codes, store_catalog, store_set_details
 from studbook.console import show_progress
 from studbook.database import begin_session, open_configured_engine
@@ -23,6 +24,7 @@ from studbook.sources.files.bag_codes import parse_bag_codes
 from studbook.sources.files.ecb import parse_ecb_rates
 from studbook.sources.files.errors import MalformedFileError
 from studbook.sources.files.prices import parse_minifig_prices, parse_set_prices
+from studbook.sources.files.series_prices import correct_series_prices
 from studbook.sources.files.set_details import parse_set_details
 from studbook.sync.credits import store_source_credit
 
@@ -62,7 +64,12 @@ def import_set_details(file: InputFile) -> None:
 def import_set_prices(file: InputFile) -> None:
     """Load sold prices of sets, in USD, from CSV."""
     with _begin_import(file) as session:
-        report = _store_prices(session, parse_set_prices(file.read_bytes(), file.name))
+        observations = parse_set_prices(file.read_bytes(), file.name)
+        corrected = correct_series_prices(observations, load_series_entry_names(session))
+        report = _store_prices(session, corrected.observations)
+    for set_number in corrected.skipped_ids:
+        report.skip_row(set_number, "one collectible figure at the price of its series or a box")
+    report.add_note("renumbered as a random pack or a complete series", corrected.renumbered_ids)
     typer.echo(report.format_summary())
 
 

@@ -11,6 +11,7 @@ from functools import cache
 from typing import TypeVar
 
 from studbook.sources.files.errors import MalformedFileError
+from studbook.sources.files.values import normalize_whitespace
 
 GZIP_SIGNATURE = b"\x1f\x8b"
 DELIMITERS = ",;\t|"
@@ -28,7 +29,7 @@ class CsvRow:
 
     def get_text(self, column: str) -> str:
         """Returns an empty string for an empty cell or an absent column."""
-        return self.cells.get(_normalize_column_name(column), "").strip()
+        return normalize_whitespace(self.cells.get(_normalize_column_name(column), ""))
 
     def parse_optional(self, column: str, parse: Callable[[str], T]) -> T | None:
         if self.get_text(column).lower() in NULL_MARKERS:

@@ -1,5 +1,6 @@
 """Reads the European Central Bank's euro reference rates."""
 
+import codecs
 import datetime
 import io
 import zipfile
@@ -12,7 +13,7 @@ from studbook.prices.records import FxRateRecord
 from studbook.prices.schemas import Currency
 from studbook.sources.files.csv_table import read_csv_rows
 from studbook.sources.files.errors import MalformedFileError
-from studbook.sources.files.values import parse_date, parse_decimal
+from studbook.sources.files.values import create_date_parser, parse_decimal
 
 ZIP_SIGNATURE = b"PK"
 RATE_PRECISION = Decimal("0.000001")
@@ -24,7 +25,8 @@ def parse_ecb_rates(content: bytes, file_name: str = "The ECB file") -> list[FxR
     """Converts a zipped CSV, CSV or XML file of rates per euro to rates per US dollar."""
     if content.startswith(ZIP_SIGNATURE):
         content = _extract_first_file(content, file_name)
-    read_days = _read_xml_days if content.lstrip().startswith(b"<") else _read_csv_days
+    is_xml = content.removeprefix(codecs.BOM_UTF8).lstrip().startswith(b"<")
+    read_days = _read_xml_days if is_xml else _read_csv_days
     rates = [
         rate
         for date, per_euro in read_days(content, file_name)
@@ -44,7 +46,9 @@ def _extract_first_file(content: bytes, file_name: str) -> bytes:
 
 
 def _read_csv_days(content: bytes, file_name: str) -> Iterator[_DailyRates]:
-    for row in read_csv_rows(content, file_name, ["Date", "USD"]):
+    rows = list(read_csv_rows(content, file_name, ["Date", "USD"]))
+    parse_date = create_date_parser(row.get_text("Date") for row in rows)
+    for row in rows:
         yield (
             row.parse_required("Date", parse_date),
             {currency: row.parse_optional(currency, parse_decimal) for currency in Currency},

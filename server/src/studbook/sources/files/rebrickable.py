@@ -4,8 +4,9 @@ import re
 from collections import Counter, defaultdict
 from collections.abc import Container, Iterator, Mapping
 from dataclasses import replace
+from typing import NamedTuple
 
-from studbook.catalog.identifiers import get_base_number, normalize_set_number
+from studbook.catalog.identifiers import RANDOM_PACK_SUFFIX, get_base_number, normalize_set_number
 from studbook.catalog.records import (
     CatalogRecords,
     ExternalIdRecord,
@@ -32,8 +33,12 @@ _COLUMNS = {
 OPTIONAL_FILE_NAMES = ("set_mappings",)
 REQUIRED_FILE_NAMES = tuple(name for name in _COLUMNS if name not in OPTIONAL_FILE_NAMES)
 
-# Variant 0 of a blind-packed series stands for one unopened pack.
 _BLIND_PACK_NAME = re.compile(r"\bRandom\b")
+
+
+class _Contents(NamedTuple):
+    quantities: defaultdict[str, Counter[str]]
+    unknown_ids: list[str]
 
 
 def parse_rebrickable_catalog(files: Mapping[str, bytes]) -> CatalogRecords:
@@ -48,13 +53,13 @@ def parse_rebrickable_catalog(files: Mapping[str, bytes]) -> CatalogRecords:
     blind_series_numbers = {
         get_base_number(set_number)
         for set_number, record in sets.items()
-        if set_number.endswith("-0") and _BLIND_PACK_NAME.search(record.name)
+        if set_number.endswith(RANDOM_PACK_SUFFIX) and _BLIND_PACK_NAME.search(record.name)
     }
     filled_sets = (
         replace(
             record,
-            minifig_quantities=dict(set_minifigs[set_number]),
-            inner_set_quantities=dict(inner_sets[set_number]),
+            minifig_quantities=dict(set_minifigs.quantities[set_number]),
+            inner_set_quantities=dict(inner_sets.quantities[set_number]),
         )
         for set_number, record in sets.items()
     )
@@ -62,6 +67,7 @@ def parse_rebrickable_catalog(files: Mapping[str, bytes]) -> CatalogRecords:
         sets=[_classify_set(record, sets, blind_series_numbers) for record in filled_sets],
         minifigs=list(minifigs.values()),
         external_ids=list(_parse_external_ids(files)) if "set_mappings" in files else [],
+        unknown_content_ids=set_minifigs.unknown_ids + inner_sets.unknown_ids,
     )
 
 
@@ -96,30 +102,38 @@ def _parse_minifigs(files: Mapping[str, bytes]) -> Iterator[MinifigRecord]:
         )
 
 
-def _select_inventories(files: Mapping[str, bytes]) -> dict[int, str]:
-    """Maps the id of each set's lowest inventory version to its set number."""
+def _select_inventories(files: Mapping[str, bytes]) -> dict[int, str | None]:
+    """Maps each inventory id to its set number, or to None unless it is the lowest version."""
     versions = defaultdict(list)
     for row in _read_rows(files, "inventories"):
         versions[row.parse_required("set_num", normalize_set_number)].append(
             (row.parse_required("version", parse_count), row.parse_required("id", parse_count))
         )
-    return {min(pairs)[1]: set_number for set_number, pairs in versions.items()}
+    return {
+        inventory_id: set_number if (version, inventory_id) == min(pairs) else None
+        for set_number, pairs in versions.items()
+        for version, inventory_id in pairs
+    }
 
 
 def _parse_contents(
     files: Mapping[str, bytes],
     name: str,
     id_column: str,
-    inventories: Mapping[int, str],
+    inventories: Mapping[int, str | None],
     known_ids: Container[str],
-) -> defaultdict[str, Counter[str]]:
+) -> _Contents:
     """Maps each set number to the quantities of the figures or sets in it."""
-    contents: defaultdict[str, Counter[str]] = defaultdict(Counter)
+    contents = _Contents(defaultdict(Counter), [])
     for row in _read_rows(files, name):
-        set_number = inventories.get(row.parse_required("inventory_id", parse_count))
+        inventory_id = row.parse_required("inventory_id", parse_count)
         ref_id = row.parse_required(id_column, normalize_set_number)
-        if set_number and ref_id in known_ids and ref_id != set_number:
-            contents[set_number][ref_id] += row.parse_required("quantity", parse_count)
+        if inventory_id not in inventories:
+            contents.unknown_ids.append(f"inventory {inventory_id}")
+        elif ref_id not in known_ids:
+            contents.unknown_ids.append(ref_id)
+        elif (set_number := inventories[inventory_id]) and ref_id != set_number:
+            contents.quantities[set_number][ref_id] += row.parse_required("quantity", parse_count)
     return contents
 
 
@@ -141,13 +155,12 @@ def _classify_set(
 
 
 def _parse_external_ids(files: Mapping[str, bytes]) -> Iterator[ExternalIdRecord]:
-    systems = {system.value: system for system in ExternalSystem}
     for row in _read_rows(files, "set_mappings"):
         ref_id = row.parse_required("set_num", normalize_set_number)
-        if system := systems.get(row.get_text("ext_system").upper()):
+        if row.get_text("ext_system").upper() == ExternalSystem.BRICKLINK:
             yield ExternalIdRecord(
                 kind=ItemKind.MINIFIG if ref_id.startswith("fig-") else ItemKind.SET,
                 ref_id=ref_id,
-                external_system=system,
+                external_system=ExternalSystem.BRICKLINK,
                 external_id=row.parse_required("ext_id", str),
             )

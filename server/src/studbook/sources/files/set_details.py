@@ -7,7 +7,7 @@ from studbook.catalog.identifiers import normalize_barcode, normalize_set_number
 from studbook.catalog.records import SetDetailsRecord
 from studbook.prices.schemas import Currency
 from studbook.sources.files.csv_table import CsvRow, read_csv_rows
-from studbook.sources.files.values import parse_count, parse_date, parse_money
+from studbook.sources.files.values import create_date_parser, parse_count, parse_money
 
 DETAIL_COLUMNS = (
     "retail_usd",
@@ -23,6 +23,10 @@ DETAIL_COLUMNS = (
 
 
 def parse_set_details(content: bytes, file_name: str) -> list[SetDetailsRecord]:
+    rows = list(read_csv_rows(content, file_name, ["set_number"], DETAIL_COLUMNS))
+    parse_date = create_date_parser(
+        row.get_text(column) for row in rows for column in ("launch_date", "exit_date")
+    )
     return [
         SetDetailsRecord(
             set_number=row.parse_required("set_number", normalize_set_number),
@@ -36,7 +40,7 @@ def parse_set_details(content: bytes, file_name: str) -> list[SetDetailsRecord]:
             owner_count=row.parse_optional("owner_count", parse_count),
             wishlist_count=row.parse_optional("wishlist_count", parse_count),
         )
-        for row in read_csv_rows(content, file_name, ["set_number"], DETAIL_COLUMNS)
+        for row in rows
     ]
 
 

@@ -2,15 +2,16 @@
 
 import datetime
 import re
+from collections.abc import Callable, Iterable
 from contextlib import suppress
-from decimal import ROUND_HALF_UP, Decimal
-from functools import lru_cache
+from decimal import Decimal
+from functools import lru_cache, partial
 
+from studbook.prices.money import round_to_cents
 from studbook.prices.schemas import Currency
 
 MAXIMUM_NUMBER = 99_999_999
 
-_CENT = Decimal("0.01")
 _CURRENCY_MARKS = {
     Currency.USD: r"USD|US\$|\$",
     Currency.GBP: "GBP|£",
@@ -29,9 +30,13 @@ _DATE_FORMATS = (
     "%d %b %y",
     "%B %d %Y",
     "%b %d %Y",
-    "%d %m %Y",
-    "%m %d %Y",
 )
+_NUMERIC_DATE = re.compile(r"\d{1,2}[-/]\d{1,2}[-/]\d{4}")
+_NUMERIC_DATE_FORMATS = ("%d %m %Y", "%m %d %Y")
+
+
+def normalize_whitespace(text: str) -> str:
+    return " ".join(text.split())
 
 
 def parse_decimal(text: str) -> Decimal:
@@ -60,23 +65,44 @@ def parse_money(text: str, currency: Currency = Currency.USD) -> Decimal:
     amount = re.sub(_CURRENCY_MARKS[currency], "", text, flags=re.IGNORECASE).strip()
     if _GROUPED_INTEGER.fullmatch(amount):
         raise ValueError("has an ambiguous separator; write the amount with two decimals")
-    return parse_decimal(amount).quantize(_CENT, ROUND_HALF_UP)
+    return round_to_cents(parse_decimal(amount))
+
+
+def create_date_parser(texts: Iterable[str]) -> Callable[[str], datetime.date]:
+    """Returns a parser that reads 01/02/2025 in the order that the other `texts` prove, if any."""
+    proven_formats: set[str] = set()
+    for text in filter(_NUMERIC_DATE.match, set(texts)):
+        date_text = _normalize_separators(_TIME_SUFFIX.sub("", text))
+        matching_formats = [
+            date_format
+            for date_format in _NUMERIC_DATE_FORMATS
+            if _parse_with_formats(date_text, (date_format,))
+        ]
+        if len(matching_formats) == 1:
+            proven_formats.update(matching_formats)
+    return partial(parse_date, numeric_formats=tuple(proven_formats) or _NUMERIC_DATE_FORMATS)
 
 
 @lru_cache(maxsize=4096)
-def parse_date(text: str) -> datetime.date:
+def parse_date(
+    text: str, numeric_formats: tuple[str, ...] = _NUMERIC_DATE_FORMATS
+) -> datetime.date:
     """Ignores a time of day. Rejects a date whose day and month could be swapped."""
     date_text = _TIME_SUFFIX.sub("", text)
     with suppress(ValueError):
         return datetime.date.fromisoformat(date_text)
     # Dates with points are day-first in every locale.
     dates = _parse_with_formats(date_text, ("%d.%m.%Y",)) or _parse_with_formats(
-        re.sub(r"[-/.,\s]+", " ", date_text), _DATE_FORMATS
+        _normalize_separators(date_text), _DATE_FORMATS + numeric_formats
     )
     if len(dates) != 1:
         problem = "could be day-first or month-first" if dates else "is not a date"
         raise ValueError(f"{problem}; write it as YYYY-MM-DD")
     return dates.pop()
+
+
+def _normalize_separators(date_text: str) -> str:
+    return re.sub(r"[-/.,\s]+", " ", date_text)
 
 
 def _parse_with_formats(text: str, date_formats: tuple[str, ...]) -> set[datetime.date]:
