@@ -1,3 +1,5 @@
+from decimal import Decimal
+
 import pytest
 
 from tests.factories import build_set, get_date, store_details, store_new_prices, store_sets
@@ -28,6 +30,14 @@ def test_new_holds_undated_sets_of_this_year(session, publish_list):
     store_sets(session, build_set("1000", year=2025), build_set("2000", year=2024))
 
     assert publish_list("new")["setNumbers"] == ["1000"]
+
+
+def test_sets_of_one_date_are_ordered_by_retail_price(session, publish_list):
+    store_dated_sets(session, "launch_date", {"1000": 0, "2000": 0, "3000": 0})
+    store_details(session, "2000", retail_usd=Decimal("9.99"))
+    store_details(session, "3000", retail_usd=Decimal("249.99"))
+
+    assert publish_list("new")["setNumbers"] == ["3000", "2000", "1000"]
 
 
 def test_retiring_is_ordered_by_exit_date(session, publish_list):

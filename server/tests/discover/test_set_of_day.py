@@ -1,6 +1,12 @@
+import httpx
 import pytest
+from oauthlib import oauth1
 
-from tests.factories import build_set, store_new_prices, store_sets
+from studbook.jobs.refresh import run_refresh
+from studbook.sources.bricklink import BrickLinkMarket
+from studbook.sources.protocols import Sources
+from tests.factories import NOW, build_set, get_date, store_new_prices, store_sets
+from tests.sources.responses import build_bricklink_guide, build_bricklink_order
 
 
 @pytest.fixture(autouse=True)
@@ -59,3 +65,35 @@ def test_it_is_not_found_without_any_gain(publish_version, client):
     publish_version()
 
     assert client.get("/set-of-day").status_code == 404
+
+
+def create_bricklink_market(recent_prices_by_set):
+    """Each set sold twice for $100 ten days ago, and at its recent prices yesterday."""
+
+    def serve_price_guide(request):
+        recent_prices = recent_prices_by_set[request.url.path.split("/")[-2]]
+        return build_bricklink_guide(
+            *[build_bricklink_order(100, get_date(-10))] * 2,
+            *(build_bricklink_order(price, get_date(-1)) for price in recent_prices),
+        )
+
+    http_client = httpx.Client(transport=httpx.MockTransport(serve_price_guide))
+    return BrickLinkMarket(http_client, oauth1.Client("key"), daily_call_limit=100)
+
+
+@pytest.mark.parametrize(
+    ("recent_prices", "expected_set_number"),
+    [
+        pytest.param([108, 108, 250], "1000", id="one high sale"),
+        pytest.param([108, 108, 250, 260], "2000", id="two high sales"),
+    ],
+)
+def test_a_high_sale_makes_the_set_of_the_day_only_if_another_confirms_it(
+    engine, client, recent_prices, expected_set_number
+):
+    # Set 1000 gains 5%. Set 2000 gains 4% without its high sales, and 8% with either.
+    market = create_bricklink_market({"1000-1": [110, 110], "2000-1": recent_prices})
+
+    run_refresh(engine, Sources(markets=[market]), NOW)
+
+    assert client.get("/set-of-day").json()["setNumber"] == expected_set_number

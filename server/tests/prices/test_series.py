@@ -83,3 +83,10 @@ def test_another_source_confirms_a_jump():
     )
 
     assert prices == [100, 101, 410]
+
+
+@pytest.mark.parametrize(("used_price", "expected_price"), [(9.99, None), (10, 10)])
+def test_a_used_price_under_one_percent_of_the_new_price_is_ignored(used_price, expected_price):
+    series = build_price_series(build_observation_frame(build_observation(0, 1000, used_price)))
+
+    assert series["used_price"].item() == expected_price

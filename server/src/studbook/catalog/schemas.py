@@ -25,6 +25,10 @@ class SetCategory(StrEnum):
     PLACEHOLDER = "placeholder"
 
 
+# The categories that appear in Discover, the Set of the Day and new-set notices.
+LISTED_CATEGORIES = (SetCategory.SET, SetCategory.COLLECTIBLE, SetCategory.BUNDLE)
+
+
 class CatalogSet(ApiModel):
     set_number: str = Field(description="`75192` for variant 1, `620-3` for any other.")
     name: str

@@ -4,7 +4,7 @@ import datetime
 
 import polars as pl
 
-from studbook.catalog.schemas import SetCategory, SetStatus
+from studbook.catalog.schemas import LISTED_CATEGORIES, SetStatus
 from studbook.discover.gains import compute_latest_gains, compute_weekly_gains
 from studbook.discover.schemas import DiscoverList, DiscoverListName, PriceGain, SetOfDay
 
@@ -12,8 +12,8 @@ LIST_LENGTH = 100
 NEW_PERIOD = datetime.timedelta(days=90)
 ROTATION_LENGTH = 30
 
-_IS_LISTED = ~pl.col("is_withdrawn") & ~pl.col("category").is_in(
-    [SetCategory.BOOK.value, SetCategory.GEAR.value, SetCategory.PLACEHOLDER.value]
+_IS_LISTED = ~pl.col("is_withdrawn") & pl.col("category").is_in(
+    [category.value for category in LISTED_CATEGORIES]
 )
 
 
@@ -57,9 +57,14 @@ def select_set_of_day(
 
 
 def _rank_by_date(sets: pl.DataFrame, date_column: str, today: datetime.date) -> DiscoverList:
-    """Puts the date nearest to `today` first, and the largest set first within a date."""
+    """Puts the date nearest to `today` first, then the highest retail price, then most pieces.
+
+    A new set has a retail price weeks before the catalog has its piece count.
+    """
     distance = (pl.col(date_column) - today).abs()
-    ranked_sets = sets.sort(distance, -pl.col("pieces"), "set_number", nulls_last=True)
+    ranked_sets = sets.sort(
+        distance, -pl.col("retail_price"), -pl.col("pieces"), "set_number", nulls_last=True
+    )
     return DiscoverList(set_numbers=ranked_sets["set_number"].head(LIST_LENGTH).to_list(), gains={})
 
 

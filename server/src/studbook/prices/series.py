@@ -12,6 +12,8 @@ MARKET_SOURCES = tuple(source.value for source in PriceSource if source != Price
 
 # How long an observation counts towards the market price.
 LIVE_PERIOD = datetime.timedelta(days=30)
+# A lower used price is the sale of a single part under the item's number.
+MIN_USED_TO_NEW_RATIO = 0.01
 
 
 def build_price_series(observations: pl.DataFrame, id_column: str = "set_number") -> pl.DataFrame:
@@ -22,7 +24,9 @@ def build_price_series(observations: pl.DataFrame, id_column: str = "set_number"
     """
     # Integer keys sort several times faster than strings.
     item_type = pl.Enum(observations[id_column].unique().sort())
+    is_part_price = pl.col("used_price") < MIN_USED_TO_NEW_RATIO * pl.col("new_price")
     keyed_observations = observations.with_columns(
+        used_price=pl.when(is_part_price).then(None).otherwise("used_price"),
         item=pl.col(id_column).cast(item_type),
         source=pl.col("source").cast(pl.Enum(MARKET_SOURCES)),
     )

@@ -9,7 +9,7 @@ from sqlalchemy import Engine, func, select, update
 from sqlalchemy.orm import Session
 
 from studbook.catalog.models import SetRow
-from studbook.catalog.schemas import SetCategory
+from studbook.catalog.schemas import LISTED_CATEGORIES
 from studbook.database import begin_session, hold_named_lock
 from studbook.push.expo import (
     MAX_MESSAGES_PER_REQUEST,
@@ -21,7 +21,6 @@ from studbook.push.models import PushTokenRow
 from studbook.push.receipts import store_tickets
 from studbook.sources.http import InvalidResponseError, ServiceError, ServiceUnavailableError
 
-ANNOUNCED_CATEGORIES = (SetCategory.SET, SetCategory.COLLECTIBLE, SetCategory.BUNDLE)
 NAMED_SET_COUNT = 2
 
 
@@ -103,7 +102,7 @@ def _list_new_set_names(session: Session, since: datetime.datetime) -> Sequence[
         select(SetRow.name)
         .where(
             SetRow.first_published_at > since,
-            SetRow.category.in_(ANNOUNCED_CATEGORIES),
+            SetRow.category.in_(LISTED_CATEGORIES),
             ~SetRow.is_withdrawn,
         )
         .order_by(SetRow.year.desc(), SetRow.pieces.desc(), SetRow.set_number)
