@@ -7,16 +7,13 @@ import typer
 import uvicorn
 
 from dev.database import create_database_if_missing, publish_sample
+from dev.settings import DevSettings
 from dev.subscriptions import StandInVerifier
 from studbook.app import create_app
 from studbook.console import exit_on_operator_error, show_progress
 from studbook.migrations import migrate_database
-from studbook.settings import Settings, load_settings
+from studbook.settings import load_settings
 from studbook.subscriptions.schemas import Store
-
-
-class DevSettings(Settings):
-    database_url: str = "mysql://root@127.0.0.1:3306/studbook_dev"
 
 
 def serve_sample(

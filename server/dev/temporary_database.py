@@ -1,22 +1,21 @@
 """The disposable database of the tests and the benchmark."""
 
-import os
 import uuid
 from collections.abc import Iterator
 from contextlib import contextmanager
 
 from sqlalchemy import Engine, make_url, text
 
+from dev.settings import DevSettings
 from studbook.database import create_database_engine
 from studbook.migrations import load_model_metadata, migrate_database
-
-DEFAULT_SERVER_URL = "mysql://root@127.0.0.1:3306"
+from studbook.settings import load_settings
 
 
 @contextmanager
 def create_temporary_database(name_prefix: str) -> Iterator[Engine]:
     """Uses the server of `DATABASE_URL`, but never the database that it names."""
-    server_url = make_url(os.environ.get("DATABASE_URL") or DEFAULT_SERVER_URL).set(database="")
+    server_url = make_url(load_settings(DevSettings).database_url).set(database="")
     database_name = f"{name_prefix}_{uuid.uuid4().hex[:12]}"
     server_engine = create_database_engine(server_url)
     with server_engine.begin() as connection:

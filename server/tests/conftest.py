@@ -12,7 +12,17 @@ from studbook import cli
 from studbook.app import create_app
 from studbook.settings import Settings
 from studbook.sync.publication import publish_catalog
+from tests.environment import list_setting_variables, list_settings_classes
 from tests.factories import NOW
+
+
+@pytest.fixture(autouse=True)
+def hide_developer_settings(monkeypatch):
+    """With the developer's own settings, a test could call a live service."""
+    for settings_class in list_settings_classes():
+        monkeypatch.setitem(settings_class.model_config, "env_file", None)
+    for variable in list_setting_variables():
+        monkeypatch.delenv(variable, raising=False)
 
 
 @pytest.fixture(scope="session")

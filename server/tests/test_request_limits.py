@@ -72,3 +72,11 @@ def test_invalid_rate_limit_stops_the_start(monkeypatch, settings):
 
     with pytest.raises(OperatorError, match="RATE_LIMIT is invalid"):
         create_app(settings)
+
+
+def test_invalid_storage_url_is_reported_without_its_value(monkeypatch, settings):
+    monkeypatch.setenv("RATE_LIMIT_STORAGE_URL", "unknown://:secret@cache")
+
+    with pytest.raises(OperatorError, match="RATE_LIMIT_STORAGE_URL is invalid") as error:
+        create_app(settings)
+    assert "secret" not in str(error.value)

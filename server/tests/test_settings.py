@@ -8,11 +8,6 @@ from studbook.errors import OperatorError
 from studbook.settings import Settings, load_settings
 
 
-@pytest.fixture(autouse=True)
-def directory_without_env_file(monkeypatch, tmp_path):
-    monkeypatch.chdir(tmp_path)
-
-
 def run_migrate(database_url):
     return CliRunner().invoke(cli.app, ["migrate"], env={"DATABASE_URL": database_url})
 
@@ -21,7 +16,16 @@ def test_a_missing_database_url_is_reported_with_an_example():
     assert run_migrate(None).stderr.startswith("Error: DATABASE_URL is not set. Example:")
 
 
-@pytest.mark.parametrize("url", ["secret", "postgresql://user:secret@db/x", "mysql://a:secret@db"])
+@pytest.mark.parametrize(
+    "url",
+    [
+        "secret",
+        "postgresql://user:secret@db/x",
+        "mysql://a:secret@db",
+        "mysql://a:my@secret@db/x",
+        "mysql://a:secret@db/x?ssl-mode=REQUIRED",
+    ],
+)
 def test_an_invalid_database_url_is_reported_without_its_value(monkeypatch, url):
     monkeypatch.setenv("DATABASE_URL", url)
 

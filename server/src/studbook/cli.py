@@ -6,12 +6,15 @@ import typer
 import uvicorn
 
 from studbook.app import create_production_app
-from studbook.console import exit_on_operator_error, show_progress
+from studbook.console import error_console, exit_on_operator_error, show_progress
 from studbook.database import open_configured_engine
 from studbook.jobs import commands as job_commands
-from studbook.migrations import check_database_is_migrated, migrate_database
+from studbook.migrations import migrate_database, open_migrated_engine
+from studbook.request_limits import RateLimitSettings
+from studbook.settings import load_settings
 from studbook.sources.files import commands as import_commands
 from studbook.sync import commands as sync_commands
+from studbook.sync.service import find_next_page
 from studbook.valuation import commands as valuation_commands
 
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
@@ -41,8 +44,12 @@ def serve_api(
     workers: Annotated[int, typer.Option(min=1, help="Number of worker processes.")] = 1,
 ) -> None:
     """Serve the HTTP API."""
-    with open_configured_engine() as engine:
-        check_database_is_migrated(engine)
+    with open_migrated_engine() as engine, engine.connect() as connection:
+        if find_next_page(connection, since=None, cursor=None) is None:
+            error_console.print(
+                "Warning: No catalog is published, so GET /catalog answers 503. "
+                "Run `studbook refresh`, or `studbook import` and `studbook publish`."
+            )
     # Uvicorn restarts failing workers for ever, so invalid settings must fail here.
     create_production_app()
     # An access log would link client addresses to scanned codes.
@@ -53,4 +60,5 @@ def serve_api(
         port=port,
         workers=workers,
         access_log=False,
+        forwarded_allow_ips=list(load_settings(RateLimitSettings).forwarded_allow_ips),
     )

@@ -6,14 +6,12 @@ from contextlib import contextmanager
 from typing import Annotated
 
 from fastapi import Depends, Request
-from pymysql.constants import CR, ER
 from sqlalchemy import URL, Dialect, Engine, TypeDecorator, create_engine, func, make_url, select
 from sqlalchemy.dialects import mysql
-from sqlalchemy.exc import DBAPIError
 from sqlalchemy.orm import DeclarativeBase, Session
 
 from studbook.errors import OperatorError
-from studbook.settings import DATABASE_URL_EXAMPLE, Settings, load_settings
+from studbook.settings import Settings, load_settings
 
 CONNECT_TIMEOUT_SECONDS = 5
 
@@ -117,23 +115,3 @@ def hold_named_lock(engine: Engine, name: str) -> Iterator[None]:
             yield
         finally:
             connection.execute(select(func.release_lock(lock_name)))
-
-
-def describe_database_error(error: DBAPIError) -> str | None:
-    """Returns advice for a connection or set-up failure, and None for any other error."""
-    arguments = error.orig.args if error.orig else ()
-    match arguments:
-        case (CR.CR_CONN_HOST_ERROR | CR.CR_SERVER_GONE_ERROR | CR.CR_SERVER_LOST, reason):
-            problem = "MySQL is unreachable"
-        case (
-            ER.ACCESS_DENIED_ERROR | ER.DBACCESS_DENIED_ERROR | ER.HOST_NOT_PRIVILEGED | 1698,
-            reason,
-        ):  # 1698 is ER_ACCESS_DENIED_NO_PASSWORD_ERROR, which PyMySQL does not name.
-            problem = "MySQL refused the login"
-        case (ER.BAD_DB_ERROR, reason):
-            problem = "The database does not exist"
-        case (ER.NO_SUCH_TABLE, reason):
-            return f"The database is not migrated ({reason}). Run `studbook migrate`."
-        case _:
-            return None
-    return f"{problem}: {reason}. Check DATABASE_URL. Example: {DATABASE_URL_EXAMPLE}"

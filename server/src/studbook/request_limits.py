@@ -5,11 +5,13 @@ import time
 
 import limits
 from fastapi import APIRouter, Depends, HTTPException, Request, status
-from limits.storage import storage_from_string
+from limits.errors import ConfigurationError
+from limits.storage import StorageTypes, storage_from_string
 from limits.strategies import FixedWindowRateLimiter
 from pydantic import field_validator
 
-from studbook.settings import EnvironmentSettings
+from studbook.errors import OperatorError
+from studbook.settings import CommaSeparated, EnvironmentSettings
 
 MAX_BODY_BYTES = 4096
 
@@ -18,6 +20,8 @@ class RateLimitSettings(EnvironmentSettings):
     rate_limit: str = "60/minute"
     # With memory://, each worker process counts on its own.
     rate_limit_storage_url: str = "memory://"
+    # The proxies whose X-Forwarded-For header gives the client address.
+    forwarded_allow_ips: CommaSeparated[str] = ("127.0.0.1", "::1")
 
     @field_validator("rate_limit")
     @classmethod
@@ -32,7 +36,7 @@ class RateLimitSettings(EnvironmentSettings):
 class RateLimiter:
     def __init__(self, settings: RateLimitSettings) -> None:
         self._limit = limits.parse(settings.rate_limit)
-        self._counter = FixedWindowRateLimiter(storage_from_string(settings.rate_limit_storage_url))
+        self._counter = FixedWindowRateLimiter(_create_storage(settings.rate_limit_storage_url))
 
     def record_request(self, prefix: str, client_address: str) -> None:
         """Raises a 429 once `client_address` has exceeded the limit on the routes of `prefix`."""
@@ -65,3 +69,14 @@ def create_limited_router(prefix: str, tag: str) -> APIRouter:
             status.HTTP_429_TOO_MANY_REQUESTS: {"description": "The rate limit is exceeded."},
         },
     )
+
+
+def _create_storage(url: str) -> StorageTypes:
+    try:
+        return storage_from_string(url)
+    except ConfigurationError:
+        # The library's message holds the URL, which can contain a password.
+        raise OperatorError(
+            "RATE_LIMIT_STORAGE_URL is invalid: expected memory://, or a URL such as "
+            "redis://127.0.0.1:6379 with the package limits[redis] installed."
+        ) from None

@@ -1,8 +1,10 @@
 """Settings that every command needs, read from the environment or a `.env` file."""
 
+import inspect
 from typing import Annotated, TypeVar
 
-from pydantic import ValidationError, field_validator
+import pymysql
+from pydantic import BeforeValidator, ValidationError, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 from sqlalchemy import make_url
 from sqlalchemy.exc import ArgumentError
@@ -10,6 +12,16 @@ from sqlalchemy.exc import ArgumentError
 from studbook.errors import OperatorError
 
 DATABASE_URL_EXAMPLE = "DATABASE_URL=mysql://user:password@127.0.0.1:3306/studbook"
+
+
+ItemT = TypeVar("ItemT")
+
+
+def _split_list(value: object) -> object:
+    return value.replace(",", " ").split() if isinstance(value, str) else value
+
+
+CommaSeparated = Annotated[tuple[ItemT, ...], NoDecode, BeforeValidator(_split_list)]
 
 
 class EnvironmentSettings(BaseSettings):
@@ -20,7 +32,7 @@ class EnvironmentSettings(BaseSettings):
 
 class Settings(EnvironmentSettings):
     database_url: str
-    cors_origins: Annotated[tuple[str, ...], NoDecode] = ()
+    cors_origins: CommaSeparated[str] = ()
 
     @field_validator("database_url")
     @classmethod
@@ -31,14 +43,17 @@ class Settings(EnvironmentSettings):
             raise ValueError("expected a URL") from None
         if url.get_backend_name() not in {"mysql", "mariadb"} or not url.database:
             raise ValueError("expected a mysql:// URL that names a database")
+        # The rest of such a password would be read as the host, which error messages name.
+        if "@" in f"{url.host}{url.database}":
+            raise ValueError("expected %40 for an @ in the password")
+        if url.query.keys() - inspect.signature(pymysql.Connection).parameters.keys():
+            raise ValueError("expected only PyMySQL's options after the ?, such as ssl_ca=FILE")
         return value
 
-    @field_validator("cors_origins", mode="before")
+    @field_validator("cors_origins")
     @classmethod
-    def split_origins(cls, value: object) -> object:
-        if isinstance(value, str):
-            return [origin.rstrip("/") for origin in value.replace(",", " ").split()]
-        return value
+    def strip_trailing_slashes(cls, origins: tuple[str, ...]) -> tuple[str, ...]:
+        return tuple(origin.rstrip("/") for origin in origins)
 
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)

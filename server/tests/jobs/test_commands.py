@@ -1,12 +1,6 @@
 import pytest
 
 from tests.jobs.fakes import download_rows, store_numbered_sets
-from tests.sources.environment import clear_source_settings
-
-
-@pytest.fixture(autouse=True)
-def _disable_sources(monkeypatch):
-    clear_source_settings(monkeypatch)
 
 
 def test_refresh_without_sources_publishes_the_stored_catalog(run_command, session, client):

@@ -11,7 +11,6 @@ from studbook.sources.settings import SourceSettings, create_sources
 from tests.jobs.fakes import NOW, download_rows
 from tests.sources import responses
 from tests.sources.downloads import build_ecb_download, serve_rebrickable_file
-from tests.sources.environment import clear_source_settings
 
 SECRET = "s3cr3t"
 NEW_ORDERS = [
@@ -64,7 +63,6 @@ def services():
 
 @pytest.fixture
 def run_job(engine, services, monkeypatch):
-    clear_source_settings(monkeypatch)
     for name in SourceSettings.model_fields:
         if not name.endswith("_limit"):
             monkeypatch.setenv(name.upper(), "true" if name.endswith("_enabled") else SECRET)

@@ -3,12 +3,10 @@ import pytest
 from studbook.errors import OperatorError
 from studbook.sources.protocols import Sources
 from studbook.sources.settings import SourceSettings, create_sources
-from tests.sources.environment import clear_source_settings
 from tests.sources.responses import MockService
 
 
 def create_configured_sources(monkeypatch, **variables):
-    clear_source_settings(monkeypatch)
     for name, value in variables.items():
         monkeypatch.setenv(name, value)
     return create_sources(SourceSettings(), MockService().http_client)

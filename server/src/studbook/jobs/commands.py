@@ -7,12 +7,12 @@ from contextlib import contextmanager
 import typer
 from sqlalchemy import Engine
 
-from studbook.database import open_configured_engine
 from studbook.jobs.daily import run_daily_job
 from studbook.jobs.scheduler import create_scheduler
 from studbook.jobs.settings import ScheduleSettings
-from studbook.migrations import check_database_is_migrated
-from studbook.push.expo import ExpoPushClient, open_push_client
+from studbook.migrations import open_migrated_engine
+from studbook.push.expo import ExpoPushClient
+from studbook.push.settings import PushSettings
 from studbook.settings import load_settings
 from studbook.sources.http import create_http_client
 from studbook.sources.protocols import Sources
@@ -47,13 +47,8 @@ def run_scheduler() -> None:
 def _open_job_resources() -> Iterator[tuple[Engine, Sources, ExpoPushClient]]:
     logging.basicConfig(level=logging.INFO, format="%(asctime)s %(levelname)s %(message)s")
     logging.getLogger("alembic").setLevel(logging.WARNING)
-    with (
-        open_configured_engine() as engine,
-        create_http_client() as http_client,
-        open_push_client() as push_client,
-    ):
+    with open_migrated_engine() as engine, create_http_client() as http_client:
         sources = create_sources(load_settings(SourceSettings), http_client)
-        check_database_is_migrated(engine)
         if sources == Sources():
             logger.warning("No source is enabled, so only stored data is published")
-        yield engine, sources, push_client
+        yield engine, sources, ExpoPushClient(http_client, load_settings(PushSettings))

@@ -2,6 +2,8 @@
 
 import importlib
 import pkgutil
+from collections.abc import Iterator
+from contextlib import contextmanager
 from importlib.util import find_spec
 
 from alembic import command, op
@@ -12,7 +14,7 @@ from sqlalchemy import Engine, MetaData
 from sqlalchemy.schema import SchemaItem
 
 import studbook
-from studbook.database import Base
+from studbook.database import Base, open_configured_engine
 from studbook.errors import OperatorError
 
 
@@ -30,17 +32,34 @@ def create_table(name: str, *items: SchemaItem) -> None:
 
 
 def migrate_database(engine: Engine) -> None:
+    if _is_migrated(engine):
+        return
     config = _create_config()
     with engine.begin() as connection:
         config.attributes["connection"] = connection
         command.upgrade(config, "heads")
 
 
-def check_database_is_migrated(engine: Engine) -> None:
+@contextmanager
+def open_migrated_engine() -> Iterator[Engine]:
+    """Yields an engine for `DATABASE_URL`. Raises OperatorError if a revision is pending."""
+    with open_configured_engine() as engine:
+        if not _is_migrated(engine):
+            raise OperatorError("The database is not migrated. Run `studbook migrate`.")
+        yield engine
+
+
+def _is_migrated(engine: Engine) -> bool:
+    """Raises OperatorError if the database has a revision that this release lacks."""
     with engine.connect() as connection:
-        applied_heads = MigrationContext.configure(connection).get_current_heads()
-    if set(applied_heads) != set(ScriptDirectory.from_config(_create_config()).get_heads()):
-        raise OperatorError("The database is not migrated. Run `studbook migrate`.")
+        applied_heads = set(MigrationContext.configure(connection).get_current_heads())
+    scripts = ScriptDirectory.from_config(_create_config())
+    if unknown_heads := applied_heads - {script.revision for script in scripts.walk_revisions()}:
+        raise OperatorError(
+            f"The database has revision {min(unknown_heads)}, from a newer release. "
+            "Upgrade studbook."
+        )
+    return applied_heads == set(scripts.get_heads())
 
 
 def _create_config() -> Config:

@@ -1,8 +1,7 @@
 """The client of Expo's push service."""
 
 import time
-from collections.abc import Iterator, Sequence
-from contextlib import contextmanager
+from collections.abc import Sequence
 from typing import Literal
 
 import httpx
@@ -10,14 +9,12 @@ from pydantic import BaseModel, ValidationError
 
 from studbook.push.settings import PushSettings
 from studbook.schemas import ApiModel
-from studbook.settings import load_settings
 from studbook.sources.http import (
     InvalidResponseError,
     RequestRejectedError,
     ServiceClient,
     ServiceError,
     Sleep,
-    create_http_client,
 )
 
 BASE_URL = "https://exp.host/--/api/v2/push"
@@ -110,12 +107,6 @@ class ExpoPushClient:
         return self._client.send_request(
             "POST", f"{BASE_URL}/{path}", json=body, headers=self._headers
         )
-
-
-@contextmanager
-def open_push_client() -> Iterator[ExpoPushClient]:
-    with create_http_client() as http_client:
-        yield ExpoPushClient(http_client, load_settings(PushSettings))
 
 
 def _parse_mixed_projects_error(response: httpx.Response) -> MixedProjectsError | None:

@@ -1,21 +1,12 @@
-from typing import Annotated
+from pydantic import FilePath
 
-from pydantic import BeforeValidator, FilePath
-from pydantic_settings import NoDecode
-
-from studbook.settings import EnvironmentSettings
+from studbook.settings import CommaSeparated, EnvironmentSettings
 from studbook.subscriptions.schemas import Store
 
 
-def _split_list(value: object) -> object:
-    return value.replace(",", " ").split() if isinstance(value, str) else value
-
-
 class SubscriptionSettings(EnvironmentSettings):
-    subscription_stores: Annotated[tuple[Store, ...], NoDecode, BeforeValidator(_split_list)] = ()
-    subscription_product_ids: Annotated[tuple[str, ...], NoDecode, BeforeValidator(_split_list)] = (
-        "investor_monthly",
-    )
+    subscription_stores: CommaSeparated[Store] = ()
+    subscription_product_ids: CommaSeparated[str] = ("investor_monthly",)
     subscription_accept_test_purchases: bool = False
 
 

@@ -3,7 +3,7 @@ from typing import Annotated
 import typer
 
 from studbook.console import show_progress
-from studbook.database import open_configured_engine
+from studbook.migrations import open_migrated_engine
 from studbook.sync.publication import publish_catalog
 
 app = typer.Typer()
@@ -17,7 +17,7 @@ def run_publication(
     ] = False,
 ) -> None:
     """Value the stored catalog and make it the version that the API serves."""
-    with open_configured_engine() as engine:
+    with open_migrated_engine() as engine:
         summary = publish_catalog(engine, revalue_all=revalue_all, track_step=show_progress)
     typer.echo(
         f"Published version {summary.published_at.isoformat()}: "

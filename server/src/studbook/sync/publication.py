@@ -57,7 +57,10 @@ def publish_catalog(
         with track_step("Reading the catalog and prices"):
             inputs = load_publication_inputs(session, version.published_at.date())
         if inputs.sets.is_empty():
-            raise OperatorError("The catalog is empty. Run `studbook import rebrickable` first.")
+            raise OperatorError(
+                "The catalog is empty. Run `studbook import rebrickable`, "
+                "or `studbook refresh` with REBRICKABLE_ENABLED=true."
+            )
         with track_step("Valuing sets"):
             sections = build_sections(inputs, version)
             _publish_discover(session, inputs, version.published_at.date())

@@ -12,8 +12,9 @@ from rich.table import Column, Table
 from studbook.catalog.frames import load_sets
 from studbook.catalog.identifiers import add_set_variant
 from studbook.console import show_progress
-from studbook.database import begin_session, open_configured_engine
+from studbook.database import begin_session
 from studbook.errors import OperatorError
+from studbook.migrations import open_migrated_engine
 from studbook.prices.frames import load_sold_observations
 from studbook.valuation import backtest
 from studbook.valuation.history import mask_later_details
@@ -91,7 +92,7 @@ def _get_today() -> datetime.date:
 
 def _load_inputs() -> tuple[pl.DataFrame, pl.DataFrame]:
     with (
-        open_configured_engine() as engine,
+        open_migrated_engine() as engine,
         begin_session(engine) as session,
         show_progress("Loading sets and prices"),
     ):

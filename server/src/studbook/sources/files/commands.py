@@ -14,7 +14,8 @@ from studbook.catalog.frames import load_minifig_bricklink_ids
 from studbook.catalog.series import load_series_entry_names
 from studbook.catalog.store import store_bag_codes, store_catalog, store_set_details
 from studbook.console import show_progress
-from studbook.database import begin_session, open_configured_engine
+from studbook.database import begin_session
+from studbook.migrations import open_migrated_engine
 from studbook.prices.records import PriceObservation
 from studbook.prices.store import store_fx_rates, store_price_observations
 from studbook.reports import ImportReport
@@ -110,7 +111,7 @@ def import_bag_codes(directory: InputDirectory) -> None:
 def _begin_import(path: Path) -> Iterator[Session]:
     try:
         with (
-            open_configured_engine() as engine,
+            open_migrated_engine() as engine,
             show_progress(f"Importing {path}"),
             begin_session(engine) as session,
         ):
