@@ -2,7 +2,7 @@
 
 import datetime
 from collections.abc import Mapping, Sequence
-from dataclasses import asdict, dataclass, field
+from dataclasses import dataclass, field
 from decimal import Decimal
 
 from dev.simulation import (
@@ -16,7 +16,7 @@ from dev.simulation import (
 from studbook.prices.money import round_to_cents
 from studbook.prices.records import PriceObservation
 from studbook.prices.schemas import ItemKind, PriceSource
-from studbook.sources.market import FetchContext, MarketItem, MarketQuote
+from studbook.sources.market import FetchContext, MarketItem, MarketQuote, convert_quote
 from studbook.sync.schemas import SourceCredit
 
 SIMULATION_CREDIT = SourceCredit(
@@ -51,13 +51,7 @@ class SimulatedMarket:
     ) -> list[PriceObservation]:
         """Returns what the job would have stored had it run on the days between the two dates."""
         return [
-            PriceObservation(
-                kind=item.kind,
-                ref_id=item.ref_id,
-                source=self.source,
-                is_asking=self.is_asking,
-                **asdict(quote),
-            )
+            convert_quote(self, item.kind, item.ref_id, quote)
             for item in self.items.values()
             for quote in self._simulate_history(item, today)
             if last_run_date < quote.date < today

@@ -27,3 +27,7 @@ def fetch_catalog(client, **parameters):
         section: {get_key(row): row for page in pages for row in page[section]}
         for section, get_key in ROW_KEYS.items()
     }
+
+
+def fetch_rows(client, section):
+    return [row for page in fetch_pages(client) for row in page[section]]

@@ -15,6 +15,7 @@ from studbook.errors import OperatorError
 from studbook.prices.models import PriceObservationRow
 from studbook.sources.credits import REBRICKABLE_CREDIT
 from studbook.sync.credits import store_source_credit
+from tests.sync_client import fetch_rows
 
 
 def test_restart_on_a_later_day_fills_the_missing_days(engine, session):
@@ -35,11 +36,7 @@ def test_restart_on_a_later_day_fills_the_missing_days(engine, session):
 def test_published_sample_is_credited_as_simulated(engine, client):
     publish_sample(engine, datetime.datetime.now(datetime.UTC))
 
-    page = client.get("/catalog").json()
-    while page["nextCursor"]:
-        page = client.get("/catalog", params={"cursor": page["nextCursor"]}).json()
-
-    assert [credit["isSimulated"] for credit in page["credits"]] == [True]
+    assert [credit["isSimulated"] for credit in fetch_rows(client, "credits")] == [True]
 
 
 def test_real_catalog_is_left_unchanged(engine, session):

@@ -1,11 +1,10 @@
 import datetime
 from decimal import Decimal
 
-from studbook.catalog.records import CatalogRecords, SetRecord
-from studbook.catalog.store import store_catalog
 from studbook.prices.schemas import PriceSource
 from studbook.sources.market import MarketQuote
 from studbook.sync.schemas import SourceCredit
+from tests.factories import build_set, store_sets
 from tests.sources.responses import TODAY
 
 NOW = datetime.datetime.combine(TODAY, datetime.time(3), datetime.UTC)
@@ -35,22 +34,8 @@ class FakeMarket:
         return result
 
 
-def build_set(set_number, **overrides):
-    defaults = {"name": "Example", "theme": "City", "year": 2015, "pieces": 500}
-    return SetRecord(set_number=set_number, **{**defaults, **overrides})
-
-
 def store_numbered_sets(session, set_count):
     """Store sets of equal priority, which the job requests in order: 1001, 1002 and so on."""
     set_numbers = [str(1001 + index) for index in range(set_count)]
-    store_catalog(session, CatalogRecords(sets=[build_set(number) for number in set_numbers]))
+    store_sets(session, *map(build_set, set_numbers))
     return set_numbers
-
-
-def download_rows(client, section):
-    page = client.get("/catalog").json()
-    rows = page[section]
-    while page["nextCursor"]:
-        page = client.get("/catalog", params={"cursor": page["nextCursor"]}).json()
-        rows += page[section]
-    return rows

@@ -16,7 +16,8 @@ from studbook.jobs.candidates import load_candidates
 from studbook.prices.records import PriceObservation
 from studbook.prices.schemas import ItemKind, PriceSource
 from studbook.prices.store import store_price_observations
-from tests.jobs.fakes import build_set, store_numbered_sets
+from tests.factories import build_set, store_sets
+from tests.jobs.fakes import store_numbered_sets
 from tests.sources.responses import TODAY
 
 
@@ -49,7 +50,7 @@ def test_value_is_the_latest_sold_price_else_retail_else_by_pieces(session):
 
 def test_often_sold_and_recent_sets_are_active(session):
     sets = [build_set("1001"), build_set("1002", year=2022), build_set("1003", year=2021)]
-    store_catalog(session, CatalogRecords(sets=sets))
+    store_sets(session, *sets)
     store_price_observations(session, [build_observation(50, days_ago=1, sold_count=25)])
 
     flags = [candidate.is_active for candidate in load_candidates_by_id(session).values()]
@@ -65,7 +66,7 @@ def test_withdrawn_unreleased_and_placeholder_sets_are_omitted(session):
         build_set("1003", year=2026),
         build_set("1004", category=SetCategory.PLACEHOLDER),
     ]
-    store_catalog(session, CatalogRecords(sets=sets))
+    store_sets(session, *sets)
     tomorrow = TODAY + datetime.timedelta(days=1)
     store_set_details(session, [SetDetailsRecord(set_number="1003", launch_date=tomorrow)])
 

@@ -1,13 +1,14 @@
 import pytest
 
-from tests.jobs.fakes import download_rows, store_numbered_sets
+from tests.jobs.fakes import store_numbered_sets
+from tests.sync_client import fetch_rows
 
 
 def test_refresh_without_sources_publishes_the_stored_catalog(run_command, session, client):
     store_numbered_sets(session, 2)
 
     assert run_command("refresh").exit_code == 0
-    assert len(download_rows(client, "sets")) == 2
+    assert len(fetch_rows(client, "sets")) == 2
 
 
 @pytest.mark.parametrize(

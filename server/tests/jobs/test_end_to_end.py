@@ -7,10 +7,12 @@ import httpx
 import pytest
 
 from studbook.jobs.refresh import run_refresh
-from studbook.sources.settings import SourceSettings, create_sources
-from tests.jobs.fakes import NOW, download_rows
+from studbook.sources.factory import create_sources
+from studbook.sources.settings import SourceSettings
+from tests.jobs.fakes import NOW
 from tests.sources import responses
 from tests.sources.downloads import build_ecb_download, serve_rebrickable_file
+from tests.sync_client import fetch_rows
 
 SECRET = "s3cr3t"
 NEW_ORDERS = [
@@ -74,14 +76,14 @@ def run_job(engine, services, monkeypatch):
 def test_set_combines_rebrickable_and_brickset(run_job, client):
     run_job()
 
-    [catalog_set] = download_rows(client, "sets")
+    [catalog_set] = fetch_rows(client, "sets")
     assert (catalog_set["name"], catalog_set["retailPrices"]) == ("Falcon", {"USD": 799.99})
 
 
 def test_value_is_the_median_of_the_sold_sources_only(run_job, client):
     run_job()
 
-    [valuation] = download_rows(client, "valuations")
+    [valuation] = fetch_rows(client, "valuations")
     # BrickLink's median is $700, and Brick Owl's £592 and £400 are $740 and $500.
     assert (valuation["newPrice"], valuation["usedPrice"]) == (720, 500)
 
@@ -89,7 +91,7 @@ def test_value_is_the_median_of_the_sold_sources_only(run_job, client):
 def test_only_ebay_is_flagged_as_asking(run_job, client):
     run_job()
 
-    prices = download_rows(client, "prices")
+    prices = fetch_rows(client, "prices")
     asking_prices = {price["source"]: price["newPrice"] for price in prices if price["isAsking"]}
     assert asking_prices == {"auctions": 990}
 
@@ -97,21 +99,21 @@ def test_only_ebay_is_flagged_as_asking(run_job, client):
 def test_minifig_is_priced(run_job, client):
     run_job()
 
-    [price] = download_rows(client, "minifigPrices")
+    [price] = fetch_rows(client, "minifigPrices")
     assert (price["figId"], price["newPrice"]) == ("fig-000001", 12)
 
 
 def test_history_starts_with_the_oldest_sale(run_job, client):
     run_job()
 
-    [history] = download_rows(client, "priceHistories")
+    [history] = fetch_rows(client, "priceHistories")
     assert (history["startDate"], history["newPrices"][0]) == ("2026-09-01", 660)
 
 
 def test_every_source_is_credited(run_job, client):
     run_job()
 
-    assert {credit["name"] for credit in download_rows(client, "credits")} == {
+    assert {credit["name"] for credit in fetch_rows(client, "credits")} == {
         "Rebrickable",
         "European Central Bank",
         "Brickset",
@@ -127,7 +129,7 @@ def test_outlier_sale_does_not_move_the_value(run_job, services, client):
 
     run_job(NOW + datetime.timedelta(days=1))
 
-    [valuation] = download_rows(client, "valuations")
+    [valuation] = fetch_rows(client, "valuations")
     assert (valuation["newPrice"], valuation["newPriceDate"]) == (720, "2026-12-17")
 
 
@@ -138,7 +140,7 @@ def test_new_sale_changes_the_value_on_the_day_of_the_run(run_job, services, cli
 
     run_job(NOW + datetime.timedelta(days=5))
 
-    [valuation] = download_rows(client, "valuations")
+    [valuation] = fetch_rows(client, "valuations")
     assert (valuation["newPrice"], valuation["changedOn"]) == (725, "2026-12-21")
 
 
@@ -159,7 +161,7 @@ def test_invalid_catalog_download_keeps_the_stored_catalog(run_job, services, cl
     report = run_job(NOW + datetime.timedelta(days=1))
 
     assert report.failed_source_names == ["Rebrickable"]
-    assert [row["isWithdrawn"] for row in download_rows(client, "sets")] == [False]
+    assert [row["isWithdrawn"] for row in fetch_rows(client, "sets")] == [False]
 
 
 def test_successful_run_logs_no_secret(run_job, caplog):

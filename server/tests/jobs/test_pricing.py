@@ -5,17 +5,16 @@ import httpx
 import pytest
 from sqlalchemy import select
 
-from studbook.catalog.records import CatalogRecords
-from studbook.catalog.store import store_catalog
 from studbook.jobs.pricing import MarketRun
 from studbook.prices.models import PriceObservationRow
 from studbook.prices.records import FxRateRecord
 from studbook.prices.schemas import Currency
 from studbook.prices.store import store_fx_rates
+from studbook.service_client import AuthenticationError, RateLimitError, ServiceUnavailableError
 from studbook.sources.brickowl import BrickOwlMarket
-from studbook.sources.http import AuthenticationError, RateLimitError, ServiceUnavailableError
 from studbook.sources.market import MarketQuote
-from tests.jobs.fakes import FakeMarket, build_set, store_numbered_sets
+from tests.factories import build_set, store_sets
+from tests.jobs.fakes import FakeMarket, store_numbered_sets
 from tests.sources.responses import (
     TODAY,
     MockService,
@@ -47,7 +46,7 @@ def create_brickowl_market(session, service, daily_call_limit=10):
 
 def test_budget_goes_to_the_most_valuable_items(engine, session):
     sets = [build_set("1001", pieces=100), build_set("1002", pieces=900), build_set("1003")]
-    store_catalog(session, CatalogRecords(sets=sets))
+    store_sets(session, *sets)
 
     assert run_market(engine, FakeMarket(daily_call_limit=2)).requested_ids == ["1002", "1003"]
 

@@ -14,7 +14,7 @@ def build_candidate(ref_id="1001", value_usd=50, is_active=False, days_ago=10, m
 
 
 def simulate_year(candidates, items_per_day):
-    """Return the attempt count by id. An id that starts with `unsold` never gives a price."""
+    """Returns the attempt count by id. An id that starts with `unsold` never gives a price."""
     candidates_by_id = {candidate.item.ref_id: candidate for candidate in candidates}
     attempt_counts = Counter()
     for day_index in range(365):

@@ -12,9 +12,10 @@ from studbook.jobs.daily import run_daily_job
 from studbook.jobs.refresh import LOCK_NAME, run_refresh
 from studbook.prices.schemas import PriceSource
 from studbook.push.tokens import store_token
-from studbook.sources.http import AuthenticationError
+from studbook.service_client import AuthenticationError
 from studbook.sources.protocols import Sources
-from tests.jobs.fakes import NOW, FakeMarket, download_rows, store_numbered_sets
+from tests.jobs.fakes import NOW, FakeMarket, store_numbered_sets
+from tests.sync_client import fetch_rows
 
 
 def refresh_markets(engine, *markets):
@@ -39,7 +40,7 @@ def test_failing_source_does_not_stop_the_rest(engine, session, client, error):
     )
 
     assert report.failed_source_names == ["marketA"]
-    assert download_rows(client, "valuations")[0]["newPrice"] == 100
+    assert fetch_rows(client, "valuations")[0]["newPrice"] == 100
 
 
 def test_concurrent_job_is_refused_before_any_call(engine, session):
@@ -52,16 +53,24 @@ def test_concurrent_job_is_refused_before_any_call(engine, session):
     assert market.requested_ids == []
 
 
-def test_rerun_on_the_same_day_repeats_no_call_and_changes_no_value(engine, session, client):
+def test_rerun_on_the_same_day_repeats_no_call(engine, session):
     store_numbered_sets(session, 2)
     market = FakeMarket()
     refresh_markets(engine, market)
-    expected = download_rows(client, "valuations")
 
     refresh_markets(engine, market)
 
     assert market.requested_ids == ["1001", "1002"]
-    assert download_rows(client, "valuations") == expected
+
+
+def test_rerun_on_the_same_day_changes_no_value(engine, session, client):
+    store_numbered_sets(session, 2)
+    refresh_markets(engine, FakeMarket())
+    expected = fetch_rows(client, "valuations")
+
+    refresh_markets(engine, FakeMarket())
+
+    assert fetch_rows(client, "valuations") == expected
 
 
 @pytest.mark.usefixtures("_killed_job")
@@ -76,7 +85,7 @@ def test_rerun_continues_a_killed_job_within_the_remaining_budget(engine, client
     refresh_markets(engine, market)
 
     assert market.requested_ids == ["1101", "1102"]
-    assert sum(price["source"] == "marketA" for price in download_rows(client, "prices")) == 102
+    assert sum(price["source"] == "marketA" for price in fetch_rows(client, "prices")) == 102
 
 
 def test_daily_job_names_the_failed_sources(engine, session):

@@ -6,14 +6,13 @@ import httpx
 import pytest
 from sqlalchemy import insert, select
 
-from studbook.catalog.records import CatalogRecords, SetRecord
 from studbook.catalog.schemas import SetCategory
-from studbook.catalog.store import store_catalog
 from studbook.push.digest import build_digest_message, send_new_set_digest
 from studbook.push.models import PushTicketRow, PushTokenRow
 from studbook.push.tokens import store_token
-from studbook.sources.http import AuthenticationError, ServiceError, ServiceUnavailableError
+from studbook.service_client import AuthenticationError, ServiceError, ServiceUnavailableError
 from studbook.sync.publication import publish_catalog
+from tests.factories import build_set, store_sets
 from tests.push.fake_expo import build_error_result, build_token
 
 TOKEN = build_token("subscriber")
@@ -25,17 +24,8 @@ def publish_set(engine, session):
 
     def publish(name, category=SetCategory.SET):
         set_number = str(10000 + len(records))
-        records.append(
-            SetRecord(
-                set_number=set_number,
-                name=name,
-                theme="Icons",
-                year=2027,
-                pieces=100,
-                category=category,
-            )
-        )
-        store_catalog(session, CatalogRecords(sets=records))
+        records.append(build_set(set_number, name=name, category=category))
+        store_sets(session, *records)
         publish_catalog(engine)
 
     return publish

@@ -4,13 +4,13 @@ import httpx
 import pytest
 from oauthlib import oauth1
 
-from studbook.sources.bricklink import BrickLinkMarket
-from studbook.sources.http import (
+from studbook.service_client import (
     AuthenticationError,
     InvalidResponseError,
     RateLimitError,
     ServiceUnavailableError,
 )
+from studbook.sources.bricklink import BrickLinkMarket
 from studbook.sources.market import MarketQuote
 from tests.sources.responses import (
     HTML_PAGE,

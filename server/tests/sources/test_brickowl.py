@@ -4,14 +4,14 @@ import httpx
 import pytest
 
 from studbook.errors import OperatorError
-from studbook.sources.brickowl import BrickOwlMarket
-from studbook.sources.http import (
+from studbook.service_client import (
     AuthenticationError,
     InvalidResponseError,
     RateLimitError,
     RequestRejectedError,
     ServiceUnavailableError,
 )
+from studbook.sources.brickowl import BrickOwlMarket
 from studbook.sources.market import MarketQuote
 from tests.sources.responses import (
     HTML_PAGE,

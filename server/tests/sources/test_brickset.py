@@ -7,14 +7,14 @@ import httpx
 import pytest
 
 from studbook.catalog.records import SetDetailsRecord
-from studbook.sources.brickset import BricksetSource
-from studbook.sources.http import (
+from studbook.service_client import (
     AuthenticationError,
     InvalidResponseError,
     RateLimitError,
     RequestRejectedError,
     ServiceUnavailableError,
 )
+from studbook.sources.brickset import BricksetSource
 from tests.sources.responses import HTML_PAGE, TODAY, MockService, build_brickset_page, skip_sleep
 
 EMPTY_PAGE = build_brickset_page()

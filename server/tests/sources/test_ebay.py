@@ -1,13 +1,13 @@
 import httpx
 import pytest
 
-from studbook.sources.ebay import EbayMarket
-from studbook.sources.http import (
+from studbook.service_client import (
     AuthenticationError,
     InvalidResponseError,
     RateLimitError,
     ServiceUnavailableError,
 )
+from studbook.sources.ebay import EbayMarket
 from studbook.sources.market import MarketQuote
 from tests.sources.responses import (
     HTML_PAGE,

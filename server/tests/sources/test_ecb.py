@@ -3,9 +3,9 @@ from decimal import Decimal
 import httpx
 import pytest
 
+from studbook.service_client import RateLimitError, ServiceUnavailableError
 from studbook.sources.ecb import EcbSource
 from studbook.sources.files.errors import MalformedFileError
-from studbook.sources.http import RateLimitError, ServiceUnavailableError
 from tests.sources.downloads import build_ecb_download
 from tests.sources.responses import HTML_PAGE, MockService, skip_sleep
 

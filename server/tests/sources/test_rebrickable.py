@@ -3,13 +3,13 @@ import gzip
 import httpx
 import pytest
 
+from studbook.service_client import RateLimitError, RequestRejectedError, ServiceUnavailableError
 from studbook.sources.files.errors import MalformedFileError
-from studbook.sources.http import RateLimitError, RequestRejectedError, ServiceUnavailableError
 from studbook.sources.rebrickable import RebrickableSource
 from tests.sources.downloads import REBRICKABLE_FILES, serve_rebrickable_file
 from tests.sources.responses import HTML_PAGE, skip_sleep
 
-TRUNCATED_SETS = gzip.compress(REBRICKABLE_FILES["sets"].encode())[:-10]
+TRUNCATED_SETS = gzip.compress(REBRICKABLE_FILES["sets"])[:-10]
 
 
 def fetch_catalog(**responses_by_name):

@@ -5,7 +5,7 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
-from studbook.sources.sales import Sale, build_price_series
+from studbook.sources.sales import Sale, compute_prices_by_date
 from tests.sources.responses import TODAY
 
 
@@ -16,7 +16,7 @@ def build_sale(price, days_ago=0):
 def test_price_is_the_median_rounded_to_cents():
     sales = [build_sale(price) for price in ("90", "100.01", "100.02", "130")]
 
-    assert build_price_series(sales, TODAY) == {TODAY: Decimal("100.02")}
+    assert compute_prices_by_date(sales, TODAY) == {TODAY: Decimal("100.02")}
 
 
 @settings(derandomize=True, deadline=None)
@@ -25,18 +25,18 @@ def test_price_is_the_median_rounded_to_cents():
     outlier=st.builds(build_sale, st.integers(1, 50) | st.integers(190, 9999), st.integers(0, 180)),
 )
 def test_single_outlier_changes_no_price(sales, outlier):
-    assert build_price_series([*sales, outlier], TODAY) == build_price_series(sales, TODAY)
+    assert compute_prices_by_date([*sales, outlier], TODAY) == compute_prices_by_date(sales, TODAY)
 
 
 @pytest.mark.parametrize("prices", [[], [100], [100, 400]])
 def test_unconfirmed_sales_give_no_price(prices):
-    assert build_price_series([build_sale(price) for price in prices], TODAY) == {}
+    assert compute_prices_by_date([build_sale(price) for price in prices], TODAY) == {}
 
 
 def test_price_follows_a_confirmed_rise():
     sales = [build_sale(100, days_ago=90)] * 20 + [build_sale(400, days_ago=3)] * 3
 
-    assert build_price_series(sales, TODAY)[TODAY] == 400
+    assert compute_prices_by_date(sales, TODAY)[TODAY] == 400
 
 
 def test_history_has_a_point_on_the_last_sale_date_of_each_week():
@@ -46,7 +46,7 @@ def test_history_has_a_point_on_the_last_sale_date_of_each_week():
         Sale(datetime.date(2026, 12, 1), Decimal(130)),
     ]
 
-    assert build_price_series(sales, TODAY) == {
+    assert compute_prices_by_date(sales, TODAY) == {
         datetime.date(2026, 9, 10): 105,
         datetime.date(2026, 12, 1): 110,
         TODAY: 110,
@@ -56,4 +56,4 @@ def test_history_has_a_point_on_the_last_sale_date_of_each_week():
 def test_price_without_a_recent_sale_keeps_the_date_of_the_last_sale():
     sales = [build_sale(100, days_ago=31)] * 2
 
-    assert build_price_series(sales, TODAY) == {datetime.date(2026, 11, 15): 100}
+    assert compute_prices_by_date(sales, TODAY) == {datetime.date(2026, 11, 15): 100}

@@ -3,7 +3,7 @@ import jwt
 import pytest
 
 from studbook.errors import OperatorError
-from studbook.sources.http import ServiceClient, ServiceError
+from studbook.service_client import ServiceClient, ServiceError
 from studbook.subscriptions.app_store import AppStoreVerifier
 from studbook.subscriptions.settings import AppStoreSettings
 from tests.sources.responses import HTML_PAGE, MockService, skip_sleep

@@ -6,7 +6,7 @@ import httpx
 import pytest
 from cryptography.hazmat.primitives.asymmetric import rsa
 
-from studbook.sources.http import ServiceClient, ServiceError
+from studbook.service_client import ServiceClient, ServiceError
 from studbook.subscriptions.google_play import GooglePlayVerifier
 from studbook.subscriptions.settings import GooglePlaySettings
 from tests.sources.responses import HTML_PAGE, MockService, skip_sleep

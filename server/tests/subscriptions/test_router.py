@@ -6,8 +6,8 @@ from fastapi.testclient import TestClient
 
 from studbook.app import create_app, create_production_app
 from studbook.errors import OperatorError
+from studbook.service_client import ServiceUnavailableError
 from studbook.settings import Settings
-from studbook.sources.http import ServiceUnavailableError
 from studbook.subscriptions.schemas import Store, SubscriptionVerification
 from tests.subscriptions.signing import TOMORROW
 

@@ -3,7 +3,7 @@ import pytest
 from cryptography import x509
 from pydantic import BaseModel
 
-from studbook.sources.http import InvalidResponseError
+from studbook.service_client import InvalidResponseError
 from studbook.subscriptions.signed_data import decode_signed_data
 from tests.subscriptions.signing import NOW, YESTERDAY, CertifiedKey, SigningChain
 

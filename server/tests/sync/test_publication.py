@@ -11,12 +11,6 @@ from tests.factories import NOW, build_set, store_sets
 from tests.sync_client import fetch_catalog
 
 
-def test_the_summary_tells_the_first_version_from_later_ones(session, engine):
-    store_sets(session, build_set())
-
-    assert [publish_catalog(engine).is_first for _ in range(2)] == [True, False]
-
-
 def test_the_summary_names_the_sets_that_are_new(session, engine):
     store_sets(session, build_set("1000"))
     publish_catalog(engine)
@@ -56,9 +50,10 @@ def test_an_empty_catalog_is_not_published(engine):
         publish_catalog(engine)
 
 
-def test_an_interrupted_publication_leaves_its_changes_to_the_next(
-    session, publish_version, client
-):
+@pytest.fixture
+def since(session, publish_version):
+    """The first version. The publication of a renamed set after it was interrupted."""
+
     @contextmanager
     def interrupt_last_step(description):
         yield
@@ -70,8 +65,14 @@ def test_an_interrupted_publication_leaves_its_changes_to_the_next(
     store_sets(session, build_set(name="Renamed"))
     with pytest.raises(InterruptedError):
         publish_version(1, track_step=interrupt_last_step)
+    return since
+
+
+def test_an_interrupted_publication_changes_nothing(since, client):
     assert fetch_catalog(client)["sets"]["1000"]["name"] == "Original"
 
+
+def test_an_interrupted_publication_leaves_its_changes_to_the_next(since, publish_version, client):
     publish_version(2)
 
     assert fetch_catalog(client, since=since)["sets"]["1000"]["updatedAt"] == "2025-06-18T03:00:00Z"

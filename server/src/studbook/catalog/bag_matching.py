@@ -11,10 +11,10 @@ import polars as pl
 from studbook.catalog.identifiers import RANDOM_PACK_SUFFIX, get_base_number
 from studbook.catalog.schemas import SetCategory
 
-MINIMUM_WORD_SIMILARITY = 0.85
-MINIMUM_NAME_SIMILARITY = 0.5
-MINIMUM_SERIES_SIMILARITY = 0.5
-MINIMUM_MATCH_COUNT_FOR_ELIMINATION = 6
+MIN_WORD_SIMILARITY = 0.85
+MIN_NAME_SIMILARITY = 0.5
+MIN_SERIES_SIMILARITY = 0.5
+MIN_MATCH_COUNT_FOR_ELIMINATION = 6
 
 
 class _NameMatch(NamedTuple):
@@ -78,7 +78,7 @@ def _match_series(
         key=_sum_similarities,
         default=[],
     )
-    is_same_series = _sum_similarities(best_matches) >= MINIMUM_SERIES_SIMILARITY * len(names)
+    is_same_series = _sum_similarities(best_matches) >= MIN_SERIES_SIMILARITY * len(names)
     return best_matches if is_same_series else []
 
 
@@ -100,9 +100,9 @@ def _match_names(names: Sequence[str], set_names: Mapping[str, str]) -> list[_Na
             continue
         is_only_pair_left = (
             len(unmatched_names) == len(unmatched_sets) == 1
-            and len(matches) >= MINIMUM_MATCH_COUNT_FOR_ELIMINATION
+            and len(matches) >= MIN_MATCH_COUNT_FOR_ELIMINATION
         )
-        if pair.similarity >= MINIMUM_NAME_SIMILARITY or is_only_pair_left:
+        if pair.similarity >= MIN_NAME_SIMILARITY or is_only_pair_left:
             matches.append(pair)
             unmatched_names.remove(pair.name)
             unmatched_sets.remove(pair.set_number)
@@ -114,11 +114,11 @@ def _compute_similarity(name: str, catalog_name: str) -> float:
     words, catalog_words = (re.findall(r"\w+", text.casefold()) for text in (name, catalog_name))
     initials = "".join(word[0] for word in words)
     if len(words) > 1 and len(catalog_words) == 1 and catalog_words[0].startswith(initials):
-        return MINIMUM_NAME_SIMILARITY
+        return MIN_NAME_SIMILARITY
     shared_count = sum(any(_is_same_word(word, other) for other in catalog_words) for word in words)
     return 2 * shared_count / max(len(words) + len(catalog_words), 1)
 
 
 @lru_cache(maxsize=65_536)
 def _is_same_word(word: str, other_word: str) -> bool:
-    return SequenceMatcher(a=word, b=other_word).ratio() >= MINIMUM_WORD_SIMILARITY
+    return SequenceMatcher(a=word, b=other_word).ratio() >= MIN_WORD_SIMILARITY

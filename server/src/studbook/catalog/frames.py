@@ -23,7 +23,7 @@ from studbook.frames import read_frame
 from studbook.prices.schemas import ItemKind
 
 # Bundles nest, as in a box of multipacks. The limit also ends a cycle in the source data.
-MAXIMUM_BUNDLE_DEPTH = 4
+MAX_BUNDLE_DEPTH = 4
 
 
 def load_sets(session: Session, today: datetime.date) -> pl.DataFrame:
@@ -103,7 +103,7 @@ def load_bag_codes(session: Session) -> pl.DataFrame:
 
 def _add_nested_minifigs(set_minifigs: pl.DataFrame, inner_sets: pl.DataFrame) -> pl.DataFrame:
     levels = [set_minifigs]
-    for _ in range(MAXIMUM_BUNDLE_DEPTH):
+    for _ in range(MAX_BUNDLE_DEPTH):
         contents = inner_sets.join(
             levels[-1], left_on="inner_set_number", right_on="set_number", suffix="_per_set"
         )

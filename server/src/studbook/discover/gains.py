@@ -12,9 +12,9 @@ from studbook.prices.series import LIVE_PERIOD
 GAIN_PERIOD = datetime.timedelta(days=7)
 
 # Without these limits, long periods rank single sales of cheap or rare sets first.
-MINIMUM_SOLD_COUNT = 30
-MINIMUM_DISTINCT_PRICE_COUNT = 3
-MINIMUM_START_PRICE = 20
+MIN_SOLD_COUNT = 30
+MIN_DISTINCT_PRICE_COUNT = 3
+MIN_START_PRICE = 20
 
 
 def compute_weekly_gains(series: pl.DataFrame, today: datetime.date) -> pl.DataFrame:
@@ -44,7 +44,7 @@ def compute_latest_gains(series: pl.DataFrame, observations: pl.DataFrame) -> pl
             end_date=date.last(),
         )
         .filter(
-            pl.col("start_price") >= MINIMUM_START_PRICE,
+            pl.col("start_price") >= MIN_START_PRICE,
             pl.col("end_date") >= pl.col("end_date").max() - LIVE_PERIOD,
         )
     )
@@ -56,9 +56,9 @@ def _find_well_traded_sets(observations: pl.DataFrame) -> pl.DataFrame:
     if counted.is_empty():
         distinct_prices = observations.drop_nulls("new_price").unique(["set_number", "new_price"])
         price_counts = distinct_prices.group_by("set_number").len()
-        return price_counts.filter(pl.col("len") >= MINIMUM_DISTINCT_PRICE_COUNT)
+        return price_counts.filter(pl.col("len") >= MIN_DISTINCT_PRICE_COUNT)
     latest_counts = counted.sort("date", "sold_count").unique("set_number", keep="last")
-    return latest_counts.filter(pl.col("sold_count") >= MINIMUM_SOLD_COUNT)
+    return latest_counts.filter(pl.col("sold_count") >= MIN_SOLD_COUNT)
 
 
 def _rank_gains(changes: pl.DataFrame) -> pl.DataFrame:

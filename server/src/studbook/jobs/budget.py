@@ -30,7 +30,7 @@ class CallBudget:
         return self._call_count >= self._call_limit
 
     def record_call(self) -> None:
-        """Commit the count at once, so that a call is counted even if the process dies in it."""
+        """Commits the count at once, so that a call is counted even if the process dies in it."""
         if self.is_exhausted:
             raise BudgetExhaustedError
         self._call_count += 1

@@ -4,7 +4,8 @@ import datetime
 from collections.abc import Iterator
 from dataclasses import dataclass
 
-from sqlalchemy import func, select, tuple_
+import polars as pl
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from studbook.catalog.models import ExternalIdRow, MinifigRow, SetDetailsRow, SetRow
@@ -13,7 +14,7 @@ from studbook.catalog.schemas import SetCategory
 from studbook.catalog.series import load_series_entry_names
 from studbook.jobs.models import MarketAttemptRow
 from studbook.jobs.priority import Attempt, Candidate
-from studbook.prices.models import PriceObservationRow
+from studbook.prices.frames import load_latest_observations
 from studbook.prices.schemas import ItemKind, PriceSource
 from studbook.sources.market import MarketItem
 
@@ -62,7 +63,7 @@ def load_market_ids(session: Session, source: PriceSource) -> dict[str, str]:
 def _load_sets(
     session: Session, bricklink_ids: dict[ItemKey, str], today: datetime.date
 ) -> Iterator[_CatalogEntry]:
-    """Omit placeholders and sets that have not launched, which no market has sold."""
+    """Omits placeholders and sets that have not launched, which no market has sold."""
     has_launched = func.coalesce(SetDetailsRow.launch_date <= today, SetRow.year <= today.year)
     rows = session.execute(
         select(SetRow.set_number, SetRow.name, SetRow.pieces, SetRow.year, SetDetailsRow.retail_usd)
@@ -100,7 +101,7 @@ def _load_minifigs(session: Session, bricklink_ids: dict[ItemKey, str]) -> Itera
 
 
 def _load_bricklink_ids(session: Session) -> dict[ItemKey, str]:
-    """Omit an item with several BrickLink ids, which are versions with different prices."""
+    """Omits an item with several BrickLink ids, which are versions with different prices."""
     row = ExternalIdRow
     rows = session.execute(
         select(row.kind, row.ref_id, func.min(row.external_id))
@@ -120,17 +121,13 @@ def _load_attempts(session: Session, source: PriceSource) -> dict[ItemKey, Attem
 
 
 def _load_latest_sales(session: Session) -> dict[ItemKey, tuple[float, int]]:
-    """Return the price and the sold count of each item's latest sold-price observation."""
-    row = PriceObservationRow
-    # Grouping by a prefix of the primary key lets MySQL skip the older observations.
-    series_columns = (row.kind, row.ref_id, row.source, row.is_asking)
-    latest = select(*series_columns, func.max(row.date)).group_by(*series_columns).subquery()
-    key_columns = (*series_columns, row.date)
-    rows = session.execute(
-        select(row.kind, row.ref_id, func.coalesce(row.new_price, row.used_price), row.sold_count)
-        .join(latest, tuple_(*key_columns) == tuple_(*latest.columns))
-        .where(~row.is_asking)
-        .order_by(row.date)
+    """Returns the price and the sold count of each item's latest sold-price observation."""
+    rows = (
+        load_latest_observations(session)
+        .filter(is_asking=False)
+        .sort("date", "source")
+        .select("kind", "ref_id", pl.coalesce("new_price", "used_price"), "sold_count")
+        .iter_rows()
     )
     sales: dict[ItemKey, tuple[float, int]] = {}
     for kind, ref_id, price, sold_count in rows:

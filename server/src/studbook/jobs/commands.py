@@ -13,10 +13,11 @@ from studbook.jobs.settings import ScheduleSettings
 from studbook.migrations import open_migrated_engine
 from studbook.push.expo import ExpoPushClient
 from studbook.push.settings import PushSettings
+from studbook.service_client import create_http_client
 from studbook.settings import load_settings
-from studbook.sources.http import create_http_client
+from studbook.sources.factory import create_sources
 from studbook.sources.protocols import Sources
-from studbook.sources.settings import SourceSettings, create_sources
+from studbook.sources.settings import SourceSettings
 
 logger = logging.getLogger(__name__)
 

@@ -6,14 +6,14 @@ from studbook.errors import OperatorError
 from studbook.jobs.refresh import run_refresh
 from studbook.push.digest import send_new_set_digest
 from studbook.push.expo import ExpoPushClient
-from studbook.sources.http import ServiceError
+from studbook.service_client import ServiceError
 from studbook.sources.protocols import Sources
 
 logger = logging.getLogger(__name__)
 
 
 def run_daily_job(engine: Engine, sources: Sources, push_client: ExpoPushClient) -> None:
-    """Refresh and publish, then announce new sets. Raise OperatorError if any service failed."""
+    """Refreshes, publishes and announces new sets. Raises OperatorError if a service failed."""
     failed_names = list(run_refresh(engine, sources).failed_source_names)
     try:
         logger.info("Announced new sets to %d devices", send_new_set_digest(engine, push_client))

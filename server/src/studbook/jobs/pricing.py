@@ -2,7 +2,7 @@
 
 import datetime
 import logging
-from dataclasses import asdict, replace
+from dataclasses import replace
 from decimal import Decimal
 
 from sqlalchemy import Engine, select
@@ -17,8 +17,8 @@ from studbook.prices.models import FxRateRow
 from studbook.prices.records import PriceObservation
 from studbook.prices.schemas import Currency
 from studbook.prices.store import store_price_observations
-from studbook.sources.http import AuthenticationError, RateLimitError, ServiceError
-from studbook.sources.market import FetchContext, Market, MarketItem, MarketQuote
+from studbook.service_client import AuthenticationError, RateLimitError, ServiceError
+from studbook.sources.market import FetchContext, Market, MarketItem, MarketQuote, convert_quote
 from studbook.sync.credits import store_source_credit
 
 logger = logging.getLogger(__name__)
@@ -50,7 +50,7 @@ class MarketRun:
         self._item_errors: list[ServiceError] = []
 
     def price_items(self) -> str:
-        """Return a summary. Raise ServiceError if the market fails, after storing what it gave."""
+        """Returns a summary. Raise ServiceError if the market fails, after storing what it gave."""
         try:
             self._price_candidates(self._load_ranked_candidates())
         except BudgetExhaustedError:
@@ -95,7 +95,9 @@ class MarketRun:
         new_quotes = _select_new_quotes(quotes, last_attempt.last_quote_date)
         if new_quotes:
             self._priced_count += 1
-            self._pending_observations += (self._convert_quote(item, quote) for quote in new_quotes)
+            self._pending_observations += (
+                convert_quote(self._market, item.kind, item.ref_id, quote) for quote in new_quotes
+            )
             self._record_attempt(item, Attempt(last_quote_date=new_quotes[-1].date))
         else:
             self._missed_count += 1
@@ -122,15 +124,6 @@ class MarketRun:
             }
         )
 
-    def _convert_quote(self, item: MarketItem, quote: MarketQuote) -> PriceObservation:
-        return PriceObservation(
-            kind=item.kind,
-            ref_id=item.ref_id,
-            source=self._market.source,
-            is_asking=self._market.is_asking,
-            **asdict(quote),
-        )
-
     def _commit_pending_rows(self) -> None:
         with begin_session(self._engine) as session:
             if self._pending_observations:
@@ -144,7 +137,7 @@ class MarketRun:
 def _select_new_quotes(
     quotes: list[MarketQuote], last_quote_date: datetime.date | None
 ) -> list[MarketQuote]:
-    """Backfill history only once, then keep the latest quote of each condition.
+    """Backfills history only once, then keeps the latest quote of each condition.
 
     A price change must carry the date of the run that found it to count in that day's profit.
     """

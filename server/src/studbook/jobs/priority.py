@@ -32,7 +32,7 @@ class Candidate:
 
 
 def rank_candidates(candidates: Iterable[Candidate], today: datetime.date) -> list[Candidate]:
-    """Return the candidates that are due on `today`, highest priority first."""
+    """Returns the candidates that are due on `today`, highest priority first."""
     due_candidates = [
         candidate
         for candidate in candidates

@@ -14,11 +14,11 @@ from studbook.errors import OperatorError
 from studbook.jobs.budget import BudgetExhaustedError, CallBudget
 from studbook.jobs.pricing import MarketRun
 from studbook.prices.store import store_fx_rates
-from studbook.sources.http import ServiceError
+from studbook.service_client import ServiceError
 from studbook.sources.market import Market
 from studbook.sources.protocols import CatalogSource, RateSource, SetDetailsSource, Sources
 from studbook.sync.credits import store_source_credit
-from studbook.sync.publication import PublicationSummary, publish_catalog
+from studbook.sync.publication import publish_catalog
 
 logger = logging.getLogger(__name__)
 
@@ -31,13 +31,12 @@ _Step = Callable[[], str]
 @dataclass(frozen=True)
 class RefreshReport:
     failed_source_names: list[str]
-    publication: PublicationSummary
 
 
 def run_refresh(
     engine: Engine, sources: Sources, now: datetime.datetime | None = None
 ) -> RefreshReport:
-    """Raise LockUnavailableError if another run holds the lock.
+    """Raises LockUnavailableError if another run holds the lock.
 
     Clients see nothing until the publication, which is one transaction at the end.
     """
@@ -53,7 +52,7 @@ def run_refresh(
                 failed_source_names.append(source_name)
         publication = publish_catalog(engine, now)
     logger.info("Published catalog version %s", publication.published_at.isoformat())
-    return RefreshReport(failed_source_names, publication)
+    return RefreshReport(failed_source_names)
 
 
 def _list_steps(

@@ -11,12 +11,12 @@ from studbook.catalog.models import MinifigRow, SetRow
 from studbook.catalog.store import NOT_IN_CATALOG
 from studbook.database import upsert_rows
 from studbook.prices.models import FxRateRow, PriceObservationRow
+from studbook.prices.money import CENT
 from studbook.prices.records import FxRateRecord, PriceObservation
 from studbook.prices.schemas import ItemKind, PriceSource
 from studbook.reports import ImportReport
 
-MINIMUM_PRICE = Decimal("0.01")
-MAXIMUM_PRICE = Decimal(1_000_000)
+MAX_PRICE = Decimal(1_000_000)
 
 
 def store_price_observations(
@@ -67,4 +67,4 @@ def _find_known_items(
 
 
 def _discard_invalid_price(price: Decimal | None) -> Decimal | None:
-    return price if price is not None and MINIMUM_PRICE <= price <= MAXIMUM_PRICE else None
+    return price if price is not None and CENT <= price <= MAX_PRICE else None

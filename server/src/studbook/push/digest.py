@@ -19,7 +19,7 @@ from studbook.push.expo import (
 )
 from studbook.push.models import PushTokenRow
 from studbook.push.receipts import store_tickets
-from studbook.sources.http import InvalidResponseError, ServiceError, ServiceUnavailableError
+from studbook.service_client import InvalidResponseError, ServiceError, ServiceUnavailableError
 
 NAMED_SET_COUNT = 2
 

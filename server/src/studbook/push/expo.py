@@ -9,7 +9,7 @@ from pydantic import BaseModel, ValidationError
 
 from studbook.push.settings import PushSettings
 from studbook.schemas import ApiModel
-from studbook.sources.http import (
+from studbook.service_client import (
     InvalidResponseError,
     RequestRejectedError,
     ServiceClient,

@@ -13,11 +13,11 @@ from oauthlib import oauth1
 from pydantic import BaseModel, ValidationError
 
 from studbook.prices.schemas import ItemKind, PriceSource
+from studbook.service_client import RequestRejectedError, ServiceClient, Sleep
 from studbook.sources.collectibles import get_bricklink_number
 from studbook.sources.credits import MARKET_CREDITS
-from studbook.sources.http import RequestRejectedError, ServiceClient, Sleep
 from studbook.sources.market import FetchContext, MarketItem, MarketQuote
-from studbook.sources.sales import Sale, build_price_series
+from studbook.sources.sales import Sale, compute_prices_by_date
 
 BASE_URL = "https://api.bricklink.com/api/store/v1"
 ITEM_TYPES = {ItemKind.SET: "SET", ItemKind.MINIFIG: "MINIFIG"}
@@ -107,7 +107,7 @@ class BrickLinkMarket:
 
 
 def _get_status(response: httpx.Response) -> int:
-    """Return `meta.code`, which holds the real status even in an HTTP 200."""
+    """Returns `meta.code`, which holds the real status even in an HTTP 200."""
     try:
         return _Envelope.model_validate_json(response.content).meta.code
     except ValidationError:
@@ -117,8 +117,8 @@ def _get_status(response: httpx.Response) -> int:
 def _build_quotes(
     new_orders: list[_Order], used_orders: list[_Order], today: datetime.date
 ) -> list[MarketQuote]:
-    new_prices = build_price_series(_convert_orders(new_orders, today), today)
-    used_prices = build_price_series(_convert_orders(used_orders, today), today)
+    new_prices = compute_prices_by_date(_convert_orders(new_orders, today), today)
+    used_prices = compute_prices_by_date(_convert_orders(used_orders, today), today)
     sold_count = sum(
         order.quantity
         for order in new_orders
@@ -137,6 +137,6 @@ def _build_quotes(
 
 
 def _convert_orders(orders: list[_Order], today: datetime.date) -> list[Sale]:
-    """Omit orders after `today`, which a run that passes midnight can receive."""
+    """Omits orders after `today`, which a run that passes midnight can receive."""
     sales = (Sale(order.date_ordered.date(), order.unit_price) for order in orders)
     return [sale for sale in sales if sale.date <= today]

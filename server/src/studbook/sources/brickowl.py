@@ -10,9 +10,9 @@ from pydantic import BaseModel, BeforeValidator, Field, RootModel
 from studbook.errors import OperatorError
 from studbook.prices.money import round_to_cents
 from studbook.prices.schemas import ItemKind, PriceSource
+from studbook.service_client import RequestRejectedError, ServiceClient, Sleep
 from studbook.sources.collectibles import get_bricklink_number
 from studbook.sources.credits import MARKET_CREDITS
-from studbook.sources.http import RequestRejectedError, ServiceClient, Sleep
 from studbook.sources.market import FetchContext, MarketItem, MarketQuote
 
 BASE_URL = "https://api.brickowl.com/v1"
@@ -83,7 +83,7 @@ class BrickOwlMarket:
         return [MarketQuote(context.today, new_price, used_price)]
 
     def _fetch_boid(self, item: MarketItem, context: FetchContext) -> str | None:
-        """Return Brick Owl's id of `item`, or None unless exactly one product matches."""
+        """Returns Brick Owl's id of `item`, or None unless exactly one product matches."""
         item_number = get_bricklink_number(item)
         if item_number is None:
             return None
@@ -112,7 +112,7 @@ class BrickOwlMarket:
 def _convert_average(
     sold_gbp: Decimal | None, listed_gbp: Decimal | None, gbp_per_usd: Decimal
 ) -> Decimal | None:
-    """Return the sold average in USD, or None if it is absent or far from current listings.
+    """Returns the sold average in USD, or None if it is absent or far from current listings.
 
     Brick Owl reports no individual sales, so the listings are the only check for an outlier.
     """

@@ -13,8 +13,8 @@ from pydantic import Field, ValidationError
 from studbook.catalog.identifiers import normalize_barcode, normalize_set_number
 from studbook.catalog.records import SetDetailsRecord
 from studbook.schemas import ApiModel
+from studbook.service_client import ServiceClient, Sleep
 from studbook.sources.credits import BRICKSET_CREDIT
-from studbook.sources.http import ServiceClient, Sleep
 
 GET_SETS_URL = "https://brickset.com/api/v3.asmx/getSets"
 PAGE_SIZE = 500
@@ -72,7 +72,7 @@ class BricksetSource:
     def fetch_detail_pages(
         self, today: datetime.date, record_call: Callable[[], None]
     ) -> Iterator[list[SetDetailsRecord]]:
-        """Yield the newest years first, so that a small budget covers the sets that change."""
+        """Yields the newest years first, so that a small budget covers the sets that change."""
         years = range(today.year + 1, FIRST_YEAR - 1, -1)
         for start_index in range(0, len(years), YEARS_PER_QUERY):
             query_years = years[start_index : start_index + YEARS_PER_QUERY]
@@ -102,7 +102,7 @@ class BricksetSource:
 
 
 def _get_status(response: httpx.Response) -> int:
-    """Return the HTTP status that corresponds to an error reported in an HTTP 200."""
+    """Returns the HTTP status that corresponds to an error reported in an HTTP 200."""
     try:
         body = _Status.model_validate_json(response.content)
     except ValidationError:

@@ -76,7 +76,7 @@ def is_single_figure(series_entry: MarketItem) -> bool:
 
 
 def get_bricklink_number(item: MarketItem) -> str | None:
-    """Return None if the number is unknown, since a guess could price another product."""
+    """Returns None if the number is unknown, since a guess could price another product."""
     if item.bricklink_id is not None or item.kind is ItemKind.MINIFIG:
         return item.bricklink_id
     base_number, _, variant = add_set_variant(item.ref_id).rpartition("-")

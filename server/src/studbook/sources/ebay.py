@@ -13,9 +13,9 @@ from studbook.catalog.identifiers import get_base_number
 from studbook.prices.money import round_to_cents
 from studbook.prices.schemas import ItemKind, PriceSource
 from studbook.schemas import ApiModel
+from studbook.service_client import AuthenticationError, InvalidResponseError, ServiceClient, Sleep
 from studbook.sources.collectibles import is_single_figure
 from studbook.sources.credits import MARKET_CREDITS
-from studbook.sources.http import AuthenticationError, InvalidResponseError, ServiceClient, Sleep
 from studbook.sources.market import FetchContext, MarketItem, MarketQuote
 
 TOKEN_URL = "https://api.ebay.com/identity/v1/oauth2/token"
@@ -110,7 +110,7 @@ class EbayMarket:
         return listings
 
     def _fetch_page(self, params: dict[str, str], context: FetchContext) -> _SearchPage:
-        """Reuse the access token until eBay refuses it as expired, then renew it once."""
+        """Reuses the access token until eBay refuses it as expired, then renews it once."""
         if self._access_token is not None:
             with suppress(AuthenticationError):
                 return self._send_search(params, context)
@@ -141,7 +141,7 @@ class EbayMarket:
 
 
 def _get_item_number(item: MarketItem) -> str | None:
-    """Return the number that sellers put in a title, or None if no search isolates `item`."""
+    """Returns the number that sellers put in a title, or None if no search isolates `item`."""
     if item.kind is ItemKind.MINIFIG:
         return item.bricklink_id
     if item.is_series_entry and not is_single_figure(item):

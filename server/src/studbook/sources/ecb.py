@@ -5,9 +5,9 @@ import time
 import httpx
 
 from studbook.prices.records import FxRateRecord
+from studbook.service_client import ServiceClient, Sleep
 from studbook.sources.credits import ECB_CREDIT
 from studbook.sources.files.ecb import parse_ecb_rates
-from studbook.sources.http import ServiceClient, Sleep
 
 # The full history, since a purchase converts at the rate of its own date.
 HISTORY_URL = "https://www.ecb.europa.eu/stats/eurofxref/eurofxref-hist.zip"

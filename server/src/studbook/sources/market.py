@@ -2,10 +2,11 @@
 
 import datetime
 from collections.abc import Callable
-from dataclasses import dataclass
+from dataclasses import asdict, dataclass
 from decimal import Decimal
 from typing import Protocol
 
+from studbook.prices.records import PriceObservation
 from studbook.prices.schemas import ItemKind, PriceSource
 from studbook.sync.schemas import SourceCredit
 
@@ -52,7 +53,15 @@ class Market(Protocol):
     daily_call_limit: int
 
     def supports_item(self, item: MarketItem) -> bool:
-        """Return whether `item` can be identified at this market, without a request."""
+        """Returns whether `item` can be identified at this market, without a request."""
 
     def fetch_quotes(self, item: MarketItem, context: FetchContext) -> list[MarketQuote]:
-        """Return quotes oldest first, or none without a price. Raise ServiceError on failure."""
+        """Returns quotes oldest first; none without a price. Raises ServiceError on failure."""
+
+
+def convert_quote(
+    market: Market, kind: ItemKind, ref_id: str, quote: MarketQuote
+) -> PriceObservation:
+    return PriceObservation(
+        kind=kind, ref_id=ref_id, source=market.source, is_asking=market.is_asking, **asdict(quote)
+    )

@@ -24,7 +24,7 @@ class SetDetailsSource(Protocol):
     def fetch_detail_pages(
         self, today: datetime.date, record_call: Callable[[], None]
     ) -> Iterator[list[SetDetailsRecord]]:
-        """Call `record_call` before each request. It raises once the daily budget is spent."""
+        """Calls `record_call` before each request, which raises once the daily budget is spent."""
 
 
 class RateSource(Protocol):

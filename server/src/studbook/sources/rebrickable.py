@@ -6,13 +6,13 @@ import time
 import httpx
 
 from studbook.catalog.records import CatalogRecords
+from studbook.service_client import RequestRejectedError, ServiceClient, Sleep
 from studbook.sources.credits import REBRICKABLE_CREDIT
 from studbook.sources.files.rebrickable import (
     OPTIONAL_FILE_NAMES,
     REQUIRED_FILE_NAMES,
     parse_rebrickable_catalog,
 )
-from studbook.sources.http import RequestRejectedError, ServiceClient, Sleep
 
 logger = logging.getLogger(__name__)
 

@@ -21,8 +21,8 @@ class Sale:
     unit_price: Decimal
 
 
-def build_price_series(sales: list[Sale], today: datetime.date) -> dict[datetime.date, Decimal]:
-    """Return a price for the last sale date of each week, and for `today` if a sale is recent."""
+def compute_prices_by_date(sales: list[Sale], today: datetime.date) -> dict[datetime.date, Decimal]:
+    """Returns a price for the last sale date of each week, and for `today` if a sale is recent."""
     confirmed_sales = sorted(_drop_unconfirmed_sales(sales), key=lambda sale: sale.date)
     if not confirmed_sales:
         return {}
@@ -34,7 +34,7 @@ def build_price_series(sales: list[Sale], today: datetime.date) -> dict[datetime
 
 
 def _drop_unconfirmed_sales(sales: list[Sale]) -> list[Sale]:
-    """Keep a sale only if the price of another one is within CONFIRMATION_RATIO of it."""
+    """Keeps a sale only if the price of another one is within CONFIRMATION_RATIO of it."""
     confirmed_prices: set[Decimal] = set()
     for lower_price, higher_price in pairwise(sorted(sale.unit_price for sale in sales)):
         if higher_price <= lower_price * CONFIRMATION_RATIO:
@@ -43,7 +43,7 @@ def _drop_unconfirmed_sales(sales: list[Sale]) -> list[Sale]:
 
 
 def _compute_price(sorted_sales: list[Sale], date: datetime.date) -> Decimal:
-    """Return the median of the sales up to `date`: a PRICE_WINDOW of them, or MIN_SAMPLE_SIZE.
+    """Returns the median of the sales up to `date`: a PRICE_WINDOW of them, or MIN_SAMPLE_SIZE.
 
     The window ends at the latest sale, so that the price changes only when something sells.
     """

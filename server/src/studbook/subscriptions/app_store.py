@@ -12,7 +12,7 @@ from pydantic import AwareDatetime
 
 from studbook.errors import OperatorError
 from studbook.schemas import ApiModel
-from studbook.sources.http import RequestRejectedError, ServiceClient
+from studbook.service_client import RequestRejectedError, ServiceClient
 from studbook.subscriptions.schemas import SubscriptionStatus, SubscriptionVerification
 from studbook.subscriptions.settings import AppStoreSettings
 from studbook.subscriptions.signed_data import decode_signed_data
@@ -91,7 +91,7 @@ class AppStoreVerifier:
     def _fetch_last_transactions(
         self, environment: str, transaction_id: str, now: datetime.datetime
     ) -> list[_LastTransaction]:
-        """Return one entry per subscription of the customer; none for an unknown id."""
+        """Returns one entry per subscription of the customer; none for an unknown id."""
         try:
             response = self._client.send_request(
                 "GET",

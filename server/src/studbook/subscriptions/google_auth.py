@@ -7,7 +7,7 @@ import jwt
 from pydantic import BaseModel, ValidationError
 
 from studbook.errors import OperatorError
-from studbook.sources.http import ServiceClient
+from studbook.service_client import ServiceClient
 
 TOKEN_URL = "https://oauth2.googleapis.com/token"
 SCOPE = "https://www.googleapis.com/auth/androidpublisher"
@@ -40,7 +40,7 @@ class ServiceAccount:
         self._refresh_at: datetime.datetime | None = None
 
     def get_access_token(self, now: datetime.datetime) -> str:
-        """Return the cached token, refreshed if due. Concurrent refreshes are harmless."""
+        """Returns the cached token, refreshed if due. Concurrent refreshes are harmless."""
         if self._refresh_at is None or now >= self._refresh_at:
             token = self._fetch_token(now)
             self._access_token = token.access_token

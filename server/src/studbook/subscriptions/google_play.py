@@ -7,7 +7,7 @@ import httpx
 from pydantic import AwareDatetime
 
 from studbook.schemas import ApiModel
-from studbook.sources.http import RequestRejectedError, ServiceClient
+from studbook.service_client import RequestRejectedError, ServiceClient
 from studbook.subscriptions.google_auth import ServiceAccount
 from studbook.subscriptions.schemas import SubscriptionStatus, SubscriptionVerification
 from studbook.subscriptions.settings import GooglePlaySettings

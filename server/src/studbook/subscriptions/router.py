@@ -4,7 +4,7 @@ import logging
 from fastapi import HTTPException, Request, status
 
 from studbook.request_limits import create_limited_router
-from studbook.sources.http import ServiceError
+from studbook.service_client import ServiceError
 from studbook.subscriptions.schemas import SubscriptionRequest, SubscriptionVerification
 from studbook.subscriptions.verifier import SubscriptionVerifier
 

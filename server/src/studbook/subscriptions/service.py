@@ -1,9 +1,7 @@
 import time
 
-import httpx
-
+from studbook.service_client import ServiceClient, create_http_client
 from studbook.settings import load_settings
-from studbook.sources.http import ServiceClient
 from studbook.subscriptions.app_store import AppStoreVerifier
 from studbook.subscriptions.google_play import GooglePlayVerifier
 from studbook.subscriptions.schemas import Store
@@ -38,6 +36,6 @@ def _create_verifier(store: Store) -> SubscriptionVerifier:
 def _create_client(store_name: str) -> ServiceClient:
     return ServiceClient(
         store_name,
-        httpx.Client(timeout=STORE_TIMEOUT_SECONDS),
+        create_http_client(STORE_TIMEOUT_SECONDS),
         sleep=lambda seconds: time.sleep(min(seconds, MAX_RETRY_DELAY_SECONDS)),
     )

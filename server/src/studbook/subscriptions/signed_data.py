@@ -10,7 +10,7 @@ from cryptography.hazmat.primitives.asymmetric.ec import EllipticCurvePublicKey
 from cryptography.x509 import verification
 from pydantic import BaseModel
 
-from studbook.sources.http import InvalidResponseError
+from studbook.service_client import InvalidResponseError
 
 # Apple's root also certifies other keys; these extensions mark the App Store's own chain.
 LEAF_EXTENSION_OID = x509.ObjectIdentifier("1.2.840.113635.100.6.11.1")
@@ -29,7 +29,7 @@ def decode_signed_data(
     root_certificate: x509.Certificate,
     now: datetime.datetime,
 ) -> PayloadT:
-    """Return the payload if a chain to `root_certificate` signed it with ES256."""
+    """Returns the payload if a chain to `root_certificate` signed it with ES256."""
     try:
         header = _Header.model_validate(jwt.get_unverified_header(signed_data))
         public_key = _verify_chain(header, root_certificate, now)
@@ -49,7 +49,7 @@ def decode_signed_data(
 def _verify_chain(
     header: _Header, root_certificate: x509.Certificate, now: datetime.datetime
 ) -> EllipticCurvePublicKey:
-    """Return the leaf's public key. The root certificate in `header` is never trusted."""
+    """Returns the leaf's public key. The root certificate in `header` is never trusted."""
     leaf, intermediate = (
         x509.load_der_x509_certificate(base64.b64decode(encoded)) for encoded in header.x5c[:2]
     )

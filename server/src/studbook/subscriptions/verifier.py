@@ -11,7 +11,7 @@ class SubscriptionVerifier(Protocol):
     def verify_purchase(
         self, purchase_token: str, now: datetime.datetime
     ) -> SubscriptionVerification:
-        """Return the store's answer, or raise a ServiceError if the store gives none."""
+        """Returns the store's answer, or raises a ServiceError if the store gives none."""
 
 
 def create_expired_result(expires_at: datetime.datetime | None) -> SubscriptionVerification:
@@ -21,7 +21,7 @@ def create_expired_result(expires_at: datetime.datetime | None) -> SubscriptionV
 def check_expiry(
     expires_at: datetime.datetime | None, now: datetime.datetime
 ) -> SubscriptionVerification:
-    """Return the result for a store state that grants access until `expires_at`."""
+    """Returns the result for a store state that grants access until `expires_at`."""
     if expires_at is None or expires_at <= now:
         return create_expired_result(expires_at)
     return SubscriptionVerification(status=SubscriptionStatus.ACTIVE, expires_at=expires_at)

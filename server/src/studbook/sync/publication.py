@@ -29,7 +29,6 @@ REVALUATION_INTERVAL = datetime.timedelta(days=7)
 @dataclass(frozen=True)
 class PublicationSummary:
     published_at: datetime.datetime
-    is_first: bool
     new_set_numbers: list[str]
     row_count: int
     changed_row_count: int
@@ -78,7 +77,6 @@ def publish_catalog(
             _delete_versions_before(session, previous_version.published_at)
         return PublicationSummary(
             published_at=version.published_at,
-            is_first=previous_version is None,
             new_set_numbers=_mark_new_sets(session, inputs.sets, version.published_at),
             row_count=rows.height,
             changed_row_count=rows.filter(published_at=version.published_at).height,

@@ -1,24 +1,16 @@
 import codecs
-import io
-import zipfile
 
 import pytest
 
 from studbook.sources.files.ecb import parse_ecb_rates
 from studbook.sources.files.errors import MalformedFileError
+from tests.sources.downloads import create_zip
 
 HISTORY_CSV = b"Date,USD,JPY,GBP,ILS,\n2025-06-13,1.2,170.5,0.85,N/A,\n"
 DAILY_CSV = b"Date, USD, JPY, GBP, \n13 June 2025, 1.2, 170.5, 0.85, \n"
 XML = b"""<Envelope xmlns="http://www.ecb.int/vocabulary/2002-08-01/eurofxref"><Cube>
 <Cube time="2025-06-13"><Cube currency="USD" rate="1.2"/><Cube currency="GBP" rate="0.85"/></Cube>
 </Cube></Envelope>"""
-
-
-def create_zip(content):
-    buffer = io.BytesIO()
-    with zipfile.ZipFile(buffer, "w") as archive:
-        archive.writestr("eurofxref-hist.csv", content)
-    return buffer.getvalue()
 
 
 @pytest.mark.parametrize(

@@ -10,7 +10,7 @@ from functools import lru_cache, partial
 from studbook.prices.money import round_to_cents
 from studbook.prices.schemas import Currency
 
-MAXIMUM_NUMBER = 99_999_999
+MAX_NUMBER = 99_999_999
 
 _CURRENCY_MARKS = {
     Currency.USD: r"USD|US\$|\$",
@@ -48,8 +48,8 @@ def parse_decimal(text: str) -> Decimal:
         number = Decimal(digits.replace(",", ""))
     else:
         raise ValueError("is not a non-negative number")
-    if number > MAXIMUM_NUMBER:
-        raise ValueError(f"exceeds {MAXIMUM_NUMBER:,}")
+    if number > MAX_NUMBER:
+        raise ValueError(f"exceeds {MAX_NUMBER:,}")
     return number
 
 

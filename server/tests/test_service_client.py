@@ -5,7 +5,7 @@ import httpx
 import pytest
 from pydantic import BaseModel
 
-from studbook.sources.http import (
+from studbook.service_client import (
     AuthenticationError,
     InvalidResponseError,
     RateLimitError,

@@ -1,8 +1,9 @@
 import pytest
 
 from studbook.errors import OperatorError
+from studbook.sources.factory import create_sources
 from studbook.sources.protocols import Sources
-from studbook.sources.settings import SourceSettings, create_sources
+from studbook.sources.settings import SourceSettings
 from tests.sources.responses import MockService
 
 

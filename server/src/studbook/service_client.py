@@ -73,9 +73,9 @@ class RequestOptions(TypedDict, total=False):
     follow_redirects: bool
 
 
-def create_http_client() -> httpx.Client:
+def create_http_client(timeout_seconds: float = TIMEOUT_SECONDS) -> httpx.Client:
     return httpx.Client(
-        timeout=TIMEOUT_SECONDS, headers={"User-Agent": f"Studbook/{version('studbook')}"}
+        timeout=timeout_seconds, headers={"User-Agent": f"Studbook/{version('studbook')}"}
     )
 
 
@@ -109,7 +109,7 @@ class ServiceClient:
         before_attempt: Callable[[], None] | None = None,
         **options: Unpack[RequestOptions],
     ) -> httpx.Response:
-        """Return a 2xx response or raise a ServiceError. `before_attempt` also precedes retries."""
+        """Returns a 2xx response or raises ServiceError. `before_attempt` precedes each try."""
 
         def attempt_request() -> httpx.Response:
             if before_attempt is not None:
@@ -157,7 +157,7 @@ class ServiceClient:
 
 
 def _get_retry_after(response: httpx.Response) -> int:
-    """Return the Retry-After header in seconds, or 0 if it is absent or a date."""
+    """Returns the Retry-After header in seconds, or 0 if it is absent or a date."""
     header = response.headers.get("Retry-After", "")
     return int(header) if header.isdecimal() else 0
 
