@@ -12,7 +12,7 @@ SET_NUMBERS = ["1000", "2000", "3000"]
 
 @pytest.fixture
 def since(session, publish_version, monkeypatch):
-    """The first version: three sets and their valuations, two rows to a page."""
+    """The first version: three sets, their valuations and model prices, two rows to a page."""
     monkeypatch.setattr("studbook.sync.pages.PAGE_ROW_COUNT", 2)
     store_sets(session, *map(build_set, SET_NUMBERS))
     store_source_credit(session, ECB_CREDIT)
@@ -32,7 +32,7 @@ def test_pages_conform_to_the_schema(since, client):
 def test_pages_are_numbered_for_a_progress_bar(since, client):
     positions = [(page["pageIndex"], page["pageCount"]) for page in fetch_pages(client)]
 
-    assert positions == [(0, 4), (1, 4), (2, 4), (3, 4)]
+    assert positions == [(0, 6), (1, 6), (2, 6), (3, 6), (4, 6), (5, 6)]
 
 
 def test_an_up_to_date_client_still_receives_the_credits(since, client):

@@ -34,7 +34,7 @@ def test_repricing_sends_only_the_prices_of_that_set(since, session, publish_ver
 
     assert fetch_changed_keys(client, since) == {
         "valuations": {"1000"},
-        "prices": {("1000", "marketA")},
+        "prices": {("1000", "marketA"), ("1000", "model")},
     }
 
 
