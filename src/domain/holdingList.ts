@@ -1,10 +1,10 @@
 import type { Condition } from './ownedItem';
 import type { ValuedHolding } from './portfolio';
 import { foldText } from './searchText';
+import { sortByValue, type SortDirection, type SortValue } from './sortByValue';
 
 export const SORT_KEYS = ['value', 'gain', 'name', 'date'] as const;
 export type SortKey = (typeof SORT_KEYS)[number];
-export type SortDirection = 'ascending' | 'descending';
 
 export interface SortOrder {
   key: SortKey;
@@ -19,7 +19,7 @@ export interface HoldingFilter {
   condition: Condition | null;
 }
 
-const SORT_VALUE_GETTERS: Record<SortKey, (holding: ValuedHolding) => number | string | null> = {
+const SORT_VALUE_GETTERS: Record<SortKey, (holding: ValuedHolding) => SortValue> = {
   value: ({ valueCents }) => valueCents,
   gain: ({ profitCents }) => profitCents,
   name: ({ catalogItem }) => catalogItem && foldText(catalogItem.name),
@@ -35,19 +35,7 @@ export function sortHoldings(
   holdings: ValuedHolding[],
   { key, direction }: SortOrder,
 ): ValuedHolding[] {
-  const knownEntries: { holding: ValuedHolding; value: number | string }[] = [];
-  const unknownHoldings: ValuedHolding[] = [];
-  for (const holding of holdings) {
-    const value = SORT_VALUE_GETTERS[key](holding);
-    if (value === null) unknownHoldings.push(holding);
-    else knownEntries.push({ holding, value });
-  }
-  knownEntries.sort((first, second) => {
-    if (first.value === second.value) return 0;
-    return first.value < second.value ? -1 : 1;
-  });
-  if (direction === 'descending') knownEntries.reverse();
-  return knownEntries.map(({ holding }) => holding).concat(unknownHoldings);
+  return sortByValue(holdings, SORT_VALUE_GETTERS[key], direction);
 }
 
 /** Unsold figures are left out: the Minifigures list holds them. */

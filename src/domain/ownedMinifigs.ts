@@ -4,6 +4,7 @@ import type { Cents } from './money';
 import { type Condition, getPriceType, ITEM_SOURCES, type ItemSource } from './ownedItem';
 import { getUnitPrice } from './prices';
 import { foldText, matchesSearchTerms } from './searchText';
+import { sortByValue, type SortValue } from './sortByValue';
 
 /** The copies of a figure that one unsold record holds. Those inside a set share its condition. */
 export interface MinifigCopies {
@@ -96,15 +97,11 @@ export function searchMinifigs(ownedMinifigs: OwnedMinifig[], terms: string[]): 
 }
 
 /** Ascending order of this value puts the highest amount, or the first name, first. */
-function getSortValue(
-  figure: OwnedMinifig,
-  key: MinifigSortKey,
-  exchange: Exchange,
-): number | string {
+function getSortValue(figure: OwnedMinifig, key: MinifigSortKey, exchange: Exchange): SortValue {
   if (key === 'name') return foldText(figure.minifig?.name ?? figure.figId);
   const { valueCents, copyCount } = sumMinifigs([figure], exchange);
   if (key === 'quantity') return -copyCount;
-  return valueCents === null ? Infinity : -valueCents;
+  return valueCents === null ? null : -valueCents;
 }
 
 export function sortMinifigs(
@@ -112,11 +109,5 @@ export function sortMinifigs(
   key: MinifigSortKey,
   exchange: Exchange,
 ): OwnedMinifig[] {
-  return ownedMinifigs
-    .map((figure) => ({ figure, value: getSortValue(figure, key, exchange) }))
-    .sort((first, second) => {
-      if (first.value === second.value) return 0;
-      return first.value < second.value ? -1 : 1;
-    })
-    .map(({ figure }) => figure);
+  return sortByValue(ownedMinifigs, (figure) => getSortValue(figure, key, exchange));
 }

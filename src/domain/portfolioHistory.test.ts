@@ -4,9 +4,10 @@ import { toEpochDay } from './dates';
 import { valuePortfolio } from './portfolio';
 import { buildPortfolioHistory } from './portfolioHistory';
 
-/** The values on 6, 7 and 8 January of a set that rose from $100 to $120 over those days. */
-function listValues({ ownedItem = {}, savedPoints = [], exchange = USD_EXCHANGE }) {
-  const portfolio = valuePortfolio([buildHolding(ownedItem, { newPrice: 120 })], exchange);
+/** The samples on 6, 7 and 8 January of a set that rose from $100 to $120 over those days. */
+function listSamples({ ownedItem = {}, listing = {}, savedPoints = [], exchange = USD_EXCHANGE }) {
+  const holding = buildHolding(ownedItem, { newPrice: 120, ...listing });
+  const portfolio = valuePortfolio([holding], exchange);
   const history = { days: [toEpochDay('2027-01-06')], new: [10000], used: [null] };
   return buildPortfolioHistory({
     portfolio,
@@ -15,7 +16,11 @@ function listValues({ ownedItem = {}, savedPoints = [], exchange = USD_EXCHANGE 
     exchange,
     startDate: '2027-01-06',
     today: '2027-01-08',
-  }).map((sample) => sample.valueCents);
+  });
+}
+
+function listValues(options) {
+  return listSamples(options).map((sample) => sample.valueCents);
 }
 
 const SAVED_POINT = { date: '2027-01-07', valueUsdCents: 11700, investedUsdCents: 0, copyCount: 1 };
@@ -32,6 +37,20 @@ it('counts a sold item until its sale date', () => {
   const sale = { priceCents: 1, feesCents: 0, currency: 'USD', date: '2027-01-07' };
 
   expect(listValues({ ownedItem: { sale } })).toEqual([10000, 0, 0]);
+});
+
+it('counts the cost as invested from the purchase to the sale', () => {
+  const sale = { priceCents: 1, feesCents: 0, currency: 'USD', date: '2027-01-08' };
+
+  const samples = listSamples({ ownedItem: { purchaseDate: '2027-01-07', sale } });
+
+  expect(samples.map((sample) => sample.investedCents)).toEqual([0, 5000, 0]);
+});
+
+it("counts an estimated price at today's amount on every day", () => {
+  const listing = { newPriceBasis: 'model', newPriceDate: null };
+
+  expect(listValues({ listing })).toEqual([12000, 12000, 12000]);
 });
 
 it('takes the saved point of a day', () => {

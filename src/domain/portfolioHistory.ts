@@ -36,15 +36,23 @@ export interface PortfolioHistoryInputs {
   today: CalendarDate;
 }
 
-interface DayTotal {
-  day: EpochDay;
-  marketUsdCents: number;
+/** The amounts that change only with a purchase or a sale. */
+interface Position {
+  copyCount: number;
+  investedCents: Cents;
   /** Estimated prices have no history, so they count at today's amount. */
   estimatedCents: Cents;
-  investedCents: Cents;
-  copyCount: number;
 }
 
+interface DayTotal {
+  day: EpochDay;
+  date: CalendarDate;
+  marketUsdCents: number;
+  /** Since the previous sample day. */
+  positionChange: Position;
+}
+
+const EMPTY_POSITION: Position = { copyCount: 0, investedCents: 0, estimatedCents: 0 };
 const MAX_PAST_SAMPLE_COUNT = 52;
 
 /** Evenly spaced days from `startDay` up to, but not including, `endDay`. */
@@ -78,21 +86,35 @@ function addMarketValues(dayTotals: DayTotal[], points: PricePoint[], quantity: 
   }
 }
 
+function addPosition(total: Position | undefined, position: Position, sign: 1 | -1): void {
+  if (!total) return;
+  total.copyCount += sign * position.copyCount;
+  total.investedCents += sign * position.investedCents;
+  total.estimatedCents += sign * position.estimatedCents;
+}
+
+function countSamplesBefore(dayTotals: DayTotal[], date: CalendarDate): number {
+  const index = dayTotals.findIndex((total) => total.date >= date);
+  return index === -1 ? dayTotals.length : index;
+}
+
 function addHolding(dayTotals: DayTotal[], holding: ValuedHolding, history?: PriceHistory): void {
   const { ownedItem, catalogItem, unitPrice, costCents } = holding;
   const { purchaseDate, sale, quantity, condition } = ownedItem;
-  const purchaseDay = purchaseDate ? toEpochDay(purchaseDate) : -Infinity;
-  const saleDay = sale ? toEpochDay(sale.date) : Infinity;
-  const heldDayTotals = dayTotals.filter(({ day }) => purchaseDay <= day && day < saleDay);
-  const estimatedCents = unitPrice?.isEstimated ? quantity * unitPrice.cents : 0;
-  for (const total of heldDayTotals) {
-    total.copyCount += quantity;
-    total.investedCents += costCents ?? 0;
-    total.estimatedCents += estimatedCents;
-  }
+  const startIndex = purchaseDate ? countSamplesBefore(dayTotals, purchaseDate) : 0;
+  const endIndex = sale ? countSamplesBefore(dayTotals, sale.date) : dayTotals.length;
+  if (startIndex >= endIndex) return;
+
+  const position = {
+    copyCount: quantity,
+    investedCents: costCents ?? 0,
+    estimatedCents: unitPrice?.isEstimated ? quantity * unitPrice.cents : 0,
+  };
+  addPosition(dayTotals[startIndex]?.positionChange, position, 1);
+  addPosition(dayTotals[endIndex]?.positionChange, position, -1);
   if (catalogItem) {
     const points = listPricePoints(catalogItem, history, getPriceType(condition));
-    addMarketValues(heldDayTotals, points, quantity);
+    addMarketValues(dayTotals.slice(startIndex, endIndex), points, quantity);
   }
 }
 
@@ -104,26 +126,26 @@ export function buildPortfolioHistory(inputs: PortfolioHistoryInputs): Portfolio
   const { portfolio, historiesBySetNumber, savedPoints, exchange, startDate, today } = inputs;
   const dayTotals = listSampleDays(toEpochDay(startDate), toEpochDay(today)).map((day) => ({
     day,
+    date: fromEpochDay(day),
     marketUsdCents: 0,
-    estimatedCents: 0,
-    investedCents: 0,
-    copyCount: 0,
+    positionChange: { ...EMPTY_POSITION },
   }));
   for (const holding of portfolio.holdings) {
     addHolding(dayTotals, holding, historiesBySetNumber.get(holding.ownedItem.refId));
   }
 
   const savedPointsByDate = new Map(savedPoints.map((point) => [point.date, point]));
-  const pastSamples = dayTotals.map((total) => {
-    const date = fromEpochDay(total.day);
+  const position = { ...EMPTY_POSITION };
+  const pastSamples = dayTotals.map(({ date, marketUsdCents, positionChange }) => {
+    addPosition(position, positionChange, 1);
     const convert = (usdCents: number): Cents =>
       convertUsd(roundCents(usdCents), exchange, date) ?? 0;
     const savedPoint = savedPointsByDate.get(date);
     const valueCents =
-      savedPoint?.copyCount === total.copyCount
+      savedPoint?.copyCount === position.copyCount
         ? convert(savedPoint.valueUsdCents)
-        : convert(total.marketUsdCents) + total.estimatedCents;
-    return { date, valueCents, investedCents: total.investedCents };
+        : convert(marketUsdCents) + position.estimatedCents;
+    return { date, valueCents, investedCents: position.investedCents };
   });
 
   const { valueCents, costCents } = portfolio.totals;

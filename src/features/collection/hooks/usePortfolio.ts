@@ -1,7 +1,6 @@
-import { useMemo } from 'react';
-
 import { listHoldings } from '@/db/repositories/ownedItems';
-import { type Portfolio, valuePortfolio } from '@/domain/portfolio';
+import type { Exchange } from '@/domain/exchange';
+import { type Holding, type Portfolio, valuePortfolio } from '@/domain/portfolio';
 import { useExchange } from '@/features/sync/hooks/useExchange';
 import { useSqlQuery } from '@/runtime/useSqlQuery';
 
@@ -12,7 +11,19 @@ export interface PortfolioQuery {
   refetch: () => unknown;
 }
 
-/** The whole collection, valued in the user's currency. All callers share one database read. */
+const valuationsByHoldings = new WeakMap<Holding[], Exchange & { portfolio: Portfolio }>();
+
+function getSharedPortfolio(holdings: Holding[], exchange: Exchange): Portfolio {
+  const cached = valuationsByHoldings.get(holdings);
+  if (cached?.currency === exchange.currency && cached.fxTable === exchange.fxTable) {
+    return cached.portfolio;
+  }
+  const portfolio = valuePortfolio(holdings, exchange);
+  valuationsByHoldings.set(holdings, { ...exchange, portfolio });
+  return portfolio;
+}
+
+/** The whole collection in the user's currency. All callers share one read and one valuation. */
 export function usePortfolio(): PortfolioQuery {
   const exchange = useExchange();
   const {
@@ -20,6 +31,5 @@ export function usePortfolio(): PortfolioQuery {
     isError,
     refetch,
   } = useSqlQuery(['collection', 'holdings'], listHoldings);
-  const data = useMemo(() => holdings && valuePortfolio(holdings, exchange), [holdings, exchange]);
-  return { data, isError, refetch };
+  return { data: holdings && getSharedPortfolio(holdings, exchange), isError, refetch };
 }
