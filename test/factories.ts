@@ -1,5 +1,6 @@
-import { toCurrentPrices, toMinifigFacts, toSetFacts, toValuation } from '@/api/catalogMappers';
 import type { ApiSchemas } from '@/api/types';
+import { decodeCatalogItem, encodeMinifig, encodeSet } from '@/db/itemDocument';
+import { encodePrices } from '@/db/priceDocument';
 import type { CatalogSet, Minifig } from '@/domain/catalog';
 import type { Exchange } from '@/domain/exchange';
 import type { OwnedItem } from '@/domain/ownedItem';
@@ -97,13 +98,12 @@ export function buildMinifigListing(overrides: Partial<MinifigListing> = {}): Mi
 
 export function buildCatalogSet(overrides: Partial<SetListing> = {}) {
   const listing = buildSetListing(overrides);
-  const priceFields = { prices: toCurrentPrices(listing), valuation: toValuation(listing) };
-  return { ...toSetFacts(listing), ...priceFields } as CatalogSet;
+  return decodeCatalogItem(encodeSet(listing), encodePrices(listing)) as CatalogSet;
 }
 
 export function buildMinifig(overrides: Partial<MinifigListing> = {}) {
   const listing = buildMinifigListing(overrides);
-  return { ...toMinifigFacts(listing), prices: toCurrentPrices(listing) } as Minifig;
+  return decodeCatalogItem(encodeMinifig(listing), encodePrices(listing)) as Minifig;
 }
 
 export function buildOwnedItem(overrides: Partial<OwnedItem> = {}): OwnedItem {

@@ -1,7 +1,7 @@
 import type { SqlConnection, SqlValue } from './database';
 
-/** A boolean is stored as 0 or 1, and an object as its JSON text. */
-type ColumnValue = SqlValue | boolean | object;
+/** Values by column name. A boolean is stored as 0 or 1, and an object as its JSON text. */
+export type UpsertRow = Record<string, SqlValue | boolean | object>;
 
 /** A statement whose only parameter is a JSON array. */
 export interface BulkStatement {
@@ -10,19 +10,18 @@ export interface BulkStatement {
 }
 
 /**
- * Builds one statement that inserts or updates all `rows`, whose keys are column names. Passing
- * them through `json_each` takes one native call, and runs off the JavaScript thread.
+ * Builds one statement that inserts or updates all `rows`. Passing them through `json_each` takes
+ * one native call, and runs off the JavaScript thread.
  */
-export function buildUpsert(
-  tableName: string,
-  rows: Record<string, ColumnValue>[],
-): BulkStatement[] {
+export function buildUpsert(tableName: string, rows: UpsertRow[]): BulkStatement[] {
   const [firstRow] = rows;
   if (!firstRow) return [];
   const columnNames = Object.keys(firstRow);
+  // Unless materialised, each row's JSON would be rendered and parsed again for every column.
   const statement = `
+    WITH new_rows AS MATERIALIZED (SELECT jsonb(value) AS cells FROM json_each(?))
     INSERT INTO ${tableName} (${columnNames.join()})
-    SELECT ${columnNames.map((_, index) => `value ->> ${index}`).join()} FROM json_each(?) WHERE true
+    SELECT ${columnNames.map((_, index) => `cells ->> '$[${index}]'`).join()} FROM new_rows WHERE true
     ON CONFLICT DO UPDATE SET ${columnNames.map((name) => `${name} = excluded.${name}`).join()}`;
   return [{ statement, json: JSON.stringify(rows.map(Object.values)) }];
 }
@@ -38,7 +37,7 @@ export async function runBulkStatements(
 export function upsertRows(
   sql: SqlConnection,
   tableName: string,
-  rows: Record<string, ColumnValue>[],
+  rows: UpsertRow[],
 ): Promise<void> {
   return runBulkStatements(sql, buildUpsert(tableName, rows));
 }

@@ -96,9 +96,6 @@ export interface Minifig extends CatalogItemBase {
 
 export type CatalogItem = CatalogSet | Minifig;
 
-/** An item without its prices. */
-export type CatalogItemFacts = Omit<CatalogSet, 'prices' | 'valuation'> | Omit<Minifig, 'prices'>;
-
 /** The latest prices of one item at one source. */
 export interface PriceSnapshot {
   source: PriceSource;

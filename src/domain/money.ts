@@ -20,7 +20,11 @@ export function roundCents(fractionalCents: number): Cents {
 
 /** Converts an amount with at most two decimal places, such as 255.85. */
 export function toCents(amount: number): Cents {
-  return roundCents(amount * 100);
+  return Math.round(amount * 100);
+}
+
+export function toOptionalCents(amount: number | null): Cents | null {
+  return amount === null ? null : toCents(amount);
 }
 
 /** The change from `base` to `current` in percent, or null if `base` is 0. */

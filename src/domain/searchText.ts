@@ -1,33 +1,38 @@
-import { type CatalogItemFacts, normalizeSetNumber } from './catalog';
+import { normalizeSetNumber } from './catalog';
+
+const NON_ASCII_OR_APOSTROPHE = /[^ -&(-~]/;
+const PUNCTUATION = /[!-/:-@[-`{-~–—™®“”]/g;
+const IRREGULAR_WHITESPACE = /\s{2,}|[^\S ]/g;
+const HYPHENATED_WORD = /\b[a-z]\w*(?:-[a-z0-9]*[a-z]\w*)+/g;
 
 /** Lower case, without accents or apostrophes. */
 export function foldText(text: string): string {
+  // Hermes calls the operating system to normalise, which most names do not need.
+  if (!NON_ASCII_OR_APOSTROPHE.test(text)) return text.toLowerCase();
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f'’]/g, '')
     .toLowerCase();
 }
 
-function splitWords(foldedText: string): string[] {
-  return foldedText.split(/[\s!-/:-@[-`{-~–—™®“”]+/).filter((word) => word !== '');
+/** Leaves one space between words. */
+function separateWords(foldedText: string): string {
+  return foldedText.replace(PUNCTUATION, ' ').replace(IRREGULAR_WHITESPACE, ' ').trim();
 }
 
 /** The words of `query`. An item matches if its search text contains every one. */
 export function getSearchTerms(query: string): string[] {
-  return splitWords(foldText(query.split(/\s+/).map(normalizeSetNumber).join(' ')));
+  const words = separateWords(foldText(query.split(/\s+/).map(normalizeSetNumber).join(' ')));
+  return words === '' ? [] : words.split(' ');
 }
 
-/** An item's number, name and theme as words. `X-wing` is found by `x wing` and by `xwing`. */
-export function getSearchText(item: CatalogItemFacts): string {
-  const fields =
-    item.kind === 'set'
-      ? [item.refId, item.name, item.theme, item.subtheme]
-      : [item.bricklinkId, item.name, item.series, item.refId];
+/** The words of `fields`, each between two spaces. `X-wing` is found by `x wing` and by `xwing`. */
+export function getSearchText(fields: (string | null)[]): string {
   const foldedText = foldText(fields.join(' '));
-  const joinedWords = (foldedText.match(/\b[a-z]\w*(?:-[a-z0-9]*[a-z]\w*)+/g) ?? []).map((word) =>
-    word.replace(/-/g, ''),
-  );
-  return [...splitWords(foldedText), ...joinedWords].join(' ');
+  const joinedWords = foldedText.includes('-')
+    ? (foldedText.match(HYPHENATED_WORD)?.join(' ').replace(/-/g, '') ?? '')
+    : '';
+  return ` ${separateWords(`${foldedText} ${joinedWords}`)} `;
 }
 
 export function matchesSearchTerms(searchText: string, terms: string[]): boolean {

@@ -64,7 +64,7 @@ CREATE TABLE stored_values (
 ) STRICT;
 `;
 
-// A "document" column holds JSON in the shape of its domain type.
+// A "document" column holds JSON. The price tables are read only by the exact id of a catalog item.
 const CATALOG_TABLES = `
 CREATE TABLE catalog_items (
   kind TEXT NOT NULL,
@@ -73,32 +73,32 @@ CREATE TABLE catalog_items (
   search_rank INTEGER NOT NULL,
   document TEXT NOT NULL,
   PRIMARY KEY (kind, ref_id)
-) STRICT;
+) STRICT, WITHOUT ROWID;
 
 -- Covers the search, so that its scan reads no document and fits SQLite's page cache.
-CREATE INDEX catalog_items_search ON catalog_items (kind, search_rank, search_text, ref_id);
+CREATE INDEX catalog_items_search ON catalog_items (kind, search_rank DESC, search_text, ref_id);
 
 CREATE TABLE current_prices (
   kind TEXT NOT NULL,
-  ref_id TEXT NOT NULL COLLATE NOCASE,
+  ref_id TEXT NOT NULL,
   document TEXT NOT NULL,
-  PRIMARY KEY (kind, ref_id)
-) STRICT;
+  PRIMARY KEY (ref_id, kind)
+) STRICT, WITHOUT ROWID;
 
 CREATE TABLE price_snapshots (
   kind TEXT NOT NULL,
-  ref_id TEXT NOT NULL COLLATE NOCASE,
+  ref_id TEXT NOT NULL,
   source TEXT NOT NULL,
   date TEXT NOT NULL,
   is_asking INTEGER NOT NULL,
   new_usd_cents INTEGER,
   used_usd_cents INTEGER,
   sold_count INTEGER,
-  PRIMARY KEY (kind, ref_id, source)
+  PRIMARY KEY (ref_id, kind, source)
 ) STRICT, WITHOUT ROWID;
 
 CREATE TABLE price_histories (
-  set_number TEXT PRIMARY KEY NOT NULL COLLATE NOCASE,
+  set_number TEXT PRIMARY KEY NOT NULL,
   document TEXT NOT NULL
 ) STRICT;
 

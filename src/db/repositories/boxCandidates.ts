@@ -37,7 +37,7 @@ export async function listSetsByWords(sql: SqlConnection, words: string[]): Prom
     (_, index) => `iif(instr(search_text, ?${index + 1}), length(?${index + 1}), 0)`,
   );
   const rows = await sql.getAllAsync<{ ref_id: string }>(
-    `SELECT ref_id FROM catalog_items NOT INDEXED WHERE kind = 'set' AND search_rank >= 0
+    `SELECT ref_id FROM catalog_items WHERE kind = 'set' AND search_rank >= 0
      ORDER BY ${wordScores.join(' + ')} DESC, length(search_text)
      LIMIT ${MAX_WORD_CANDIDATE_COUNT}`,
     prefixes,

@@ -41,25 +41,29 @@ export async function findCatalogItem<Kind extends ItemKind>(
   return item ?? null;
 }
 
-/** Items that contain every one of `terms`: an exact number first, then whole phrases, then by rank. */
+/**
+ * Items that contain every one of `terms`. The order is: the exact number, numbers that start with
+ * the phrase, sets before other products, whole words before word starts, and last the rank.
+ */
 export async function searchCatalog<Kind extends ItemKind>(
   sql: SqlConnection,
   kind: Kind,
   terms: string[],
 ): Promise<ItemOfKind<Kind>[]> {
   if (terms.length === 0) return [];
-  const termConditions = terms.map((_, index) => `instr(search_text, ?${index + 3})`);
+  const phrase = terms.join(' ');
+  const termConditions = terms.map((_, index) => `instr(search_text, ?${index + 5})`);
+  // One CASE scores most rows with a single pass over their text.
   const rows = await sql.getAllAsync<{ ref_id: string }>(
     `SELECT ref_id FROM catalog_items
      WHERE kind = ?1 AND ${termConditions.join(' AND ')}
-     ORDER BY replace(ref_id, '-', ' ') = ?2 DESC,
-       instr(search_text, ?2) = 1 DESC,
-       search_rank >= 0 DESC,
-       instr(search_text || ' ', ' ' || ?2 || ' ') > 0 DESC,
-       instr(search_text, ' ' || ?2) > 0 DESC,
-       search_rank DESC
+     ORDER BY iif(search_rank >= 0, 10, 0) + CASE instr(search_text, ?3)
+         WHEN 0 THEN 0
+         WHEN 1 THEN iif(replace(ref_id, '-', ' ') = ?2, 1000, 100) + (instr(search_text, ?4) > 0)
+         ELSE 1 + (instr(search_text, ?4) > 0)
+       END DESC, search_rank DESC
      LIMIT ${MAX_SEARCH_RESULT_COUNT}`,
-    [kind, terms.join(' '), ...terms],
+    [kind, phrase, ` ${phrase}`, ` ${phrase} `, ...terms],
   );
   return listCatalogItems(
     sql,

@@ -1,4 +1,6 @@
-import { type CatalogItem, NO_PRICES } from '@/domain/catalog';
+import type { CatalogItem } from '@/domain/catalog';
+
+import { decodeCatalogItem } from '../itemDocument';
 
 /** The result columns of `CATALOG_ITEM_COLUMNS`. */
 export interface CatalogItemRow {
@@ -20,11 +22,7 @@ export function joinCatalogItem(kindExpression: string, refIdExpression: string)
     ON current_prices.kind = catalog_items.kind AND current_prices.ref_id = catalog_items.ref_id`;
 }
 
-const UNPRICED = { prices: NO_PRICES, valuation: null };
-
-/** Merges an item's facts with its prices, which are stored apart because they change daily. */
 export function toCatalogItem<Item extends CatalogItem>(row: CatalogItemRow): Item {
-  const priceFields: unknown =
-    row.price_document === null ? UNPRICED : JSON.parse(row.price_document);
-  return Object.assign(JSON.parse(row.item_document) as Item, priceFields);
+  const priceDocument = row.price_document === null ? null : JSON.parse(row.price_document);
+  return decodeCatalogItem(JSON.parse(row.item_document), priceDocument) as Item;
 }

@@ -1,18 +1,14 @@
-import {
-  toCurrentPrices,
-  toMinifigFacts,
-  toOptionalCents,
-  toPriceHistory,
-  toSetFacts,
-  toValuation,
-} from '@/api/catalogMappers';
 import type { ApiSchemas } from '@/api/types';
-import type { CatalogItemFacts, SetCategory } from '@/domain/catalog';
+import type { PriceHistory, SetCategory } from '@/domain/catalog';
+import { toEpochDay } from '@/domain/dates';
 import { MICROS_PER_UNIT } from '@/domain/exchange';
+import { toOptionalCents } from '@/domain/money';
 import { getSearchText } from '@/domain/searchText';
 
-import { buildUpsert, type BulkStatement } from '../bulkInsert';
+import { buildUpsert, type BulkStatement, type UpsertRow } from '../bulkInsert';
 import type { SqlConnection } from '../database';
+import { encodeMinifig, encodeSet } from '../itemDocument';
+import { encodePrices } from '../priceDocument';
 
 const CATALOG_TABLE_NAMES = [
   'catalog_items',
@@ -29,20 +25,39 @@ const CATALOG_TABLE_NAMES = [
 const NON_SET_CATEGORIES: SetCategory[] = ['book', 'gear', 'placeholder'];
 
 /** Large sets are the ones most searched for. Entries that are not sets rank below zero. */
-function getSearchRank(facts: CatalogItemFacts): number {
-  if (facts.kind === 'minifig') return 0;
-  return facts.isWithdrawn || NON_SET_CATEGORIES.includes(facts.category) ? -1 : facts.pieces;
+function getSearchRank(set: ApiSchemas['CatalogSet']): number {
+  return set.isWithdrawn || NON_SET_CATEGORIES.includes(set.category) ? -1 : set.pieces;
 }
 
-function buildItemUpsert(items: CatalogItemFacts[]): BulkStatement[] {
-  const rows = items.map((facts) => ({
-    kind: facts.kind,
-    ref_id: facts.refId,
-    search_text: facts.isWithdrawn ? '' : getSearchText(facts),
-    search_rank: getSearchRank(facts),
-    document: facts,
-  }));
-  return buildUpsert('catalog_items', rows);
+function toSetRow(set: ApiSchemas['CatalogSet']): UpsertRow {
+  const { setNumber, name, theme, subtheme, isWithdrawn } = set;
+  return {
+    kind: 'set',
+    ref_id: setNumber,
+    search_text: isWithdrawn ? '' : getSearchText([setNumber, name, theme, subtheme]),
+    search_rank: getSearchRank(set),
+    document: encodeSet(set),
+  };
+}
+
+function toMinifigRow(minifig: ApiSchemas['Minifig']): UpsertRow {
+  const { figId, bricklinkId, name, series, isWithdrawn } = minifig;
+  return {
+    kind: 'minifig',
+    ref_id: figId,
+    search_text: isWithdrawn ? '' : getSearchText([bricklinkId, name, series, figId]),
+    search_rank: 0,
+    document: encodeMinifig(minifig),
+  };
+}
+
+function toPriceHistory(row: ApiSchemas['PriceHistory']): PriceHistory {
+  let day = toEpochDay(row.startDate);
+  return {
+    days: row.daySteps.map((dayStep) => (day += dayStep)),
+    new: row.newPrices.map(toOptionalCents),
+    used: row.usedPrices.map(toOptionalCents),
+  };
 }
 
 function buildSetContentUpdate(sets: ApiSchemas['CatalogSet'][]): BulkStatement[] {
@@ -82,12 +97,12 @@ export function buildCatalogUpdate({
   const setPriceRows = valuations.map((row) => ({
     kind: 'set',
     ref_id: row.setNumber,
-    document: { prices: toCurrentPrices(row), valuation: toValuation(row) },
+    document: encodePrices(row),
   }));
   const minifigPriceRows = minifigPrices.map((row) => ({
     kind: 'minifig',
     ref_id: row.figId,
-    document: { prices: toCurrentPrices(row) },
+    document: encodePrices(row),
   }));
   const snapshotRows = prices.map((row) => ({
     kind: row.kind,
@@ -117,7 +132,7 @@ export function buildCatalogUpdate({
     micros_per_usd: Math.round(row.perUsd * MICROS_PER_UNIT),
   }));
   return [
-    ...buildItemUpsert([...sets.map(toSetFacts), ...minifigs.map(toMinifigFacts)]),
+    ...buildUpsert('catalog_items', [...sets.map(toSetRow), ...minifigs.map(toMinifigRow)]),
     ...buildSetContentUpdate(sets),
     ...buildUpsert('current_prices', [...setPriceRows, ...minifigPriceRows]),
     ...buildUpsert('price_snapshots', snapshotRows),

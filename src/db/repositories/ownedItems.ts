@@ -1,7 +1,4 @@
-import type { ItemKind } from '@/domain/catalog';
-import type { CalendarDate } from '@/domain/dates';
-import type { Cents, Currency } from '@/domain/money';
-import type { Condition, ItemSource, OwnedItem } from '@/domain/ownedItem';
+import type { OwnedItem } from '@/domain/ownedItem';
 import type { Holding } from '@/domain/portfolio';
 
 import { upsertRows } from '../bulkInsert';
@@ -13,75 +10,51 @@ import {
   toCatalogItem,
 } from './catalogItemRow';
 
-/** A currency, fee or sale date is null, and unread, whenever its amount is null. */
+/** The `OwnedItem` as JSON: one column reaches JavaScript much faster than fifteen. */
+const OWNED_ITEM_COLUMN = `json_object(
+  'id', id, 'kind', owned_items.kind, 'refId', owned_items.ref_id, 'quantity', quantity,
+  'purchasePrice', CASE WHEN purchase_cents IS NOT NULL THEN
+    json_object('cents', purchase_cents, 'currency', purchase_currency) END,
+  'purchaseDate', purchase_date, 'condition', condition, 'source', source, 'notes', notes,
+  'sale', CASE WHEN sale_cents IS NOT NULL THEN json_object('priceCents', sale_cents,
+    'feesCents', sale_fees_cents, 'currency', sale_currency, 'date', sale_date) END,
+  'createdAt', created_at
+) AS owned_document`;
+
 interface OwnedItemRow {
-  id: string;
-  kind: ItemKind;
-  ref_id: string;
-  quantity: number;
-  purchase_cents: Cents | null;
-  purchase_currency: Currency;
-  purchase_date: CalendarDate | null;
-  condition: Condition;
-  source: ItemSource;
-  notes: string;
-  sale_cents: Cents | null;
-  sale_fees_cents: Cents;
-  sale_currency: Currency;
-  sale_date: CalendarDate;
-  created_at: string;
+  owned_document: string;
 }
 
 function toOwnedItem(row: OwnedItemRow): OwnedItem {
-  return {
-    id: row.id,
-    kind: row.kind,
-    refId: row.ref_id,
-    quantity: row.quantity,
-    purchasePrice:
-      row.purchase_cents === null
-        ? null
-        : { cents: row.purchase_cents, currency: row.purchase_currency },
-    purchaseDate: row.purchase_date,
-    condition: row.condition,
-    source: row.source,
-    notes: row.notes,
-    sale:
-      row.sale_cents === null
-        ? null
-        : {
-            priceCents: row.sale_cents,
-            feesCents: row.sale_fees_cents,
-            currency: row.sale_currency,
-            date: row.sale_date,
-          },
-    createdAt: row.created_at,
-  };
+  return JSON.parse(row.owned_document) as OwnedItem;
 }
 
 /** Oldest record first. */
 export async function listOwnedItems(sql: SqlConnection): Promise<OwnedItem[]> {
-  const rows = await sql.getAllAsync<OwnedItemRow>('SELECT * FROM owned_items ORDER BY rowid', []);
+  const rows = await sql.getAllAsync<OwnedItemRow>(
+    `SELECT ${OWNED_ITEM_COLUMN} FROM owned_items ORDER BY rowid`,
+    [],
+  );
   return rows.map(toOwnedItem);
 }
 
 export async function listOwnedItemsByIds(sql: SqlConnection, ids: string[]): Promise<OwnedItem[]> {
   const rows = await sql.getAllAsync<OwnedItemRow>(
-    'SELECT * FROM owned_items WHERE id IN (SELECT value FROM json_each(?))',
+    `SELECT ${OWNED_ITEM_COLUMN} FROM owned_items WHERE id IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(ids)],
   );
   return rows.map(toOwnedItem);
 }
 
 export async function findOwnedItem(sql: SqlConnection, id: string): Promise<OwnedItem | null> {
-  const [row] = await sql.getAllAsync<OwnedItemRow>('SELECT * FROM owned_items WHERE id = ?', [id]);
-  return row ? toOwnedItem(row) : null;
+  const [ownedItem] = await listOwnedItemsByIds(sql, [id]);
+  return ownedItem ?? null;
 }
 
 /** Every owned item, sold ones included, with its catalog entry. Oldest record first. */
 export async function listHoldings(sql: SqlConnection): Promise<Holding[]> {
   const rows = await sql.getAllAsync<OwnedItemRow & (CatalogItemRow | { item_document: null })>(
-    `SELECT owned_items.*, ${CATALOG_ITEM_COLUMNS}
+    `SELECT ${OWNED_ITEM_COLUMN}, ${CATALOG_ITEM_COLUMNS}
      FROM owned_items LEFT ${joinCatalogItem('owned_items.kind', 'owned_items.ref_id')}
      ORDER BY owned_items.rowid`,
     [],

@@ -2,6 +2,7 @@ import type { Minifig } from '@/domain/catalog';
 import type { MinifigCopies, OwnedMinifig } from '@/domain/ownedMinifigs';
 
 import type { SqlConnection } from '../database';
+import { ITEM_NAME_SQL } from '../itemDocument';
 import {
   CATALOG_ITEM_COLUMNS,
   type CatalogItemRow,
@@ -31,7 +32,7 @@ export async function listOwnedMinifigs(sql: SqlConnection): Promise<OwnedMinifi
   const rows = await sql.getAllAsync<OwnedMinifigRow & (CatalogItemRow | { item_document: null })>(
     `SELECT figId, copiesDocument, ${CATALOG_ITEM_COLUMNS},
        lower(concat_ws(' ',
-         coalesce(nullif(search_text, ''), catalog_items.document ->> 'name', figId), setNumbers
+         coalesce(nullif(search_text, ''), ${ITEM_NAME_SQL}, figId), setNumbers
        )) AS searchText
      FROM (
        SELECT figId, group_concat(setNumber, ' ') AS setNumbers,

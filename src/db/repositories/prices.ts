@@ -46,9 +46,8 @@ export async function readOwnedSetHistories(
 
 export async function readFxTable(sql: SqlConnection): Promise<FxTable> {
   const rows = await sql.getAllAsync<{ currency: Currency; dates: string; rates: string }>(
-    `SELECT currency, json_group_array(date ORDER BY date) AS dates,
-       json_group_array(micros_per_usd ORDER BY date) AS rates
-     FROM fx_rates GROUP BY currency`,
+    `SELECT currency, json_group_array(date) AS dates, json_group_array(micros_per_usd) AS rates
+     FROM (SELECT * FROM fx_rates ORDER BY currency, date) GROUP BY currency`,
     [],
   );
   const fxTable: FxTable = {};
