@@ -9,8 +9,14 @@ export type PriceType = (typeof PRICE_TYPES)[number];
 
 export type SetStatus = 'upcoming' | 'available' | 'retiring' | 'retired';
 export type SetCategory = 'set' | 'collectible' | 'bundle' | 'book' | 'gear' | 'placeholder';
-export type PriceSource = 'marketA' | 'marketB' | 'auctions' | 'model';
-export type Tier = 'A' | 'B' | 'C' | 'D';
+
+export const MARKET_SOURCES = ['marketA', 'marketB', 'auctions'] as const;
+export const PRICE_SOURCES = [...MARKET_SOURCES, 'model'] as const;
+export type PriceSource = (typeof PRICE_SOURCES)[number];
+
+export const TIERS = ['A', 'B', 'C', 'D'] as const;
+export type Tier = (typeof TIERS)[number];
+
 export const SCORE_FACTORS = [
   'retirement',
   'growth',

@@ -1,4 +1,5 @@
 import type { CatalogItem, CatalogSet, PriceHistory, PriceType } from './catalog';
+import { getReliableValuation } from './confidence';
 import { type CalendarDate, countDaysBetween, type EpochDay, toEpochDay } from './dates';
 import { convertUsd, type Exchange } from './exchange';
 import type { Cents } from './money';
@@ -36,16 +37,17 @@ export function getUnitPrice(
   return cents === null ? null : { cents, isEstimated: price.basis !== 'market', date: price.date };
 }
 
-export function isLivePrice(price: UnitPrice, today: CalendarDate): boolean {
+export function isLivePrice(price: Pick<UnitPrice, 'date'>, today: CalendarDate): boolean {
   return price.date !== null && countDaysBetween(price.date, today) <= MAX_LIVE_PRICE_AGE_DAYS;
 }
 
+/** Null for a set with too few sales. */
 export function getPrediction24(
   set: CatalogSet,
   priceType: PriceType,
   exchange: Exchange,
 ): Cents | null {
-  return convertUsd(set.valuation?.prediction24UsdCents[priceType] ?? null, exchange);
+  return convertUsd(getReliableValuation(set)?.prediction24UsdCents[priceType] ?? null, exchange);
 }
 
 /** An item's market prices, oldest first. History is published weekly, so the current price ends it. */

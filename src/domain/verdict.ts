@@ -1,4 +1,5 @@
 import type { CatalogSet, PriceType } from './catalog';
+import { MIN_CONFIDENCE } from './confidence';
 import type { Exchange } from './exchange';
 import type { Cents } from './money';
 import { getPrediction24, getRetailPrice, getUnitPrice } from './prices';
@@ -36,7 +37,6 @@ export interface Verdict extends VerdictInputs {
   cheaperMarketCents: Cents | null;
 }
 
-const MIN_CONFIDENCE = 30;
 const MIN_BUY_SCORE = 70;
 const MIN_WATCH_SCORE = 40;
 // Percentages, so that the comparisons stay in integers: 1.1 × 10000 is not 11000 in a double.

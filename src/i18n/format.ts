@@ -58,6 +58,10 @@ export function formatPercentChange(percent: number, digitCount = 1): string {
   return `${getSign(roundedPercent, true)}${Math.abs(roundedPercent).toFixed(digitCount)}%`;
 }
 
+export function formatPercent(percent: number): string {
+  return `${percent.toFixed(1)}%`;
+}
+
 export function formatCount(count: number): string {
   return i18n.t('terms.count', { amount: count });
 }

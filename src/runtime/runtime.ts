@@ -6,8 +6,10 @@ import { migrateDatabase } from '@/db/migrations';
 import { type CatalogVersion, storedCatalogVersion } from '@/db/repositories/catalogVersion';
 import { readFxTable } from '@/db/repositories/prices';
 import { storedSettings } from '@/db/repositories/settings';
+import { storedSubscription } from '@/db/repositories/subscription';
 import type { FxTable } from '@/domain/exchange';
 import type { Settings } from '@/domain/settings';
+import { applyClockTime, type Subscription } from '@/domain/subscription';
 import type { Services } from '@/services/types';
 
 export type SyncFailure = 'offline' | 'unreachable' | 'serverError' | 'storage';
@@ -30,6 +32,7 @@ export interface Runtime {
   database: Database;
   queryClient: QueryClient;
   settingsStore: StoreApi<Settings>;
+  subscriptionStore: StoreApi<Subscription>;
   syncStore: StoreApi<SyncState>;
 }
 
@@ -52,6 +55,7 @@ async function openRuntime(services: Services): Promise<Runtime> {
   const database = createDatabase(await services.openConnection());
   await migrateDatabase(database);
   const settings = await database.read(storedSettings.read);
+  const subscription = await database.read(storedSubscription.read);
   const version = await database.read(storedCatalogVersion.read);
   const fxTable = await database.read(readFxTable);
   return {
@@ -59,6 +63,7 @@ async function openRuntime(services: Services): Promise<Runtime> {
     database,
     queryClient: createQueryClient(),
     settingsStore: createStore(() => settings),
+    subscriptionStore: createStore(() => applyClockTime(subscription, Date.now())),
     syncStore: createStore<SyncState>(() => ({
       version,
       fxTable,

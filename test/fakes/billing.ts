@@ -26,7 +26,7 @@ export class FakeBilling implements Billing {
 
   private reportState(state: BillingState): BillingStatus {
     if (!this.isReachable) throw new Error('The store is unreachable.');
-    if (state !== 'active') return { state };
+    if (state !== 'active') return { state, monthlyPrice: '$4.99' };
     return { state, purchase: { store: 'appStore', purchaseToken: 'test-active' } };
   }
 }

@@ -1,8 +1,8 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 
+import { ForecastIllustration } from '@/components/artwork/ForecastIllustration';
 import { createStyles, useTheme } from '@/theme';
 
 import { Button, type Action } from './Button';
@@ -31,23 +31,7 @@ export function LockedPanel({ title, message, preview, action }: Props): ReactEl
       <SectionHeader title={title} variant="card" />
       <View aria-hidden style={styles.preview}>
         {preview === 'chart' ? (
-          <Svg width="100%" height="100%" viewBox="0 0 300 96" preserveAspectRatio="none">
-            <Path d="M150 52Q200 20 300 2V82Q200 72 150 52Z" fill={colors.accentTint} />
-            <Path
-              d="M0 84C30 70 44 82 72 70S120 66 150 52"
-              fill="none"
-              stroke={colors.accent}
-              strokeOpacity={0.35}
-              strokeWidth={2.5}
-            />
-            <Path
-              d="M150 52L300 38"
-              stroke={colors.accent}
-              strokeOpacity={0.35}
-              strokeWidth={2.5}
-              strokeDasharray="5 5"
-            />
-          </Svg>
+          <ForecastIllustration color={colors.accent} opacity={0.45} />
         ) : (
           TABLE_LABEL_WIDTHS.map((width) => (
             <View key={width} style={styles.tableRow}>

@@ -93,6 +93,7 @@ export const catalog = {
     title: '2-year prediction',
     price: { new: 'New in 2 years', used: 'Used in 2 years' },
     note: 'An estimate from how similar sets have done. Prices can fall as well as rise.',
+    tooFewSales: 'A prediction appears once enough copies have sold to trust the price.',
     unchanged: 'No change',
     comparables: 'Comparable retired sets',
     againstRetail: '{{change}} on retail',

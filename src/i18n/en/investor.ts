@@ -1,1 +1,156 @@
-export const investor = {} as const;
+export const investor = {
+  name: 'Studbook Investor',
+  tier: 'Tier {{tier}}',
+  unlock: 'Unlock with Investor',
+  disclaimer: 'Forecasts are not financial advice.',
+  coverage: {
+    tested: 'In tests on past prices, about 8 in 10 sets ended inside their range.',
+    untested:
+      'The range aims to hold 8 times in 10, but is untested for used copies, cheap sets and old prices.',
+  },
+  analystMode: {
+    title: 'Analyst mode',
+    summary: 'Forecasts, tiers and sources on every screen',
+    needsSubscription: 'Comes with Investor',
+    off: 'Analyst mode is off',
+    offMessage: 'Forecasts and sources are hidden.',
+    turnOn: 'Turn on',
+  },
+  line: { change: '{{change}} in 1 yr', noForecast: 'No forecast yet' },
+  forecast: {
+    title: '12-month forecast',
+    locked: 'See where this price is heading, with its likely range, tier and volatility.',
+    tooFewSales: 'Too few copies have sold to trust a forecast or a tier for this set.',
+    range: 'likely {{low}} to {{high}}',
+    pastSeries: 'Price',
+    series: 'Forecast',
+    chart: 'Forecast of {{mid}} in 12 months, in a range from {{low}} to {{high}}.',
+    condition: 'Forecast condition',
+    startPrice: 'From',
+    change: 'Change',
+    volatility: 'Volatility',
+    volatilityLevel: { low: 'Low', medium: 'Medium', high: 'High', unknown: 'Too few prices' },
+  },
+  explanation: {
+    title: 'How to read this',
+    range: {
+      title: 'Likely range',
+      text: 'The dashed line is the middle estimate. Most of a set’s move can’t be predicted, so plan for anywhere in the shaded range.',
+    },
+    tier: {
+      title: 'Tier',
+      text: 'A from a Brick Score of 80, B from 60, C from 40 and D below. High volatility costs one tier.',
+    },
+    volatility: {
+      title: 'Volatility',
+      text: 'How far the new price typically swings in a year. Up to 15% is low, and over 30% is high.',
+    },
+  },
+  sources: {
+    title: 'Price by source',
+    locked: 'Compare BrickLink, Brick Owl and eBay, with the date and sales behind each price.',
+    name: { marketA: 'BrickLink', marketB: 'Brick Owl', auctions: 'eBay', model: 'Studbook' },
+    soldCount: '{{count, number}} sold',
+    sold: 'Sold prices',
+    asking: 'Asking prices',
+    model: 'Model estimate',
+    today: 'today',
+    yesterday: 'yesterday',
+    noData: 'No data',
+    note: 'Studbook values an item at the median of its latest sold prices. Asking prices never count.',
+  },
+  cases: {
+    title: 'Low and high case',
+    verdictTitle: 'In 2 years',
+    marginCaption: 'Your margin if you sell in 2 years',
+    locked: 'See your margin if the next two years go badly, and if they go well.',
+    verdictLocked: 'Unlock the low and high case',
+    low: 'Low case',
+    mid: 'Expected',
+    high: 'High case',
+    salePrice: 'at {{amount}}',
+  },
+  outlook: {
+    title: '12-month outlook',
+    locked: 'See where your collection could be in a year, and how much of it is in top-tier sets.',
+    tooFewSales: 'An outlook appears once you own a set with enough sales to forecast.',
+    change: '{{change}} expected',
+    tierMix: 'Value by tier',
+    noTier: 'No tier',
+    coverage:
+      'Each case puts every set at that end of its own range, which aims to hold 8 times in 10.',
+    unchanged_one: '1 item has no forecast and counts at today’s value.',
+    unchanged_other: '{{count, number}} items have no forecast and count at today’s value.',
+  },
+  upgrade: {
+    title: 'Subscription',
+    headline: 'See where prices are heading',
+    activeHeadline: 'You’re an investor',
+    benefits: {
+      forecast: { title: '12-month forecasts', text: 'For your sets and your whole collection' },
+      tier: { title: 'Tiers and volatility', text: 'Spot strong, steady sets in every list' },
+      cases: { title: 'Low and high case', text: 'Know the downside before you buy' },
+      sources: { title: 'Prices by source', text: 'BrickLink, Brick Owl, eBay and our model' },
+    },
+    terms:
+      'Billed by your app store, and renews every month until you cancel it there. No account needed.',
+    subscribe: 'Subscribe',
+    subscribeFor: 'Subscribe for {{price}} a month',
+    restore: 'Restore purchase',
+    confirm: 'Confirm subscription',
+    checkAgain: 'Check again',
+    turnOnAnalystMode: 'Turn on analyst mode',
+  },
+  notice: {
+    pending: {
+      title: 'Payment pending',
+      message: 'Investor unlocks as soon as your app store approves the payment.',
+    },
+    expired: {
+      title: 'Your subscription has ended',
+      message: 'Subscribe again to bring back your forecasts.',
+    },
+    refused: {
+      title: 'Purchase not accepted',
+      message: 'Your app store reports it as refunded or not valid.',
+    },
+    unavailable: {
+      title: 'Subscriptions are unavailable',
+      message: 'Investor can’t be bought here yet. The rest of Studbook works as usual.',
+    },
+    stale: {
+      title: 'Your subscription needs a check',
+      message: 'It works offline for 7 days after each check. Go online to confirm it.',
+    },
+    declined: {
+      title: 'Payment declined',
+      message: 'Check the payment method in your app store, then try again.',
+    },
+    storeUnreachable: {
+      title: 'Can’t reach the app store',
+      message: 'Check your connection, then try again.',
+    },
+    verificationFailed: {
+      title: 'Can’t confirm your subscription',
+      message: 'Studbook’s server isn’t answering. Try again later.',
+    },
+    nothingToRestore: {
+      title: 'No active subscription found',
+      message: 'Check that you’re signed in to the store account you subscribed with.',
+    },
+  },
+  settings: {
+    title: 'Subscription',
+    offer: 'Unlock forecasts, tiers and price sources',
+    active: 'Active',
+    paidUntil: 'Active · paid until {{date}}',
+    unverified: 'Active · still to be confirmed',
+    checked: 'Last checked {{checkDate}}. Works offline until {{deadline}}.',
+    manage: 'Manage subscription',
+    store: {
+      appStore: 'Change or cancel in the App Store',
+      googlePlay: 'Change or cancel in Google Play',
+    },
+    storeFailed: 'Your app store could not be opened.',
+  },
+} as const;

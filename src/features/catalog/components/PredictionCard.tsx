@@ -7,6 +7,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StatRow } from '@/components/ui/StatRow';
 import { Typography } from '@/components/ui/Typography';
 import { PRICE_TYPES, type CatalogSet } from '@/domain/catalog';
+import { getReliableValuation } from '@/domain/confidence';
 import { getPercentChange } from '@/domain/money';
 import { getPrediction24, getUnitPrice } from '@/domain/prices';
 import { useExchange } from '@/features/sync/hooks/useExchange';
@@ -43,16 +44,23 @@ export function PredictionCard({
       captionTone: getChangeTone(percent),
     };
   });
-  if (stats.length === 0) return null;
+  const hasPrediction = stats.length > 0;
+  if (!hasPrediction && getReliableValuation(set)) return null;
 
   return (
     <View>
       <CardSegment isFirst isLast={comparables.length === 0}>
         <View style={styles.summary}>
           <SectionHeader variant="card" title={t('catalog.prediction.title')} />
-          <StatRow stats={stats} size="large" />
+          {hasPrediction ? (
+            <StatRow stats={stats} size="large" />
+          ) : (
+            <Typography variant="sectionTitle" tone="secondary">
+              {t('terms.tooFewSales')}
+            </Typography>
+          )}
           <Typography variant="footnote" tone="secondary">
-            {t('catalog.prediction.note')}
+            {t(hasPrediction ? 'catalog.prediction.note' : 'catalog.prediction.tooFewSales')}
           </Typography>
         </View>
         {comparables.length > 0 && (

@@ -1,6 +1,18 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-// SLOT
-export function PortfolioOutlook(): ReactElement | null {
-  return null;
+import { AnalystGate } from './AnalystGate';
+import { OutlookCard } from './OutlookCard';
+
+export function PortfolioOutlook(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <AnalystGate
+      title={t('investor.outlook.title')}
+      message={t('investor.outlook.locked')}
+      preview="chart"
+    >
+      <OutlookCard />
+    </AnalystGate>
+  );
 }

@@ -1,8 +1,49 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { Banner } from '@/components/ui/Banner';
 import type { CatalogSet } from '@/domain/catalog';
+import { getReliableValuation } from '@/domain/confidence';
+import { useCommand } from '@/features/forms/useCommand';
+import { saveSettings } from '@/features/settings/services/saveSettings';
 
-// SLOT
-export function SetAnalystPanels(_props: { set: CatalogSet }): ReactElement | null {
-  return null;
+import { AnalystGate } from './AnalystGate';
+import { ForecastCard } from './ForecastCard';
+import { NoForecastCard } from './NoForecastCard';
+import { SourcePricePanel } from './SourcePricePanel';
+import { useAnalystAccess } from '../hooks/useAnalystAccess';
+
+export function SetAnalystPanels({ set }: { set: CatalogSet }): ReactElement {
+  const { t } = useTranslation();
+  const access = useAnalystAccess();
+  const saveCommand = useCommand(saveSettings);
+
+  if (access === 'disabled') {
+    return (
+      <Banner
+        title={t('investor.analystMode.off')}
+        message={t('investor.analystMode.offMessage')}
+        action={{
+          label: t('investor.analystMode.turnOn'),
+          onPress: () => saveCommand.run({ analystMode: true }),
+        }}
+      />
+    );
+  }
+
+  const title = t('investor.forecast.title');
+  const valuation = getReliableValuation(set);
+  // Without a valuation there is no lock, so nobody pays for a forecast that does not exist.
+  return (
+    <>
+      {valuation ? (
+        <AnalystGate title={title} message={t('investor.forecast.locked')} preview="chart">
+          <ForecastCard set={set} valuation={valuation} />
+        </AnalystGate>
+      ) : (
+        <NoForecastCard title={title} reason={t('investor.forecast.tooFewSales')} />
+      )}
+      <SourcePricePanel item={set} />
+    </>
+  );
 }

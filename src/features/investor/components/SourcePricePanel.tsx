@@ -1,8 +1,20 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { CatalogItem } from '@/domain/catalog';
 
-// SLOT
-export function SourcePricePanel(_props: { item: CatalogItem }): ReactElement | null {
-  return null;
+import { AnalystGate } from './AnalystGate';
+import { SourcePriceCard } from './SourcePriceCard';
+
+export function SourcePricePanel({ item }: { item: CatalogItem }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <AnalystGate
+      title={t('investor.sources.title')}
+      message={t('investor.sources.locked')}
+      preview="table"
+    >
+      <SourcePriceCard item={item} />
+    </AnalystGate>
+  );
 }

@@ -1,2 +1,16 @@
-// SLOT
-export function useSubscriptionCheck(): void {}
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { subscribeToClock } from '@/features/calendar/useToday';
+import { useForegroundTask } from '@/features/startup/hooks/useForegroundTask';
+import { useRuntime } from '@/runtime/context';
+
+import { checkSubscription, recordClockTime } from '../services/subscription';
+
+/** Checks on each foreground and when the connection returns, and ages the cache in between. */
+export function useSubscriptionCheck(): void {
+  const runtime = useRuntime();
+  const isServerReachable = useStore(runtime.syncStore, ({ failure }) => failure === null);
+  useForegroundTask(checkSubscription, isServerReachable);
+  useEffect(() => subscribeToClock(() => void recordClockTime(runtime)), [runtime]);
+}

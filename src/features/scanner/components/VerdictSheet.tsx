@@ -9,7 +9,7 @@ import type { CatalogSet } from '@/domain/catalog';
 import { getVerdict } from '@/domain/verdict';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
 import { getItemCaption, joinFacts } from '@/features/catalog/itemLabels';
-import { AnalystLine } from '@/features/investor/components/AnalystLine';
+import { VerdictCases } from '@/features/investor/components/VerdictCases';
 import { getAddWishHref, getItemPath, getProfitCheckHref } from '@/features/navigation/routes';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
 import { useExchange } from '@/features/sync/hooks/useExchange';
@@ -65,7 +65,7 @@ export function VerdictSheet({ set, children }: Props): ReactElement {
       {children}
       <VerdictBanner code={verdict.code} reason={formatVerdictReason(verdict, exchange.currency)} />
       <VerdictFigures set={set} />
-      <AnalystLine set={set} />
+      <VerdictCases set={set} />
       <SyncStatus />
     </SheetPanel>
   );

@@ -1,0 +1,9 @@
+import { expect, type Page } from '@playwright/test';
+
+/** Buys through the stand-in store and turns analyst mode on. The upgrade screen must be open. */
+export async function completeUpgrade(page: Page): Promise<void> {
+  await page.getByRole('button', { name: /^Subscribe/ }).click();
+  const button = page.getByRole('button', { name: 'Turn on analyst mode' });
+  await button.click();
+  await expect(button).toBeHidden();
+}

@@ -1,0 +1,5 @@
+import { NO_SUBSCRIPTION } from '@/domain/subscription';
+
+import { defineStoredValue } from '../storedValue';
+
+export const storedSubscription = defineStoredValue('subscription', NO_SUBSCRIPTION);

@@ -1,0 +1,9 @@
+import type { CatalogSet, Valuation } from './catalog';
+
+/** Below this confidence a set has no verdict, tier, forecast or prediction. */
+export const MIN_CONFIDENCE = 30;
+
+/** The set's valuation, or null if it rests on too few sales. */
+export function getReliableValuation({ valuation }: CatalogSet): Valuation | null {
+  return valuation && valuation.confidence >= MIN_CONFIDENCE ? valuation : null;
+}

@@ -1,0 +1,77 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { TextLink } from '@/components/ui/TextLink';
+import { Typography } from '@/components/ui/Typography';
+import { type CatalogSet, PRICE_TYPES, type PriceType, type Valuation } from '@/domain/catalog';
+import { buildYearForecast, projectPrice } from '@/domain/forecast';
+import { filterPointsByRange, listChartPoints } from '@/domain/priceChart';
+import { getUnitPrice } from '@/domain/prices';
+import { useToday } from '@/features/calendar/useToday';
+import { usePriceHistories } from '@/features/catalog/hooks/usePriceHistories';
+import { useExchange } from '@/features/sync/hooks/useExchange';
+
+import { formatRange } from '../labels';
+import { CoverageNote } from './CoverageNote';
+import { ForecastChart } from './ForecastChart';
+import { ForecastExplanationSheet } from './ForecastExplanationSheet';
+import { ForecastStats } from './ForecastStats';
+import { TierBadge } from './TierBadge';
+
+type Props = { set: CatalogSet; valuation: Valuation };
+
+export function ForecastCard({ set, valuation }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const today = useToday();
+  const exchange = useExchange();
+  const history = usePriceHistories([set.refId]).data?.get(set.refId);
+  const [priceType, setPriceType] = useState<PriceType>(set.prices.new ? 'new' : 'used');
+  const [isExplaining, setIsExplaining] = useState(false);
+  const price = getUnitPrice(set, priceType, exchange);
+  if (!price) return null;
+
+  const forecast = buildYearForecast(today, (month) =>
+    projectPrice(price.cents, valuation.forecast, priceType, month),
+  );
+  const pastPoints = listChartPoints(set, history, priceType, exchange);
+
+  return (
+    <Card>
+      <SectionHeader
+        variant="card"
+        title={t('investor.forecast.title')}
+        trailing={<TierBadge tier={valuation.tier} />}
+      />
+      <ForecastChart
+        forecast={forecast}
+        pastPoints={filterPointsByRange(pastPoints, '1Y', today)}
+        height={160}
+        caption={
+          <Typography variant="caption" tone="secondary">
+            {t('investor.forecast.range', formatRange(forecast.endRange, exchange.currency))}
+          </Typography>
+        }
+      />
+      {set.prices.new && set.prices.used && (
+        <SegmentedControl
+          options={PRICE_TYPES.map((value) => ({ value, label: t(`terms.priceType.${value}`) }))}
+          value={priceType}
+          onChange={setPriceType}
+          accessibilityLabel={t('investor.forecast.condition')}
+        />
+      )}
+      <ForecastStats valuation={valuation} priceType={priceType} price={price} />
+      <CoverageNote set={set} priceType={priceType} />
+      <View style={styles.link}>
+        <TextLink label={t('investor.explanation.title')} onPress={() => setIsExplaining(true)} />
+      </View>
+      <ForecastExplanationSheet visible={isExplaining} onClose={() => setIsExplaining(false)} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ link: { alignSelf: 'flex-start' } });

@@ -1,0 +1,65 @@
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/ui/Card';
+import { Divider } from '@/components/ui/Divider';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { StatRow } from '@/components/ui/StatRow';
+import { Typography } from '@/components/ui/Typography';
+import { getOutlook } from '@/domain/outlook';
+import { useToday } from '@/features/calendar/useToday';
+import { usePortfolio } from '@/features/collection/hooks/usePortfolio';
+import { useExchange } from '@/features/sync/hooks/useExchange';
+import { formatPercentChange } from '@/i18n/format';
+import { getChangeTone } from '@/theme';
+
+import { formatRange } from '../labels';
+import { ForecastChart } from './ForecastChart';
+import { NoForecastCard } from './NoForecastCard';
+import { TierMix } from './TierMix';
+
+/** The host screen shows the portfolio's loading and error states. */
+export function OutlookCard(): ReactElement | null {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { currency } = useExchange();
+  const { data: portfolio } = usePortfolio();
+  const outlook = useMemo(() => portfolio && getOutlook(portfolio, today), [portfolio, today]);
+  const title = t('investor.outlook.title');
+  if (!portfolio) return null;
+  if (!outlook) return <NoForecastCard title={title} reason={t('investor.outlook.tooFewSales')} />;
+
+  const { endRange, changePercent, tierShares, unchangedCount } = outlook;
+  const { low, high } = formatRange(endRange, currency);
+  const notes = [
+    t('investor.outlook.coverage'),
+    unchangedCount > 0 && t('investor.outlook.unchanged', { count: unchangedCount }),
+    t('investor.disclaimer'),
+  ];
+
+  return (
+    <Card>
+      <SectionHeader variant="card" title={title} />
+      <ForecastChart
+        forecast={outlook}
+        height={130}
+        caption={
+          <Typography variant="captionStrong" tone={getChangeTone(changePercent)}>
+            {t('investor.outlook.change', { change: formatPercentChange(changePercent) })}
+          </Typography>
+        }
+      />
+      <StatRow
+        stats={[
+          { label: t('investor.cases.low'), value: low },
+          { label: t('investor.cases.high'), value: high },
+        ]}
+      />
+      <Typography variant="footnote" tone="secondary">
+        {notes.filter(Boolean).join(' ')}
+      </Typography>
+      <Divider />
+      <TierMix shares={tierShares} />
+    </Card>
+  );
+}

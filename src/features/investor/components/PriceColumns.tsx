@@ -1,0 +1,34 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { PRICE_TYPES, type PriceType } from '@/domain/catalog';
+
+const COLUMN_WIDTH = 72;
+/** Two columns at this scale fill the narrowest card. */
+const MAX_COLUMN_SCALE = 1.6;
+
+type Props = { renderCell: (priceType: PriceType) => ReactNode; children: ReactNode };
+
+/** A label, then a new and a used cell. At a large text size the cells wrap under the label. */
+export function PriceColumns({ renderCell, children }: Props): ReactElement {
+  const minWidth = COLUMN_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_COLUMN_SCALE);
+  return (
+    <View style={styles.row}>
+      <View style={[styles.label, { minWidth }]}>{children}</View>
+      <View style={styles.cells}>
+        {PRICE_TYPES.map((priceType) => (
+          <View key={priceType} style={[styles.cell, { minWidth }]}>
+            {renderCell(priceType)}
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
+  label: { flex: 1 },
+  cells: { flexDirection: 'row', gap: 6 },
+  cell: { alignItems: 'flex-end' },
+});

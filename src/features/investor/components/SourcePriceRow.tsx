@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Typography } from '@/components/ui/Typography';
+import type { PriceSnapshot, PriceSource, PriceType } from '@/domain/catalog';
+import { convertUsd } from '@/domain/exchange';
+import { useToday } from '@/features/calendar/useToday';
+import { useExchange } from '@/features/sync/hooks/useExchange';
+import { formatMoney } from '@/i18n/format';
+
+import { formatSnapshotCaption } from '../labels';
+import { PriceColumns } from './PriceColumns';
+
+type Props = { source: PriceSource; snapshot: PriceSnapshot | undefined };
+
+export function SourcePriceRow({ source, snapshot }: Props): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const exchange = useExchange();
+
+  function renderPrice(priceType: PriceType): ReactElement {
+    const cents = convertUsd(snapshot?.[`${priceType}UsdCents`] ?? null, exchange);
+    const amount = cents === null ? null : formatMoney(cents, exchange.currency);
+    return (
+      <Typography
+        variant="captionStrong"
+        tone={amount ? 'primary' : 'secondary'}
+        tabular
+        accessibilityLabel={`${t(`terms.priceType.${priceType}`)} ${amount ?? t('common.unknown')}`}
+      >
+        {amount ?? '–'}
+      </Typography>
+    );
+  }
+
+  return (
+    <View accessible>
+      <PriceColumns renderCell={renderPrice}>
+        <Typography variant="bodyStrong">{t(`investor.sources.name.${source}`)}</Typography>
+      </PriceColumns>
+      <Typography variant="footnote" tone="secondary">
+        {snapshot ? formatSnapshotCaption(snapshot, today) : t('investor.sources.noData')}
+      </Typography>
+    </View>
+  );
+}

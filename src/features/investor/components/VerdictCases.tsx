@@ -1,0 +1,59 @@
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/Banner';
+import { Card } from '@/components/ui/Card';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { StatRow } from '@/components/ui/StatRow';
+import type { CatalogSet } from '@/domain/catalog';
+import { FORECAST_CASES, getPredictionRange } from '@/domain/forecast';
+import { useExchange } from '@/features/sync/hooks/useExchange';
+import { formatMoney } from '@/i18n/format';
+import { createStyles } from '@/theme';
+
+import { CoverageNote } from './CoverageNote';
+import { TierBadge } from './TierBadge';
+import { useAnalystAccess } from '../hooks/useAnalystAccess';
+import { useUnlockAction } from '../hooks/useUnlockAction';
+
+/** The low, expected and high new price in two years. Its lock is one line, to fit the sheet. */
+export function VerdictCases({ set }: { set: CatalogSet }): ReactElement | null {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const exchange = useExchange();
+  const access = useAnalystAccess();
+  const unlockAction = useUnlockAction();
+  const range = getPredictionRange(set, 'new', exchange);
+  if (!range || !set.valuation || access === 'disabled') return null;
+  if (access === 'locked') {
+    return (
+      <Banner
+        icon={Lock}
+        message={t('investor.cases.verdictLocked')}
+        onPress={unlockAction.onPress}
+      />
+    );
+  }
+
+  return (
+    <Card variant="outlined" style={styles.card}>
+      <SectionHeader
+        variant="card"
+        title={t('investor.cases.verdictTitle')}
+        trailing={<TierBadge tier={set.valuation.tier} size="small" />}
+      />
+      <StatRow
+        stats={FORECAST_CASES.map((forecastCase) => ({
+          label: t(`investor.cases.${forecastCase}`),
+          value: formatMoney(range[`${forecastCase}Cents`], exchange.currency),
+        }))}
+      />
+      <CoverageNote set={set} priceType="new" />
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  card: { gap: spacing.sm, paddingVertical: spacing.md },
+}));

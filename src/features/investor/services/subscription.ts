@@ -1,0 +1,90 @@
+import { getErrorStatus } from '@/api/httpClient';
+import { verifyPurchase } from '@/api/subscriptions';
+import { storedSubscription } from '@/db/repositories/subscription';
+import {
+  applyClockTime,
+  canStartUnverifiedAccess,
+  createSubscription,
+  isInvestor,
+  type Subscription,
+  type SubscriptionCheck,
+} from '@/domain/subscription';
+import type { Runtime } from '@/runtime/runtime';
+import type { BillingStatus } from '@/services/billing';
+
+/** Why a purchase or restore failed, where the cached subscription's state does not say. */
+export type BillingFailure =
+  'storeUnreachable' | 'declined' | 'nothingToRestore' | 'verificationFailed';
+
+/** A failed write is only logged: it must not lock a buyer out, and the next check repeats it. */
+async function saveSubscription(runtime: Runtime, subscription: Subscription): Promise<void> {
+  runtime.subscriptionStore.setState(subscription);
+  await runtime.database
+    .write((sql) => storedSubscription.write(sql, subscription))
+    .catch(console.warn);
+}
+
+/**
+ * Has the server verify an active `status`. Resolves to null if the cached subscription stands.
+ * Unverified access needs proof that the device is online, or it would extend the offline limit.
+ */
+async function verifyStatus(
+  { services, subscriptionStore }: Runtime,
+  status: BillingStatus,
+  { isKnownOnline }: { isKnownOnline: boolean },
+): Promise<SubscriptionCheck | null> {
+  if (status.state !== 'active') return { state: status.state, purchase: null, expiresAt: null };
+  const { purchase } = status;
+  try {
+    const verification = await verifyPurchase(services.http, purchase);
+    return { state: verification.status, purchase, expiresAt: verification.expiresAt };
+  } catch (error) {
+    const isOnline = isKnownOnline || getErrorStatus(error) !== null;
+    if (!isOnline || !canStartUnverifiedAccess(subscriptionStore.getState(), purchase)) return null;
+    return { state: 'unverified', purchase, expiresAt: null };
+  }
+}
+
+async function applyStoreResponse(
+  runtime: Runtime,
+  status: BillingStatus,
+): Promise<BillingFailure | null> {
+  const check = await verifyStatus(runtime, status, { isKnownOnline: true });
+  if (!check) return 'verificationFailed';
+  await saveSubscription(runtime, createSubscription(check, Date.now()));
+  return null;
+}
+
+export async function recordClockTime(runtime: Runtime): Promise<void> {
+  const cached = runtime.subscriptionStore.getState();
+  if (isInvestor(cached)) await saveSubscription(runtime, applyClockTime(cached, Date.now()));
+}
+
+/** Refreshes the cached subscription. Offline, it only ages it. */
+export async function checkSubscription(runtime: Runtime): Promise<void> {
+  const { services, subscriptionStore } = runtime;
+  const { checkTime } = subscriptionStore.getState();
+  await recordClockTime(runtime);
+  const status = await services.billing.getStatus().catch(() => null);
+  const check = status && (await verifyStatus(runtime, status, { isKnownOnline: false }));
+  // Closing the store's payment sheet starts a check, which must not overwrite the purchase.
+  const isSuperseded = subscriptionStore.getState().checkTime !== checkTime;
+  if (check && !isSuperseded) {
+    await saveSubscription(runtime, createSubscription(check, Date.now()));
+  }
+}
+
+export async function purchaseSubscription(runtime: Runtime): Promise<BillingFailure | null> {
+  const status = await runtime.services.billing.purchase().catch(() => null);
+  if (!status) return 'storeUnreachable';
+  if (status.state === 'refused') return 'declined';
+  const isCancelled = status.state === 'none';
+  return isCancelled ? null : applyStoreResponse(runtime, status);
+}
+
+export async function restoreSubscription(runtime: Runtime): Promise<BillingFailure | null> {
+  const status = await runtime.services.billing.restore().catch(() => null);
+  if (!status) return 'storeUnreachable';
+  const failure = await applyStoreResponse(runtime, status);
+  return status.state === 'none' || status.state === 'expired' ? 'nothingToRestore' : failure;
+}
