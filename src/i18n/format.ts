@@ -39,8 +39,10 @@ export function formatMoney(
   { isSigned = false, isRounded = false }: MoneyFormatOptions = {},
 ): string {
   const digitCount = isRounded ? 0 : 2;
+  const units = Math.abs(cents) / 100;
   const amountText = i18n.t('terms.money', {
-    amount: Math.abs(cents) / 100,
+    // Hermes on iOS would round a half to the even unit.
+    amount: isRounded ? Math.round(units) : units,
     formatParams: {
       amount: { currency, minimumFractionDigits: digitCount, maximumFractionDigits: digitCount },
     },
