@@ -7,6 +7,11 @@ import { createStyles } from '@/theme';
 import { TAB_LIST_ROLE } from './tabListRole';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
+import { useLayoutWidth } from './useLayoutWidth';
+
+/** The mean width of a capital at the default text size. */
+const CHARACTER_WIDTH = 9;
+const LABEL_MARGINS = 14;
 
 type Props<Value> = {
   options: readonly { value: Value; label: string }[];
@@ -25,16 +30,23 @@ export function SegmentedControl<Value extends string>({
   variant = 'filled',
 }: Props<Value>): ReactElement {
   const styles = useStyles();
-  // At a large text size, four or more labels would have to shrink too far to share a line.
-  const canWrap = useWindowDimensions().fontScale > 1 && options.length > 3;
+  const [width, handleLayout] = useLayoutWidth();
+  const { fontScale } = useWindowDimensions();
+  const characterCount = options.reduce((sum, { label }) => sum + label.length, 0);
+  const neededWidth = characterCount * CHARACTER_WIDTH * fontScale + options.length * LABEL_MARGINS;
+  // Large text splits four or more labels that cannot share a line into two even rows.
+  const isSplit = fontScale > 1 && options.length > 3 && width > 0 && neededWidth > width;
+  const splitStyle = { flexBasis: Math.floor(width / Math.ceil(options.length / 2)) };
+
   return (
     <View
       accessibilityRole={TAB_LIST_ROLE}
       accessibilityLabel={accessibilityLabel}
+      onLayout={handleLayout}
       style={[
         styles.track,
         variant === 'filled' && styles.filledTrack,
-        canWrap && styles.wrappingTrack,
+        isSplit && styles.wrappingTrack,
       ]}
     >
       {options.map((option) => {
@@ -52,6 +64,7 @@ export function SegmentedControl<Value extends string>({
               styles.segment,
               options.length === 2 && styles.half,
               variant === 'plain' && styles.plainSegment,
+              isSplit && splitStyle,
             ]}
           >
             <View style={[styles.thumb, isSelected && styles.selectedThumb]}>

@@ -11,6 +11,8 @@ import { useLayoutWidth } from './useLayoutWidth';
 const COLUMN_GAP = 15;
 const MIN_COLUMN_WIDTH = 66;
 const MIN_FONT_SIZE = 12;
+/** The mean width of a label's characters at the default text size. */
+const LABEL_CHARACTER_WIDTH = 6.5;
 
 export type Stat = {
   label: string;
@@ -41,9 +43,13 @@ export function StatRow({ stats, size = 'regular' }: Props): ReactElement {
     .map((word) => word.length);
   const columnWidth = (width - COLUMN_GAP * (stats.length - 1)) / stats.length;
   const fittedSize = fitFontSize(Math.max(1, ...wordLengths), preferredSize, columnWidth);
+  // With large text, a label that wraps would push its figure out of line with the others.
+  const labelWidths = stats.map(({ label }) => label.length * LABEL_CHARACTER_WIDTH);
+  const minColumnWidth =
+    fontScale > 1 ? Math.max(MIN_COLUMN_WIDTH, ...labelWidths) : MIN_COLUMN_WIDTH;
   const isStacked =
     width > 0 &&
-    (fittedSize < MIN_FONT_SIZE * fontScale || columnWidth < MIN_COLUMN_WIDTH * fontScale);
+    (fittedSize < MIN_FONT_SIZE * fontScale || columnWidth < minColumnWidth * fontScale);
   const fontSize = isStacked ? preferredSize : fittedSize;
 
   return (

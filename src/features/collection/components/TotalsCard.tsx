@@ -8,6 +8,7 @@ import { Divider } from '@/components/ui/Divider';
 import { StatRow } from '@/components/ui/StatRow';
 import { TextLink } from '@/components/ui/TextLink';
 import { Typography } from '@/components/ui/Typography';
+import { useIsCompact } from '@/components/ui/useIsCompact';
 import type { SaleStatus } from '@/domain/holdingList';
 import type { Cents } from '@/domain/money';
 import type { HoldingTotals } from '@/domain/portfolio';
@@ -34,6 +35,7 @@ export function TotalsCard({
 }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const { currency } = useExchange();
   const { copyCount, estimatedCount, unpricedCount, unknownCostCount } = totals;
   const isValueKnown = copyCount === 0 || unpricedCount < copyCount;
@@ -60,7 +62,7 @@ export function TotalsCard({
       {footnote !== '' && (
         <>
           <Divider />
-          <View style={styles.footer}>
+          <View style={isCompact ? styles.stackedFooter : styles.footer}>
             <Typography variant="footnote" tone="secondary" style={styles.footnote}>
               {footnote}
             </Typography>
@@ -79,5 +81,6 @@ export function TotalsCard({
 
 const useStyles = createStyles(({ spacing }) => ({
   footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  footnote: { flex: 1 },
+  stackedFooter: { alignItems: 'flex-start', gap: spacing.sm },
+  footnote: { flexGrow: 1, flexShrink: 1 },
 }));
