@@ -1,15 +1,16 @@
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, { FadeInUp, ZoomIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { announceMessage } from '@/components/ui/announcements';
 import { Icon } from '@/components/ui/Icon';
 import { Typography } from '@/components/ui/Typography';
 import type { BadgeCode } from '@/domain/badges';
 import { joinFacts } from '@/features/catalog/itemLabels';
+import { playHaptic } from '@/services/haptics';
 import { createStyles } from '@/theme';
 
 import { BadgeMedal } from './BadgeMedal';
@@ -29,8 +30,8 @@ export function BadgeCelebration({ codes, onEnd }: Props): ReactElement {
   const names = joinFacts(codes.map((code) => t(`achievements.badge.${code}.name`)));
 
   useEffect(() => {
-    void notificationAsync(NotificationFeedbackType.Success);
-    AccessibilityInfo.announceForAccessibility(`${title}: ${names}`);
+    playHaptic('success');
+    announceMessage(`${title}: ${names}`);
     const timeout = setTimeout(onEnd, DURATION_MS);
     return () => clearTimeout(timeout);
   }, [title, names, onEnd]);

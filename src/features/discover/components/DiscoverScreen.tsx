@@ -1,4 +1,4 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Calculator from 'lucide-react-native/icons/calculator';
 import Trophy from 'lucide-react-native/icons/trophy';
@@ -10,6 +10,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { useScrollContentStyle } from '@/components/ui/useScrollContentStyle';
+import { useTabScrollRef } from '@/components/ui/useTabScrollRef';
 import { getItemKey } from '@/domain/catalog';
 import type { DiscoverListName, HighlightedSet } from '@/domain/highlights';
 import { SimulatedPricesNote } from '@/features/catalog/components/SimulatedPricesNote';
@@ -30,6 +31,7 @@ export function DiscoverScreen(): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const contentStyle = useScrollContentStyle();
+  const listRef = useTabScrollRef<FlashListRef<HighlightedSet>>();
   const { width, fontScale } = useWindowDimensions();
   const { isRefreshing, onRefresh } = useManualRefresh();
   const [listName, setListName] = useState<DiscoverListName>('new');
@@ -73,6 +75,7 @@ export function DiscoverScreen(): ReactElement {
       header={<TabHeader title={t('navigation.discover')} actions={actions} />}
     >
       <FlashList
+        ref={listRef}
         data={highlights}
         numColumns={columnCount}
         keyExtractor={({ set }) => set.refId}

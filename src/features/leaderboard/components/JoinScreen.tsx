@@ -1,4 +1,3 @@
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +9,7 @@ import { TintedIcon } from '@/components/ui/TintedIcon';
 import { Typography } from '@/components/ui/Typography';
 import { ValueCard } from '@/components/ui/ValueCard';
 import { useCommand } from '@/features/forms/useCommand';
+import { playHaptic } from '@/services/haptics';
 
 import { SentFields } from './SentFields';
 import { joinLeaderboard } from '../services/membership';
@@ -17,7 +17,7 @@ import { joinLeaderboard } from '../services/membership';
 export function JoinScreen(): ReactElement {
   const { t } = useTranslation();
   const join = useCommand(joinLeaderboard, {
-    onSuccess: () => void notificationAsync(NotificationFeedbackType.Success),
+    onSuccess: () => playHaptic('success'),
   });
 
   return (

@@ -1,9 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 
 import { getSegmentPosition } from '@/components/ui/CardSegment';
 import { ListHeader } from '@/components/ui/ListHeader';
 import { useScrollContentStyle } from '@/components/ui/useScrollContentStyle';
+import { useTabScrollRef } from '@/components/ui/useTabScrollRef';
+import type { OwnedMinifig } from '@/domain/ownedMinifigs';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
 import { useManualRefresh } from '@/features/sync/hooks/useManualRefresh';
 
@@ -15,11 +17,13 @@ import { useMinifigList } from '../hooks/useMinifigList';
 
 export function MinifigList(): ReactElement {
   const contentStyle = useScrollContentStyle();
+  const listRef = useTabScrollRef<FlashListRef<OwnedMinifig>>();
   const { isRefreshing, onRefresh } = useManualRefresh();
   const list = useMinifigList();
   const { rows, minifigsQuery } = list;
   return (
     <FlashList
+      ref={listRef}
       data={rows}
       keyExtractor={({ figId }) => figId}
       renderItem={({ item, index }) => (

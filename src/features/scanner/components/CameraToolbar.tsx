@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { navigateBack } from '@/components/ui/StackHeader';
+import { TAB_LIST_ROLE } from '@/components/ui/tabListRole';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { useIsCompact } from '@/components/ui/useIsCompact';
@@ -26,7 +27,7 @@ export function CameraToolbar({ isTorchOn, onToggleTorch }: Props): ReactElement
     <View style={[styles.toolbar, isCompact && styles.compact]}>
       <CameraButton icon={X} label={t('common.close')} isLabelHidden onPress={navigateBack} />
       <View
-        accessibilityRole="tablist"
+        accessibilityRole={TAB_LIST_ROLE}
         accessibilityLabel={t('scanner.modeLabel')}
         style={styles.modes}
       >

@@ -1,7 +1,6 @@
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { AccessibilityInfo } from 'react-native';
-
+import { announceMessage } from '@/components/ui/announcements';
 import type { CatalogSet } from '@/domain/catalog';
+import { playHaptic } from '@/services/haptics';
 
 import { addToShelf, showResult } from '../scannerStore';
 import type { ScanResult } from '../scanResult';
@@ -9,9 +8,7 @@ import type { ScanResult } from '../scanResult';
 /** Opens the sheet for `result`, with one haptic. */
 export function announceResult(result: ScanResult): void {
   const isMatch = result.type !== 'notFound' && result.type !== 'failure';
-  void notificationAsync(
-    isMatch ? NotificationFeedbackType.Success : NotificationFeedbackType.Warning,
-  );
+  playHaptic(isMatch ? 'success' : 'warning');
   showResult(result);
 }
 
@@ -19,8 +16,8 @@ export function announceResult(result: ScanResult): void {
 export function collectSets(sets: CatalogSet[]): number {
   const addedCount = addToShelf(sets.map((set) => set.refId));
   if (addedCount > 0) {
-    void notificationAsync(NotificationFeedbackType.Success);
-    AccessibilityInfo.announceForAccessibility(sets.map((set) => set.name).join(', '));
+    playHaptic('success');
+    announceMessage(sets.map((set) => set.name).join(', '));
   }
   return addedCount;
 }

@@ -1,9 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { type ReactElement, useMemo, useState } from 'react';
 
 import { getSegmentPosition } from '@/components/ui/CardSegment';
 import { useScrollContentStyle } from '@/components/ui/useScrollContentStyle';
+import { useTabScrollRef } from '@/components/ui/useTabScrollRef';
 import type { Wish, WishlistContents } from '@/domain/wishlist';
 import { sortWishes } from '@/domain/wishValues';
 import { getItemName } from '@/features/catalog/itemLabels';
@@ -29,6 +30,7 @@ type Props = {
 /** The items of one list, and the sheets that act on an item. */
 export function WishRows({ wishes, wishlists, header, placeholder }: Props): ReactElement {
   const contentStyle = useScrollContentStyle();
+  const listRef = useTabScrollRef<FlashListRef<Wish>>();
   const exchange = useExchange();
   const { isRefreshing, onRefresh } = useManualRefresh();
   const removeWishes = useWishRemoval();
@@ -62,6 +64,7 @@ export function WishRows({ wishes, wishlists, header, placeholder }: Props): Rea
   return (
     <>
       <FlashList
+        ref={listRef}
         data={rows}
         keyExtractor={({ wishItem }) => wishItem.id}
         renderItem={({ item: wish, index }) => (
