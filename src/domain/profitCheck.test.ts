@@ -38,6 +38,24 @@ test('a used copy is resold at the used price and prediction, in the user’s cu
   });
 });
 
+test.each([
+  // $255.85 × rate, less 12.9% of that, less a cost of 180.00.
+  ['EUR', 921_300, 2530],
+  ['CAD', 1_372_500, 12_585],
+  ['ILS', 3_654_100, 63_430],
+] as const)(
+  'in %s the price and the fee are each rounded once',
+  (currency, microsPerUsd, expected) => {
+    const fxTable = { [currency]: { dates: ['2027-01-08'], microsPerUsd: [microsPerUsd] } };
+    const set = buildCatalogSet({ newPrice: 255.85 });
+    const deal = { costCents: 18_000, feePercent: 12.9 };
+
+    const outlook = getDealOutlook(set, 'new', { currency, fxTable }, deal);
+
+    expect(outlook.currentResale?.marginCents).toBe(expected);
+  },
+);
+
 test('a set without prices has unknown margins, not a loss', () => {
   const set = buildCatalogSet({ newPrice: null, prediction24: null });
 
