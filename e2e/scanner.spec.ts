@@ -38,16 +38,16 @@ test('a shelf scan lists three sets and adds the two that are ticked', async ({
   page,
   setCameraCodes,
 }) => {
-  await page.getByRole('button', { name: 'Scan', exact: true }).click();
-  await page.getByRole('button', { name: 'Scan a whole shelf' }).click();
-  await page.getByRole('button', { name: 'Close' }).click();
   await setCameraCodes([
     { symbology: 'ean13', text: '5702015869935' },
     { symbology: 'upca', text: '673419264358' },
     { symbology: 'ean13', text: '5702016914177' },
   ]);
 
-  await page.getByRole('button', { name: 'Scan', exact: true }).click();
+  // Set box mode reads no barcodes, so no sheet opens before the shelf scan starts.
+  await page.goto('/scan?mode=box');
+  await page.getByRole('button', { name: 'Scan a whole shelf' }).click();
+  await page.getByRole('tab', { name: 'Barcode' }).click();
   await expect(page.getByText('3 sets found')).toBeVisible({ timeout: 120_000 });
   await page.getByRole('button', { name: 'Review' }).click();
   await expect(page.getByRole('checkbox')).toHaveCount(3);
