@@ -30,4 +30,7 @@ export const browserFiles: Files = {
   async shareViewImage(view, fileName) {
     downloadFile(await captureRef(view, { format: 'png', result: 'data-uri' }), fileName);
   },
+
+  // The browser's camera returns a data URI, which has no file.
+  deleteFile() {},
 };

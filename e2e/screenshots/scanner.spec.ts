@@ -24,7 +24,7 @@ test('barcode', async ({ page, setCameraCodes }) => {
   await pressButton(page, 'Close');
   await setCameraCodes([{ symbology: 'ean13', text: '5702015869935' }]);
   await pressButton(page, 'Scan');
-  await captureWithText(page, 'verdict-buy', 'Confidence');
+  await captureWithText(page, 'verdict', 'Confidence');
 });
 
 test('set box', async ({ page }) => {
@@ -32,7 +32,7 @@ test('set box', async ({ page }) => {
   await pressButton(page, 'Scan');
   await page.getByRole('tab', { name: 'Set box' }).click();
   await pressButton(page, 'Turn the torch on');
-  await captureWithText(page, 'box', 'Photograph the front');
+  await captureWithText(page, 'box', 'Photograph the box');
   await setStandInState(page, { recognizedLines: ['STAR WARS', 'Millennium Falcon'] });
   await pressButton(page, 'Take a photo');
   await captureWithText(page, 'choice', 'Which set is it?');
@@ -42,7 +42,7 @@ test('set box', async ({ page }) => {
   await captureWithText(page, 'not-found', 'Not found — search manually');
   await pressButton(page, 'Close');
   await pressButton(page, 'Scan a whole shelf');
-  await captureWithText(page, 'box-shelf', 'Each set you scan');
+  await captureWithText(page, 'box-shelf', 'Scanned sets appear here');
 });
 
 test('blind bag', async ({ page, setCameraCodes }) => {
@@ -91,7 +91,7 @@ test('manual search', async ({ page }) => {
   await field.fill('5702015592635');
   await captureWithText(page, 'search-code', 'Look up this barcode');
   await field.press('Enter');
-  await captureWithText(page, 'verdict-watch', 'Confidence');
+  await captureWithText(page, 'verdict-owned', 'Confidence');
 });
 
 test('slow and offline', async ({ page }) => {
@@ -101,7 +101,7 @@ test('slow and offline', async ({ page }) => {
   const field = page.getByRole('textbox');
   await field.fill('5702016914177');
   await field.press('Enter');
-  await captureWithText(page, 'verdict-pass-offline', 'Confidence');
+  await captureWithText(page, 'verdict-offline', 'Confidence');
   await pressButton(page, 'Dismiss the result');
   await field.fill('4006381333931');
   await field.press('Enter');

@@ -46,3 +46,12 @@ test('a shared image holds the decoded capture', async () => {
 
   expect([...(await getSharedFile().bytes())]).toEqual([0x89, 0x50, 0x4e, 0x47]);
 });
+
+test('a deleted file no longer exists', () => {
+  const photo = new File(Paths.cache, 'photo.jpg');
+  photo.write('abc');
+
+  deviceFiles.deleteFile(photo.uri);
+
+  expect(photo.exists).toBe(false);
+});

@@ -39,4 +39,9 @@ export const deviceFiles: Files = {
     file.write(base64, { encoding: 'base64' });
     await shareAsync(file.uri, { mimeType: 'image/png' });
   },
+
+  deleteFile(uri) {
+    const file = new File(uri);
+    if (file.exists) file.delete();
+  },
 };

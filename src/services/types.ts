@@ -45,6 +45,8 @@ export interface Files {
   shareTextFile(file: TextFile): Promise<void>;
   /** Renders `view` as a PNG image and opens the share sheet with it. */
   shareViewImage(view: View, fileName: string): Promise<void>;
+  /** Does nothing if there is no file at `uri`. */
+  deleteFile(uri: string): void;
 }
 
 export interface TextRecognizer {

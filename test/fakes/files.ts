@@ -3,6 +3,7 @@ import type { Files, PickedFile, TextFile } from '@/services/types';
 export class FakeFiles implements Files {
   sharedFiles: TextFile[] = [];
   sharedImageNames: string[] = [];
+  deletedUris: string[] = [];
   private pickedFile: PickedFile | null = null;
 
   /** Sets the file that the picker returns. */
@@ -21,5 +22,9 @@ export class FakeFiles implements Files {
 
   async shareViewImage(_view: unknown, fileName: string) {
     this.sharedImageNames.push(fileName);
+  }
+
+  deleteFile(uri: string) {
+    this.deletedUris.push(uri);
   }
 }

@@ -15,10 +15,12 @@ export interface ScannerState {
   shelfSetNumbers: string[];
   /** What the sheet shows. */
   result: ScanResult | null;
-  /** True while a code or a photo is matched on the device. */
-  isMatching: boolean;
-  /** True once Blind bag mode has read an ordinary barcode instead of the Data Matrix. */
-  isBagHintVisible: boolean;
+  /** True while a code is matched on the device. */
+  isMatchingCode: boolean;
+  /** Identifies the photo that is being taken or read. */
+  pendingPhotoId: string | null;
+  /** Blind bag mode shows its hint from the first ordinary barcode until the next result. */
+  bagHint: 'unseen' | 'visible' | 'dismissed';
   lastCode: string | null;
   /** When the camera last reported each handled code, in epoch milliseconds. */
   seenTimesByCode: Map<string, number>;
@@ -30,8 +32,9 @@ export const useScannerStore = create<ScannerState>(() => ({
   isShelfEnabled: false,
   shelfSetNumbers: [],
   result: null,
-  isMatching: false,
-  isBagHintVisible: false,
+  isMatchingCode: false,
+  pendingPhotoId: null,
+  bagHint: 'unseen',
   lastCode: null,
   seenTimesByCode: new Map(),
 }));
@@ -42,9 +45,15 @@ export function isShelfActive({ isShelfEnabled, mode }: ScannerState): boolean {
   return isShelfEnabled && mode !== 'bag';
 }
 
+/** Frees the shutter, and discards the result of the pending photo. */
+export function cancelPhotoScan(): void {
+  setState({ pendingPhotoId: null });
+}
+
 /** Closes the sheet and lets every code be read again. The mode and the shelf stay. */
 export function resetScan(): void {
-  setState({ result: null, isBagHintVisible: false, lastCode: null, seenTimesByCode: new Map() });
+  cancelPhotoScan();
+  setState({ result: null, bagHint: 'unseen', lastCode: null, seenTimesByCode: new Map() });
 }
 
 export function selectMode(mode: ScanMode): void {
@@ -61,8 +70,9 @@ export function toggleShelf(): void {
 export function addToShelf(setNumbers: string[]): number {
   const { shelfSetNumbers } = getState();
   const newSetNumbers = setNumbers.filter((setNumber) => !shelfSetNumbers.includes(setNumber));
-  if (newSetNumbers.length > 0)
+  if (newSetNumbers.length > 0) {
     setState({ shelfSetNumbers: [...newSetNumbers, ...shelfSetNumbers] });
+  }
   return newSetNumbers.length;
 }
 
@@ -75,7 +85,7 @@ export function removeFromShelf(setNumbers: string[]): void {
 /** During a shelf scan, a set that the user chose or searched for joins the shelf too. */
 export function showResult(result: ScanResult): void {
   if (result.type === 'set' && isShelfActive(getState())) addToShelf([result.set.refId]);
-  setState({ result, isBagHintVisible: false });
+  setState(({ bagHint }) => ({ result, bagHint: bagHint === 'visible' ? 'dismissed' : bagHint }));
 }
 
 export function dismissResult(): void {

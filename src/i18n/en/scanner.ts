@@ -18,8 +18,8 @@ export const scanner = {
   searchManually: 'Search manually',
   instruction: {
     barcode: 'Point at the barcode on the box',
-    box: 'Photograph the front, with the set number in view',
-    bag: 'Point at the small square code under the box',
+    box: 'Photograph the box and its set number',
+    bag: 'Point at the square code under the box',
     barcodeShelf: 'Move from one barcode to the next',
     boxShelf: 'Photograph several boxes, with their set numbers in view',
     bagHint: 'That barcode is the same for the whole series. Scan the square code beside it.',
@@ -88,7 +88,7 @@ export const scanner = {
   choice: {
     title: 'Which set is it?',
     sharedBarcode: 'These sets share one barcode. Check the number on the box.',
-    uncertainBox: 'The photo was not clear enough to be sure. Check the number on the box.',
+    uncertainBox: 'The photo alone is not enough to be sure. Check the number on the box.',
   },
   pending: {
     title: 'Checking online',
@@ -100,13 +100,14 @@ export const scanner = {
     invalidBarcode: '{{digits}} is not a valid barcode. Check each digit, the first and last too.',
     unknownBag: 'The bag code {{digits}} is not known yet. Only Series 25 and later can be read.',
     unsupportedCode: 'That is not a set’s barcode or a blind bag’s code.',
-    unknownBox: 'No set matches that photo. Move closer, so that the set number is sharp.',
+    unknownBox: 'No set matches that photo. Try again with the set number in view and in focus.',
     serverUnreachable:
       '{{digits}} is not in the catalog on your phone, and it could not be checked online.',
   },
   failure: {
     title: 'That did not scan',
-    photo: 'The photo could not be read. Hold still and take another.',
+    photo:
+      'The photo could not be read. Try again: the first time, your phone may need to be online.',
     storage: 'Studbook could not read the catalog from your phone’s storage.',
   },
   shelf: {
@@ -116,7 +117,7 @@ export const scanner = {
     found_one: '{{count, number}} set found',
     found_other: '{{count, number}} sets found',
     emptyTitle: 'No sets on the list',
-    emptySummary: 'Each set you scan appears here.',
+    emptySummary: 'Scanned sets appear here.',
     emptyMessage: 'Scan along a shelf, and every set appears here with its verdict.',
     keepScanning: 'Keep scanning',
     openCollection: 'See my collection',

@@ -42,8 +42,9 @@ export function ProfitCheckScreen(): ReactElement {
 
   if (setNumber === '') return <SetPicker onSelect={selectSet} />;
   if (set === null) return <SetPicker unknownSetNumber={setNumber} onSelect={selectSet} />;
-  if (isChangingSet)
+  if (isChangingSet) {
     return <SetPicker onSelect={selectSet} onBack={() => setIsChangingSet(false)} />;
+  }
   if (set) return <DealForm set={set} form={form} onChangeSet={() => setIsChangingSet(true)} />;
   return (
     <Screen header={<StackHeader title={t('profitCheck.title')} />}>

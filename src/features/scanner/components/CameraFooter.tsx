@@ -22,7 +22,7 @@ export function CameraFooter({ isCameraReady, onTakePhoto }: Props): ReactElemen
   const { colors } = useTheme();
   const hasCatalog = useCatalogDate() !== null;
   const hasShutter = useScannerStore((state) => state.mode === 'box');
-  const isMatching = useScannerStore((state) => state.isMatching);
+  const isReadingPhoto = useScannerStore((state) => state.pendingPhotoId !== null);
   const isShelf = useScannerStore(isShelfActive);
 
   return (
@@ -39,13 +39,13 @@ export function CameraFooter({ isCameraReady, onTakePhoto }: Props): ReactElemen
           <>
             <Touchable
               accessibilityLabel={t('scanner.takePhoto')}
-              aria-busy={isMatching}
+              aria-busy={isReadingPhoto}
               disabled={!isCameraReady}
               onPress={onTakePhoto}
               style={styles.shutterRing}
             >
               <View style={styles.shutter}>
-                {isMatching && <ActivityIndicator color={colors.onBrand} />}
+                {isReadingPhoto && <ActivityIndicator color={colors.onBrand} />}
               </View>
             </Touchable>
             <View style={styles.spacer} />

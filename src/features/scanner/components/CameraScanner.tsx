@@ -1,7 +1,7 @@
 import { type BarcodeType, CameraView } from 'expo-camera';
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -9,7 +9,12 @@ import { useRuntime } from '@/runtime/context';
 import { ThemeProvider } from '@/theme';
 import { CAMERA_COLORS } from '@/theme/cameraColors';
 
-import { restartRepeatTimeout, type ScanMode, useScannerStore } from '../scannerStore';
+import {
+  cancelPhotoScan,
+  restartRepeatTimeout,
+  type ScannerState,
+  useScannerStore,
+} from '../scannerStore';
 import { CameraFooter } from './CameraFooter';
 import { CameraToolbar } from './CameraToolbar';
 import { Viewfinder } from './Viewfinder';
@@ -17,11 +22,17 @@ import { scanCode } from '../services/scanCode';
 import { scanPhoto } from '../services/scanPhoto';
 
 const PHOTO_OPTIONS = { quality: 0.8, shutterSound: false };
+/** Lets a small Data Matrix be read from 20 cm, the closest that some phones can focus. */
+const BAG_ZOOM = 0.1;
 
-function getBarcodeTypes(mode: ScanMode, isBagHintVisible: boolean): BarcodeType[] {
-  if (mode !== 'bag') return ['ean13', 'upc_a'];
+const BARCODE_TYPES: BarcodeType[] = ['ean13', 'upc_a'];
+const BAG_TYPES: BarcodeType[] = ['datamatrix'];
+const ALL_TYPES = [...BAG_TYPES, ...BARCODE_TYPES];
+
+function getBarcodeTypes({ mode, bagHint }: ScannerState): BarcodeType[] {
+  if (mode !== 'bag') return BARCODE_TYPES;
   // Android reports one code per frame, so the barcode would keep hiding the Data Matrix beside it.
-  return isBagHintVisible ? ['datamatrix'] : ['datamatrix', 'ean13', 'upc_a'];
+  return bagHint === 'unseen' ? ALL_TYPES : BAG_TYPES;
 }
 
 /** The camera and its controls. The camera runs only while this screen is in front. */
@@ -29,13 +40,24 @@ export function CameraScanner({ onCameraError }: { onCameraError: () => void }):
   const runtime = useRuntime();
   const isFocused = useIsFocused();
   const mode = useScannerStore((state) => state.mode);
-  const isBagHintVisible = useScannerStore((state) => state.isBagHintVisible);
+  const barcodeTypes = useScannerStore(getBarcodeTypes);
   const camera = useRef<CameraView>(null);
   const [isCameraReady, setIsCameraReady] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
 
-  // A change of mode or focus replaces the camera view, which then reports that it is ready.
-  useEffect(() => () => setIsCameraReady(false), [mode, isFocused]);
+  // Android reads `barcodeTypes` only when the camera starts, so new types need a new view. It
+  // mounts one commit after the old view unmounts, because unmounting unbinds every camera.
+  const deferredBarcodeTypes = useDeferredValue(barcodeTypes);
+  const isCameraMounted = isFocused && deferredBarcodeTypes === barcodeTypes;
+
+  useEffect(() => {
+    if (!isCameraMounted) return;
+    return () => {
+      setIsCameraReady(false);
+      // On Android, a capture may never settle once its view has unmounted.
+      cancelPhotoScan();
+    };
+  }, [isCameraMounted]);
 
   function handleCameraReady(): void {
     restartRepeatTimeout();
@@ -49,23 +71,19 @@ export function CameraScanner({ onCameraError }: { onCameraError: () => void }):
 
   return (
     <View style={styles.screen}>
-      {isFocused && (
-        <>
-          <StatusBar style="light" />
-          <CameraView
-            key={mode}
-            ref={camera}
-            testID="camera"
-            enableTorch={isTorchOn && isCameraReady}
-            barcodeScannerSettings={{ barcodeTypes: getBarcodeTypes(mode, isBagHintVisible) }}
-            onBarcodeScanned={
-              mode === 'box' ? undefined : ({ data }) => void scanCode(runtime, data)
-            }
-            onCameraReady={handleCameraReady}
-            onMountError={onCameraError}
-            style={StyleSheet.absoluteFill}
-          />
-        </>
+      {isFocused && <StatusBar style="light" />}
+      {isCameraMounted && (
+        <CameraView
+          ref={camera}
+          testID="camera"
+          zoom={mode === 'bag' ? BAG_ZOOM : 0}
+          enableTorch={isTorchOn && isCameraReady}
+          barcodeScannerSettings={{ barcodeTypes }}
+          onBarcodeScanned={mode === 'box' ? undefined : ({ data }) => void scanCode(runtime, data)}
+          onCameraReady={handleCameraReady}
+          onMountError={onCameraError}
+          style={StyleSheet.absoluteFill}
+        />
       )}
       <ThemeProvider appearance="dark">
         <SafeAreaView style={styles.overlay}>

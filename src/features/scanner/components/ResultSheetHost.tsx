@@ -1,9 +1,10 @@
 import { useIsFocused } from 'expo-router';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Pressable, View } from 'react-native';
+import { Keyboard, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAndroidBack } from '@/components/ui/useAndroidBack';
 import { createStyles } from '@/theme';
 
 import { dismissResult, useScannerStore } from '../scannerStore';
@@ -27,16 +28,13 @@ export function ResultSheetHost({ isOverCamera = false, children }: Props): Reac
   const result = useScannerStore((state) => (isFocused ? state.result : null));
   const isOpen = result !== null;
 
+  useAndroidBack(isOpen ? dismissResult : undefined);
+
+  // The result is shared, so it would otherwise open on the screen underneath.
   useEffect(() => dismissResult, []);
 
   useEffect(() => {
-    if (!isOpen) return;
-    Keyboard.dismiss();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      dismissResult();
-      return true;
-    });
-    return () => subscription.remove();
+    if (isOpen) Keyboard.dismiss();
   }, [isOpen]);
 
   return (

@@ -11,9 +11,11 @@ import { useIsCompact } from '@/components/ui/useIsCompact';
 import type { CatalogSet } from '@/domain/catalog';
 import { getUnitPrice } from '@/domain/prices';
 import { getVerdict } from '@/domain/verdict';
+import { useToday } from '@/features/calendar/useToday';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
 import { VerdictBadge } from '@/features/catalog/components/VerdictBadge';
 import { getItemCaption, joinFacts } from '@/features/catalog/itemLabels';
+import { getPriceNote } from '@/features/discover/tileLabels';
 import { AnalystLine } from '@/features/investor/components/AnalystLine';
 import { useExchange } from '@/features/sync/hooks/useExchange';
 import { formatMoney } from '@/i18n/format';
@@ -37,12 +39,12 @@ export function VerdictRow({
 }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  const today = useToday();
   const exchange = useExchange();
   const isCompact = useIsCompact();
   const price = getUnitPrice(set, 'new', exchange);
   const notes = joinFacts([
-    !price && t('terms.noPrice'),
-    price?.isEstimated && t('terms.estimated'),
+    getPriceNote(set, price, today),
     ownedCount > 0 && t('scanner.verdict.owned', { count: ownedCount }),
   ]);
 

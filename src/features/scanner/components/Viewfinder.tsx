@@ -11,9 +11,9 @@ import { isShelfActive, type ScannerState, toggleShelf, useScannerStore } from '
 import { CameraButton } from './CameraButton';
 
 function getInstructionKey(state: ScannerState) {
-  const { mode, isMatching, isBagHintVisible } = state;
-  if (mode === 'bag') return isBagHintVisible ? 'bagHint' : 'bag';
-  if (mode === 'box' && isMatching) return 'reading';
+  const { mode, pendingPhotoId, bagHint } = state;
+  if (mode === 'bag') return bagHint === 'visible' ? 'bagHint' : 'bag';
+  if (mode === 'box' && pendingPhotoId !== null) return 'reading';
   return isShelfActive(state) ? (`${mode}Shelf` as const) : mode;
 }
 
@@ -57,8 +57,9 @@ export function Viewfinder(): ReactElement {
 
 const useStyles = createStyles(({ colors, spacing, radii }) => ({
   area: { flex: 1, alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  // Above the frame's mask, which would dim the instruction.
+  spaceAbove: { zIndex: 1, flexGrow: 1, justifyContent: 'flex-end', paddingTop: spacing.sm },
   // The frame sits high enough to stay in view above the sheet.
-  spaceAbove: { flexGrow: 1, justifyContent: 'flex-end', paddingTop: spacing.xs },
   spaceBelow: { flexGrow: 7 },
   frame: {
     flexShrink: 1,
@@ -76,6 +77,7 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: 6,
     borderRadius: radii.input,
+    backgroundColor: CAMERA_COLORS.mask,
   },
   hint: { paddingVertical: spacing.md, backgroundColor: colors.brand },
   hidden: { opacity: 0 },

@@ -115,6 +115,17 @@ describe('the camera', () => {
     expect(screen.getByRole('tab', { name: 'Blind bag' })).toBeSelected();
   });
 
+  test('reads only square codes once Blind bag mode has seen a barcode', async () => {
+    await openScanner();
+    await pressControl('tab', 'Blind bag');
+
+    await emitScannedCode(FALCON_BARCODE);
+
+    expect(screen.getByTestId('camera')).toHaveProp('barcodeScannerSettings', {
+      barcodeTypes: ['datamatrix'],
+    });
+  });
+
   test('lights the torch', async () => {
     await openScanner();
     fireEvent(screen.getByTestId('camera'), 'cameraReady');
@@ -191,6 +202,14 @@ describe('manual search', () => {
     await pressButton(/Millennium Falcon/);
 
     expect(screen.getByText('75192 · Star Wars · Retired')).toBeOnTheScreen();
+  });
+
+  test('dates an old price in its results', async () => {
+    await openScanner({ sets: [{ ...FALCON, newPriceDate: '2025-02-22' }] });
+
+    await fillField(SEARCH_LABEL, 'falcon');
+
+    expect(screen.getByText('Last price, 22 Feb 2025')).toBeOnTheScreen();
   });
 
   test.each([

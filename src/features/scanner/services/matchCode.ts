@@ -66,12 +66,6 @@ async function fetchBagResult(runtime: Runtime, digits: string): Promise<ScanRes
   return runtime.database.read((sql) => findBagResult(sql, digits));
 }
 
-function toNotFoundResult({ kind, digits }: ProductCode): ScanResult {
-  if (kind === 'bag') return { type: 'notFound', cause: 'unknownBag', digits };
-  const cause = hasValidCheckDigit(digits) ? 'unknownBarcode' : 'invalidBarcode';
-  return { type: 'notFound', cause, digits };
-}
-
 /** Resolves to null if the cached catalog lacks `code`. Never rejects. */
 export async function matchCachedCode(
   runtime: Runtime,
@@ -84,12 +78,19 @@ export async function matchCachedCode(
   }
 }
 
-/** Asks the server for `code` and caches its answer. Never rejects. */
-export async function matchCodeOnline(runtime: Runtime, code: ProductCode): Promise<ScanResult> {
-  const fetchResult = code.kind === 'bag' ? fetchBagResult : fetchBarcodeResult;
+/** Asks the server for a well-formed code, and caches its answer. Never rejects. */
+export async function matchCodeOnline(
+  runtime: Runtime,
+  { kind, digits }: ProductCode,
+): Promise<ScanResult> {
+  if (kind === 'barcode' && !hasValidCheckDigit(digits)) {
+    return { type: 'notFound', cause: 'invalidBarcode', digits };
+  }
+  const fetchResult = kind === 'bag' ? fetchBagResult : fetchBarcodeResult;
+  const cause = kind === 'bag' ? 'unknownBag' : 'unknownBarcode';
   try {
-    return (await fetchResult(runtime, code.digits)) ?? toNotFoundResult(code);
+    return (await fetchResult(runtime, digits)) ?? { type: 'notFound', cause, digits };
   } catch {
-    return { type: 'notFound', cause: 'serverUnreachable', digits: code.digits };
+    return { type: 'notFound', cause: 'serverUnreachable', digits };
   }
 }

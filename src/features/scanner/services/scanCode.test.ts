@@ -137,6 +137,15 @@ describe('a barcode that the cache lacks', () => {
     expect(getState().result).toMatchObject({ type: 'notFound', cause: 'serverUnreachable' });
   });
 
+  test('is called invalid offline too if its check digit is wrong', async () => {
+    const { runtime, server } = await createTestApp();
+    server.isReachable = false;
+
+    await scanCode(runtime, '5702015869985');
+
+    expect(getState().result).toMatchObject({ type: 'notFound', cause: 'invalidBarcode' });
+  });
+
   test('opens no sheet if the user cancels before the server answers', async () => {
     const { runtime, server } = await createTestApp();
     server.addHandler(() => {
@@ -183,7 +192,7 @@ describe('in Blind bag mode', () => {
 
     await scanCode(runtime, '5702017595573');
 
-    expect(getState()).toMatchObject({ isBagHintVisible: true, result: null });
+    expect(getState()).toMatchObject({ bagHint: 'visible', result: null });
   });
 
   test('the text of another Data Matrix is not sent to the server', async () => {

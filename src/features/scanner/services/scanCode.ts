@@ -18,9 +18,9 @@ const { getState, setState } = useScannerStore;
 
 /** Opens the sheet for a scanned or typed `code`. */
 export async function lookUpCode(runtime: Runtime, code: ProductCode): Promise<void> {
-  setState({ isMatching: true });
+  setState({ isMatchingCode: true });
   const cachedResult = await matchCachedCode(runtime, code);
-  setState({ isMatching: false });
+  setState({ isMatchingCode: false });
   if (cachedResult) return announceResult(cachedResult);
 
   const pendingResult: ScanResult = { type: 'pending' };
@@ -48,11 +48,11 @@ export async function scanCode(runtime: Runtime, text: string): Promise<void> {
   const code = parseProductCode(text);
   const codeKey = code?.digits ?? text;
   if (isRepeatedCode(codeKey)) return markCodeSeen(codeKey);
-  if (state.isMatching || state.result) return;
+  if (state.isMatchingCode || state.result) return;
   markCodeSeen(codeKey);
 
   if (!code) announceResult({ type: 'notFound', cause: 'unsupportedCode' });
-  else if (state.mode === 'bag' && code.kind === 'barcode') setState({ isBagHintVisible: true });
+  else if (state.mode === 'bag' && code.kind === 'barcode') setState({ bagHint: 'visible' });
   else if (isShelfActive(state)) await collectCode(runtime, code);
   else await lookUpCode(runtime, code);
 }

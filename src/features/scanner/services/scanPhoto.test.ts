@@ -2,7 +2,7 @@ import { createTestApp } from '@test/createTestApp';
 import { buildSetListing } from '@test/factories';
 import { ASSEMBLY_SQUARE, FALCON, resetScannerStore } from '@test/scannerFixtures';
 
-import { toggleShelf, useScannerStore } from '../scannerStore';
+import { cancelPhotoScan, selectMode, toggleShelf, useScannerStore } from '../scannerStore';
 import { scanPhoto } from './scanPhoto';
 
 const SETS = [
@@ -21,8 +21,10 @@ const SETS = [
   }),
 ];
 
+const PHOTO_URI = 'file:///photo.jpg';
+
 async function takePhoto() {
-  return 'file:///photo.jpg';
+  return PHOTO_URI;
 }
 
 async function scanLines(lines: string[]) {
@@ -99,6 +101,38 @@ test('a failed recognition is reported, and frees the shutter', async () => {
 
   expect(useScannerStore.getState()).toMatchObject({
     result: { type: 'failure', cause: 'photo' },
-    isMatching: false,
+    pendingPhotoId: null,
   });
+});
+
+test.each([
+  ['succeeds', async () => ['75192']],
+  ['fails', () => Promise.reject(new Error('The model is unavailable.'))],
+])('the photo is deleted when recognition %s', async (_outcome, recognizeText) => {
+  const { runtime, services } = await createTestApp();
+  services.textRecognizer.recognizeText.mockImplementation(recognizeText);
+
+  await scanPhoto(runtime, takePhoto);
+
+  expect(services.files.deletedUris).toEqual([PHOTO_URI]);
+});
+
+test('a change of mode discards the result of the pending photo', async () => {
+  const { runtime } = await createTestApp();
+
+  const scan = scanPhoto(runtime, takePhoto);
+  selectMode('bag');
+  await scan;
+
+  expect(useScannerStore.getState().result).toBeNull();
+});
+
+test('a cancelled capture that never settles does not block the next photo', async () => {
+  const { runtime } = await createTestApp();
+  void scanPhoto(runtime, () => new Promise(() => {}));
+  cancelPhotoScan();
+
+  const { result } = await scanLines(['75192']);
+
+  expect(result).toMatchObject({ type: 'set', set: { refId: '75192' } });
 });

@@ -24,16 +24,28 @@ function announceCandidates(candidates: BoxCandidate[]): void {
   if (addedCount === 0) showToast({ message: i18n.t('scanner.shelf.nothingNew') });
 }
 
+async function recognizeAndDeletePhoto({ services }: Runtime, photoUri: string): Promise<string[]> {
+  try {
+    return await services.textRecognizer.recognizeText(photoUri);
+  } finally {
+    services.files.deleteFile(photoUri);
+  }
+}
+
 /** Matches the text of a photo. `takePhoto` resolves to the photo's URI. Never rejects. */
 export async function scanPhoto(runtime: Runtime, takePhoto: () => Promise<string>): Promise<void> {
-  if (getState().isMatching) return;
-  setState({ isMatching: true });
-  try {
-    const lines = await runtime.services.textRecognizer.recognizeText(await takePhoto());
-    announceCandidates(await matchBoxText(runtime, lines));
-  } catch {
-    announceResult({ type: 'failure', cause: 'photo' });
-  } finally {
-    setState({ isMatching: false });
-  }
+  if (getState().pendingPhotoId !== null) return;
+  const photoId = runtime.services.createId();
+  setState({ pendingPhotoId: photoId });
+
+  const candidates = await takePhoto()
+    .then((photoUri) => recognizeAndDeletePhoto(runtime, photoUri))
+    .then((lines) => matchBoxText(runtime, lines))
+    .catch(() => null);
+  const isCancelled = getState().pendingPhotoId !== photoId;
+  if (isCancelled) return;
+
+  setState({ pendingPhotoId: null });
+  if (candidates) announceCandidates(candidates);
+  else announceResult({ type: 'failure', cause: 'photo' });
 }
