@@ -6,6 +6,7 @@ import { expect, test } from '../support/test';
 test('backup, deletion and restore', async ({ page }) => {
   await loadSampleCollection(page);
   await page.getByRole('button', { name: 'Settings' }).click();
+  await expect(page.getByText('No backup yet')).toBeVisible();
   await captureScreen(page, 'backup-settings', { fullPage: true });
 
   await page.getByRole('button', { name: 'Delete all data' }).click();
@@ -15,6 +16,7 @@ test('backup, deletion and restore', async ({ page }) => {
 
   await expect(page.getByRole('button', { name: 'Start empty' })).toBeVisible();
   await page.getByRole('button', { name: 'Restore' }).click();
+  await expect(page.getByText('Pick up where you left off')).toBeVisible();
   await captureScreen(page, 'restore-intro');
   await chooseFile(page, 'Choose backup file', backupPath);
   await captureScreen(page, 'restore-preview');

@@ -6,6 +6,7 @@ import { disconnectApi } from '../support/api';
 import { completeOnboarding, loadSampleCollection, openTab } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import { API_URL } from '../support/environment';
+import { chooseFile } from '../support/files';
 import { expect, test } from '../support/test';
 
 async function pressButton(page: Page, name: string | RegExp) {
@@ -126,18 +127,15 @@ test('owned copies, edit and sale forms', async ({ page }) => {
 });
 
 test('prices paid', async ({ page }) => {
-  await loadSampleCollection(page);
-  for (const setNumber of ['75192', '10297']) {
-    await page.goto(`/item/add?kind=set&refId=${setNumber}`);
-    await pressButton(page, 'Save');
-    await expect(page.getByText(/is in your collection/)).toBeVisible();
-  }
-  await openTab(page, 'Collection');
-  await pressButton(page, 'Add prices');
+  await page.goto('/import');
+  await chooseFile(page, 'Choose file', 'dev/samples/brickset.csv');
+  await pressButton(page, 'Import 12 items');
+  await pressButton(page, /^Add prices paid/);
   await pressButton(page, 'Skip');
   await captureScreen(page, 'prices-paid');
   await pressButton(page, /^Use retail for the remaining/);
   await captureScreen(page, 'prices-paid-all');
   await pressButton(page, 'Use retail prices');
+  await expect(page.getByText('That was the last one')).toBeVisible();
   await captureScreen(page, 'prices-paid-done');
 });

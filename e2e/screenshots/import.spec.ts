@@ -26,7 +26,7 @@ test('first import', async ({ page }) => {
   await captureScreen(page, 'import-skipped', { fullPage: true });
 
   await page.getByRole('button', { name: 'Import 12 items' }).click();
-  await expect(page.getByText('Import complete')).toBeVisible();
+  await expect(page.getByText('Profit needs what you paid')).toBeVisible();
   await captureScreen(page, 'import-result');
   await page.getByRole('button', { name: 'Undo' }).click();
   await captureScreen(page, 'import-undo');
@@ -68,6 +68,13 @@ test("refused file, then another site's export", async ({ page }) => {
   await page.getByRole('button', { name: 'Read it as BrickLink' }).click();
   await expect(page.getByText('4 wanted')).toBeVisible();
   await captureScreen(page, 'import-wanted', { fullPage: true });
+});
+
+test('backup chosen as an import', async ({ page }) => {
+  await page.goto('/import');
+  await chooseFile(page, 'Choose file', 'src/features/backup/fixtures/backupVersion1.json');
+  await expect(page.getByText('This is a Studbook backup')).toBeVisible();
+  await captureScreen(page, 'import-backup-file');
 });
 
 test('import before the catalog has downloaded', async ({ page }) => {

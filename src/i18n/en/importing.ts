@@ -33,7 +33,7 @@ export const importing = {
       'This is a spreadsheet workbook or a ZIP archive. Open it, save it as CSV and choose that file.',
     webPage:
       'This is a saved web page, not an export. Sign in to the site and use its download link.',
-    backupFile: 'This is a Studbook backup. Restore it to get everything in it back.',
+    backupFile: 'This is a Studbook backup, so restore it instead.',
     partsList:
       'This is a parts list. Studbook tracks sets and minifigures, so export a list of those.',
     unknownXml: 'This XML file is not a BrickLink wanted list or store inventory.',

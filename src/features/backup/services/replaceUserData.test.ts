@@ -5,6 +5,7 @@ import { readUserData, writeUserData } from '@/db/repositories/userData';
 import { EMPTY_USER_DATA } from '@/domain/userData';
 import { createTestApp } from '@test/createTestApp';
 import { buildOwnedItem } from '@test/factories';
+import { FakeLeaderboard } from '@test/fakes/leaderboard';
 import { userDataArbitrary } from '@test/userDataArbitrary';
 
 import { exportBackup } from './exportBackup';
@@ -16,6 +17,8 @@ describe('restoreBackup', () => {
   it('brings back exactly what another device exported', async () => {
     const source = await createTestApp();
     const target = await createTestApp({ ownedItems: [buildOwnedItem()] });
+    // A restored `anonId` is posted to the leaderboard.
+    new FakeLeaderboard(target.server);
 
     const property = fc.asyncProperty(userDataArbitrary, async (userData) => {
       await source.runtime.database.write((sql) => writeUserData(sql, userData));
