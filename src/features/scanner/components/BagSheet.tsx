@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ItemPicture } from '@/components/artwork/ItemPicture';
+import { useAnnouncement } from '@/components/ui/announcements';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { SheetPanel } from '@/components/ui/SheetPanel';
@@ -26,6 +27,7 @@ export function BagSheet({
   result: ScanResultOf<'bag'>;
 }): ReactElement {
   const { t } = useTranslation();
+  useAnnouncement(bagCode.name);
 
   if (!item) {
     return (

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/components/ui/announcements';
 import { Button } from '@/components/ui/Button';
 import { getSegmentPosition } from '@/components/ui/CardSegment';
 import { SheetPanel } from '@/components/ui/SheetPanel';
@@ -18,6 +19,7 @@ type Props = { result: ScanResultOf<'choice'>; onSearch?: () => void };
 export function ChoiceSheet({ result: { cause, sets }, onSearch }: Props): ReactElement {
   const { t } = useTranslation();
   const ownedCounts = useOwnedSetCounts();
+  useAnnouncement(t('scanner.choice.title'));
 
   return (
     <SheetPanel

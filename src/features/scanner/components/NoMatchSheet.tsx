@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { BrickIllustration } from '@/components/artwork/BrickIllustration';
+import { useAnnouncement } from '@/components/ui/announcements';
 import { Button } from '@/components/ui/Button';
 import { SheetPanel } from '@/components/ui/SheetPanel';
 import { Typography } from '@/components/ui/Typography';
@@ -22,6 +23,7 @@ export function NoMatchSheet({ title, message, isPending, onSearch }: Props): Re
   const { t } = useTranslation();
   const { colors } = useTheme();
   const hasCatalog = useCatalogDate() !== null;
+  useAnnouncement(title);
 
   return (
     <SheetPanel
@@ -39,7 +41,7 @@ export function NoMatchSheet({ title, message, isPending, onSearch }: Props): Re
         </>
       }
     >
-      <View aria-live="polite" style={styles.content}>
+      <View style={styles.content}>
         {isPending ? (
           <ActivityIndicator size="large" color={colors.accent} style={styles.spinner} />
         ) : (

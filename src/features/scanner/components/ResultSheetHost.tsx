@@ -39,7 +39,8 @@ export function ResultSheetHost({ isOverCamera = false, children }: Props): Reac
 
   return (
     <View style={styles.fill}>
-      <View aria-hidden={isOpen} style={styles.fill}>
+      {/* Hiding a collapsed view would create it natively, and move the camera into it. */}
+      <View aria-hidden={isOpen} collapsable={false} style={styles.fill}>
         {children}
       </View>
       {result && (

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAnnouncement } from '@/components/ui/announcements';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { SheetPanel } from '@/components/ui/SheetPanel';
@@ -32,6 +33,7 @@ export function VerdictSheet({ set, children }: Props): ReactElement {
   const { t } = useTranslation();
   const exchange = useExchange();
   const verdict = getVerdict(set, exchange);
+  useAnnouncement(`${set.name}: ${t(`terms.verdict.${verdict.code}`)}`);
 
   return (
     <SheetPanel
