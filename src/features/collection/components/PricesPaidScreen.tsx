@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useIsFetching } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormFallback } from './FormFallback';
@@ -8,6 +9,18 @@ import { usePortfolio } from '../hooks/usePortfolio';
 export function PricesPaidScreen(): ReactElement {
   const { t } = useTranslation();
   const query = usePortfolio();
-  if (!query.data) return <FormFallback title={t('collection.pricesPaid.title')} query={query} />;
+  const isReloading = useIsFetching({ queryKey: ['collection'] }) > 0;
+  // The flow fixes its queue when it mounts, so it waits for a reload that is in progress.
+  const [isReady, setIsReady] = useState(false);
+  if (!isReady && !isReloading) setIsReady(true);
+
+  if (!isReady || !query.data) {
+    return (
+      <FormFallback
+        title={t('collection.pricesPaid.title')}
+        query={{ ...query, data: undefined }}
+      />
+    );
+  }
   return <PricesPaidFlow holdings={query.data.holdings} />;
 }
