@@ -1,20 +1,8 @@
-import type { APIRequestContext, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
-import type { ApiSchemas } from '@/api/types';
-
-import { disconnectApi, reconnectApi } from './support/api';
+import { disconnectApi, fetchAssemblySquarePrice, reconnectApi } from './support/api';
 import { completeOnboarding, getVisibleText } from './support/app';
-import { API_URL } from './support/environment';
 import { expect, test } from './support/test';
-
-const ASSEMBLY_SQUARE_BARCODE = '5702015865272';
-
-/** Simulated prices change daily, so the expected value comes from the server. */
-async function fetchNewPrice(request: APIRequestContext): Promise<number> {
-  const response = await request.get(`${API_URL}/catalog/barcode/${ASSEMBLY_SQUARE_BARCODE}`);
-  const match: ApiSchemas['BarcodeMatch'] = await response.json();
-  return Number(match.valuation?.newPrice);
-}
 
 async function addAssemblySquare(page: Page, pricePaid: string): Promise<void> {
   await page.getByRole('button', { name: 'Search', exact: true }).first().click();
@@ -27,7 +15,7 @@ async function addAssemblySquare(page: Page, pricePaid: string): Promise<void> {
 }
 
 test('a set found by search shows its profit in the collection', async ({ page, request }) => {
-  const expectedProfit = (await fetchNewPrice(request)) - 50;
+  const expectedProfit = (await fetchAssemblySquarePrice(request)) - 50;
   await completeOnboarding(page);
 
   await addAssemblySquare(page, '50');
@@ -37,7 +25,7 @@ test('a set found by search shows its profit in the collection', async ({ page, 
 });
 
 test('the collection keeps its value without the server', async ({ page, request }) => {
-  const expectedValue = await fetchNewPrice(request);
+  const expectedValue = await fetchAssemblySquarePrice(request);
   await completeOnboarding(page);
   await addAssemblySquare(page, '50');
 

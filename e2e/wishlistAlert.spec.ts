@@ -1,0 +1,29 @@
+import { fetchAssemblySquarePrice } from './support/api';
+import { completeOnboarding } from './support/app';
+import { expect, test } from './support/test';
+
+test('a reached target raises a notification that opens the set, and stays on Today', async ({
+  page,
+  request,
+}) => {
+  const price = await fetchAssemblySquarePrice(request);
+  const target = (price + 5).toFixed(2);
+  await completeOnboarding(page);
+  await page.goto('/set/10255');
+  await page.getByRole('button', { name: 'Add to wishlist' }).click();
+  await page.getByLabel('Target price').fill(target);
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await expect(page.getByText('Saved to “My wishlist”')).toBeVisible();
+  // The browser's stand-in shows a notification as a toast with this button.
+  const notificationButton = page.getByRole('button', { name: 'Open', exact: true });
+
+  // Each launch refreshes the prices.
+  await page.goto('/');
+  await notificationButton.click();
+  await expect(page).toHaveURL('/set/10255');
+
+  await page.goto('/');
+  await expect(page.getByRole('button', { name: 'Assembly Square hit your target' })).toContainText(
+    `Now $${price.toFixed(2)} · target $${target}`,
+  );
+});
