@@ -1,6 +1,14 @@
+import type { Page } from '@playwright/test';
+
 import { completeOnboarding, loadSampleCollection } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/test';
+
+async function saveSharedCard(page: Page, name: string): Promise<void> {
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Share my card' }).click();
+  await (await download).saveAs(`screenshots/${name}.png`);
+}
 
 test('Achievements', async ({ page }) => {
   await loadSampleCollection(page);
@@ -9,16 +17,14 @@ test('Achievements', async ({ page }) => {
     path: 'screenshots/achievements-celebration.png',
     animations: 'disabled',
   });
-  await captureScreen(page, 'achievements-streak-pill');
 
   await page.getByRole('button', { name: 'Achievements' }).click();
   await expect(page.getByRole('button', { name: 'First set, earned' })).toBeVisible();
   await captureScreen(page, 'achievements', { fullPage: true });
 
+  await saveSharedCard(page, 'achievements-card');
   await page.getByRole('switch', { name: 'Hide the value' }).click();
-  const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Share my card' }).click();
-  await (await download).saveAs('screenshots/achievements-shared-card.png');
+  await saveSharedCard(page, 'achievements-card-without-value');
 
   await page.getByRole('button', { name: /^50 sets/ }).click();
   await captureScreen(page, 'achievements-badge');

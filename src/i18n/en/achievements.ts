@@ -4,7 +4,7 @@ export const achievements = {
     title: '{{count, number}}-day streak',
     best: 'Best {{count, number}}',
     openAchievements: '{{count, number}}-day streak. Achievements',
-    hint: 'Open Studbook tomorrow to keep it going.',
+    hint: 'Come back tomorrow to make it 2.',
     countedDay: '{{date}}, in your streak',
   },
   badge: {
@@ -25,6 +25,7 @@ export const achievements = {
   celebration_other: '{{count, number}} badges earned',
   card: {
     title: 'My collection',
+    valuedOn: 'Valued on {{date}}',
     hideValue: 'Hide the value',
     share: 'Share my card',
     shareFailed: 'Your card could not be shared. Try again.',

@@ -1,6 +1,6 @@
 import { type ReactElement, type Ref, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { LargeAmount } from '@/components/ui/LargeAmount';
 import { Typography } from '@/components/ui/Typography';
@@ -9,7 +9,9 @@ import { rankItemsByValue } from '@/domain/itemValues';
 import type { Portfolio } from '@/domain/portfolio';
 import { joinFacts } from '@/features/catalog/itemLabels';
 import { useExchange } from '@/features/sync/hooks/useExchange';
-import { formatMoney } from '@/i18n/format';
+import { useCatalogDate } from '@/features/sync/hooks/useSyncState';
+import { formatDate, formatMoney } from '@/i18n/format';
+import { createStyles } from '@/theme';
 
 import { TopSetTile } from './TopSetTile';
 
@@ -19,8 +21,10 @@ type Props = { portfolio: Portfolio; isValueHidden: boolean; ref: Ref<View> };
 
 /** The image that the user shares. `ref` is the view to capture. */
 export function CollectionCard({ portfolio, isValueHidden, ref }: Props): ReactElement {
+  const styles = useStyles();
   const { t } = useTranslation();
   const { currency } = useExchange();
+  const catalogDate = useCatalogDate();
   const { totals, unsoldHoldings } = portfolio;
   const topSets = useMemo(
     () =>
@@ -34,37 +38,47 @@ export function CollectionCard({ portfolio, isValueHidden, ref }: Props): ReactE
 
   // Android removes a collapsable view that only lays out its children, and cannot capture it.
   return (
-    <View ref={ref} collapsable={false}>
-      <ValueCard>
-        <View>
-          <View style={styles.heading}>
-            <Typography variant="label" tone="secondary" style={styles.title}>
-              {joinFacts([t('achievements.card.title'), showsValue && setCountText])}
-            </Typography>
-            <Typography variant="heading" tone="watch">
-              {t('onboarding.appName')}
-            </Typography>
+    <View style={styles.frame}>
+      <View ref={ref} collapsable={false}>
+        <ValueCard style={styles.card}>
+          <View>
+            <View style={styles.heading}>
+              <Typography variant="label" tone="secondary" style={styles.title}>
+                {joinFacts([t('achievements.card.title'), showsValue && setCountText])}
+              </Typography>
+              <Typography variant="heading" tone="watch">
+                {t('onboarding.appName')}
+              </Typography>
+            </View>
+            <LargeAmount
+              amount={
+                showsValue
+                  ? formatMoney(totals.valueCents, currency, { isRounded: true })
+                  : setCountText
+              }
+            />
           </View>
-          <LargeAmount
-            amount={
-              showsValue
-                ? formatMoney(totals.valueCents, currency, { isRounded: true })
-                : setCountText
-            }
-          />
-        </View>
-        <View style={styles.sets}>
-          {topSets.map(({ item }) => (
-            <TopSetTile key={item.refId} item={item} />
-          ))}
-        </View>
-      </ValueCard>
+          <View style={styles.sets}>
+            {topSets.map(({ item }) => (
+              <TopSetTile key={item.refId} item={item} />
+            ))}
+          </View>
+          {showsValue && catalogDate !== null && (
+            <Typography variant="micro" tone="secondary" align="center">
+              {t('achievements.card.valuedOn', { date: formatDate(catalogDate, 'long') })}
+            </Typography>
+          )}
+        </ValueCard>
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+const useStyles = createStyles(({ spacing, radii }) => ({
+  // Only the frame is rounded, because messaging apps fill transparent corners with black or white.
+  frame: { overflow: 'hidden', borderRadius: radii.valueCard },
+  card: { borderRadius: 0 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },
-  sets: { flexDirection: 'row', gap: 8 },
-});
+  sets: { flexDirection: 'row', gap: spacing.sm },
+}));

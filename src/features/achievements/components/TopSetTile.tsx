@@ -12,7 +12,7 @@ export function TopSetTile({ item }: { item: CatalogItem }): ReactElement {
     <View style={styles.tile}>
       <CatalogPicture item={item} size={72} radius={0} isFullWidth />
       <View style={styles.caption}>
-        <Typography variant="micro" align="center" numberOfLines={2} allowFontScaling={false}>
+        <Typography variant="micro" align="center" numberOfLines={3} allowFontScaling={false}>
           {item.name}
         </Typography>
       </View>

@@ -80,6 +80,12 @@ describe('the collection card', () => {
     ]);
   });
 
+  it('dates the value', async () => {
+    await renderCard();
+
+    expect(screen.getByText('Valued on 8 January 2027')).toBeOnTheScreen();
+  });
+
   it('shows no amount once the value is hidden', async () => {
     await renderCard();
 
