@@ -1,13 +1,16 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView } from 'react-native';
 
 import { createStyles } from '@/theme';
 
+type Props = { children: ReactNode; ref?: Ref<ScrollView> };
+
 /** A row of chips that scrolls sideways through the gutters of the content around it. */
-export function ChipRow({ children }: { children: ReactNode }): ReactElement {
+export function ChipRow({ children, ref }: Props): ReactElement {
   const styles = useStyles();
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -23,20 +23,27 @@ export function formatSetStatus({ status, launchDate, exitDate }: CatalogSet): s
   return i18n.t(`catalog.detail.datedStatus.${status}`, { date: formatDate(date, 'monthYear') });
 }
 
-/** "+6.2% this week", or the gain with its own period if that is not the week up to now. */
-export function formatGain(
-  { percent, startDate, endDate }: PriceGain,
+/** "May 2024 to Feb 2025"; null for the week up to now. */
+export function formatGainPeriod(
+  { startDate, endDate }: PriceGain,
   today: CalendarDate,
-): string {
-  const change = formatPercentChange(percent);
+): string | null {
   const startAgeDays = countDaysBetween(startDate, today);
   // The device's day can be one ahead of the server's.
-  if (startAgeDays <= DAYS_PER_WEEK + 1) return i18n.t('catalog.gain.thisWeek', { change });
+  if (startAgeDays <= DAYS_PER_WEEK + 1) return null;
 
   const style = startAgeDays <= MAX_RECENT_PERIOD_DAYS ? 'dayMonth' : 'monthYear';
   return i18n.t('catalog.gain.period', {
-    change,
     start: formatDate(startDate, style),
     end: formatDate(endDate, style),
   });
+}
+
+/** "+6.2% this week", or the gain with its own period if that is not the week up to now. */
+export function formatGain(gain: PriceGain, today: CalendarDate): string {
+  const change = formatPercentChange(gain.percent);
+  const period = formatGainPeriod(gain, today);
+  return period === null
+    ? i18n.t('catalog.gain.thisWeek', { change })
+    : i18n.t('catalog.gain.overPeriod', { change, period });
 }

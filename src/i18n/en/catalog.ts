@@ -1,7 +1,8 @@
 export const catalog = {
   gain: {
     thisWeek: '{{change}} this week',
-    period: '{{change}}, {{start}} to {{end}}',
+    overPeriod: '{{change}}, {{period}}',
+    period: '{{start}} to {{end}}',
   },
   search: {
     title: 'Search',

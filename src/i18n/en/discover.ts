@@ -9,7 +9,7 @@ export const discover = {
     upcoming: 'Coming soon',
     gainers: 'Fastest gainers',
   },
-  retiresIn: 'retires in {{month}}',
+  retiresIn: 'retires\u00a0in\u00a0{{month}}',
   launchesOn: 'out {{date}}',
   owned_one: 'Owned',
   owned_other: 'Owned ×{{count, number}}',

@@ -3,8 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip } from '@/components/ui/Chip';
-import { ChipRow } from '@/components/ui/ChipRow';
+import { ChipTabs } from '@/components/ui/ChipTabs';
 import { Icon } from '@/components/ui/Icon';
 import { useInputBoxStyle } from '@/components/ui/InputBox';
 import { ListHeader } from '@/components/ui/ListHeader';
@@ -33,16 +32,14 @@ export function DiscoverControls({ listName, onChangeList }: Props): ReactElemen
           {setCount ? t('discover.searchCount', { count: setCount }) : t('discover.search')}
         </Typography>
       </Touchable>
-      <ChipRow>
-        {DISCOVER_LIST_NAMES.map((name) => (
-          <Chip
-            key={name}
-            label={t(`discover.list.${name}`)}
-            isSelected={name === listName}
-            onPress={() => onChangeList(name)}
-          />
-        ))}
-      </ChipRow>
+      <ChipTabs
+        options={DISCOVER_LIST_NAMES.map((value) => ({
+          value,
+          label: t(`discover.list.${value}`),
+        }))}
+        value={listName}
+        onChange={onChangeList}
+      />
     </ListHeader>
   );
 }

@@ -82,7 +82,7 @@ export function DiscoverScreen(): ReactElement {
         renderItem={({ item, index }) => renderTile(item, index)}
         ListHeaderComponent={<DiscoverControls listName={listName} onChangeList={setListName} />}
         ListEmptyComponent={<DiscoverPlaceholder listName={listName} />}
-        ListFooterComponent={SimulatedPricesNote}
+        ListFooterComponent={highlights?.length ? SimulatedPricesNote : null}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={contentStyle}
         refreshing={isRefreshing}

@@ -8,17 +8,18 @@ import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Typography } from '@/components/ui/Typography';
+import { useIsCompact } from '@/components/ui/useIsCompact';
 import type { HighlightedSet } from '@/domain/highlights';
 import { getUnitPrice } from '@/domain/prices';
 import { getVerdict } from '@/domain/verdict';
 import { useToday } from '@/features/calendar/useToday';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
 import { VerdictBadge } from '@/features/catalog/components/VerdictBadge';
-import { formatGain } from '@/features/catalog/marketLabels';
+import { formatGain, formatGainPeriod } from '@/features/catalog/marketLabels';
 import { AnalystLine } from '@/features/investor/components/AnalystLine';
 import { getItemPath } from '@/features/navigation/routes';
 import { useExchange } from '@/features/sync/hooks/useExchange';
-import { formatMoney } from '@/i18n/format';
+import { formatMoney, formatPercentChange } from '@/i18n/format';
 import { createStyles, getChangeTone, useTheme } from '@/theme';
 
 import { getPriceNote, getTileCaption } from '../tileLabels';
@@ -31,16 +32,19 @@ export function SetTile({ set, gain, ownedCount, isWished }: Props): ReactElemen
   const styles = useStyles();
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isCompact = useIsCompact();
   const today = useToday();
   const exchange = useExchange();
   const price = getUnitPrice(set, 'new', exchange);
   const priceNote = getPriceNote(set, price, today);
+  const gainPeriod = gain && formatGainPeriod(gain, today);
+  const verdictCode = getVerdict(set, exchange).code;
 
   return (
     <Card onPress={() => router.push(getItemPath(set))} style={styles.tile}>
       <CatalogPicture item={set} size={TILE_PICTURE_HEIGHT} isFullWidth />
       <View style={styles.text}>
-        <Typography variant="bodyStrong" numberOfLines={2}>
+        <Typography variant={isCompact ? 'captionStrong' : 'bodyStrong'} numberOfLines={3}>
           {set.name}
         </Typography>
         <Typography variant="footnote" tone="secondary" numberOfLines={2}>
@@ -48,7 +52,12 @@ export function SetTile({ set, gain, ownedCount, isWished }: Props): ReactElemen
         </Typography>
         {gain && (
           <Typography variant="captionStrong" tone={getChangeTone(gain.percent)}>
-            {formatGain(gain, today)}
+            {gainPeriod ? formatPercentChange(gain.percent) : formatGain(gain, today)}
+          </Typography>
+        )}
+        {gainPeriod !== null && (
+          <Typography variant="micro" tone="secondary">
+            {gainPeriod}
           </Typography>
         )}
         <AnalystLine set={set} />
@@ -63,7 +72,8 @@ export function SetTile({ set, gain, ownedCount, isWished }: Props): ReactElemen
               <Typography variant="bodyStrong">
                 {formatMoney(price.cents, exchange.currency)}
               </Typography>
-              <VerdictBadge code={getVerdict(set, exchange).code} size="small" />
+              {/* Nearly every new or upcoming set has low data, so that verdict is left out. */}
+              {verdictCode !== 'LOW_DATA' && <VerdictBadge code={verdictCode} size="small" />}
             </View>
           )}
         </View>
@@ -94,7 +104,7 @@ export function SetTile({ set, gain, ownedCount, isWished }: Props): ReactElemen
 const useStyles = createStyles(({ colors, spacing, radii }) => ({
   tile: { flexGrow: 1, gap: spacing.sm, padding: spacing.sm, paddingBottom: spacing.md },
   text: { flexGrow: 1, gap: 1, paddingHorizontal: spacing.xs },
-  pricing: { marginTop: 'auto', paddingTop: spacing.sm },
+  pricing: { marginTop: 'auto', gap: 2, paddingTop: spacing.sm },
   priceRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -21,7 +21,7 @@ describe('the Leaderboard', () => {
     const { leaderboard } = await renderLeaderboard();
 
     expect(screen.getByText('3 sets')).toBeOnTheScreen();
-    expect(screen.getByText('$500 to $1,000, in US dollars')).toBeOnTheScreen();
+    expect(screen.getByText('$500 to $1,000 (USD)')).toBeOnTheScreen();
     expect(leaderboard.entries).toEqual([]);
   });
 

@@ -5,8 +5,7 @@ import Search from 'lucide-react-native/icons/search';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip } from '@/components/ui/Chip';
-import { ChipRow } from '@/components/ui/ChipRow';
+import { ChipTabs } from '@/components/ui/ChipTabs';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { IconButton } from '@/components/ui/IconButton';
@@ -55,17 +54,15 @@ export function WishlistsScreen(): ReactElement {
   const listHeader = (
     <ListHeader>
       <SyncStatus />
-      {wishlists.length > 1 && (
-        <ChipRow>
-          {wishlists.map(({ id, name, wishes }) => (
-            <Chip
-              key={id}
-              label={joinFacts([name, formatCount(wishes.length)])}
-              isSelected={id === wishlist?.id}
-              onPress={() => setSelectedId(id)}
-            />
-          ))}
-        </ChipRow>
+      {wishlist && wishlists.length > 1 && (
+        <ChipTabs
+          options={wishlists.map(({ id, name, wishes }) => ({
+            value: id,
+            label: joinFacts([name, formatCount(wishes.length)]),
+          }))}
+          value={wishlist.id}
+          onChange={setSelectedId}
+        />
       )}
       {wishlist && <ListSummaryCard wishlist={wishlist} wishlists={wishlists} />}
       {wishlist?.wishes.some(({ wishItem }) => wishItem.targetPrice) && <PermissionBanner />}
