@@ -64,6 +64,16 @@ describe('Discover', () => {
     expect(screen.getByText('Estimated')).toBeOnTheScreen();
   });
 
+  it('shows no verdict for a set with low data', async () => {
+    const sets = [buildSetListing({ confidence: 10 })];
+
+    await renderApp(await createDiscoverApp('new', { sets }), '/discover');
+
+    expect(screen.getByRole('button', { name: /Assembly Square/ })).not.toHaveTextContent(
+      /BUY|WATCH|PASS|Low data/,
+    );
+  });
+
   it('explains an empty list', async () => {
     await renderApp(await createDiscoverApp('new'), '/discover');
 
