@@ -52,7 +52,7 @@ test('items and alerts', async ({ page }) => {
 
   await setStandInState(page, { notificationPermission: 'granted' });
   await page.goto('/wishlists');
-  await expect(page.getByText('Cost today')).toBeVisible();
+  await expect(page.getByText('Total cost')).toBeVisible();
   await captureScreen(page, 'wishlists', { fullPage: true });
 
   await clickButton(page, /71741/);

@@ -5,7 +5,7 @@ export const wishlists = {
   itemCount_one: '{{count, number}} item',
   itemCount_other: '{{count, number}} items',
   empty: {
-    title: 'Nothing on your wishlist yet',
+    title: 'No wishlists yet',
     message: 'Save the sets and minifigures that you want, and hear when they drop to your price.',
   },
   emptyList: {
@@ -33,7 +33,7 @@ export const wishlists = {
     nameTaken: 'You already have a list with that name.',
   },
   totals: {
-    price: 'Cost today',
+    price: 'Total cost',
     reached: 'Targets hit',
     reachedCount: '{{reachedCount, number}} of {{targetCount, number}}',
     noTargets: 'None set',

@@ -32,8 +32,8 @@ export function ValueHistoryCard({ totals }: { totals: HoldingTotals }): ReactEl
             value: formatTotal(valueCents, unpricedCount),
             marker: <LegendKey tone="accent" />,
             caption: joinFacts([
-              estimatedCount > 0 && t('today.value.estimated', { count: estimatedCount }),
-              unpricedCount > 0 && t('today.value.unpriced', { count: unpricedCount }),
+              estimatedCount > 0 && t('collection.totals.estimated', { count: estimatedCount }),
+              unpricedCount > 0 && t('collection.totals.unpriced', { count: unpricedCount }),
             ]),
           },
           {

@@ -10,10 +10,14 @@ import { Badge } from '@/components/ui/Badge';
 import type { SegmentPosition } from '@/components/ui/CardSegment';
 import { ItemRow } from '@/components/ui/ItemRow';
 import type { SwipeAction } from '@/components/ui/SwipeActions';
+import { Typography } from '@/components/ui/Typography';
+import { isLivePrice } from '@/domain/prices';
 import type { Wish } from '@/domain/wishlist';
 import { valueWish } from '@/domain/wishValues';
+import { useToday } from '@/features/calendar/useToday';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
 import { getItemCaption, getItemName, joinFacts } from '@/features/catalog/itemLabels';
+import { formatPriceStatus } from '@/features/catalog/marketLabels';
 import { AnalystLine } from '@/features/investor/components/AnalystLine';
 import { useExchange } from '@/features/sync/hooks/useExchange';
 import { formatMoney } from '@/i18n/format';
@@ -29,6 +33,7 @@ type Props = SegmentPosition & {
 
 export function WishRow({ wish, onAction, ...rowProps }: Props): ReactElement {
   const { t } = useTranslation();
+  const today = useToday();
   const exchange = useExchange();
   const { wishItem, catalogItem } = wish;
   const { priceType, targetPrice } = wishItem;
@@ -84,6 +89,11 @@ export function WishRow({ wish, onAction, ...rowProps }: Props): ReactElement {
       ])}
       extra={
         <>
+          {!!price?.date && !isLivePrice(price, today) && (
+            <Typography variant="footnote" tone="secondary">
+              {formatPriceStatus(price, today)}
+            </Typography>
+          )}
           {targetPrice && (
             <Badge
               label={formatTarget(targetPrice, exchange)}

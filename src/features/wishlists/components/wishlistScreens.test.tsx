@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { listOwnedItems } from '@/db/repositories/ownedItems';
 import { listWishItems, listWishlistContents, listWishlists } from '@/db/repositories/wishlists';
 import { createTestApp } from '@test/createTestApp';
+import { buildSetListing } from '@test/factories';
 import { flushPendingWork, renderApp } from '@test/renderApp';
 import { seedWishlists } from '@test/seedWishlists';
 import { fillField, pressButton, pressControl } from '@test/userActions';
@@ -67,6 +68,15 @@ describe('a wishlist item', () => {
     await renderWithLists({ A: [{}] });
 
     expect(screen.getByText('$150.00 to go')).toBeOnTheScreen();
+  });
+
+  it('dates a price that is over 30 days old', async () => {
+    const app = await createTestApp({ sets: [buildSetListing({ newPriceDate: '2025-02-22' })] });
+    await seedWishlists(app, { A: [{}] });
+
+    await renderApp(app, '/wishlists');
+
+    expect(screen.getByText('Last price, 22 Feb 2025')).toBeOnTheScreen();
   });
 
   it('shows an edited target', async () => {
@@ -144,6 +154,6 @@ describe('a list', () => {
 
     await pressButton('Delete');
 
-    expect(screen.getByText('Nothing on your wishlist yet')).toBeOnTheScreen();
+    expect(screen.getByText('No wishlists yet')).toBeOnTheScreen();
   });
 });
