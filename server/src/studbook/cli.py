@@ -17,6 +17,9 @@ from studbook.sync import commands as sync_commands
 from studbook.sync.service import find_next_page
 from studbook.valuation import commands as valuation_commands
 
+# A worker answers only after its imports, which exceed Uvicorn's 5 s on a slow or busy machine.
+WORKER_HEALTH_CHECK_TIMEOUT_SECONDS = 120
+
 app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 app.add_typer(import_commands.app, name="import")
 app.add_typer(sync_commands.app)
@@ -59,6 +62,7 @@ def serve_api(
         host=host,
         port=port,
         workers=workers,
+        timeout_worker_healthcheck=WORKER_HEALTH_CHECK_TIMEOUT_SECONDS,
         access_log=False,
         forwarded_allow_ips=list(load_settings(RateLimitSettings).forwarded_allow_ips),
     )
