@@ -47,7 +47,8 @@ def run_scheduler() -> None:
 @contextmanager
 def _open_job_resources() -> Iterator[tuple[Engine, Sources, ExpoPushClient]]:
     logging.basicConfig(level=logging.INFO, format="%(asctime)s %(levelname)s %(message)s")
-    logging.getLogger("alembic").setLevel(logging.WARNING)
+    for library_name in ("alembic", "apscheduler"):
+        logging.getLogger(library_name).setLevel(logging.WARNING)
     with open_migrated_engine() as engine, create_http_client() as http_client:
         sources = create_sources(load_settings(SourceSettings), http_client)
         if sources == Sources():
