@@ -1,54 +1,73 @@
 import type { Page } from '@playwright/test';
 
 import { disconnectApi } from '../support/api';
-import { completeOnboarding, getVisibleText, loadSampleCollection } from '../support/app';
+import { completeOnboarding, getVisibleText, loadSampleCollection, openTab } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import { setStandInState } from '../support/standIns';
 import { completeUpgrade } from '../support/subscription';
 import { test } from '../support/test';
 
 const EIGHT_DAYS_MS = 8 * 86_400_000;
+const FULL_PAGE = { fullPage: true };
 
-for (const role of ['collector', 'investor']) {
-  test(`screens of a ${role}`, async ({ page }) => {
-    async function captureWithText(name: string, text: string, fullPage = false): Promise<void> {
-      await getVisibleText(page, text).waitFor();
-      await captureScreen(page, `${role}-${name}`, { fullPage });
-    }
-
-    await loadSampleCollection(page);
-    if (role === 'investor') {
-      await page.getByRole('button', { name: 'Unlock with Investor' }).click();
-      await completeUpgrade(page);
-    }
-    await captureWithText('today', '12-month outlook', true);
-    await page.goto('/set/10255');
-    await captureWithText('set', 'Price by source', true);
-    await page.goto('/set/21360');
-    await captureWithText('set-never-traded', 'Price by source', true);
-    await page.goto('/minifig/fig-014655');
-    await captureWithText('minifig', 'Price by source', true);
-    await page.goto('/collection');
-    await captureWithText('collection', 'Sealed');
-    await page.goto('/wishlists');
-    await captureWithText('wishlists', 'Target');
-    await page.goto('/settings');
-    await captureWithText('settings', 'Analyst mode');
-    await page.goto('/profit-check?setNumber=10255');
-    await page.getByLabel('Asking price').fill('260');
-    await captureWithText('profit-check', 'Low and high case', true);
-    await page.goto('/scan/search');
-    await page.getByRole('textbox').fill('castle');
-    await captureWithText('verdict-rows', 'Neuschwanstein');
-    await page.getByRole('textbox').fill('10255');
-    await page.getByRole('button', { name: /Assembly Square/ }).click();
-    await captureWithText('verdict', 'Confidence');
-  });
+async function captureWithText(
+  page: Page,
+  name: string,
+  text: string,
+  options = { fullPage: false },
+): Promise<void> {
+  await getVisibleText(page, text).waitFor();
+  await captureScreen(page, name, options);
 }
 
-async function captureUpgrade(page: Page, state: string, text: string): Promise<void> {
-  await getVisibleText(page, text).waitFor();
-  await captureScreen(page, `upgrade-${state}`);
+for (const role of ['collector', 'investor']) {
+  test.describe(role, () => {
+    test.beforeEach(async ({ page }) => {
+      await loadSampleCollection(page);
+      if (role === 'collector') return;
+      await page.getByRole('button', { name: 'Unlock with Investor' }).click();
+      await completeUpgrade(page);
+    });
+
+    test('outlook', async ({ page }) => {
+      await captureWithText(page, `${role}-today`, '12-month outlook', FULL_PAGE);
+      await page.goto('/insights');
+      await captureWithText(page, `${role}-insights`, '12-month outlook', FULL_PAGE);
+    });
+
+    test('detail screens', async ({ page }) => {
+      await page.goto('/set/10255');
+      await captureWithText(page, `${role}-set`, 'Price by source', FULL_PAGE);
+      await page.goto('/set/21360');
+      await captureWithText(page, `${role}-set-never-traded`, 'Price by source', FULL_PAGE);
+      await page.goto('/minifig/fig-014655');
+      await captureWithText(page, `${role}-minifig`, 'Price by source', FULL_PAGE);
+    });
+
+    test('lists', async ({ page }) => {
+      await openTab(page, 'Collection');
+      await captureWithText(page, `${role}-collection`, 'Sealed');
+      await openTab(page, 'Discover');
+      await getVisibleText(page, 'Retiring soon').click();
+      await captureWithText(page, `${role}-discover`, 'retires');
+      await openTab(page, 'Wishlists');
+      await captureWithText(page, `${role}-wishlists`, 'Targets hit');
+    });
+
+    test('settings and deals', async ({ page }) => {
+      await page.getByRole('button', { name: 'Settings' }).click();
+      await captureWithText(page, `${role}-settings`, 'Analyst mode');
+      await page.goto('/scan/search');
+      await page.getByRole('textbox').fill('castle');
+      await captureWithText(page, `${role}-verdict-rows`, 'Neuschwanstein');
+      await page.getByRole('textbox').fill('10255');
+      await page.getByRole('button', { name: /Assembly Square/ }).click();
+      await captureWithText(page, `${role}-verdict`, 'Confidence');
+      await page.getByRole('button', { name: 'Profit check' }).click();
+      await page.getByLabel('Asking price').fill('260');
+      await captureWithText(page, `${role}-profit-check`, 'Low and high case', FULL_PAGE);
+    });
+  });
 }
 
 test('store states', async ({ page }) => {
@@ -62,21 +81,20 @@ test('store states', async ({ page }) => {
   ] as const) {
     await setStandInState(page, { subscription, purchaseOutcome: 'refused' });
     await page.goto('/upgrade');
-    await captureUpgrade(page, subscription, text);
+    await captureWithText(page, `upgrade-${subscription}`, text);
   }
   await page.getByRole('button', { name: /^Subscribe/ }).click();
-  await captureUpgrade(page, 'declined', 'Payment declined');
+  await captureWithText(page, 'upgrade-declined', 'Payment declined');
 });
 
 test('a purchase, and 8 days offline', async ({ page }) => {
   await completeOnboarding(page);
   await page.goto('/upgrade');
   await page.getByRole('button', { name: /^Subscribe/ }).click();
-  await captureUpgrade(page, 'active', 'You’re an investor');
+  await captureWithText(page, 'upgrade-active', 'You’re an investor');
 
   await page.goto('/set/75192');
-  await getVisibleText(page, 'Analyst mode is off').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'investor-analyst-mode-off');
+  await captureWithText(page, 'investor-analyst-mode-off', 'Analyst mode is off', FULL_PAGE);
   await page.getByRole('button', { name: 'Turn on' }).click();
   await page.getByRole('button', { name: 'How to read this' }).click();
   await captureScreen(page, 'investor-explanation');
@@ -84,5 +102,5 @@ test('a purchase, and 8 days offline', async ({ page }) => {
   await disconnectApi(page);
   await page.clock.setSystemTime(Date.now() + EIGHT_DAYS_MS);
   await page.goto('/upgrade');
-  await captureUpgrade(page, 'stale', 'needs a check');
+  await captureWithText(page, 'upgrade-stale', 'needs a check');
 });

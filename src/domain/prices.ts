@@ -1,4 +1,11 @@
-import type { CatalogItem, CatalogSet, PriceHistory, PriceType } from './catalog';
+import {
+  type CatalogItem,
+  type CatalogSet,
+  type Minifig,
+  PRICE_TYPES,
+  type PriceHistory,
+  type PriceType,
+} from './catalog';
 import { getReliableValuation } from './confidence';
 import { type CalendarDate, countDaysBetween, type EpochDay, toEpochDay } from './dates';
 import { convertUsd, type Exchange } from './exchange';
@@ -39,6 +46,16 @@ export function getUnitPrice(
 
 export function isLivePrice(price: Pick<UnitPrice, 'date'>, today: CalendarDate): boolean {
   return price.date !== null && countDaysBetween(price.date, today) <= MAX_LIVE_PRICE_AGE_DAYS;
+}
+
+/** The collectible set whose prices `minifig` took for lack of its own, if any. */
+export function findPricingSet(minifig: Minifig, sets: CatalogSet[]): CatalogSet | undefined {
+  if (!minifig.prices.new && !minifig.prices.used) return undefined;
+  return sets.find(
+    ({ category, prices }) =>
+      category === 'collectible' &&
+      PRICE_TYPES.every((type) => prices[type]?.usdCents === minifig.prices[type]?.usdCents),
+  );
 }
 
 /** Null for a set with too few sales. */

@@ -31,7 +31,7 @@ export function LockedPanel({ title, message, preview, action }: Props): ReactEl
       <SectionHeader title={title} variant="card" />
       <View aria-hidden style={styles.preview}>
         {preview === 'chart' ? (
-          <ForecastIllustration color={colors.accent} opacity={0.45} />
+          <ForecastIllustration lineColor={colors.accent} opacity={0.45} />
         ) : (
           TABLE_LABEL_WIDTHS.map((width) => (
             <View key={width} style={styles.tableRow}>

@@ -16,7 +16,7 @@ export const investor = {
     offMessage: 'Forecasts and sources are hidden.',
     turnOn: 'Turn on',
   },
-  line: { change: '{{change}} in 1 yr', noForecast: 'No forecast yet' },
+  line: { change: '{{change}} forecast', noForecast: 'No forecast yet' },
   forecast: {
     title: '12-month forecast',
     locked: 'See where this price is heading, with its likely range, tier and volatility.',
@@ -57,7 +57,8 @@ export const investor = {
     today: 'today',
     yesterday: 'yesterday',
     noData: 'No data',
-    note: 'Studbook values an item at the median of its latest sold prices. Asking prices never count.',
+    note: 'The market price is the median of the latest sold prices. Asking prices never count.',
+    inherited: 'This figure is priced as set {{setNumber}}.',
   },
   cases: {
     title: 'Low and high case',
@@ -77,8 +78,7 @@ export const investor = {
     change: '{{change}} expected',
     tierMix: 'Value by tier',
     noTier: 'No tier',
-    coverage:
-      'Each case puts every set at that end of its own range, which aims to hold 8 times in 10.',
+    coverage: 'Each case adds up your sets’ own ranges, which aim to hold 8 times in 10.',
     unchanged_one: '1 item has no forecast and counts at today’s value.',
     unchanged_other: '{{count, number}} items have no forecast and count at today’s value.',
   },
@@ -92,8 +92,7 @@ export const investor = {
       cases: { title: 'Low and high case', text: 'Know the downside before you buy' },
       sources: { title: 'Prices by source', text: 'BrickLink, Brick Owl, eBay and our model' },
     },
-    terms:
-      'Billed by your app store, and renews every month until you cancel it there. No account needed.',
+    terms: 'Renews monthly until you cancel in your app store.',
     subscribe: 'Subscribe',
     subscribeFor: 'Subscribe for {{price}} a month',
     restore: 'Restore purchase',

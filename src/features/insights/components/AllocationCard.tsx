@@ -11,7 +11,7 @@ import { allocateValue, type AllocationSlice } from '@/domain/insights';
 import type { Holding, Portfolio, ValuedHolding } from '@/domain/portfolio';
 import { useExchange } from '@/features/sync/hooks/useExchange';
 import { i18n } from '@/i18n';
-import { formatMoney } from '@/i18n/format';
+import { formatMoney, formatPercent } from '@/i18n/format';
 import { BRICK_COLORS, createStyles } from '@/theme';
 
 import { TotalRow } from './TotalRow';
@@ -54,7 +54,7 @@ export function AllocationCard({ portfolio }: { portfolio: Portfolio }): ReactEl
   const slices = allocation.map(({ key, valueCents, percent }, index) => ({
     name: key ?? t('insights.allocation.other'),
     value: valueCents,
-    share: `${percent.toFixed(1)}%`,
+    share: formatPercent(percent),
     color: SLICE_COLORS[index] ?? LAST_SLICE_COLOR,
   }));
   const [largestSlice] = slices;

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StatRow } from '@/components/ui/StatRow';
 import type { PriceType, Valuation } from '@/domain/catalog';
 import { getGrowth, getVolatilityLevel } from '@/domain/forecast';
-import type { UnitPrice } from '@/domain/prices';
+import { isLivePrice, type UnitPrice } from '@/domain/prices';
 import { useToday } from '@/features/calendar/useToday';
 import { formatPriceStatus } from '@/features/catalog/marketLabels';
 import { useExchange } from '@/features/sync/hooks/useExchange';
-import { formatMoney, formatPercent, formatPercentChange } from '@/i18n/format';
+import { formatDate, formatMoney, formatPercent, formatPercentChange } from '@/i18n/format';
 import { getChangeTone } from '@/theme';
 
 type Props = { valuation: Valuation; priceType: PriceType; price: UnitPrice };
@@ -27,7 +27,10 @@ export function ForecastStats({ valuation, priceType, price }: Props): ReactElem
         {
           label: t('investor.forecast.startPrice'),
           value: formatMoney(price.cents, currency),
-          caption: formatPriceStatus(price, today),
+          caption:
+            price.date && !isLivePrice(price, today)
+              ? formatDate(price.date)
+              : formatPriceStatus(price, today),
         },
         {
           label: t('investor.forecast.change'),

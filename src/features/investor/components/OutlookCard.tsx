@@ -32,8 +32,8 @@ export function OutlookCard(): ReactElement | null {
   const { endRange, changePercent, tierShares, unchangedCount } = outlook;
   const { low, high } = formatRange(endRange, currency);
   const notes = [
-    t('investor.outlook.coverage'),
     unchangedCount > 0 && t('investor.outlook.unchanged', { count: unchangedCount }),
+    t('investor.outlook.coverage'),
     t('investor.disclaimer'),
   ];
 

@@ -6,19 +6,26 @@ import { CardSkeleton } from '@/components/ui/CardSkeleton';
 import { Divider } from '@/components/ui/Divider';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Typography } from '@/components/ui/Typography';
-import { type CatalogItem, MARKET_SOURCES, PRICE_SOURCES } from '@/domain/catalog';
+import { type CatalogItem, type CatalogSet, MARKET_SOURCES, PRICE_SOURCES } from '@/domain/catalog';
 
 import { PriceColumns } from './PriceColumns';
 import { SourcePriceRow } from './SourcePriceRow';
 import { usePriceSnapshots } from '../hooks/usePriceSnapshots';
 
-export function SourcePriceCard({ item }: { item: CatalogItem }): ReactElement {
+type Props = {
+  item: CatalogItem;
+  /** The set whose prices a minifigure took. */
+  pricingSet?: CatalogSet;
+};
+
+export function SourcePriceCard({ item, pricingSet }: Props): ReactElement {
   const { t } = useTranslation();
-  const { data: snapshots, isError, refetch } = usePriceSnapshots(item);
+  const pricedItem = pricingSet ?? item;
+  const { data: snapshots, isError, refetch } = usePriceSnapshots(pricedItem);
   if (!snapshots) return isError ? <ErrorState onRetry={refetch} /> : <CardSkeleton height={240} />;
 
   // The model prices only sets.
-  const sources = item.kind === 'set' ? PRICE_SOURCES : MARKET_SOURCES;
+  const sources = pricedItem.kind === 'set' ? PRICE_SOURCES : MARKET_SOURCES;
   return (
     <Card>
       <PriceColumns
@@ -43,6 +50,7 @@ export function SourcePriceCard({ item }: { item: CatalogItem }): ReactElement {
       ))}
       <Divider />
       <Typography variant="footnote" tone="secondary">
+        {pricingSet && `${t('investor.sources.inherited', { setNumber: pricingSet.refId })} `}
         {t('investor.sources.note')}
       </Typography>
     </Card>

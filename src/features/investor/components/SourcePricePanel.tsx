@@ -1,12 +1,10 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
-import type { CatalogItem } from '@/domain/catalog';
 
 import { AnalystGate } from './AnalystGate';
 import { SourcePriceCard } from './SourcePriceCard';
 
-export function SourcePricePanel({ item }: { item: CatalogItem }): ReactElement {
+export function SourcePricePanel(cardProps: ComponentProps<typeof SourcePriceCard>): ReactElement {
   const { t } = useTranslation();
   return (
     <AnalystGate
@@ -14,7 +12,7 @@ export function SourcePricePanel({ item }: { item: CatalogItem }): ReactElement 
       message={t('investor.sources.locked')}
       preview="table"
     >
-      <SourcePriceCard item={item} />
+      <SourcePriceCard {...cardProps} />
     </AnalystGate>
   );
 }

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Typography } from '@/components/ui/Typography';
 import type { TierShare } from '@/domain/outlook';
 import { formatPercent } from '@/i18n/format';
-import { BRICK_COLORS, createStyles, useTheme } from '@/theme';
+import { BRICK_COLORS, createStyles } from '@/theme';
 
 const TIER_COLORS = {
   A: BRICK_COLORS.yellow,
@@ -17,10 +17,9 @@ const TIER_COLORS = {
 export function TierMix({ shares }: { shares: TierShare[] }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const segments = shares.map(({ tier, percent }) => ({
     label: tier ? t('investor.tier', { tier }) : t('investor.outlook.noTier'),
-    backgroundColor: tier ? TIER_COLORS[tier] : colors.border,
+    backgroundColor: tier ? TIER_COLORS[tier] : BRICK_COLORS.white,
     percent,
   }));
 

@@ -20,7 +20,7 @@ export function UpgradeHero({ headline }: { headline: string }): ReactElement {
       </Typography>
       <View style={styles.artwork}>
         <View style={StyleSheet.absoluteFill}>
-          <ForecastIllustration color={BRICK_COLORS.yellow} />
+          <ForecastIllustration lineColor={BRICK_COLORS.yellow} />
         </View>
       </View>
     </ValueCard>

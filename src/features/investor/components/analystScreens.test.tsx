@@ -83,6 +83,31 @@ it('converts a minifigure’s source prices', async () => {
   expect(screen.getByLabelText('New £8.00')).toBeOnTheScreen();
 });
 
+it.each([
+  ['its collectible set’s price', 8, true],
+  ['a price of its own', 7, false],
+])(
+  'for a minifigure with %s ($%i), shows that set’s sources: %s',
+  async (_name, newPrice, isExpected) => {
+    const collectibleSet = buildSetListing({
+      category: 'collectible',
+      newPrice: 8,
+      usedPrice: 6,
+      minifigIds: ['fig-014655'],
+      minifigQuantities: [1],
+    });
+    const app = await createInvestorApp({
+      sets: [collectibleSet],
+      minifigs: [buildMinifigListing({ newPrice })],
+      prices: [EBAY_PRICE],
+    });
+
+    await renderApp(app, '/minifig/fig-014655');
+
+    expect(screen.queryByText('$290.00') !== null).toBe(isExpected);
+  },
+);
+
 describe('a collection of two sealed copies', () => {
   const ownedItems = [buildOwnedItem({ quantity: 2 })];
 
@@ -103,7 +128,7 @@ describe('a collection of two sealed copies', () => {
     await renderApp(await createInvestorApp({ ownedItems }), '/collection');
 
     expect(screen.getByRole('button', { name: /Assembly Square/ })).toHaveTextContent(
-      /Tier B\+5\.0% in 1 yr/,
+      /Tier B\+5\.0% forecast/,
     );
   });
 

@@ -13,6 +13,7 @@ import { StackHeader } from '@/components/ui/StackHeader';
 import { Typography } from '@/components/ui/Typography';
 import { getDisplayNumber } from '@/domain/catalog';
 import { isStandalone, type MinifigCopies } from '@/domain/ownedMinifigs';
+import { findPricingSet } from '@/domain/prices';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
 import { MarketPriceStats } from '@/features/catalog/components/MarketPriceStats';
 import { SimulatedPricesNote } from '@/features/catalog/components/SimulatedPricesNote';
@@ -85,7 +86,7 @@ export function MinifigDetail({ minifig, sets, copies }: MinifigDetailData): Rea
       </Card>
       <OwnedCopies item={minifig} />
       <MinifigSets sets={sets} copies={copies} />
-      <SourcePricePanel item={minifig} />
+      <SourcePricePanel item={minifig} pricingSet={findPricingSet(minifig, sets)} />
       <SimulatedPricesNote />
     </Screen>
   );
