@@ -30,6 +30,13 @@ test('first launch offline', async ({ page }) => {
   await captureScreen(page, 'today-no-catalog');
 });
 
+test('first launch while the server fails', async ({ page }) => {
+  await page.route(`${API_URL}/**`, (route) => route.fulfill({ status: 503 }));
+  await page.goto('/');
+  await expect(page.getByText('The price server has a problem')).toBeVisible();
+  await captureScreen(page, 'onboarding-server-error');
+});
+
 test('empty Today', async ({ page }) => {
   await completeOnboarding(page);
   await captureScreen(page, 'today-empty', { fullPage: true });

@@ -1,9 +1,10 @@
 import { useEffect } from 'react';
 
 import { savePortfolioPoints } from '@/db/repositories/portfolioPoints';
+import { countDaysBetween } from '@/domain/dates';
 import { valuePortfolio } from '@/domain/portfolio';
 import { useToday } from '@/features/calendar/useToday';
-import { useSyncState } from '@/features/sync/hooks/useSyncState';
+import { useCatalogDate, useSyncState } from '@/features/sync/hooks/useSyncState';
 import { useRuntime } from '@/runtime/context';
 
 import { usePortfolio } from './usePortfolio';
@@ -15,9 +16,11 @@ export function usePortfolioPointRecording(): void {
   const { data: portfolio } = usePortfolio();
   const fxTable = useSyncState((state) => state.fxTable);
   const isSyncedToday = useSyncState((state) => state.version?.syncedOn === today);
+  // A time zone explains one day. With a clock further behind, the point would replace a past one.
+  const isClockBehind = countDaysBetween(today, useCatalogDate() ?? today) > 1;
 
   useEffect(() => {
-    if (!portfolio || !isSyncedToday) return;
+    if (!portfolio || !isSyncedToday || isClockBehind) return;
     const { totals } = valuePortfolio(portfolio.unsoldHoldings, { currency: 'USD', fxTable });
     const point = {
       date: today,
@@ -27,5 +30,5 @@ export function usePortfolioPointRecording(): void {
     };
     // A failure is only logged: the chart rebuilds a missing point from price history.
     database.write((sql) => savePortfolioPoints(sql, [point])).catch(console.warn);
-  }, [database, fxTable, isSyncedToday, portfolio, today]);
+  }, [database, fxTable, isClockBehind, isSyncedToday, portfolio, today]);
 }

@@ -11,23 +11,27 @@ import { useExchange } from '../hooks/useExchange';
 import { useManualRefresh } from '../hooks/useManualRefresh';
 import { useCatalogDate, useSyncState } from '../hooks/useSyncState';
 
-
 /** The first download, the "Prices as of" banner or a missing rate. Nothing if all is current. */
 export function SyncStatus(): ReactElement | null {
   const { t } = useTranslation();
   const today = useToday();
   const catalogDate = useCatalogDate();
-  const hasFailed = useSyncState((state) => state.failure !== null);
+  const failure = useSyncState((state) => state.failure);
   const isSyncing = useSyncState((state) => state.activeSync !== null);
   const chosenCurrency = useSetting('currency');
   const { currency } = useExchange();
   const retryAction = { label: t('sync.retry'), onPress: useManualRefresh().onRefresh };
 
   if (catalogDate === null) {
-    if (isSyncing || !hasFailed) return <DownloadProgress />;
+    if (isSyncing || !failure) return <DownloadProgress />;
+    if (failure === 'serverError' || failure === 'storage') {
+      return (
+        <Banner variant="warning" message={t(`sync.failure.${failure}`)} action={retryAction} />
+      );
+    }
     return <Banner variant="offline" message={t('sync.catalogMissing')} action={retryAction} />;
   }
-  if (hasFailed) {
+  if (failure) {
     const message = t('sync.pricesAsOf', { date: formatRecentDate(catalogDate, today) });
     return <Banner variant="offline" message={message} action={retryAction} />;
   }
