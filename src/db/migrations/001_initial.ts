@@ -98,9 +98,9 @@ CREATE TABLE price_snapshots (
 ) STRICT, WITHOUT ROWID;
 
 CREATE TABLE price_histories (
-  set_number TEXT PRIMARY KEY NOT NULL,
+  set_number TEXT PRIMARY KEY,
   document TEXT NOT NULL
-) STRICT;
+) STRICT, WITHOUT ROWID;
 
 CREATE TABLE set_barcodes (
   set_number TEXT NOT NULL COLLATE NOCASE,

@@ -4,11 +4,16 @@ import { initialMigration } from './001_initial';
 /** Append only: the script at index N upgrades a database from `user_version` N to N + 1. */
 const MIGRATIONS = [initialMigration];
 
-/** The cache, in KiB, holds a whole catalog. `page_size` must precede the switch to WAL. */
+/**
+ * The cache, in KiB, holds a whole catalog. `page_size` must precede the switch to WAL. Without a
+ * size limit, the WAL file would stay as large as the first sync made it.
+ */
 const CONNECTION_PRAGMAS = `
 PRAGMA page_size = 16384;
 PRAGMA cache_size = -65536;
+PRAGMA temp_store = MEMORY;
 PRAGMA journal_mode = WAL;
+PRAGMA journal_size_limit = 4194304;
 PRAGMA foreign_keys = ON;
 `;
 

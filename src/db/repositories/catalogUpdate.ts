@@ -1,147 +1,57 @@
-import type { ApiSchemas } from '@/api/types';
-import type { PriceHistory, SetCategory } from '@/domain/catalog';
-import { toEpochDay } from '@/domain/dates';
-import { MICROS_PER_UNIT } from '@/domain/exchange';
-import { toOptionalCents } from '@/domain/money';
-import { getSearchText } from '@/domain/searchText';
-
-import { buildUpsert, type BulkStatement, type UpsertRow } from '../bulkInsert';
+import { buildUpsert, type BulkStatement, runBulkStatements } from '../bulkInsert';
 import type { SqlConnection } from '../database';
-import { encodeMinifig, encodeSet } from '../itemDocument';
-import { encodePrices } from '../priceDocument';
+import { CATALOG_TABLE_NAMES, type CatalogContent, toCatalogRows } from './catalogRows';
 
-const CATALOG_TABLE_NAMES = [
-  'catalog_items',
-  'current_prices',
-  'price_snapshots',
-  'price_histories',
-  'set_barcodes',
-  'set_minifigs',
-  'bag_codes',
-  'fx_rates',
-  'highlights',
-];
+/**
+ * A stage is a temporary, unindexed copy of each catalog table. It collects rows that no query sees
+ * until `applyStage`. A lookup has its own, because it can run during a sync.
+ */
+type StageName = 'sync' | 'lookup';
 
-const NON_SET_CATEGORIES: SetCategory[] = ['book', 'gear', 'placeholder'];
-
-/** Large sets are the ones most searched for. Entries that are not sets rank below zero. */
-function getSearchRank(set: ApiSchemas['CatalogSet']): number {
-  return set.isWithdrawn || NON_SET_CATEGORIES.includes(set.category) ? -1 : set.pieces;
+function execForEachTable(
+  sql: SqlConnection,
+  buildStatement: (tableName: string) => string,
+): Promise<void> {
+  return sql.execAsync(CATALOG_TABLE_NAMES.map(buildStatement).join(';'));
 }
 
-function toSetRow(set: ApiSchemas['CatalogSet']): UpsertRow {
-  const { setNumber, name, theme, subtheme, isWithdrawn } = set;
-  return {
-    kind: 'set',
-    ref_id: setNumber,
-    search_text: isWithdrawn ? '' : getSearchText([setNumber, name, theme, subtheme]),
-    search_rank: getSearchRank(set),
-    document: encodeSet(set),
-  };
+export function dropStage(sql: SqlConnection, stage: StageName): Promise<void> {
+  return execForEachTable(sql, (name) => `DROP TABLE IF EXISTS temp.${stage}_${name}`);
 }
 
-function toMinifigRow(minifig: ApiSchemas['Minifig']): UpsertRow {
-  const { figId, bricklinkId, name, series, isWithdrawn } = minifig;
-  return {
-    kind: 'minifig',
-    ref_id: figId,
-    search_text: isWithdrawn ? '' : getSearchText([bricklinkId, name, series, figId]),
-    search_rank: 0,
-    document: encodeMinifig(minifig),
-  };
-}
-
-function toPriceHistory(row: ApiSchemas['PriceHistory']): PriceHistory {
-  let day = toEpochDay(row.startDate);
-  return {
-    days: row.daySteps.map((dayStep) => (day += dayStep)),
-    new: row.newPrices.map(toOptionalCents),
-    used: row.usedPrices.map(toOptionalCents),
-  };
-}
-
-function buildSetContentUpdate(sets: ApiSchemas['CatalogSet'][]): BulkStatement[] {
-  if (sets.length === 0) return [];
-  const deletions = ['set_barcodes', 'set_minifigs'].map((tableName) => ({
-    statement: `DELETE FROM ${tableName} WHERE set_number IN (SELECT value FROM json_each(?))`,
-    json: JSON.stringify(sets.map((set) => set.setNumber)),
-  }));
-  const barcodeRows = sets.flatMap((set) =>
-    set.barcodes.map((barcode) => ({ set_number: set.setNumber, barcode })),
+/** Discards any rows that `stage` holds. */
+export async function createStage(sql: SqlConnection, stage: StageName): Promise<void> {
+  await dropStage(sql, stage);
+  await execForEachTable(
+    sql,
+    (name) => `CREATE TEMP TABLE ${stage}_${name} AS SELECT * FROM ${name} LIMIT 0`,
   );
-  const minifigRows = sets.flatMap((set) =>
-    set.minifigIds.map((figId, index) => ({
-      set_number: set.setNumber,
-      fig_id: figId,
-      quantity: set.minifigQuantities[index] ?? 1,
-    })),
-  );
-  return [
-    ...deletions,
-    ...buildUpsert('set_barcodes', barcodeRows),
-    ...buildUpsert('set_minifigs', minifigRows),
-  ];
 }
 
-/** The statements that store the rows of a catalog page, or of a single lookup. */
-export function buildCatalogUpdate({
-  sets = [],
-  minifigs = [],
-  valuations = [],
-  minifigPrices = [],
-  prices = [],
-  priceHistories = [],
-  bagCodes = [],
-  fxRates = [],
-}: Partial<ApiSchemas['CatalogPage']>): BulkStatement[] {
-  const setPriceRows = valuations.map((row) => ({
-    kind: 'set',
-    ref_id: row.setNumber,
-    document: encodePrices(row),
-  }));
-  const minifigPriceRows = minifigPrices.map((row) => ({
-    kind: 'minifig',
-    ref_id: row.figId,
-    document: encodePrices(row),
-  }));
-  const snapshotRows = prices.map((row) => ({
-    kind: row.kind,
-    ref_id: row.refId,
-    source: row.source,
-    date: row.date,
-    is_asking: row.isAsking,
-    new_usd_cents: toOptionalCents(row.newPrice),
-    used_usd_cents: toOptionalCents(row.usedPrice),
-    sold_count: row.soldCount,
-  }));
-  const historyRows = priceHistories.map((row) => ({
-    set_number: row.setNumber,
-    document: toPriceHistory(row),
-  }));
-  const bagCodeRows = bagCodes.map((row) => ({
-    code: row.code,
-    series: row.series,
-    name: row.name,
-    set_number: row.setNumber,
-    fig_id: row.figId,
-    is_withdrawn: row.isWithdrawn,
-  }));
-  const fxRateRows = fxRates.map((row) => ({
-    currency: row.currency,
-    date: row.date,
-    micros_per_usd: Math.round(row.perUsd * MICROS_PER_UNIT),
-  }));
-  return [
-    ...buildUpsert('catalog_items', [...sets.map(toSetRow), ...minifigs.map(toMinifigRow)]),
-    ...buildSetContentUpdate(sets),
-    ...buildUpsert('current_prices', [...setPriceRows, ...minifigPriceRows]),
-    ...buildUpsert('price_snapshots', snapshotRows),
-    ...buildUpsert('price_histories', historyRows),
-    ...buildUpsert('bag_codes', bagCodeRows),
-    ...buildUpsert('fx_rates', fxRateRows),
-  ];
+export function buildStageInserts(stage: StageName, content: CatalogContent): BulkStatement[] {
+  const rows = toCatalogRows(content);
+  return CATALOG_TABLE_NAMES.flatMap((name) => buildUpsert(`${stage}_${name}`, rows[name]));
 }
 
-export function deleteCatalog(sql: SqlConnection): Promise<void> {
-  return sql.execAsync(CATALOG_TABLE_NAMES.map((name) => `DELETE FROM ${name};`).join(''));
+/** Stores the staged rows. A staged set's barcodes and figures replace all its stored ones. */
+export async function applyStage(sql: SqlConnection, stage: StageName): Promise<void> {
+  const stagedSetNumbers = `SELECT ref_id FROM ${stage}_catalog_items WHERE kind = 'set'`;
+  await sql.execAsync(`
+    DELETE FROM set_barcodes WHERE set_number IN (${stagedSetNumbers});
+    DELETE FROM set_minifigs WHERE set_number IN (${stagedSetNumbers})`);
+  await execForEachTable(sql, (name) => `REPLACE INTO ${name} SELECT * FROM ${stage}_${name}`);
+}
+
+export async function storeLookupResult(
+  sql: SqlConnection,
+  content: CatalogContent,
+): Promise<void> {
+  await createStage(sql, 'lookup');
+  await runBulkStatements(sql, buildStageInserts('lookup', content));
+  await applyStage(sql, 'lookup');
+}
+
+export async function deleteCatalog(sql: SqlConnection): Promise<void> {
+  await execForEachTable(sql, (name) => `DELETE FROM ${name}`);
+  await sql.execAsync('DELETE FROM highlights');
 }

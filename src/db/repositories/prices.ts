@@ -18,30 +18,36 @@ export async function listPriceSnapshots(
   return rows.map((row) => ({ ...row, isAsking: row.isAsking === 1 }));
 }
 
+interface PriceHistoryRow {
+  set_number: string;
+  document: string;
+}
+
+function toHistoriesBySetNumber(rows: PriceHistoryRow[]): Map<string, PriceHistory> {
+  return new Map(rows.map((row) => [row.set_number, JSON.parse(row.document) as PriceHistory]));
+}
+
 /** The histories of `setNumbers`, by set number. A set that was never traded has none. */
 export async function readPriceHistories(
   sql: SqlConnection,
   setNumbers: string[],
 ): Promise<Map<string, PriceHistory>> {
-  const rows = await sql.getAllAsync<{ set_number: string; document: string }>(
-    `SELECT set_number, document FROM price_histories
-     WHERE set_number IN (SELECT value FROM json_each(?))`,
+  const rows = await sql.getAllAsync<PriceHistoryRow>(
+    'SELECT * FROM price_histories WHERE set_number IN (SELECT value FROM json_each(?))',
     [JSON.stringify(setNumbers)],
   );
-  return new Map(rows.map((row) => [row.set_number, JSON.parse(row.document) as PriceHistory]));
+  return toHistoriesBySetNumber(rows);
 }
 
 export async function readOwnedSetHistories(
   sql: SqlConnection,
 ): Promise<Map<string, PriceHistory>> {
-  const rows = await sql.getAllAsync<{ ref_id: string }>(
-    "SELECT DISTINCT ref_id FROM owned_items WHERE kind = 'set'",
+  const rows = await sql.getAllAsync<PriceHistoryRow>(
+    `SELECT * FROM price_histories
+     WHERE set_number IN (SELECT ref_id FROM owned_items WHERE kind = 'set')`,
     [],
   );
-  return readPriceHistories(
-    sql,
-    rows.map((row) => row.ref_id),
-  );
+  return toHistoriesBySetNumber(rows);
 }
 
 export async function readFxTable(sql: SqlConnection): Promise<FxTable> {

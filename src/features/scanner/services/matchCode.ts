@@ -1,9 +1,8 @@
 import { fetchBagMatch, fetchBarcodeMatch } from '@/api/productCodes';
 import type { ApiSchemas } from '@/api/types';
-import { runBulkStatements } from '@/db/bulkInsert';
 import type { SqlConnection } from '@/db/database';
 import { findCatalogItem, listCatalogItems } from '@/db/repositories/catalog';
-import { buildCatalogUpdate } from '@/db/repositories/catalogUpdate';
+import { storeLookupResult } from '@/db/repositories/catalogUpdate';
 import { findBagCode, hasBagCodes, listSetsByBarcode } from '@/db/repositories/productCodes';
 import { getPrintedNumber } from '@/domain/boxMatch';
 import type { CatalogSet } from '@/domain/catalog';
@@ -41,7 +40,7 @@ async function findCachedResult(
 
 function cacheRows(runtime: Runtime, rows: Partial<ApiSchemas['CatalogPage']>): Promise<void> {
   return commitChanges(runtime, ['catalog', 'collection', 'wishlists'], (sql) =>
-    runBulkStatements(sql, buildCatalogUpdate(rows)),
+    storeLookupResult(sql, rows),
   );
 }
 

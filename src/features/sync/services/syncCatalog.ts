@@ -1,7 +1,6 @@
 import { fetchHighlights } from '@/api/catalog';
 import { getErrorStatus } from '@/api/httpClient';
-import { runBulkStatements } from '@/db/bulkInsert';
-import { deleteCatalog } from '@/db/repositories/catalogUpdate';
+import { applyStage, deleteCatalog, dropStage } from '@/db/repositories/catalogUpdate';
 import { storedCatalogVersion } from '@/db/repositories/catalogVersion';
 import { replaceHighlights } from '@/db/repositories/highlights';
 import { readFxTable } from '@/db/repositories/prices';
@@ -9,17 +8,17 @@ import type { Highlight } from '@/domain/highlights';
 import { checkWishAlerts } from '@/features/wishlists/services/checkWishAlerts';
 import type { Runtime, SyncFailure } from '@/runtime/runtime';
 
-import { type CatalogDownload, downloadCatalog } from './downloadCatalog';
+import { type CatalogDownload, downloadCatalog, StageWriteError } from './downloadCatalog';
 
 async function applyDownload(
   { database, queryClient, syncStore }: Runtime,
-  { version, isComplete, statements }: CatalogDownload,
+  { version, isComplete, hasRows }: CatalogDownload,
   highlights: Highlight[] | null,
 ): Promise<void> {
-  const hasChanges = isComplete || statements.length > 0;
+  const hasChanges = isComplete || hasRows;
   const fxTable = await database.write(async (sql) => {
     if (isComplete) await deleteCatalog(sql);
-    await runBulkStatements(sql, statements);
+    await applyStage(sql, 'sync');
     if (highlights) await replaceHighlights(sql, highlights);
     await storedCatalogVersion.write(sql, version);
     return hasChanges ? readFxTable(sql) : syncStore.getState().fxTable;
@@ -29,18 +28,16 @@ async function applyDownload(
 }
 
 async function runSync(runtime: Runtime): Promise<SyncFailure | null> {
-  const { services, syncStore } = runtime;
   let download: CatalogDownload;
   try {
-    download = await downloadCatalog(services.http, syncStore.getState().version, (progress) =>
-      syncStore.setState({ progress }),
-    );
+    download = await downloadCatalog(runtime);
   } catch (error) {
+    if (error instanceof StageWriteError) return 'storage';
     return getErrorStatus(error) === null ? 'unreachable' : 'serverError';
   }
 
   // New prices matter more than new highlights, so a failure here keeps the cached highlights.
-  const highlights = await fetchHighlights(services.http).catch(() => null);
+  const highlights = await fetchHighlights(runtime.services.http).catch(() => null);
   try {
     await applyDownload(runtime, download, highlights);
     await checkWishAlerts(runtime);
@@ -55,11 +52,13 @@ async function runSync(runtime: Runtime): Promise<SyncFailure | null> {
  * Joins a sync that is in progress. Resolves to the failure, if any.
  */
 export function syncCatalog(runtime: Runtime): Promise<SyncFailure | null> {
-  const { syncStore } = runtime;
+  const { database, syncStore } = runtime;
   const { activeSync } = syncStore.getState();
   if (activeSync) return activeSync;
 
-  const sync = runSync(runtime).then((failure) => {
+  const sync = runSync(runtime).then(async (failure) => {
+    // This only frees memory, so its own failure does not fail the sync.
+    await database.read((sql) => dropStage(sql, 'sync')).catch(() => undefined);
     syncStore.setState({ activeSync: null, failure });
     return failure;
   });
