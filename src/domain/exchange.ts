@@ -23,7 +23,7 @@ function findRateIndex(dates: CalendarDate[], date: CalendarDate): number {
   let low = 0;
   let high = dates.length - 1;
   while (low < high) {
-    const middle = Math.ceil((low + high) / 2);
+    const middle = (low + high + 1) >> 1;
     if ((dates[middle] ?? date) <= date) low = middle;
     else high = middle - 1;
   }

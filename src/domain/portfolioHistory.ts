@@ -68,21 +68,21 @@ function listSampleDays(startDay: EpochDay, endDay: EpochDay): EpochDay[] {
 /** Adds `quantity` copies at each day's price: linear between points, constant outside them. */
 function addMarketValues(dayTotals: DayTotal[], points: PricePoint[], quantity: number): void {
   let before = points[0];
-  let afterIndex = 1;
-  let after = points[afterIndex];
   if (!before) return;
-  for (const total of dayTotals) {
-    while (after && after.day <= total.day) {
-      before = after;
-      afterIndex += 1;
-      after = points[afterIndex];
+  let index = 0;
+  let total = dayTotals[index];
+  for (const after of points) {
+    const { day, usdCents } = after;
+    const slope = after === before ? 0 : (usdCents - before.usdCents) / (day - before.day);
+    while (total && total.day < day) {
+      total.marketUsdCents += quantity * (usdCents - slope * (day - total.day));
+      index += 1;
+      total = dayTotals[index];
     }
-    let usdCents = before.usdCents;
-    if (after && total.day > before.day) {
-      usdCents +=
-        ((after.usdCents - usdCents) * (total.day - before.day)) / (after.day - before.day);
-    }
-    total.marketUsdCents += quantity * usdCents;
+    before = after;
+  }
+  for (const laterTotal of dayTotals.slice(index)) {
+    laterTotal.marketUsdCents += quantity * before.usdCents;
   }
 }
 

@@ -77,8 +77,9 @@ export function listPricePoints(
   if (!current?.date) return [];
   const currentDay = toEpochDay(current.date);
   const points: PricePoint[] = [];
+  const pastPrices = history?.[priceType] ?? [];
   history?.days.forEach((day, index) => {
-    const usdCents = history[priceType][index];
+    const usdCents = pastPrices[index];
     if (typeof usdCents === 'number' && day < currentDay) points.push({ day, usdCents });
   });
   points.push({ day: currentDay, usdCents: current.usdCents });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LegendKey } from '@/components/charts/LegendKey';
@@ -29,9 +29,13 @@ export function PortfolioStats({
   const { costCents, profitCents, estimatedCount, unpricedCount } = totals;
   const isRounded = Math.max(costCents, Math.abs(profitCents)) >= MIN_ROUNDED_CENTS;
   const hasKnownCost = totals.unknownCostCount < totals.copyCount;
-  const outdatedCount = unsoldHoldings
-    .filter(({ unitPrice }) => unitPrice?.date && !isLivePrice(unitPrice, today))
-    .reduce((sum, { ownedItem }) => sum + ownedItem.quantity, 0);
+  const outdatedCount = useMemo(
+    () =>
+      unsoldHoldings
+        .filter(({ unitPrice }) => unitPrice?.date && !isLivePrice(unitPrice, today))
+        .reduce((sum, { ownedItem }) => sum + ownedItem.quantity, 0),
+    [unsoldHoldings, today],
+  );
   const counts = joinFacts([
     estimatedCount > 0 && t('today.value.estimated', { count: estimatedCount }),
     unpricedCount > 0 && t('today.value.unpriced', { count: unpricedCount }),
