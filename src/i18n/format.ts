@@ -68,6 +68,11 @@ export function formatCount(count: number): string {
   return i18n.t('terms.count', { amount: count });
 }
 
+/** `×2`, or null for a single copy. */
+export function formatQuantity(quantity: number): string | null {
+  return quantity > 1 ? i18n.t('terms.quantity', { count: quantity }) : null;
+}
+
 export function formatDate(date: CalendarDate, style: DateStyle = 'short'): string {
   return format(toLocalDate(date), DATE_PATTERNS[style]);
 }
@@ -75,4 +80,9 @@ export function formatDate(date: CalendarDate, style: DateStyle = 'short'): stri
 /** `6 January`, with the year only if it is not that of `today`. */
 export function formatRecentDate(date: CalendarDate, today: CalendarDate): string {
   return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'dayMonthLong' : 'long');
+}
+
+/** Joins the facts that are present: `10255 · Sealed`. */
+export function joinFacts(facts: (string | false | null | undefined)[]): string {
+  return facts.filter(Boolean).join(' · ');
 }

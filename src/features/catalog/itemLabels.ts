@@ -1,10 +1,6 @@
 import { type CatalogItem, getDisplayNumber, type ItemRef } from '@/domain/catalog';
 import { i18n } from '@/i18n';
-
-/** Joins the facts that are present: `10255 · Sealed`. */
-export function joinFacts(facts: (string | false | null | undefined)[]): string {
-  return facts.filter(Boolean).join(' · ');
-}
+import { joinFacts } from '@/i18n/format';
 
 /** The name of a catalog item, or `Set 10255` for a reference that the catalog lacks. */
 export function getItemName(item: CatalogItem | ItemRef): string {

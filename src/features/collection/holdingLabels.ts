@@ -4,17 +4,13 @@ import type { SaleStatus } from '@/domain/holdingList';
 import type { Cents, Currency } from '@/domain/money';
 import type { OwnedItem } from '@/domain/ownedItem';
 import type { Holding, ValuedHolding } from '@/domain/portfolio';
-import { joinFacts } from '@/features/catalog/itemLabels';
 import { i18n } from '@/i18n';
-import { formatMoney } from '@/i18n/format';
+import { formatMoney, formatQuantity, joinFacts } from '@/i18n/format';
 import { getChangeTone } from '@/theme';
 
 /** `Sealed · ×2` */
 export function formatCopies({ condition, quantity }: OwnedItem): string {
-  return joinFacts([
-    i18n.t(`terms.condition.${condition}`),
-    quantity > 1 && i18n.t('collection.quantity', { count: quantity }),
-  ]);
+  return joinFacts([i18n.t(`terms.condition.${condition}`), formatQuantity(quantity)]);
 }
 
 /** `70620 · Sealed · ×2`. The name of an item that the catalog lacks already holds its number. */

@@ -1,10 +1,9 @@
 import type { CatalogSet } from '@/domain/catalog';
 import type { CalendarDate } from '@/domain/dates';
 import { isLivePrice, type UnitPrice } from '@/domain/prices';
-import { joinFacts } from '@/features/catalog/itemLabels';
 import { formatPriceStatus } from '@/features/catalog/marketLabels';
 import { i18n } from '@/i18n';
-import { formatDate } from '@/i18n/format';
+import { formatDate, joinFacts } from '@/i18n/format';
 
 /** The set's number, then its next date if it has one, otherwise its theme. */
 export function getTileCaption({ refId, status, exitDate, launchDate, theme }: CatalogSet): string {

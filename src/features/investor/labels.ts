@@ -3,9 +3,8 @@ import { type CalendarDate, countDaysBetween, toCalendarDate } from '@/domain/da
 import type { ForecastRange } from '@/domain/forecast';
 import type { Currency } from '@/domain/money';
 import type { Subscription } from '@/domain/subscription';
-import { joinFacts } from '@/features/catalog/itemLabels';
 import { i18n } from '@/i18n';
-import { formatDate, formatMoney } from '@/i18n/format';
+import { formatDate, formatMoney, joinFacts } from '@/i18n/format';
 
 const MIN_ROUNDED_CENTS = 10_000;
 

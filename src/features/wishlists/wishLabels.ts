@@ -4,10 +4,9 @@ import type { Money } from '@/domain/money';
 import { isLivePrice } from '@/domain/prices';
 import type { WishAlert } from '@/domain/wishTargets';
 import { valueWish } from '@/domain/wishValues';
-import { joinFacts } from '@/features/catalog/itemLabels';
 import { getItemPath } from '@/features/navigation/routes';
 import { i18n } from '@/i18n';
-import { formatDate, formatMoney } from '@/i18n/format';
+import { formatDate, formatMoney, joinFacts } from '@/i18n/format';
 import type { LocalNotification } from '@/services/types';
 
 /** `money` in the exchange's currency at the latest rate, or unchanged if that rate is missing. */

@@ -4,7 +4,6 @@ export const collection = {
   segment: { set: 'Sets', minifig: 'Minifigures' },
   search: 'Search by name, number or theme',
   searchShort: 'Name, number or theme',
-  quantity: '×{{count, number}}',
   withdrawn: 'No longer listed',
   soldOn: 'Sold {{date}}',
   addPricePaid: 'Add price paid',

@@ -2,6 +2,7 @@
 export const terms = {
   money: '{{amount, currency}}',
   count: '{{amount, number}}',
+  quantity: '×{{count, number}}',
   condition: { sealed: 'Sealed', opened: 'Opened', built: 'Built', incomplete: 'Incomplete' },
   priceType: { new: 'New', used: 'Used' },
   source: {

@@ -9,7 +9,7 @@ import { announceMessage } from '@/components/ui/announcements';
 import { Icon } from '@/components/ui/Icon';
 import { Typography } from '@/components/ui/Typography';
 import type { BadgeCode } from '@/domain/badges';
-import { joinFacts } from '@/features/catalog/itemLabels';
+import { joinFacts } from '@/i18n/format';
 import { playHaptic } from '@/services/haptics';
 import { createStyles } from '@/theme';
 

@@ -7,10 +7,9 @@ import { Typography } from '@/components/ui/Typography';
 import { ValueCard } from '@/components/ui/ValueCard';
 import { rankItemsByValue } from '@/domain/itemValues';
 import type { Portfolio } from '@/domain/portfolio';
-import { joinFacts } from '@/features/catalog/itemLabels';
 import { useExchange } from '@/features/sync/hooks/useExchange';
 import { useCatalogDate } from '@/features/sync/hooks/useSyncState';
-import { formatDate, formatMoney } from '@/i18n/format';
+import { formatDate, formatMoney, joinFacts } from '@/i18n/format';
 import { createStyles } from '@/theme';
 
 import { TopSetTile } from './TopSetTile';

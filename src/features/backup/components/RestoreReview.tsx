@@ -12,12 +12,11 @@ import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { showToast } from '@/components/ui/Toast';
 import { countUnsoldItems, type UserData } from '@/domain/userData';
-import { joinFacts } from '@/features/catalog/itemLabels';
 import { useCommand } from '@/features/forms/useCommand';
 import { ItemCountCard } from '@/features/import/components/ItemCountCard';
 import { StepHeading } from '@/features/import/components/StepHeading';
 import { i18n } from '@/i18n';
-import { formatDate } from '@/i18n/format';
+import { formatDate, joinFacts } from '@/i18n/format';
 
 import { useBackupExport } from '../hooks/useBackupExport';
 import type { RestorePreview } from '../services/pickBackup';

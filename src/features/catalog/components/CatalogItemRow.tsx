@@ -7,9 +7,9 @@ import type { CatalogItem } from '@/domain/catalog';
 import { getUnitPrice } from '@/domain/prices';
 import { getItemPath } from '@/features/navigation/routes';
 import { useExchange } from '@/features/sync/hooks/useExchange';
-import { formatMoney } from '@/i18n/format';
+import { formatMoney, formatQuantity, joinFacts } from '@/i18n/format';
 
-import { getItemCaption, joinFacts } from '../itemLabels';
+import { getItemCaption } from '../itemLabels';
 import { CatalogPicture } from './CatalogPicture';
 
 type Props = Partial<ComponentProps<typeof ItemRow>> & { item: CatalogItem; quantity?: number };
@@ -30,7 +30,7 @@ export function CatalogItemRow({ item, quantity = 1, ...rowProps }: Props): Reac
     <ItemRow
       thumbnail={<CatalogPicture item={item} />}
       title={item.name}
-      subtitle={joinFacts([getItemCaption(item), quantity > 1 && `×${quantity}`])}
+      subtitle={joinFacts([getItemCaption(item), formatQuantity(quantity)])}
       onPress={() => router.push(getItemPath(item))}
       {...priceProps}
       {...rowProps}

@@ -12,10 +12,10 @@ import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { useScrollContentStyle } from '@/components/ui/useScrollContentStyle';
 import { getItemKey, type CatalogItem, type ItemKind } from '@/domain/catalog';
 import { usePortfolio } from '@/features/collection/hooks/usePortfolio';
+import { joinFacts } from '@/i18n/format';
 
-import { useCatalogSearch } from '../hooks/useCatalogSearch';
-import { joinFacts } from '../itemLabels';
 import { CatalogItemRow } from './CatalogItemRow';
+import { useCatalogSearch } from '../hooks/useCatalogSearch';
 
 /** Overrides a result's row, for a search that picks an item instead of opening it. */
 export type RowPropsGetter = (item: CatalogItem) => Partial<ComponentProps<typeof ItemRow>>;

@@ -6,9 +6,9 @@ import { Typography } from '@/components/ui/Typography';
 import type { CatalogSet } from '@/domain/catalog';
 import { getVerdict } from '@/domain/verdict';
 import { useExchange } from '@/features/sync/hooks/useExchange';
+import { joinFacts } from '@/i18n/format';
 import { createStyles, useTheme } from '@/theme';
 
-import { joinFacts } from '../itemLabels';
 import { formatSetStatus } from '../marketLabels';
 import { CatalogPicture } from './CatalogPicture';
 import { VerdictBadge } from './VerdictBadge';

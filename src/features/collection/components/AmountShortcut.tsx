@@ -4,8 +4,7 @@ import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { type Money, toAmountText } from '@/domain/money';
-import { joinFacts } from '@/features/catalog/itemLabels';
-import { formatMoney } from '@/i18n/format';
+import { formatMoney, joinFacts } from '@/i18n/format';
 import { createStyles } from '@/theme';
 
 type Props = { label: string; amount: Money; onSelect: (amountText: string) => void };

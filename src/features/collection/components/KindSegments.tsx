@@ -4,9 +4,8 @@ import { View } from 'react-native';
 
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { ITEM_KINDS, type ItemKind } from '@/domain/catalog';
-import { joinFacts } from '@/features/catalog/itemLabels';
 import { useOwnedMinifigCount } from '@/features/minifigs/hooks/useOwnedMinifigCount';
-import { formatCount } from '@/i18n/format';
+import { formatCount, joinFacts } from '@/i18n/format';
 import { createStyles } from '@/theme';
 
 type Props = {

@@ -13,11 +13,10 @@ import { convertMoney, type Exchange } from '@/domain/exchange';
 import type { Money } from '@/domain/money';
 import type { OwnedItem, Sale } from '@/domain/ownedItem';
 import type { ValuedHolding } from '@/domain/portfolio';
-import { joinFacts } from '@/features/catalog/itemLabels';
 import { getEditItemHref, getSellItemHref } from '@/features/navigation/routes';
 import { useExchange } from '@/features/sync/hooks/useExchange';
 import { i18n } from '@/i18n';
-import { formatDate, formatMoney } from '@/i18n/format';
+import { formatDate, formatMoney, joinFacts } from '@/i18n/format';
 
 import { formatCopies, getProfitStat, getValueStat } from '../holdingLabels';
 

@@ -12,7 +12,6 @@ import { IconButton } from '@/components/ui/IconButton';
 import { type Money, toAmountText } from '@/domain/money';
 import type { Holding } from '@/domain/portfolio';
 import { getRetailAmount, type PricePaid } from '@/domain/pricePaid';
-import { joinFacts } from '@/features/catalog/itemLabels';
 import { DiscardSheet } from '@/features/forms/components/DiscardSheet';
 import { DOUBLE_TAP_INTERVAL_MS } from '@/features/forms/components/DoubleTapGuard';
 import { FormAmountField } from '@/features/forms/components/FormAmountField';
@@ -20,7 +19,7 @@ import { FormItemCard } from '@/features/forms/components/FormItemCard';
 import { useDiscardGuard } from '@/features/forms/useDiscardGuard';
 import { useFormCommand } from '@/features/forms/useFormCommand';
 import { useExchange } from '@/features/sync/hooks/useExchange';
-import { formatDate, formatMoney } from '@/i18n/format';
+import { formatDate, formatMoney, joinFacts } from '@/i18n/format';
 
 import { getHoldingCaption } from '../holdingLabels';
 import { RetailForAllButton } from './RetailForAllButton';

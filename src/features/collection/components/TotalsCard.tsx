@@ -12,9 +12,8 @@ import { useIsCompact } from '@/components/ui/useIsCompact';
 import type { SaleStatus } from '@/domain/holdingList';
 import type { Cents } from '@/domain/money';
 import type { HoldingTotals } from '@/domain/portfolio';
-import { joinFacts } from '@/features/catalog/itemLabels';
 import { useExchange } from '@/features/sync/hooks/useExchange';
-import { formatMoney } from '@/i18n/format';
+import { formatMoney, joinFacts } from '@/i18n/format';
 import { createStyles } from '@/theme';
 
 import { formatValue, getProfitStat } from '../holdingLabels';

@@ -9,9 +9,8 @@ import { type CatalogItem, getDisplayNumber } from '@/domain/catalog';
 import type { Money } from '@/domain/money';
 import type { OwnedItem } from '@/domain/ownedItem';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
-import { joinFacts } from '@/features/catalog/itemLabels';
 import { i18n } from '@/i18n';
-import { formatDate, formatMoney } from '@/i18n/format';
+import { formatDate, formatMoney, joinFacts } from '@/i18n/format';
 
 import { describeWarning } from '../messages';
 import type { AddedRow, RepeatedRow, WishRow } from '../plan/importPlan';

@@ -7,9 +7,8 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { getDisplayNumber, getItemKey } from '@/domain/catalog';
 import type { HoldingPerformance } from '@/domain/insights';
 import { CatalogItemRow } from '@/features/catalog/components/CatalogItemRow';
-import { joinFacts } from '@/features/catalog/itemLabels';
 import { useExchange } from '@/features/sync/hooks/useExchange';
-import { formatMoney, formatPercentChange } from '@/i18n/format';
+import { formatMoney, formatPercentChange, formatQuantity, joinFacts } from '@/i18n/format';
 import { getChangeTone } from '@/theme';
 
 type Props = { title: string; performances: HoldingPerformance[] };
@@ -30,7 +29,7 @@ export function PerformanceList({ title, performances }: Props): ReactElement | 
             subtitle={joinFacts([
               getDisplayNumber(item),
               t(`terms.condition.${condition}`),
-              quantity > 1 && `×${quantity}`,
+              formatQuantity(quantity),
             ])}
             value={formatPercentChange(profitPercent)}
             valueTone={getChangeTone(profitCents)}

@@ -8,10 +8,9 @@ import { StatRow } from '@/components/ui/StatRow';
 import { Typography } from '@/components/ui/Typography';
 import type { Cents } from '@/domain/money';
 import type { HoldingTotals } from '@/domain/portfolio';
-import { joinFacts } from '@/features/catalog/itemLabels';
 import { useExchange } from '@/features/sync/hooks/useExchange';
 import { INVESTED_LINE, PortfolioChart } from '@/features/today/components/PortfolioChart';
-import { formatMoney } from '@/i18n/format';
+import { formatMoney, joinFacts } from '@/i18n/format';
 
 export function ValueHistoryCard({ totals }: { totals: HoldingTotals }): ReactElement {
   const { t } = useTranslation();

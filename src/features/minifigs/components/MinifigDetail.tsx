@@ -17,14 +17,13 @@ import { findPricingSet } from '@/domain/prices';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
 import { MarketPriceStats } from '@/features/catalog/components/MarketPriceStats';
 import { SimulatedPricesNote } from '@/features/catalog/components/SimulatedPricesNote';
-import { joinFacts } from '@/features/catalog/itemLabels';
 import { OwnedCopies } from '@/features/collection/components/OwnedCopies';
 import { SourcePricePanel } from '@/features/investor/components/SourcePricePanel';
 import { getAddItemHref } from '@/features/navigation/routes';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
 import { useManualRefresh } from '@/features/sync/hooks/useManualRefresh';
 import { WishButton } from '@/features/wishlists/components/WishButton';
-import { formatCount } from '@/i18n/format';
+import { formatCount, joinFacts } from '@/i18n/format';
 import { createStyles, useTheme } from '@/theme';
 
 import { MinifigSets } from './MinifigSets';

@@ -14,11 +14,11 @@ import {
   sumMinifigs,
 } from '@/domain/ownedMinifigs';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
-import { getItemName, joinFacts } from '@/features/catalog/itemLabels';
+import { getItemName } from '@/features/catalog/itemLabels';
 import { getItemPath } from '@/features/navigation/routes';
 import { useExchange } from '@/features/sync/hooks/useExchange';
 import { i18n } from '@/i18n';
-import { formatMoney } from '@/i18n/format';
+import { formatMoney, formatQuantity, joinFacts } from '@/i18n/format';
 
 /** `In 75192 · Trade` */
 function formatSources(copies: MinifigCopies[]): string {
@@ -58,11 +58,7 @@ export const MinifigRow = memo(function MinifigRow({
       {...position}
       thumbnail={<CatalogPicture item={item} />}
       title={getItemName(item)}
-      subtitle={joinFacts([
-        minifig?.bricklinkId,
-        formatSources(copies),
-        copyCount > 1 && t('collection.quantity', { count: copyCount }),
-      ])}
+      subtitle={joinFacts([minifig?.bricklinkId, formatSources(copies), formatQuantity(copyCount)])}
       extra={
         minifig?.exclusive && (
           <Badge label={t('catalog.detail.exclusive')} tone="watch" size="small" />

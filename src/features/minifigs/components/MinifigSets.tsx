@@ -9,7 +9,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { CatalogSet } from '@/domain/catalog';
 import type { MinifigCopies } from '@/domain/ownedMinifigs';
 import { CatalogItemRow } from '@/features/catalog/components/CatalogItemRow';
-import { joinFacts } from '@/features/catalog/itemLabels';
+import { joinFacts } from '@/i18n/format';
 
 const COLLAPSED_SET_COUNT = 5;
 

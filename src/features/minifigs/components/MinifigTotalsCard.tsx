@@ -11,9 +11,8 @@ import {
   type OwnedMinifig,
   sumMinifigs,
 } from '@/domain/ownedMinifigs';
-import { joinFacts } from '@/features/catalog/itemLabels';
 import { useExchange } from '@/features/sync/hooks/useExchange';
-import { formatMoney } from '@/i18n/format';
+import { formatMoney, joinFacts } from '@/i18n/format';
 
 export const MinifigTotalsCard = memo(function MinifigTotalsCard({
   figures,

@@ -17,7 +17,7 @@ import { getRetailPrice } from '@/domain/prices';
 import { getDealOutlook, getResale } from '@/domain/profitCheck';
 import { getVerdict } from '@/domain/verdict';
 import { SimulatedPricesNote } from '@/features/catalog/components/SimulatedPricesNote';
-import { getItemCaption, joinFacts } from '@/features/catalog/itemLabels';
+import { getItemCaption } from '@/features/catalog/itemLabels';
 import { AmountShortcut } from '@/features/collection/components/AmountShortcut';
 import { FormConditionField } from '@/features/forms/components/FormConditionField';
 import { FormItemCard } from '@/features/forms/components/FormItemCard';
@@ -30,6 +30,7 @@ import { useOwnedCount } from '@/features/scanner/hooks/useOwnedCounts';
 import { formatVerdictReason } from '@/features/scanner/verdictReason';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
 import { useExchange } from '@/features/sync/hooks/useExchange';
+import { joinFacts } from '@/i18n/format';
 
 import { BreakEvenCard } from './BreakEvenCard';
 import { CostFields } from './CostFields';

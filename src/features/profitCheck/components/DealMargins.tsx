@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { type Stat, StatRow } from '@/components/ui/StatRow';
 import type { DealOutlook, Resale } from '@/domain/profitCheck';
 import { useToday } from '@/features/calendar/useToday';
-import { joinFacts } from '@/features/catalog/itemLabels';
 import { formatPriceStatus } from '@/features/catalog/marketLabels';
 import { useExchange } from '@/features/sync/hooks/useExchange';
-import { formatMoney } from '@/i18n/format';
+import { formatMoney, joinFacts } from '@/i18n/format';
 import { getChangeTone } from '@/theme';
 
 export function DealMargins({ outlook }: { outlook: DealOutlook }): ReactElement {

@@ -14,11 +14,11 @@ import { getVerdict } from '@/domain/verdict';
 import { useToday } from '@/features/calendar/useToday';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
 import { VerdictBadge } from '@/features/catalog/components/VerdictBadge';
-import { getItemCaption, joinFacts } from '@/features/catalog/itemLabels';
+import { getItemCaption } from '@/features/catalog/itemLabels';
 import { getPriceNote } from '@/features/discover/tileLabels';
 import { AnalystLine } from '@/features/investor/components/AnalystLine';
 import { useExchange } from '@/features/sync/hooks/useExchange';
-import { formatMoney } from '@/i18n/format';
+import { formatMoney, joinFacts } from '@/i18n/format';
 import { createStyles } from '@/theme';
 
 type Props = SegmentPosition & {

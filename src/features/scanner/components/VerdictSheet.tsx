@@ -9,11 +9,12 @@ import { SheetPanel } from '@/components/ui/SheetPanel';
 import type { CatalogSet } from '@/domain/catalog';
 import { getVerdict } from '@/domain/verdict';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
-import { getItemCaption, joinFacts } from '@/features/catalog/itemLabels';
+import { getItemCaption } from '@/features/catalog/itemLabels';
 import { VerdictCases } from '@/features/investor/components/VerdictCases';
 import { getAddWishHref, getItemPath, getProfitCheckHref } from '@/features/navigation/routes';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
 import { useExchange } from '@/features/sync/hooks/useExchange';
+import { joinFacts } from '@/i18n/format';
 
 import { openAddForm } from '../navigation';
 import { dismissResult } from '../scannerStore';

@@ -7,9 +7,8 @@ import type { PriceHistory } from '@/domain/catalog';
 import type { PriceMove } from '@/domain/dailyChange';
 import { listPricePoints } from '@/domain/prices';
 import { CatalogItemRow } from '@/features/catalog/components/CatalogItemRow';
-import { joinFacts } from '@/features/catalog/itemLabels';
 import { useExchange } from '@/features/sync/hooks/useExchange';
-import { formatMoney, formatPercentChange } from '@/i18n/format';
+import { formatMoney, formatPercentChange, joinFacts } from '@/i18n/format';
 import { getChangeTone } from '@/theme';
 
 const SPARKLINE_POINT_COUNT = 10;

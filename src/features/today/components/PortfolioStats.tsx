@@ -8,8 +8,7 @@ import type { Currency } from '@/domain/money';
 import type { Portfolio } from '@/domain/portfolio';
 import { isLivePrice } from '@/domain/prices';
 import { useToday } from '@/features/calendar/useToday';
-import { joinFacts } from '@/features/catalog/itemLabels';
-import { formatCount, formatMoney } from '@/i18n/format';
+import { formatCount, formatMoney, joinFacts } from '@/i18n/format';
 import { getChangeTone } from '@/theme';
 
 import { INVESTED_LINE } from './PortfolioChart';

@@ -10,11 +10,10 @@ import { getUnitPrice } from '@/domain/prices';
 import { useToday } from '@/features/calendar/useToday';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
 import { useHighlightedSets } from '@/features/catalog/hooks/useHighlightedSets';
-import { joinFacts } from '@/features/catalog/itemLabels';
 import { formatGain, formatSetStatus } from '@/features/catalog/marketLabels';
 import { getItemPath } from '@/features/navigation/routes';
 import { useExchange } from '@/features/sync/hooks/useExchange';
-import { formatMoney } from '@/i18n/format';
+import { formatMoney, joinFacts } from '@/i18n/format';
 import { getChangeTone } from '@/theme';
 
 export function SetOfDayCard(): ReactElement | null {

@@ -8,9 +8,8 @@ import { type Stat, StatRow } from '@/components/ui/StatRow';
 import { Typography } from '@/components/ui/Typography';
 import type { WishlistContents } from '@/domain/wishlist';
 import { sumWishes } from '@/domain/wishValues';
-import { joinFacts } from '@/features/catalog/itemLabels';
 import { useExchange } from '@/features/sync/hooks/useExchange';
-import { formatMoney } from '@/i18n/format';
+import { formatMoney, joinFacts } from '@/i18n/format';
 import { createStyles } from '@/theme';
 
 import { ListMenu } from './ListMenu';

@@ -12,9 +12,9 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import type { CatalogItem } from '@/domain/catalog';
 import { listMemberships } from '@/domain/wishlist';
-import { joinFacts } from '@/features/catalog/itemLabels';
 import { getAddWishHref, getEditWishHref } from '@/features/navigation/routes';
 import { useExchange } from '@/features/sync/hooks/useExchange';
+import { joinFacts } from '@/i18n/format';
 
 import { useWishlistContents } from '../hooks/useWishlistContents';
 import { useWishRemoval } from '../hooks/useWishRemoval';

@@ -16,11 +16,11 @@ import type { Wish } from '@/domain/wishlist';
 import { valueWish } from '@/domain/wishValues';
 import { useToday } from '@/features/calendar/useToday';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
-import { getItemCaption, getItemName, joinFacts } from '@/features/catalog/itemLabels';
+import { getItemCaption, getItemName } from '@/features/catalog/itemLabels';
 import { formatPriceStatus } from '@/features/catalog/marketLabels';
 import { AnalystLine } from '@/features/investor/components/AnalystLine';
 import { useExchange } from '@/features/sync/hooks/useExchange';
-import { formatMoney } from '@/i18n/format';
+import { formatMoney, joinFacts } from '@/i18n/format';
 
 import { formatTarget } from '../wishLabels';
 import type { WishAction } from './WishSheet';

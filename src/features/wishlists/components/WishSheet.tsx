@@ -12,8 +12,9 @@ import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import type { Wish } from '@/domain/wishlist';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
-import { getItemCaption, getItemName, joinFacts } from '@/features/catalog/itemLabels';
+import { getItemCaption, getItemName } from '@/features/catalog/itemLabels';
 import { formatSetStatus } from '@/features/catalog/marketLabels';
+import { joinFacts } from '@/i18n/format';
 import { createStyles } from '@/theme';
 
 import { TargetCard } from './TargetCard';

@@ -13,11 +13,10 @@ import { ListHeader } from '@/components/ui/ListHeader';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
-import { joinFacts } from '@/features/catalog/itemLabels';
 import { getWishSearchHref } from '@/features/navigation/routes';
 import { PermissionBanner } from '@/features/notifications/components/PermissionBanner';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
-import { formatCount } from '@/i18n/format';
+import { formatCount, joinFacts } from '@/i18n/format';
 
 import { ListNameSheet } from './ListNameSheet';
 import { ListSummaryCard } from './ListSummaryCard';
