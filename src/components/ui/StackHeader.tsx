@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
@@ -8,6 +7,7 @@ import { View } from 'react-native';
 import { createStyles, MAX_HEADER_FONT_SCALE } from '@/theme';
 
 import { IconButton } from './IconButton';
+import { navigateBack } from './navigateBack';
 import { Typography } from './Typography';
 import { useAndroidBack } from './useAndroidBack';
 
@@ -19,12 +19,6 @@ type Props = {
   onBack?: () => void;
   actions?: ReactNode;
 };
-
-/** Leaves the current screen. One opened by a link has no history, so it leaves to Today. */
-export function navigateBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
 
 export function StackHeader({ title, isModal, onBack, actions }: Props): ReactElement {
   const styles = useStyles();

@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
 
-import { navigateBack } from '@/components/ui/StackHeader';
+import { navigateBack } from '@/components/ui/navigateBack';
 
 export interface DiscardGuard {
   isConfirming: boolean;

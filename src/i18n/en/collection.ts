@@ -112,12 +112,6 @@ export const collection = {
     undoConfirm: 'Return to collection',
     undone: 'Back in your collection',
   },
-  missing: {
-    catalogTitle: 'Not in the catalog',
-    catalogMessage: 'Check the number, or try again once the catalog has updated.',
-    recordTitle: 'This item is gone',
-    recordMessage: 'It is no longer in your collection.',
-  },
   pricesPaid: {
     title: 'Prices paid',
     progress: '{{position, number}} of {{total, number}}',

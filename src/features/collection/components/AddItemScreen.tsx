@@ -5,12 +5,12 @@ import { useTranslation } from 'react-i18next';
 import type { NewOwnedItem } from '@/domain/ownedItem';
 import { useToday } from '@/features/calendar/useToday';
 import { useCatalogItem } from '@/features/catalog/hooks/useCatalogItem';
+import { FormFallback } from '@/features/forms/components/FormFallback';
 import { useExchange } from '@/features/sync/hooks/useExchange';
 
-import { FormFallback } from './FormFallback';
 import { OwnedItemForm } from './OwnedItemForm';
 import { addItemParamsSchema } from '../schemas/addItemParamsSchema';
-import { addOwnedItem } from '../services/addOwnedItem';
+import { addOwnedItem } from '../services/addOwnedItems';
 
 const DEFAULT_CONDITIONS = { set: 'sealed', minifig: 'opened' } as const;
 

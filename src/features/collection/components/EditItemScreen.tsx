@@ -2,7 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormFallback } from './FormFallback';
+import { FormFallback } from '@/features/forms/components/FormFallback';
+
 import { OwnedItemForm } from './OwnedItemForm';
 import { useHoldingSnapshot } from '../hooks/useHoldingSnapshot';
 import { editOwnedItems } from '../services/editOwnedItems';

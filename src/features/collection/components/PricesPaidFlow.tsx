@@ -2,8 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/EmptyState';
+import { navigateBack } from '@/components/ui/navigateBack';
 import { Screen } from '@/components/ui/Screen';
-import { navigateBack, StackHeader } from '@/components/ui/StackHeader';
+import { StackHeader } from '@/components/ui/StackHeader';
 import type { Holding, ValuedHolding } from '@/domain/portfolio';
 import { applyPricesPaid, lacksPricePaid, listHoldingsWithoutPricePaid } from '@/domain/pricePaid';
 

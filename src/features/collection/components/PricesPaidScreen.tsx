@@ -2,7 +2,8 @@ import { useIsFetching } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormFallback } from './FormFallback';
+import { FormFallback } from '@/features/forms/components/FormFallback';
+
 import { PricesPaidFlow } from './PricesPaidFlow';
 import { usePortfolio } from '../hooks/usePortfolio';
 

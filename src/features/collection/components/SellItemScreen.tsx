@@ -2,7 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormFallback } from './FormFallback';
+import { FormFallback } from '@/features/forms/components/FormFallback';
+
 import { SaleForm } from './SaleForm';
 import { useHoldingSnapshot } from '../hooks/useHoldingSnapshot';
 

@@ -7,9 +7,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
+import { navigateBack } from '@/components/ui/navigateBack';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
-import { navigateBack, StackHeader } from '@/components/ui/StackHeader';
+import { StackHeader } from '@/components/ui/StackHeader';
 import { Typography } from '@/components/ui/Typography';
 import { useCommand } from '@/features/forms/useCommand';
 import { saveSettings } from '@/features/settings/services/saveSettings';

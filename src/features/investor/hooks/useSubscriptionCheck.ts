@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { subscribeToClock } from '@/features/calendar/useToday';
+import { subscribeToClock } from '@/features/calendar/subscribeToClock';
 import { useForegroundTask } from '@/features/startup/hooks/useForegroundTask';
 import { useRuntime } from '@/runtime/context';
 

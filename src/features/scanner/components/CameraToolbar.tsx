@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { navigateBack } from '@/components/ui/StackHeader';
+import { navigateBack } from '@/components/ui/navigateBack';
 import { TAB_LIST_ROLE } from '@/components/ui/tabListRole';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';

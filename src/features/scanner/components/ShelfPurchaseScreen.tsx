@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCatalogSets } from '@/features/catalog/hooks/useCatalogSets';
-import { FormFallback } from '@/features/collection/components/FormFallback';
+import { FormFallback } from '@/features/forms/components/FormFallback';
 
 import { ShelfPurchaseForm } from './ShelfPurchaseForm';
 

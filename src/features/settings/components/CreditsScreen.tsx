@@ -9,7 +9,7 @@ import { SyncStatus } from '@/features/sync/components/SyncStatus';
 import { useManualRefresh } from '@/features/sync/hooks/useManualRefresh';
 import { useSyncState } from '@/features/sync/hooks/useSyncState';
 
-import { CreditCard } from './CreditCard';
+import { SourceCreditCard } from './SourceCreditCard';
 
 /** The credits that the cached catalog version carries. */
 export function CreditsScreen(): ReactElement {
@@ -27,7 +27,7 @@ export function CreditsScreen(): ReactElement {
         <>
           <Typography tone="secondary">{t('settings.credits.introduction')}</Typography>
           {credits.map((credit) => (
-            <CreditCard key={credit.name} credit={credit} />
+            <SourceCreditCard key={credit.name} credit={credit} />
           ))}
         </>
       ) : (

@@ -2,7 +2,8 @@ import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MILLISECONDS_PER_DAY } from '@/domain/dates';
-import { subscribeToClock, useToday } from '@/features/calendar/useToday';
+import { subscribeToClock } from '@/features/calendar/subscribeToClock';
+import { useToday } from '@/features/calendar/useToday';
 import { useCatalogDate, useSyncState } from '@/features/sync/hooks/useSyncState';
 import { formatRecentDate } from '@/i18n/format';
 

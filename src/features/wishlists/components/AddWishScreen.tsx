@@ -8,7 +8,7 @@ import { Banner } from '@/components/ui/Banner';
 import { ITEM_KINDS } from '@/domain/catalog';
 import { containsItem, listMemberships } from '@/domain/wishlist';
 import { useCatalogItem } from '@/features/catalog/hooks/useCatalogItem';
-import { FormFallback } from '@/features/collection/components/FormFallback';
+import { FormFallback } from '@/features/forms/components/FormFallback';
 import { getEditWishHref } from '@/features/navigation/routes';
 
 import { WishForm } from './WishForm';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { containsItem } from '@/domain/wishlist';
-import { FormFallback } from '@/features/collection/components/FormFallback';
+import { FormFallback } from '@/features/forms/components/FormFallback';
 
 import { WishForm } from './WishForm';
 import { useWishlistSnapshot } from '../hooks/useWishlistContents';

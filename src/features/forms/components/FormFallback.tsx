@@ -6,8 +6,9 @@ import { BrickIllustration } from '@/components/artwork/BrickIllustration';
 import { CardSkeleton } from '@/components/ui/CardSkeleton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
+import { navigateBack } from '@/components/ui/navigateBack';
 import { Screen } from '@/components/ui/Screen';
-import { navigateBack, StackHeader } from '@/components/ui/StackHeader';
+import { StackHeader } from '@/components/ui/StackHeader';
 
 type Props = {
   title: string;
@@ -26,8 +27,8 @@ export function FormFallback({ title, query, subject = 'record' }: Props): React
     if (query.data === undefined) return <CardSkeleton />;
     return (
       <EmptyState
-        title={t(`collection.missing.${subject}Title`)}
-        message={t(`collection.missing.${subject}Message`)}
+        title={t(`forms.missing.${subject}Title`)}
+        message={t(`forms.missing.${subject}Message`)}
         artwork={<BrickIllustration scene="scattered" />}
         action={{ label: t('common.back'), onPress: navigateBack }}
       />

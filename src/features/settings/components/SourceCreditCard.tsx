@@ -11,7 +11,7 @@ import { showToast } from '@/components/ui/Toast';
 import { Typography } from '@/components/ui/Typography';
 import type { SourceCredit } from '@/domain/catalog';
 
-export function CreditCard({ credit }: { credit: SourceCredit }): ReactElement {
+export function SourceCreditCard({ credit }: { credit: SourceCredit }): ReactElement {
   const { t } = useTranslation();
   const { name, notice, url, isSimulated } = credit;
 
