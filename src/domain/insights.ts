@@ -1,7 +1,9 @@
 import { type CatalogItem, getItemKey } from './catalog';
+import { groupByKey } from './groupByKey';
 import type { Cents } from './money';
 import type { Condition } from './ownedItem';
 import {
+  hasKnownProfit,
   type Holding,
   type HoldingTotals,
   isUnsold,
@@ -34,24 +36,6 @@ export interface RealisedProfit {
 
 const TENTHS_PER_WHOLE = 1000;
 
-function groupHoldings<Key>(
-  holdings: ValuedHolding[],
-  getKey: (holding: ValuedHolding) => Key,
-): [Key, ValuedHolding[]][] {
-  const groupsByKey = new Map<Key, ValuedHolding[]>();
-  for (const holding of holdings) {
-    const key = getKey(holding);
-    const group = groupsByKey.get(key);
-    if (group) group.push(holding);
-    else groupsByKey.set(key, [holding]);
-  }
-  return [...groupsByKey];
-}
-
-export function hasKnownProfit({ profitCents }: ValuedHolding): boolean {
-  return profitCents !== null;
-}
-
 /** Rounds by the largest remainder method, so that the percentages sum to 100. */
 function addPercentages(parts: Omit<AllocationSlice, 'percent'>[]): AllocationSlice[] {
   const totalCents = parts.reduce((sum, { valueCents }) => sum + valueCents, 0);
@@ -72,7 +56,7 @@ export function allocateValue(
   getKey: (holding: ValuedHolding) => string,
   maxSliceCount: number,
 ): AllocationSlice[] {
-  const parts = groupHoldings(unsoldHoldings, getKey)
+  const parts = [...groupByKey(unsoldHoldings, getKey)]
     .map(([key, group]) => ({ key, valueCents: sumHoldings(group).valueCents }))
     .filter(({ valueCents }) => valueCents > 0)
     .sort((a, b) => b.valueCents - a.valueCents);
@@ -84,11 +68,11 @@ export function allocateValue(
 }
 
 function listPerformances(unsoldHoldings: ValuedHolding[]): HoldingPerformance[] {
-  const groups = groupHoldings(
+  const groups = groupByKey(
     unsoldHoldings.filter(hasKnownProfit),
     ({ ownedItem }) => `${getItemKey(ownedItem)} ${ownedItem.condition}`,
   );
-  return groups.flatMap(([, group]) => {
+  return [...groups.values()].flatMap((group) => {
     const [holding] = group;
     const { copyCount: quantity, profitCents, profitPercent } = sumHoldings(group);
     if (!holding?.catalogItem || profitPercent === null) return [];
@@ -110,7 +94,7 @@ export function rankPerformances(
 export function getRealisedProfit(holdings: ValuedHolding[]): RealisedProfit {
   const soldHoldings = holdings.filter((holding) => !isUnsold(holding));
   const getSaleYear = ({ ownedItem }: Holding): string => ownedItem.sale?.date.slice(0, 4) ?? '';
-  const years = groupHoldings(soldHoldings.filter(hasKnownProfit), getSaleYear)
+  const years = [...groupByKey(soldHoldings.filter(hasKnownProfit), getSaleYear)]
     .map(([year, group]) => ({ year, profitCents: sumHoldings(group).profitCents }))
     .sort((a, b) => Number(b.year) - Number(a.year));
   return { years, totals: sumHoldings(soldHoldings) };

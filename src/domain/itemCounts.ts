@@ -1,4 +1,3 @@
-import type { ItemKind } from './catalog';
 import type { NewOwnedItem } from './ownedItem';
 
 /** Copies of sets, copies of standalone figures, and wishlist items. */
@@ -8,14 +7,14 @@ export interface ItemCounts {
   wishCount: number;
 }
 
-function countCopies(items: NewOwnedItem[], kind: ItemKind): number {
-  return items.reduce((total, item) => total + (item.kind === kind ? item.quantity : 0), 0);
+export function sumQuantities(entries: { quantity: number }[]): number {
+  return entries.reduce((sum, { quantity }) => sum + quantity, 0);
 }
 
 export function countItems(items: NewOwnedItem[], wishCount: number): ItemCounts {
   return {
-    setCount: countCopies(items, 'set'),
-    minifigCount: countCopies(items, 'minifig'),
+    setCount: sumQuantities(items.filter(({ kind }) => kind === 'set')),
+    minifigCount: sumQuantities(items.filter(({ kind }) => kind === 'minifig')),
     wishCount,
   };
 }

@@ -2,6 +2,7 @@ import { type PriceType, type Tier, TIERS, type Valuation } from './catalog';
 import { getReliableValuation } from './confidence';
 import type { CalendarDate } from './dates';
 import { buildYearForecast, type ForecastRange, projectPrice, type YearForecast } from './forecast';
+import { sumQuantities } from './itemCounts';
 import { type Cents, getPercentChange } from './money';
 import { getPriceType } from './ownedItem';
 import type { Portfolio, ValuedHolding } from './portfolio';
@@ -66,7 +67,7 @@ export function getOutlook(portfolio: Portfolio, today: CalendarDate): Outlook |
       : unchangedCents;
     return { tier, percent: (tierCents * 100) / valueCents };
   });
-  const forecastCount = holdings.reduce((sum, { quantity }) => sum + quantity, 0);
+  const forecastCount = sumQuantities(holdings);
   const forecast = buildYearForecast(today, (month) => sumRanges(holdings, unchangedCents, month));
   return {
     ...forecast,

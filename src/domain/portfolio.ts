@@ -1,5 +1,6 @@
 import type { CatalogItem } from './catalog';
 import { convertMoney, type Exchange } from './exchange';
+import { sumQuantities } from './itemCounts';
 import type { Cents } from './money';
 import { getPriceType, type OwnedItem, type Sale } from './ownedItem';
 import { getUnitPrice, type UnitPrice } from './prices';
@@ -48,7 +49,7 @@ export function getPurchaseCost(ownedItem: OwnedItem, exchange: Exchange): Cents
   return unitCents === null ? null : unitCents * ownedItem.quantity;
 }
 
-export function getSaleProceeds(sale: Sale, exchange: Exchange): Cents | null {
+function getSaleProceeds(sale: Sale, exchange: Exchange): Cents | null {
   const proceeds = { cents: sale.priceCents - sale.feesCents, currency: sale.currency };
   return convertMoney(proceeds, exchange, sale.date);
 }
@@ -69,6 +70,14 @@ export function valueHolding(
 
 export function isUnsold({ ownedItem }: Holding): boolean {
   return ownedItem.sale === null;
+}
+
+export function hasKnownProfit({ profitCents }: ValuedHolding): boolean {
+  return profitCents !== null;
+}
+
+export function countCopies(holdings: Holding[]): number {
+  return sumQuantities(holdings.map(({ ownedItem }) => ownedItem));
 }
 
 /** `holdings` must be all unsold or all sold: the two kinds of profit are never added. */

@@ -1,3 +1,5 @@
+import { groupByKey } from './groupByKey';
+
 export type SortDirection = 'ascending' | 'descending';
 
 /** The values of one sort are all numbers or all strings. Null is unknown. */
@@ -12,13 +14,7 @@ export function sortByValue<Item>(
   getValue: (item: Item) => SortValue,
   direction: SortDirection = 'ascending',
 ): Item[] {
-  const itemsByValue = new Map<SortValue, Item[]>();
-  for (const item of items) {
-    const value = getValue(item);
-    const group = itemsByValue.get(value);
-    if (group) group.push(item);
-    else itemsByValue.set(value, [item]);
-  }
+  const itemsByValue = groupByKey(items, getValue);
   const values = [...itemsByValue.keys()].filter((value) => value !== null);
   const sortedValues = (typeof values[0] === 'number' ? Float64Array.from(values) : values).sort();
 

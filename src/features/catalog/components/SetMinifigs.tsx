@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { getSegmentPosition } from '@/components/ui/CardSegment';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { sumQuantities } from '@/domain/itemCounts';
 
 import { CatalogItemRow } from './CatalogItemRow';
 import { useSetMinifigs } from '../hooks/useSetMinifigs';
@@ -17,7 +18,7 @@ export function SetMinifigs({ setNumber }: { setNumber: string }): ReactElement 
   const [isExpanded, setIsExpanded] = useState(false);
   if (entries.length === 0) return null;
 
-  const figureCount = entries.reduce((sum, { quantity }) => sum + quantity, 0);
+  const figureCount = sumQuantities(entries);
   const visibleEntries = isExpanded ? entries : entries.slice(0, COLLAPSED_ROW_COUNT);
   const expandAction = { label: t('common.seeAll'), onPress: () => setIsExpanded(true) };
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { showToast } from '@/components/ui/Toast';
-import type { Holding } from '@/domain/portfolio';
+import { countCopies, type Holding } from '@/domain/portfolio';
 import { getItemName } from '@/features/catalog/itemLabels';
 import { useFormCommand } from '@/features/forms/useFormCommand';
 
@@ -24,7 +24,7 @@ export function DeleteItemsSheet({ holdings, onClose, onDeleted }: Props): React
   });
   const onlyHolding = holdings.length === 1 ? holdings[0] : undefined;
   const name = onlyHolding && getItemName(onlyHolding.catalogItem ?? onlyHolding.ownedItem);
-  const copyCount = holdings.reduce((sum, { ownedItem }) => sum + ownedItem.quantity, 0);
+  const copyCount = countCopies(holdings);
   return (
     <ConfirmSheet
       visible

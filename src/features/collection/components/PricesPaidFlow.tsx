@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { navigateBack } from '@/components/ui/navigateBack';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
-import type { Holding, ValuedHolding } from '@/domain/portfolio';
+import { countCopies, type Holding, type ValuedHolding } from '@/domain/portfolio';
 import { applyPricesPaid, lacksPricePaid, listHoldingsWithoutPricePaid } from '@/domain/pricePaid';
 
 import { PricesPaidStep } from './PricesPaidStep';
@@ -30,7 +30,7 @@ export function PricesPaidFlow({ holdings }: { holdings: ValuedHolding[] }): Rea
   }
 
   const skippedHoldings = queue.filter(lacksPricePaid);
-  const skippedCount = skippedHoldings.reduce((sum, { ownedItem }) => sum + ownedItem.quantity, 0);
+  const skippedCount = countCopies(skippedHoldings);
   const restartAction = {
     label: t('collection.pricesPaid.restart'),
     onPress: () => {

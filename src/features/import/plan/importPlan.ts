@@ -1,5 +1,6 @@
 import { type CatalogItem, getItemKey, type ItemRef, type PriceType } from '@/domain/catalog';
 import type { CalendarDate } from '@/domain/dates';
+import { groupByKey } from '@/domain/groupByKey';
 import type { ImportedCopies } from '@/domain/importSite';
 import { countItems, type ItemCounts } from '@/domain/itemCounts';
 import type { Money } from '@/domain/money';
@@ -146,19 +147,6 @@ function planWishes(
     });
   }
   return plan;
-}
-
-function groupByKey<Value>(
-  values: Value[],
-  getKey: (value: Value) => string,
-): Map<string, Value[]> {
-  const groups = new Map<string, Value[]>();
-  for (const value of values) {
-    const group = groups.get(getKey(value));
-    if (group) group.push(value);
-    else groups.set(getKey(value), [value]);
-  }
-  return groups;
 }
 
 function sortByRowNumber<Row extends { label: RowLabel }>(rows: Row[]): Row[] {

@@ -12,7 +12,8 @@ import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { Typography } from '@/components/ui/Typography';
 import { getDisplayNumber } from '@/domain/catalog';
-import { isStandalone, type MinifigCopies } from '@/domain/ownedMinifigs';
+import { sumQuantities } from '@/domain/itemCounts';
+import { isStandalone } from '@/domain/ownedMinifigs';
 import { findPricingSet } from '@/domain/prices';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
 import { MarketPriceStats } from '@/features/catalog/components/MarketPriceStats';
@@ -30,10 +31,6 @@ import { MinifigSets } from './MinifigSets';
 import type { MinifigDetailData } from '../hooks/useMinifigDetail';
 
 const PICTURE_HEIGHT = 200;
-
-function sumQuantities(copies: MinifigCopies[]): number {
-  return copies.reduce((sum, { quantity }) => sum + quantity, 0);
-}
 
 export function MinifigDetail({ minifig, sets, copies }: MinifigDetailData): ReactElement {
   const styles = useStyles();

@@ -5,7 +5,7 @@ import { LegendKey } from '@/components/charts/LegendKey';
 import { StatRow } from '@/components/ui/StatRow';
 import { Typography } from '@/components/ui/Typography';
 import type { Currency } from '@/domain/money';
-import type { Portfolio } from '@/domain/portfolio';
+import { countCopies, type Portfolio } from '@/domain/portfolio';
 import { isLivePrice } from '@/domain/prices';
 import { useToday } from '@/features/calendar/useToday';
 import { formatCount, formatMoney, joinFacts } from '@/i18n/format';
@@ -30,9 +30,9 @@ export function PortfolioStats({
   const hasKnownCost = totals.unknownCostCount < totals.copyCount;
   const outdatedCount = useMemo(
     () =>
-      unsoldHoldings
-        .filter(({ unitPrice }) => unitPrice?.date && !isLivePrice(unitPrice, today))
-        .reduce((sum, { ownedItem }) => sum + ownedItem.quantity, 0),
+      countCopies(
+        unsoldHoldings.filter(({ unitPrice }) => unitPrice?.date && !isLivePrice(unitPrice, today)),
+      ),
     [unsoldHoldings, today],
   );
   const counts = joinFacts([
