@@ -3,7 +3,7 @@ import { decodeCatalogItem, encodeMinifig, encodeSet } from '@/db/itemDocument';
 import { encodePrices } from '@/db/priceDocument';
 import type { CatalogSet, Minifig } from '@/domain/catalog';
 import type { Exchange } from '@/domain/exchange';
-import type { OwnedItem } from '@/domain/ownedItem';
+import type { OwnedItem, Sale } from '@/domain/ownedItem';
 import type { WishItem } from '@/domain/wishlist';
 
 /** A set and its valuation as the server sends them. Amounts are in US dollars, not cents. */
@@ -121,6 +121,11 @@ export function buildOwnedItem(overrides: Partial<OwnedItem> = {}): OwnedItem {
     createdAt: '2026-06-01T12:00:00.000Z',
     ...overrides,
   };
+}
+
+/** $120 less $10 of fees. */
+export function buildSale(overrides: Partial<Sale> = {}): Sale {
+  return { priceCents: 12_000, feesCents: 1000, currency: 'USD', date: '2027-01-02', ...overrides };
 }
 
 export function buildHolding(

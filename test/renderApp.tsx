@@ -22,3 +22,8 @@ export async function renderApp({ services }: { services: Services }, initialUrl
   jest.setSystemTime(launchTime);
   await flushPendingWork();
 }
+
+/** A cold start: new services open a new runtime, which has only the database to read from. */
+export function relaunchApp({ services }: { services: Services }, initialUrl?: string) {
+  return renderApp({ services: { ...services } }, initialUrl);
+}

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { flushPendingWork } from './renderApp';
 
@@ -26,5 +27,10 @@ export async function doublePressButton(name: Name) {
 
 export async function fillField(label: Name, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
+  await flushPendingWork();
+}
+
+export async function openRoute(path: string) {
+  act(() => router.push(path));
   await flushPendingWork();
 }

@@ -1,12 +1,18 @@
-import { buildCatalogSet, buildOwnedItem, type SetListing, USD_EXCHANGE } from '@test/factories';
+import {
+  buildCatalogSet,
+  buildOwnedItem,
+  buildSale,
+  type SetListing,
+  USD_EXCHANGE,
+} from '@test/factories';
 
 import { filterHoldings, sortHoldings } from './holdingList';
 import type { OwnedItem } from './ownedItem';
 import { type Holding, valueHolding } from './portfolio';
 
-const sale = { priceCents: 12000, feesCents: 0, currency: 'USD', date: '2027-01-02' } as const;
+const sale = buildSale();
 
-function buildHolding(ownedItem: Partial<OwnedItem>, set: Partial<SetListing> | null = {}) {
+function buildValuedHolding(ownedItem: Partial<OwnedItem>, set: Partial<SetListing> | null = {}) {
   const catalogItem = set && buildCatalogSet(set);
   return valueHolding({ ownedItem: buildOwnedItem(ownedItem), catalogItem }, USD_EXCHANGE);
 }
@@ -16,13 +22,13 @@ function listIds(holdings: Holding[]) {
 }
 
 const holdings = [
-  buildHolding({ id: 'unlisted', refId: '99999', purchaseDate: null }, null),
-  buildHolding(
+  buildValuedHolding({ id: 'unlisted', refId: '99999', purchaseDate: null }, null),
+  buildValuedHolding(
     { id: 'tower', purchaseDate: '2024-01-01', purchasePrice: { cents: 70000, currency: 'USD' } },
     { name: 'Éiffel Tower', newPrice: 600 },
   ),
-  buildHolding({ id: 'zoo', purchaseDate: '2026-01-01' }, { name: 'Zoo', newPrice: 60 }),
-  buildHolding({ id: 'fort', purchaseDate: '2025-01-01' }, { name: 'fort', newPrice: 300 }),
+  buildValuedHolding({ id: 'zoo', purchaseDate: '2026-01-01' }, { name: 'Zoo', newPrice: 60 }),
+  buildValuedHolding({ id: 'fort', purchaseDate: '2025-01-01' }, { name: 'fort', newPrice: 300 }),
 ];
 
 describe('sortHoldings', () => {
@@ -38,8 +44,8 @@ describe('sortHoldings', () => {
 
   it('dates a sold item by its sale', () => {
     const sales = [
-      buildHolding({ id: 'later', purchaseDate: '2020-01-01', sale }),
-      buildHolding({ id: 'earlier', sale: { ...sale, date: '2026-12-01' } }),
+      buildValuedHolding({ id: 'later', purchaseDate: '2020-01-01', sale }),
+      buildValuedHolding({ id: 'earlier', sale: { ...sale, date: '2026-12-01' } }),
     ];
 
     const sorted = sortHoldings(sales, { key: 'date', direction: 'ascending' });
@@ -50,11 +56,11 @@ describe('sortHoldings', () => {
 
 describe('filterHoldings', () => {
   const mixedHoldings = [
-    buildHolding({ id: 'sealed set' }),
-    buildHolding({ id: 'built set', condition: 'built' }),
-    buildHolding({ id: 'sold set', sale }),
-    buildHolding({ id: 'figure', kind: 'minifig' }, null),
-    buildHolding({ id: 'sold figure', kind: 'minifig', sale }, null),
+    buildValuedHolding({ id: 'sealed set' }),
+    buildValuedHolding({ id: 'built set', condition: 'built' }),
+    buildValuedHolding({ id: 'sold set', sale }),
+    buildValuedHolding({ id: 'figure', kind: 'minifig' }, null),
+    buildValuedHolding({ id: 'sold figure', kind: 'minifig', sale }, null),
   ];
 
   it.each([

@@ -1,20 +1,17 @@
-import { buildCatalogSet, buildOwnedItem, USD_EXCHANGE } from '@test/factories';
+import { buildHolding, USD_EXCHANGE } from '@test/factories';
 
 import { rankItemsByValue } from './itemValues';
 import { valueHolding } from './portfolio';
 
-function buildHolding(listing, ownedItem = {}) {
-  return valueHolding(
-    { ownedItem: buildOwnedItem(ownedItem), catalogItem: buildCatalogSet(listing) },
-    USD_EXCHANGE,
-  );
+function buildValuedHolding(listing, ownedItem = {}) {
+  return valueHolding(buildHolding(ownedItem, listing), USD_EXCHANGE);
 }
 
 test('copies of one set in several conditions rank by their total', () => {
   const holdings = [
-    buildHolding({ setNumber: '1', newPrice: 400 }),
-    buildHolding({ setNumber: '2', newPrice: 250 }),
-    buildHolding({ setNumber: '2', usedPrice: 100 }, { condition: 'built', quantity: 2 }),
+    buildValuedHolding({ setNumber: '1', newPrice: 400 }),
+    buildValuedHolding({ setNumber: '2', newPrice: 250 }),
+    buildValuedHolding({ setNumber: '2', usedPrice: 100 }, { condition: 'built', quantity: 2 }),
   ];
 
   expect(rankItemsByValue(holdings)).toMatchObject([
@@ -24,5 +21,5 @@ test('copies of one set in several conditions rank by their total', () => {
 });
 
 test('an item without a price is left out', () => {
-  expect(rankItemsByValue([buildHolding({ newPrice: null })])).toEqual([]);
+  expect(rankItemsByValue([buildValuedHolding({ newPrice: null })])).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import { buildHolding } from '@test/factories';
+import { buildHolding, buildSale } from '@test/factories';
 
 import { getLeaderboardScore, getValueBand } from './leaderboard';
 
@@ -16,7 +16,7 @@ test.each([
 
 describe('getLeaderboardScore', () => {
   it('counts and values unsold copies only', () => {
-    const sale = { priceCents: 90_000, feesCents: 0, currency: 'USD', date: '2026-12-01' } as const;
+    const sale = buildSale();
     const holdings = [buildHolding({ quantity: 2 }, { newPrice: 250 }), buildHolding({ sale })];
 
     expect(getLeaderboardScore(holdings)).toEqual({ setCount: 2, valueBand: 2 });

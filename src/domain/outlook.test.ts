@@ -1,4 +1,10 @@
-import { buildHolding, buildMinifig, buildOwnedItem, USD_EXCHANGE } from '@test/factories';
+import {
+  buildHolding,
+  buildMinifig,
+  buildOwnedItem,
+  buildSale,
+  USD_EXCHANGE,
+} from '@test/factories';
 
 import { getOutlook } from './outlook';
 import { type Holding, valuePortfolio } from './portfolio';
@@ -31,7 +37,7 @@ it('counts a set with too few sales at its current value', () => {
 });
 
 it('leaves sold copies out', () => {
-  const sale = { priceCents: 30_000, feesCents: 0, currency: 'USD', date: '2027-01-01' } as const;
+  const sale = buildSale();
 
   const outlook = getHoldingsOutlook([buildHolding(), buildHolding({ sale })]);
 

@@ -1,8 +1,8 @@
-import { buildHolding, GBP_EXCHANGE, USD_EXCHANGE } from '@test/factories';
+import { buildHolding, buildSale, GBP_EXCHANGE, USD_EXCHANGE } from '@test/factories';
 
 import { valueHolding, valuePortfolio } from './portfolio';
 
-const SALE = { priceCents: 12000, feesCents: 1000, currency: 'USD', date: '2025-06-01' } as const;
+const SALE = buildSale({ date: '2025-06-01' });
 
 describe('valueHolding', () => {
   it('values sealed copies at the new price', () => {

@@ -1,4 +1,4 @@
-import { buildHolding, GBP_EXCHANGE, USD_EXCHANGE } from '@test/factories';
+import { buildHolding, buildSale, GBP_EXCHANGE, USD_EXCHANGE } from '@test/factories';
 
 import { toEpochDay } from './dates';
 import { valuePortfolio } from './portfolio';
@@ -34,13 +34,13 @@ it('counts an item from its purchase date', () => {
 });
 
 it('counts a sold item until its sale date', () => {
-  const sale = { priceCents: 1, feesCents: 0, currency: 'USD', date: '2027-01-07' };
+  const sale = buildSale({ date: '2027-01-07' });
 
   expect(listValues({ ownedItem: { sale } })).toEqual([10000, 0, 0]);
 });
 
 it('counts the cost as invested from the purchase to the sale', () => {
-  const sale = { priceCents: 1, feesCents: 0, currency: 'USD', date: '2027-01-08' };
+  const sale = buildSale({ date: '2027-01-08' });
 
   const samples = listSamples({ ownedItem: { purchaseDate: '2027-01-07', sale } });
 

@@ -1,8 +1,8 @@
-import { buildOwnedItem } from '@test/factories';
+import { buildOwnedItem, buildSale } from '@test/factories';
 
 import { applySale, revertSale } from './sale';
 
-const sale = { priceCents: 12000, feesCents: 1000, currency: 'USD', date: '2027-01-08' } as const;
+const sale = buildSale();
 
 describe('applySale', () => {
   it('keeps one record when every copy is sold', () => {

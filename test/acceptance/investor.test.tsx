@@ -1,13 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
 
 import VERSION_1_BACKUP from '@/features/backup/fixtures/backupVersion1.json';
 import { recordClockTime } from '@/features/investor/services/subscription';
 import { unavailableBilling } from '@/services/billing';
 import { createTestApp, type TestApp } from '@test/createTestApp';
-import { flushPendingWork, renderApp } from '@test/renderApp';
+import { flushPendingWork, relaunchApp, renderApp } from '@test/renderApp';
 import { createInvestorApp, setVerifiedStatus } from '@test/subscription';
-import { doublePressButton, pressButton } from '@test/userActions';
+import { doublePressButton, openRoute, pressButton } from '@test/userActions';
 
 const SET_PATH = '/set/10255';
 const SUBSCRIBE_LABEL = 'Subscribe for $4.99 a month';
@@ -24,12 +23,11 @@ const BRICKLINK_PRICE = {
   soldCount: 41,
 } as const;
 
-/** New services start a new runtime, which has only the database to read from. */
 async function relaunchOffline(app: TestApp, launchTime: Date) {
   app.server.isReachable = false;
   app.services.billing.isReachable = false;
   jest.setSystemTime(launchTime);
-  await renderApp({ services: { ...app.services } }, SET_PATH);
+  await relaunchApp(app, SET_PATH);
 }
 
 test('check 9: locked panels show the bands and sources to an investor in analyst mode', async () => {
@@ -169,8 +167,7 @@ test('a backup made in analyst mode does not grant the subscription', async () =
   await pressButton(/this backup/);
   expect(app.runtime.settingsStore.getState().analystMode).toBe(true);
 
-  act(() => router.push(SET_PATH));
-  await flushPendingWork();
+  await openRoute(SET_PATH);
 
   expect(screen.getAllByRole('button', { name: 'Unlock with Investor' })).toHaveLength(2);
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createTestApp } from '@test/createTestApp';
 import { buildOwnedItem } from '@test/factories';
-import { renderApp } from '@test/renderApp';
+import { relaunchApp, renderApp } from '@test/renderApp';
 import { pressButton } from '@test/userActions';
 
 test('check 1: after "Start empty", Today shows 0, "No sets yet" and the Set of the Day', async () => {
@@ -25,8 +25,7 @@ test('check 7: offline, the app opens with cached values and the "Prices as of" 
   app.server.isReachable = false;
   jest.setSystemTime(new Date(2027, 0, 10, 12));
 
-  // New services start a new runtime, which has only the database to read from.
-  await renderApp({ services: { ...app.services } });
+  await relaunchApp(app);
 
   expect(screen.getByText('Prices as of 8 January')).toBeOnTheScreen();
   expect(screen.getByLabelText('Collection value $500.00')).toBeOnTheScreen();

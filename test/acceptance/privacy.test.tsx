@@ -1,5 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { readUserData } from '@/db/repositories/userData';
 import { advanceToNextDay } from '@test/advanceToNextDay';
@@ -7,7 +6,7 @@ import { createTestApp } from '@test/createTestApp';
 import { buildSetListing } from '@test/factories';
 import { FakeLeaderboard } from '@test/fakes/leaderboard';
 import { flushPendingWork, renderApp } from '@test/renderApp';
-import { fillField, pressButton } from '@test/userActions';
+import { fillField, openRoute, pressButton } from '@test/userActions';
 
 const OWNED_SET_NUMBER = '10255';
 const WISHED_SET_NUMBER = '75192';
@@ -17,11 +16,6 @@ const TYPED_VALUES = {
   salePrice: '263.59',
   target: '611.83',
 };
-
-async function openRoute(path: string) {
-  act(() => router.push(path));
-  await flushPendingWork();
-}
 
 async function addTwoCopiesWithNote() {
   await openRoute(`/item/add?kind=set&refId=${OWNED_SET_NUMBER}`);

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { listPortfolioPoints } from '@/db/repositories/portfolioPoints';
 import { createTestApp } from '@test/createTestApp';
 import { buildOwnedItem } from '@test/factories';
-import { flushPendingWork, renderApp } from '@test/renderApp';
+import { flushPendingWork, relaunchApp, renderApp } from '@test/renderApp';
 
 async function renderAppWithFailingDatabase() {
   const { services, connection } = await createTestApp();
@@ -17,7 +17,7 @@ async function renderAppWithFailingDatabase() {
 async function renderAppWithNewerDatabase() {
   const { services, connection } = await createTestApp();
   await connection.execAsync('PRAGMA user_version = 999');
-  await renderApp({ services: { ...services } });
+  await relaunchApp({ services });
   return connection;
 }
 

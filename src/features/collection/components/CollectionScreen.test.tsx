@@ -4,11 +4,11 @@ import { screen } from 'expo-router/testing-library';
 import { listOwnedItems } from '@/db/repositories/ownedItems';
 import type { OwnedItem } from '@/domain/ownedItem';
 import { createTestApp } from '@test/createTestApp';
-import { buildMinifigListing, buildOwnedItem, buildSetListing } from '@test/factories';
+import { buildMinifigListing, buildOwnedItem, buildSale, buildSetListing } from '@test/factories';
 import { flushPendingWork, renderApp } from '@test/renderApp';
 import { fillField, pressButton, pressControl } from '@test/userActions';
 
-const sale = { priceCents: 12000, feesCents: 1000, currency: 'USD', date: '2027-01-02' } as const;
+const sale = buildSale();
 const sets = [
   buildSetListing(),
   buildSetListing({ setNumber: '21318', name: 'Tree House', newPrice: 400, usedPrice: 300 }),

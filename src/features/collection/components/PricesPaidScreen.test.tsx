@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { createTestApp } from '@test/createTestApp';
 import { buildOwnedItem } from '@test/factories';
 import { flushPendingWork, renderApp } from '@test/renderApp';
+import { openRoute } from '@test/userActions';
 
 import { addOwnedItems } from '../services/addOwnedItems';
 
@@ -29,8 +29,7 @@ it('includes an item that was added just before it opened', async () => {
     await addition;
   });
 
-  act(() => router.push('/prices-paid'));
-  await flushPendingWork();
+  await openRoute('/prices-paid');
 
   expect(screen.getByLabelText('1 of 2')).toBeOnTheScreen();
 });

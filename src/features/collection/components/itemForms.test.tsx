@@ -5,12 +5,12 @@ import { screen } from 'expo-router/testing-library';
 import { listOwnedItems } from '@/db/repositories/ownedItems';
 import { listWishItems, saveWishItems, saveWishlists } from '@/db/repositories/wishlists';
 import { createTestApp, type TestApp, type TestAppOptions } from '@test/createTestApp';
-import { buildMinifigListing, buildOwnedItem, buildSetListing } from '@test/factories';
+import { buildMinifigListing, buildOwnedItem, buildSale, buildSetListing } from '@test/factories';
 import { renderApp } from '@test/renderApp';
 import { doublePressButton, fillField, pressButton, pressControl } from '@test/userActions';
 
 const ADD_URL = '/item/add?kind=set&refId=10255';
-const sale = { priceCents: 12000, feesCents: 1000, currency: 'USD', date: '2027-01-02' } as const;
+const sale = buildSale();
 
 let app: TestApp;
 
