@@ -8,7 +8,7 @@ import { buildPortfolioHistory } from './portfolioHistory';
 function listSamples({ ownedItem = {}, listing = {}, savedPoints = [], exchange = USD_EXCHANGE }) {
   const holding = buildHolding(ownedItem, { newPrice: 120, ...listing });
   const portfolio = valuePortfolio([holding], exchange);
-  const history = { days: [toEpochDay('2027-01-06')], new: [10000], used: [null] };
+  const history = { days: ['2027-01-06', '2027-01-07'].map(toEpochDay), new: [10000, null], used: [null, 19000] };
   return buildPortfolioHistory({
     portfolio,
     historiesBySetNumber: new Map([['10255', history]]),
@@ -27,6 +27,10 @@ const SAVED_POINT = { date: '2027-01-07', valueUsdCents: 11700, investedUsdCents
 
 it('rebuilds days without a saved point from price history', () => {
   expect(listValues({})).toEqual([10000, 11000, 12000]);
+});
+
+it('takes the first known price for the days before it', () => {
+  expect(listValues({ ownedItem: { condition: 'built' } })).toEqual([19000, 19000, 20000]);
 });
 
 it('counts an item from its purchase date', () => {

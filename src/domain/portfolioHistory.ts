@@ -10,7 +10,7 @@ import { convertUsd, type Exchange } from './exchange';
 import { type Cents, roundCents } from './money';
 import { getPriceType } from './ownedItem';
 import type { Portfolio, ValuedHolding } from './portfolio';
-import { listPricePoints, type PricePoint } from './prices';
+import { getPriceSeries, type PriceSeries } from './prices';
 
 /** The collection as recorded on one day. */
 export interface PortfolioPoint {
@@ -65,25 +65,29 @@ function listSampleDays(startDay: EpochDay, endDay: EpochDay): EpochDay[] {
   );
 }
 
-/** Adds `quantity` copies at each day's price: linear between points, constant outside them. */
-function addMarketValues(dayTotals: DayTotal[], points: PricePoint[], quantity: number): void {
-  let before = points[0];
-  if (!before) return;
-  let index = 0;
-  let total = dayTotals[index];
-  for (const after of points) {
-    const { day, usdCents } = after;
-    const slope = after === before ? 0 : (usdCents - before.usdCents) / (day - before.day);
+/** Adds `quantity` copies at each day's price: linear between prices, constant outside them. */
+function addMarketValues(dayTotals: DayTotal[], series: PriceSeries, quantity: number): void {
+  const { days, usdCents } = series;
+  let totalIndex = 0;
+  let total = dayTotals[0];
+  // Starting infinitely early makes the slope 0 up to the first price.
+  let previousDay = -Infinity;
+  let previousValue = 0;
+  for (let index = 0; index < days.length; index += 1) {
+    const day = days[index];
+    const price = usdCents[index];
+    if (day === undefined || typeof price !== 'number') continue;
+    const value = quantity * price;
+    const slope = (value - previousValue) / (day - previousDay);
     while (total && total.day < day) {
-      total.marketUsdCents += quantity * (usdCents - slope * (day - total.day));
-      index += 1;
-      total = dayTotals[index];
+      total.marketUsdCents += value - slope * (day - total.day);
+      totalIndex += 1;
+      total = dayTotals[totalIndex];
     }
-    before = after;
+    previousDay = day;
+    previousValue = value;
   }
-  for (const laterTotal of dayTotals.slice(index)) {
-    laterTotal.marketUsdCents += quantity * before.usdCents;
-  }
+  for (const laterTotal of dayTotals.slice(totalIndex)) laterTotal.marketUsdCents += previousValue;
 }
 
 function addPosition(total: Position | undefined, position: Position, sign: 1 | -1): void {
@@ -113,8 +117,8 @@ function addHolding(dayTotals: DayTotal[], holding: ValuedHolding, history?: Pri
   addPosition(dayTotals[startIndex]?.positionChange, position, 1);
   addPosition(dayTotals[endIndex]?.positionChange, position, -1);
   if (catalogItem) {
-    const points = listPricePoints(catalogItem, history, getPriceType(condition));
-    addMarketValues(dayTotals.slice(startIndex, endIndex), points, quantity);
+    const series = getPriceSeries(catalogItem, history, getPriceType(condition));
+    addMarketValues(dayTotals.slice(startIndex, endIndex), series, quantity);
   }
 }
 

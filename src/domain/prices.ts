@@ -12,6 +12,7 @@ import { convertUsd, type Exchange } from './exchange';
 import type { Cents } from './money';
 
 const MAX_LIVE_PRICE_AGE_DAYS = 30;
+const NO_HISTORY: PriceHistory = { days: [], new: [], used: [] };
 
 /** The price of one copy, in the exchange's currency. */
 export interface UnitPrice {
@@ -24,6 +25,12 @@ export interface UnitPrice {
 export interface PricePoint {
   day: EpochDay;
   usdCents: Cents;
+}
+
+/** Parallel arrays, oldest first. A price is null on a day that has only the other price type. */
+export interface PriceSeries {
+  days: EpochDay[];
+  usdCents: (Cents | null)[];
 }
 
 /** The native retail price where one exists, otherwise the converted USD one. */
@@ -67,21 +74,32 @@ export function getPrediction24(
   return convertUsd(getReliableValuation(set)?.prediction24UsdCents[priceType] ?? null, exchange);
 }
 
-/** An item's market prices, oldest first. History is published weekly, so the current price ends it. */
+/** An item's market prices. History is published weekly, so the current price ends them. */
+export function getPriceSeries(
+  item: CatalogItem,
+  history: PriceHistory | undefined,
+  priceType: PriceType,
+): PriceSeries {
+  const current = item.prices[priceType];
+  if (!current?.date) return { days: [], usdCents: [] };
+  const currentDay = toEpochDay(current.date);
+  const { days, [priceType]: usdCents } = history ?? NO_HISTORY;
+  const pastCount = days.findLastIndex((day) => day < currentDay) + 1;
+  return {
+    days: days.slice(0, pastCount).concat([currentDay]),
+    usdCents: usdCents.slice(0, pastCount).concat([current.usdCents]),
+  };
+}
+
+/** The known prices of `getPriceSeries`. */
 export function listPricePoints(
   item: CatalogItem,
   history: PriceHistory | undefined,
   priceType: PriceType,
 ): PricePoint[] {
-  const current = item.prices[priceType];
-  if (!current?.date) return [];
-  const currentDay = toEpochDay(current.date);
-  const points: PricePoint[] = [];
-  const pastPrices = history?.[priceType] ?? [];
-  history?.days.forEach((day, index) => {
-    const usdCents = pastPrices[index];
-    if (typeof usdCents === 'number' && day < currentDay) points.push({ day, usdCents });
+  const series = getPriceSeries(item, history, priceType);
+  return series.days.flatMap((day, index) => {
+    const usdCents = series.usdCents[index];
+    return typeof usdCents === 'number' ? { day, usdCents } : [];
   });
-  points.push({ day: currentDay, usdCents: current.usdCents });
-  return points;
 }

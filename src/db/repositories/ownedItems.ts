@@ -2,16 +2,12 @@ import type { OwnedItem } from '@/domain/ownedItem';
 import type { Holding } from '@/domain/portfolio';
 
 import { upsertRows } from '../bulkInsert';
-import type { SqlConnection } from '../database';
-import {
-  CATALOG_ITEM_COLUMNS,
-  type CatalogItemRow,
-  joinCatalogItem,
-  toCatalogItem,
-} from './catalogItemRow';
+import type { SqlConnection, SqlValue } from '../database';
+import { decodeCatalogItem, type ItemDocument } from '../itemDocument';
+import type { PriceDocument } from '../priceDocument';
+import { joinCatalogItem } from './catalogItemRow';
 
-/** The `OwnedItem` as JSON: one column reaches JavaScript much faster than fifteen. */
-const OWNED_ITEM_COLUMN = `json_object(
+const OWNED_ITEM_JSON = `json_object(
   'id', id, 'kind', owned_items.kind, 'refId', owned_items.ref_id, 'quantity', quantity,
   'purchasePrice', CASE WHEN purchase_cents IS NOT NULL THEN
     json_object('cents', purchase_cents, 'currency', purchase_currency) END,
@@ -19,31 +15,38 @@ const OWNED_ITEM_COLUMN = `json_object(
   'sale', CASE WHEN sale_cents IS NOT NULL THEN json_object('priceCents', sale_cents,
     'feesCents', sale_fees_cents, 'currency', sale_currency, 'date', sale_date) END,
   'createdAt', created_at
-) AS owned_document`;
+)`;
 
-interface OwnedItemRow {
-  owned_document: string;
-}
+type HoldingDocument = [OwnedItem, ItemDocument | null, PriceDocument | null];
 
-function toOwnedItem(row: OwnedItemRow): OwnedItem {
-  return JSON.parse(row.owned_document) as OwnedItem;
+/**
+ * Parses the JSON column `document` of each row of `query`. The rows travel as one text, which
+ * reaches JavaScript and parses much faster than thousands of cells.
+ */
+async function listDocuments<Document>(
+  sql: SqlConnection,
+  query: string,
+  parameters: SqlValue[] = [],
+): Promise<Document[]> {
+  const [row] = await sql.getAllAsync<{ documents: string }>(
+    `SELECT concat('[', group_concat(document), ']') AS documents FROM (${query})`,
+    parameters,
+  );
+  return JSON.parse(row?.documents ?? '[]') as Document[];
 }
 
 /** Oldest record first. */
-export async function listOwnedItems(sql: SqlConnection): Promise<OwnedItem[]> {
-  const rows = await sql.getAllAsync<OwnedItemRow>(
-    `SELECT ${OWNED_ITEM_COLUMN} FROM owned_items ORDER BY rowid`,
-    [],
-  );
-  return rows.map(toOwnedItem);
+export function listOwnedItems(sql: SqlConnection): Promise<OwnedItem[]> {
+  return listDocuments(sql, `SELECT ${OWNED_ITEM_JSON} AS document FROM owned_items ORDER BY rowid`);
 }
 
-export async function listOwnedItemsByIds(sql: SqlConnection, ids: string[]): Promise<OwnedItem[]> {
-  const rows = await sql.getAllAsync<OwnedItemRow>(
-    `SELECT ${OWNED_ITEM_COLUMN} FROM owned_items WHERE id IN (SELECT value FROM json_each(?))`,
+export function listOwnedItemsByIds(sql: SqlConnection, ids: string[]): Promise<OwnedItem[]> {
+  return listDocuments(
+    sql,
+    `SELECT ${OWNED_ITEM_JSON} AS document FROM owned_items
+     WHERE id IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(ids)],
   );
-  return rows.map(toOwnedItem);
 }
 
 export async function findOwnedItem(sql: SqlConnection, id: string): Promise<OwnedItem | null> {
@@ -53,15 +56,16 @@ export async function findOwnedItem(sql: SqlConnection, id: string): Promise<Own
 
 /** Every owned item, sold ones included, with its catalog entry. Oldest record first. */
 export async function listHoldings(sql: SqlConnection): Promise<Holding[]> {
-  const rows = await sql.getAllAsync<OwnedItemRow & (CatalogItemRow | { item_document: null })>(
-    `SELECT ${OWNED_ITEM_COLUMN}, ${CATALOG_ITEM_COLUMNS}
+  const documents = await listDocuments<HoldingDocument>(
+    sql,
+    `SELECT concat('[', ${OWNED_ITEM_JSON}, ',', coalesce(catalog_items.document, 'null'), ',',
+       coalesce(current_prices.document, 'null'), ']') AS document
      FROM owned_items LEFT ${joinCatalogItem('owned_items.kind', 'owned_items.ref_id')}
      ORDER BY owned_items.rowid`,
-    [],
   );
-  return rows.map((row) => ({
-    ownedItem: toOwnedItem(row),
-    catalogItem: row.item_document === null ? null : toCatalogItem(row),
+  return documents.map(([ownedItem, item, prices]) => ({
+    ownedItem,
+    catalogItem: item && decodeCatalogItem(item, prices),
   }));
 }
 
