@@ -8,7 +8,13 @@ import type { NewOwnedItem, OwnedItem } from '@/domain/ownedItem';
 
 import { allocateImportedCopies, canMergePurchase } from './duplicates';
 import type { MatchedEntry, MatchedFile } from './matching';
-import { type Answers, isWishEntry, resolvePrice, resolvePurchase } from './questions';
+import {
+  type Answers,
+  isWishEntry,
+  resolvePrice,
+  resolvePriceType,
+  resolvePurchase,
+} from './questions';
 import type { RowLabel, RowWarning, SkippedRow } from '../readers/types';
 
 export interface ImportChoices extends Answers {
@@ -142,7 +148,7 @@ function planWishes(
     plan.wishRows.push({
       label,
       catalogItem,
-      priceType: condition === 'built' ? 'used' : 'new',
+      priceType: resolvePriceType(condition),
       targetPrice: resolvePrice(targetPrice, answers),
     });
   }

@@ -1,9 +1,10 @@
+import type { PriceType } from '@/domain/catalog';
 import type { CalendarDate } from '@/domain/dates';
 import { CURRENCIES, type Currency, type Money } from '@/domain/money';
-import { type Condition, CONDITIONS, type NewOwnedItem } from '@/domain/ownedItem';
+import { type Condition, CONDITIONS, getPriceType, type NewOwnedItem } from '@/domain/ownedItem';
 
 import { isAmbiguousDate } from '../readers/dates';
-import type { FileEntry, FilePrice, ImportFile, RowWarning } from '../readers/types';
+import type { FileCondition, FileEntry, FilePrice, ImportFile, RowWarning } from '../readers/types';
 
 /** What a file can leave open, with the possible answers. Each is asked once per file. */
 export const QUESTION_OPTIONS = {
@@ -75,6 +76,11 @@ export function resolvePrice(price: FilePrice | null, answers: Answers): Money |
   const { cents, currencyMark } = price;
   if (currencyMark === 'dollar') return { cents, currency: answers.dollarCurrency };
   return { cents, currency: currencyMark === 'missing' ? answers.missingCurrency : currencyMark };
+}
+
+/** The price that a wish item watches. The condition questions are asked only of purchases. */
+export function resolvePriceType(condition: FileCondition): PriceType {
+  return condition === 'markedNew' || condition === 'unstated' ? 'new' : getPriceType(condition);
 }
 
 function resolveCondition({ condition }: FileEntry, answers: Answers): Condition {

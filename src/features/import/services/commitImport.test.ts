@@ -79,6 +79,21 @@ describe('commitImport', () => {
     });
   });
 
+  it.each(['Opened', 'Incomplete'])(
+    'watches the used price of a wanted row marked %s',
+    async (condition) => {
+      const app = await createTestApp();
+      const file = readLines(
+        'rebrickable',
+        'Set Number,Quantity,Condition',
+        `10255-1,1,${condition}`,
+      );
+      await importFile(app, file, { destination: 'wishlist' });
+
+      expect((await readData(app)).wishItems).toMatchObject([{ priceType: 'used' }]);
+    },
+  );
+
   it('writes nothing if its last statement fails', async () => {
     const app = await createTestApp();
     const dataBefore = await readData(app);
