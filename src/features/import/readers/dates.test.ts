@@ -20,12 +20,18 @@ describe('parseDateReadings', () => {
     expect(parseDateReadings(text)).toEqual({ dayFirst: '2025-06-05', monthFirst: '2025-05-06' });
   });
 
-  it.each(['2025-02-29', '13/13/2025', '0001-01-01', '2025', 'June 2025', 'last year'])(
-    'gives no reading of %s',
-    (text) => {
-      expect(parseDateReadings(text)).toEqual({ dayFirst: null, monthFirst: null });
-    },
-  );
+  it.each([
+    '2025-02-29',
+    '13/13/2025',
+    '0001-01-01',
+    '00000',
+    '10255',
+    '2025',
+    'June 2025',
+    'last year',
+  ])('gives no reading of %s', (text) => {
+    expect(parseDateReadings(text)).toEqual({ dayFirst: null, monthFirst: null });
+  });
 });
 
 describe('detectDateOrder', () => {

@@ -20,7 +20,8 @@ export function parseDateReadings(cellText: string): DateReadings {
   const text = cellText.slice(0, MAX_DATE_LENGTH).replace(TIME_PATTERN, '');
   const serial = SERIAL_PATTERN.exec(text)?.[1];
   if (serial !== undefined) {
-    return createSingleReading(addCalendarDays(SPREADSHEET_EPOCH, Number(serial)));
+    const date = addCalendarDays(SPREADSHEET_EPOCH, Number(serial));
+    return createSingleReading(date >= `${MIN_YEAR}-01-01` ? date : null);
   }
 
   const parts = COMPACT_PATTERN.exec(text)?.slice(1) ?? text.split(/[\s,./-]+/);
