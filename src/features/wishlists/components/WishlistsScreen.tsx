@@ -26,12 +26,13 @@ import { createWishlist } from '../services/editWishlists';
 
 export function WishlistsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { data: wishlists = [], isPending, isError, refetch } = useWishlistContents();
+  const { data: wishlists = [], isPending, isFetching, isError, refetch } = useWishlistContents();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [isCreating, setIsCreating] = useState(false);
   const wishlist = wishlists.find(({ id }) => id === selectedId) ?? wishlists[0];
-  // Pins the default selection, so that reordering the lists does not change it.
-  if (wishlist && selectedId === null) setSelectedId(wishlist.id);
+  // Pins the fallback selection, so that reordering the lists does not change it. During a reload,
+  // `selectedId` may be that of a new list.
+  if (wishlist && wishlist.id !== selectedId && !isFetching) setSelectedId(wishlist.id);
 
   const openSearch = (): void => router.push(getWishSearchHref(wishlist?.id));
   const createAction = { label: t('wishlists.list.new'), onPress: () => setIsCreating(true) };

@@ -147,6 +147,20 @@ describe('a list', () => {
     expect(await database.read(listWishlists)).toMatchObject([{ name: 'B' }, { name: 'A' }]);
   });
 
+  it('stays open when it moves after another list was deleted', async () => {
+    await renderWithLists({ A: [], B: [], C: [] });
+    await pressButton('Options for A');
+    await pressButton('Delete list');
+    await pressButton('Delete');
+
+    await pressButton('Options for B');
+    await pressButton('Reorder lists');
+    await pressButton('Move B down');
+    await pressButton('Done');
+
+    expect(screen.getByRole('header', { name: 'B' })).toBeOnTheScreen();
+  });
+
   it('is deleted after a confirmation', async () => {
     await renderWithLists({ A: [{}] });
     await pressButton('Options for A');
