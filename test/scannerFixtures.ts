@@ -1,5 +1,4 @@
 import type { ApiSchemas } from '@/api/types';
-import { useScannerStore } from '@/features/scanner/scannerStore';
 
 import { buildSetListing } from './factories';
 
@@ -28,8 +27,4 @@ export function buildBagCode(
     isWithdrawn: false,
     ...overrides,
   };
-}
-
-export function resetScannerStore() {
-  useScannerStore.setState(useScannerStore.getInitialState());
 }

@@ -56,6 +56,11 @@ export function resetScan(): void {
   setState({ result: null, bagHint: 'unseen', lastCode: null, seenTimesByCode: new Map() });
 }
 
+/** Also empties the shelf. */
+export function resetScannerStore(): void {
+  setState(useScannerStore.getInitialState());
+}
+
 export function selectMode(mode: ScanMode): void {
   resetScan();
   setState({ mode });

@@ -3,6 +3,7 @@ import type { CalendarDate } from '@/domain/dates';
 import { EMPTY_USER_DATA, type UserData } from '@/domain/userData';
 import { syncLeaderboard } from '@/features/leaderboard/services/syncLeaderboard';
 import { syncPushToken } from '@/features/notifications/services/syncPushToken';
+import { resetScannerStore } from '@/features/scanner/scannerStore';
 import { commitChanges } from '@/runtime/commitChanges';
 import type { Runtime } from '@/runtime/runtime';
 
@@ -31,6 +32,7 @@ export function restoreBackup(runtime: Runtime, { createdOn, data }: Backup): Pr
   return replaceUserData(runtime, data, createdOn);
 }
 
-export function deleteAllData(runtime: Runtime): Promise<void> {
-  return replaceUserData(runtime, EMPTY_USER_DATA, null);
+export async function deleteAllData(runtime: Runtime): Promise<void> {
+  await replaceUserData(runtime, EMPTY_USER_DATA, null);
+  resetScannerStore();
 }

@@ -10,10 +10,10 @@ import { formatMoney } from '@/i18n/format';
 
 import { formatPriceStatus } from '../marketLabels';
 
-type Props = { item: CatalogItem; trailingStats?: Stat[] };
+type Props = { item: CatalogItem; size?: 'large'; trailingStats?: Stat[] };
 
 /** An item's new and used price, each with its status. */
-export function MarketPriceStats({ item, trailingStats = [] }: Props): ReactElement {
+export function MarketPriceStats({ item, size, trailingStats = [] }: Props): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const exchange = useExchange();
@@ -25,5 +25,5 @@ export function MarketPriceStats({ item, trailingStats = [] }: Props): ReactElem
       caption: formatPriceStatus(price, today),
     };
   });
-  return <StatRow stats={[...priceStats, ...trailingStats]} />;
+  return <StatRow size={size} stats={[...priceStats, ...trailingStats]} />;
 }

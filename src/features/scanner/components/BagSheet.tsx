@@ -66,7 +66,7 @@ export function BagSheet({
       >
         <OwnershipBadges item={item} showsUnowned />
       </ResultHeader>
-      <BagPrices item={item} />
+      <BagPrices matchedItem={item} />
       <SyncStatus />
     </SheetPanel>
   );

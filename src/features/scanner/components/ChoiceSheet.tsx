@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { getSegmentPosition } from '@/components/ui/CardSegment';
 import { SheetPanel } from '@/components/ui/SheetPanel';
 import { Typography } from '@/components/ui/Typography';
+import { useCatalogSets } from '@/features/catalog/hooks/useCatalogSets';
 
 import { useOwnedSetCounts } from '../hooks/useOwnedCounts';
 import { dismissResult, showResult } from '../scannerStore';
@@ -16,8 +17,9 @@ import { VerdictRow } from './VerdictRow';
 
 type Props = { result: ScanResultOf<'choice'>; onSearch?: () => void };
 
-export function ChoiceSheet({ result: { cause, sets }, onSearch }: Props): ReactElement {
+export function ChoiceSheet({ result, onSearch }: Props): ReactElement {
   const { t } = useTranslation();
+  const sets = useCatalogSets(result.sets.map((set) => set.refId)).data ?? result.sets;
   const ownedCounts = useOwnedSetCounts();
   useAnnouncement(t('scanner.choice.title'));
 
@@ -36,7 +38,7 @@ export function ChoiceSheet({ result: { cause, sets }, onSearch }: Props): React
         )
       }
     >
-      <Typography tone="secondary">{t(`scanner.choice.${cause}`)}</Typography>
+      <Typography tone="secondary">{t(`scanner.choice.${result.cause}`)}</Typography>
       <View>
         {sets.map((set, index) => (
           <VerdictRow

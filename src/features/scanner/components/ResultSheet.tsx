@@ -21,7 +21,7 @@ export function ResultSheet({ result, isOverCamera }: Props): ReactElement {
   switch (result.type) {
     case 'set':
       return (
-        <VerdictSheet set={result.set}>
+        <VerdictSheet matchedSet={result.set}>
           {result.isBlindBag && (
             <Banner
               icon={QrCode}

@@ -9,6 +9,7 @@ import { SheetPanel } from '@/components/ui/SheetPanel';
 import type { CatalogSet } from '@/domain/catalog';
 import { getVerdict } from '@/domain/verdict';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
+import { useCatalogItem } from '@/features/catalog/hooks/useCatalogItem';
 import { getItemCaption } from '@/features/catalog/itemLabels';
 import { VerdictCases } from '@/features/investor/components/VerdictCases';
 import { getAddWishHref, getItemPath, getProfitCheckHref } from '@/features/navigation/routes';
@@ -25,14 +26,16 @@ import { VerdictBanner } from './VerdictBanner';
 import { VerdictFigures } from './VerdictFigures';
 
 type Props = {
-  set: CatalogSet;
+  /** As it was when it matched. The sheet follows a later sync. */
+  matchedSet: CatalogSet;
   /** A notice above the verdict. */
   children?: ReactNode;
 };
 
-export function VerdictSheet({ set, children }: Props): ReactElement {
+export function VerdictSheet({ matchedSet, children }: Props): ReactElement {
   const { t } = useTranslation();
   const exchange = useExchange();
+  const set = useCatalogItem('set', matchedSet.refId).data ?? matchedSet;
   const verdict = getVerdict(set, exchange);
   useAnnouncement(`${set.name}: ${t(`terms.verdict.${verdict.code}`)}`);
 

@@ -1,9 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { listOwnedItems } from '@/db/repositories/ownedItems';
+import { syncCatalog } from '@/features/sync/services/syncCatalog';
 import { emitScannedCode, setCameraPermission } from '@test/camera';
-import { createTestApp, type TestAppOptions } from '@test/createTestApp';
+import { createTestApp, type TestApp, type TestAppOptions } from '@test/createTestApp';
 import { buildMinifigListing, buildOwnedItem, buildSetListing } from '@test/factories';
+import type { CatalogContent } from '@test/fakes/server';
 import { flushPendingWork, renderApp } from '@test/renderApp';
 import {
   ASSEMBLY_SQUARE,
@@ -12,9 +14,10 @@ import {
   buildBagCode,
   FALCON,
   FALCON_BARCODE,
-  resetScannerStore,
 } from '@test/scannerFixtures';
 import { fillField, pressButton, pressControl } from '@test/userActions';
+
+import { resetScannerStore } from '../scannerStore';
 
 const SEARCH_LABEL = 'Name, number or barcode';
 
@@ -88,6 +91,41 @@ describe('the Verdict sheet', () => {
     await pressButton(/Scan the square code/);
 
     expect(screen.getByRole('tab', { name: 'Blind bag' })).toBeSelected();
+  });
+});
+
+describe('a sync behind an open sheet', () => {
+  async function syncContent({ runtime, server }: TestApp, content: CatalogContent) {
+    server.publish(content);
+    await act(() => syncCatalog(runtime));
+    await flushPendingWork();
+  }
+
+  test('updates the price of a set', async () => {
+    const app = await openScanner();
+    await emitScannedCode(FALCON_BARCODE);
+
+    await syncContent(app, { sets: [{ ...FALCON, newPrice: 310 }] });
+
+    expect(screen.getByText('$310.00')).toBeOnTheScreen();
+  });
+
+  test('updates the prices of the sets that share a barcode', async () => {
+    const app = await openScanner({ sets: [FALCON, { ...FALCON, setNumber: '75192-2' }] });
+    await emitScannedCode(FALCON_BARCODE);
+
+    await syncContent(app, { sets: [{ ...FALCON, newPrice: 310 }] });
+
+    expect(screen.getByText('$310.00')).toBeOnTheScreen();
+  });
+
+  test('updates the price of the figure in a bag', async () => {
+    const app = await openScanner();
+    await scanBag();
+
+    await syncContent(app, { minifigs: [buildMinifigListing({ newPrice: 11 })] });
+
+    expect(screen.getByText('$11.00')).toBeOnTheScreen();
   });
 });
 

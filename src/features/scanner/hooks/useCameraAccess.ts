@@ -1,6 +1,6 @@
 import { type PermissionResponse, useCameraPermissions } from 'expo-camera';
-import { useEffect } from 'react';
-import { AppState } from 'react-native';
+
+import { useForegroundTask } from '@/features/startup/hooks/useForegroundTask';
 
 export interface CameraAccess {
   /** Null until the system has answered. */
@@ -12,12 +12,7 @@ export interface CameraAccess {
 export function useCameraAccess(): CameraAccess {
   const [permission, requestPermission, readPermission] = useCameraPermissions();
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') void readPermission();
-    });
-    return () => subscription.remove();
-  }, [readPermission]);
+  useForegroundTask(readPermission);
 
-  return { permission, requestPermission };
+  return { permission, requestPermission: () => void requestPermission().catch(console.warn) };
 }

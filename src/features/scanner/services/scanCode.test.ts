@@ -9,12 +9,12 @@ import {
   buildBagCode,
   FALCON,
   FALCON_BARCODE,
-  resetScannerStore,
 } from '@test/scannerFixtures';
 
 import {
   dismissResult,
   resetScan,
+  resetScannerStore,
   selectMode,
   toggleShelf,
   useScannerStore,

@@ -1,8 +1,14 @@
 import { createTestApp } from '@test/createTestApp';
 import { buildSetListing } from '@test/factories';
-import { ASSEMBLY_SQUARE, FALCON, resetScannerStore } from '@test/scannerFixtures';
+import { ASSEMBLY_SQUARE, FALCON } from '@test/scannerFixtures';
 
-import { cancelPhotoScan, selectMode, toggleShelf, useScannerStore } from '../scannerStore';
+import {
+  cancelPhotoScan,
+  resetScannerStore,
+  selectMode,
+  toggleShelf,
+  useScannerStore,
+} from '../scannerStore';
 import { scanPhoto } from './scanPhoto';
 
 const SETS = [
