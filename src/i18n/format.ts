@@ -40,14 +40,15 @@ export function formatMoney(
 ): string {
   const digitCount = isRounded ? 0 : 2;
   const units = Math.abs(cents) / 100;
+  // Hermes on iOS would round a half to the even unit.
+  const amount = isRounded ? Math.round(units) : units;
   const amountText = i18n.t('terms.money', {
-    // Hermes on iOS would round a half to the even unit.
-    amount: isRounded ? Math.round(units) : units,
+    amount,
     formatParams: {
       amount: { currency, minimumFractionDigits: digitCount, maximumFractionDigits: digitCount },
     },
   });
-  return getSign(cents, isSigned) + amountText;
+  return amount === 0 ? amountText : getSign(cents, isSigned) + amountText;
 }
 
 export function getCurrencySymbol(currency: Currency): string {
