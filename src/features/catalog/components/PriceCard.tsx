@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { LegendKey } from '@/components/charts/LegendKey';
 import { Badge } from '@/components/ui/Badge';
-import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
+import { ReadFailureBanner } from '@/components/ui/ReadFailureBanner';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { StatRow } from '@/components/ui/StatRow';
@@ -45,14 +45,8 @@ export function PriceCard({ set }: { set: CatalogSet }): ReactElement {
 
   function renderChart(): ReactElement {
     if (histories) return <PriceChart set={set} history={histories.get(set.refId)} />;
-    if (!isError) return <Skeleton height={206} radius={14} />;
-    return (
-      <Banner
-        variant="error"
-        message={t('terms.readFailed')}
-        action={{ label: t('common.tryAgain'), onPress: refetch }}
-      />
-    );
+    if (isError) return <ReadFailureBanner onRetry={refetch} />;
+    return <Skeleton height={206} radius={14} />;
   }
 
   return (

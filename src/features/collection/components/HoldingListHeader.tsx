@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListHeader } from '@/components/ui/ListHeader';
 import { SearchField } from '@/components/ui/SearchField';
 import { useIsCompact } from '@/components/ui/useIsCompact';
-import type { Portfolio } from '@/domain/portfolio';
+import { hasKnownProfit, type Portfolio } from '@/domain/portfolio';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
 
 import { HoldingListControls } from './HoldingListControls';
@@ -36,9 +36,7 @@ export function HoldingListHeader({ portfolio, list, selection }: Props): ReactE
           <TotalsCard
             saleStatus={saleStatus}
             totals={list.totals}
-            isProfitKnown={
-              list.rows.length === 0 || list.rows.some(({ profitCents }) => profitCents !== null)
-            }
+            isProfitKnown={list.rows.length === 0 || list.rows.some(hasKnownProfit)}
             minifigValueCents={
               listsAllUnsoldSets ? portfolio.totals.valueCents - list.totals.valueCents : 0
             }

@@ -14,18 +14,30 @@ import { useSqlQuery } from '@/runtime/useSqlQuery';
 
 import { usePortfolio } from './usePortfolio';
 
-/** The collection's value and cost over `range`, ending today. Undefined while loading. */
-export function usePortfolioHistory(range: ChartRange): PortfolioSample[] | undefined {
+interface PortfolioHistoryQuery {
+  /** Undefined while loading, and if the first read fails. */
+  data: PortfolioSample[] | undefined;
+  isError: boolean;
+  refetch: () => unknown;
+}
+
+/** The collection's value and cost over `range`, ending today. */
+export function usePortfolioHistory(range: ChartRange): PortfolioHistoryQuery {
   const exchange = useExchange();
   const today = useToday();
   const { data: portfolio } = usePortfolio();
-  const { data: history } = useSqlQuery(['collection', 'history', today], async (sql) => ({
+  const {
+    data: history,
+    isError,
+    refetch,
+  } = useSqlQuery(['collection', 'history', today], async (sql) => ({
     historiesBySetNumber: await readOwnedSetHistories(sql),
     savedPoints: await listPortfolioPoints(sql),
   }));
-  return useMemo(() => {
+  const data = useMemo(() => {
     if (!portfolio || !history) return undefined;
     const startDate = getRangeStart(range, today, getCollectionStart(portfolio, today));
     return buildPortfolioHistory({ portfolio, ...history, exchange, startDate, today });
   }, [portfolio, history, exchange, range, today]);
+  return { data, isError, refetch };
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { LineChart } from '@/components/charts/LineChart';
 import { RangeControl } from '@/components/charts/RangeControl';
+import { ReadFailureBanner } from '@/components/ui/ReadFailureBanner';
 import { Skeleton } from '@/components/ui/Skeleton';
 import type { ChartRange } from '@/domain/chartRange';
 import { toEpochDay } from '@/domain/dates';
@@ -34,9 +35,10 @@ export function PortfolioChart({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const [range, setRange] = useState(initialRange);
-  const samples = usePortfolioHistory(range) ?? [];
+  const { data: samples = [], isError, refetch } = usePortfolioHistory(range);
   const [first] = samples;
   const last = samples.at(-1);
+  if (isError) return <ReadFailureBanner onRetry={refetch} />;
   if (!first || !last) return <Skeleton height={height} radius={14} />;
 
   const isFirstDay = samples.length === 1;

@@ -5,7 +5,7 @@ import { LegendKey } from '@/components/charts/LegendKey';
 import { StatRow } from '@/components/ui/StatRow';
 import { Typography } from '@/components/ui/Typography';
 import type { Currency } from '@/domain/money';
-import { countCopies, type Portfolio } from '@/domain/portfolio';
+import { countCopies, hasKnownProfit, type Portfolio } from '@/domain/portfolio';
 import { isLivePrice } from '@/domain/prices';
 import { useToday } from '@/features/calendar/useToday';
 import { formatCount, formatMoney, joinFacts } from '@/i18n/format';
@@ -52,7 +52,7 @@ export function PortfolioStats({
           },
           {
             label: t('today.value.profit'),
-            value: hasKnownCost
+            value: unsoldHoldings.some(hasKnownProfit)
               ? formatMoney(profitCents, currency, { isRounded, isSigned: true })
               : null,
             tone: getChangeTone(profitCents),

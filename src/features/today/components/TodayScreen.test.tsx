@@ -76,6 +76,23 @@ test('an item without a price paid is reported as left out of the profit', async
   expect(screen.getByText('1 item is left out of your profit')).toBeOnTheScreen();
 });
 
+test('the profit is unknown, not zero, if no item with a price paid has a value', async () => {
+  await renderApp(await createAppOwning([{ newPrice: null }]));
+
+  expect(screen.getByLabelText('Unknown')).toBeOnTheScreen();
+});
+
+test('the chart recovers from a failed read on "Try again"', async () => {
+  const app = await createAppOwning([{}]);
+  await app.connection.execAsync('ALTER TABLE price_histories RENAME TO unreadable');
+  await renderApp(app);
+  await app.connection.execAsync('ALTER TABLE unreadable RENAME TO price_histories');
+
+  await pressButton('Try again');
+
+  expect(screen.getByLabelText(/^Value went from/)).toBeOnTheScreen();
+});
+
 test('the chart follows the chosen range', async () => {
   await renderApp(await createAppOwning([{}]));
 
