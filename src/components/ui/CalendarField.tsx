@@ -52,7 +52,7 @@ export function CalendarField({ label, hint, error, value, ...pickerProps }: Pro
       {isOpen && (
         <DatePicker
           {...pickerProps}
-          value={value ?? getToday()}
+          value={value ?? pickerProps.maximumDate ?? getToday()}
           accessibilityLabel={label}
           onClose={() => setIsOpen(false)}
         />

@@ -35,6 +35,8 @@ export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
     },
     cancelDiscard: () => setBlockedAction(null),
     closeForm: () => {
+      // The user can leave while a save is queued, and going back would then close another screen.
+      if (!navigation.isFocused()) return;
       isClosing.current = true;
       navigateBack();
     },

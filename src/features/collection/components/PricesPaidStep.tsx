@@ -57,7 +57,8 @@ export function PricesPaidStep({
   const saveCommand = useFormCommand<PricePaid[], void>(editOwnedItems, {
     onSuccess: (_result, prices) => {
       onSaved(prices);
-      onChangeIndex(index + 1);
+      // The user can move to another item while a save is queued.
+      if (prices.some(({ id }) => id === ownedItem.id)) onChangeIndex(index + 1);
     },
   });
   // The next item appears under the finger, where a double tap would price it too.

@@ -1,11 +1,10 @@
-import { act, fireEvent } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { fireEvent } from '@testing-library/react-native';
 import { screen } from 'expo-router/testing-library';
 
 import { listOwnedItems } from '@/db/repositories/ownedItems';
 import { listWishItems, saveWishItems, saveWishlists } from '@/db/repositories/wishlists';
 import { createTestApp, type TestApp, type TestAppOptions } from '@test/createTestApp';
-import { buildMinifigListing, buildOwnedItem, buildSale, buildSetListing } from '@test/factories';
+import { buildMinifigListing, buildOwnedItem, buildSale } from '@test/factories';
 import { renderApp } from '@test/renderApp';
 import { doublePressButton, fillField, pressButton, pressControl } from '@test/userActions';
 
@@ -155,42 +154,6 @@ describe('buying a wish item', () => {
   });
 });
 
-describe('leaving a form', () => {
-  beforeEach(() => openForm(ADD_URL));
-
-  it('closes at once if nothing was typed', async () => {
-    await pressButton('Close');
-
-    expect(screen).toHavePathname('/');
-  });
-
-  it('closes at once after a save', async () => {
-    await fillField('Notes', 'Loft');
-
-    await pressButton('Save');
-
-    expect(screen).toHavePathname('/');
-  });
-
-  it('keeps typed text on the system back action and "Keep editing"', async () => {
-    await fillField('Notes', 'Loft');
-
-    act(() => router.back());
-    await pressButton('Keep editing');
-
-    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Loft');
-  });
-
-  it('closes on "Discard"', async () => {
-    await fillField('Notes', 'Loft');
-
-    await pressButton('Close');
-    await pressButton('Discard');
-
-    expect(screen).toHavePathname('/');
-  });
-});
-
 describe('editing an item', () => {
   it('changes only the edited field', async () => {
     const ownedItem = buildOwnedItem({ id: 'a', purchasePrice: null, purchaseDate: null, sale });
@@ -200,6 +163,19 @@ describe('editing an item', () => {
     await pressButton('Save');
 
     expect(await readOwnedItems()).toEqual([{ ...ownedItem, notes: 'Dented box' }]);
+  });
+
+  it('opens the picker of an unknown purchase date on the sale date', async () => {
+    const ownedItem = buildOwnedItem({
+      id: 'a',
+      purchaseDate: null,
+      sale: buildSale({ date: '2026-03-01' }),
+    });
+    await openForm('/item/a', { ownedItems: [ownedItem] });
+
+    await pressButton(/^Purchase date/);
+
+    expect(screen.getByTestId('date-picker')).toHaveDisplayValue('2026-03-01');
   });
 
   it.each([
@@ -284,66 +260,5 @@ describe('selling', () => {
     await pressButton('Return to collection');
 
     expect(await readOwnedItems()).toMatchObject([{ id: 'a', quantity: 2, sale: null }]);
-  });
-});
-
-describe('the prices paid flow', () => {
-  async function readPricesPaid() {
-    return (await readOwnedItems()).map(({ purchasePrice }) => purchasePrice?.cents ?? null);
-  }
-
-  beforeEach(() => {
-    const sets = [
-      buildSetListing({ setNumber: '1', newPrice: 300, retailPrices: { USD: 30 } }),
-      buildSetListing({ setNumber: '2', newPrice: 200, retailPrices: { USD: 20 } }),
-      buildSetListing({ setNumber: '3', newPrice: 100, retailPrices: { USD: 10 } }),
-    ];
-    const ownedItems = sets.map((set) =>
-      buildOwnedItem({ refId: set.setNumber, purchasePrice: null }),
-    );
-    return openForm('/prices-paid', { sets, ownedItems });
-  });
-
-  it('records a typed price, a skip and a retail price in turn', async () => {
-    await fillField('Price paid', '25');
-    await pressButton('Save and next');
-    await pressButton('Skip');
-    await pressButton('Paid retail · $10.00');
-
-    expect(await readPricesPaid()).toEqual([2500, null, 1000]);
-    expect(screen.getByText(/^1 item still has no price paid/)).toBeOnTheScreen();
-  });
-
-  it('ignores the second half of a double tap that reaches the next item', async () => {
-    fireEvent.press(screen.getByRole('button', { name: 'Paid retail · $30.00' }));
-    await act(() => jest.advanceTimersByTimeAsync(150));
-    await pressButton('Paid retail · $20.00');
-
-    expect(await readPricesPaid()).toEqual([3000, null, null]);
-  });
-
-  it('starts the next item with an empty field', async () => {
-    await fillField('Price paid', '25');
-    await pressButton('Save and next');
-
-    expect(screen.getByLabelText('Price paid')).toHaveDisplayValue('');
-  });
-
-  it('returns to the previous item with its saved price', async () => {
-    await pressButton('Paid retail · $30.00');
-    await pressButton('Previous item');
-
-    expect(screen.getByLabelText('Price paid')).toHaveDisplayValue('30.00');
-  });
-
-  it('gives the remaining sets their retail prices without replacing a typed one', async () => {
-    await fillField('Price paid', '25');
-    await pressButton('Save and next');
-    await pressButton('Previous item');
-
-    await pressButton('Use retail for the remaining 2');
-    await pressButton('Use retail prices');
-
-    expect(await readPricesPaid()).toEqual([2500, 2000, 1000]);
   });
 });

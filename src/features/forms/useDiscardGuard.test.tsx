@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import { act, screen } from 'expo-router/testing-library';
+
+import { blockDatabase } from '@test/blockDatabase';
+import { createTestApp } from '@test/createTestApp';
+import { renderApp } from '@test/renderApp';
+import { fillField, pressButton } from '@test/userActions';
+
+describe('leaving a form', () => {
+  beforeEach(async () => renderApp(await createTestApp(), '/item/add?kind=set&refId=10255'));
+
+  it('closes at once if nothing was typed', async () => {
+    await pressButton('Close');
+
+    expect(screen).toHavePathname('/');
+  });
+
+  it('closes at once after a save', async () => {
+    await fillField('Notes', 'Loft');
+
+    await pressButton('Save');
+
+    expect(screen).toHavePathname('/');
+  });
+
+  it('keeps typed text on the system back action and "Keep editing"', async () => {
+    await fillField('Notes', 'Loft');
+
+    act(() => router.back());
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Loft');
+  });
+
+  it('closes on "Discard"', async () => {
+    await fillField('Notes', 'Loft');
+
+    await pressButton('Close');
+    await pressButton('Discard');
+
+    expect(screen).toHavePathname('/');
+  });
+});
+
+test('a save that ends after its form was closed leaves the next screen open', async () => {
+  const app = await createTestApp();
+  await renderApp(app, '/set/10255');
+  await pressButton('Add to collection');
+  const unblockDatabase = blockDatabase(app);
+  await pressButton('Save');
+  await pressButton('Close');
+
+  await unblockDatabase();
+
+  expect(screen).toHavePathname('/set/10255');
+});
