@@ -14,7 +14,6 @@ const DATE_PATTERNS = {
   weekdayInitial: 'EEEEE',
   monthYear: 'MMM yyyy',
   month: 'MMM',
-  monthLong: 'MMMM',
   year: 'yyyy',
 } as const;
 

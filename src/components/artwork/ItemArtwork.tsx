@@ -1,5 +1,7 @@
 import { memo } from 'react';
 
+import type { ItemKind } from '@/domain/catalog';
+
 import { buildLargeStack, buildSmallStack, getArtworkColors } from './brickScenes';
 import { BrickStack } from './BrickStack';
 import { MinifigFigure } from './MinifigFigure';
@@ -7,7 +9,7 @@ import { MinifigFigure } from './MinifigFigure';
 const LARGE_STACK_MIN_SIZE = 110;
 
 export type ArtworkSubject = {
-  kind?: 'set' | 'minifig';
+  kind: ItemKind;
   /** The set number or figure id; it decides the shape. */
   refId: string;
   /** The set's theme or the figure's series; it decides the colours. */
@@ -16,7 +18,7 @@ export type ArtworkSubject = {
 
 /** An item's drawing, with no background and no photo. */
 export const ItemArtwork = memo(function ItemArtwork({
-  kind = 'set',
+  kind,
   refId,
   themeName,
   size,

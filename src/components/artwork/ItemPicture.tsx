@@ -49,7 +49,7 @@ export function ItemPicture({
     >
       {/* Android fades each layer of a pressed row separately, so it would show through. */}
       {!isPhotoLoaded && (
-        <ItemArtwork {...subject} size={Math.round(size * ARTWORK_SCALES[subject.kind ?? 'set'])} />
+        <ItemArtwork {...subject} size={Math.round(size * ARTWORK_SCALES[subject.kind])} />
       )}
       {!!imageUrl && (
         <View

@@ -5,21 +5,23 @@ import { getToneColors, useTheme, type Tone } from '@/theme';
 
 import { createScale, getExtent, traceLine } from './geometry';
 
+const WIDTH = 44;
+const HEIGHT = 24;
 const STROKE_WIDTH = 1.75;
 
-type Props = { values: readonly number[]; tone: Tone; width?: number; height?: number };
+type Props = { values: readonly number[]; tone: Tone };
 
 /** A decorative trend line; the figures beside it carry the meaning. */
-export function Sparkline({ values, tone, width = 44, height = 24 }: Props): ReactElement | null {
+export function Sparkline({ values, tone }: Props): ReactElement | null {
   const color = getToneColors(useTheme().colors, tone).foreground;
   if (values.length < 2) return null;
 
-  const scaleX = createScale([0, values.length - 1], [STROKE_WIDTH, width - STROKE_WIDTH]);
-  const scaleY = createScale(getExtent(values), [height - STROKE_WIDTH, STROKE_WIDTH]);
+  const scaleX = createScale([0, values.length - 1], [STROKE_WIDTH, WIDTH - STROKE_WIDTH]);
+  const scaleY = createScale(getExtent(values), [HEIGHT - STROKE_WIDTH, STROKE_WIDTH]);
   const positions = values.map((value, index) => ({ x: scaleX(index), y: scaleY(value) }));
 
   return (
-    <Svg aria-hidden width={width} height={height}>
+    <Svg aria-hidden width={WIDTH} height={HEIGHT}>
       <Path
         d={traceLine(positions)}
         fill="none"

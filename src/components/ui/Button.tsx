@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import { createStyles, getToneColors, useTheme } from '@/theme';
 
@@ -24,8 +24,6 @@ type Props = Action & {
   size?: 'regular' | 'small';
   loading?: boolean;
   disabled?: boolean;
-  accessibilityLabel?: string;
-  style?: StyleProp<ViewStyle>;
 };
 
 export function Button({
@@ -36,8 +34,6 @@ export function Button({
   size = 'regular',
   loading = false,
   disabled = false,
-  accessibilityLabel = label,
-  style,
 }: Props): ReactElement {
   const styles = useStyles();
   const tone = TONE_BY_VARIANT[variant];
@@ -46,7 +42,7 @@ export function Button({
 
   return (
     <Touchable
-      accessibilityLabel={accessibilityLabel}
+      accessibilityLabel={label}
       aria-busy={loading}
       disabled={disabled || loading}
       onPress={() => onPress()}
@@ -54,7 +50,6 @@ export function Button({
         styles.button,
         isCompact && styles.compact,
         variant !== 'plain' && { backgroundColor: background },
-        style,
       ]}
     >
       {loading ? (

@@ -1,12 +1,11 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { getToday, type CalendarDate } from '@/domain/dates';
 import { formatDate } from '@/i18n/format';
 import { useServices } from '@/services/context';
-import { createStyles } from '@/theme';
 
 import { Icon } from './Icon';
 import { useInputBoxStyle } from './InputBox';
@@ -24,7 +23,6 @@ type Props = FieldLabels & {
 
 /** A date that opens the platform's picker. */
 export function CalendarField({ label, hint, error, value, ...pickerProps }: Props): ReactElement {
-  const styles = useStyles();
   const { t } = useTranslation();
   const { DatePicker } = useServices();
   const [isOpen, setIsOpen] = useState(false);
@@ -61,7 +59,7 @@ export function CalendarField({ label, hint, error, value, ...pickerProps }: Pro
   );
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   box: { paddingHorizontal: 14, paddingVertical: 13 },
   value: { flex: 1 },
-}));
+});

@@ -16,7 +16,6 @@ type Props = {
   isSubmitting?: boolean;
   /** Why the last save failed; shown above the main action. */
   error?: string;
-  onClose?: () => void;
   headerActions?: ReactNode;
   children: ReactNode;
 };
@@ -28,7 +27,6 @@ export function FormScreen({
   onSubmit,
   isSubmitting,
   error,
-  onClose,
   headerActions,
   children,
 }: Props): ReactElement {
@@ -36,7 +34,7 @@ export function FormScreen({
   return (
     <KeyboardSafeView>
       <Screen
-        header={<StackHeader title={title} isModal onBack={onClose} actions={headerActions} />}
+        header={<StackHeader title={title} isModal actions={headerActions} />}
         footer={
           <>
             {!!error && <Banner variant="error" message={error} />}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text, useWindowDimensions, View } from 'react-native';
 
-import { useTheme, type Tone } from '@/theme';
+import { useTheme } from '@/theme';
 
 import { fitFontSize } from './fitFontSize';
 import { Typography } from './Typography';
@@ -12,7 +12,7 @@ const CENTS_PATTERN = /[.,]\d{2}\D*$/;
 const CENTS_SCALE = 0.64;
 
 /** A formatted amount at display size with smaller cents. It shrinks to fit its parent's width. */
-export function LargeAmount({ amount, tone }: { amount: string; tone?: Tone }): ReactElement {
+export function LargeAmount({ amount }: { amount: string }): ReactElement {
   const { colors, text } = useTheme();
   const [width, handleLayout] = useLayoutWidth();
   const { fontScale } = useWindowDimensions();
@@ -22,15 +22,12 @@ export function LargeAmount({ amount, tone }: { amount: string; tone?: Tone }): 
     <View onLayout={handleLayout}>
       <Typography
         variant="display"
-        tone={tone}
         allowFontScaling={false}
         numberOfLines={1}
         style={{ fontSize, lineHeight: fontSize * 1.25 }}
       >
         {amount.replace(CENTS_PATTERN, '')}
-        <Text
-          style={[{ fontSize: fontSize * CENTS_SCALE }, !tone && { color: colors.textSecondary }]}
-        >
+        <Text style={{ fontSize: fontSize * CENTS_SCALE, color: colors.textSecondary }}>
           {CENTS_PATTERN.exec(amount)?.[0]}
         </Text>
       </Typography>

@@ -10,21 +10,22 @@ import { announceMessage } from './announcements';
 import { IconButton } from './IconButton';
 import { TextField, type LabeledInputProps } from './TextField';
 
+const MIN_QUANTITY = 1;
+
 type Props = Omit<LabeledInputProps, 'prefix' | 'suffix'> & {
   /** The quantity as typed; the form's schema validates it. */
   value: string;
   onChangeText: (text: string) => void;
-  min?: number;
   max: number;
 };
 
-export function QuantityStepper({ min = 1, max, ...fieldProps }: Props): ReactElement {
+export function QuantityStepper({ max, ...fieldProps }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const quantity = Number.parseInt(fieldProps.value, 10) || 0;
 
   function stepQuantity(step: number): void {
-    const text = String(Math.min(max, Math.max(min, quantity + step)));
+    const text = String(Math.min(max, Math.max(MIN_QUANTITY, quantity + step)));
     fieldProps.onChangeText(text);
     playHaptic('selection');
     announceMessage(text);
@@ -42,7 +43,7 @@ export function QuantityStepper({ min = 1, max, ...fieldProps }: Props): ReactEl
           label={t('common.decrease')}
           variant="plain"
           tone="accent"
-          disabled={quantity <= min}
+          disabled={quantity <= MIN_QUANTITY}
           onPress={() => stepQuantity(-1)}
         />
       }

@@ -46,7 +46,7 @@ export function getProfitStat(
     label: i18n.t(`collection.profit.${saleStatus}`),
     value:
       profitCents === null && saleStatus === 'unsold'
-        ? i18n.t('collection.unknown')
+        ? i18n.t('common.unknown')
         : formatProfit(profitCents, currency),
     tone: getChangeTone(profitCents),
   };

@@ -8,7 +8,6 @@ export const collection = {
   soldOn: 'Sold {{date}}',
   addPricePaid: 'Add price paid',
   profitUnknown: 'Profit unknown',
-  unknown: 'Unknown',
   sell: 'Sell',
   markSold: 'Mark sold',
   editSale: 'Edit sale',

@@ -30,7 +30,7 @@ export function PricePaidField({ control, setValue, catalogItem }: Props): React
         currencyName="currency"
         label={t('collection.itemForm.price')}
         hint={t('collection.itemForm.priceHint')}
-        placeholder={t('collection.unknown')}
+        placeholder={t('common.unknown')}
       />
       {retailAmount && (
         <AmountShortcut

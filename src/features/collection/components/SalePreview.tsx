@@ -33,7 +33,7 @@ export function SalePreview({ control, holding }: Props): ReactElement {
   const { costCents, profitCents } = preview;
   const costStat: Stat = {
     label: t('collection.saleForm.cost'),
-    value: costCents === null ? t('collection.unknown') : formatMoney(costCents, exchange.currency),
+    value: costCents === null ? t('common.unknown') : formatMoney(costCents, exchange.currency),
     tone: costCents === null ? 'secondary' : 'primary',
   };
   const resultStat = ownedItem.sale

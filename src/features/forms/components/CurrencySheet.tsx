@@ -7,18 +7,17 @@ import { getCurrencySymbol } from '@/i18n/format';
 
 type Props = {
   visible: boolean;
-  title?: string;
   value: Currency;
   onSelect: (currency: Currency) => void;
   onClose: () => void;
 };
 
-export function CurrencySheet({ title, ...sheetProps }: Props): ReactElement {
+export function CurrencySheet(sheetProps: Props): ReactElement {
   const { t } = useTranslation();
   const options = CURRENCIES.map((currency) => ({
     value: currency,
     label: t(`terms.currency.${currency}`),
     description: `${currency} · ${getCurrencySymbol(currency)}`,
   }));
-  return <OptionSheet title={title ?? t('forms.currency')} options={options} {...sheetProps} />;
+  return <OptionSheet title={t('forms.currency')} options={options} {...sheetProps} />;
 }

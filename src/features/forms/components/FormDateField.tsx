@@ -8,7 +8,6 @@ import type { FieldBinding } from '../fieldBinding';
 
 type Props = {
   label: string;
-  hint?: string;
   minimumDate?: CalendarDate;
   maximumDate?: CalendarDate;
 };
