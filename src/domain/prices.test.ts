@@ -1,7 +1,13 @@
-import { buildCatalogSet, GBP_EXCHANGE } from '@test/factories';
+import { buildCatalogSet, buildMinifig, GBP_EXCHANGE } from '@test/factories';
 
 import { toEpochDay } from './dates';
-import { getRetailPrice, getUnitPrice, isLivePrice, listPricePoints } from './prices';
+import {
+  findPricingSet,
+  getRetailPrice,
+  getUnitPrice,
+  isLivePrice,
+  listPricePoints,
+} from './prices';
 
 it('prefers the native retail price', () => {
   const set = buildCatalogSet({ retailPrices: { USD: 100, GBP: 94.99 } });
@@ -43,4 +49,23 @@ it('ends the price points with the current price', () => {
     { day: 200, usdCents: 24000 },
     { day: toEpochDay('2027-01-08'), usdCents: 25000 },
   ]);
+});
+
+describe('findPricingSet', () => {
+  const prices = { newPrice: 8, usedPrice: 6 };
+
+  it('finds the collectible set with the same prices as the figure', () => {
+    const set = buildCatalogSet({ ...prices, category: 'collectible' });
+
+    expect(findPricingSet(buildMinifig(prices), [set])).toBe(set);
+  });
+
+  it.each([
+    ['an ordinary set with the same prices', { category: 'set' }],
+    ['a collectible set with another price', { category: 'collectible', usedPrice: 5 }],
+  ] as const)('ignores %s', (_description, listing) => {
+    const set = buildCatalogSet({ ...prices, ...listing });
+
+    expect(findPricingSet(buildMinifig(prices), [set])).toBeUndefined();
+  });
 });
