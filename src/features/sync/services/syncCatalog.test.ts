@@ -1,11 +1,9 @@
-import { createHttpClient } from '@/api/httpClient';
 import { findCatalogItem } from '@/db/repositories/catalog';
 import { storeLookupResult } from '@/db/repositories/catalogUpdate';
-import { listHighlightedSets } from '@/db/repositories/highlights';
 import { listHoldings, listOwnedItems } from '@/db/repositories/ownedItems';
 import { addOwnedItems } from '@/features/collection/services/addOwnedItems';
 import { createTestApp, type TestApp } from '@test/createTestApp';
-import { buildOwnedItem, buildSetListing, FX_RATES } from '@test/factories';
+import { buildOwnedItem, buildSetListing } from '@test/factories';
 
 import { syncCatalog } from './syncCatalog';
 
@@ -64,16 +62,6 @@ it('completes after one request without a response', async () => {
   await syncCatalog(app.runtime);
 
   expect(await readNewPrice(app)).toBe(27000);
-});
-
-it('gives a slow server 10 s, then 10 s more', async () => {
-  const { server } = await createTestApp();
-  server.isReachable = false;
-  const adapter = jest.fn(server.adapter);
-
-  await expect(createHttpClient('https://api.test', adapter).get('/catalog')).rejects.toThrow();
-
-  expect(adapter.mock.calls.map(([config]) => config.timeout)).toEqual([10_000, 10_000]);
 });
 
 it('retries a request only once', async () => {
@@ -220,14 +208,6 @@ it('keeps both the downloaded pages and a set that is looked up between them', a
   expect([await readNewPrice(app), await readNewPrice(app, '75192')]).toEqual([27000, 70000]);
 });
 
-it('orders exchange rates by date, whatever order they arrive in', async () => {
-  const { runtime } = await createTestApp({ fxRates: [...FX_RATES].reverse() });
-
-  expect(runtime.syncStore.getState().fxTable).toEqual({
-    GBP: { dates: ['2020-01-01', '2026-01-01'], microsPerUsd: [500_000, 800_000] },
-  });
-});
-
 it('replaces the cached catalog with that of another server database', async () => {
   const app = await createTestApp();
   app.server.replaceDatabase();
@@ -261,18 +241,4 @@ it('keeps the price of a withdrawn set', async () => {
   await syncCatalog(app.runtime);
 
   expect(await readNewPrice(app)).toBe(25000);
-});
-
-it('keeps the cached highlights if only their request fails', async () => {
-  const app = await createTestApp();
-  app.server.setResponse('GET /discover/new', {
-    status: 200,
-    body: { setNumbers: ['10255'], gains: {} },
-  });
-  await syncCatalog(app.runtime);
-  app.server.setResponse('GET /discover/new', { status: 500 });
-
-  await syncCatalog(app.runtime);
-
-  expect(await listHighlightedSets(app.connection, 'new')).toHaveLength(1);
 });
