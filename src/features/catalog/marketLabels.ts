@@ -16,6 +16,17 @@ export function formatPriceStatus(price: UnitPrice | null, today: CalendarDate):
   return i18n.t('terms.lastPrice', { date: formatDate(price.date) });
 }
 
+/** What qualifies the set's new price; null for a live one. */
+export function formatPriceNote(
+  set: CatalogSet,
+  price: UnitPrice | null,
+  today: CalendarDate,
+): string | null {
+  if (price && isLivePrice(price, today)) return null;
+  if (price && set.prices.new?.basis === 'retail') return i18n.t('terms.retail');
+  return formatPriceStatus(price, today);
+}
+
 /** "Retired Dec 2023", or the bare status if its date is unknown. */
 export function formatSetStatus({ status, launchDate, exitDate }: CatalogSet): string {
   const date = status === 'upcoming' ? launchDate : exitDate;

@@ -21,6 +21,7 @@ import { startup } from './startup';
 import { sync } from './sync';
 import { terms } from './terms';
 import { today } from './today';
+import { verdictReasons } from './verdictReasons';
 import { wishlists } from './wishlists';
 
 export const en = {
@@ -47,5 +48,6 @@ export const en = {
   sync,
   terms,
   today,
+  verdictReasons,
   wishlists,
 };

@@ -1,12 +1,3 @@
-const marketReasons = {
-  lowConfidence: 'Too few sales are known to judge this set.',
-  highScoreNearRetail: 'Scores {{score}} and sells {{comparison}} its retail price.',
-  predictedGain: 'Predicted to rise to {{prediction}} in two years.',
-  lowScore: 'Scores only {{score}}, with no strong gain predicted.',
-  highScoreAboveRetail: 'Scores {{score}}, but sells {{comparison}} its retail price.',
-  noClearGain: 'Scores {{score}}, with no strong gain predicted.',
-} as const;
-
 export const scanner = {
   title: 'Scan',
   modeLabel: 'What to scan',
@@ -59,24 +50,9 @@ export const scanner = {
     addToCollection: 'Add to collection',
     addToWishlist: 'Add to wishlist',
     profitCheck: 'Profit check',
-    owned: 'You own {{count, number}}',
     wished: 'On your wishlist',
   },
-  reason: {
-    market: marketReasons,
-    offer: {
-      ...marketReasons,
-      highScoreNearRetail: 'Scores {{score}}, and your cost is {{comparison}} its retail price.',
-      predictedGain: 'Predicted at {{prediction}} in two years, well above your cost.',
-      highScoreAboveRetail: 'Scores {{score}}, but your cost is {{comparison}} its retail price.',
-    },
-    comparison: {
-      below: '{{percent, number}}% below',
-      equal: 'at',
-      above: '{{percent, number}}% above',
-    },
-    withCheaperMarket: '{{reason}} The market sells it for less: {{price}}.',
-  },
+
   bag: {
     seriesTitle: 'Which one is inside?',
     seriesMessage: 'Scan the square code beside this barcode to find out.',

@@ -35,6 +35,7 @@ export const terms = {
   retail: 'Retail',
   setCount_one: '{{count, number}} set',
   setCount_other: '{{count, number}} sets',
+  ownedCount: 'You own {{count, number}}',
   unlistedItem: { set: 'Set {{refId}}', minifig: 'Minifigure {{refId}}' },
   saveFailed:
     'That could not be saved, and nothing was changed. Check your free storage and try again.',

@@ -11,13 +11,13 @@ import { Typography } from '@/components/ui/Typography';
 import { useIsCompact } from '@/components/ui/useIsCompact';
 import { SCORE_FACTORS, type CatalogSet, type Valuation } from '@/domain/catalog';
 import { getVerdict } from '@/domain/verdict';
-import { VerdictBanner } from '@/features/scanner/components/VerdictBanner';
-import { formatVerdictReason } from '@/features/scanner/verdictReason';
 import { useExchange } from '@/features/sync/hooks/useExchange';
 import { formatPercentChange } from '@/i18n/format';
 import { createStyles, getChangeTone, MAX_FONT_SCALE } from '@/theme';
 
+import { formatVerdictReason } from '../verdictReason';
 import { ScoreExplanationSheet } from './ScoreExplanationSheet';
+import { VerdictBanner } from './VerdictBanner';
 
 const FACTOR_NAME_WIDTH = 76;
 const FACTOR_SCORE_WIDTH = 26;

@@ -2,19 +2,16 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BrickIllustration } from '@/components/artwork/BrickIllustration';
 import { Badge } from '@/components/ui/Badge';
 import { getSegmentPosition } from '@/components/ui/CardSegment';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { ErrorState } from '@/components/ui/ErrorState';
 import type { ItemRow } from '@/components/ui/ItemRow';
-import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { useScrollContentStyle } from '@/components/ui/useScrollContentStyle';
 import { getItemKey, type CatalogItem, type ItemKind } from '@/domain/catalog';
 import { usePortfolio } from '@/features/collection/hooks/usePortfolio';
 import { joinFacts } from '@/i18n/format';
 
 import { CatalogItemRow } from './CatalogItemRow';
+import { SearchPlaceholder } from './SearchPlaceholder';
 import { useCatalogSearch } from '../hooks/useCatalogSearch';
 
 /** Overrides a result's row, for a search that picks an item instead of opening it. */
@@ -26,7 +23,8 @@ export function SearchResults({ kind, query, getRowProps }: Props): ReactElement
   const { t } = useTranslation();
   const contentStyle = useScrollContentStyle();
   const list = useRef<FlashListRef<CatalogItem>>(null);
-  const { data: items = [], isPending, isError, refetch } = useCatalogSearch(kind, query);
+  const search = useCatalogSearch(kind, query);
+  const items = search.data ?? [];
   const holdings = usePortfolio().data?.unsoldHoldings;
   const ownedItemKeys = useMemo(
     () => new Set(holdings?.map(({ ownedItem }) => getItemKey(ownedItem))),
@@ -36,18 +34,6 @@ export function SearchResults({ kind, query, getRowProps }: Props): ReactElement
   useEffect(() => {
     list.current?.scrollToTop();
   }, [query]);
-
-  function renderPlaceholder(): ReactElement {
-    if (isError) return <ErrorState onRetry={refetch} />;
-    if (isPending) return <ListSkeleton />;
-    return (
-      <EmptyState
-        artwork={<BrickIllustration scene="scattered" />}
-        title={t('catalog.search.noResultsTitle')}
-        message={t('catalog.search.noResults', { query: query.trim() })}
-      />
-    );
-  }
 
   return (
     <FlashList
@@ -73,7 +59,7 @@ export function SearchResults({ kind, query, getRowProps }: Props): ReactElement
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
-      ListEmptyComponent={renderPlaceholder()}
+      ListEmptyComponent={<SearchPlaceholder search={search} query={query} />}
     />
   );
 }

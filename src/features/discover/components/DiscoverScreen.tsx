@@ -15,7 +15,7 @@ import { getItemKey } from '@/domain/catalog';
 import type { DiscoverListName, HighlightedSet } from '@/domain/highlights';
 import { SimulatedPricesNote } from '@/features/catalog/components/SimulatedPricesNote';
 import { useHighlightedSets } from '@/features/catalog/hooks/useHighlightedSets';
-import { useOwnedSetCounts } from '@/features/scanner/hooks/useOwnedCounts';
+import { useOwnedSetCounts } from '@/features/collection/hooks/useOwnedCounts';
 import { useManualRefresh } from '@/features/sync/hooks/useManualRefresh';
 import { useWishedItemKeys } from '@/features/wishlists/hooks/useWishedItemKeys';
 import { createStyles } from '@/theme';

@@ -15,14 +15,14 @@ import { getVerdict } from '@/domain/verdict';
 import { useToday } from '@/features/calendar/useToday';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
 import { VerdictBadge } from '@/features/catalog/components/VerdictBadge';
-import { formatGain, formatGainPeriod } from '@/features/catalog/marketLabels';
+import { formatGain, formatGainPeriod, formatPriceNote } from '@/features/catalog/marketLabels';
 import { AnalystLine } from '@/features/investor/components/AnalystLine';
 import { getItemPath } from '@/features/navigation/routes';
 import { useExchange } from '@/features/sync/hooks/useExchange';
 import { formatMoney, formatPercentChange } from '@/i18n/format';
 import { createStyles, getChangeTone, useTheme } from '@/theme';
 
-import { getPriceNote, getTileCaption } from '../tileLabels';
+import { formatTileCaption } from '../formatTileCaption';
 
 export const TILE_PICTURE_HEIGHT = 118;
 
@@ -36,7 +36,7 @@ export function SetTile({ set, gain, ownedCount, isWished }: Props): ReactElemen
   const today = useToday();
   const exchange = useExchange();
   const price = getUnitPrice(set, 'new', exchange);
-  const priceNote = getPriceNote(set, price, today);
+  const priceNote = formatPriceNote(set, price, today);
   const gainPeriod = gain && formatGainPeriod(gain, today);
   const verdictCode = getVerdict(set, exchange).code;
 
@@ -48,7 +48,7 @@ export function SetTile({ set, gain, ownedCount, isWished }: Props): ReactElemen
           {set.name}
         </Typography>
         <Typography variant="footnote" tone="secondary" numberOfLines={2}>
-          {getTileCaption(set)}
+          {formatTileCaption(set)}
         </Typography>
         {gain && (
           <Typography variant="captionStrong" tone={getChangeTone(gain.percent)}>

@@ -17,17 +17,17 @@ import { getRetailPrice } from '@/domain/prices';
 import { getDealOutlook, getResale } from '@/domain/profitCheck';
 import { getVerdict } from '@/domain/verdict';
 import { SimulatedPricesNote } from '@/features/catalog/components/SimulatedPricesNote';
+import { VerdictBanner } from '@/features/catalog/components/VerdictBanner';
 import { getItemCaption } from '@/features/catalog/itemLabels';
+import { formatVerdictReason } from '@/features/catalog/verdictReason';
 import { AmountShortcut } from '@/features/collection/components/AmountShortcut';
+import { useOwnedCount } from '@/features/collection/hooks/useOwnedCounts';
 import { FormConditionField } from '@/features/forms/components/FormConditionField';
 import { FormItemCard } from '@/features/forms/components/FormItemCard';
 import { useTextBinding } from '@/features/forms/useTextBinding';
 import { AnalystLine } from '@/features/investor/components/AnalystLine';
 import { ForecastCases } from '@/features/investor/components/ForecastCases';
 import { getAddItemHref } from '@/features/navigation/routes';
-import { VerdictBanner } from '@/features/scanner/components/VerdictBanner';
-import { useOwnedCount } from '@/features/scanner/hooks/useOwnedCounts';
-import { formatVerdictReason } from '@/features/scanner/verdictReason';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
 import { useExchange } from '@/features/sync/hooks/useExchange';
 import { joinFacts } from '@/i18n/format';
@@ -67,7 +67,7 @@ export function DealForm({ set, form, onChangeSet }: Props): ReactElement {
   );
   const caption = joinFacts([
     getItemCaption(set),
-    !!ownedCount && t('scanner.verdict.owned', { count: ownedCount }),
+    !!ownedCount && t('terms.ownedCount', { count: ownedCount }),
   ]);
 
   return (

@@ -3,14 +3,12 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BrickIllustration } from '@/components/artwork/BrickIllustration';
+import { BadgedIllustration } from '@/components/ui/BadgedIllustration';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { KeyboardSafeView } from '@/components/ui/KeyboardSafeView';
-import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { StackHeader } from '@/components/ui/StackHeader';
 import type { CatalogSet } from '@/domain/catalog';
-import { BadgedIllustration } from '@/features/scanner/components/BadgedIllustration';
-import { SetSearch } from '@/features/scanner/components/SetSearch';
+import { SetSearch } from '@/features/catalog/components/SetSearch';
 
 type Props = {
   /** The number that a link asked for, if the catalog lacks it. */
@@ -32,27 +30,25 @@ export function SetPicker({ unknownSetNumber, onSelect, onBack }: Props): ReactE
   );
 
   return (
-    <KeyboardSafeView>
-      <Screen
-        scrollable={false}
-        header={<StackHeader title={t('profitCheck.title')} onBack={onBack} />}
-      >
-        <SetSearch query={query} field={field} onSelect={onSelect}>
-          {unknownSetNumber ? (
-            <EmptyState
-              artwork={<BrickIllustration scene="scattered" />}
-              title={t('catalog.detail.unknownTitle')}
-              message={t('catalog.detail.unknownMessage', { setNumber: unknownSetNumber })}
-            />
-          ) : (
-            <EmptyState
-              artwork={<BadgedIllustration icon={Calculator} />}
-              title={t('profitCheck.idleTitle')}
-              message={t('profitCheck.idleMessage')}
-            />
-          )}
-        </SetSearch>
-      </Screen>
-    </KeyboardSafeView>
+    <SetSearch
+      header={<StackHeader title={t('profitCheck.title')} onBack={onBack} />}
+      query={query}
+      field={field}
+      onSelect={onSelect}
+    >
+      {unknownSetNumber ? (
+        <EmptyState
+          artwork={<BrickIllustration scene="scattered" />}
+          title={t('catalog.detail.unknownTitle')}
+          message={t('catalog.detail.unknownMessage', { setNumber: unknownSetNumber })}
+        />
+      ) : (
+        <EmptyState
+          artwork={<BadgedIllustration icon={Calculator} />}
+          title={t('profitCheck.idleTitle')}
+          message={t('profitCheck.idleMessage')}
+        />
+      )}
+    </SetSearch>
   );
 }

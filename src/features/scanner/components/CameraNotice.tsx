@@ -6,11 +6,10 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BadgedIllustration } from '@/components/ui/BadgedIllustration';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { showToast } from '@/components/ui/Toast';
-
-import { BadgedIllustration } from './BadgedIllustration';
 
 type Props = {
   /** If it is granted, the camera has failed to start. */

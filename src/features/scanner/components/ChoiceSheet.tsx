@@ -8,19 +8,17 @@ import { Button } from '@/components/ui/Button';
 import { getSegmentPosition } from '@/components/ui/CardSegment';
 import { SheetPanel } from '@/components/ui/SheetPanel';
 import { Typography } from '@/components/ui/Typography';
+import { VerdictRow } from '@/features/catalog/components/VerdictRow';
 import { useCatalogSets } from '@/features/catalog/hooks/useCatalogSets';
 
-import { useOwnedSetCounts } from '../hooks/useOwnedCounts';
 import { dismissResult, showResult } from '../scannerStore';
 import type { ScanResultOf } from '../scanResult';
-import { VerdictRow } from './VerdictRow';
 
 type Props = { result: ScanResultOf<'choice'>; onSearch?: () => void };
 
 export function ChoiceSheet({ result, onSearch }: Props): ReactElement {
   const { t } = useTranslation();
   const sets = useCatalogSets(result.sets.map((set) => set.refId)).data ?? result.sets;
-  const ownedCounts = useOwnedSetCounts();
   useAnnouncement(t('scanner.choice.title'));
 
   return (
@@ -44,7 +42,6 @@ export function ChoiceSheet({ result, onSearch }: Props): ReactElement {
           <VerdictRow
             key={set.refId}
             set={set}
-            ownedCount={ownedCounts?.get(set.refId)}
             onPress={() => showResult({ type: 'set', set })}
             {...getSegmentPosition(index, sets.length)}
           />

@@ -3,19 +3,17 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { KeyboardSafeView } from '@/components/ui/KeyboardSafeView';
 import { LabeledField } from '@/components/ui/LabeledField';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
-import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { parseProductCode } from '@/domain/productCode';
+import { SetSearch } from '@/features/catalog/components/SetSearch';
 import { useRuntime } from '@/runtime/context';
 
 import { showResult } from '../scannerStore';
 import { ResultSheetHost } from './ResultSheetHost';
-import { SetSearch } from './SetSearch';
 import { lookUpCode } from '../services/scanCode';
 
 type Props = {
@@ -60,18 +58,15 @@ export function ManualSearch({ title, label, autoFocus, children }: Props): Reac
 
   return (
     <ResultSheetHost>
-      <KeyboardSafeView>
-        <Screen scrollable={false} header={<StackHeader title={title} />}>
-          <SetSearch
-            query={query}
-            field={label ? <LabeledField label={label}>{field}</LabeledField> : field}
-            firstRow={codeRow}
-            onSelect={(set) => showResult({ type: 'set', set })}
-          >
-            {children}
-          </SetSearch>
-        </Screen>
-      </KeyboardSafeView>
+      <SetSearch
+        header={<StackHeader title={title} />}
+        query={query}
+        field={label ? <LabeledField label={label}>{field}</LabeledField> : field}
+        firstRow={codeRow}
+        onSelect={(set) => showResult({ type: 'set', set })}
+      >
+        {children}
+      </SetSearch>
     </ResultSheetHost>
   );
 }

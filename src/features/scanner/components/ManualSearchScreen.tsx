@@ -2,9 +2,9 @@ import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BadgedIllustration } from '@/components/ui/BadgedIllustration';
 import { EmptyState } from '@/components/ui/EmptyState';
 
-import { BadgedIllustration } from './BadgedIllustration';
 import { ManualSearch } from './ManualSearch';
 
 export function ManualSearchScreen(): ReactElement {

@@ -7,9 +7,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { getItemKey, type ItemRef } from '@/domain/catalog';
+import { useOwnedCount } from '@/features/collection/hooks/useOwnedCounts';
 import { useWishedItemKeys } from '@/features/wishlists/hooks/useWishedItemKeys';
-
-import { useOwnedCount } from '../hooks/useOwnedCounts';
 
 type Props = {
   item: ItemRef;
@@ -26,12 +25,7 @@ export function OwnershipBadges({ item, showsUnowned = false }: Props): ReactEle
   return (
     <View style={styles.badges}>
       {!!count && (
-        <Badge
-          label={t('scanner.verdict.owned', { count })}
-          icon={Layers}
-          tone="accent"
-          size="small"
-        />
+        <Badge label={t('terms.ownedCount', { count })} icon={Layers} tone="accent" size="small" />
       )}
       {showsUnowned && count === 0 && (
         <Badge label={t('scanner.bag.notOwned')} icon={Sparkles} tone="gain" size="small" />

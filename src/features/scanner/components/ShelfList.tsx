@@ -4,6 +4,7 @@ import Library from 'lucide-react-native/icons/library';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BadgedIllustration } from '@/components/ui/BadgedIllustration';
 import { getSegmentPosition } from '@/components/ui/CardSegment';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -13,20 +14,17 @@ import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useScrollContentStyle } from '@/components/ui/useScrollContentStyle';
 import { type CatalogSet, getItemKey } from '@/domain/catalog';
+import { VerdictRow } from '@/features/catalog/components/VerdictRow';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
 
-import { useOwnedSetCounts } from '../hooks/useOwnedCounts';
 import { useShelfSets } from '../hooks/useShelfSets';
 import { showResult } from '../scannerStore';
-import { BadgedIllustration } from './BadgedIllustration';
-import { VerdictRow } from './VerdictRow';
 
 type Props = { selectedNumbers: string[]; onChangeSelection: (setNumbers: string[]) => void };
 
 export function ShelfList({ selectedNumbers, onChangeSelection }: Props): ReactElement {
   const { t } = useTranslation();
   const contentStyle = useScrollContentStyle();
-  const ownedCounts = useOwnedSetCounts();
   const { data: sets = [], isPending, isError, refetch } = useShelfSets();
   const isAllSelected = selectedNumbers.length === sets.length;
   const selectAllAction = {
@@ -73,7 +71,6 @@ export function ShelfList({ selectedNumbers, onChangeSelection }: Props): ReactE
       renderItem={({ item: set, index }) => (
         <VerdictRow
           set={set}
-          ownedCount={ownedCounts?.get(set.refId)}
           leading={renderCheckbox(set)}
           onPress={() => showResult({ type: 'set', set })}
           {...getSegmentPosition(index, sets.length)}

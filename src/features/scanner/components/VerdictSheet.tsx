@@ -9,8 +9,10 @@ import { SheetPanel } from '@/components/ui/SheetPanel';
 import type { CatalogSet } from '@/domain/catalog';
 import { getVerdict } from '@/domain/verdict';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
+import { VerdictBanner } from '@/features/catalog/components/VerdictBanner';
 import { useCatalogItem } from '@/features/catalog/hooks/useCatalogItem';
 import { getItemCaption } from '@/features/catalog/itemLabels';
+import { formatVerdictReason } from '@/features/catalog/verdictReason';
 import { VerdictCases } from '@/features/investor/components/VerdictCases';
 import { getAddWishHref, getItemPath, getProfitCheckHref } from '@/features/navigation/routes';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
@@ -19,10 +21,8 @@ import { joinFacts } from '@/i18n/format';
 
 import { openAddForm } from '../navigation';
 import { dismissResult } from '../scannerStore';
-import { formatVerdictReason } from '../verdictReason';
 import { OwnershipBadges } from './OwnershipBadges';
 import { ResultHeader } from './ResultHeader';
-import { VerdictBanner } from './VerdictBanner';
 import { VerdictFigures } from './VerdictFigures';
 
 type Props = {

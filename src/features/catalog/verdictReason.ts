@@ -7,8 +7,8 @@ import { formatMoney } from '@/i18n/format';
 function formatRetailComparison({ priceCents, retailCents }: Verdict): string {
   const change = getPercentChange(retailCents ?? 0, priceCents ?? 0) ?? 0;
   const percent = Math.round(Math.abs(change));
-  if (percent === 0) return i18n.t('scanner.reason.comparison.equal');
-  return i18n.t(`scanner.reason.comparison.${change < 0 ? 'below' : 'above'}`, { percent });
+  if (percent === 0) return i18n.t('verdictReasons.comparison.equal');
+  return i18n.t(`verdictReasons.comparison.${change < 0 ? 'below' : 'above'}`, { percent });
 }
 
 /** Why `verdict` was given. `subject` says whether it judged the market price or an offer. */
@@ -18,12 +18,12 @@ export function formatVerdictReason(
   subject: 'market' | 'offer' = 'market',
 ): string {
   // A rule's sentence uses only the amounts that the rule has compared, and those are never null.
-  const reason = i18n.t(`scanner.reason.${subject}.${verdict.rule}`, {
+  const reason = i18n.t(`verdictReasons.${subject}.${verdict.rule}`, {
     score: verdict.brickScore,
     comparison: formatRetailComparison(verdict),
     prediction: formatMoney(verdict.predictionCents ?? 0, currency),
   });
   if (verdict.cheaperMarketCents === null) return reason;
   const price = formatMoney(verdict.cheaperMarketCents, currency);
-  return i18n.t('scanner.reason.withCheaperMarket', { reason, price });
+  return i18n.t('verdictReasons.withCheaperMarket', { reason, price });
 }

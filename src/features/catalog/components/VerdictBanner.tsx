@@ -10,8 +10,9 @@ import { Icon } from '@/components/ui/Icon';
 import { Typography } from '@/components/ui/Typography';
 import { useIsCompact } from '@/components/ui/useIsCompact';
 import type { VerdictCode } from '@/domain/verdict';
-import { VERDICT_TONES } from '@/features/catalog/components/VerdictBadge';
 import { createStyles, getToneColors, useTheme } from '@/theme';
+
+import { VERDICT_TONES } from './VerdictBadge';
 
 const VERDICT_ICONS = { BUY: CircleCheck, WATCH: Eye, PASS: CircleX, LOW_DATA: CircleDashed };
 

@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BrickIllustration } from '@/components/artwork/BrickIllustration';
-import { TintedIcon } from '@/components/ui/TintedIcon';
-import { useIsCompact } from '@/components/ui/useIsCompact';
+
+import { TintedIcon } from './TintedIcon';
+import { useIsCompact } from './useIsCompact';
 
 /** The brick stack, with an icon that says what an empty state is about. */
 export function BadgedIllustration({ icon }: { icon: LucideIcon }): ReactElement {

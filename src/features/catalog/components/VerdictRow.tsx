@@ -12,40 +12,36 @@ import type { CatalogSet } from '@/domain/catalog';
 import { getUnitPrice } from '@/domain/prices';
 import { getVerdict } from '@/domain/verdict';
 import { useToday } from '@/features/calendar/useToday';
-import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
-import { VerdictBadge } from '@/features/catalog/components/VerdictBadge';
-import { getItemCaption } from '@/features/catalog/itemLabels';
-import { getPriceNote } from '@/features/discover/tileLabels';
+import { useOwnedSetCounts } from '@/features/collection/hooks/useOwnedCounts';
 import { AnalystLine } from '@/features/investor/components/AnalystLine';
 import { useExchange } from '@/features/sync/hooks/useExchange';
 import { formatMoney, joinFacts } from '@/i18n/format';
 import { createStyles } from '@/theme';
 
+import { getItemCaption } from '../itemLabels';
+import { CatalogPicture } from './CatalogPicture';
+import { formatPriceNote } from '../marketLabels';
+import { VerdictBadge } from './VerdictBadge';
+
 type Props = SegmentPosition & {
   set: CatalogSet;
-  ownedCount?: number;
   /** A control of its own before the row, such as a checkbox. */
   leading?: ReactNode;
   onPress: () => void;
 };
 
 /** A set in a list, with its verdict and its new price. */
-export function VerdictRow({
-  set,
-  ownedCount = 0,
-  leading,
-  onPress,
-  ...position
-}: Props): ReactElement {
+export function VerdictRow({ set, leading, onPress, ...position }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const today = useToday();
   const exchange = useExchange();
   const isCompact = useIsCompact();
+  const ownedCount = useOwnedSetCounts()?.get(set.refId) ?? 0;
   const price = getUnitPrice(set, 'new', exchange);
   const notes = joinFacts([
-    getPriceNote(set, price, today),
-    ownedCount > 0 && t('scanner.verdict.owned', { count: ownedCount }),
+    formatPriceNote(set, price, today),
+    ownedCount > 0 && t('terms.ownedCount', { count: ownedCount }),
   ]);
 
   return (
