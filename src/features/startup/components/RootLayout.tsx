@@ -8,7 +8,6 @@ import { type ReactElement, useEffect } from 'react';
 import { RuntimeContext } from '@/runtime/context';
 import { FONT_ASSETS } from '@/theme/fonts';
 
-
 import { AppShell } from './AppShell';
 import { FailureScreen } from './FailureScreen';
 import { useStartup } from '../hooks/useStartup';
