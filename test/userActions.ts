@@ -17,6 +17,11 @@ export function pressButton(name: Name) {
   return pressControl('button', name);
 }
 
+export async function pressText(text) {
+  fireEvent.press(screen.getByText(text));
+  await flushPendingWork();
+}
+
 /** Both presses arrive before the first has had any effect. */
 export async function doublePressButton(name: Name) {
   const button = screen.getByRole('button', { name });

@@ -1,0 +1,113 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+
+import { listOwnedItems } from '@/db/repositories/ownedItems';
+import VERSION_1_BACKUP from '@/features/backup/fixtures/backupVersion1.json';
+import { syncCatalog } from '@/features/sync/services/syncCatalog';
+import { createTestApp } from '@test/createTestApp';
+import { buildOwnedItem } from '@test/factories';
+import { flushPendingWork, renderApp } from '@test/renderApp';
+import { pressText } from '@test/userActions';
+
+const BRICKSET_FILE = 'Number,QtyOwned\n10255-1,1';
+
+async function openImportFile(app, text) {
+  app.services.files.setPickedFile('export.csv', text);
+  await renderApp(app, '/import');
+  await pressText('Choose file');
+}
+
+it('gives the reason for a skipped row', async () => {
+  await openImportFile(await createTestApp(), `${BRICKSET_FILE}\n99999-1,1`);
+
+  await pressText('1 skipped');
+
+  expect(screen.getByText('Not in the catalog')).toBeOnTheScreen();
+});
+
+it('shows the quantity and price of a record that a row raises', async () => {
+  const app = await createTestApp({ ownedItems: [buildOwnedItem({ condition: 'built' })] });
+
+  await openImportFile(app, BRICKSET_FILE);
+
+  expect(screen.getByText('1 → 2, at your $50.00')).toBeOnTheScreen();
+});
+
+it('stores the answer to a question', async () => {
+  const app = await createTestApp();
+  await openImportFile(app, BRICKSET_FILE);
+
+  await pressText('Sealed');
+  await pressText('Import 1 item');
+
+  expect(await app.runtime.database.read(listOwnedItems)).toMatchObject([{ condition: 'sealed' }]);
+});
+
+it('commits once on a double tap, so that Undo removes everything', async () => {
+  const app = await createTestApp();
+  await openImportFile(app, BRICKSET_FILE);
+
+  fireEvent.press(screen.getByText('Import 1 item'));
+  await pressText('Import 1 item');
+  await pressText('Undo');
+  await pressText('Undo import');
+
+  expect(await app.runtime.database.read(listOwnedItems)).toEqual([]);
+});
+
+it('removes the imported items on Undo', async () => {
+  const app = await createTestApp();
+  await openImportFile(app, BRICKSET_FILE);
+  await pressText('Import 1 item');
+
+  await pressText('Undo');
+  await pressText('Undo import');
+
+  expect(await app.runtime.database.read(listOwnedItems)).toEqual([]);
+});
+
+it('stops asking for prices paid once every imported item has one', async () => {
+  await openImportFile(await createTestApp(), BRICKSET_FILE);
+  await pressText('Import 1 item');
+  await pressText('Add prices paid');
+
+  await pressText(/^Paid retail/);
+  await pressText('Done');
+
+  expect(screen.getByText('Import complete')).toBeOnTheScreen();
+  expect(screen.queryByText('Add prices paid')).toBeNull();
+});
+
+it('leads to Restore when the file is a backup', async () => {
+  await openImportFile(await createTestApp(), JSON.stringify(VERSION_1_BACKUP));
+
+  await pressText('Restore a backup');
+
+  expect(screen.getByText('Choose backup file')).toBeOnTheScreen();
+});
+
+it("offers to read another site's export as that site's", async () => {
+  await openImportFile(await createTestApp(), 'Set Number,Quantity\n10255-1,1');
+
+  await pressText('Read it as Rebrickable');
+
+  expect(screen.getByText('1 matched')).toBeOnTheScreen();
+});
+
+it('names the cause when the file is refused', async () => {
+  await openImportFile(await createTestApp(), 'Part,Color,Quantity\n3001,4,12');
+
+  expect(screen.getByText(/This is a parts list/)).toBeOnTheScreen();
+});
+
+it('opens the preview once the first catalog download completes', async () => {
+  const app = await createTestApp({ isFreshInstall: true });
+  app.server.isReachable = false;
+  await openImportFile(app, BRICKSET_FILE);
+  expect(screen.getByText('Your file is ready')).toBeOnTheScreen();
+
+  app.server.isReachable = true;
+  await act(() => syncCatalog(app.runtime));
+  await flushPendingWork();
+
+  expect(screen.getByText('1 matched')).toBeOnTheScreen();
+});
