@@ -9,7 +9,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { StatRow } from '@/components/ui/StatRow';
 import { PRICE_TYPES, type CatalogSet } from '@/domain/catalog';
-import { getRetailPrice, getUnitPrice } from '@/domain/prices';
+import { getRetailPrice, getUnitPrice, isLivePrice } from '@/domain/prices';
 import { useToday } from '@/features/calendar/useToday';
 import { useExchange } from '@/features/sync/hooks/useExchange';
 import { formatMoney } from '@/i18n/format';
@@ -30,6 +30,7 @@ export function PriceCard({ set }: { set: CatalogSet }): ReactElement {
       label: t(`terms.priceType.${priceType}`),
       value: price && formatMoney(price.cents, exchange.currency),
       status: formatPriceStatus(price, today),
+      isLive: price !== null && isLivePrice(price, today),
       marker: <LegendKey {...PRICE_LINES[priceType]} />,
     };
   });
@@ -59,7 +60,7 @@ export function PriceCard({ set }: { set: CatalogSet }): ReactElement {
             <Badge
               label={sharedStatus}
               size="small"
-              tone={sharedStatus === t('terms.livePrice') ? 'gain' : 'neutral'}
+              tone={marketStats.every(({ isLive }) => isLive) ? 'gain' : 'neutral'}
             />
           )
         }

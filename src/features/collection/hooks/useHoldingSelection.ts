@@ -26,7 +26,8 @@ export function useHoldingSelection(rows: ValuedHolding[]): HoldingSelection {
     playHaptic('selection');
     setIds((currentIds) => {
       const nextIds = new Set(currentIds);
-      if (!nextIds.delete(id)) nextIds.add(id);
+      if (nextIds.has(id)) nextIds.delete(id);
+      else nextIds.add(id);
       return nextIds;
     });
   }, []);
