@@ -8,7 +8,11 @@ import { buildPortfolioHistory } from './portfolioHistory';
 function listSamples({ ownedItem = {}, listing = {}, savedPoints = [], exchange = USD_EXCHANGE }) {
   const holding = buildHolding(ownedItem, { newPrice: 120, ...listing });
   const portfolio = valuePortfolio([holding], exchange);
-  const history = { days: ['2027-01-06', '2027-01-07'].map(toEpochDay), new: [10000, null], used: [null, 19000] };
+  const history = {
+    days: ['2027-01-06', '2027-01-07'].map(toEpochDay),
+    new: [10000, null],
+    used: [null, 19000],
+  };
   return buildPortfolioHistory({
     portfolio,
     historiesBySetNumber: new Map([['10255', history]]),

@@ -37,7 +37,10 @@ async function listDocuments<Document>(
 
 /** Oldest record first. */
 export function listOwnedItems(sql: SqlConnection): Promise<OwnedItem[]> {
-  return listDocuments(sql, `SELECT ${OWNED_ITEM_JSON} AS document FROM owned_items ORDER BY rowid`);
+  return listDocuments(
+    sql,
+    `SELECT ${OWNED_ITEM_JSON} AS document FROM owned_items ORDER BY rowid`,
+  );
 }
 
 export function listOwnedItemsByIds(sql: SqlConnection, ids: string[]): Promise<OwnedItem[]> {
