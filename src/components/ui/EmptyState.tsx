@@ -6,7 +6,7 @@ import { createStyles } from '@/theme';
 
 import { Button, type Action } from './Button';
 import { Card } from './Card';
-import { Typography } from './Typography';
+import { CenteredMessage } from './CenteredMessage';
 
 type Props = {
   title: string;
@@ -28,12 +28,7 @@ export function EmptyState({
     <Card>
       <View style={styles.content}>
         <View style={styles.artwork}>{artwork}</View>
-        <Typography variant="sectionTitle" align="center" accessibilityRole="header">
-          {title}
-        </Typography>
-        <Typography tone="secondary" align="center">
-          {message}
-        </Typography>
+        <CenteredMessage title={title} message={message} />
       </View>
       {(action || secondaryAction) && (
         <View style={styles.actions}>

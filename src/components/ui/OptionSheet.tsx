@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
-import { Fragment, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Divider } from './Divider';
+import { DividedRows } from './DividedRows';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
@@ -38,10 +38,10 @@ export function OptionSheet<Value>({
   return (
     <Sheet {...sheetProps}>
       <View>
-        {options.map((option, index) => (
-          <Fragment key={String(option.value)}>
-            {index > 0 && <Divider />}
+        <DividedRows>
+          {options.map((option) => (
             <ListRow
+              key={String(option.value)}
               title={option.label}
               subtitle={option.description}
               icon={option.icon}
@@ -54,8 +54,8 @@ export function OptionSheet<Value>({
                 onSelect(option.value);
               }}
             />
-          </Fragment>
-        ))}
+          ))}
+        </DividedRows>
       </View>
     </Sheet>
   );

@@ -3,7 +3,7 @@ import { getDisplayNumber } from '@/domain/catalog';
 import type { SaleStatus } from '@/domain/holdingList';
 import type { Cents, Currency } from '@/domain/money';
 import type { OwnedItem } from '@/domain/ownedItem';
-import type { Holding, ValuedHolding } from '@/domain/portfolio';
+import type { Holding, HoldingTotals, ValuedHolding } from '@/domain/portfolio';
 import { i18n } from '@/i18n';
 import { formatMoney, formatQuantity, joinFacts } from '@/i18n/format';
 import { getChangeTone } from '@/theme';
@@ -16,6 +16,17 @@ export function formatCopies({ condition, quantity }: OwnedItem): string {
 /** `70620 · Sealed · ×2`. The name of an item that the catalog lacks already holds its number. */
 export function getHoldingCaption({ ownedItem, catalogItem }: Holding): string {
   return joinFacts([catalogItem && getDisplayNumber(catalogItem), formatCopies(ownedItem)]);
+}
+
+/** `2 estimated · 1 with no price yet`, or an empty string if every price is a market price. */
+export function formatPriceCounts({
+  estimatedCount,
+  unpricedCount,
+}: Pick<HoldingTotals, 'estimatedCount' | 'unpricedCount'>): string {
+  return joinFacts([
+    estimatedCount > 0 && i18n.t('collection.totals.estimated', { count: estimatedCount }),
+    unpricedCount > 0 && i18n.t('collection.totals.unpriced', { count: unpricedCount }),
+  ]);
 }
 
 export function formatValue(valueCents: Cents | null, currency: Currency): string {

@@ -41,7 +41,7 @@ export function AchievementsScreen(): ReactElement {
     return (
       <Screen header={header}>
         {failedQuery ? (
-          <ErrorState onRetry={() => failedQuery.refetch()} />
+          <ErrorState onRetry={failedQuery.refetch} />
         ) : (
           <>
             <CardSkeleton height={124} />

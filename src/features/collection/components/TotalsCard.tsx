@@ -16,7 +16,7 @@ import { useExchange } from '@/features/sync/hooks/useExchange';
 import { formatMoney, joinFacts } from '@/i18n/format';
 import { createStyles } from '@/theme';
 
-import { formatValue, getProfitStat } from '../holdingLabels';
+import { formatPriceCounts, formatValue, getProfitStat } from '../holdingLabels';
 
 type Props = {
   saleStatus: SaleStatus;
@@ -36,12 +36,11 @@ export function TotalsCard({
   const { t } = useTranslation();
   const isCompact = useIsCompact();
   const { currency } = useExchange();
-  const { copyCount, estimatedCount, unpricedCount, unknownCostCount } = totals;
+  const { copyCount, unpricedCount, unknownCostCount } = totals;
   const isValueKnown = copyCount === 0 || unpricedCount < copyCount;
   const countsNote = joinFacts([
     unknownCostCount > 0 && t('collection.totals.unknownCost', { count: unknownCostCount }),
-    estimatedCount > 0 && t('collection.totals.estimated', { count: estimatedCount }),
-    unpricedCount > 0 && t('collection.totals.unpriced', { count: unpricedCount }),
+    formatPriceCounts(totals),
   ]);
   const minifigsNote =
     minifigValueCents > 0 &&

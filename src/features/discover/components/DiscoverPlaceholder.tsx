@@ -19,7 +19,7 @@ export function DiscoverPlaceholder({ listName }: { listName: DiscoverListName }
   const hasCatalog = useCatalogDate() !== null;
   const isSyncing = useSyncState((state) => state.activeSync !== null);
 
-  if (isError) return <ErrorState onRetry={() => refetch()} />;
+  if (isError) return <ErrorState onRetry={refetch} />;
   if (isPending || isSyncing) return <TileGridSkeleton />;
 
   const cause = hasCatalog ? listName : 'noCatalog';

@@ -1,13 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
-import { Typography } from '@/components/ui/Typography';
+import { ItemHeader } from '@/components/ui/ItemHeader';
 import type { CatalogItem, ItemRef } from '@/domain/catalog';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
 import { getItemCaption, getItemName } from '@/features/catalog/itemLabels';
-import { createStyles } from '@/theme';
 
 type Props = {
   /** A catalog item, or the bare reference of one that the catalog lacks. */
@@ -20,27 +18,16 @@ type Props = {
 
 /** Names the item that a form is about. */
 export function FormItemCard({ item, caption, children }: Props): ReactElement {
-  const styles = useStyles();
   return (
     <Card>
-      <View style={styles.row}>
-        <CatalogPicture item={item} size={56} />
-        <View style={styles.text}>
-          <Typography variant="heading" numberOfLines={3}>
-            {getItemName(item)}
-          </Typography>
-          <Typography variant="caption" tone="secondary">
-            {caption ?? getItemCaption(item)}
-          </Typography>
-        </View>
-      </View>
+      <ItemHeader
+        picture={<CatalogPicture item={item} size={56} />}
+        name={getItemName(item)}
+        nameVariant="heading"
+        caption={caption ?? getItemCaption(item)}
+      />
       {!!children && <Divider />}
       {children}
     </Card>
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1, gap: 2 },
-}));

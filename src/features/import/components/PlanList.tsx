@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
+import { getSegmentPosition } from '@/components/ui/CardSegment';
 import { Chip } from '@/components/ui/Chip';
 import { useScrollContentStyle } from '@/components/ui/useScrollContentStyle';
 import { createStyles } from '@/theme';
@@ -12,8 +13,6 @@ import { type PlanRow, PlanRowItem } from './PlanRowItem';
 import type { ImportPlan } from '../plan/importPlan';
 
 const GROUP_NAMES = ['addedRows', 'wishRows', 'repeatedRows', 'skippedRows'] as const;
-/** Each group is a different list, so there is no position to keep between them. */
-const NO_POSITION_KEEPING = { disabled: true };
 
 /** The plan's rows, one group at a time, under `children`. */
 export function PlanList({
@@ -40,7 +39,7 @@ export function PlanList({
     <FlashList
       data={rows}
       contentContainerStyle={contentStyle}
-      maintainVisibleContentPosition={NO_POSITION_KEEPING}
+      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <View style={styles.header}>
           {children}
@@ -63,7 +62,7 @@ export function PlanList({
         </View>
       }
       renderItem={({ item, index }) => (
-        <PlanRowItem row={item} isFirst={index === 0} isLast={index === rows.length - 1} />
+        <PlanRowItem row={item} {...getSegmentPosition(index, rows.length)} />
       )}
     />
   );

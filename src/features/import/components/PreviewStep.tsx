@@ -36,7 +36,7 @@ export function PreviewStep({ pickedImport, onBack, ...handlers }: Props): React
   if (isError) {
     return (
       <Screen header={header}>
-        <ErrorState onRetry={() => void refetch()} />
+        <ErrorState onRetry={refetch} />
       </Screen>
     );
   }

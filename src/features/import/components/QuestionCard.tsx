@@ -1,9 +1,9 @@
-import { Fragment, type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { Divider } from '@/components/ui/Divider';
+import { DividedRows } from '@/components/ui/DividedRows';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Typography } from '@/components/ui/Typography';
 import { createStyles } from '@/theme';
@@ -34,10 +34,9 @@ export function QuestionCard({ file, plan, answers, onChange }: Props): ReactEle
 
   return (
     <Card>
-      {questions.map(({ name, entryCount, example }, index) => (
-        <Fragment key={name}>
-          {index > 0 && <Divider />}
-          <View style={styles.question}>
+      <DividedRows>
+        {questions.map(({ name, entryCount, example }) => (
+          <View key={name} style={styles.question}>
             <Typography variant="bodyStrong" accessibilityRole="header">
               {t(`importing.questions.${name}.title`, {
                 item: example.label.name || example.label.number,
@@ -57,8 +56,8 @@ export function QuestionCard({ file, plan, answers, onChange }: Props): ReactEle
               />
             </View>
           </View>
-        </Fragment>
-      ))}
+        ))}
+      </DividedRows>
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Typography } from '@/components/ui/Typography';
+import { CenteredMessage } from '@/components/ui/CenteredMessage';
 import { useIsCompact } from '@/components/ui/useIsCompact';
 import { createStyles } from '@/theme';
 
@@ -13,12 +13,7 @@ export function StepHeading({ artwork, title, message }: Props): ReactElement {
   return (
     <View style={styles.heading}>
       {!isCompact && <View style={styles.artwork}>{artwork}</View>}
-      <Typography variant="title" align="center" accessibilityRole="header">
-        {title}
-      </Typography>
-      <Typography tone="secondary" align="center">
-        {message}
-      </Typography>
+      <CenteredMessage title={title} titleVariant="title" message={message} />
     </View>
   );
 }

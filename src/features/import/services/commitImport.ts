@@ -1,12 +1,13 @@
 import type { SqlConnection } from '@/db/database';
 import { addImportedCopies } from '@/db/repositories/importedCopies';
 import { saveOwnedItems } from '@/db/repositories/ownedItems';
-import { listWishlists, saveWishItems, saveWishlists } from '@/db/repositories/wishlists';
+import { listWishlists, saveWishItems } from '@/db/repositories/wishlists';
 import { getToday } from '@/domain/dates';
 import type { ImportedCopies, ImportSite } from '@/domain/importSite';
 import type { OwnedItem } from '@/domain/ownedItem';
 import { getWishlistNameKey, type Wishlist } from '@/domain/wishlist';
 import { createOwnedItem } from '@/features/collection/services/addOwnedItems';
+import { appendWishlist } from '@/features/wishlists/services/editWishlists';
 import { i18n } from '@/i18n';
 import { commitChanges } from '@/runtime/commitChanges';
 import type { Runtime } from '@/runtime/runtime';
@@ -110,7 +111,7 @@ function mapQuantityChanges(
 }
 
 async function saveWishes(
-  { services }: Runtime,
+  runtime: Runtime,
   sql: SqlConnection,
   site: ImportSite,
   wishRows: WishRow[],
@@ -120,13 +121,9 @@ async function saveWishes(
   const existingWishlist = wishlists.find(
     (list) => getWishlistNameKey(list.name) === getWishlistNameKey(name),
   );
-  const wishlist = existingWishlist ?? {
-    id: services.createId(),
-    name,
-    order: (wishlists.at(-1)?.order ?? -1) + 1,
-  };
+  const wishlist = existingWishlist ?? (await appendWishlist(runtime, sql, name));
   const wishItems = wishRows.map(({ catalogItem, priceType, targetPrice }) => ({
-    id: services.createId(),
+    id: runtime.services.createId(),
     wishlistId: wishlist.id,
     kind: catalogItem.kind,
     refId: catalogItem.refId,
@@ -135,7 +132,6 @@ async function saveWishes(
     alerted: false,
     createdAt: new Date().toISOString(),
   }));
-  await saveWishlists(sql, [wishlist]);
   await saveWishItems(sql, wishItems);
   return {
     wishlist,

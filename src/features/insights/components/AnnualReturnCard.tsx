@@ -3,18 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Divider } from '@/components/ui/Divider';
+import { getSignedFigure } from '@/components/ui/getSignedFigure';
 import { LargeAmount } from '@/components/ui/LargeAmount';
-import { type Stat, StatRow } from '@/components/ui/StatRow';
+import { StatRow } from '@/components/ui/StatRow';
 import { Typography } from '@/components/ui/Typography';
 import { ValueCard } from '@/components/ui/ValueCard';
 import { getAnnualReturn } from '@/domain/annualReturn';
 import type { RealisedProfit } from '@/domain/insights';
-import type { Cents } from '@/domain/money';
 import { hasKnownProfit, type Portfolio } from '@/domain/portfolio';
 import { useToday } from '@/features/calendar/useToday';
 import { useExchange } from '@/features/sync/hooks/useExchange';
-import { formatMoney, formatPercentChange } from '@/i18n/format';
-import { getChangeTone } from '@/theme';
+import { formatPercentChange } from '@/i18n/format';
 
 type Props = { portfolio: Portfolio; realisedProfit: RealisedProfit };
 
@@ -25,11 +24,6 @@ export function AnnualReturnCard({ portfolio, realisedProfit }: Props): ReactEle
   const { holdings, unsoldHoldings, totals } = portfolio;
   const annualReturn = useMemo(() => getAnnualReturn(holdings, today), [holdings, today]);
 
-  const buildProfitStat = (label: string, cents: Cents | null): Stat => ({
-    label,
-    value: cents === null ? null : formatMoney(cents, currency, { isSigned: true }),
-    tone: getChangeTone(cents),
-  });
   const unrealisedCents = unsoldHoldings.some(hasKnownProfit) ? totals.profitCents : null;
   const realisedCents = realisedProfit.years.length > 0 ? realisedProfit.totals.profitCents : null;
 
@@ -62,8 +56,8 @@ export function AnnualReturnCard({ portfolio, realisedProfit }: Props): ReactEle
       <Divider />
       <StatRow
         stats={[
-          buildProfitStat(t('insights.unrealisedProfit'), unrealisedCents),
-          buildProfitStat(t('insights.realisedProfit'), realisedCents),
+          { label: t('insights.unrealisedProfit'), ...getSignedFigure(unrealisedCents, currency) },
+          { label: t('insights.realisedProfit'), ...getSignedFigure(realisedCents, currency) },
         ]}
       />
     </ValueCard>

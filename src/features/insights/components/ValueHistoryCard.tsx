@@ -8,15 +8,15 @@ import { StatRow } from '@/components/ui/StatRow';
 import { Typography } from '@/components/ui/Typography';
 import type { Cents } from '@/domain/money';
 import type { HoldingTotals } from '@/domain/portfolio';
+import { formatPriceCounts } from '@/features/collection/holdingLabels';
 import { useExchange } from '@/features/sync/hooks/useExchange';
 import { INVESTED_LINE, PortfolioChart } from '@/features/today/components/PortfolioChart';
-import { formatMoney, joinFacts } from '@/i18n/format';
+import { formatMoney } from '@/i18n/format';
 
 export function ValueHistoryCard({ totals }: { totals: HoldingTotals }): ReactElement {
   const { t } = useTranslation();
   const { currency } = useExchange();
-  const { valueCents, costCents, copyCount, estimatedCount, unpricedCount, unknownCostCount } =
-    totals;
+  const { valueCents, costCents, copyCount, unpricedCount, unknownCostCount } = totals;
 
   const formatTotal = (cents: Cents, unknownCount: number): string | null =>
     copyCount > 0 && unknownCount === copyCount ? null : formatMoney(cents, currency);
@@ -30,10 +30,7 @@ export function ValueHistoryCard({ totals }: { totals: HoldingTotals }): ReactEl
             label: t('today.value.series'),
             value: formatTotal(valueCents, unpricedCount),
             marker: <LegendKey tone="accent" />,
-            caption: joinFacts([
-              estimatedCount > 0 && t('collection.totals.estimated', { count: estimatedCount }),
-              unpricedCount > 0 && t('collection.totals.unpriced', { count: unpricedCount }),
-            ]),
+            caption: formatPriceCounts(totals),
           },
           {
             label: t('today.value.invested'),

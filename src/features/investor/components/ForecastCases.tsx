@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { getSignedFigure } from '@/components/ui/getSignedFigure';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StatRow } from '@/components/ui/StatRow';
 import { Typography } from '@/components/ui/Typography';
@@ -11,7 +12,6 @@ import { FORECAST_CASES, getPredictionRange } from '@/domain/forecast';
 import type { Cents } from '@/domain/money';
 import { useExchange } from '@/features/sync/hooks/useExchange';
 import { formatMoney } from '@/i18n/format';
-import { getChangeTone } from '@/theme';
 
 import { AnalystGate } from './AnalystGate';
 import { CoverageNote } from './CoverageNote';
@@ -28,11 +28,9 @@ export function ForecastCases({ set, priceType, getMargin }: Props): ReactElemen
   const title = t('investor.cases.title');
   const stats = FORECAST_CASES.map((forecastCase) => {
     const priceCents = range[`${forecastCase}Cents`];
-    const marginCents = getMargin(priceCents);
     return {
       label: t(`investor.cases.${forecastCase}`),
-      value: formatMoney(marginCents, exchange.currency, { isSigned: true }),
-      tone: getChangeTone(marginCents),
+      ...getSignedFigure(getMargin(priceCents), exchange.currency),
       caption: t('investor.cases.salePrice', {
         amount: formatMoney(priceCents, exchange.currency),
       }),

@@ -1,9 +1,9 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { CardSkeleton } from '@/components/ui/CardSkeleton';
-import { Divider } from '@/components/ui/Divider';
+import { DividedRows } from '@/components/ui/DividedRows';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Typography } from '@/components/ui/Typography';
 import { type CatalogItem, type CatalogSet, MARKET_SOURCES, PRICE_SOURCES } from '@/domain/catalog';
@@ -28,31 +28,30 @@ export function SourcePriceCard({ item, pricingSet }: Props): ReactElement {
   const sources = pricedItem.kind === 'set' ? PRICE_SOURCES : MARKET_SOURCES;
   return (
     <Card>
-      <PriceColumns
-        renderCell={(priceType) => (
-          <Typography variant="caption" tone="secondary">
-            {t(`terms.priceType.${priceType}`)}
+      <DividedRows>
+        <PriceColumns
+          renderCell={(priceType) => (
+            <Typography variant="caption" tone="secondary">
+              {t(`terms.priceType.${priceType}`)}
+            </Typography>
+          )}
+        >
+          <Typography variant="heading" accessibilityRole="header">
+            {t('investor.sources.title')}
           </Typography>
-        )}
-      >
-        <Typography variant="heading" accessibilityRole="header">
-          {t('investor.sources.title')}
-        </Typography>
-      </PriceColumns>
-      {sources.map((source) => (
-        <Fragment key={source}>
-          <Divider />
+        </PriceColumns>
+        {sources.map((source) => (
           <SourcePriceRow
+            key={source}
             source={source}
             snapshot={snapshots.find((snapshot) => snapshot.source === source)}
           />
-        </Fragment>
-      ))}
-      <Divider />
-      <Typography variant="footnote" tone="secondary">
-        {pricingSet && `${t('investor.sources.inherited', { setNumber: pricingSet.refId })} `}
-        {t('investor.sources.note')}
-      </Typography>
+        ))}
+        <Typography variant="footnote" tone="secondary">
+          {pricingSet && `${t('investor.sources.inherited', { setNumber: pricingSet.refId })} `}
+          {t('investor.sources.note')}
+        </Typography>
+      </DividedRows>
     </Card>
   );
 }

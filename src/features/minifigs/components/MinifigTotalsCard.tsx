@@ -11,6 +11,7 @@ import {
   type OwnedMinifig,
   sumMinifigs,
 } from '@/domain/ownedMinifigs';
+import { formatPriceCounts } from '@/features/collection/holdingLabels';
 import { useExchange } from '@/features/sync/hooks/useExchange';
 import { formatMoney, joinFacts } from '@/i18n/format';
 
@@ -23,14 +24,13 @@ export const MinifigTotalsCard = memo(function MinifigTotalsCard({
   const exchange = useExchange();
 
   function buildStat(label: string, totals: MinifigTotals): Stat {
-    const { valueCents, copyCount, estimatedCount, unpricedCount } = totals;
+    const { valueCents, copyCount } = totals;
     return {
       label,
       value: valueCents === null ? null : formatMoney(valueCents, exchange.currency),
       caption: joinFacts([
         t('minifigs.figureCount', { count: copyCount }),
-        estimatedCount > 0 && t('collection.totals.estimated', { count: estimatedCount }),
-        unpricedCount > 0 && t('collection.totals.unpriced', { count: unpricedCount }),
+        formatPriceCounts(totals),
       ]),
     };
   }

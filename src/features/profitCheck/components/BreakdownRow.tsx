@@ -1,13 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Figure } from '@/components/ui/getSignedFigure';
 import { Typography } from '@/components/ui/Typography';
-import type { Tone } from '@/theme';
 
-/** A null `text` shows a dash for an unknown figure. */
-export type BreakdownCell = { text: string | null; tone?: Tone };
-
-type Props = { label: string; cells: BreakdownCell[] };
+type Props = { label: string; cells: Figure[] };
 
 export function BreakdownRow({ label, cells }: Props): ReactElement {
   return (
@@ -15,7 +12,7 @@ export function BreakdownRow({ label, cells }: Props): ReactElement {
       <Typography variant="caption" tone="secondary" style={styles.label}>
         {label}
       </Typography>
-      {cells.map(({ text, tone }, index) => (
+      {cells.map(({ value, tone }, index) => (
         <Typography
           key={index}
           variant="captionStrong"
@@ -24,7 +21,7 @@ export function BreakdownRow({ label, cells }: Props): ReactElement {
           tabular
           style={styles.cell}
         >
-          {text ?? '–'}
+          {value ?? '–'}
         </Typography>
       ))}
     </View>

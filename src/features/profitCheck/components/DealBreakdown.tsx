@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
+import { getSignedFigure, type Figure } from '@/components/ui/getSignedFigure';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Typography } from '@/components/ui/Typography';
 import type { Cents } from '@/domain/money';
@@ -11,7 +12,7 @@ import { useExchange } from '@/features/sync/hooks/useExchange';
 import { formatMoney, formatPercentChange } from '@/i18n/format';
 import { getChangeTone } from '@/theme';
 
-import { type BreakdownCell, BreakdownRow } from './BreakdownRow';
+import { BreakdownRow } from './BreakdownRow';
 
 type Props = { deal: Deal; outlook: DealOutlook };
 
@@ -21,19 +22,18 @@ export function DealBreakdown({ deal, outlook }: Props): ReactElement {
   const { currency } = useExchange();
   const resales = [outlook.currentResale, outlook.predictedResale];
 
-  function toAmountCell(cents: Cents | null): BreakdownCell {
-    return { text: cents === null ? null : formatMoney(cents, currency) };
+  function toAmountCell(cents: Cents | null): Figure {
+    return { value: cents === null ? null : formatMoney(cents, currency) };
   }
 
   const costCell = toAmountCell(-deal.costCents);
-  const marginCells = resales.map((resale) => ({
-    text: resale && formatMoney(resale.marginCents, currency, { isSigned: true }),
-    tone: getChangeTone(resale && resale.marginCents),
-  }));
+  const marginCells = resales.map((resale) =>
+    getSignedFigure(resale?.marginCents ?? null, currency),
+  );
   const percentCells = resales.map((resale) => {
-    const percent = resale && resale.marginPercent;
+    const percent = resale?.marginPercent ?? null;
     return {
-      text: percent === null ? null : formatPercentChange(percent),
+      value: percent === null ? null : formatPercentChange(percent),
       tone: getChangeTone(percent),
     };
   });
@@ -44,8 +44,8 @@ export function DealBreakdown({ deal, outlook }: Props): ReactElement {
       <BreakdownRow
         label=""
         cells={[
-          { text: t('profitCheck.breakdown.now'), tone: 'secondary' },
-          { text: t('profitCheck.breakdown.later'), tone: 'secondary' },
+          { value: t('profitCheck.breakdown.now'), tone: 'secondary' },
+          { value: t('profitCheck.breakdown.later'), tone: 'secondary' },
         ]}
       />
       <BreakdownRow

@@ -1,27 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type Stat, StatRow } from '@/components/ui/StatRow';
-import type { DealOutlook, Resale } from '@/domain/profitCheck';
+import { getSignedFigure } from '@/components/ui/getSignedFigure';
+import { StatRow } from '@/components/ui/StatRow';
+import type { DealOutlook } from '@/domain/profitCheck';
 import { useToday } from '@/features/calendar/useToday';
 import { formatPriceStatus } from '@/features/catalog/marketLabels';
 import { useExchange } from '@/features/sync/hooks/useExchange';
 import { formatMoney, joinFacts } from '@/i18n/format';
-import { getChangeTone } from '@/theme';
 
 export function DealMargins({ outlook }: { outlook: DealOutlook }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const { currency } = useExchange();
   const { currentPrice, predictionCents, currentResale, predictedResale } = outlook;
-
-  function formatMargin(resale: Resale | null): Pick<Stat, 'value' | 'tone'> {
-    if (!resale) return { value: null };
-    return {
-      value: formatMoney(resale.marginCents, currency, { isSigned: true }),
-      tone: getChangeTone(resale.marginCents),
-    };
-  }
 
   const currentCaption = joinFacts([
     formatPriceStatus(currentPrice, today),
@@ -39,12 +31,12 @@ export function DealMargins({ outlook }: { outlook: DealOutlook }): ReactElement
         {
           label: t('profitCheck.marginNow'),
           caption: currentCaption,
-          ...formatMargin(currentResale),
+          ...getSignedFigure(currentResale?.marginCents ?? null, currency),
         },
         {
           label: t('profitCheck.marginLater'),
           caption: predictedCaption,
-          ...formatMargin(predictedResale),
+          ...getSignedFigure(predictedResale?.marginCents ?? null, currency),
         },
       ]}
     />

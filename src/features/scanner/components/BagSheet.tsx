@@ -6,6 +6,7 @@ import { ItemPicture } from '@/components/artwork/ItemPicture';
 import { useAnnouncement } from '@/components/ui/announcements';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { ItemHeader } from '@/components/ui/ItemHeader';
 import { SheetPanel } from '@/components/ui/SheetPanel';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
 import { getItemPath } from '@/features/navigation/routes';
@@ -16,7 +17,6 @@ import { dismissResult } from '../scannerStore';
 import type { ScanResultOf } from '../scanResult';
 import { BagPrices } from './BagPrices';
 import { OwnershipBadges } from './OwnershipBadges';
-import { ResultHeader } from './ResultHeader';
 
 const PICTURE_SIZE = 96;
 
@@ -35,7 +35,7 @@ export function BagSheet({
         onClose={dismissResult}
         footer={<Button label={t('common.close')} variant="secondary" onPress={dismissResult} />}
       >
-        <ResultHeader
+        <ItemHeader
           picture={<ItemPicture kind="minifig" refId={bagCode.code} size={PICTURE_SIZE} />}
           name={bagCode.name}
           caption={bagCode.series}
@@ -58,14 +58,14 @@ export function BagSheet({
         </>
       }
     >
-      <ResultHeader
+      <ItemHeader
         picture={<CatalogPicture item={item} size={PICTURE_SIZE} />}
         name={bagCode.name}
         caption={bagCode.series}
         onPress={() => router.push(getItemPath(item))}
       >
         <OwnershipBadges item={item} showsUnowned />
-      </ResultHeader>
+      </ItemHeader>
       <BagPrices matchedItem={item} />
       <SyncStatus />
     </SheetPanel>

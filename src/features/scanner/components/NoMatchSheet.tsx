@@ -6,8 +6,8 @@ import { ActivityIndicator, View } from 'react-native';
 import { BrickIllustration } from '@/components/artwork/BrickIllustration';
 import { useAnnouncement } from '@/components/ui/announcements';
 import { Button } from '@/components/ui/Button';
+import { CenteredMessage } from '@/components/ui/CenteredMessage';
 import { SheetPanel } from '@/components/ui/SheetPanel';
-import { Typography } from '@/components/ui/Typography';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
 import { useCatalogDate } from '@/features/sync/hooks/useSyncState';
 import { createStyles, useTheme } from '@/theme';
@@ -47,12 +47,7 @@ export function NoMatchSheet({ title, message, isPending, onSearch }: Props): Re
         ) : (
           <BrickIllustration scene="scattered" size={ARTWORK_SIZE} />
         )}
-        <Typography variant="sectionTitle" align="center" accessibilityRole="header">
-          {title}
-        </Typography>
-        <Typography tone="secondary" align="center">
-          {message}
-        </Typography>
+        <CenteredMessage title={title} message={message} />
       </View>
       {!hasCatalog && <SyncStatus />}
     </SheetPanel>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '@/components/ui/announcements';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { ItemHeader } from '@/components/ui/ItemHeader';
 import { SheetPanel } from '@/components/ui/SheetPanel';
 import type { CatalogSet } from '@/domain/catalog';
 import { getVerdict } from '@/domain/verdict';
@@ -22,7 +23,6 @@ import { joinFacts } from '@/i18n/format';
 import { openAddForm } from '../navigation';
 import { dismissResult } from '../scannerStore';
 import { OwnershipBadges } from './OwnershipBadges';
-import { ResultHeader } from './ResultHeader';
 import { VerdictFigures } from './VerdictFigures';
 
 type Props = {
@@ -60,14 +60,14 @@ export function VerdictSheet({ matchedSet, children }: Props): ReactElement {
         </>
       }
     >
-      <ResultHeader
+      <ItemHeader
         picture={<CatalogPicture item={set} size={60} />}
         name={set.name}
         caption={joinFacts([getItemCaption(set), t(`terms.status.${set.status}`)])}
         onPress={() => router.push(getItemPath(set))}
       >
         <OwnershipBadges item={set} />
-      </ResultHeader>
+      </ItemHeader>
       {children}
       <VerdictBanner code={verdict.code} reason={formatVerdictReason(verdict, exchange.currency)} />
       <VerdictFigures set={set} />

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Banner } from '@/components/ui/Banner';
-import { ITEM_KINDS } from '@/domain/catalog';
 import { containsItem, listMemberships } from '@/domain/wishlist';
 import { useCatalogItem } from '@/features/catalog/hooks/useCatalogItem';
+import { addItemParamsSchema } from '@/features/collection/schemas/addItemParamsSchema';
 import { FormFallback } from '@/features/forms/components/FormFallback';
 import { getEditWishHref } from '@/features/navigation/routes';
 
@@ -16,11 +16,9 @@ import { useWishlistSnapshot } from '../hooks/useWishlistContents';
 import { addWishItem } from '../services/editWishItems';
 
 /** The query of `getAddWishHref`. An invalid value counts as absent. */
-const paramsSchema = z.object({
-  kind: z.enum(ITEM_KINDS).catch('set'),
-  refId: z.string().catch(''),
-  wishlistId: z.string().nullable().catch(null),
-});
+const paramsSchema = addItemParamsSchema
+  .pick({ kind: true, refId: true })
+  .extend({ wishlistId: z.string().nullable().catch(null) });
 
 export function AddWishScreen(): ReactElement {
   const { t } = useTranslation();

@@ -8,8 +8,9 @@ import { type Stat, StatRow } from '@/components/ui/StatRow';
 import { Typography } from '@/components/ui/Typography';
 import type { WishlistContents } from '@/domain/wishlist';
 import { sumWishes } from '@/domain/wishValues';
+import { formatPriceCounts } from '@/features/collection/holdingLabels';
 import { useExchange } from '@/features/sync/hooks/useExchange';
-import { formatMoney, joinFacts } from '@/i18n/format';
+import { formatMoney } from '@/i18n/format';
 import { createStyles } from '@/theme';
 
 import { ListMenu } from './ListMenu';
@@ -22,15 +23,12 @@ export function ListSummaryCard({ wishlist, wishlists }: Props): ReactElement {
   const exchange = useExchange();
   const itemCount = wishlist.wishes.length;
   const totals = sumWishes(wishlist.wishes, exchange);
-  const { priceCents, estimatedCount, unpricedCount, targetCount, reachedCount } = totals;
+  const { priceCents, unpricedCount, targetCount, reachedCount } = totals;
 
   const priceStat: Stat = {
     label: t('wishlists.totals.price'),
     value: unpricedCount < itemCount ? formatMoney(priceCents, exchange.currency) : null,
-    caption: joinFacts([
-      estimatedCount > 0 && t('collection.totals.estimated', { count: estimatedCount }),
-      unpricedCount > 0 && t('collection.totals.unpriced', { count: unpricedCount }),
-    ]),
+    caption: formatPriceCounts(totals),
   };
   const targetStat: Stat = {
     label: t('wishlists.totals.reached'),

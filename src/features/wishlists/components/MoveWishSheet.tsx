@@ -1,11 +1,11 @@
 import Heart from 'lucide-react-native/icons/heart';
 import Plus from 'lucide-react-native/icons/plus';
-import { Fragment, type ReactElement, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
-import { Divider } from '@/components/ui/Divider';
+import { DividedRows } from '@/components/ui/DividedRows';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { showToast } from '@/components/ui/Toast';
@@ -66,23 +66,23 @@ export function MoveWishSheet({ wish, wishlists, onClose }: Props): ReactElement
       footer={failureMessage && <Banner variant="error" message={failureMessage} />}
     >
       <View>
-        {otherLists.map((wishlist) => (
-          <Fragment key={wishlist.id}>
+        <DividedRows>
+          {otherLists.map((wishlist) => (
             <ListRow
+              key={wishlist.id}
               icon={Heart}
               title={wishlist.name}
               subtitle={t('wishlists.itemCount', { count: wishlist.wishes.length })}
               trailing={null}
               onPress={() => moveToList(wishlist)}
             />
-            <Divider />
-          </Fragment>
-        ))}
-        <ListRow
-          icon={Plus}
-          title={t('wishlists.list.new')}
-          onPress={() => setIsNamingList(true)}
-        />
+          ))}
+          <ListRow
+            icon={Plus}
+            title={t('wishlists.list.new')}
+            onPress={() => setIsNamingList(true)}
+          />
+        </DividedRows>
       </View>
     </Sheet>
   );

@@ -1,12 +1,12 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { Divider } from '@/components/ui/Divider';
+import { DividedRows } from '@/components/ui/DividedRows';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
@@ -29,10 +29,10 @@ export function ReorderListsSheet({ wishlists, onClose }: Props): ReactElement {
     >
       {!!moveCommand.errorMessage && <Banner variant="error" message={moveCommand.errorMessage} />}
       <View>
-        {wishlists.map(({ id, name, wishes }, index) => (
-          <Fragment key={id}>
-            {index > 0 && <Divider />}
+        <DividedRows>
+          {wishlists.map(({ id, name, wishes }, index) => (
             <ListRow
+              key={id}
               title={name}
               subtitle={t('wishlists.itemCount', { count: wishes.length })}
               trailing={
@@ -54,8 +54,8 @@ export function ReorderListsSheet({ wishlists, onClose }: Props): ReactElement {
                 </>
               }
             />
-          </Fragment>
-        ))}
+          ))}
+        </DividedRows>
       </View>
     </Sheet>
   );

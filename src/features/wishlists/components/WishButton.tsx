@@ -2,11 +2,11 @@ import { type Href, router } from 'expo-router';
 import Heart from 'lucide-react-native/icons/heart';
 import HeartOff from 'lucide-react-native/icons/heart-off';
 import ListPlus from 'lucide-react-native/icons/list-plus';
-import { Fragment, type ReactElement, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Divider } from '@/components/ui/Divider';
+import { DividedRows } from '@/components/ui/DividedRows';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
@@ -56,9 +56,10 @@ export function WishButton({ item }: { item: CatalogItem }): ReactElement {
       />
       <Sheet visible={isSheetOpen} title={title} onClose={() => setIsSheetOpen(false)}>
         <View>
-          {memberships.map(({ wishlist, wishItem }) => (
-            <Fragment key={wishItem.id}>
+          <DividedRows>
+            {memberships.map(({ wishlist, wishItem }) => (
               <ListRow
+                key={wishItem.id}
                 icon={Heart}
                 title={wishlist.name}
                 subtitle={joinFacts([
@@ -67,22 +68,20 @@ export function WishButton({ item }: { item: CatalogItem }): ReactElement {
                 ])}
                 onPress={() => openForm(getEditWishHref(wishItem.id))}
               />
-              <Divider />
-            </Fragment>
-          ))}
-          <ListRow
-            icon={ListPlus}
-            title={t('wishlists.heart.addToAnother')}
-            onPress={openAddForm}
-          />
-          <Divider />
-          <ListRow
-            icon={HeartOff}
-            title={t('wishlists.heart.remove', { count: memberships.length })}
-            trailing={null}
-            isDestructive
-            onPress={removeFromAllLists}
-          />
+            ))}
+            <ListRow
+              icon={ListPlus}
+              title={t('wishlists.heart.addToAnother')}
+              onPress={openAddForm}
+            />
+            <ListRow
+              icon={HeartOff}
+              title={t('wishlists.heart.remove', { count: memberships.length })}
+              trailing={null}
+              isDestructive
+              onPress={removeFromAllLists}
+            />
+          </DividedRows>
         </View>
       </Sheet>
     </>

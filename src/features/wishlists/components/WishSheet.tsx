@@ -1,21 +1,16 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { Icon } from '@/components/ui/Icon';
+import { ItemHeader } from '@/components/ui/ItemHeader';
 import { Sheet } from '@/components/ui/Sheet';
-import { Touchable } from '@/components/ui/Touchable';
-import { Typography } from '@/components/ui/Typography';
 import type { Wish } from '@/domain/wishlist';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
 import { getItemCaption, getItemName } from '@/features/catalog/itemLabels';
 import { formatSetStatus } from '@/features/catalog/marketLabels';
 import { joinFacts } from '@/i18n/format';
-import { createStyles } from '@/theme';
 
 import { TargetCard } from './TargetCard';
 
@@ -24,7 +19,6 @@ export type WishAction = 'open' | 'edit' | 'buy' | 'move' | 'remove';
 type Props = { wish: Wish; onAction: (action: WishAction) => void; onClose: () => void };
 
 export function WishSheet({ wish, onAction, onClose }: Props): ReactElement {
-  const styles = useStyles();
   const { t } = useTranslation();
   const { wishItem, catalogItem } = wish;
   const item = catalogItem ?? wishItem;
@@ -59,31 +53,17 @@ export function WishSheet({ wish, onAction, onClose }: Props): ReactElement {
 
   return (
     <Sheet visible onClose={onClose} footer={actions}>
-      <Touchable
+      <ItemHeader
+        picture={<CatalogPicture item={item} size={60} />}
+        name={name}
+        caption={joinFacts([
+          getItemCaption(item),
+          catalogItem?.kind === 'set' && formatSetStatus(catalogItem),
+        ])}
         accessibilityLabel={t('wishlists.item.open', { name })}
         onPress={() => onAction('open')}
-        style={styles.header}
-      >
-        <CatalogPicture item={item} size={60} />
-        <View style={styles.text}>
-          <Typography variant="sectionTitle" numberOfLines={3}>
-            {name}
-          </Typography>
-          <Typography variant="caption" tone="secondary">
-            {joinFacts([
-              getItemCaption(item),
-              catalogItem?.kind === 'set' && formatSetStatus(catalogItem),
-            ])}
-          </Typography>
-        </View>
-        <Icon icon={ChevronRight} tone="secondary" />
-      </Touchable>
+      />
       <TargetCard wish={wish} />
     </Sheet>
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1, gap: 2 },
-}));

@@ -2,28 +2,43 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/ui/Icon';
-import { OptionalTouchable } from '@/components/ui/OptionalTouchable';
-import { Typography } from '@/components/ui/Typography';
 import { createStyles } from '@/theme';
+
+import { Icon } from './Icon';
+import { OptionalTouchable } from './OptionalTouchable';
+import { Typography } from './Typography';
 
 type Props = {
   picture: ReactNode;
   name: string;
+  nameVariant?: 'sectionTitle' | 'heading';
   caption: string;
   /** Opens the item's detail screen. */
   onPress?: () => void;
+  accessibilityLabel?: string;
   /** Shown under the caption. */
   children?: ReactNode;
 };
 
-export function ResultHeader({ picture, name, caption, onPress, children }: Props): ReactElement {
+export function ItemHeader({
+  picture,
+  name,
+  nameVariant = 'sectionTitle',
+  caption,
+  onPress,
+  accessibilityLabel,
+  children,
+}: Props): ReactElement {
   const styles = useStyles();
   return (
-    <OptionalTouchable onPress={onPress} style={styles.header}>
+    <OptionalTouchable
+      onPress={onPress}
+      accessibilityLabel={accessibilityLabel}
+      style={styles.header}
+    >
       {picture}
       <View style={styles.text}>
-        <Typography variant="sectionTitle" numberOfLines={3}>
+        <Typography variant={nameVariant} numberOfLines={3}>
           {name}
         </Typography>
         <Typography variant="caption" tone="secondary">
@@ -38,5 +53,5 @@ export function ResultHeader({ picture, name, caption, onPress, children }: Prop
 
 const useStyles = createStyles(({ spacing }) => ({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1 },
+  text: { flex: 1, gap: 2 },
 }));
