@@ -8,7 +8,7 @@ import { readFileSync, statSync } from 'node:fs';
 
 import { IMPORT_SITES } from '@/domain/importSite';
 import { CONDITIONS } from '@/domain/ownedItem';
-import { describeFileProblem, describeWarning, getSiteName } from '@/features/import/messages';
+import { describeFileProblem, describeWarning, getSiteName } from '@/features/import/importLabels';
 import { isAmbiguousDate } from '@/features/import/readers/dates';
 import { assertFileSize, ImportFileError } from '@/features/import/readers/errors';
 import { readImportFile } from '@/features/import/readers/readImportFile';

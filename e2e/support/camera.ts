@@ -19,7 +19,7 @@ interface CameraFixtures {
 
 const FRAME = { width: 480, height: 1040, channels: 3, background: '#50545F' } as const;
 /** The centre of the viewfinder, in frame pixels. */
-const LABEL_CENTRE_Y = 282;
+const LABEL_CENTER_Y = 282;
 const MODULE_SCALES = { ean13: 2, upca: 2, datamatrix: 3 };
 /** Chromium plays the file at 30 frames a second. */
 const FRAMES_PER_CODE = 40;
@@ -36,7 +36,7 @@ async function renderFrame({ symbology, text }: PrintedCode): Promise<Buffer> {
   });
   const { width, height } = await sharp(label).metadata();
   const left = Math.round((FRAME.width - width) / 2);
-  const top = Math.round(LABEL_CENTRE_Y - height / 2);
+  const top = Math.round(LABEL_CENTER_Y - height / 2);
   return sharp({ create: FRAME })
     .composite([{ input: label, left, top }])
     .jpeg({ quality: 95 })

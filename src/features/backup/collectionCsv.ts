@@ -46,6 +46,7 @@ const COLUMNS: Record<ColumnName, (holding: ValuedHolding) => Cell> = {
 
 /** One row per record. `currency` is the one that `holdings` were valued in. */
 export function buildCollectionCsv(holdings: ValuedHolding[], currency: Currency): string {
+  // `Object.keys` is typed as `string[]`, but `COLUMNS` has exactly these keys.
   const columnNames = Object.keys(COLUMNS) as ColumnName[];
   const headings = columnNames.map((name) => i18n.t(`backup.csv.headings.${name}`, { currency }));
   const rows = holdings.map((holding) => columnNames.map((name) => COLUMNS[name](holding)));

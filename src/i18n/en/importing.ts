@@ -104,7 +104,6 @@ export const importing = {
   totals: { sets: 'Sets', minifigs: 'Figures', wishes: 'Wanted' },
   row: {
     position: 'Row {{rowNumber}}',
-    quantity: '×{{quantity}}',
     merge: '{{from}} → {{to}}',
     mergeAtPrice: '{{from}} → {{to}}, at your {{price}}',
     target: 'target',

@@ -31,7 +31,7 @@ export function AchievementsScreen(): ReactElement {
   const portfolio = usePortfolio();
   const cardRef = useRef<View>(null);
   const [isValueHidden, setIsValueHidden] = useState(false);
-  const share = useCommand(shareCollectionCard, {
+  const shareCommand = useCommand(shareCollectionCard, {
     onError: () => showToast({ message: t('achievements.card.shareFailed') }),
   });
   const header = <StackHeader title={t('achievements.title')} />;
@@ -58,8 +58,8 @@ export function AchievementsScreen(): ReactElement {
     <Button
       label={t('achievements.card.share')}
       icon={Share}
-      loading={share.isPending}
-      onPress={() => cardRef.current && share.run(cardRef.current)}
+      loading={shareCommand.isPending}
+      onPress={() => cardRef.current && shareCommand.run(cardRef.current)}
     />
   );
 

@@ -15,15 +15,16 @@ import { useCommand } from '@/features/forms/useCommand';
 import { useExchange } from '@/features/sync/hooks/useExchange';
 
 import { DeleteDataSheet } from './DeleteDataSheet';
-import { useBackupExport, useLastBackup } from '../hooks/useBackupExport';
+import { useBackupCommand } from '../hooks/useBackupCommand';
+import { useLastBackup } from '../hooks/useLastBackup';
 import { exportCollectionCsv } from '../services/exportCollectionCsv';
 
 export function DataSettings(): ReactElement {
   const { t } = useTranslation();
   const exchange = useExchange();
   const lastBackup = useLastBackup();
-  const backupExport = useBackupExport();
-  const csvExport = useCommand(exportCollectionCsv, {
+  const backupCommand = useBackupCommand();
+  const csvCommand = useCommand(exportCollectionCsv, {
     onError: () => showToast({ message: t('backup.exportFailed') }),
   });
   const [isDeleteSheetVisible, setIsDeleteSheetVisible] = useState(false);
@@ -42,7 +43,7 @@ export function DataSettings(): ReactElement {
           icon={Share}
           title={t('backup.exportTitle')}
           subtitle={lastBackup?.label}
-          onPress={() => backupExport.run()}
+          onPress={() => backupCommand.run()}
         />
         <ListRow
           icon={ArchiveRestore}
@@ -54,7 +55,7 @@ export function DataSettings(): ReactElement {
           icon={FileSpreadsheet}
           title={t('backup.csvTitle')}
           subtitle={t('backup.csvDetail')}
-          onPress={() => csvExport.run(exchange)}
+          onPress={() => csvCommand.run(exchange)}
         />
         <ListRow
           icon={Trash}

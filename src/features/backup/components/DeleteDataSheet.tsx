@@ -11,7 +11,8 @@ import { Typography } from '@/components/ui/Typography';
 import { DoubleTapGuard } from '@/features/forms/components/DoubleTapGuard';
 import { useFormCommand } from '@/features/forms/useFormCommand';
 
-import { useBackupExport, useLastBackup } from '../hooks/useBackupExport';
+import { useBackupCommand } from '../hooks/useBackupCommand';
+import { useLastBackup } from '../hooks/useLastBackup';
 import { deleteAllData } from '../services/replaceUserData';
 
 type Props = { visible: boolean; onClose: () => void };
@@ -19,8 +20,8 @@ type Props = { visible: boolean; onClose: () => void };
 export function DeleteDataSheet({ visible, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const lastBackup = useLastBackup();
-  const backupExport = useBackupExport();
-  const deletion = useFormCommand<void, void>(deleteAllData, {
+  const backupCommand = useBackupCommand();
+  const deleteCommand = useFormCommand<void, void>(deleteAllData, {
     isSingleUse: true,
     onSuccess: () => {
       onClose();
@@ -39,24 +40,26 @@ export function DeleteDataSheet({ visible, onClose }: Props): ReactElement {
           <Button
             label={t('backup.deletion.backUpFirst')}
             icon={Share}
-            loading={backupExport.isPending}
-            onPress={() => backupExport.run()}
+            loading={backupCommand.isPending}
+            onPress={() => backupCommand.run()}
           />
           <DoubleTapGuard>
             <Button
               label={t('backup.deletion.confirm')}
               variant="destructive"
-              loading={deletion.isPending}
-              disabled={backupExport.isPending}
-              onPress={() => deletion.run()}
+              loading={deleteCommand.isPending}
+              disabled={backupCommand.isPending}
+              onPress={() => deleteCommand.run()}
             />
           </DoubleTapGuard>
           <Button label={t('common.cancel')} variant="plain" onPress={onClose} />
         </>
       }
     >
-      {backupExport.error && <Banner variant="error" message={t('backup.exportFailed')} />}
-      {deletion.errorMessage && <Banner variant="error" message={deletion.errorMessage} />}
+      {backupCommand.error && <Banner variant="error" message={t('backup.exportFailed')} />}
+      {deleteCommand.errorMessage && (
+        <Banner variant="error" message={deleteCommand.errorMessage} />
+      )}
       <Typography tone="secondary">{t('backup.deletion.message')}</Typography>
       <Typography variant="caption" tone="secondary">
         {t('backup.deletion.subscriptionNote')}

@@ -18,7 +18,7 @@ import { StepHeading } from '@/features/import/components/StepHeading';
 import { i18n } from '@/i18n';
 import { formatDate, joinFacts } from '@/i18n/format';
 
-import { useBackupExport } from '../hooks/useBackupExport';
+import { useBackupCommand } from '../hooks/useBackupCommand';
 import type { RestorePreview } from '../services/pickBackup';
 import { restoreBackup } from '../services/replaceUserData';
 
@@ -38,8 +38,8 @@ export function RestoreReview({
 }: RestorePreview & { onBack: () => void }): ReactElement {
   const { t } = useTranslation();
   const hasCurrentData = currentData.ownedItems.length + currentData.wishItems.length > 0;
-  const backupExport = useBackupExport();
-  const restore = useCommand(restoreBackup, {
+  const backupCommand = useBackupCommand();
+  const restoreCommand = useCommand(restoreBackup, {
     isSingleUse: true,
     onSuccess: () => {
       showToast({ message: t('backup.restore.done') });
@@ -54,9 +54,9 @@ export function RestoreReview({
         <Button
           label={t(hasCurrentData ? 'backup.restore.confirmReplacement' : 'backup.restore.confirm')}
           variant={hasCurrentData ? 'destructive' : 'primary'}
-          loading={restore.isPending}
-          disabled={backupExport.isPending}
-          onPress={() => restore.run(backup)}
+          loading={restoreCommand.isPending}
+          disabled={backupCommand.isPending}
+          onPress={() => restoreCommand.run(backup)}
         />
       }
     >
@@ -90,8 +90,8 @@ export function RestoreReview({
             label={t('backup.restore.backUpFirst')}
             icon={Share}
             variant="secondary"
-            loading={backupExport.isPending}
-            onPress={() => backupExport.run()}
+            loading={backupCommand.isPending}
+            onPress={() => backupCommand.run()}
           />
         </>
       )}

@@ -16,22 +16,23 @@ import { pickBackup, type RestorePreview } from '../services/pickBackup';
 export function RestoreScreen(): ReactElement {
   const { t } = useTranslation();
   const [preview, setPreview] = useState<RestorePreview | null>(null);
-  const pick = useCommand(pickBackup, {
+  const pickCommand = useCommand(pickBackup, {
     onSuccess: (result) => setPreview(result),
     onError: () => setPreview(null),
   });
-  const pickFile = (): void => pick.run();
+  const pickFile = (): void => pickCommand.run();
 
   if (preview) return <RestoreReview {...preview} onBack={() => setPreview(null)} />;
 
-  const problemCode = pick.error instanceof BackupFileError ? pick.error.code : 'unreadable';
+  const problemCode =
+    pickCommand.error instanceof BackupFileError ? pickCommand.error.code : 'unreadable';
   const importAction = {
     label: t('backup.restore.importInstead'),
     onPress: () => router.dismissTo('/import'),
   };
   return (
     <Screen header={<StackHeader title={t('backup.restoreTitle')} />}>
-      {pick.error ? (
+      {pickCommand.error ? (
         <EmptyState
           artwork={<BrickIllustration scene="scattered" />}
           title={t('backup.restore.problemTitle')}

@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
 
-import { describeFileProblem } from '../messages';
+import { describeFileProblem } from '../importLabels';
 import { ImportFileError } from '../readers/errors';
 
 type Props = { error: Error; onPickFile: () => void; onBack: () => void };

@@ -22,7 +22,7 @@ export function ImportScreen(): ReactElement {
   const [step, setStep] = useState<Step>({ name: 'site' });
   const showSiteStep = (): void => setStep({ name: 'site' });
 
-  const pick = useCommand(pickImportFile, {
+  const pickCommand = useCommand(pickImportFile, {
     onSuccess: (pickedImport, pickedSite) => {
       if (pickedImport === null) return;
       setStep({
@@ -32,14 +32,14 @@ export function ImportScreen(): ReactElement {
     },
     onError: (error) => setStep({ name: 'fileProblem', error }),
   });
-  const pickFile = (): void => pick.run(site);
+  const pickFile = (): void => pickCommand.run(site);
 
   switch (step.name) {
     case 'site':
       return (
         <SiteStep
           site={site}
-          isReading={pick.isPending}
+          isReading={pickCommand.isPending}
           onSiteChange={setSite}
           onPickFile={pickFile}
         />

@@ -6,7 +6,7 @@ import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import type { ImportSite } from '@/domain/importSite';
 
-import { getSiteName } from '../messages';
+import { getSiteName } from '../importLabels';
 
 type Props = {
   pickedSite: ImportSite;

@@ -10,7 +10,7 @@ import { useFormCommand } from '@/features/forms/useFormCommand';
 import { useSetting } from '@/features/settings/hooks/useSetting';
 
 import type { PlanInputs } from '../hooks/usePlanInputs';
-import { getSiteName } from '../messages';
+import { getSiteName } from '../importLabels';
 import { DuplicateOptions } from './DuplicateOptions';
 import { ItemCountCard } from './ItemCountCard';
 import { PlanList } from './PlanList';
@@ -42,7 +42,7 @@ export function PlanReview({
     () => buildImportPlan(file, choices, collection, today),
     [file, choices, collection, today],
   );
-  const commit = useFormCommand(commitImport, { isSingleUse: true, onSuccess: onImported });
+  const importCommand = useFormCommand(commitImport, { isSingleUse: true, onSuccess: onImported });
 
   const counts = countPlannedItems(plan);
   const itemCount = counts.setCount + counts.minifigCount + counts.wishCount;
@@ -50,8 +50,8 @@ export function PlanReview({
     itemCount > 0 ? (
       <Button
         label={t('importing.confirm', { count: itemCount })}
-        loading={commit.isPending}
-        onPress={() => commit.run({ file, choices })}
+        loading={importCommand.isPending}
+        onPress={() => importCommand.run({ file, choices })}
       />
     ) : (
       <Button label={t('importing.chooseAnotherFile')} variant="secondary" onPress={onPickFile} />
@@ -62,7 +62,9 @@ export function PlanReview({
       header={header}
       footer={
         <>
-          {commit.errorMessage && <Banner variant="error" message={commit.errorMessage} />}
+          {importCommand.errorMessage && (
+            <Banner variant="error" message={importCommand.errorMessage} />
+          )}
           {mainAction}
         </>
       }

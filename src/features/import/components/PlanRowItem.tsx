@@ -10,9 +10,9 @@ import type { Money } from '@/domain/money';
 import type { OwnedItem } from '@/domain/ownedItem';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
 import { i18n } from '@/i18n';
-import { formatDate, formatMoney, joinFacts } from '@/i18n/format';
+import { formatDate, formatMoney, formatQuantity, joinFacts } from '@/i18n/format';
 
-import { describeWarning } from '../messages';
+import { describeWarning } from '../importLabels';
 import type { AddedRow, RepeatedRow, WishRow } from '../plan/importPlan';
 import type { SkippedRow } from '../readers/types';
 
@@ -44,7 +44,7 @@ function getRowProps(row: PlanRow): ItemRowProps {
   };
 }
 
-function getCatalogItemProps(item: CatalogItem, ...details: string[]): ItemRowProps {
+function getCatalogItemProps(item: CatalogItem, ...details: (string | null)[]): ItemRowProps {
   return {
     thumbnail: <CatalogPicture item={item} />,
     title: item.name,
@@ -59,9 +59,13 @@ function getAddedRowProps({
   warnings,
 }: AddedRow): ItemRowProps {
   const { quantity, condition, purchasePrice, purchaseDate } = purchase;
-  const quantityDetails = quantity > 1 ? [i18n.t('importing.row.quantity', { quantity })] : [];
+
   return {
-    ...getCatalogItemProps(catalogItem, i18n.t(`terms.condition.${condition}`), ...quantityDetails),
+    ...getCatalogItemProps(
+      catalogItem,
+      i18n.t(`terms.condition.${condition}`),
+      formatQuantity(quantity),
+    ),
     value: formatPrice(purchasePrice),
     change: purchaseDate ? formatDate(purchaseDate) : undefined,
     extra: (

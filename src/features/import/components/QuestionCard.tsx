@@ -8,7 +8,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Typography } from '@/components/ui/Typography';
 import { createStyles } from '@/theme';
 
-import { getAnswerLabel } from '../messages';
+import { getAnswerLabel } from '../importLabels';
 import type { ImportPlan } from '../plan/importPlan';
 import { type Answers, listQuestions, QUESTION_OPTIONS } from '../plan/questions';
 import type { ImportFile } from '../readers/types';

@@ -20,7 +20,7 @@ import { usePortfolio } from '@/features/collection/hooks/usePortfolio';
 import { DoubleTapGuard } from '@/features/forms/components/DoubleTapGuard';
 import { useFormCommand } from '@/features/forms/useFormCommand';
 
-import { getSiteName } from '../messages';
+import { getSiteName } from '../importLabels';
 import { ItemCountCard } from './ItemCountCard';
 import { StepHeading } from './StepHeading';
 import { countPlannedItems } from '../plan/importPlan';
@@ -36,7 +36,7 @@ export function ResultStep({ receipt, onUndone }: Props): ReactElement {
     (holding) => quantityChangeById.has(holding.ownedItem.id) && lacksPricePaid(holding),
   );
   const [isUndoSheetVisible, setIsUndoSheetVisible] = useState(false);
-  const undo = useFormCommand(undoImport, {
+  const undoCommand = useFormCommand(undoImport, {
     isSingleUse: true,
     onSuccess: () => {
       showToast({ message: t('importing.undo.done') });
@@ -94,9 +94,9 @@ export function ResultStep({ receipt, onUndone }: Props): ReactElement {
         message={t('importing.undo.message')}
         confirmLabel={t('importing.undo.confirm')}
         isDestructive
-        loading={undo.isPending}
-        error={undo.errorMessage}
-        onConfirm={() => undo.run(receipt)}
+        loading={undoCommand.isPending}
+        error={undoCommand.errorMessage}
+        onConfirm={() => undoCommand.run(receipt)}
         onClose={() => setIsUndoSheetVisible(false)}
       />
     </Screen>

@@ -17,7 +17,7 @@ import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { IMPORT_SITES, type ImportSite } from '@/domain/importSite';
 
-import { getSiteName } from '../messages';
+import { getSiteName } from '../importLabels';
 import { StepHeading } from './StepHeading';
 
 type Props = {

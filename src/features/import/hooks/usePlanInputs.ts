@@ -12,6 +12,7 @@ export interface PlanInputs {
   collection: CollectionState;
 }
 
+/** Outside the `collection` scope, so that the import's own commit does not redraw its preview. */
 export function usePlanInputs(
   { id, file }: PickedImport,
   isEnabled: boolean,

@@ -35,12 +35,12 @@ interface PlannedRow {
   catalogItem: CatalogItem;
 }
 
-interface PurchaseRow extends PlannedRow {
+interface PlannedPurchase extends PlannedRow {
   purchase: NewOwnedItem;
   warnings: RowWarning[];
 }
 
-export interface AddedRow extends PurchaseRow {
+export interface AddedRow extends PlannedPurchase {
   /** The record whose quantity this row raises, as it is before this row; null for a new record. */
   mergeTarget: OwnedItem | null;
 }
@@ -70,7 +70,7 @@ export function buildImportPlan(
   today: CalendarDate,
 ): ImportPlan {
   const wishEntries = file.entries.filter((entry) => isWishEntry(entry, file, choices));
-  const purchaseRows = file.entries
+  const plannedPurchases = file.entries
     .filter((entry) => !isWishEntry(entry, file, choices))
     .map((entry) => ({
       label: entry.label,
@@ -78,7 +78,7 @@ export function buildImportPlan(
       ...resolvePurchase(entry, choices, today),
     }));
 
-  const purchases = planPurchases(purchaseRows, choices, collection);
+  const purchases = planPurchases(plannedPurchases, choices, collection);
   const wishes = planWishes(wishEntries, choices, collection.wishItems);
   return {
     addedRows: sortByRowNumber(purchases.addedRows),
@@ -94,7 +94,7 @@ export function countPlannedItems({ addedRows, wishRows }: ImportPlan): ItemCoun
 }
 
 function planPurchases(
-  purchaseRows: PurchaseRow[],
+  plannedPurchases: PlannedPurchase[],
   choices: ImportChoices,
   { ownedItems, importedCopies }: CollectionState,
 ): Omit<ImportPlan, 'wishRows'> {
@@ -102,7 +102,7 @@ function planPurchases(
   const recordsByItem = groupByKey(ownedItems, getItemKey);
   const importedCountByItem = new Map(importedCopies.map((row) => [getItemKey(row), row.quantity]));
 
-  for (const [itemKey, rows] of groupByKey(purchaseRows, (row) => getItemKey(row.purchase))) {
+  for (const [itemKey, rows] of groupByKey(plannedPurchases, (row) => getItemKey(row.purchase))) {
     const records = recordsByItem.get(itemKey) ?? [];
     const isSkipped = choices.skipsOwnedItems && records.some((record) => record.sale === null);
     const repeatedCounts = allocateImportedCopies(

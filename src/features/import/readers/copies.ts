@@ -18,10 +18,7 @@ const CONDITION_PATTERNS: [RegExp, Condition][] = [
   [/^(u[csm]?|used(complete|sealed)?|built|assembled)$/, 'built'],
 ];
 
-export function parseCondition({
-  condition = '',
-  subCondition = '',
-}: TableRow['fields']): FileCondition {
+function parseCondition({ condition = '', subCondition = '' }: TableRow['fields']): FileCondition {
   const text = (condition + subCondition)
     .normalize('NFKC')
     .toLowerCase()

@@ -112,6 +112,8 @@ function hasText(cells: string[]): boolean {
 }
 
 function getMedianCellCount(records: CsvRecord[]): number {
-  const cellCounts = records.map(({ cells }) => cells.length).sort((a, b) => a - b);
+  const cellCounts = records
+    .map(({ cells }) => cells.length)
+    .sort((first, second) => first - second);
   return cellCounts[Math.floor((cellCounts.length - 1) / 2)] ?? 0;
 }

@@ -1,28 +1,30 @@
 import type { ImportSite } from '@/domain/importSite';
 
-export type Field =
-  | 'number'
-  | 'variant'
-  | 'itemType'
-  | 'name'
-  | 'quantity'
-  | 'newQuantity'
-  | 'usedQuantity'
-  | 'ownedFlag'
-  | 'wishFlag'
-  | 'wishQuantity'
-  | 'condition'
-  | 'subCondition'
-  | 'pricePaid'
-  | 'additionalCost'
-  | 'targetPrice'
+export const FIELDS = [
+  'number',
+  'variant',
+  'itemType',
+  'name',
+  'quantity',
+  'newQuantity',
+  'usedQuantity',
+  'ownedFlag',
+  'wishFlag',
+  'wishQuantity',
+  'condition',
+  'subCondition',
+  'pricePaid',
+  'additionalCost',
+  'targetPrice',
   /** A retail or asking price. Never imported; it only shows the file's decimal separator. */
-  | 'listPrice'
-  | 'currency'
-  | 'purchaseDate'
-  | 'saleDate'
-  | 'deletedFlag'
-  | 'notes';
+  'listPrice',
+  'currency',
+  'purchaseDate',
+  'saleDate',
+  'deletedFlag',
+  'notes',
+] as const;
+export type Field = (typeof FIELDS)[number];
 
 export type Destination = 'collection' | 'wishlist';
 

@@ -12,7 +12,7 @@ import { i18n } from '@/i18n';
 import { commitChanges } from '@/runtime/commitChanges';
 import type { Runtime } from '@/runtime/runtime';
 
-import { getSiteName } from '../messages';
+import { getSiteName } from '../importLabels';
 import { readCollectionState } from './readPlanInputs';
 import { combinePurchases } from '../plan/duplicates';
 import {

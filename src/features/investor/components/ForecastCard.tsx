@@ -15,7 +15,7 @@ import { useToday } from '@/features/calendar/useToday';
 import { usePriceHistories } from '@/features/catalog/hooks/usePriceHistories';
 import { useExchange } from '@/features/sync/hooks/useExchange';
 
-import { formatRange } from '../labels';
+import { formatRange } from '../investorLabels';
 import { CoverageNote } from './CoverageNote';
 import { ForecastChart } from './ForecastChart';
 import { ForecastExplanationSheet } from './ForecastExplanationSheet';

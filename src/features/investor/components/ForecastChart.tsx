@@ -9,7 +9,7 @@ import type { ChartPoint } from '@/domain/priceChart';
 import { useExchange } from '@/features/sync/hooks/useExchange';
 import { createStyles } from '@/theme';
 
-import { formatRange } from '../labels';
+import { formatRange } from '../investorLabels';
 
 type Props = {
   forecast: YearForecast;

@@ -13,7 +13,7 @@ import { useExchange } from '@/features/sync/hooks/useExchange';
 import { formatPercentChange } from '@/i18n/format';
 import { getChangeTone } from '@/theme';
 
-import { formatRange } from '../labels';
+import { formatRange } from '../investorLabels';
 import { ForecastChart } from './ForecastChart';
 import { NoForecastCard } from './NoForecastCard';
 import { TierMix } from './TierMix';

@@ -9,7 +9,7 @@ import { useToday } from '@/features/calendar/useToday';
 import { useExchange } from '@/features/sync/hooks/useExchange';
 import { formatMoney } from '@/i18n/format';
 
-import { formatSnapshotCaption } from '../labels';
+import { formatSnapshotCaption } from '../investorLabels';
 import { PriceColumns } from './PriceColumns';
 
 type Props = { source: PriceSource; snapshot: PriceSnapshot | undefined };

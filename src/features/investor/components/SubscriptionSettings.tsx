@@ -23,7 +23,7 @@ import { formatRecentDate } from '@/i18n/format';
 
 import { useAnalystAccess } from '../hooks/useAnalystAccess';
 import { useSubscription } from '../hooks/useSubscription';
-import { formatSubscriptionStatus } from '../labels';
+import { formatSubscriptionStatus } from '../investorLabels';
 
 const MANAGEMENT_URLS: Record<Store, string> = {
   appStore: 'https://apps.apple.com/account/subscriptions',

@@ -6,7 +6,7 @@ import { useServices } from '@/services/context';
 export function useMonthlyPrice(): string | undefined {
   const { billing } = useServices();
   const { data: status } = useQuery({
-    queryKey: ['billingStatus'],
+    queryKey: ['device', 'billingStatus'],
     queryFn: () => billing.getStatus(),
     staleTime: 0,
   });

@@ -16,7 +16,7 @@ import { joinLeaderboard } from '../services/membership';
 
 export function JoinScreen(): ReactElement {
   const { t } = useTranslation();
-  const join = useCommand(joinLeaderboard, {
+  const joinCommand = useCommand(joinLeaderboard, {
     onSuccess: () => playHaptic('success'),
   });
 
@@ -26,8 +26,8 @@ export function JoinScreen(): ReactElement {
       footer={
         <Button
           label={t('leaderboard.join.action')}
-          loading={join.isPending}
-          onPress={() => join.run()}
+          loading={joinCommand.isPending}
+          onPress={() => joinCommand.run()}
         />
       }
     >

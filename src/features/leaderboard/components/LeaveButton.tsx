@@ -11,7 +11,7 @@ import { leaveLeaderboard } from '../services/membership';
 export function LeaveButton(): ReactElement {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
-  const leave = useFormCommand(leaveLeaderboard, {
+  const leaveCommand = useFormCommand(leaveLeaderboard, {
     onSuccess: (outcome) => showToast({ message: t(`leaderboard.leave.${outcome}`) }),
   });
 
@@ -28,9 +28,9 @@ export function LeaveButton(): ReactElement {
         message={t('leaderboard.leave.message')}
         confirmLabel={t('leaderboard.leave.confirm')}
         isDestructive
-        loading={leave.isPending}
-        error={leave.errorMessage}
-        onConfirm={() => leave.run(undefined)}
+        loading={leaveCommand.isPending}
+        error={leaveCommand.errorMessage}
+        onConfirm={() => leaveCommand.run(undefined)}
         onClose={() => setIsConfirming(false)}
       />
     </>

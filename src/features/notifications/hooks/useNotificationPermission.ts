@@ -7,7 +7,7 @@ import { useCommand } from '@/features/forms/useCommand';
 import { useServices } from '@/services/context';
 import type { PermissionState } from '@/services/types';
 
-import { PERMISSION_QUERY_KEY, requestNotificationPermission } from '../services/permission';
+import { PERMISSION_QUERY_KEY, promptForNotifications } from '../services/permission';
 
 export interface NotificationPermission {
   /** Undefined while loading. */
@@ -25,7 +25,7 @@ export function useNotificationPermission(): NotificationPermission {
   });
   const changeCommand = useCommand(
     async (runtime) => {
-      if (state === 'undetermined') await requestNotificationPermission(runtime);
+      if (state === 'undetermined') await promptForNotifications(runtime);
       else await openSettings();
     },
     { onError: () => showToast({ message: t('notifications.openSettingsFailed') }) },

@@ -9,7 +9,7 @@ export function reloadNotificationPermission({ queryClient }: Runtime): Promise<
 }
 
 /** Shows the system prompt, unless the user has already answered it. */
-export async function requestNotificationPermission(runtime: Runtime): Promise<PermissionState> {
+export async function promptForNotifications(runtime: Runtime): Promise<PermissionState> {
   const { notifier } = runtime.services;
   const currentPermission = await notifier.getPermission();
   const permission =

@@ -1,11 +1,11 @@
 import { saveSettings } from '@/features/settings/services/saveSettings';
 import type { Runtime } from '@/runtime/runtime';
 
-import { requestNotificationPermission } from './permission';
+import { promptForNotifications } from './permission';
 
 /** Resolves to the stored `notifyNewSets`, which stays false if the permission is denied. */
 export async function setNewSetNotices(runtime: Runtime, isEnabled: boolean): Promise<boolean> {
-  const notifyNewSets = isEnabled && (await requestNotificationPermission(runtime)) === 'granted';
+  const notifyNewSets = isEnabled && (await promptForNotifications(runtime)) === 'granted';
   await saveSettings(runtime, { notifyNewSets });
   return notifyNewSets;
 }

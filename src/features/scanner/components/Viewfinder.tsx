@@ -4,17 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Typography } from '@/components/ui/Typography';
+import type { scanner } from '@/i18n/en/scanner';
 import { createStyles } from '@/theme';
 import { CAMERA_COLORS } from '@/theme/cameraColors';
 
 import { isShelfActive, type ScannerState, toggleShelf, useScannerStore } from '../scannerStore';
 import { CameraButton } from './CameraButton';
 
-function getInstructionKey(state: ScannerState) {
+function getInstructionKey(state: ScannerState): keyof typeof scanner.instruction {
   const { mode, pendingPhotoId, bagHint } = state;
   if (mode === 'bag') return bagHint === 'visible' ? 'bagHint' : 'bag';
   if (mode === 'box' && pendingPhotoId !== null) return 'reading';
-  return isShelfActive(state) ? (`${mode}Shelf` as const) : mode;
+  return isShelfActive(state) ? `${mode}Shelf` : mode;
 }
 
 /** The frame to aim with, what to aim at, and the switch for a shelf scan. */

@@ -2,7 +2,7 @@ import { deleteWishItems, listWishItems, saveWishItems } from '@/db/repositories
 import { getItemKey, type ItemRef } from '@/domain/catalog';
 import type { WishItem, Wishlist } from '@/domain/wishlist';
 import { isSameTarget, type WishTarget } from '@/domain/wishTargets';
-import { requestNotificationPermission } from '@/features/notifications/services/permission';
+import { promptForNotifications } from '@/features/notifications/services/permission';
 import { commitChanges } from '@/runtime/commitChanges';
 import type { Runtime } from '@/runtime/runtime';
 
@@ -19,11 +19,12 @@ export interface WishDetails extends WishTarget {
 type WishDraft = Omit<WishItem, 'wishlistId' | 'alerted'>;
 
 export class DuplicateWishError extends Error {
-  readonly listName: string;
-
-  constructor(listName: string, itemKey: string) {
+  constructor(
+    readonly listName: string,
+    itemKey: string,
+  ) {
     super(`Wishlist "${listName}" already holds ${itemKey}.`);
-    this.listName = listName;
+    this.name = 'DuplicateWishError';
   }
 }
 
@@ -61,7 +62,7 @@ export async function saveWishDetails(
 ): Promise<void> {
   await saveWishItem(runtime, { ...wishItem, ...target }, destination);
   // Not awaited: the save is complete whatever the user answers.
-  if (target.targetPrice) requestNotificationPermission(runtime).catch(console.warn);
+  if (target.targetPrice) promptForNotifications(runtime).catch(console.warn);
 }
 
 export function addWishItem(

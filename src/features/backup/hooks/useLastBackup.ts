@@ -1,19 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { showToast } from '@/components/ui/Toast';
 import { storedLastBackupDate } from '@/db/repositories/userData';
-import { type Command, useCommand } from '@/features/forms/useCommand';
 import { formatDate } from '@/i18n/format';
 import { useSqlQuery } from '@/runtime/useSqlQuery';
-
-import { exportBackup } from '../services/exportBackup';
-
-export function useBackupExport(): Command<void> {
-  const { t } = useTranslation();
-  return useCommand(exportBackup, {
-    onError: () => showToast({ message: t('backup.exportFailed') }),
-  });
-}
 
 /** Undefined while the date loads. */
 export function useLastBackup(): { exists: boolean; label: string } | undefined {
