@@ -2,7 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { PermissionState } from '@/services/types';
 
-import { flushPendingWork } from './renderApp';
+import { createTestApp, type TestAppOptions } from './createTestApp';
+import { buildMinifigListing } from './factories';
+import { flushPendingWork, renderApp } from './renderApp';
+import { ASSEMBLY_SQUARE, buildBagCode, FALCON } from './scannerFixtures';
 
 const mockPermissionMethods = { getMethod: jest.fn(), requestMethod: jest.fn() };
 
@@ -29,4 +32,16 @@ export function setCameraPermission(status: PermissionState) {
 export async function emitScannedCode(data: string, type = 'ean13') {
   fireEvent(screen.getByTestId('camera'), 'barcodeScanned', { nativeEvent: { type, data } });
   await flushPendingWork();
+}
+
+/** Launches the app on the Scanner, with two sets and one blind bag in the catalog. */
+export async function openScanner(options: TestAppOptions = {}) {
+  const app = await createTestApp({
+    sets: [ASSEMBLY_SQUARE, FALCON],
+    minifigs: [buildMinifigListing()],
+    bagCodes: [buildBagCode()],
+    ...options,
+  });
+  await renderApp(app, '/scan');
+  return app;
 }

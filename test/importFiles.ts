@@ -21,3 +21,8 @@ export function readXmlItems(...items: Record<string, string>[]) {
   });
   return readLines('bricklink', '<INVENTORY>', ...elements, '</INVENTORY>');
 }
+
+/** Set 10255, with two owned copies and on the wishlist. */
+export function readMixedFile() {
+  return readLines('brickset', 'Number,QtyOwned,Want', '10255-1,2,X');
+}

@@ -39,3 +39,8 @@ export async function openRoute(path: string) {
   act(() => router.push(path));
   await flushPendingWork();
 }
+
+export async function setSwitch(label: Name, isOn: boolean) {
+  fireEvent(screen.getByLabelText(label), 'valueChange', isOn);
+  await flushPendingWork();
+}

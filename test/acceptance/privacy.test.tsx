@@ -1,12 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import { readUserData } from '@/db/repositories/userData';
 import { advanceToNextDay } from '@test/advanceToNextDay';
 import { createTestApp } from '@test/createTestApp';
 import { buildSetListing } from '@test/factories';
 import { FakeLeaderboard } from '@test/fakes/leaderboard';
-import { flushPendingWork, renderApp } from '@test/renderApp';
-import { fillField, openRoute, pressButton } from '@test/userActions';
+import { renderApp } from '@test/renderApp';
+import { fillField, openRoute, pressButton, setSwitch } from '@test/userActions';
 
 const OWNED_SET_NUMBER = '10255';
 const WISHED_SET_NUMBER = '75192';
@@ -46,8 +44,7 @@ async function joinLeaderboard() {
 
 async function enableNewSetNotices() {
   await openRoute('/settings');
-  fireEvent(screen.getByLabelText('New sets'), 'valueChange', true);
-  await flushPendingWork();
+  await setSwitch('New sets', true);
 }
 
 test('a full journey sends no owned or wishlisted set, price or note to the server', async () => {

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 
 import type { PermissionState } from '@/services/types';
@@ -6,7 +6,7 @@ import { createTestApp } from '@test/createTestApp';
 import { buildSetListing } from '@test/factories';
 import { flushPendingWork, renderApp } from '@test/renderApp';
 import { seedWishlists } from '@test/seedWishlists';
-import { pressButton } from '@test/userActions';
+import { pressButton, setSwitch } from '@test/userActions';
 
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
@@ -52,8 +52,7 @@ describe('Settings', () => {
     app.services.notifier.promptAnswer = promptAnswer;
     app.server.setResponse('POST /push-tokens', { status: 204 });
     await renderApp(app, '/settings');
-    fireEvent(screen.getByLabelText('New sets'), 'valueChange', true);
-    await flushPendingWork();
+    await setSwitch('New sets', true);
     return app;
   }
 

@@ -1,10 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { advanceToNextDay } from '@test/advanceToNextDay';
 import { createTestApp } from '@test/createTestApp';
 import { buildOwnedItem, buildSetListing } from '@test/factories';
 import { renderApp } from '@test/renderApp';
-import { doublePressButton, fillField, pressButton } from '@test/userActions';
+import { doublePressButton, fillField, pressButton, setSwitch } from '@test/userActions';
 
 test('an app left open overnight counts the new day', async () => {
   await renderApp(await createTestApp());
@@ -89,7 +89,7 @@ describe('the collection card', () => {
   it('shows no amount once the value is hidden', async () => {
     await renderCard();
 
-    fireEvent(screen.getByLabelText('Hide the value'), 'valueChange', true);
+    await setSwitch('Hide the value', true);
 
     expect(screen.queryAllByText(/\$/)).toHaveLength(0);
     expect(screen.getByText('4 sets')).toBeOnTheScreen();

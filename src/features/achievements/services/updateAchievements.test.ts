@@ -1,12 +1,10 @@
 import { listBadges } from '@/db/repositories/achievements';
 import { deleteOwnedItems } from '@/db/repositories/ownedItems';
 import { createTestApp } from '@test/createTestApp';
-import { buildOwnedItem } from '@test/factories';
+import { buildOwnedItem, buildSale } from '@test/factories';
 import { seedStreak } from '@test/seedStreak';
 
 import { updateAchievements } from './updateAchievements';
-
-const SALE = { priceCents: 9000, feesCents: 0, currency: 'USD', date: '2026-12-01' } as const;
 
 describe('updateAchievements', () => {
   it.each([
@@ -35,7 +33,9 @@ describe('updateAchievements', () => {
   });
 
   it('counts a sold set as a sale only', async () => {
-    const { runtime } = await createTestApp({ ownedItems: [buildOwnedItem({ sale: SALE })] });
+    const { runtime } = await createTestApp({
+      ownedItems: [buildOwnedItem({ sale: buildSale() })],
+    });
 
     expect(await updateAchievements(runtime)).toEqual(['firstSale']);
   });

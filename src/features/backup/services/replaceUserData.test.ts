@@ -6,6 +6,7 @@ import { EMPTY_USER_DATA } from '@/domain/userData';
 import { addToShelf, useScannerStore } from '@/features/scanner/scannerStore';
 import { createTestApp } from '@test/createTestApp';
 import { buildOwnedItem } from '@test/factories';
+import { failInserts } from '@test/failInserts';
 import { FakeLeaderboard } from '@test/fakes/leaderboard';
 import { userDataArbitrary } from '@test/userDataArbitrary';
 
@@ -43,15 +44,13 @@ describe('restoreBackup', () => {
   });
 
   it('changes nothing if a statement fails', async () => {
-    const { runtime, connection } = await createTestApp({ ownedItems: [buildOwnedItem()] });
-    const dataBefore = await runtime.database.read(readUserData);
-    await connection.execAsync(
-      "CREATE TRIGGER fail_insert BEFORE INSERT ON badges BEGIN SELECT RAISE(ABORT, 'disk full'); END",
-    );
+    const app = await createTestApp({ ownedItems: [buildOwnedItem()] });
+    const dataBefore = await app.runtime.database.read(readUserData);
+    await failInserts(app, 'badges');
 
-    await expect(restoreBackup(runtime, VERSION_1_BACKUP)).rejects.toThrow('disk full');
+    await expect(restoreBackup(app.runtime, VERSION_1_BACKUP)).rejects.toThrow('disk full');
 
-    expect(await runtime.database.read(readUserData)).toEqual(dataBefore);
+    expect(await app.runtime.database.read(readUserData)).toEqual(dataBefore);
   });
 });
 

@@ -5,6 +5,7 @@ import { listOwnedItems } from '@/db/repositories/ownedItems';
 import { listWishItems, saveWishItems, saveWishlists } from '@/db/repositories/wishlists';
 import { createTestApp, type TestApp, type TestAppOptions } from '@test/createTestApp';
 import { buildMinifigListing, buildOwnedItem, buildSale } from '@test/factories';
+import { allowInserts, failInserts } from '@test/failInserts';
 import { renderApp } from '@test/renderApp';
 import { doublePressButton, fillField, pressButton, pressControl } from '@test/userActions';
 
@@ -20,11 +21,6 @@ async function openForm(url: string, options?: TestAppOptions) {
 
 function readOwnedItems() {
   return app.runtime.database.read(listOwnedItems);
-}
-
-function rejectWrites() {
-  return app.connection.execAsync(`CREATE TRIGGER reject_writes BEFORE INSERT ON owned_items
-    BEGIN SELECT raise(FAIL, 'disk full'); END`);
 }
 
 describe('adding an item', () => {
@@ -94,7 +90,7 @@ describe('adding an item', () => {
 
   it('shows a failed write and keeps what was typed', async () => {
     await openForm(ADD_URL);
-    await rejectWrites();
+    await failInserts(app, 'owned_items');
 
     await fillField('Price paid', '200');
     await pressButton('Save');
@@ -105,10 +101,10 @@ describe('adding an item', () => {
 
   it('saves on a second attempt after a failed write', async () => {
     await openForm(ADD_URL);
-    await rejectWrites();
+    await failInserts(app, 'owned_items');
     await pressButton('Save');
 
-    await app.connection.execAsync('DROP TRIGGER reject_writes');
+    await allowInserts(app);
     await pressButton('Save');
 
     expect(await readOwnedItems()).toHaveLength(1);
@@ -146,7 +142,7 @@ describe('buying a wish item', () => {
   });
 
   it('keeps it if the save fails', async () => {
-    await rejectWrites();
+    await failInserts(app, 'owned_items');
 
     await pressButton('Save');
 
@@ -234,7 +230,7 @@ describe('selling', () => {
 
   it('shows a failed write and keeps what was typed', async () => {
     await openSale();
-    await rejectWrites();
+    await failInserts(app, 'owned_items');
 
     await pressButton('Mark as sold');
 

@@ -1,34 +1,10 @@
-import { saveBadges } from '@/db/repositories/achievements';
-import { saveOwnedItems } from '@/db/repositories/ownedItems';
-import { readUserData } from '@/db/repositories/userData';
 import { createTestApp } from '@test/createTestApp';
-import { buildMinifigListing, buildOwnedItem } from '@test/factories';
-import { readLines, readPurchaseRows, readXmlItems } from '@test/importFiles';
-
-import { commitImport } from './commitImport';
-import { matchImportFile } from './readPlanInputs';
-import { undoImport } from './undoImport';
-import { getDefaultAnswers } from '../plan/questions';
+import { buildMinifigListing, buildOwnedItem, buildSale } from '@test/factories';
+import { failInserts } from '@test/failInserts';
+import { editFirstRecord, importFile, readQuantities, readStoredData } from '@test/importActions';
+import { readLines, readMixedFile, readPurchaseRows, readXmlItems } from '@test/importFiles';
 
 const SEALED_COPY = '10255-1,,New,,';
-const SALE = { priceCents: 12000, feesCents: 0, currency: 'USD', date: '2026-12-01' };
-
-async function importFile({ runtime }, parsedFile, choices = {}) {
-  const file = await runtime.database.read((sql) => matchImportFile(sql, parsedFile));
-  return commitImport(runtime, {
-    file,
-    choices: { ...getDefaultAnswers(file, 'USD'), ...choices },
-  });
-}
-
-const readData = ({ runtime }) => runtime.database.read(readUserData);
-const readQuantities = async (app) => (await readData(app)).ownedItems.map((item) => item.quantity);
-const readMixedFile = () => readLines('brickset', 'Number,QtyOwned,Want', '10255-1,2,X');
-
-async function editFirstRecord(app, changes) {
-  const [item] = (await readData(app)).ownedItems;
-  await app.runtime.database.write((sql) => saveOwnedItems(sql, [{ ...item, ...changes }]));
-}
 
 describe('commitImport', () => {
   it('stores identical rows as copies of one record', async () => {
@@ -44,7 +20,7 @@ describe('commitImport', () => {
 
     await importFile(app, readPurchaseRows('10255-1,$0.00,New,,', SEALED_COPY));
 
-    expect((await readData(app)).ownedItems).toMatchObject([
+    expect((await readStoredData(app)).ownedItems).toMatchObject([
       { purchasePrice: { cents: 0 } },
       { purchasePrice: null },
     ]);
@@ -57,7 +33,7 @@ describe('commitImport', () => {
 
     await importFile(app, readLines('brickset', 'MinifigNumber,OwnedLoose', 'sw453,1'));
 
-    expect((await readData(app)).ownedItems).toMatchObject([
+    expect((await readStoredData(app)).ownedItems).toMatchObject([
       { kind: 'minifig', refId: 'fig-004412' },
     ]);
   });
@@ -70,7 +46,7 @@ describe('commitImport', () => {
       readXmlItems({ ITEMTYPE: 'S', ITEMID: '10255-1', MAXPRICE: '180.0000', CONDITION: 'U' }),
     );
 
-    expect(await readData(app)).toMatchObject({
+    expect(await readStoredData(app)).toMatchObject({
       ownedItems: [],
       wishlists: [{ name: 'BrickLink wanted' }],
       wishItems: [
@@ -90,20 +66,18 @@ describe('commitImport', () => {
       );
       await importFile(app, file, { destination: 'wishlist' });
 
-      expect((await readData(app)).wishItems).toMatchObject([{ priceType: 'used' }]);
+      expect((await readStoredData(app)).wishItems).toMatchObject([{ priceType: 'used' }]);
     },
   );
 
   it('writes nothing if its last statement fails', async () => {
     const app = await createTestApp();
-    const dataBefore = await readData(app);
-    await app.connection.execAsync(
-      "CREATE TRIGGER fail_insert BEFORE INSERT ON wish_items BEGIN SELECT RAISE(ABORT, 'disk full'); END",
-    );
+    const dataBefore = await readStoredData(app);
+    await failInserts(app, 'wish_items');
 
     await expect(importFile(app, readMixedFile())).rejects.toThrow('disk full');
 
-    expect(await readData(app)).toEqual(dataBefore);
+    expect(await readStoredData(app)).toEqual(dataBefore);
   });
 });
 
@@ -116,7 +90,7 @@ describe('a row for a set that is already owned', () => {
 
     await importFile(app, readPurchaseRows(row, row));
 
-    expect((await readData(app)).ownedItems).toMatchObject([
+    expect((await readStoredData(app)).ownedItems).toMatchObject([
       { quantity: 3, purchasePrice: { cents: 5000 } },
     ]);
   });
@@ -136,7 +110,7 @@ describe('a row for a set that is already owned', () => {
   });
 
   it('does not raise a sold record', async () => {
-    const app = await createTestApp({ ownedItems: [buildOwnedItem({ sale: SALE })] });
+    const app = await createTestApp({ ownedItems: [buildOwnedItem({ sale: buildSale() })] });
 
     await importFile(app, readPurchaseRows(SEALED_COPY));
 
@@ -166,11 +140,11 @@ describe('a second import', () => {
   it('changes nothing for the same file, whatever the answers', async () => {
     const app = await createTestApp();
     await importFile(app, readMixedFile(), { unstatedCondition: 'built' });
-    const dataBefore = await readData(app);
+    const dataBefore = await readStoredData(app);
 
     await importFile(app, readMixedFile(), { unstatedCondition: 'sealed' });
 
-    expect(await readData(app)).toEqual(dataBefore);
+    expect(await readStoredData(app)).toEqual(dataBefore);
   });
 
   it('adds only the copies beyond those imported before', async () => {
@@ -188,7 +162,7 @@ describe('a second import', () => {
 
     await importFile(app, readPurchaseRows('10255-1,$275.00,New,,', '10255-1,$200.00,New,,'));
 
-    expect((await readData(app)).ownedItems).toMatchObject([
+    expect((await readStoredData(app)).ownedItems).toMatchObject([
       { quantity: 1, purchasePrice: { cents: 20000 } },
       { quantity: 1, purchasePrice: { cents: 27500 } },
     ]);
@@ -197,7 +171,7 @@ describe('a second import', () => {
   it('does not bring back a copy that was sold since', async () => {
     const app = await createTestApp();
     await importFile(app, readPurchaseRows(SEALED_COPY));
-    await editFirstRecord(app, { sale: SALE });
+    await editFirstRecord(app, { sale: buildSale() });
 
     await importFile(app, readPurchaseRows(SEALED_COPY));
 
@@ -220,65 +194,5 @@ describe('a second import', () => {
     await importFile(app, readLines('rebrickable', 'Set Number,Quantity', '10255-1,1'));
 
     expect(await readQuantities(app)).toEqual([2]);
-  });
-});
-
-describe('undoImport', () => {
-  it.each([
-    ['created a record', 'sealed'],
-    ['raised a record', 'built'],
-  ])('restores the data after an import that %s', async (_, condition) => {
-    const app = await createTestApp({ ownedItems: [buildOwnedItem({ condition })] });
-    const dataBefore = await readData(app);
-    const receipt = await importFile(app, readMixedFile());
-
-    await undoImport(app.runtime, receipt);
-
-    expect(await readData(app)).toEqual(dataBefore);
-  });
-
-  it('keeps a sale recorded since the import', async () => {
-    const app = await createTestApp();
-    const receipt = await importFile(app, readPurchaseRows(SEALED_COPY));
-    await editFirstRecord(app, { sale: SALE });
-
-    await undoImport(app.runtime, receipt);
-
-    expect((await readData(app)).ownedItems).toMatchObject([{ quantity: 1, sale: SALE }]);
-  });
-
-  it('keeps the copies added to an imported record since', async () => {
-    const app = await createTestApp();
-    const receipt = await importFile(app, readPurchaseRows(SEALED_COPY));
-    await editFirstRecord(app, { quantity: 3 });
-
-    await undoImport(app.runtime, receipt);
-
-    expect(await readQuantities(app)).toEqual([2]);
-  });
-
-  it('keeps the earlier copies of a raised record that was lowered since', async () => {
-    const app = await createTestApp({ ownedItems: [buildOwnedItem({ quantity: 4 })] });
-    const receipt = await importFile(app, readPurchaseRows(SEALED_COPY, SEALED_COPY));
-    await editFirstRecord(app, { quantity: 4 });
-
-    await undoImport(app.runtime, receipt);
-
-    expect(await readQuantities(app)).toEqual([4]);
-  });
-
-  it('takes back only the badges that the import earned', async () => {
-    const app = await createTestApp();
-    const receipt = await importFile(app, readMixedFile());
-    await app.runtime.database.write((sql) =>
-      saveBadges(sql, [
-        { code: 'sets1', earnedAt: '2026-06-01T12:00:00.000Z' },
-        { code: 'sets10', earnedAt: new Date().toISOString() },
-      ]),
-    );
-
-    await undoImport(app.runtime, receipt);
-
-    expect((await readData(app)).badges).toMatchObject([{ code: 'sets1' }]);
   });
 });

@@ -1,11 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { ApiSchemas } from '@/api/types';
 import { createTestApp, type TestApp } from '@test/createTestApp';
 import { buildMinifigListing, buildOwnedItem, buildSetListing } from '@test/factories';
-import { flushPendingWork, renderApp } from '@test/renderApp';
+import { renderApp } from '@test/renderApp';
 import { createInvestorApp } from '@test/subscription';
-import { fillField, pressButton, pressControl } from '@test/userActions';
+import { fillField, pressButton, pressControl, setSwitch } from '@test/userActions';
 
 const EBAY_PRICE: ApiSchemas['PriceSnapshot'] = {
   kind: 'set',
@@ -20,8 +20,7 @@ const EBAY_PRICE: ApiSchemas['PriceSnapshot'] = {
 
 async function openVerdictSheet(app: TestApp) {
   await renderApp(app, '/scan/search');
-  fireEvent.changeText(screen.getByPlaceholderText(/./), '10255');
-  await flushPendingWork();
+  await fillField('Name, number or barcode', '10255');
   await pressButton(/Assembly Square/);
 }
 
@@ -83,12 +82,8 @@ it('converts a minifigure’s source prices', async () => {
   expect(screen.getByLabelText('New £8.00')).toBeOnTheScreen();
 });
 
-it.each([
-  ['its collectible set’s price', 8, true],
-  ['a price of its own', 7, false],
-])(
-  'for a minifigure with %s ($%i), shows that set’s sources: %s',
-  async (_name, newPrice, isExpected) => {
+describe('the figure of an $8 collectible set', () => {
+  async function renderFigure(newPrice: number) {
     const collectibleSet = buildSetListing({
       category: 'collectible',
       newPrice: 8,
@@ -101,12 +96,21 @@ it.each([
       minifigs: [buildMinifigListing({ newPrice })],
       prices: [EBAY_PRICE],
     });
-
     await renderApp(app, '/minifig/fig-014655');
+  }
 
-    expect(screen.queryByText('$290.00') !== null).toBe(isExpected);
-  },
-);
+  it('shows the sources of that set if it has the same price', async () => {
+    await renderFigure(8);
+
+    expect(screen.getByText('$290.00')).toBeOnTheScreen();
+  });
+
+  it('omits the sources of that set if it has a price of its own', async () => {
+    await renderFigure(7);
+
+    expect(screen.queryByText('$290.00')).toBeNull();
+  });
+});
 
 describe('a collection of two sealed copies', () => {
   const ownedItems = [buildOwnedItem({ quantity: 2 })];
@@ -184,8 +188,7 @@ describe('Settings', () => {
     const app = await createInvestorApp();
     await renderApp(app, '/settings');
 
-    fireEvent(screen.getByLabelText('Analyst mode'), 'valueChange', false);
-    await flushPendingWork();
+    await setSwitch('Analyst mode', false);
 
     expect(app.runtime.settingsStore.getState().analystMode).toBe(false);
   });

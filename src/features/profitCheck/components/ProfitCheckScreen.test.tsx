@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTestApp } from '@test/createTestApp';
-import { renderApp } from '@test/renderApp';
+import { relaunchApp, renderApp } from '@test/renderApp';
 import { ASSEMBLY_SQUARE, FALCON } from '@test/scannerFixtures';
 import { fillField, pressButton, pressControl } from '@test/userActions';
 
@@ -53,7 +53,7 @@ test('the selling fee is remembered after a restart', async () => {
   await fillField('Selling fee', '12,9');
   screen.unmount();
 
-  await renderApp({ services: { ...app.services } }, SET_URL);
+  await relaunchApp(app, SET_URL);
 
   expect(screen.getByLabelText('Selling fee')).toHaveDisplayValue('12.9');
 });

@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { listPortfolioPoints, savePortfolioPoints } from '@/db/repositories/portfolioPoints';
 import { createTestApp, type TestApp } from '@test/createTestApp';
 import { buildOwnedItem, buildSetListing } from '@test/factories';
+import { failInserts } from '@test/failInserts';
 import { renderApp } from '@test/renderApp';
 import { pressButton } from '@test/userActions';
 
@@ -16,11 +17,6 @@ async function createStaleApp() {
   const app = await createTestApp({ ownedItems: [buildOwnedItem()] });
   app.server.publish({ sets: [buildSetListing({ newPrice: 270 })] });
   return app;
-}
-
-function failPriceWrites({ connection }: TestApp) {
-  return connection.execAsync(`CREATE TRIGGER fail_write BEFORE INSERT ON current_prices
-    BEGIN SELECT raise(FAIL, 'disk full'); END`);
 }
 
 function expectCollectionValue(amount: string) {
@@ -49,7 +45,7 @@ describe('a failed refresh', () => {
 
   it('explains a failed write of new prices beside the cached value', async () => {
     const app = await createStaleApp();
-    await failPriceWrites(app);
+    await failInserts(app, 'current_prices');
     await renderApp(app);
 
     await pressButton('Retry');
@@ -71,7 +67,7 @@ it('shows the cached value while the server is slow', async () => {
 describe('a first download', () => {
   it('names a full disk, not the connection', async () => {
     const app = await createTestApp({ isFreshInstall: true });
-    await failPriceWrites(app);
+    await failInserts(app, 'current_prices');
 
     await renderApp(app);
 

@@ -4,6 +4,7 @@ import { listHoldings, listOwnedItems } from '@/db/repositories/ownedItems';
 import { addOwnedItems } from '@/features/collection/services/addOwnedItems';
 import { createTestApp, type TestApp } from '@test/createTestApp';
 import { buildOwnedItem, buildSetListing } from '@test/factories';
+import { allowInserts, failInserts } from '@test/failInserts';
 
 import { syncCatalog } from './syncCatalog';
 
@@ -23,11 +24,6 @@ async function readNewPrice({ connection }: TestApp, setNumber = '10255') {
 function respondOnce({ server }: TestApp, cursor, response) {
   const responses = [response];
   server.addHandler(({ params }) => (params.cursor === cursor ? responses.pop() : undefined));
-}
-
-function failInserts({ connection }: TestApp, tableName: string) {
-  return connection.execAsync(`CREATE TRIGGER fail_write BEFORE INSERT ON ${tableName}
-    BEGIN SELECT raise(FAIL, 'disk full'); END`);
 }
 
 it('applies every page of a newer version', async () => {
@@ -161,7 +157,7 @@ it('applies the same changes at the next sync after a failed write', async () =>
   const app = await createStaleApp();
   await failInserts(app, 'stored_values');
   await syncCatalog(app.runtime);
-  await app.connection.execAsync('DROP TRIGGER fail_write');
+  await allowInserts(app);
 
   await syncCatalog(app.runtime);
 

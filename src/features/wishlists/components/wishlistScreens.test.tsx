@@ -1,10 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { listOwnedItems } from '@/db/repositories/ownedItems';
 import { listWishItems, listWishlistContents, listWishlists } from '@/db/repositories/wishlists';
 import { createTestApp } from '@test/createTestApp';
 import { buildSetListing } from '@test/factories';
-import { flushPendingWork, renderApp } from '@test/renderApp';
+import { renderApp } from '@test/renderApp';
 import { seedWishlists } from '@test/seedWishlists';
 import { fillField, pressButton, pressControl } from '@test/userActions';
 
@@ -47,8 +47,7 @@ describe('adding an item', () => {
     const database = await renderWithLists({ A: [], B: [] });
     await pressButton('B · 0');
     await pressButton('Add to wishlist');
-    fireEvent.changeText(screen.getByPlaceholderText('Name, number or theme'), 'assembly');
-    await flushPendingWork();
+    await fillField('Name, number or theme', 'assembly');
 
     await pressButton(/Assembly Square/);
     await pressButton('Save');

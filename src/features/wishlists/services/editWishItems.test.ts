@@ -1,6 +1,7 @@
 import { listWishItems, listWishlists } from '@/db/repositories/wishlists';
 import { createTestApp } from '@test/createTestApp';
 import { buildWishItem } from '@test/factories';
+import { failInserts } from '@test/failInserts';
 import { seedWishlists } from '@test/seedWishlists';
 
 import { addWishItem, DuplicateWishError, saveWishItem } from './editWishItems';
@@ -56,13 +57,11 @@ describe('addWishItem', () => {
   );
 
   it('creates no list if the item cannot be stored', async () => {
-    const { runtime, connection } = await createTestApp();
-    await connection.execAsync(
-      "CREATE TRIGGER fail_insert BEFORE INSERT ON wish_items BEGIN SELECT RAISE(ABORT, 'disk full'); END",
-    );
+    const app = await createTestApp();
+    await failInserts(app, 'wish_items');
 
-    await expect(addWishItem(runtime, SET, DETAILS)).rejects.toThrow('disk full');
+    await expect(addWishItem(app.runtime, SET, DETAILS)).rejects.toThrow('disk full');
 
-    expect(await runtime.database.read(listWishlists)).toEqual([]);
+    expect(await app.runtime.database.read(listWishlists)).toEqual([]);
   });
 });

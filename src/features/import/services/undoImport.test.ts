@@ -1,0 +1,71 @@
+import { saveBadges } from '@/db/repositories/achievements';
+import { createTestApp } from '@test/createTestApp';
+import { buildOwnedItem, buildSale } from '@test/factories';
+import { editFirstRecord, importFile, readQuantities, readStoredData } from '@test/importActions';
+import { readMixedFile, readPurchaseRows } from '@test/importFiles';
+
+import { undoImport } from './undoImport';
+
+const SEALED_COPY = '10255-1,,New,,';
+
+describe('undoImport', () => {
+  it.each([
+    ['created a record', 'sealed'],
+    ['raised a record', 'built'],
+  ])('restores the data after an import that %s', async (_, condition) => {
+    const app = await createTestApp({ ownedItems: [buildOwnedItem({ condition })] });
+    const dataBefore = await readStoredData(app);
+    const receipt = await importFile(app, readMixedFile());
+
+    await undoImport(app.runtime, receipt);
+
+    expect(await readStoredData(app)).toEqual(dataBefore);
+  });
+
+  it('keeps a sale recorded since the import', async () => {
+    const app = await createTestApp();
+    const receipt = await importFile(app, readPurchaseRows(SEALED_COPY));
+    await editFirstRecord(app, { sale: buildSale() });
+
+    await undoImport(app.runtime, receipt);
+
+    expect((await readStoredData(app)).ownedItems).toMatchObject([
+      { quantity: 1, sale: buildSale() },
+    ]);
+  });
+
+  it('keeps the copies added to an imported record since', async () => {
+    const app = await createTestApp();
+    const receipt = await importFile(app, readPurchaseRows(SEALED_COPY));
+    await editFirstRecord(app, { quantity: 3 });
+
+    await undoImport(app.runtime, receipt);
+
+    expect(await readQuantities(app)).toEqual([2]);
+  });
+
+  it('keeps the earlier copies of a raised record that was lowered since', async () => {
+    const app = await createTestApp({ ownedItems: [buildOwnedItem({ quantity: 4 })] });
+    const receipt = await importFile(app, readPurchaseRows(SEALED_COPY, SEALED_COPY));
+    await editFirstRecord(app, { quantity: 4 });
+
+    await undoImport(app.runtime, receipt);
+
+    expect(await readQuantities(app)).toEqual([4]);
+  });
+
+  it('takes back only the badges that the import earned', async () => {
+    const app = await createTestApp();
+    const receipt = await importFile(app, readMixedFile());
+    await app.runtime.database.write((sql) =>
+      saveBadges(sql, [
+        { code: 'sets1', earnedAt: '2026-06-01T12:00:00.000Z' },
+        { code: 'sets10', earnedAt: new Date().toISOString() },
+      ]),
+    );
+
+    await undoImport(app.runtime, receipt);
+
+    expect((await readStoredData(app)).badges).toMatchObject([{ code: 'sets1' }]);
+  });
+});

@@ -1,0 +1,54 @@
+import { screen } from '@testing-library/react-native';
+
+import { openScanner, setCameraPermission } from '@test/camera';
+import { FALCON } from '@test/scannerFixtures';
+import { fillField, pressButton } from '@test/userActions';
+
+import { resetScannerStore } from '../scannerStore';
+
+const SEARCH_LABEL = 'Name, number or barcode';
+
+beforeEach(() => {
+  resetScannerStore();
+  setCameraPermission('denied');
+});
+
+describe('manual search', () => {
+  test('leads from a name to the Verdict sheet', async () => {
+    await openScanner();
+
+    await fillField(SEARCH_LABEL, 'falcon');
+    await pressButton(/Millennium Falcon/);
+
+    expect(screen.getByText('75192 · Star Wars · Retired')).toBeOnTheScreen();
+  });
+
+  test('dates an old price in its results', async () => {
+    await openScanner({ sets: [{ ...FALCON, newPriceDate: '2025-02-22' }] });
+
+    await fillField(SEARCH_LABEL, 'falcon');
+
+    expect(screen.getByText('Last price, 22 Feb 2025')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['barcode', '6 73419 26765 6', 'Millennium Falcon'],
+    ['bag code', '6472866', 'Film Noir Detective'],
+  ])('takes a typed %s', async (kind, text, expectedName) => {
+    await openScanner();
+
+    await fillField(SEARCH_LABEL, text);
+    await pressButton(new RegExp(`Look up this ${kind}`));
+
+    expect(screen.getByText(expectedName)).toBeOnTheScreen();
+  });
+
+  test('says when a typed barcode has a wrong digit', async () => {
+    await openScanner();
+
+    await fillField(SEARCH_LABEL, '5702015869985');
+    await pressButton(/Look up this barcode/);
+
+    expect(screen.getByText(/5702015869985 is not a valid barcode/)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,11 @@
+import type { TestApp } from './createTestApp';
+
+/** Makes inserts into `tableName` reject with "disk full", until `allowInserts`. */
+export function failInserts({ connection }: TestApp, tableName: string) {
+  return connection.execAsync(`CREATE TRIGGER fail_insert BEFORE INSERT ON ${tableName}
+    BEGIN SELECT raise(FAIL, 'disk full'); END`);
+}
+
+export function allowInserts({ connection }: TestApp) {
+  return connection.execAsync('DROP TRIGGER fail_insert');
+}
