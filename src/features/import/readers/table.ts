@@ -1,4 +1,4 @@
-import type { Field, Layout } from './layouts';
+import { type Field, FIELDS, type Layout } from './layouts';
 
 export interface TableRow {
   /** The row as a spreadsheet numbers it, or the position of an XML item, from 1. */
@@ -31,7 +31,8 @@ export function findColumnMapping(headings: string[], layouts: Layout[]): Column
   const labels = headings.map(normalizeLabel);
   for (const layout of layouts) {
     const indexByField = new Map<Field, number>();
-    for (const [field, aliases] of Object.entries(layout.columns) as [Field, string[]][]) {
+    for (const field of FIELDS) {
+      const aliases = layout.columns[field] ?? [];
       const label = aliases.map(normalizeLabel).find((alias) => labels.includes(alias));
       if (label !== undefined) indexByField.set(field, labels.indexOf(label));
     }
