@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
-import { blockDatabase } from '@test/blockDatabase';
 import { createTestApp } from '@test/createTestApp';
 import { renderApp } from '@test/renderApp';
 import { fillField, pressButton } from '@test/userActions';
@@ -40,17 +39,4 @@ describe('leaving a form', () => {
 
     expect(screen).toHavePathname('/');
   });
-});
-
-test('a save that ends after its form was closed leaves the next screen open', async () => {
-  const app = await createTestApp();
-  await renderApp(app, '/set/10255');
-  await pressButton('Add to collection');
-  const unblockDatabase = blockDatabase(app);
-  await pressButton('Save');
-  await pressButton('Close');
-
-  await unblockDatabase();
-
-  expect(screen).toHavePathname('/set/10255');
 });

@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
 
-import { navigateBack } from '@/components/ui/navigateBack';
+import { useCloseScreen } from '@/features/navigation/useCloseScreen';
 
 export interface DiscardGuard {
   isConfirming: boolean;
@@ -18,6 +18,7 @@ export interface DiscardGuard {
  */
 export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
   const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const isClosing = useRef(false);
 
@@ -35,10 +36,8 @@ export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
     },
     cancelDiscard: () => setBlockedAction(null),
     closeForm: () => {
-      // The user can leave while a save is queued, and going back would then close another screen.
-      if (!navigation.isFocused()) return;
       isClosing.current = true;
-      navigateBack();
+      closeScreen();
     },
   };
 }

@@ -7,12 +7,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
-import { navigateBack } from '@/components/ui/navigateBack';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { Typography } from '@/components/ui/Typography';
 import { useCommand } from '@/features/forms/useCommand';
+import { useCloseScreen } from '@/features/navigation/useCloseScreen';
 import { saveSettings } from '@/features/settings/services/saveSettings';
 
 import { PurchaseActions } from './PurchaseActions';
@@ -29,7 +29,8 @@ const BENEFITS = [
 export function UpgradeScreen(): ReactElement {
   const { t } = useTranslation();
   const access = useAnalystAccess();
-  const saveCommand = useCommand(saveSettings, { onSuccess: navigateBack, isSingleUse: true });
+  const closeScreen = useCloseScreen();
+  const saveCommand = useCommand(saveSettings, { onSuccess: closeScreen, isSingleUse: true });
   const isLocked = access === 'locked';
 
   const continueButton = (
