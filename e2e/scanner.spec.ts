@@ -34,7 +34,7 @@ test('a scanned Data Matrix names the figure in the bag', async ({ page, setCame
   await expect(page.getByRole('button', { name: /Film Noir Detective Series 25/ })).toBeVisible();
 });
 
-test('a shelf scan lists three sets and adds the two that are ticked', async ({
+test('a shelf scan lists three sets and adds the two that are selected', async ({
   page,
   setCameraCodes,
 }) => {

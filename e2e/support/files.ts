@@ -6,11 +6,10 @@ export async function chooseFile(
   buttonName: string,
   file: string | { name: string; text: string },
 ): Promise<void> {
-  const fileChooser = page.waitForEvent('filechooser');
+  const pendingChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: buttonName }).click();
-  await (
-    await fileChooser
-  ).setFiles(
+  const fileChooser = await pendingChooser;
+  await fileChooser.setFiles(
     typeof file === 'string'
       ? file
       : { name: file.name, mimeType: 'text/plain', buffer: Buffer.from(file.text) },
