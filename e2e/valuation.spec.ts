@@ -73,7 +73,7 @@ test('a first launch without the server downloads the catalog on retry', async (
   await disconnectApi(page);
   await page.goto('/');
   await page.getByRole('button', { name: 'Start empty' }).click();
-  await expect(getVisibleText(page, 'The catalog is still to download')).toBeVisible();
+  await expect(getVisibleText(page, 'The catalogue will download')).toBeVisible();
 
   await reconnectApi(page);
   await page.getByRole('button', { name: 'Retry' }).click();

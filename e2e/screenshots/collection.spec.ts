@@ -70,7 +70,7 @@ test('withdrawn, estimated and unlisted sets', async ({ page }) => {
   await page.reload();
   await expect(page.getByText('No longer listed')).toBeVisible();
   await page.getByRole('textbox').fill('75');
-  await expect(page.getByText('Not in the catalog')).toBeVisible();
+  await expect(page.getByText('Not in the catalogue')).toBeVisible();
   await captureScreen(page, 'collection-qualified', { fullPage: true });
 });
 
@@ -104,7 +104,7 @@ test('add form', async ({ page }) => {
   await expect(page.getByText('How you got it')).toBeVisible();
   await captureScreen(page, 'item-add-minifig', { fullPage: true });
   await page.goto('/item/add?kind=set&refId=0');
-  await expect(page.getByText('Not in the catalog')).toBeVisible();
+  await expect(page.getByText('Not in the catalogue')).toBeVisible();
   await captureScreen(page, 'item-unknown');
 });
 

@@ -22,7 +22,7 @@ test('onboarding during the first download', async ({ page }) => {
 test('first launch offline', async ({ page }) => {
   await disconnectApi(page);
   await page.goto('/');
-  await expect(page.getByText('The catalog is still to download')).toBeVisible();
+  await expect(page.getByText('The catalogue will download')).toBeVisible();
   await captureScreen(page, 'onboarding-offline');
 
   await page.getByRole('button', { name: 'Start empty' }).click();
@@ -33,7 +33,7 @@ test('first launch offline', async ({ page }) => {
 test('first launch while the server fails', async ({ page }) => {
   await page.route(`${API_URL}/**`, (route) => route.fulfill({ status: 503 }));
   await page.goto('/');
-  await expect(page.getByText('The price server has a problem')).toBeVisible();
+  await expect(page.getByText('Prices are unavailable')).toBeVisible();
   await captureScreen(page, 'onboarding-server-error');
 });
 

@@ -35,7 +35,7 @@ test('owned minifigures', async ({ page }) => {
   await page.getByRole('button', { name: 'Back' }).click();
 
   await page.getByRole('textbox').fill('purple zeppelin');
-  await expect(page.getByText('Nothing matches')).toBeVisible();
+  await expect(page.getByText('No matches')).toBeVisible();
   await captureScreen(page, 'minifigs-no-results');
   await page.getByRole('button', { name: 'Clear search and filter' }).click();
 

@@ -105,7 +105,7 @@ test('slow and offline', async ({ page }) => {
   await pressButton(page, 'Dismiss the result');
   await field.fill('4006381333931');
   await field.press('Enter');
-  await captureWithText(page, 'not-found-offline', 'could not be checked online');
+  await captureWithText(page, 'not-found-offline', 'couldn’t be checked online');
   await pressButton(page, 'Close');
   await page.route(`${API_URL}/catalog/barcode/*`, () => {});
   await field.press('Enter');
@@ -130,7 +130,7 @@ test('camera failure', async ({ page }) => {
       Promise.reject(new DOMException('Device in use', 'NotReadableError'));
   });
   await pressButton(page, 'Scan');
-  await captureWithText(page, 'camera-failure', 'The camera did not start');
+  await captureWithText(page, 'camera-failure', 'The camera didn’t start');
 });
 
 test('an old price and a figure that the catalog lacks', async ({ page, request }) => {

@@ -21,7 +21,7 @@ from studbook.sync.schemas import SourceCredit
 
 SIMULATION_CREDIT = SourceCredit(
     name="Simulated prices",
-    notice="This is a sample catalog. Its prices, exchange rates and recent dates are made up.",
+    notice="This is a sample catalogue. Its prices, exchange rates and recent dates are made up.",
     url=None,
     is_simulated=True,
 )

@@ -18,7 +18,7 @@ describe('buildCollectionCsv', () => {
     expect(
       exportRow({ quantity: 2, purchasePrice: { cents: 19999, currency: 'USD' } }),
     ).toMatchObject({
-      'Catalog number': '10255',
+      'Catalogue number': '10255',
       'Price paid each': '199.99',
       'Current value (USD)': '500',
       'Value as of': '2027-01-08',
@@ -47,7 +47,7 @@ describe('buildCollectionCsv', () => {
 
   it('exports a record that the catalog lacks', () => {
     expect(exportRow({ refId: '620-3' }, null)).toMatchObject({
-      'Catalog number': '620-3',
+      'Catalogue number': '620-3',
       Name: '',
     });
   });

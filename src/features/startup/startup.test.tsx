@@ -24,7 +24,7 @@ async function renderAppWithNewerDatabase() {
 it('explains a database that does not open', async () => {
   await renderAppWithFailingDatabase();
 
-  expect(screen.getByText('Your collection could not be opened')).toBeOnTheScreen();
+  expect(screen.getByText('Your collection couldn’t be opened')).toBeOnTheScreen();
 });
 
 it('opens the database on a retry', async () => {
@@ -61,5 +61,5 @@ it('saves the portfolio point of the day', async () => {
 it('explains a link to a route that does not exist', async () => {
   await renderApp(await createTestApp(), '/no-such-page');
 
-  expect(screen.getByText('This page does not exist')).toBeOnTheScreen();
+  expect(screen.getByText('This page doesn’t exist')).toBeOnTheScreen();
 });

@@ -28,9 +28,9 @@ export const achievements = {
     valuedOn: 'Valued on {{date}}',
     hideValue: 'Hide the value',
     share: 'Share my card',
-    shareFailed: 'Your card could not be shared. Try again.',
+    shareFailed: 'Your card couldn’t be shared. Try again.',
     emptyTitle: 'Your card starts with a set',
-    emptyMessage: 'Add a set to get a collection card that you can share.',
+    emptyMessage: 'Add your first set to get a collection card worth sharing.',
     emptyAction: 'Find a set',
   },
 } as const;

@@ -32,7 +32,7 @@ export const catalog = {
       ],
     },
     noResultsTitle: 'No matches',
-    noResults: 'Nothing matches “{{query}}”. Try fewer words, or the number on the box.',
+    noResults: 'Nothing was found for “{{query}}”. Try fewer words, or the number on the box.',
     owned: 'Owned',
   },
   detail: {
@@ -43,10 +43,10 @@ export const catalog = {
       retiring: 'Retiring {{date}}',
       retired: 'Retired {{date}}',
     },
-    withdrawn: 'This set has left the catalog, so its prices are no longer updated.',
+    withdrawn: 'This set has left the catalogue, so its prices are no longer updated.',
     unknownTitle: 'Set not found',
-    unknownMessage: 'The catalog on this phone has no set {{setNumber}}.',
-    searchCatalog: 'Search the catalog',
+    unknownMessage: 'The catalogue on this phone has no set {{setNumber}}.',
+    searchCatalog: 'Search the catalogue',
     profitCheck: 'Profit check',
     addToCollection: 'Add to collection',
     minifigs: 'Minifigures · {{count, number}}',
@@ -75,7 +75,7 @@ export const catalog = {
     },
     sheetTitle: 'How the Brick Score works',
     introduction:
-      'A score of 80 means better prospects than 80% of traded sets. It blends six factors, and those that best foretold past price rises count the most.',
+      'A score of 80 means better prospects than 80% of traded sets. It blends six factors, and the best predictors of past price rises count most.',
     explanations: {
       retirement:
         'Where the set is in its life. Prices tend to climb fastest in the first years off the shelves.',
@@ -97,6 +97,6 @@ export const catalog = {
     tooFewSales: 'A prediction appears once enough copies have sold to trust the price.',
     unchanged: 'No change',
     comparables: 'Comparable retired sets',
-    againstRetail: '{{change}} on retail',
+    againstRetail: '{{change}} vs retail',
   },
 } as const;

@@ -32,8 +32,8 @@ export const collection = {
   },
   filter: {
     show: 'Show',
-    unsold: 'The sets that you own',
-    sold: 'The sets and minifigures that you have sold',
+    unsold: 'The sets you own',
+    sold: 'The sets and minifigures you’ve sold',
     anyCondition: 'Any condition',
   },
   empty: {
@@ -48,8 +48,8 @@ export const collection = {
     action: 'Show unsold sets',
   },
   noResults: {
-    title: 'Nothing matches',
-    message: 'Try other words, or another condition.',
+    title: 'No matches',
+    message: 'Try other words, or another filter.',
     action: 'Clear search and filter',
   },
   selection: {
@@ -58,16 +58,16 @@ export const collection = {
     selectAll: 'Select all',
     selectNone: 'Select none',
     stop: 'Stop selecting',
-    setCondition: 'Set condition',
+    setCondition: 'Edit condition',
     conditionSet_one: 'Condition changed for 1 item',
     conditionSet_other: 'Condition changed for {{count, number}} items',
   },
   deletion: {
     titleNamed: 'Delete {{name}}?',
     titleCounted: 'Delete {{count, number}} items?',
-    message_one: 'This removes your copy, with its prices, dates and notes. It cannot be undone.',
+    message_one: 'This removes your copy, with its prices, dates and notes. This can’t be undone.',
     message_other:
-      'This removes {{count, number}} copies, with their prices, dates and notes. It cannot be undone.',
+      'This removes {{count, number}} copies, with their prices, dates and notes. This can’t be undone.',
     confirm: 'Delete from collection',
     done: 'Deleted from your collection',
   },
@@ -95,12 +95,12 @@ export const collection = {
   },
   saleForm: {
     quantity: 'Copies sold',
-    quantityHint: 'You have {{count, number}}. Any that you keep stay in your collection.',
+    quantityHint: 'You have {{count, number}}. The rest stay in your collection.',
     price: 'Sale price',
     priceHint: 'The total for all the copies in this sale.',
     cost: 'You paid',
     fees: 'Fees',
-    feesHint: 'Selling fees, postage and packing that you paid.',
+    feesHint: 'Selling fees, postage and packing.',
     date: 'Sale date',
     submit: 'Mark as sold',
     sold: 'Moved to Sold',
@@ -128,9 +128,9 @@ export const collection = {
     completeMessage: 'Your profit now covers everything that has a value.',
     restart: 'Enter the missing prices',
     partialTitle: 'That was the last one',
-    partialMessage_one: '1 item still has no price paid. It counts toward value, but not profit.',
+    partialMessage_one: '1 item still has no price paid. It counts towards value, but not profit.',
     partialMessage_other:
-      '{{count, number}} items still have no price paid. They count toward value, but not profit.',
+      '{{count, number}} items still have no price paid. They count towards value, but not profit.',
   },
   validation: {
     futureDate: 'Choose today or an earlier date.',

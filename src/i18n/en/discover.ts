@@ -16,22 +16,22 @@ export const discover = {
   wished: 'On a wishlist',
   refresh: 'Check again',
   empty: {
-    new: { title: 'No new sets', message: 'Sets show here for 90 days after they launch.' },
+    new: { title: 'No new sets', message: 'Sets appear here for 90 days after they launch.' },
     retiring: {
       title: 'Nothing is retiring soon',
-      message: 'Sets show here in their last nine months on sale.',
+      message: 'Sets appear here in their last nine months on sale.',
     },
     upcoming: {
       title: 'Nothing announced yet',
-      message: 'Sets show here as soon as they are announced.',
+      message: 'Sets appear here as soon as they are announced.',
     },
     gainers: {
       title: 'No gainers yet',
-      message: 'Sets show here once their market price has risen.',
+      message: 'Sets appear here once their market price has risen.',
     },
     noCatalog: {
       title: 'Nothing to browse yet',
-      message: 'New, retiring and fast-rising sets arrive with the catalog.',
+      message: 'New, retiring and fast-rising sets arrive with the catalogue.',
     },
   },
 } as const;

@@ -4,7 +4,7 @@ export const importing = {
   siteIntro: 'Download your export from the site, then choose the file here.',
   chooseFile: 'Choose file',
   chooseAnotherFile: 'Choose another file',
-  chooseAnotherSite: 'Pick another site',
+  chooseAnotherSite: 'Choose another site',
   privacyNote: 'The file is read on this phone. Nothing is added until you confirm.',
   restorePrompt: 'Restore a Studbook backup',
   sites: {
@@ -15,16 +15,16 @@ export const importing = {
   },
   otherSite: {
     title: 'This looks like a {{site}} export',
-    message: 'You picked {{pickedSite}}, but the file has the layout that {{site}} writes.',
+    message: 'You chose {{pickedSite}}, but the file seems to come from {{site}}.',
     action: 'Read it as {{site}}',
   },
   noCatalog: {
     title: 'Your file is ready',
-    message: 'The preview opens as soon as the catalog has downloaded.',
+    message: 'The preview opens as soon as the catalogue has downloaded.',
   },
   problemTitle: 'This file can’t be imported',
   problems: {
-    unreadable: 'The file could not be opened. Save it to this phone and try again.',
+    unreadable: 'The file couldn’t be opened. Save it to this phone and try again.',
     emptyFile: 'The file is empty. Download the export again.',
     fileTooLarge: 'The file is over {{megabytes}} MB. Split it and import the parts one by one.',
     tooManyRows: 'The file has over {{rowLimit}} rows. Split it and import the parts one by one.',
@@ -36,13 +36,12 @@ export const importing = {
     backupFile: 'This is a Studbook backup, so restore it instead.',
     partsList:
       'This is a parts list. Studbook tracks sets and minifigures, so export a list of those.',
-    unknownXml: 'This XML file is not a BrickLink wanted list or store inventory.',
+    unknownXml: 'This XML file isn’t a BrickLink wanted list or store inventory.',
     unclosedQuote:
       'A quotation mark in row {{lineNumber}} is never closed. Fix it or download the export again.',
     malformedXml:
       'The XML is cut short or damaged near line {{lineNumber}}. Download the export again.',
-    unknownColumns:
-      'The file does not have the columns of a {{site}} export, such as {{headings}}.',
+    unknownColumns: 'The file doesn’t have the columns of a {{site}} export, such as {{headings}}.',
   },
   previewTitle: 'Check your import',
   fileSummary_one: '1 row from {{site}}',
@@ -93,7 +92,7 @@ export const importing = {
   },
   skipOwned: 'Skip sets I already own',
   skipOwnedDetail: 'Otherwise they count as extra copies',
-  repeatImported: 'Add already imported copies again',
+  repeatImported: 'Import the same copies again',
   repeatImportedDetail: 'Only if this file lists different copies',
   groups: {
     addedRows: '{{count, number}} matched',
@@ -104,11 +103,11 @@ export const importing = {
   totals: { sets: 'Sets', minifigs: 'Figures', wishes: 'Wanted' },
   row: {
     position: 'Row {{rowNumber}}',
-    merge: '{{from}} → {{to}}',
-    mergeAtPrice: '{{from}} → {{to}}, at your {{price}}',
-    target: 'target',
+    merge: '{{from}} → {{to}} copies',
+    mergeAtPrice: '{{from}} → {{to}} copies, at the {{price}} you paid',
+    target: 'Target',
     importedBefore_one: '1 copy imported before',
-    importedBefore_other: '{{count}} copies imported before',
+    importedBefore_other: '{{count, number}} copies imported before',
     alreadyWished: 'Already on a wishlist',
   },
   skipReasons: {
@@ -127,9 +126,9 @@ export const importing = {
     invalidQuantity: 'The quantity can’t be read',
     extraCells: 'More cells than the file has columns',
     totalRow: 'A row of totals',
-    seriesMultipack: 'A multipack that the catalog numbers differently',
-    unknownSet: 'Not in the catalog',
-    unknownMinifig: 'No figure in the catalog has this number',
+    seriesMultipack: 'A multipack that the catalogue numbers differently',
+    unknownSet: 'Not in the catalogue',
+    unknownMinifig: 'No figure in the catalogue has this number',
     alreadyOwned: 'You already own it',
   },
   warningCount_one: 'Check the first matched row: not all of it can be kept.',
@@ -150,7 +149,7 @@ export const importing = {
     title: 'Import complete',
     message: 'Your {{site}} list is now in Studbook.',
     added: 'Added',
-    skipped_zero: 'No row was skipped',
+    skipped_zero: 'No rows were skipped',
     skipped_one: '1 row was skipped',
     skipped_other: '{{count, number}} rows were skipped',
     addPricesTitle: 'Add prices paid',

@@ -16,7 +16,7 @@ export const insights = {
     },
     tooRecent: {
       title: 'Too early to tell',
-      message: 'It shows once your money has been invested for a year on average.',
+      message: 'It appears once your money has been invested for a year on average.',
     },
     outOfRange: {
       title: 'Off the scale',
@@ -26,9 +26,10 @@ export const insights = {
   unrealisedProfit: 'Unrealised profit',
   realisedProfit: 'Realised profit',
   history: {
-    title: 'Value against invested',
-    unknownCost_one: '{{count, number}} item has no price paid, so it counts in value only.',
-    unknownCost_other: '{{count, number}} items have no price paid, so they count in value only.',
+    title: 'Value over time',
+    unknownCost_one: '{{count, number}} item has no price paid, so it counts towards value only.',
+    unknownCost_other:
+      '{{count, number}} items have no price paid, so they count towards value only.',
   },
   allocation: {
     title: 'Where the value lies',
@@ -41,7 +42,7 @@ export const insights = {
   realised: {
     title: 'Realised profit by year',
     total: 'All years',
-    none: 'Mark a set as sold, and your profit after fees shows here.',
+    none: 'Mark a set as sold to see your profit after fees.',
     unknownCost_one: 'Leaves out {{count, number}} sold item with no price paid.',
     unknownCost_other: 'Leaves out {{count, number}} sold items with no price paid.',
   },

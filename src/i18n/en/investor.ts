@@ -10,7 +10,7 @@ export const investor = {
   },
   analystMode: {
     title: 'Analyst mode',
-    summary: 'Forecasts, tiers and sources on every screen',
+    summary: 'Forecasts on every screen',
     needsSubscription: 'Comes with Investor',
     off: 'Analyst mode is off',
     offMessage: 'Forecasts and sources are hidden.',
@@ -64,7 +64,7 @@ export const investor = {
     title: 'Low and high case',
     verdictTitle: 'In 2 years',
     marginCaption: 'Your margin if you sell in 2 years',
-    locked: 'See your margin if the next two years go badly, and if they go well.',
+    locked: 'See your margin if the next 2 years go badly, and if they go well.',
     verdictLocked: 'Unlock the low and high case',
     low: 'Low case',
     mid: 'Expected',
@@ -90,7 +90,7 @@ export const investor = {
       forecast: { title: '12-month forecasts', text: 'For your sets and your whole collection' },
       tier: { title: 'Tiers and volatility', text: 'Spot strong, steady sets in every list' },
       cases: { title: 'Low and high case', text: 'Know the downside before you buy' },
-      sources: { title: 'Prices by source', text: 'BrickLink, Brick Owl, eBay and our model' },
+      sources: { title: 'Price by source', text: 'BrickLink, Brick Owl, eBay and our model' },
     },
     terms: 'Renews monthly until you cancel in your app store.',
     subscribe: 'Subscribe',
@@ -131,7 +131,7 @@ export const investor = {
     },
     verificationFailed: {
       title: 'Can’t confirm your subscription',
-      message: 'Studbook’s server isn’t answering. Try again later.',
+      message: 'Studbook couldn’t connect. Try again later.',
     },
     nothingToRestore: {
       title: 'No active subscription found',
@@ -140,7 +140,7 @@ export const investor = {
   },
   settings: {
     title: 'Subscription',
-    offer: 'Unlock forecasts, tiers and price sources',
+    offer: 'Unlock forecasts and tiers',
     active: 'Active',
     paidUntil: 'Active · paid until {{date}}',
     unverified: 'Active · still to be confirmed',
@@ -150,6 +150,6 @@ export const investor = {
       appStore: 'Change or cancel in the App Store',
       googlePlay: 'Change or cancel in Google Play',
     },
-    storeFailed: 'Your app store could not be opened.',
+    storeFailed: 'Your app store couldn’t be opened.',
   },
 } as const;

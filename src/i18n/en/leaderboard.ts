@@ -10,7 +10,7 @@ export const leaderboard = {
     previewTitle: 'What will be sent',
     title: 'What is sent',
     id: 'A random ID',
-    idPreview: 'Made when you join, only for this',
+    idPreview: 'Created when you join',
     setCount: 'Your number of sets',
     band: 'Your value band',
     bandValue: '{{band}} (USD)',
@@ -29,8 +29,7 @@ export const leaderboard = {
   spread: { title: 'Collectors by value band', you: 'You' },
   failure: {
     title: 'No rank yet',
-    message:
-      'The leaderboard could not be reached. Studbook tries again the next time you open it.',
+    message: 'The leaderboard couldn’t be reached. Studbook tries again the next time you open it.',
     lastRank: 'Rank as of {{date}}',
   },
   leave: {
@@ -39,6 +38,6 @@ export const leaderboard = {
     message: 'Your entry is removed and nothing more is sent. You can join again at any time.',
     confirm: 'Leave',
     removed: 'Your leaderboard entry has been removed.',
-    pending: 'You have left. Your entry will be removed when you next open Studbook online.',
+    pending: 'You’ve left. Your entry will be removed when you next open Studbook online.',
   },
 } as const;

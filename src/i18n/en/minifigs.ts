@@ -18,7 +18,7 @@ export const minifigs = {
     any: 'Any source',
     exclusive: 'Exclusives',
     standalone: 'Standalone',
-    standaloneDescription: 'Every figure that you added by itself',
+    standaloneDescription: 'Every figure you added on its own',
   },
   empty: {
     title: 'No minifigures yet',
@@ -34,10 +34,10 @@ export const minifigs = {
     exclusiveNote: 'Found in one set only',
     sets_one: 'Appears in 1 set',
     sets_other: 'Appears in {{count, number}} sets',
-    noSets: 'No set in the catalog holds this figure.',
+    noSets: 'No set in the catalogue holds this figure.',
     bundle: 'Bundle',
-    withdrawn: 'This figure has left the catalog, so its prices are no longer updated.',
+    withdrawn: 'This figure has left the catalogue, so its prices are no longer updated.',
     unknownTitle: 'Minifigure not found',
-    unknownMessage: 'The catalog on this phone has no minifigure {{figId}}.',
+    unknownMessage: 'The catalogue on this phone has no minifigure {{figId}}.',
   },
 } as const;

@@ -3,7 +3,7 @@ export const navigation = {
   collection: 'Collection',
   discover: 'Discover',
   wishlists: 'Wishlists',
-  notFoundTitle: 'This page does not exist',
+  notFoundTitle: 'This page doesn’t exist',
   notFoundMessage: 'The link may be old or mistyped.',
   goToToday: 'Go to Today',
 } as const;

@@ -11,9 +11,9 @@ export const notifications = {
   },
   newSets: {
     title: 'New sets',
-    description: 'When sets join the catalog',
+    description: 'When sets join the catalogue',
     denied: 'Allow notifications for Studbook in your phone’s settings first.',
-    pending: 'Saved. Notices start as soon as Studbook can connect.',
+    pending: 'Saved. Notifications start as soon as Studbook can connect.',
   },
   alertsOff: 'Notifications are off, so alerts show on Today only.',
   turnOn: 'Turn on',

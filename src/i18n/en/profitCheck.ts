@@ -3,7 +3,7 @@ export const profitCheck = {
   searchPlaceholder: 'Set name or number',
   idleTitle: 'Is it a good deal?',
   idleMessage:
-    'Find the set and enter its asking price to see what you would make selling it now, or in two years.',
+    'Find the set and enter its asking price to see what you would make selling it now, or in 2 years.',
   changeSet: 'Choose another set',
   askingPrice: 'Asking price',
   extraCosts: 'Extra costs',
@@ -26,7 +26,7 @@ export const profitCheck = {
     cost: 'Your cost',
     margin: 'Margin',
     marginPercent: 'Return',
-    note: 'The two-year price is a prediction, and prices can fall.',
+    note: 'The 2-year price is a prediction, and prices can fall.',
   },
   breakEven: 'Break-even price',
   breakEvenHint: 'Sell at this to get your money back.',

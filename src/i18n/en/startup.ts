@@ -1,6 +1,6 @@
 export const startup = {
   openFailed: {
-    title: 'Your collection could not be opened',
+    title: 'Your collection couldn’t be opened',
     message: 'Nothing was changed. Check that your phone has free storage, then try again.',
   },
   newerDatabase: {
@@ -10,6 +10,6 @@ export const startup = {
   },
   renderFailed: {
     title: 'Something went wrong',
-    message: 'This screen could not be shown. Your collection is safe on your phone.',
+    message: 'This screen couldn’t be shown. Your collection is safe on your phone.',
   },
 } as const;

@@ -1,15 +1,15 @@
 export const sync = {
   pricesAsOf: 'Prices as of {{date}}',
-  downloading: 'Downloading the catalog · {{percent}}%',
-  saving: 'Saving the catalog to your phone',
-  catalogMissing: 'The catalog is still to download. It starts as soon as you are connected.',
+  downloading: 'Downloading the catalogue · {{percent}}%',
+  saving: 'Saving the catalogue to your phone',
+  catalogMissing: 'The catalogue will download as soon as you’re online.',
   missingRate: 'There is no {{currency}} exchange rate yet, so values are in US dollars.',
   simulated: 'These prices are simulated, not from real sales.',
   retry: 'Retry',
   failure: {
-    offline: 'You are offline. Your saved prices still work.',
-    unreachable: 'The price server could not be reached. Check your connection or Wi-Fi sign-in.',
-    serverError: 'The price server has a problem. Try again in a while.',
-    storage: 'The new prices could not be saved. Check your free storage.',
+    offline: 'You’re offline. Your saved prices still work.',
+    unreachable: 'Studbook couldn’t connect. Check your connection or Wi-Fi sign-in.',
+    serverError: 'Prices are unavailable right now. Try again later.',
+    storage: 'The new prices couldn’t be saved. Check your free storage.',
   },
 } as const;

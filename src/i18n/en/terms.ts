@@ -38,8 +38,8 @@ export const terms = {
   ownedCount: 'You own {{count, number}}',
   unlistedItem: { set: 'Set {{refId}}', minifig: 'Minifigure {{refId}}' },
   saveFailed:
-    'That could not be saved, and nothing was changed. Check your free storage and try again.',
-  readFailed: 'Studbook could not read this from your phone’s storage.',
+    'That couldn’t be saved, and nothing was changed. Check your free storage and try again.',
+  readFailed: 'Studbook couldn’t read this from your phone’s storage.',
   validation: {
     amountRequired: 'Enter an amount.',
     amountInvalid: 'Enter an amount like 49.99 or 1,299.00.',

@@ -1,7 +1,7 @@
 const marketReasons = {
-  lowConfidence: 'Too few sales are known to judge this set.',
+  lowConfidence: 'Too few sales to judge this set.',
   highScoreNearRetail: 'Scores {{score}} and sells {{comparison}} its retail price.',
-  predictedGain: 'Predicted to rise to {{prediction}} in two years.',
+  predictedGain: 'Predicted to rise to {{prediction}} in 2 years.',
   lowScore: 'Scores only {{score}}, with no strong gain predicted.',
   highScoreAboveRetail: 'Scores {{score}}, but sells {{comparison}} its retail price.',
   noClearGain: 'Scores {{score}}, with no strong gain predicted.',
@@ -12,7 +12,7 @@ export const verdictReasons = {
   offer: {
     ...marketReasons,
     highScoreNearRetail: 'Scores {{score}}, and your cost is {{comparison}} its retail price.',
-    predictedGain: 'Predicted at {{prediction}} in two years, well above your cost.',
+    predictedGain: 'Predicted at {{prediction}} in 2 years, well above your cost.',
     highScoreAboveRetail: 'Scores {{score}}, but your cost is {{comparison}} its retail price.',
   },
   comparison: {

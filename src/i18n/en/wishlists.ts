@@ -6,11 +6,12 @@ export const wishlists = {
   itemCount_other: '{{count, number}} items',
   empty: {
     title: 'No wishlists yet',
-    message: 'Save the sets and minifigures that you want, and hear when they drop to your price.',
+    message:
+      'Save the sets and minifigures you want, and get an alert when they drop to your price.',
   },
   emptyList: {
     title: 'This list is empty',
-    message: 'Search the catalog, or tap the heart on any set or minifigure.',
+    message: 'Search the catalogue, or tap the heart on any set or minifigure.',
   },
   list: {
     new: 'New list',
@@ -23,9 +24,9 @@ export const wishlists = {
     delete: 'Delete list',
     deleteTitle: 'Delete “{{name}}”?',
     deleteMessage_zero: 'The list is empty, so nothing else is removed.',
-    deleteMessage_one: 'This also removes the item on it, with any target. It cannot be undone.',
+    deleteMessage_one: 'This also removes the item on it, with any target. This can’t be undone.',
     deleteMessage_other:
-      'This also removes the {{count, number}} items on it, with their targets. It cannot be undone.',
+      'This also removes the {{count, number}} items on it, with their targets. This can’t be undone.',
     name: 'List name',
     namePlaceholder: 'Birthday ideas',
     nameRequired: 'Enter a name for the list.',

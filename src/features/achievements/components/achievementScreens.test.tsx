@@ -110,6 +110,6 @@ describe('the collection card', () => {
 
     await pressButton('Share my card');
 
-    expect(screen.getByText('Your card could not be shared. Try again.')).toBeOnTheScreen();
+    expect(screen.getByText('Your card couldn’t be shared. Try again.')).toBeOnTheScreen();
   });
 });

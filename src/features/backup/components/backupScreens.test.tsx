@@ -48,7 +48,7 @@ describe('data settings', () => {
   it('shows the date of the last backup', async () => {
     await openSettings();
 
-    await pressText('Export backup');
+    await pressText('Export a backup');
 
     expect(screen.getByText('Last backup: 8 January 2027')).toBeOnTheScreen();
   });
@@ -57,7 +57,7 @@ describe('data settings', () => {
     const app = await openSettings();
     jest.spyOn(app.services.files, 'shareTextFile').mockRejectedValue(new Error('Disk full'));
 
-    await pressText('Export backup');
+    await pressText('Export a backup');
 
     expect(screen.getByText(/No backup yet/)).toBeOnTheScreen();
   });

@@ -54,7 +54,7 @@ describe('Set Detail', () => {
 
     await renderSet({ comparables: ['10243'] }, { sets: [comparable] });
 
-    expect(screen.getByText('+50% on retail')).toBeOnTheScreen();
+    expect(screen.getByText('+50% vs retail')).toBeOnTheScreen();
   });
 
   test('the figure count includes quantities', async () => {
@@ -83,7 +83,7 @@ describe('Set Detail', () => {
   test('an unknown set number is named in the message', async () => {
     await renderApp(await createTestApp(), '/set/99999');
 
-    expect(screen.getByText('The catalog on this phone has no set 99999.')).toBeOnTheScreen();
+    expect(screen.getByText('The catalogue on this phone has no set 99999.')).toBeOnTheScreen();
   });
 });
 
@@ -127,6 +127,6 @@ describe('Search', () => {
 
     await enterQuery('zeppelin');
 
-    expect(screen.getByText(/Nothing matches “zeppelin”/)).toBeOnTheScreen();
+    expect(screen.getByText(/Nothing was found for “zeppelin”/)).toBeOnTheScreen();
   });
 });

@@ -89,7 +89,7 @@ it('shows a failed write and keeps what was typed', async () => {
   await fillField('Price paid', '200');
   await pressButton('Save');
 
-  expect(screen.getByRole('alert')).toHaveTextContent(/could not be saved/);
+  expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t be saved/);
   expect(screen.getByLabelText('Price paid')).toHaveDisplayValue('200');
 });
 
@@ -107,7 +107,7 @@ it('saves on a second attempt after a failed write', async () => {
 it('explains a link to a set that the catalog lacks', async () => {
   await openAddForm('/item/add?kind=set&refId=99999');
 
-  expect(screen.getByText('Not in the catalog')).toBeOnTheScreen();
+  expect(screen.getByText('Not in the catalogue')).toBeOnTheScreen();
 });
 
 describe('buying a wish item', () => {

@@ -84,7 +84,7 @@ describe('rows', () => {
     ['Assembly Square', { purchasePrice: null }, /\$250\.00Add price paid/],
     ['Rare Promo', { refId: '1' }, /Estimated.*\$40\.00/],
     ['Recalled Osprey', { refId: '2' }, /No longer listed.*\$250\.00/],
-    ['Set 99999', { refId: '99999' }, /Not in the catalog.*No price yet/],
+    ['Set 99999', { refId: '99999' }, /Not in the catalogue.*No price yet/],
   ])('qualify the figures of %s', async (name, item, expectedText) => {
     await openCollection([item]);
 
@@ -150,7 +150,7 @@ describe('selection', () => {
 
     fireEvent(getRow('Assembly Square'), 'longPress');
     await pressControl('checkbox', 'Tree House');
-    await pressButton('Set condition');
+    await pressButton('Edit condition');
     await pressButton('Opened');
 
     const conditions = (await listOwnedItems(app.connection)).map((item) => item.condition);

@@ -52,7 +52,7 @@ it('shows a failed write and keeps what was typed', async () => {
 
   await pressButton('Mark as sold');
 
-  expect(screen.getByRole('alert')).toHaveTextContent(/could not be saved/);
+  expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t be saved/);
   expect(screen.getByLabelText('Sale price')).toHaveDisplayValue('300');
 });
 

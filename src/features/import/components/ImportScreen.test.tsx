@@ -21,7 +21,7 @@ it('gives the reason for a skipped row', async () => {
 
   await pressText('1 skipped');
 
-  expect(screen.getByText('Not in the catalog')).toBeOnTheScreen();
+  expect(screen.getByText('Not in the catalogue')).toBeOnTheScreen();
 });
 
 it('shows the quantity and price of a record that a row raises', async () => {
@@ -29,7 +29,7 @@ it('shows the quantity and price of a record that a row raises', async () => {
 
   await openImportFile(app, BRICKSET_FILE);
 
-  expect(screen.getByText('1 → 2, at your $50.00')).toBeOnTheScreen();
+  expect(screen.getByText('1 → 2 copies, at the $50.00 you paid')).toBeOnTheScreen();
 });
 
 it('stores the answer to a question', async () => {

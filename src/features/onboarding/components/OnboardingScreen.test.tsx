@@ -31,7 +31,7 @@ test('without a connection, onboarding completes and says that the catalog is mi
   await pressButton('Start empty');
 
   expect(screen.getByText('No sets yet')).toBeOnTheScreen();
-  expect(screen.getByText(/The catalog is still to download/)).toBeOnTheScreen();
+  expect(screen.getByText(/The catalogue will download/)).toBeOnTheScreen();
 });
 
 test.each([

@@ -63,7 +63,7 @@ describe('the camera', () => {
     fireEvent(screen.getByTestId('camera'), 'mountError', { nativeEvent: { message: 'In use' } });
     await flushPendingWork();
 
-    expect(screen.getByText('The camera did not start')).toBeOnTheScreen();
+    expect(screen.getByText('The camera didn’t start')).toBeOnTheScreen();
   });
 
   test('shows "Not found — search manually" for an unknown barcode', async () => {

@@ -49,6 +49,6 @@ describe('manual search', () => {
     await fillField(SEARCH_LABEL, '5702015869985');
     await pressButton(/Look up this barcode/);
 
-    expect(screen.getByText(/5702015869985 is not a valid barcode/)).toBeOnTheScreen();
+    expect(screen.getByText(/5702015869985 isn’t a valid barcode/)).toBeOnTheScreen();
   });
 });

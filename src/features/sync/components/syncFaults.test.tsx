@@ -7,10 +7,9 @@ import { failInserts } from '@test/failInserts';
 import { renderApp } from '@test/renderApp';
 import { pressButton } from '@test/userActions';
 
-const UNREACHABLE_MESSAGE =
-  'The price server could not be reached. Check your connection or Wi-Fi sign-in.';
-const SERVER_ERROR_MESSAGE = 'The price server has a problem. Try again in a while.';
-const STORAGE_MESSAGE = 'The new prices could not be saved. Check your free storage.';
+const UNREACHABLE_MESSAGE = 'Studbook couldn’t connect. Check your connection or Wi-Fi sign-in.';
+const SERVER_ERROR_MESSAGE = 'Prices are unavailable right now. Try again later.';
+const STORAGE_MESSAGE = 'The new prices couldn’t be saved. Check your free storage.';
 
 /** Owns one set that is cached at $250, and that the server has since repriced to $270. */
 async function createStaleApp() {
