@@ -26,6 +26,7 @@ const LIGHT_PALETTE = {
   /** Catalog photos have a white ground in both schemes. */
   photoBackground: '#FFFFFF',
   switchThumb: '#FFFFFF',
+  switchTrackOff: '#8A92A8',
 };
 
 export type Palette = typeof LIGHT_PALETTE;
@@ -51,6 +52,7 @@ const DARK_PALETTE: Palette = {
   watch: '#FFCF5C',
   watchTint: '#3A2E10',
   scrim: 'rgba(0, 0, 0, 0.65)',
+  switchTrackOff: '#626B88',
 };
 
 /** The value card's gradient runs from `surface` to `background`. */
@@ -82,6 +84,7 @@ export const BRICK_COLORS = {
   teal: '#2A9D8F',
   slate: '#56709C',
   pink: '#E8619D',
+  grey: '#B4BACB',
   charcoal: '#343C4E',
   white: '#ECEAE3',
 } as const;

@@ -9,6 +9,6 @@ type Props = {
   size?: number;
 };
 
-export function BrickIllustration({ scene = 'stack', size = 104 }: Props): ReactElement {
+export function BrickIllustration({ scene = 'stack', size = 88 }: Props): ReactElement {
   return <BrickStack bricks={BRICK_SCENES[scene]} size={size} />;
 }

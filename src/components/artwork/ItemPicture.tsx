@@ -28,7 +28,7 @@ export function ItemPicture({
   ...subject
 }: Props): ReactElement {
   const styles = useStyles();
-  const { colors, radii, isDark } = useTheme();
+  const { colors, radii } = useTheme();
   // Holds the URL, not a flag, because a list recycles this component for other items.
   const [loadedUrl, setLoadedUrl] = useState<string>();
   const isPhotoLoaded = !!imageUrl && loadedUrl === imageUrl;
@@ -43,7 +43,7 @@ export function ItemPicture({
           width: isFullWidth ? '100%' : size,
           height: size,
           borderRadius: radius ?? radii.thumbnail,
-          backgroundColor: mixColors(colors.surface, base, isDark ? 0.22 : 0.14),
+          backgroundColor: mixColors(colors.surface, base, 0.14),
         },
       ]}
     >

@@ -11,7 +11,7 @@ const LEGS = BRICK_COLORS.slate;
 /** A simple figure with a torso of `color`, centred in a square of `size` points. */
 export function MinifigFigure({
   color = BRICK_COLORS.blue,
-  size = 104,
+  size = 88,
 }: {
   color?: string;
   size?: number;

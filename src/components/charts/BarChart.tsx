@@ -42,6 +42,7 @@ export function BarChart({ bars }: { bars: readonly Bar[] }): ReactElement {
               <View
                 style={[
                   styles.bar,
+                  value !== 0 && styles.visibleBar,
                   tone === 'secondary' && styles.mutedBar,
                   { left: `${start}%`, width: `${end - start}%`, backgroundColor },
                 ]}
@@ -60,7 +61,8 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
   labels: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   label: { flexShrink: 1 },
   value: { marginLeft: 'auto' },
-  track: { borderRadius: radii.pill, backgroundColor: colors.surfaceMuted },
+  track: { overflow: 'hidden', borderRadius: radii.pill, backgroundColor: colors.surfaceMuted },
   bar: { height: 8, borderRadius: radii.pill },
+  visibleBar: { minWidth: 8 },
   mutedBar: { opacity: 0.45 },
 }));

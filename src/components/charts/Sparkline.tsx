@@ -5,7 +5,7 @@ import { getToneColors, useTheme, type Tone } from '@/theme';
 
 import { createScale, getExtent, traceLine } from './geometry';
 
-const WIDTH = 44;
+const WIDTH = 40;
 const HEIGHT = 24;
 const STROKE_WIDTH = 1.75;
 

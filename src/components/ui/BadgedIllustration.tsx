@@ -11,7 +11,7 @@ import { useIsCompact } from './useIsCompact';
 export function BadgedIllustration({ icon }: { icon: LucideIcon }): ReactElement {
   return (
     <View>
-      <BrickIllustration size={useIsCompact() ? 72 : 104} />
+      <BrickIllustration size={useIsCompact() ? 56 : undefined} />
       <View style={styles.badge}>
         <TintedIcon icon={icon} tone="brand" size={40} />
       </View>
@@ -19,4 +19,4 @@ export function BadgedIllustration({ icon }: { icon: LucideIcon }): ReactElement
   );
 }
 
-const styles = StyleSheet.create({ badge: { position: 'absolute', right: -20, bottom: -2 } });
+const styles = StyleSheet.create({ badge: { position: 'absolute', right: -26, bottom: -18 } });

@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Info from 'lucide-react-native/icons/info';
+import Lock from 'lucide-react-native/icons/lock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -18,6 +19,7 @@ import { Typography } from './Typography';
 
 const VARIANTS = {
   offline: { tone: 'neutral', icon: CloudOff },
+  locked: { tone: 'neutral', icon: Lock },
   info: { tone: 'accent', icon: Info },
   warning: { tone: 'watch', icon: TriangleAlert },
   error: { tone: 'loss', icon: CircleAlert },

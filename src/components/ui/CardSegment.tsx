@@ -28,7 +28,7 @@ const useStyles = createStyles(({ colors, radii, isDark }) => ({
   segment: {
     overflow: 'hidden',
     backgroundColor: colors.surface,
-    borderColor: isDark ? colors.border : colors.surface,
+    borderColor: isDark ? colors.border : colors.background,
     borderLeftWidth: 1,
     borderRightWidth: 1,
   },

@@ -40,8 +40,14 @@ export function EmptyState({
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
-  content: { gap: 6, padding: spacing.xs },
-  artwork: { alignItems: 'center', paddingBottom: spacing.sm },
+const useStyles = createStyles(({ colors, spacing, radii }) => ({
+  content: { width: '100%', maxWidth: 300, alignSelf: 'center', gap: 6, padding: spacing.xs },
+  artwork: {
+    alignSelf: 'center',
+    marginBottom: spacing.sm,
+    padding: spacing.gutter,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accentTint,
+  },
   actions: { gap: spacing.xs },
 }));

@@ -55,7 +55,9 @@ export function ItemRow({
       onPress={onPressChange}
       accessibilityRole={onPressChange && 'link'}
       hitSlop={12}
-      style={isCompact ? styles.inlineFigures : styles.figures}
+      style={
+        isCompact ? styles.inlineFigures : [styles.figures, !!decoration && styles.alignedFigures]
+      }
     >
       {!!value && (
         <Typography variant="bodyStrong" tone={valueTone} tabular>
@@ -78,7 +80,7 @@ export function ItemRow({
     >
       {thumbnail}
       <View style={styles.text}>
-        <Typography variant="bodyStrong" numberOfLines={2}>
+        <Typography variant="bodyStrong" numberOfLines={3}>
           {title}
         </Typography>
         {!!subtitle && (
@@ -120,6 +122,8 @@ const useStyles = createStyles(({ spacing }) => ({
   text: { flex: 1, gap: 1 },
   extra: { top: 2, gap: 2 },
   figures: { maxWidth: '45%', alignItems: 'flex-end', gap: 1 },
+  // Fits an amount of four digits, so that the decorations of adjacent rows line up.
+  alignedFigures: { minWidth: 76 },
   inlineFigures: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -24,7 +24,8 @@ export function LargeAmount({ amount }: { amount: string }): ReactElement {
         variant="display"
         allowFontScaling={false}
         numberOfLines={1}
-        style={{ fontSize, lineHeight: fontSize * 1.25 }}
+        // A fractional height would leave an unpainted edge on the shared collection card.
+        style={{ fontSize, lineHeight: Math.round(fontSize * 1.25) }}
       >
         {amount.replace(CENTS_PATTERN, '')}
         <Text style={{ fontSize: fontSize * CENTS_SCALE, color: colors.textSecondary }}>

@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { View, type AccessibilityProps } from 'react-native';
 
-import { createStyles } from '@/theme';
+import { createStyles, type Tone } from '@/theme';
 
 import { Icon } from './Icon';
 import { OptionalTouchable } from './OptionalTouchable';
@@ -14,6 +14,7 @@ type Props = AccessibilityProps & {
   title: string;
   subtitle?: string;
   icon?: LucideIcon;
+  iconTone?: Tone;
   value?: string;
   /** Replaces the chevron that a pressable row shows; `null` removes it. */
   trailing?: ReactNode;
@@ -26,6 +27,7 @@ export function ListRow({
   title,
   subtitle,
   icon,
+  iconTone = 'accent',
   value,
   trailing,
   isDestructive,
@@ -35,7 +37,7 @@ export function ListRow({
   const styles = useStyles();
   return (
     <OptionalTouchable {...accessibilityProps} onPress={onPress} style={styles.row}>
-      {icon && <TintedIcon icon={icon} tone={isDestructive ? 'loss' : 'accent'} />}
+      {icon && <TintedIcon icon={icon} tone={isDestructive ? 'loss' : iconTone} />}
       <View style={styles.text}>
         <Typography variant="bodyStrong" tone={isDestructive ? 'loss' : 'primary'}>
           {title}

@@ -12,17 +12,15 @@ import { Skeleton } from './Skeleton';
 import { TintedIcon } from './TintedIcon';
 import { Typography } from './Typography';
 
-const TABLE_LABEL_WIDTHS = ['60%', '72%', '44%', '64%'] as const;
-
 type Props = {
   title: string;
   message: string;
-  /** The outline drawn behind the lock. It is fixed, so no real figure can leak. */
-  preview: 'chart' | 'table';
+  /** Draws a table with these rows behind the lock, instead of a chart. Neither has real figures. */
+  rowLabels?: string[];
   action: Action;
 };
 
-export function LockedPanel({ title, message, preview, action }: Props): ReactElement {
+export function LockedPanel({ title, message, rowLabels, action }: Props): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
 
@@ -30,16 +28,21 @@ export function LockedPanel({ title, message, preview, action }: Props): ReactEl
     <Card>
       <SectionHeader title={title} variant="card" />
       <View aria-hidden style={styles.preview}>
-        {preview === 'chart' ? (
+        {rowLabels === undefined ? (
           <ForecastIllustration lineColor={colors.accent} opacity={0.45} />
         ) : (
-          TABLE_LABEL_WIDTHS.map((width) => (
-            <View key={width} style={styles.tableRow}>
-              <View style={styles.tableLabel}>
-                <Skeleton width={width} />
-              </View>
-              <Skeleton width={44} />
-              <Skeleton width={44} />
+          rowLabels.map((label) => (
+            <View key={label} style={styles.tableRow}>
+              <Typography
+                variant="label"
+                tone="secondary"
+                allowFontScaling={false}
+                style={styles.tableLabel}
+              >
+                {label}
+              </Typography>
+              <Skeleton width="15%" />
+              <Skeleton width="15%" />
             </View>
           ))
         )}
@@ -57,7 +60,7 @@ export function LockedPanel({ title, message, preview, action }: Props): ReactEl
 
 const useStyles = createStyles(({ spacing }) => ({
   preview: { height: 96, justifyContent: 'space-between' },
-  tableRow: { flexDirection: 'row', gap: spacing.md },
+  tableRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   tableLabel: { flex: 1 },
   lock: { alignItems: 'center', justifyContent: 'center' },
 }));

@@ -74,7 +74,7 @@ export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={[styles.content, !!footer && styles.contentAboveFooter]}
       >
         {children}
       </ScrollView>
@@ -112,10 +112,11 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     paddingTop: spacing.xs,
     paddingBottom: spacing.lg,
   },
+  contentAboveFooter: { paddingBottom: spacing.sm },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.md,
     paddingBottom: spacing.lg,
   },
 }));

@@ -69,7 +69,7 @@ export function StatRow({ stats, size = 'regular' }: Props): ReactElement {
               tone={value === null ? 'secondary' : tone}
               accessibilityLabel={value === null ? t('common.unknown') : undefined}
               allowFontScaling={false}
-              style={{ fontSize, lineHeight: fontSize * 1.35 }}
+              style={{ fontSize, lineHeight: Math.round(fontSize * 1.35) }}
             >
               {value ?? '–'}
             </Typography>

@@ -27,8 +27,8 @@ export function SwitchRow({ title, subtitle, icon, ...switchProps }: Props): Rea
           {...switchProps}
           accessibilityLabel={title}
           thumbColor={colors.switchThumb}
-          ios_backgroundColor={colors.textSecondary}
-          trackColor={{ false: colors.textSecondary, true: colors.accent }}
+          ios_backgroundColor={colors.switchTrackOff}
+          trackColor={{ false: colors.switchTrackOff, true: colors.accent }}
         />
       }
     />

@@ -17,6 +17,8 @@ export const achievements = {
     streak30: { name: '30 days', goal: 'Open Studbook 30 days in a row.' },
     firstSale: { name: 'First sale', goal: 'Mark a set or minifigure as sold.' },
   },
+  badges: 'Badges',
+  earnedCount: '{{count, number}} of {{total, number}} earned',
   badgeLabel: '{{name}}, {{status}}',
   progress: '{{count, number}} of {{threshold, number}}',
   earned: 'earned',

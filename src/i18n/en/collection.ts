@@ -14,6 +14,7 @@ export const collection = {
   paidRetail: 'Paid retail',
   saleStatus: { unsold: 'Unsold', sold: 'Sold' },
   value: { unsold: 'Value', sold: 'Proceeds' },
+  matchingValue: { unsold: 'Matching value', sold: 'Matching proceeds' },
   profit: { unsold: 'Unrealised profit', sold: 'Realised profit' },
   totals: {
     estimated: '{{count, number}} estimated',

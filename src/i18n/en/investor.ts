@@ -39,7 +39,7 @@ export const investor = {
     },
     tier: {
       title: 'Tier',
-      text: 'A from a Brick Score of 80, B from 60, C from 40 and D below. High volatility costs one tier.',
+      text: 'A Brick Score of 80 earns Tier A, 60 earns B and 40 earns C. The rest are D. High volatility costs one tier.',
     },
     volatility: {
       title: 'Volatility',
@@ -65,7 +65,7 @@ export const investor = {
     verdictTitle: 'In 2 years',
     marginCaption: 'Your margin if you sell in 2 years',
     locked: 'See your margin if the next 2 years go badly, and if they go well.',
-    verdictLocked: 'Unlock the low and high case',
+    verdictLocked: 'Unlock the 2-year range',
     low: 'Low case',
     mid: 'Expected',
     high: 'High case',

@@ -49,7 +49,7 @@ export const wishlists = {
     remaining: '{{amount}} to go',
     gapAbove: 'To go',
     gapBelow: 'Under by',
-    requiredChange: 'Needs {{change}}',
+    requiredDrop: '{{percent}} drop',
     typedAs: 'Set as {{amount}}',
     awaitingMarket: 'Alerts start once it has a market price.',
   },

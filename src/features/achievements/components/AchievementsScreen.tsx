@@ -6,6 +6,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 
+import { BadgedIllustration } from '@/components/ui/BadgedIllustration';
 import { Button } from '@/components/ui/Button';
 import { CardSkeleton } from '@/components/ui/CardSkeleton';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -82,6 +83,7 @@ export function AchievementsScreen(): ReactElement {
         </>
       ) : (
         <EmptyState
+          artwork={<BadgedIllustration icon={Share} />}
           title={t('achievements.card.emptyTitle')}
           message={t('achievements.card.emptyMessage')}
           action={{

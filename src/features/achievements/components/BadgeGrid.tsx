@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { useIsCompact } from '@/components/ui/useIsCompact';
@@ -21,6 +22,7 @@ export function BadgeGrid({ badges }: { badges: BadgeProgress[] }): ReactElement
   const isCompact = useIsCompact();
   const hasLargeText = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
   const [selectedCode, setSelectedCode] = useState<BadgeCode | null>(null);
+  const earnedCount = badges.filter(({ earnedAt }) => earnedAt !== null).length;
   const selectedBadge = badges.find(({ code }) => code === selectedCode);
 
   function renderBadge({ code, count, threshold, earnedAt }: BadgeProgress): ReactElement {
@@ -56,7 +58,16 @@ export function BadgeGrid({ badges }: { badges: BadgeProgress[] }): ReactElement
 
   return (
     <>
-      <Card style={styles.card}>
+      <Card>
+        <SectionHeader
+          variant="card"
+          title={t('achievements.badges')}
+          trailing={
+            <Typography variant="caption" tone="secondary">
+              {t('achievements.earnedCount', { count: earnedCount, total: badges.length })}
+            </Typography>
+          }
+        />
         <View style={styles.grid}>{badges.map(renderBadge)}</View>
       </Card>
       {selectedBadge && <BadgeSheet badge={selectedBadge} onClose={() => setSelectedCode(null)} />}
@@ -65,8 +76,12 @@ export function BadgeGrid({ badges }: { badges: BadgeProgress[] }): ReactElement
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  card: { paddingHorizontal: spacing.sm },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.md,
+    marginHorizontal: -spacing.sm,
+  },
   cell: { width: '25%', alignItems: 'center' },
   wideCell: { width: '50%' },
   name: { marginTop: 6 },

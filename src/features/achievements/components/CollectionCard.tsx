@@ -45,7 +45,7 @@ export function CollectionCard({ portfolio, isValueHidden, ref }: Props): ReactE
               <Typography variant="label" tone="secondary" style={styles.title}>
                 {joinFacts([t('achievements.card.title'), showsValue && setCountText])}
               </Typography>
-              <Typography variant="heading" tone="watch">
+              <Typography variant="heading" style={styles.appName}>
                 {t('onboarding.appName')}
               </Typography>
             </View>
@@ -73,11 +73,12 @@ export function CollectionCard({ portfolio, isValueHidden, ref }: Props): ReactE
   );
 }
 
-const useStyles = createStyles(({ spacing, radii }) => ({
+const useStyles = createStyles(({ colors, spacing, radii }) => ({
   // Only the frame is rounded, because messaging apps fill transparent corners with black or white.
   frame: { overflow: 'hidden', borderRadius: radii.valueCard },
   card: { borderRadius: 0 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },
+  appName: { color: colors.brand },
   sets: { flexDirection: 'row', gap: spacing.sm },
 }));

@@ -68,7 +68,7 @@ export function StreakCard({ streak }: { streak: Streak }): ReactElement {
 }
 
 const useStyles = createStyles(({ colors, spacing, radii }) => ({
-  week: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.xs },
+  week: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
   day: { flex: 1, maxWidth: 36, alignItems: 'center', gap: spacing.xs },
   disc: {
     width: '100%',

@@ -25,7 +25,7 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
     flex: 1,
     overflow: 'hidden',
     borderRadius: radii.thumbnail,
-    backgroundColor: colors.surfaceMuted,
+    backgroundColor: colors.surface,
   },
   caption: {
     flexGrow: 1,

@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BrickIllustration } from '@/components/artwork/BrickIllustration';
+import { BadgedIllustration } from '@/components/ui/BadgedIllustration';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
@@ -42,6 +44,7 @@ export function RestoreScreen(): ReactElement {
         />
       ) : (
         <EmptyState
+          artwork={<BadgedIllustration icon={ArchiveRestore} />}
           title={t('backup.restore.introTitle')}
           message={t('backup.restore.introMessage')}
           action={{ label: t('backup.restore.chooseFile'), icon: FileUp, onPress: pickFile }}

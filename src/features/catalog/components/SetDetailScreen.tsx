@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BrickIllustration } from '@/components/artwork/BrickIllustration';
-import { CardSkeleton } from '@/components/ui/CardSkeleton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
@@ -13,6 +12,7 @@ import { normalizeSetNumber } from '@/domain/catalog';
 import { OwnedCopies } from '@/features/collection/components/OwnedCopies';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
 
+import { DetailSkeleton } from './DetailSkeleton';
 import { SetDetail } from './SetDetail';
 import { useCatalogItem } from '../hooks/useCatalogItem';
 
@@ -24,14 +24,7 @@ export function SetDetailScreen(): ReactElement {
 
   function renderPlaceholder(): ReactElement {
     if (isError) return <ErrorState onRetry={refetch} />;
-    if (isPending) {
-      return (
-        <>
-          <CardSkeleton height={170} />
-          <CardSkeleton height={260} />
-        </>
-      );
-    }
+    if (isPending) return <DetailSkeleton />;
     return (
       <>
         <EmptyState

@@ -36,6 +36,7 @@ export function HoldingListHeader({ portfolio, list, selection }: Props): ReactE
           <TotalsCard
             saleStatus={saleStatus}
             totals={list.totals}
+            isNarrowed={list.isNarrowed}
             isProfitKnown={list.rows.length === 0 || list.rows.some(hasKnownProfit)}
             minifigValueCents={
               listsAllUnsoldSets ? portfolio.totals.valueCents - list.totals.valueCents : 0

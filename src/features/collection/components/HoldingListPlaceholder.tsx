@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BrickIllustration } from '@/components/artwork/BrickIllustration';
+import { BadgedIllustration } from '@/components/ui/BadgedIllustration';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
@@ -38,6 +40,7 @@ export function HoldingListPlaceholder({ portfolioQuery, list }: Props): ReactEl
   if (filter.saleStatus === 'sold') {
     return (
       <EmptyState
+        artwork={<BadgedIllustration icon={HandCoins} />}
         title={t('collection.noSales.title')}
         message={t('collection.noSales.message')}
         action={{

@@ -1,6 +1,8 @@
+import Tag from 'lucide-react-native/icons/tag';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BadgedIllustration } from '@/components/ui/BadgedIllustration';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { navigateBack } from '@/components/ui/navigateBack';
 import { Screen } from '@/components/ui/Screen';
@@ -42,6 +44,7 @@ export function PricesPaidFlow({ holdings }: { holdings: ValuedHolding[] }): Rea
   return (
     <Screen header={<StackHeader title={t('collection.pricesPaid.title')} isModal />}>
       <EmptyState
+        artwork={<BadgedIllustration icon={Tag} />}
         title={t(`collection.pricesPaid.${outcome}Title`)}
         message={t(`collection.pricesPaid.${outcome}Message`, { count: skippedCount })}
         action={{ label: t('common.done'), onPress: navigateBack }}

@@ -8,7 +8,6 @@ import { Divider } from '@/components/ui/Divider';
 import { StatRow } from '@/components/ui/StatRow';
 import { TextLink } from '@/components/ui/TextLink';
 import { Typography } from '@/components/ui/Typography';
-import { useIsCompact } from '@/components/ui/useIsCompact';
 import type { SaleStatus } from '@/domain/holdingList';
 import type { Cents } from '@/domain/money';
 import type { HoldingTotals } from '@/domain/portfolio';
@@ -21,6 +20,8 @@ import { formatPriceCounts, formatValue, getProfitStat } from '../holdingLabels'
 type Props = {
   saleStatus: SaleStatus;
   totals: HoldingTotals;
+  /** Whether a search or filter leaves holdings out of `totals`. */
+  isNarrowed: boolean;
   isProfitKnown: boolean;
   /** The part of the collection's value that the Minifigures list holds. */
   minifigValueCents: Cents;
@@ -29,12 +30,12 @@ type Props = {
 export function TotalsCard({
   saleStatus,
   totals,
+  isNarrowed,
   isProfitKnown,
   minifigValueCents,
 }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
-  const isCompact = useIsCompact();
   const { currency } = useExchange();
   const { copyCount, unpricedCount, unknownCostCount } = totals;
   const isValueKnown = copyCount === 0 || unpricedCount < copyCount;
@@ -48,7 +49,7 @@ export function TotalsCard({
   const footnote = [countsNote, minifigsNote].filter(Boolean).join('\n');
   const stats = [
     {
-      label: t(`collection.value.${saleStatus}`),
+      label: t(`collection.${isNarrowed ? 'matchingValue' : 'value'}.${saleStatus}`),
       value: formatValue(isValueKnown ? totals.valueCents : null, currency),
     },
     getProfitStat(saleStatus, isProfitKnown ? totals.profitCents : null, currency),
@@ -60,7 +61,7 @@ export function TotalsCard({
       {footnote !== '' && (
         <>
           <Divider />
-          <View style={isCompact ? styles.stackedFooter : styles.footer}>
+          <View style={styles.footer}>
             <Typography variant="footnote" tone="secondary" style={styles.footnote}>
               {footnote}
             </Typography>
@@ -78,7 +79,6 @@ export function TotalsCard({
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  stackedFooter: { alignItems: 'flex-start', gap: spacing.sm },
-  footnote: { flexGrow: 1, flexShrink: 1 },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  footnote: { flexGrow: 1, flexBasis: '65%' },
 }));

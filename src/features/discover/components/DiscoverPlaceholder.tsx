@@ -1,7 +1,9 @@
+import Compass from 'lucide-react-native/icons/compass';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BadgedIllustration } from '@/components/ui/BadgedIllustration';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import type { DiscoverListName } from '@/domain/highlights';
@@ -25,6 +27,7 @@ export function DiscoverPlaceholder({ listName }: { listName: DiscoverListName }
   const cause = hasCatalog ? listName : 'noCatalog';
   return (
     <EmptyState
+      artwork={<BadgedIllustration icon={Compass} />}
       title={t(`discover.empty.${cause}.title`)}
       message={t(`discover.empty.${cause}.message`)}
       action={{ label: t('discover.refresh'), icon: RefreshCw, onPress: onRefresh }}

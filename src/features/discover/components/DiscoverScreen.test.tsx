@@ -32,7 +32,7 @@ describe('Discover', () => {
     await pressButton('Retiring soon');
 
     expect(screen.getByText('Prices as of 8 January')).toBeOnTheScreen();
-    expect(screen.getByText('10255 · retires in Jul')).toBeOnTheScreen();
+    expect(screen.getByText('10255 · Retires in Jul')).toBeOnTheScreen();
   });
 
   it('marks a set that is owned and on a wishlist', async () => {

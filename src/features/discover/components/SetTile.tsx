@@ -19,7 +19,7 @@ import { formatGain, formatGainPeriod, formatPriceNote } from '@/features/catalo
 import { AnalystLine } from '@/features/investor/components/AnalystLine';
 import { getItemPath } from '@/features/navigation/routes';
 import { useExchange } from '@/features/sync/hooks/useExchange';
-import { formatMoney, formatPercentChange } from '@/i18n/format';
+import { formatMoney, formatPercentChange, joinFacts } from '@/i18n/format';
 import { createStyles, getChangeTone, useTheme } from '@/theme';
 
 import { formatTileCaption } from '../formatTileCaption';
@@ -35,6 +35,7 @@ export function SetTile({ set, gain, ownedCount, isWished }: Props): ReactElemen
   const isCompact = useIsCompact();
   const today = useToday();
   const exchange = useExchange();
+  const caption = formatTileCaption(set);
   const price = getUnitPrice(set, 'new', exchange);
   const priceNote = formatPriceNote(set, price, today);
   const gainPeriod = gain && formatGainPeriod(gain, today);
@@ -47,8 +48,8 @@ export function SetTile({ set, gain, ownedCount, isWished }: Props): ReactElemen
         <Typography variant={isCompact ? 'captionStrong' : 'bodyStrong'} numberOfLines={3}>
           {set.name}
         </Typography>
-        <Typography variant="footnote" tone="secondary" numberOfLines={2}>
-          {formatTileCaption(set)}
+        <Typography variant="footnote" tone="secondary" numberOfLines={3}>
+          {isCompact ? `${set.refId}\n${caption}` : joinFacts([set.refId, caption])}
         </Typography>
         {gain && (
           <Typography variant="captionStrong" tone={getChangeTone(gain.percent)}>

@@ -16,18 +16,18 @@ type Props = { error: Error; onPickFile: () => void; onBack: () => void };
 export function FileProblemStep({ error, onPickFile, onBack }: Props): ReactElement {
   const { t } = useTranslation();
   const problem = error instanceof ImportFileError ? error.problem : null;
-  const secondaryAction =
-    problem?.code === 'backupFile'
-      ? { label: t('backup.restoreTitle'), onPress: () => router.push('/restore') }
-      : { label: t('importing.chooseAnotherSite'), onPress: onBack };
+  const isBackupFile = problem?.code === 'backupFile';
+  const restoreAction = { label: t('backup.restoreTitle'), onPress: () => router.push('/restore') };
+  const fileAction = { label: t('importing.chooseAnotherFile'), icon: FileUp, onPress: onPickFile };
+  const siteAction = { label: t('importing.chooseAnotherSite'), onPress: onBack };
   return (
     <Screen header={<StackHeader title={t('importing.title')} onBack={onBack} />}>
       <EmptyState
         artwork={<BrickIllustration scene="scattered" />}
         title={t('importing.problemTitle')}
         message={problem ? describeFileProblem(problem) : t('importing.problems.unreadable')}
-        action={{ label: t('importing.chooseAnotherFile'), icon: FileUp, onPress: onPickFile }}
-        secondaryAction={secondaryAction}
+        action={isBackupFile ? restoreAction : fileAction}
+        secondaryAction={isBackupFile ? fileAction : siteAction}
       />
     </Screen>
   );

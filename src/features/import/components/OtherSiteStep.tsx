@@ -1,6 +1,8 @@
+import FileSearch from 'lucide-react-native/icons/file-search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BadgedIllustration } from '@/components/ui/BadgedIllustration';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
@@ -28,6 +30,7 @@ export function OtherSiteStep({
   return (
     <Screen header={<StackHeader title={t('importing.title')} onBack={onBack} />}>
       <EmptyState
+        artwork={<BadgedIllustration icon={FileSearch} />}
         title={t('importing.otherSite.title', siteNames)}
         message={t('importing.otherSite.message', siteNames)}
         action={{ label: t('importing.otherSite.action', siteNames), onPress: onAccept }}

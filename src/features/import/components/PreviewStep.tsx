@@ -1,6 +1,8 @@
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BadgedIllustration } from '@/components/ui/BadgedIllustration';
 import { CardSkeleton } from '@/components/ui/CardSkeleton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
@@ -45,6 +47,7 @@ export function PreviewStep({ pickedImport, onBack, ...handlers }: Props): React
       <Screen header={header}>
         <SyncStatus />
         <EmptyState
+          artwork={<BadgedIllustration icon={CloudDownload} />}
           title={t('importing.noCatalog.title')}
           message={t('importing.noCatalog.message')}
         />

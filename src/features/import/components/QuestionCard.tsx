@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { DividedRows } from '@/components/ui/DividedRows';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Typography } from '@/components/ui/Typography';
+import { useIsCompact } from '@/components/ui/useIsCompact';
 import { createStyles } from '@/theme';
 
 import { getAnswerLabel } from '../importLabels';
@@ -24,6 +25,7 @@ type Props = {
 export function QuestionCard({ file, plan, answers, onChange }: Props): ReactElement | null {
   const styles = useStyles();
   const { t } = useTranslation();
+  const isCompact = useIsCompact();
   const hasNewRows = plan.addedRows.length + plan.wishRows.length > 0;
   // With nothing to add, only another destination could change the result.
   const questions = useMemo(
@@ -45,7 +47,7 @@ export function QuestionCard({ file, plan, answers, onChange }: Props): ReactEle
             <Typography variant="caption" tone="secondary">
               {t(`importing.questions.${name}.detail`, { count: entryCount })}
             </Typography>
-            <View style={styles.options}>
+            <View style={[styles.options, isCompact && styles.wideOptions]}>
               <SegmentedControl
                 options={QUESTION_OPTIONS[name].map((value) => ({
                   value,
@@ -64,6 +66,7 @@ export function QuestionCard({ file, plan, answers, onChange }: Props): ReactEle
 
 const useStyles = createStyles(({ spacing }) => ({
   question: { gap: 2 },
+  options: { marginTop: spacing.sm },
   // The negative margin fits six 44-point segments on a 320-point screen.
-  options: { marginTop: spacing.sm, marginHorizontal: -spacing.sm },
+  wideOptions: { marginHorizontal: -spacing.sm },
 }));

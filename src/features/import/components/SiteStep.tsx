@@ -1,16 +1,14 @@
 import { router } from 'expo-router';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileUp from 'lucide-react-native/icons/file-up';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { BrickIllustration } from '@/components/artwork/BrickIllustration';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { Icon } from '@/components/ui/Icon';
+import { CheckMark } from '@/components/ui/CheckMark';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
@@ -42,7 +40,7 @@ export function SiteStep({ site, isReading, onSiteChange, onPickFile }: Props): 
       }
     >
       <StepHeading
-        artwork={<BrickIllustration size={88} />}
+        artwork={<BrickIllustration />}
         title={t('importing.sitePrompt')}
         message={t('importing.siteIntro')}
       />
@@ -55,13 +53,7 @@ export function SiteStep({ site, isReading, onSiteChange, onPickFile }: Props): 
               subtitle={t(`importing.sites.${option}.hint`)}
               accessibilityRole="radio"
               aria-checked={option === site}
-              trailing={
-                option === site ? (
-                  <Icon icon={CircleCheck} tone="accent" size={24} />
-                ) : (
-                  <Icon icon={Circle} tone="secondary" size={24} />
-                )
-              }
+              trailing={<CheckMark checked={option === site} style={styles.radio} />}
               onPress={() => onSiteChange(option)}
             />
           ))}
@@ -76,3 +68,5 @@ export function SiteStep({ site, isReading, onSiteChange, onPickFile }: Props): 
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ radio: { borderRadius: 12 } });

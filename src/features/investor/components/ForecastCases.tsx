@@ -38,7 +38,7 @@ export function ForecastCases({ set, priceType, getMargin }: Props): ReactElemen
   });
 
   return (
-    <AnalystGate title={title} message={t('investor.cases.locked')} preview="chart">
+    <AnalystGate title={title} message={t('investor.cases.locked')}>
       <Card>
         <View>
           <SectionHeader variant="card" title={title} />

@@ -7,11 +7,7 @@ import { OutlookCard } from './OutlookCard';
 export function PortfolioOutlook(): ReactElement {
   const { t } = useTranslation();
   return (
-    <AnalystGate
-      title={t('investor.outlook.title')}
-      message={t('investor.outlook.locked')}
-      preview="chart"
-    >
+    <AnalystGate title={t('investor.outlook.title')} message={t('investor.outlook.locked')}>
       <OutlookCard />
     </AnalystGate>
   );

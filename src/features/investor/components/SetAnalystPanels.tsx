@@ -37,7 +37,7 @@ export function SetAnalystPanels({ set }: { set: CatalogSet }): ReactElement {
   return (
     <>
       {valuation ? (
-        <AnalystGate title={title} message={t('investor.forecast.locked')} preview="chart">
+        <AnalystGate title={title} message={t('investor.forecast.locked')}>
           <ForecastCard set={set} valuation={valuation} />
         </AnalystGate>
       ) : (

@@ -10,7 +10,7 @@ export function SourcePricePanel(cardProps: ComponentProps<typeof SourcePriceCar
     <AnalystGate
       title={t('investor.sources.title')}
       message={t('investor.sources.locked')}
-      preview="table"
+      rowLabels={Object.values(t('investor.sources.name', { returnObjects: true }))}
     >
       <SourcePriceCard {...cardProps} />
     </AnalystGate>

@@ -55,6 +55,7 @@ export function SubscriptionSettings(): ReactElement {
       <RowGroup>
         <ListRow
           icon={Crown}
+          iconTone="brand"
           title={t('investor.name')}
           subtitle={formatSubscriptionStatus(subscription, today)}
           onPress={() => router.navigate('/upgrade')}

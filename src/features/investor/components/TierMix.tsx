@@ -19,7 +19,7 @@ export function TierMix({ shares }: { shares: TierShare[] }): ReactElement {
   const { t } = useTranslation();
   const segments = shares.map(({ tier, percent }) => ({
     label: tier ? t('investor.tier', { tier }) : t('investor.outlook.noTier'),
-    backgroundColor: tier ? TIER_COLORS[tier] : BRICK_COLORS.white,
+    backgroundColor: tier ? TIER_COLORS[tier] : BRICK_COLORS.grey,
     percent,
   }));
 

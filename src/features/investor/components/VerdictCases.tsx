@@ -1,4 +1,3 @@
-import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -29,7 +28,7 @@ export function VerdictCases({ set }: { set: CatalogSet }): ReactElement | null 
   if (access === 'locked') {
     return (
       <Banner
-        icon={Lock}
+        variant="locked"
         message={t('investor.cases.verdictLocked')}
         onPress={unlockAction.onPress}
       />

@@ -156,7 +156,7 @@ describe('Verdict sheet', () => {
   it('closes under the upgrade screen', async () => {
     await openVerdictSheet(await createTestApp());
 
-    await pressButton('Unlock the low and high case');
+    await pressButton('Unlock the 2-year range');
 
     expect(screen.getByText('See where prices are heading')).toBeOnTheScreen();
     expect(screen.queryByText('Confidence', { includeHiddenElements: true })).toBeNull();
@@ -165,7 +165,7 @@ describe('Verdict sheet', () => {
   it('returns with the low and high case after a purchase', async () => {
     await openVerdictSheet(await createTestApp());
 
-    await pressButton('Unlock the low and high case');
+    await pressButton('Unlock the 2-year range');
     await pressButton(/^Subscribe/);
     await pressButton('Turn on analyst mode');
 

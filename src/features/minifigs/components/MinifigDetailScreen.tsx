@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BrickIllustration } from '@/components/artwork/BrickIllustration';
-import { CardSkeleton } from '@/components/ui/CardSkeleton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
+import { DetailSkeleton } from '@/features/catalog/components/DetailSkeleton';
 import { OwnedCopies } from '@/features/collection/components/OwnedCopies';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
 
@@ -24,7 +24,7 @@ export function MinifigDetailScreen(): ReactElement {
   return (
     <Screen header={<StackHeader title={figId} />}>
       <SyncStatus />
-      {status === 'pending' && <CardSkeleton height={260} />}
+      {status === 'pending' && <DetailSkeleton />}
       {status === 'error' && <ErrorState onRetry={refetch} />}
       {status === 'success' && (
         <>

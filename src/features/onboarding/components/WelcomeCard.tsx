@@ -40,6 +40,6 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   },
   text: { gap: spacing.xs },
   appName: { color: colors.brand },
-  artwork: { flexGrow: 1, minHeight: 120, marginTop: -spacing.xs },
+  artwork: { flexGrow: 1, minHeight: 96, marginTop: spacing.sm },
   headline: { maxWidth: 260 },
 }));

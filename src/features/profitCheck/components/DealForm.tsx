@@ -3,6 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { AmountField } from '@/components/ui/AmountField';
 import { Banner } from '@/components/ui/Banner';
@@ -81,18 +82,20 @@ export function DealForm({ set, form, onChangeSet }: Props): ReactElement {
           <DealMargins outlook={outlook} />
           <AnalystLine set={set} priceType={priceType} />
         </FormItemCard>
-        <AmountField
-          label={t('profitCheck.askingPrice')}
-          currency={exchange.currency}
-          {...askingPriceProps}
-        />
-        {!fields.askingPrice && retailCents !== null && (
-          <AmountShortcut
-            label={t('terms.retail')}
-            amount={{ cents: retailCents, currency: exchange.currency }}
-            onSelect={askingPriceProps.onChangeText}
+        <View>
+          <AmountField
+            label={t('profitCheck.askingPrice')}
+            currency={exchange.currency}
+            {...askingPriceProps}
           />
-        )}
+          {!fields.askingPrice && retailCents !== null && (
+            <AmountShortcut
+              label={t('terms.retail')}
+              amount={{ cents: retailCents, currency: exchange.currency }}
+              onSelect={askingPriceProps.onChangeText}
+            />
+          )}
+        </View>
         {verdict ? (
           <VerdictBanner
             code={verdict.code}

@@ -3,6 +3,7 @@ import { Fragment, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { Divider } from '@/components/ui/Divider';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { showToast } from '@/components/ui/Toast';
 import { Typography } from '@/components/ui/Typography';
@@ -61,6 +62,7 @@ export function ShelfPurchaseForm({ sets }: { sets: CatalogSet[] }): ReactElemen
             placeholder={t('common.unknown')}
           />
           <FormConditionField control={control} name={`rows.${index}.condition`} />
+          <Divider />
         </Fragment>
       ))}
       <FormDateField

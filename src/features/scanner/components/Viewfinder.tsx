@@ -44,12 +44,14 @@ export function Viewfinder(): ReactElement {
       </View>
       <View style={[styles.frame, styles[mode]]} />
       {mode !== 'bag' && (
-        <CameraButton
-          icon={Library}
-          label={t(isShelf ? 'scanner.shelf.stop' : 'scanner.shelf.start')}
-          isActive={isShelf}
-          onPress={toggleShelf}
-        />
+        <View style={hasResult && styles.hidden}>
+          <CameraButton
+            icon={Library}
+            label={t(isShelf ? 'scanner.shelf.stop' : 'scanner.shelf.start')}
+            isActive={isShelf}
+            onPress={toggleShelf}
+          />
+        </View>
       )}
       <View style={styles.spaceBelow} />
     </View>
@@ -81,5 +83,5 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
     backgroundColor: CAMERA_COLORS.mask,
   },
   hint: { paddingVertical: spacing.md, backgroundColor: colors.brand },
-  hidden: { opacity: 0 },
+  hidden: { opacity: 0, pointerEvents: 'none' },
 }));

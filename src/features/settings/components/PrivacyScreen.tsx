@@ -7,12 +7,12 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StackHeader } from '@/components/ui/StackHeader';
+import { TintedIcon } from '@/components/ui/TintedIcon';
 import { Typography } from '@/components/ui/Typography';
 import { ValueCard } from '@/components/ui/ValueCard';
 
@@ -29,7 +29,7 @@ export function PrivacyScreen(): ReactElement {
   return (
     <Screen header={<StackHeader title={t('settings.privacy.title')} />}>
       <ValueCard>
-        <Icon icon={ShieldCheck} tone="gain" size={32} />
+        <TintedIcon icon={ShieldCheck} tone="brand" size={56} />
         <Typography variant="title">{t('settings.privacy.headline')}</Typography>
         <Typography tone="secondary">{t('settings.privacy.message')}</Typography>
       </ValueCard>

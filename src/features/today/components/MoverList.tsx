@@ -1,7 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BadgedIllustration } from '@/components/ui/BadgedIllustration';
 import { getSegmentPosition } from '@/components/ui/CardSegment';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListHeader } from '@/components/ui/ListHeader';
@@ -45,7 +47,11 @@ export function MoverList({ portfolio }: { portfolio: Portfolio }): ReactElement
         </ListHeader>
       }
       ListEmptyComponent={
-        <EmptyState title={t('today.movers.noneTitle')} message={t('today.movers.none', { day })} />
+        <EmptyState
+          artwork={<BadgedIllustration icon={TrendingUp} />}
+          title={t('today.movers.noneTitle')}
+          message={t('today.movers.none', { day })}
+        />
       }
     />
   );

@@ -32,7 +32,7 @@ export function MoverRow({ move, history, ...position }: Props): ReactElement {
       {...position}
       item={item}
       subtitle={joinFacts([item.refId, t(`terms.priceType.${priceType}`)])}
-      decoration={<Sparkline values={recentPrices} tone={tone} />}
+      decoration={history && <Sparkline values={recentPrices} tone={tone} />}
       value={formatMoney(priceCents, currency)}
       change={formatPercentChange(percent)}
       changeTone={tone}

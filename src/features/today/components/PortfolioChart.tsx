@@ -52,7 +52,7 @@ export function PortfolioChart({
   }));
 
   return (
-    <View style={styles.chart}>
+    <View style={styles[rangeVariant]}>
       <LineChart
         series={[
           {
@@ -78,4 +78,4 @@ export function PortfolioChart({
   );
 }
 
-const styles = StyleSheet.create({ chart: { gap: 4, marginBottom: -4 } });
+const styles = StyleSheet.create({ plain: { gap: 4, marginBottom: -4 }, filled: { gap: 12 } });

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import Receipt from 'lucide-react-native/icons/receipt-text';
 import ScanLine from 'lucide-react-native/icons/scan-line';
+import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -55,7 +55,7 @@ export function TodayContent({ portfolio }: { portfolio: Portfolio }): ReactElem
       {moves.length === 0 && <MostValuable holdings={portfolio.unsoldHoldings} />}
       {totals.unknownCostCount > 0 && (
         <Banner
-          icon={Receipt}
+          icon={Tag}
           title={t('today.unknownCost.title')}
           message={t('today.unknownCost.message', { count: totals.unknownCostCount })}
           onPress={() => router.push('/prices-paid')}

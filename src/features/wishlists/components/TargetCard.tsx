@@ -9,7 +9,7 @@ import { valueWish } from '@/domain/wishValues';
 import { useToday } from '@/features/calendar/useToday';
 import { formatPriceStatus } from '@/features/catalog/marketLabels';
 import { useExchange } from '@/features/sync/hooks/useExchange';
-import { formatMoney, formatPercentChange } from '@/i18n/format';
+import { formatMoney, formatPercent } from '@/i18n/format';
 
 import { formatConverted } from '../wishLabels';
 
@@ -41,7 +41,7 @@ export function TargetCard({ wish }: { wish: Wish }): ReactElement {
   ];
   if (price && gapCents !== null) {
     const value = formatMoney(Math.abs(gapCents), exchange.currency);
-    const change = formatPercentChange((-gapCents / price.cents) * 100);
+    const percent = formatPercent((gapCents / price.cents) * 100);
     stats.push(
       isReached
         ? {
@@ -53,7 +53,7 @@ export function TargetCard({ wish }: { wish: Wish }): ReactElement {
         : {
             label: t('wishlists.target.gapAbove'),
             value,
-            caption: t('wishlists.target.requiredChange', { change }),
+            caption: t('wishlists.target.requiredDrop', { percent }),
           },
     );
   }

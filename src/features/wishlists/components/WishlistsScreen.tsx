@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
+import Heart from 'lucide-react-native/icons/heart';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BadgedIllustration } from '@/components/ui/BadgedIllustration';
 import { ChipTabs } from '@/components/ui/ChipTabs';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
@@ -43,6 +45,7 @@ export function WishlistsScreen(): ReactElement {
     const textKey = wishlist ? 'emptyList' : 'empty';
     return (
       <EmptyState
+        artwork={<BadgedIllustration icon={Heart} />}
         title={t(`wishlists.${textKey}.title`)}
         message={t(`wishlists.${textKey}.message`)}
         action={{ label: t('wishlists.find'), icon: Search, onPress: openSearch }}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+
+import { CardSkeleton } from '@/components/ui/CardSkeleton';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { SkeletonGroup } from '@/components/ui/SkeletonGroup';
+import { createStyles, useTheme } from '@/theme';
+
+import { SET_PICTURE_HEIGHT } from './SetSummary';
+
+/** The loading state of a set's or minifigure's screen: its picture, name and prices. */
+export function DetailSkeleton(): ReactElement {
+  const styles = useStyles();
+  const { radii } = useTheme();
+  return (
+    <>
+      <SkeletonGroup style={styles.summary}>
+        <Skeleton height={SET_PICTURE_HEIGHT} radius={radii.valueCard} />
+        <Skeleton width="60%" height={24} />
+        <Skeleton width="45%" />
+      </SkeletonGroup>
+      <CardSkeleton height={260} />
+    </>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({ summary: { gap: spacing.md } }));
