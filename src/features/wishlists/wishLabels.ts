@@ -46,3 +46,12 @@ export function describeAlert(
     url: getItemPath(catalogItem),
   };
 }
+
+/** One notification for many alerts. It opens Today, which lists them. */
+export function summarizeAlerts(alerts: WishAlert[]): LocalNotification {
+  return {
+    title: i18n.t('wishlists.alert.summary', { count: alerts.length }),
+    body: joinFacts(alerts.map(({ catalogItem }) => catalogItem.name)),
+    url: '/',
+  };
+}

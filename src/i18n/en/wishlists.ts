@@ -91,6 +91,7 @@ export const wishlists = {
   },
   alert: {
     title: '{{name}} hit your target',
+    summary: '{{count, number}} prices hit your targets',
     livePrice: { new: 'Now {{price}}', used: 'Now {{price}} used' },
     lastPrice: { new: '{{price}} on {{date}}', used: '{{price}} used on {{date}}' },
     target: 'target {{amount}}',

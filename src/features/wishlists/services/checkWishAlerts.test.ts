@@ -75,6 +75,22 @@ describe('checkWishAlerts, after a sync', () => {
     ]);
   });
 
+  it('joins more than three alerts in one notification', async () => {
+    const setNumbers = ['1', '2', '3', '4'];
+    const app = await createAppWithTarget({
+      sets: setNumbers.map((setNumber) =>
+        buildSetListing({ setNumber, name: `Set ${setNumber}`, newPrice: 95 }),
+      ),
+    });
+    await seedWishlists(app, { Imported: setNumbers.map((refId) => ({ refId })) });
+
+    await syncCatalog(app.runtime);
+
+    expect(app.services.notifier.shownNotifications).toEqual([
+      { title: '4 prices hit your targets', body: 'Set 1 · Set 2 · Set 3 · Set 4', url: '/' },
+    ]);
+  });
+
   it('completes the sync if the notification fails', async () => {
     const app = await createAppWithTarget();
     jest.spyOn(app.services.notifier, 'showNotification').mockRejectedValue(new Error('Refused'));

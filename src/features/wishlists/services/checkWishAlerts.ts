@@ -4,16 +4,20 @@ import { evaluateAlerts, type WishAlert } from '@/domain/wishTargets';
 import { commitChanges } from '@/runtime/commitChanges';
 import type { Runtime } from '@/runtime/runtime';
 
-import { describeAlert } from '../wishLabels';
+import { describeAlert, summarizeAlerts } from '../wishLabels';
+
+const MAX_NOTIFICATION_COUNT = 3;
 
 async function showAlertNotifications(runtime: Runtime, alerts: WishAlert[]): Promise<void> {
   const { notifier } = runtime.services;
   if (alerts.length === 0 || (await notifier.getPermission()) !== 'granted') return;
   const { currency } = runtime.settingsStore.getState();
   const { fxTable } = runtime.syncStore.getState();
-  for (const alert of alerts) {
-    await notifier.showNotification(describeAlert(alert, { currency, fxTable }, getToday()));
-  }
+  const notifications =
+    alerts.length > MAX_NOTIFICATION_COUNT
+      ? [summarizeAlerts(alerts)]
+      : alerts.map((alert) => describeAlert(alert, { currency, fxTable }, getToday()));
+  for (const notification of notifications) await notifier.showNotification(notification);
 }
 
 /** Fires and re-arms alerts against the cached prices. */
