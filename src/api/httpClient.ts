@@ -7,6 +7,11 @@ export function getErrorStatus(error: unknown): number | null {
   return isAxiosError(error) ? (error.response?.status ?? null) : null;
 }
 
+/** Whether `error` is that of a failed request, or of a response body that is not JSON. */
+export function isRequestError(error: unknown): boolean {
+  return isAxiosError(error) || error instanceof SyntaxError;
+}
+
 function isClientError(error: unknown): boolean {
   const status = getErrorStatus(error);
   return status !== null && status >= 400 && status < 500;

@@ -1,3 +1,4 @@
+import { isRequestError } from '@/api/httpClient';
 import { fetchBagMatch, fetchBarcodeMatch } from '@/api/productCodes';
 import type { ApiSchemas } from '@/api/types';
 import type { SqlConnection } from '@/db/database';
@@ -89,7 +90,9 @@ export async function matchCodeOnline(
   const cause = kind === 'bag' ? 'unknownBag' : 'unknownBarcode';
   try {
     return (await fetchResult(runtime, digits)) ?? { type: 'notFound', cause, digits };
-  } catch {
-    return { type: 'notFound', cause: 'serverUnreachable', digits };
+  } catch (error) {
+    return isRequestError(error)
+      ? { type: 'notFound', cause: 'serverUnreachable', digits }
+      : { type: 'failure', cause: 'storage' };
   }
 }

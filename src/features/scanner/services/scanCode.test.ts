@@ -2,6 +2,7 @@ import { notificationAsync } from 'expo-haptics';
 
 import { createTestApp } from '@test/createTestApp';
 import { buildMinifigListing, buildSetListing } from '@test/factories';
+import { failInserts } from '@test/failInserts';
 import {
   ASSEMBLY_SQUARE,
   ASSEMBLY_SQUARE_BARCODE,
@@ -135,6 +136,16 @@ describe('a barcode that the cache lacks', () => {
     await scanCode(runtime, FALCON_BARCODE);
 
     expect(getState().result).toMatchObject({ type: 'notFound', cause: 'serverUnreachable' });
+  });
+
+  test("is a storage failure if the server's match cannot be cached", async () => {
+    const app = await createTestApp();
+    app.server.setResponse(FALCON_ROUTE, FALCON_RESPONSE);
+    await failInserts(app, 'catalog_items');
+
+    await scanCode(app.runtime, FALCON_BARCODE);
+
+    expect(getState().result).toEqual({ type: 'failure', cause: 'storage' });
   });
 
   test('is called invalid offline too if its check digit is wrong', async () => {
