@@ -1,6 +1,7 @@
 import { buildMinifig, type MinifigListing, USD_EXCHANGE } from '@test/factories';
 
 import {
+  countOutdatedMinifigs,
   filterMinifigs,
   isStandalone,
   type MinifigCopies,
@@ -29,6 +30,12 @@ function buildOwnedMinifig(
   const minifig = buildMinifig(listing);
   return { figId: minifig.refId, minifig, searchText: '', copies };
 }
+
+test('countOutdatedMinifigs judges each copy by the price of its own condition', () => {
+  const figure = buildOwnedMinifig({ newPriceDate: '2026-05-01', usedPriceDate: '2026-05-02' });
+
+  expect(countOutdatedMinifigs([figure], '2026-06-01')).toBe(2);
+});
 
 describe('sumMinifigs', () => {
   it('values sealed copies at the new price and others at the used price', () => {

@@ -1,8 +1,10 @@
 import type { Minifig, PriceType } from './catalog';
+import type { CalendarDate } from './dates';
 import type { Exchange } from './exchange';
+import { sumQuantities } from './itemCounts';
 import type { Cents } from './money';
 import { type Condition, getPriceType, ITEM_SOURCES, type ItemSource } from './ownedItem';
-import { getUnitPrice } from './prices';
+import { getUnitPrice, isOutdatedPrice } from './prices';
 import { foldText, matchesSearchTerms } from './searchText';
 import { sortByValue, type SortValue } from './sortByValue';
 
@@ -67,6 +69,15 @@ export function sumMinifigs(
   }
   const isValueUnknown = totals.copyCount > 0 && totals.unpricedCount === totals.copyCount;
   return isValueUnknown ? { ...totals, valueCents: null } : totals;
+}
+
+export function countOutdatedMinifigs(ownedMinifigs: OwnedMinifig[], today: CalendarDate): number {
+  const outdatedCopies = ownedMinifigs.flatMap(({ minifig, copies }) =>
+    copies.filter(
+      ({ condition }) => minifig && isOutdatedPrice(minifig.prices[getPriceType(condition)], today),
+    ),
+  );
+  return sumQuantities(outdatedCopies);
 }
 
 /** The price type that values every copy, or null if some are new and some used. */

@@ -1,9 +1,10 @@
 import type { CatalogItem } from './catalog';
+import type { CalendarDate } from './dates';
 import { convertMoney, type Exchange } from './exchange';
 import { sumQuantities } from './itemCounts';
 import type { Cents } from './money';
 import { getPriceType, type OwnedItem, type Sale } from './ownedItem';
-import { getUnitPrice, type UnitPrice } from './prices';
+import { getUnitPrice, isOutdatedPrice, type UnitPrice } from './prices';
 
 export interface Holding {
   ownedItem: OwnedItem;
@@ -78,6 +79,12 @@ export function hasKnownProfit({ profitCents }: ValuedHolding): boolean {
 
 export function countCopies(holdings: Holding[]): number {
   return sumQuantities(holdings.map(({ ownedItem }) => ownedItem));
+}
+
+export function countOutdatedCopies(holdings: ValuedHolding[], today: CalendarDate): number {
+  return countCopies(
+    holdings.filter((holding) => isUnsold(holding) && isOutdatedPrice(holding.unitPrice, today)),
+  );
 }
 
 /** `holdings` must be all unsold or all sold: the two kinds of profit are never added. */

@@ -51,8 +51,15 @@ export function getUnitPrice(
   return cents === null ? null : { cents, isEstimated: price.basis !== 'market', date: price.date };
 }
 
-export function isLivePrice(price: Pick<UnitPrice, 'date'>, today: CalendarDate): boolean {
+type DatedPrice = Pick<UnitPrice, 'date'>;
+
+export function isLivePrice(price: DatedPrice, today: CalendarDate): boolean {
   return price.date !== null && countDaysBetween(price.date, today) <= MAX_LIVE_PRICE_AGE_DAYS;
+}
+
+/** Whether `price` is a market price that is no longer live. */
+export function isOutdatedPrice(price: DatedPrice | null, today: CalendarDate): boolean {
+  return price !== null && price.date !== null && !isLivePrice(price, today);
 }
 
 /** The collectible set whose prices `minifig` took for lack of its own, if any. */

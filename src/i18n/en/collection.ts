@@ -19,6 +19,7 @@ export const collection = {
   totals: {
     estimated: '{{count, number}} estimated',
     unpriced: '{{count, number}} with no price yet',
+    outdated: '{{count, number}} last priced over 30 days ago',
     unknownCost: '{{count, number}} without a price paid',
     addPrices: 'Add prices',
     minifigs: '{{amount}} more in minifigures',

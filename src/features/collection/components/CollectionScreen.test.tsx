@@ -66,6 +66,17 @@ describe('totals', () => {
     expect(screen.getByText(footnote)).toBeOnTheScreen();
   });
 
+  it('count the copies whose price is over 30 days old', async () => {
+    const app = await createTestApp({
+      sets: [buildSetListing({ newPriceDate: '2025-02-22' })],
+      ownedItems: [buildOwnedItem({ quantity: 2 })],
+    });
+
+    await renderApp(app, '/collection');
+
+    expect(screen.getByText('2 last priced over 30 days ago')).toBeOnTheScreen();
+  });
+
   it('show an unknown profit, not zero, if no price paid is known', async () => {
     await openCollection([{ purchasePrice: null }]);
 

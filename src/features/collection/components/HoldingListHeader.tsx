@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ListHeader } from '@/components/ui/ListHeader';
 import { SearchField } from '@/components/ui/SearchField';
 import { useIsCompact } from '@/components/ui/useIsCompact';
-import { hasKnownProfit, type Portfolio } from '@/domain/portfolio';
+import { countOutdatedCopies, hasKnownProfit, type Portfolio } from '@/domain/portfolio';
+import { useToday } from '@/features/calendar/useToday';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
 
 import { HoldingListControls } from './HoldingListControls';
@@ -25,6 +26,8 @@ export function HoldingListHeader({ portfolio, list, selection }: Props): ReactE
     () => portfolio?.holdings.some(({ ownedItem }) => ownedItem.kind === 'set' || ownedItem.sale),
     [portfolio],
   );
+  const today = useToday();
+  const outdatedCount = useMemo(() => countOutdatedCopies(list.rows, today), [list.rows, today]);
   const { saleStatus } = list.filter;
   const listsAllUnsoldSets = saleStatus === 'unsold' && !list.isNarrowed;
 
@@ -36,6 +39,7 @@ export function HoldingListHeader({ portfolio, list, selection }: Props): ReactE
           <TotalsCard
             saleStatus={saleStatus}
             totals={list.totals}
+            outdatedCount={outdatedCount}
             isNarrowed={list.isNarrowed}
             isProfitKnown={list.rows.length === 0 || list.rows.some(hasKnownProfit)}
             minifigValueCents={

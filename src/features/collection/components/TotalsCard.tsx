@@ -20,6 +20,7 @@ import { formatPriceCounts, formatValue, getProfitStat } from '../holdingLabels'
 type Props = {
   saleStatus: SaleStatus;
   totals: HoldingTotals;
+  outdatedCount: number;
   /** Whether a search or filter leaves holdings out of `totals`. */
   isNarrowed: boolean;
   isProfitKnown: boolean;
@@ -30,6 +31,7 @@ type Props = {
 export function TotalsCard({
   saleStatus,
   totals,
+  outdatedCount,
   isNarrowed,
   isProfitKnown,
   minifigValueCents,
@@ -42,6 +44,7 @@ export function TotalsCard({
   const countsNote = joinFacts([
     unknownCostCount > 0 && t('collection.totals.unknownCost', { count: unknownCostCount }),
     formatPriceCounts(totals),
+    outdatedCount > 0 && t('collection.totals.outdated', { count: outdatedCount }),
   ]);
   const minifigsNote =
     minifigValueCents > 0 &&

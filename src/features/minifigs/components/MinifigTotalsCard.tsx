@@ -6,11 +6,13 @@ import { Divider } from '@/components/ui/Divider';
 import { type Stat, StatRow } from '@/components/ui/StatRow';
 import { Typography } from '@/components/ui/Typography';
 import {
+  countOutdatedMinifigs,
   isStandalone,
   type MinifigTotals,
   type OwnedMinifig,
   sumMinifigs,
 } from '@/domain/ownedMinifigs';
+import { useToday } from '@/features/calendar/useToday';
 import { formatPriceCounts } from '@/features/collection/holdingLabels';
 import { useExchange } from '@/features/sync/hooks/useExchange';
 import { formatMoney, joinFacts } from '@/i18n/format';
@@ -22,6 +24,7 @@ export const MinifigTotalsCard = memo(function MinifigTotalsCard({
 }): ReactElement {
   const { t } = useTranslation();
   const exchange = useExchange();
+  const outdatedCount = countOutdatedMinifigs(figures, useToday());
 
   function buildStat(label: string, totals: MinifigTotals): Stat {
     const { valueCents, copyCount } = totals;
@@ -48,6 +51,7 @@ export const MinifigTotalsCard = memo(function MinifigTotalsCard({
       />
       <Divider />
       <Typography variant="footnote" tone="secondary">
+        {outdatedCount > 0 && `${t('collection.totals.outdated', { count: outdatedCount })}\n`}
         {t('minifigs.totals.note')}
       </Typography>
     </Card>

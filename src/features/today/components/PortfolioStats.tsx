@@ -5,8 +5,7 @@ import { LegendKey } from '@/components/charts/LegendKey';
 import { StatRow } from '@/components/ui/StatRow';
 import { Typography } from '@/components/ui/Typography';
 import type { Currency } from '@/domain/money';
-import { countCopies, hasKnownProfit, type Portfolio } from '@/domain/portfolio';
-import { isLivePrice } from '@/domain/prices';
+import { countOutdatedCopies, hasKnownProfit, type Portfolio } from '@/domain/portfolio';
 import { useToday } from '@/features/calendar/useToday';
 import { formatCount, formatMoney, joinFacts } from '@/i18n/format';
 import { getChangeTone } from '@/theme';
@@ -29,10 +28,7 @@ export function PortfolioStats({
   const isRounded = Math.max(costCents, Math.abs(profitCents)) >= MIN_ROUNDED_CENTS;
   const hasKnownCost = totals.unknownCostCount < totals.copyCount;
   const outdatedCount = useMemo(
-    () =>
-      countCopies(
-        unsoldHoldings.filter(({ unitPrice }) => unitPrice?.date && !isLivePrice(unitPrice, today)),
-      ),
+    () => countOutdatedCopies(unsoldHoldings, today),
     [unsoldHoldings, today],
   );
   const counts = joinFacts([
