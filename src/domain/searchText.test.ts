@@ -19,3 +19,12 @@ test.each([
 
   expect(matchesSearchTerms(searchText, getSearchTerms(query))).toBe(expected);
 });
+
+test.each([
+  ['ucs', 'Ultimate Collector Series'],
+  ['lotr', 'The Lord of the Rings: Rivendell'],
+  ['cmf', 'Collectible Minifigures'],
+  ['slave 1', 'Slave I'],
+])('the alias %p matches %p', (query, field) => {
+  expect(matchesSearchTerms(getSearchText([field]), getSearchTerms(query))).toBe(true);
+});

@@ -4,6 +4,15 @@ const NON_ASCII_OR_APOSTROPHE = /[^ -&(-~]/;
 const PUNCTUATION = /[!-/:-@[-`{-~–—™®“”]/g;
 const IRREGULAR_WHITESPACE = /\s{2,}|[^\S ]/g;
 const HYPHENATED_WORD = /\b[a-z]\w*(?:-[a-z0-9]*[a-z]\w*)+/g;
+const STOP_WORDS = ['lego', 'set'];
+
+/** What collectors type for a phrase of the catalog. */
+const ALIASES = [
+  { alias: 'ucs', phrase: 'ultimate collector' },
+  { alias: 'lotr', phrase: 'lord of the rings' },
+  { alias: 'cmf', phrase: 'collectible minifigures' },
+  { alias: 'slave 1', phrase: 'slave i' },
+];
 
 /** Lower case, without accents or apostrophes. */
 export function foldText(text: string): string {
@@ -32,7 +41,16 @@ export function getSearchText(fields: (string | null)[]): string {
   const joinedWords = foldedText.includes('-')
     ? (foldedText.match(HYPHENATED_WORD)?.join(' ').replace(/-/g, '') ?? '')
     : '';
-  return ` ${separateWords(`${foldedText} ${joinedWords}`)} `;
+  const aliases = ALIASES.filter(({ phrase }) => foldedText.includes(phrase))
+    .map(({ alias }) => alias)
+    .join(' ');
+  return ` ${separateWords(`${foldedText} ${joinedWords} ${aliases}`)} `;
+}
+
+/** Drops the words that describe every item, as in `lego set 10255`, unless no others remain. */
+export function removeStopWords(terms: string[]): string[] {
+  const remainingTerms = terms.filter((term) => !STOP_WORDS.includes(term));
+  return remainingTerms.length > 0 ? remainingTerms : terms;
 }
 
 export function matchesSearchTerms(searchText: string, terms: string[]): boolean {

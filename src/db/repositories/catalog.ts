@@ -16,6 +16,8 @@ export interface SetMinifig {
 }
 
 const MAX_SEARCH_RESULT_COUNT = 100;
+/** Matches `751` and `sw0001a`. Promotional sets are numbered with words, such as `DRAGON`. */
+const NUMBER_PHRASE = /^\d|^\S*\d{3}/;
 
 /** The cached items among `refIds`, in that order. Ids match ignoring case. */
 export async function listCatalogItems<Kind extends ItemKind>(
@@ -53,13 +55,16 @@ export async function searchCatalog<Kind extends ItemKind>(
   if (terms.length === 0) return [];
   const phrase = terms.join(' ');
   const termConditions = terms.map((_, index) => `instr(search_text, ?${index + 5})`);
+  const numberScore = NUMBER_PHRASE.test(phrase)
+    ? "iif(replace(ref_id, '-', ' ') = ?2, 1000, 100)"
+    : '1';
   // One CASE scores most rows with a single pass over their text.
   const rows = await sql.getAllAsync<{ ref_id: string }>(
     `SELECT ref_id FROM catalog_items
      WHERE kind = ?1 AND ${termConditions.join(' AND ')}
      ORDER BY iif(search_rank >= 0, 10, 0) + CASE instr(search_text, ?3)
          WHEN 0 THEN 0
-         WHEN 1 THEN iif(replace(ref_id, '-', ' ') = ?2, 1000, 100) + (instr(search_text, ?4) > 0)
+         WHEN 1 THEN ${numberScore} + (instr(search_text, ?4) > 0)
          ELSE 1 + (instr(search_text, ?4) > 0)
        END DESC, search_rank DESC
      LIMIT ${MAX_SEARCH_RESULT_COUNT}`,

@@ -47,7 +47,8 @@ function toMinifigRow(minifig: ApiSchemas['Minifig']): UpsertRow {
     kind: 'minifig',
     ref_id: figId,
     search_text: isWithdrawn ? '' : getSearchText([bricklinkId, name, series, figId]),
-    search_rank: 0,
+    // Market prices are looked up by BrickLink id.
+    search_rank: bricklinkId ? 1 : 0,
     document: encodeMinifig(minifig),
   };
 }

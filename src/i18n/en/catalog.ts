@@ -31,6 +31,8 @@ export const catalog = {
         'Astronaut',
       ],
     },
+    corrected: 'Showing results for “{{query}}”',
+    switchTo: { set: 'Search sets', minifig: 'Search minifigures' },
     noResultsTitle: 'No matches',
     noResults: 'Nothing was found for “{{query}}”. Try fewer words, or the number on the box.',
     owned: 'Owned',

@@ -3,6 +3,7 @@ import { useEffect, useMemo, useRef, type ComponentProps, type ReactElement } fr
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/Badge';
+import type { Action } from '@/components/ui/Button';
 import { getSegmentPosition } from '@/components/ui/CardSegment';
 import type { ItemRow } from '@/components/ui/ItemRow';
 import { useScrollContentStyle } from '@/components/ui/useScrollContentStyle';
@@ -11,20 +12,21 @@ import { usePortfolio } from '@/features/collection/hooks/usePortfolio';
 import { joinFacts } from '@/i18n/format';
 
 import { CatalogItemRow } from './CatalogItemRow';
+import { CorrectionNote } from './CorrectionNote';
 import { SearchPlaceholder } from './SearchPlaceholder';
 import { useCatalogSearch } from '../hooks/useCatalogSearch';
 
 /** Overrides a result's row, for a search that picks an item instead of opening it. */
 export type RowPropsGetter = (item: CatalogItem) => Partial<ComponentProps<typeof ItemRow>>;
 
-type Props = { kind: ItemKind; query: string; getRowProps?: RowPropsGetter };
+type Props = { kind: ItemKind; query: string; noMatchAction: Action; getRowProps?: RowPropsGetter };
 
-export function SearchResults({ kind, query, getRowProps }: Props): ReactElement {
+export function SearchResults({ kind, query, noMatchAction, getRowProps }: Props): ReactElement {
   const { t } = useTranslation();
   const contentStyle = useScrollContentStyle();
   const list = useRef<FlashListRef<CatalogItem>>(null);
   const search = useCatalogSearch(kind, query);
-  const items = search.data ?? [];
+  const items = search.data?.items ?? [];
   const holdings = usePortfolio().data?.unsoldHoldings;
   const ownedItemKeys = useMemo(
     () => new Set(holdings?.map(({ ownedItem }) => getItemKey(ownedItem))),
@@ -59,7 +61,10 @@ export function SearchResults({ kind, query, getRowProps }: Props): ReactElement
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
-      ListEmptyComponent={<SearchPlaceholder search={search} query={query} />}
+      ListHeaderComponent={<CorrectionNote correctedQuery={search.data?.correctedQuery} />}
+      ListEmptyComponent={
+        <SearchPlaceholder search={search} query={query} action={noMatchAction} />
+      }
     />
   );
 }

@@ -24,6 +24,11 @@ export function SearchScreen({ title, getRowProps }: Props): ReactElement {
     value,
     label: t(`catalog.search.kind.${value}`),
   }));
+  const otherKind = kind === 'set' ? 'minifig' : 'set';
+  const switchKindAction = {
+    label: t(`catalog.search.switchTo.${otherKind}`),
+    onPress: () => setKind(otherKind),
+  };
 
   const controls = (
     <>
@@ -44,7 +49,13 @@ export function SearchScreen({ title, getRowProps }: Props): ReactElement {
       controls={controls}
     >
       {getSearchTerms(query).length > 0 ? (
-        <SearchResults key={kind} kind={kind} query={query} getRowProps={getRowProps} />
+        <SearchResults
+          key={kind}
+          kind={kind}
+          query={query}
+          noMatchAction={switchKindAction}
+          getRowProps={getRowProps}
+        />
       ) : (
         <SearchSuggestions kind={kind} onSelect={setQuery} />
       )}

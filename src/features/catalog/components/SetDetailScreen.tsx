@@ -11,6 +11,7 @@ import { StackHeader } from '@/components/ui/StackHeader';
 import { normalizeSetNumber } from '@/domain/catalog';
 import { OwnedCopies } from '@/features/collection/components/OwnedCopies';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
+import { useIsFirstDownload } from '@/features/sync/hooks/useSyncState';
 
 import { DetailSkeleton } from './DetailSkeleton';
 import { SetDetail } from './SetDetail';
@@ -20,11 +21,12 @@ export function SetDetailScreen(): ReactElement {
   const { t } = useTranslation();
   const setNumber = normalizeSetNumber(useLocalSearchParams<{ setNumber: string }>().setNumber);
   const { data: set, isPending, isError, refetch } = useCatalogItem('set', setNumber);
+  const isFirstDownload = useIsFirstDownload();
   if (set) return <SetDetail set={set} />;
 
   function renderPlaceholder(): ReactElement {
     if (isError) return <ErrorState onRetry={refetch} />;
-    if (isPending) return <DetailSkeleton />;
+    if (isPending || isFirstDownload) return <DetailSkeleton />;
     return (
       <>
         <EmptyState

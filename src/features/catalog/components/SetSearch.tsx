@@ -7,6 +7,7 @@ import { type CatalogSet, getItemKey } from '@/domain/catalog';
 import { getSearchTerms } from '@/domain/searchText';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
 
+import { CorrectionNote } from './CorrectionNote';
 import { SearchLayout } from './SearchLayout';
 import { SearchPlaceholder } from './SearchPlaceholder';
 import { VerdictRow } from './VerdictRow';
@@ -36,7 +37,7 @@ export function SetSearch({
   const contentStyle = useScrollContentStyle();
   const search = useCatalogSearch('set', query);
   const isBlank = getSearchTerms(query).length === 0;
-  const sets = isBlank ? [] : (search.data ?? []);
+  const sets = isBlank ? [] : (search.data?.items ?? []);
 
   function renderPlaceholder(): ReactNode {
     if (isBlank) return children;
@@ -66,6 +67,9 @@ export function SetSearch({
             {...getSegmentPosition(index, sets.length)}
           />
         )}
+        ListHeaderComponent={
+          isBlank ? null : <CorrectionNote correctedQuery={search.data?.correctedQuery} />
+        }
         ListEmptyComponent={<>{renderPlaceholder()}</>}
         contentContainerStyle={contentStyle}
         keyboardDismissMode="on-drag"

@@ -3,6 +3,12 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestApp } from '@test/createTestApp';
 import { buildMinifigListing, buildOwnedItem, buildSetListing } from '@test/factories';
 import { flushPendingWork, renderApp } from '@test/renderApp';
+import { pressButton } from '@test/userActions';
+
+async function enterQuery(query) {
+  fireEvent.changeText(screen.getByPlaceholderText(/^Name, number/), query);
+  await flushPendingWork();
+}
 
 describe('Set Detail', () => {
   async function renderSet(listing = {}, { sets = [], ...options } = {}) {
@@ -88,11 +94,6 @@ describe('Set Detail', () => {
 });
 
 describe('Search', () => {
-  async function enterQuery(query) {
-    fireEvent.changeText(screen.getByPlaceholderText(/^Name, number/), query);
-    await flushPendingWork();
-  }
-
   test('a result opens Set Detail', async () => {
     await renderApp(await createTestApp(), '/search');
     await enterQuery('square assembly');
@@ -122,11 +123,50 @@ describe('Search', () => {
     expect(screen.getByText('Film Noir Detective')).toBeOnTheScreen();
   });
 
+  test('a misspelled query names the words that were searched for', async () => {
+    await renderApp(await createTestApp(), '/search');
+
+    await enterQuery('asembly square');
+
+    expect(screen.getByText('Showing results for “assembly square”')).toBeOnTheScreen();
+  });
+
+  test('a query without matching sets can be repeated among minifigures', async () => {
+    await renderApp(await createTestApp({ minifigs: [buildMinifigListing()] }), '/search');
+    await enterQuery('col424');
+
+    await pressButton('Search minifigures');
+
+    expect(screen.getByText('Film Noir Detective')).toBeOnTheScreen();
+  });
+
   test('a query without matches is repeated in the message', async () => {
     await renderApp(await createTestApp(), '/search');
 
     await enterQuery('zeppelin');
 
     expect(screen.getByText(/Nothing was found for “zeppelin”/)).toBeOnTheScreen();
+  });
+});
+
+describe('during the first download', () => {
+  async function renderDownloadingApp(url) {
+    const app = await createTestApp({ isFreshInstall: true });
+    app.server.addHandler(() => new Promise(() => {}));
+    await renderApp(app, url);
+  }
+
+  test.each(['/set/10255', '/minifig/fig-014655'])('%s is loading, not unknown', async (url) => {
+    await renderDownloadingApp(url);
+
+    expect(screen.getAllByLabelText('Loading')).not.toHaveLength(0);
+  });
+
+  test('a search is loading, not without matches', async () => {
+    await renderDownloadingApp('/search');
+
+    await enterQuery('10255');
+
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
   });
 });

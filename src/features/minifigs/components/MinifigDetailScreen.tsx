@@ -11,6 +11,7 @@ import { StackHeader } from '@/components/ui/StackHeader';
 import { DetailSkeleton } from '@/features/catalog/components/DetailSkeleton';
 import { OwnedCopies } from '@/features/collection/components/OwnedCopies';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
+import { useIsFirstDownload } from '@/features/sync/hooks/useSyncState';
 
 import { MinifigDetail } from './MinifigDetail';
 import { useMinifigDetail } from '../hooks/useMinifigDetail';
@@ -18,7 +19,8 @@ import { useMinifigDetail } from '../hooks/useMinifigDetail';
 export function MinifigDetailScreen(): ReactElement {
   const { t } = useTranslation();
   const { figId } = useLocalSearchParams<{ figId: string }>();
-  const { data: detail, status, refetch } = useMinifigDetail(figId);
+  const { data: detail, status: readStatus, refetch } = useMinifigDetail(figId);
+  const status = useIsFirstDownload() ? 'pending' : readStatus;
   if (detail) return <MinifigDetail {...detail} />;
 
   return (

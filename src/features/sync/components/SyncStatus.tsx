@@ -9,7 +9,7 @@ import { formatRecentDate } from '@/i18n/format';
 import { DownloadProgress } from './DownloadProgress';
 import { useExchange } from '../hooks/useExchange';
 import { useManualRefresh } from '../hooks/useManualRefresh';
-import { useCatalogDate, useSyncState } from '../hooks/useSyncState';
+import { useCatalogDate, useIsFirstDownload, useSyncState } from '../hooks/useSyncState';
 
 /** The first download, the "Prices as of" banner or a missing rate. Nothing if all is current. */
 export function SyncStatus(): ReactElement | null {
@@ -17,13 +17,13 @@ export function SyncStatus(): ReactElement | null {
   const today = useToday();
   const catalogDate = useCatalogDate();
   const failure = useSyncState((state) => state.failure);
-  const isSyncing = useSyncState((state) => state.activeSync !== null);
+  const isFirstDownload = useIsFirstDownload();
   const chosenCurrency = useSetting('currency');
   const { currency } = useExchange();
   const retryAction = { label: t('sync.retry'), onPress: useManualRefresh().onRefresh };
 
+  if (isFirstDownload) return <DownloadProgress />;
   if (catalogDate === null) {
-    if (isSyncing || !failure) return <DownloadProgress />;
     if (failure === 'serverError' || failure === 'storage') {
       return (
         <Banner variant="warning" message={t(`sync.failure.${failure}`)} action={retryAction} />

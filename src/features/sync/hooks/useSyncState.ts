@@ -12,3 +12,10 @@ export function useSyncState<Value>(selectValue: (state: SyncState) => Value): V
 export function useCatalogDate(): CalendarDate | null {
   return useSyncState((state) => state.version?.publishedAt.slice(0, 10) ?? null);
 }
+
+/** Whether the first catalog download is running or about to start. */
+export function useIsFirstDownload(): boolean {
+  return useSyncState(
+    ({ version, activeSync, failure }) => !version && (activeSync !== null || !failure),
+  );
+}
