@@ -39,7 +39,12 @@ const apiServer = {
 export default defineConfig({
   projects: [
     { name: 'journeys', testDir: 'e2e', testIgnore: 'e2e/screenshots/**' },
-    { name: 'screenshots', testDir: 'e2e/screenshots' },
+    // With reduced motion, no capture shows an animation halfway.
+    {
+      name: 'screenshots',
+      testDir: 'e2e/screenshots',
+      use: { contextOptions: { reducedMotion: 'reduce' } },
+    },
   ],
   webServer: USES_EXTERNAL_API ? [appServer] : [apiServer, appServer],
   forbidOnly: Boolean(process.env.CI),

@@ -11,6 +11,7 @@ import { installBarcodeDecoder } from './standIns/barcodeDecoder';
 import { persistentFakeBilling } from './standIns/billing';
 import { BrowserDatePicker } from './standIns/BrowserDatePicker';
 import { browserFiles } from './standIns/browserFiles';
+import { injectDatabaseFaults } from './standIns/databaseFaults';
 import { getStandInPushToken, toastNotifier } from './standIns/notifier';
 import { fixedTextRecognizer } from './standIns/textRecognizer';
 
@@ -43,6 +44,7 @@ export function createDevServices(): Services {
     services.notifier = toastNotifier;
     services.registerBackgroundTask = skipBackgroundTask;
     services.files = browserFiles;
+    services.openConnection = injectDatabaseFaults(services.openConnection);
     services.DatePicker = BrowserDatePicker;
     void installBarcodeDecoder();
   }

@@ -9,6 +9,7 @@ const INITIAL_STATE: StandInState = {
   isStoreReachable: true,
   notificationPermission: 'undetermined',
   recognizedLines: null,
+  databaseFault: null,
 };
 
 export function readState<Key extends keyof StandInState>(key: Key): StandInState[Key] {

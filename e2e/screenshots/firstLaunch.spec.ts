@@ -41,3 +41,9 @@ test('empty Today', async ({ page }) => {
   await completeOnboarding(page);
   await captureScreen(page, 'today-empty', { fullPage: true });
 });
+
+test('a link to no screen', async ({ page }) => {
+  await page.goto('/no-such-screen');
+  await expect(page.getByText('This page doesn’t exist')).toBeVisible();
+  await captureScreen(page, 'not-found');
+});

@@ -8,7 +8,12 @@ test('Today and its movers', async ({ page }) => {
   await expect(page.getByText('Top movers')).toBeVisible();
   await captureScreen(page, 'today', { fullPage: true });
 
-  await page.goto('/movers');
+  await page.getByRole('img', { name: /^Value went from/ }).hover();
+  await page.mouse.down();
+  await captureScreen(page, 'today-scrubbing');
+  await page.mouse.up();
+
+  await page.getByText('See all').click();
   await expect(page.getByText('of your sets changed in price')).toBeVisible();
   await captureScreen(page, 'movers');
 });
@@ -19,4 +24,8 @@ test('Today offline', async ({ page }) => {
   await page.reload();
   await expect(page.getByText('Prices as of')).toBeVisible();
   await captureScreen(page, 'today-offline');
+
+  await page.getByText('Set of the Day').click();
+  await expect(page.getByRole('img', { name: /^New went from/ })).toBeVisible();
+  await captureScreen(page, 'set-detail-offline');
 });

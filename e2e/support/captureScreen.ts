@@ -1,19 +1,41 @@
-import type { Page } from '@playwright/test';
+import type { Page, ViewportSize } from '@playwright/test';
 import path from 'node:path';
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
-/** The last viewport and the last colour scheme are the defaults, so a capture restores them. */
-const VIEWPORTS = [
-  { width: 320, height: 568 },
-  { width: 390, height: 844 },
-];
-const COLOR_SCHEMES = ['dark', 'light'] as const;
+const DEFAULT_VIEWPORT = { width: 390, height: 844 };
+const SMALL_VIEWPORT = { width: 320, height: 568 };
+/** Each variant changes one setting. The app can miss a change of scheme during a resize. */
+const VARIANTS = [
+  { viewport: DEFAULT_VIEWPORT, colorScheme: 'light' },
+  { viewport: DEFAULT_VIEWPORT, colorScheme: 'dark' },
+  { viewport: SMALL_VIEWPORT, colorScheme: 'dark' },
+  { viewport: SMALL_VIEWPORT, colorScheme: 'light' },
+] as const;
 const MAX_PAGE_HEIGHT = 4000;
 const MAX_RESIZE_COUNT = 2;
-/** Covers the layout passes and JavaScript animations, which have no completion event. */
-const RENDER_DELAY_MS = 400;
+/** Covers a search's debounce and the database reads of a screen that has just opened. */
+const LOAD_IDLE_MS = 400;
+const LAYOUT_IDLE_MS = 60;
+/** A spinner or progress bar changes the document for as long as it shows. */
+const IDLE_TIMEOUT_MS = 3000;
 /** A first set earns a badge, whose notice covers the header for a few seconds. */
 const HIDE_CELEBRATION_CSS = '[data-testid="badge-celebration"] { opacity: 0; }';
+
+/** Resolves once the document has not changed for `idleMs`. */
+function waitForIdleDocument(page: Page, idleMs: number): Promise<void> {
+  return page.evaluate(
+    async ({ idleMs, timeoutMs }) => {
+      const deadline = performance.now() + timeoutMs;
+      let previousHtml;
+      while (previousHtml !== document.body.innerHTML && performance.now() < deadline) {
+        previousHtml = document.body.innerHTML;
+        await new Promise(requestAnimationFrame);
+        await new Promise((resolve) => setTimeout(resolve, idleMs));
+      }
+    },
+    { idleMs, timeoutMs: IDLE_TIMEOUT_MS },
+  );
+}
 
 /** The largest height that a visible scroll view hides, in CSS pixels. */
 function measureScrollOverflow(page: Page): Promise<number> {
@@ -27,14 +49,14 @@ function measureScrollOverflow(page: Page): Promise<number> {
 }
 
 /** Repeats, because a virtualised list only estimates the height of the rows that it hides. */
-async function growViewportToContent(page: Page, width: number, minHeight: number): Promise<void> {
-  let height = minHeight;
+async function growViewportToContent(page: Page, viewport: ViewportSize): Promise<void> {
+  let { height } = viewport;
   for (let resizeCount = 0; resizeCount < MAX_RESIZE_COUNT; resizeCount += 1) {
-    await page.waitForTimeout(RENDER_DELAY_MS);
     const overflow = await measureScrollOverflow(page);
     if (overflow === 0) return;
     height = Math.min(height + overflow, MAX_PAGE_HEIGHT);
-    await page.setViewportSize({ width, height });
+    await page.setViewportSize({ ...viewport, height });
+    await waitForIdleDocument(page, LAYOUT_IDLE_MS);
   }
 }
 
@@ -47,17 +69,17 @@ export async function captureScreen(
   name: string,
   { fullPage = false } = {},
 ): Promise<void> {
-  for (const { width, height } of VIEWPORTS) {
-    await page.setViewportSize({ width, height });
-    if (fullPage) await growViewportToContent(page, width, height);
-    for (const colorScheme of COLOR_SCHEMES) {
-      await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(RENDER_DELAY_MS);
-      await page.screenshot({
-        path: path.join(OUTPUT_DIRECTORY, `${name}-${width}-${colorScheme}.png`),
-        animations: 'disabled',
-        style: HIDE_CELEBRATION_CSS,
-      });
-    }
+  await waitForIdleDocument(page, LOAD_IDLE_MS);
+  for (const { viewport, colorScheme } of VARIANTS) {
+    await page.emulateMedia({ colorScheme });
+    if (page.viewportSize()?.width !== viewport.width) await page.setViewportSize(viewport);
+    await waitForIdleDocument(page, LAYOUT_IDLE_MS);
+    if (fullPage) await growViewportToContent(page, page.viewportSize() ?? viewport);
+    await page.screenshot({
+      path: path.join(OUTPUT_DIRECTORY, `${name}-${viewport.width}-${colorScheme}.png`),
+      animations: 'disabled',
+      style: HIDE_CELEBRATION_CSS,
+    });
   }
+  await page.setViewportSize(DEFAULT_VIEWPORT);
 }
