@@ -36,7 +36,7 @@ export function StackHeader({ title, isModal, onBack, actions }: Props): ReactEl
         maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         align="center"
         accessibilityRole="header"
-        numberOfLines={1}
+        numberOfLines={2}
         style={styles.title}
       >
         {title}

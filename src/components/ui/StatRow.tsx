@@ -108,6 +108,6 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     justifyContent: 'flex-end',
     columnGap: spacing.sm,
   },
-  stackedLabel: { flexGrow: 1 },
+  stackedLabel: { flexGrow: 1, flexBasis: '42%' },
   stackedCaption: { width: '100%', textAlign: 'right' },
 }));

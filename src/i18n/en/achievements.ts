@@ -4,7 +4,7 @@ export const achievements = {
     title: '{{count, number}}-day streak',
     best: 'Best {{count, number}}',
     openAchievements: '{{count, number}}-day streak. Achievements',
-    hint: 'Come back tomorrow to make it 2.',
+    hint: 'Come back tomorrow to keep it going.',
     countedDay: '{{date}}, in your streak',
   },
   badge: {

@@ -3,7 +3,7 @@ export const collection = {
   add: { set: 'Add a set', minifig: 'Add a minifigure' },
   segment: { set: 'Sets', minifig: 'Minifigures' },
   search: 'Search by name, number or theme',
-  searchShort: 'Name, number or theme',
+  searchShort: 'Search your sets',
   withdrawn: 'No longer listed',
   soldOn: 'Sold {{date}}',
   addPricePaid: 'Add price paid',

@@ -1,6 +1,6 @@
 export const minifigs = {
   search: 'Search by name, number or set',
-  searchShort: 'Name, number or set',
+  searchShort: 'Search your figures',
   figureCount_one: '{{count, number}} figure',
   figureCount_other: '{{count, number}} figures',
   inSet: 'In {{setNumber}}',

@@ -3,7 +3,7 @@ export const notifications = {
   priceAlerts: 'Price alerts',
   permission: {
     granted: { label: 'On', description: 'When a wishlist item hits its target' },
-    undetermined: { label: 'Off', description: 'Tap to allow notifications' },
+    undetermined: { label: 'Off', description: 'Tap to turn on' },
     denied: {
       label: 'Off',
       description: 'Shown on Today only. Tap to open your phone’s settings.',

@@ -42,10 +42,15 @@ export function CollectionCard({ portfolio, isValueHidden, ref }: Props): ReactE
         <ValueCard style={styles.card}>
           <View>
             <View style={styles.heading}>
-              <Typography variant="label" tone="secondary" style={styles.title}>
+              <Typography
+                variant="label"
+                tone="secondary"
+                allowFontScaling={false}
+                style={styles.title}
+              >
                 {joinFacts([t('achievements.card.title'), showsValue && setCountText])}
               </Typography>
-              <Typography variant="heading" style={styles.appName}>
+              <Typography variant="heading" allowFontScaling={false} style={styles.appName}>
                 {t('onboarding.appName')}
               </Typography>
             </View>
@@ -63,7 +68,7 @@ export function CollectionCard({ portfolio, isValueHidden, ref }: Props): ReactE
             ))}
           </View>
           {showsValue && catalogDate !== null && (
-            <Typography variant="micro" tone="secondary" align="center">
+            <Typography variant="micro" tone="secondary" align="center" allowFontScaling={false}>
               {t('achievements.card.valuedOn', { date: formatDate(catalogDate, 'long') })}
             </Typography>
           )}

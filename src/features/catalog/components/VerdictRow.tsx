@@ -51,7 +51,7 @@ export function VerdictRow({ set, leading, onPress, ...position }: Props): React
         <Touchable onPress={onPress} style={styles.target}>
           <CatalogPicture item={set} />
           <View style={styles.text}>
-            <Typography variant="bodyStrong" numberOfLines={2}>
+            <Typography variant="bodyStrong" numberOfLines={3}>
               {set.name}
             </Typography>
             <Typography variant="caption" tone="secondary">

@@ -9,6 +9,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
+import { ValueCardSkeleton } from '@/components/ui/ValueCardSkeleton';
 import { usePortfolio } from '@/features/collection/hooks/usePortfolio';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
 import { useManualRefresh } from '@/features/sync/hooks/useManualRefresh';
@@ -25,7 +26,7 @@ export function InsightsScreen(): ReactElement {
     if (!portfolio) {
       return (
         <>
-          <CardSkeleton height={200} />
+          <ValueCardSkeleton />
           <CardSkeleton height={340} />
         </>
       );

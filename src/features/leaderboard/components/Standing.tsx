@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { CardSkeleton } from '@/components/ui/CardSkeleton';
 import { ErrorState } from '@/components/ui/ErrorState';
+import { ValueCardSkeleton } from '@/components/ui/ValueCardSkeleton';
 import { toCalendarDate } from '@/domain/dates';
 import { useToday } from '@/features/calendar/useToday';
 import { formatRecentDate } from '@/i18n/format';
@@ -29,7 +30,7 @@ export function Standing({ anonId }: { anonId: string }): ReactElement {
   if (!standing) {
     return (
       <>
-        <CardSkeleton height={170} />
+        <ValueCardSkeleton />
         <CardSkeleton height={280} />
       </>
     );

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { ListRow } from '@/components/ui/ListRow';
-import { RowGroup } from '@/components/ui/RowGroup';
+import { Card } from '@/components/ui/Card';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Typography } from '@/components/ui/Typography';
 import { type Deal, getBreakEvenPrice } from '@/domain/profitCheck';
 import { useExchange } from '@/features/sync/hooks/useExchange';
@@ -14,12 +15,17 @@ export function BreakEvenCard({ deal }: { deal: Deal }): ReactElement {
   const price = formatMoney(getBreakEvenPrice(deal), currency);
 
   return (
-    <RowGroup>
-      <ListRow
-        title={t('profitCheck.breakEven')}
-        subtitle={t('profitCheck.breakEvenHint')}
-        trailing={<Typography variant="sectionTitle">{price}</Typography>}
-      />
-    </RowGroup>
+    <Card>
+      <View>
+        <SectionHeader
+          variant="card"
+          title={t('profitCheck.breakEven')}
+          trailing={<Typography variant="sectionTitle">{price}</Typography>}
+        />
+        <Typography variant="caption" tone="secondary">
+          {t('profitCheck.breakEvenHint')}
+        </Typography>
+      </View>
+    </Card>
   );
 }

@@ -9,7 +9,7 @@ import { TAB_LIST_ROLE } from '@/components/ui/tabListRole';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { useIsCompact } from '@/components/ui/useIsCompact';
-import { createStyles } from '@/theme';
+import { createStyles, MAX_HEADER_FONT_SCALE } from '@/theme';
 import { CAMERA_COLORS } from '@/theme/cameraColors';
 
 import { SCAN_MODES, selectMode, useScannerStore } from '../scannerStore';
@@ -45,6 +45,7 @@ export function CameraToolbar({ isTorchOn, onToggleTorch }: Props): ReactElement
               tone={mode === selectedMode ? 'inverse' : 'primary'}
               numberOfLines={1}
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
             >
               {t(`scanner.mode.${mode}`)}
             </Typography>

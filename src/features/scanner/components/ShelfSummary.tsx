@@ -45,7 +45,7 @@ export function ShelfSummary(): ReactElement {
         </Typography>
         <View style={styles.latestSet}>
           <VerdictBadge code={getVerdict(latestSet, exchange).code} size="small" />
-          <Typography variant="caption" tone="secondary" numberOfLines={1} style={styles.text}>
+          <Typography variant="caption" tone="secondary" numberOfLines={1} style={styles.name}>
             {latestSet.name}
           </Typography>
         </View>
@@ -63,5 +63,6 @@ export function ShelfSummary(): ReactElement {
 const useStyles = createStyles(({ spacing }) => ({
   card: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
   text: { flex: 1, gap: 3 },
-  latestSet: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  latestSet: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  name: { flex: 1, minWidth: 72 },
 }));

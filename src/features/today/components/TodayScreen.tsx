@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 
-import { CardSkeleton } from '@/components/ui/CardSkeleton';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
@@ -13,6 +12,7 @@ import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { useIsCompact } from '@/components/ui/useIsCompact';
 import { useTabScrollRef } from '@/components/ui/useTabScrollRef';
+import { ValueCardSkeleton } from '@/components/ui/ValueCardSkeleton';
 import { StreakPill } from '@/features/achievements/components/StreakPill';
 import { useToday } from '@/features/calendar/useToday';
 import { SimulatedPricesNote } from '@/features/catalog/components/SimulatedPricesNote';
@@ -36,7 +36,7 @@ export function TodayScreen(): ReactElement {
     if (portfolio.isError) return <ErrorState onRetry={portfolio.refetch} />;
     return (
       <>
-        <CardSkeleton height={260} />
+        <ValueCardSkeleton height={258} />
         <ListSkeleton rowCount={3} />
       </>
     );
