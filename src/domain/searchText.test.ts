@@ -24,6 +24,7 @@ test.each([
   ['ucs', 'Ultimate Collector Series'],
   ['lotr', 'The Lord of the Rings: Rivendell'],
   ['cmf', 'Collectible Minifigures'],
+  ['ironman', 'Iron Man Mech'],
   ['slave 1', 'Slave I'],
 ])('the alias %p matches %p', (query, field) => {
   expect(matchesSearchTerms(getSearchText([field]), getSearchTerms(query))).toBe(true);

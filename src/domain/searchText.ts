@@ -11,6 +11,7 @@ const ALIASES = [
   { alias: 'ucs', phrase: 'ultimate collector' },
   { alias: 'lotr', phrase: 'lord of the rings' },
   { alias: 'cmf', phrase: 'collectible minifigures' },
+  { alias: 'ironman', phrase: 'iron man' },
   { alias: 'slave 1', phrase: 'slave i' },
 ];
 

@@ -2,16 +2,23 @@ import type { ItemKind } from '@/domain/catalog';
 
 import type { SqlConnection } from '../database';
 
-export async function hasSearchMatch(
+const MAX_SEARCH_TEXT_COUNT = 200;
+
+/** The search texts that contain one text from each of `spellingLists`. */
+export async function listSearchTexts(
   sql: SqlConnection,
   kind: ItemKind,
-  text: string,
-): Promise<boolean> {
-  const rows = await sql.getAllAsync(
-    'SELECT 1 FROM catalog_items WHERE kind = ? AND instr(search_text, ?) LIMIT 1',
-    [kind, text],
+  spellingLists: string[][],
+): Promise<string[]> {
+  const conditions = spellingLists.map(
+    (spellings) => `(${spellings.map(() => 'instr(search_text, ?)').join(' OR ')})`,
   );
-  return rows.length > 0;
+  const rows = await sql.getAllAsync<{ search_text: string }>(
+    `SELECT search_text FROM catalog_items WHERE kind = ? AND ${conditions.join(' AND ')}
+     ORDER BY search_rank DESC LIMIT ${MAX_SEARCH_TEXT_COUNT}`,
+    [kind, ...spellingLists.flat()],
+  );
+  return rows.map((row) => row.search_text);
 }
 
 /** Each item's first word that starts with `prefix`, without repeats and most frequent first. */

@@ -6,7 +6,9 @@ import { searchItems } from './searchItems';
 
 const SETS = [
   { setNumber: '75192', name: 'Millennium Falcon', theme: 'Star Wars' },
-  { setNumber: '21037', name: 'LEGO House', theme: 'Architecture' },
+  { setNumber: '21037', name: 'LEGO House', theme: 'Architecture', pieces: 774 },
+  { setNumber: '21318', name: 'Tree House', theme: 'Ideas', pieces: 3036 },
+  { setNumber: '9001', name: 'Millenium Mug', theme: 'Gear' },
 ].map(buildSetListing);
 
 async function searchSets(query: string) {
@@ -24,6 +26,10 @@ test.each(['lego 75192', 'set 75192', 'LEGO falcon set'])(
 
 test('a stop word alone is searched for', async () => {
   expect((await searchSets('lego')).setNumbers).toEqual(['21037']);
+});
+
+test('a name that has the stop words of the query comes first', async () => {
+  expect((await searchSets('lego house')).setNumbers).toEqual(['21037', '21318']);
 });
 
 test.each([
