@@ -19,6 +19,15 @@ def test_comparables_are_the_three_nearest_other_sets():
     assert find_comparables(sets) == ["1100", "700", "2000"]
 
 
+def test_set_without_a_piece_count_is_sized_by_its_retail_price():
+    polybags = build_sized_sets([5, 6, 7], retail_price=5.0)
+    sets = polybags + build_sized_sets([900, 800, 700], retail_price=100.0)
+
+    comparables = find_comparables(sets, [build_set_row(pieces=0, retail_price=100.0)])
+
+    assert comparables == ["900", "800", "700"]
+
+
 def test_same_theme_outranks_similar_size():
     sets = build_sized_sets([1000, 300, 200, 100]) + build_sized_sets([1001], theme="Technic")
 

@@ -4,7 +4,7 @@ import polars as pl
 from sklearn.neighbors import KDTree
 
 from studbook.catalog.schemas import SetStatus
-from studbook.valuation.estimates import estimate_retail_price
+from studbook.valuation.estimates import estimate_piece_count, estimate_retail_price
 from studbook.valuation.history import join_by_set
 
 COMPARABLE_COUNT = 3
@@ -13,7 +13,7 @@ GROUP_KEYS = (("category", "theme", "subtheme"), ("category", "theme"), ("catego
 # This many years apart are as distant as twice the pieces or twice the retail price.
 YEARS_PER_DOUBLING = 4
 COORDINATES = (
-    (pl.col("pieces").fill_null(0) + 1).log(2),
+    (estimate_piece_count() + 1).log(2),
     estimate_retail_price().log(2),
     pl.col("year") / YEARS_PER_DOUBLING,
 )

@@ -74,6 +74,12 @@ def estimate_retail_price() -> pl.Expr:
     return pl.col("retail_price").fill_null(assumed_price)
 
 
+def estimate_piece_count() -> pl.Expr:
+    """A new set is often listed with a retail price before it has a piece count."""
+    assumed_count = (estimate_retail_price() - RETAIL_BASE_PRICE) / RETAIL_PRICE_PER_PIECE
+    return pl.coalesce("pieces", assumed_count.clip(lower_bound=0))
+
+
 def estimate_from_curves(snapshot: pl.DataFrame) -> tuple[pl.Series, pl.Series]:
     """Returns new and used prices from the retail price and the retirement age alone."""
     retail_prices = snapshot.select(estimate_retail_price()).to_series()
