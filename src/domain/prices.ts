@@ -4,6 +4,7 @@ import {
   type Minifig,
   PRICE_TYPES,
   type PriceHistory,
+  type PriceSnapshot,
   type PriceType,
 } from './catalog';
 import { getReliableValuation } from './confidence';
@@ -49,6 +50,19 @@ export function getUnitPrice(
     item.kind === 'set' && price.basis === 'retail' ? getRetailPrice(item, exchange) : null;
   const cents = retailCents ?? convertUsd(price.usdCents, exchange);
   return cents === null ? null : { cents, isEstimated: price.basis !== 'market', date: price.date };
+}
+
+/** One source's price of `item`. The model's price of an untraded set on sale is its retail price. */
+export function getSnapshotPrice(
+  item: CatalogItem,
+  snapshot: PriceSnapshot,
+  priceType: PriceType,
+  exchange: Exchange,
+): Cents | null {
+  const isRetailPrice = snapshot.source === 'model' && item.prices[priceType]?.basis === 'retail';
+  return isRetailPrice && item.kind === 'set'
+    ? getRetailPrice(item, exchange)
+    : convertUsd(snapshot[`${priceType}UsdCents`], exchange);
 }
 
 type DatedPrice = Pick<UnitPrice, 'date'>;

@@ -43,6 +43,7 @@ export function SourcePriceCard({ item, pricingSet }: Props): ReactElement {
         {sources.map((source) => (
           <SourcePriceRow
             key={source}
+            item={pricedItem}
             source={source}
             snapshot={snapshots.find((snapshot) => snapshot.source === source)}
           />

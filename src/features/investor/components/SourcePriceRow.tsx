@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Typography } from '@/components/ui/Typography';
-import type { PriceSnapshot, PriceSource, PriceType } from '@/domain/catalog';
-import { convertUsd } from '@/domain/exchange';
+import type { CatalogItem, PriceSnapshot, PriceSource, PriceType } from '@/domain/catalog';
+import { getSnapshotPrice } from '@/domain/prices';
 import { useToday } from '@/features/calendar/useToday';
 import { useExchange } from '@/features/sync/hooks/useExchange';
 import { formatMoney } from '@/i18n/format';
@@ -12,15 +12,15 @@ import { formatMoney } from '@/i18n/format';
 import { formatSnapshotCaption } from '../investorLabels';
 import { PriceColumns } from './PriceColumns';
 
-type Props = { source: PriceSource; snapshot: PriceSnapshot | undefined };
+type Props = { item: CatalogItem; source: PriceSource; snapshot: PriceSnapshot | undefined };
 
-export function SourcePriceRow({ source, snapshot }: Props): ReactElement {
+export function SourcePriceRow({ item, source, snapshot }: Props): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const exchange = useExchange();
 
   function renderPrice(priceType: PriceType): ReactElement {
-    const cents = convertUsd(snapshot?.[`${priceType}UsdCents`] ?? null, exchange);
+    const cents = snapshot ? getSnapshotPrice(item, snapshot, priceType, exchange) : null;
     const amount = cents === null ? null : formatMoney(cents, exchange.currency);
     return (
       <Typography

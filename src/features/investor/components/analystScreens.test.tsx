@@ -54,6 +54,18 @@ describe('Set Detail', () => {
     expect(screen.getByText('Asking prices · today')).toBeOnTheScreen();
   });
 
+  it('shows the native retail price as the model’s price of an untraded set on sale', async () => {
+    const app = await createInvestorApp({
+      sets: [buildSetListing({ newPrice: 299.99, newPriceBasis: 'retail', newPriceDate: null })],
+      prices: [{ ...EBAY_PRICE, source: 'model', isAsking: false, newPrice: 299.99 }],
+      settings: { currency: 'GBP' },
+    });
+
+    await renderApp(app, '/set/10255');
+
+    expect(screen.getByLabelText('New £259.99')).toBeOnTheScreen();
+  });
+
   it('shows "No data" for each source without a price', async () => {
     await renderApp(await createInvestorApp({ prices: [EBAY_PRICE] }), '/set/10255');
 
