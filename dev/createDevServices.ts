@@ -11,6 +11,7 @@ import { installBarcodeDecoder } from './standIns/barcodeDecoder';
 import { persistentFakeBilling } from './standIns/billing';
 import { BrowserDatePicker } from './standIns/BrowserDatePicker';
 import { browserFiles } from './standIns/browserFiles';
+import { getBrowserLocales } from './standIns/browserLocales';
 import { injectDatabaseFaults } from './standIns/databaseFaults';
 import { getStandInPushToken, toastNotifier } from './standIns/notifier';
 import { fixedTextRecognizer } from './standIns/textRecognizer';
@@ -44,6 +45,7 @@ export function createDevServices(): Services {
     services.notifier = toastNotifier;
     services.registerBackgroundTask = skipBackgroundTask;
     services.files = browserFiles;
+    services.getLocales = getBrowserLocales;
     services.openConnection = injectDatabaseFaults(services.openConnection);
     services.DatePicker = BrowserDatePicker;
     void installBarcodeDecoder();

@@ -45,6 +45,7 @@ export async function createTestApp(options: TestAppOptions = {}) {
     http: createHttpClient('https://api.test', server.adapter),
     openConnection: async () => connection,
     createId: createTestId,
+    getLocales: jest.fn(() => [{ currencyCode: 'USD' }]),
     billing: new FakeBilling(),
     notifier: new FakeNotifier(),
     files: new FakeFiles(),

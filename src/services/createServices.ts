@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { Appearance } from 'react-native';
 
@@ -22,6 +23,7 @@ export function createServices(apiUrl = parseApiUrl(process.env.EXPO_PUBLIC_API_
     // handle of a failed start.
     openConnection: () => openDatabaseAsync(DATABASE_NAME, { useNewConnection: true }),
     createId: randomUUID,
+    getLocales,
     billing: unavailableBilling,
     notifier: createNotifier(),
     files: deviceFiles,

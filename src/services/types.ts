@@ -64,11 +64,17 @@ export interface DatePickerProps {
   onClose(): void;
 }
 
+export interface DeviceLocale {
+  currencyCode: string | null;
+}
+
 /** Everything that the app takes from the device and the network. An entry point supplies it. */
 export interface Services {
   http: AxiosInstance;
   openConnection(): Promise<SqlConnection>;
   createId(): string;
+  /** In the user's order of preference. */
+  getLocales(): DeviceLocale[];
   billing: Billing;
   notifier: Notifier;
   files: Files;

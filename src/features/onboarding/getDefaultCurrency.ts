@@ -1,8 +1,9 @@
 import { CURRENCIES, type Currency } from '@/domain/money';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
+import type { DeviceLocale } from '@/services/types';
 
 /** The currency of the first of the device's locales that has a supported one. */
-export function getDefaultCurrency(locales: readonly { currencyCode: string | null }[]): Currency {
+export function getDefaultCurrency(locales: DeviceLocale[]): Currency {
   for (const { currencyCode } of locales) {
     const currency = CURRENCIES.find((code) => code === currencyCode);
     if (currency) return currency;

@@ -4,10 +4,14 @@ import { createTestApp } from '@test/createTestApp';
 import { renderApp } from '@test/renderApp';
 import { pressButton } from '@test/userActions';
 
-jest.mock('expo-localization', () => ({ getLocales: () => [{ currencyCode: 'GBP' }] }));
+async function renderInLocale(currencyCode: string) {
+  const app = await createTestApp({ isFreshInstall: true });
+  app.services.getLocales.mockReturnValue([{ currencyCode }]);
+  await renderApp(app);
+}
 
 test('the currency of the device is the default', async () => {
-  await renderApp(await createTestApp({ isFreshInstall: true }));
+  await renderInLocale('GBP');
 
   await pressButton('Start empty');
 
@@ -15,7 +19,7 @@ test('the currency of the device is the default', async () => {
 });
 
 test('a chosen currency replaces the default', async () => {
-  await renderApp(await createTestApp({ isFreshInstall: true }));
+  await renderInLocale('GBP');
 
   fireEvent.press(screen.getByRole('tab', { name: 'USD' }));
   await pressButton('Start empty');

@@ -1,4 +1,3 @@
-import { getLocales } from 'expo-localization';
 import { Redirect, router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +12,7 @@ import { useCommand } from '@/features/forms/useCommand';
 import { useSetting } from '@/features/settings/hooks/useSetting';
 import { saveSettings } from '@/features/settings/services/saveSettings';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
+import { useServices } from '@/services/context';
 
 import { getDefaultCurrency } from '../getDefaultCurrency';
 import { BenefitList } from './BenefitList';
@@ -22,6 +22,7 @@ const CURRENCY_OPTIONS = CURRENCIES.map((code) => ({ value: code, label: code })
 
 export function OnboardingScreen(): ReactElement {
   const { t } = useTranslation();
+  const { getLocales } = useServices();
   // Read once: finishing here navigates by itself, and a redirect would replace that route.
   const [wasOnboarded] = useState(useSetting('isOnboarded'));
   const [currency, setCurrency] = useState(() => getDefaultCurrency(getLocales()));
