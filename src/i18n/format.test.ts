@@ -27,6 +27,10 @@ it('gives no sign to a percentage that rounds to zero', () => {
   expect(formatPercentChange(-0.01)).toBe('0.0%');
 });
 
+it('groups the thousands of a percentage', () => {
+  expect(formatPercentChange(1560.42)).toBe('+1,560.4%');
+});
+
 it('names the year of a date outside the current one', () => {
   expect(formatRecentDate('2025-02-22', '2027-01-08')).toBe('22 February 2025');
 });

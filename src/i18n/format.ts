@@ -57,7 +57,11 @@ export function getCurrencySymbol(currency: Currency): string {
 /** A change in percent, with its sign: `+3.4%`. */
 export function formatPercentChange(percent: number, digitCount = 1): string {
   const roundedPercent = Number(percent.toFixed(digitCount));
-  return `${getSign(roundedPercent, true)}${Math.abs(roundedPercent).toFixed(digitCount)}%`;
+  const percentText = i18n.t('terms.count', {
+    amount: Math.abs(roundedPercent),
+    formatParams: { amount: { minimumFractionDigits: digitCount } },
+  });
+  return `${getSign(roundedPercent, true)}${percentText}%`;
 }
 
 export function formatPercent(percent: number): string {
