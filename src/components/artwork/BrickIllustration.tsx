@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { useIsCompact } from '@/components/ui/useIsCompact';
+
 import { BRICK_SCENES } from './brickScenes';
 import { BrickStack } from './BrickStack';
 
@@ -9,6 +11,7 @@ type Props = {
   size?: number;
 };
 
-export function BrickIllustration({ scene = 'stack', size = 88 }: Props): ReactElement {
-  return <BrickStack bricks={BRICK_SCENES[scene]} size={size} />;
+export function BrickIllustration({ scene = 'stack', size }: Props): ReactElement {
+  const defaultSize = useIsCompact() ? 56 : 88;
+  return <BrickStack bricks={BRICK_SCENES[scene]} size={size ?? defaultSize} />;
 }

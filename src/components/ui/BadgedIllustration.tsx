@@ -11,9 +11,9 @@ import { useIsCompact } from './useIsCompact';
 export function BadgedIllustration({ icon }: { icon: LucideIcon }): ReactElement {
   return (
     <View>
-      <BrickIllustration size={useIsCompact() ? 56 : undefined} />
+      <BrickIllustration />
       <View style={styles.badge}>
-        <TintedIcon icon={icon} tone="brand" size={40} />
+        <TintedIcon icon={icon} tone="brand" size={useIsCompact() ? 34 : 40} />
       </View>
     </View>
   );

@@ -16,7 +16,10 @@ export const discover = {
   wished: 'On a wishlist',
   refresh: 'Check again',
   empty: {
-    new: { title: 'No new sets', message: 'Sets appear here for 90 days after they launch.' },
+    new: {
+      title: 'No new sets',
+      message: 'Sets appear here for the first 90 days after they launch.',
+    },
     retiring: {
       title: 'Nothing is retiring soon',
       message: 'Sets appear here in their last nine months on sale.',

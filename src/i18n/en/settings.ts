@@ -17,7 +17,7 @@ export const settings = {
       text: 'Only if you join: a random ID, your number of sets and a value band. Leaving removes it.',
     },
     pushToken: {
-      title: 'An address for notifications',
+      title: 'A notification ID',
       text: 'Only while new-set notifications are on. It is never linked to your leaderboard entry.',
     },
     purchaseToken: {

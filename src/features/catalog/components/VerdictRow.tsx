@@ -19,8 +19,8 @@ import { formatMoney, joinFacts } from '@/i18n/format';
 import { createStyles } from '@/theme';
 
 import { getItemCaption } from '../itemLabels';
-import { CatalogPicture } from './CatalogPicture';
 import { formatPriceNote } from '../marketLabels';
+import { CatalogPicture } from './CatalogPicture';
 import { VerdictBadge } from './VerdictBadge';
 
 type Props = SegmentPosition & {
