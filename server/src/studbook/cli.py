@@ -47,8 +47,8 @@ def serve_api(
     workers: Annotated[int, typer.Option(min=1, help="Number of worker processes.")] = 1,
 ) -> None:
     """Serve the HTTP API."""
-    with open_migrated_engine() as engine, engine.connect() as connection:
-        if find_next_page(connection, since=None, cursor=None) is None:
+    with open_migrated_engine() as engine:
+        if find_next_page(engine, since=None, cursor=None) is None:
             error_console.print(
                 "Warning: No catalog is published, so GET /catalog answers 503. "
                 "Run `studbook refresh`, or `studbook import` and `studbook publish`."

@@ -41,6 +41,14 @@ def test_an_up_to_date_client_still_receives_the_credits(since, client):
     assert [credit["name"] for credit in page["credits"]] == ["European Central Bank"]
 
 
+def test_a_repeated_cursor_request_is_served_from_memory(since, client, engine):
+    parameters = {"cursor": client.get("/catalog").json()["nextCursor"]}
+    page = client.get("/catalog", params=parameters).json()
+    delete_all_rows(engine)
+
+    assert client.get("/catalog", params=parameters).json() == page
+
+
 def test_special_characters_in_a_name_are_preserved(session, publish_version, client):
     name = 'Café "Corner" \\ 100% 🧱'
     store_sets(session, build_set(name=name))

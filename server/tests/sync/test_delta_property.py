@@ -6,6 +6,7 @@ from hypothesis import strategies as st
 from dev.temporary_database import delete_all_rows
 from studbook.prices.records import FxRateRecord
 from studbook.prices.store import store_fx_rates
+from studbook.sync.service import find_pinned_page
 from tests.factories import build_set, get_date, store_new_prices, store_sets
 from tests.sync_client import ROW_KEYS, fetch_catalog
 
@@ -61,6 +62,8 @@ def test_any_series_of_deltas_equals_one_full_sync(
     monkeypatch.setattr("studbook.sync.pages.PAGE_ROW_COUNT", 5)
     monkeypatch.setattr("studbook.sync.pages.SEPARATE_VERSION_COUNT", 1)
     delete_all_rows(engine)
+    # Unlike real versions, those of different examples can share a published_at.
+    find_pinned_page.cache_clear()
     cache = {section: {} for section in ROW_KEYS}
     since, day_offset = "2000-01-01", -300
 

@@ -8,7 +8,7 @@ from fastapi.exceptions import RequestValidationError
 
 from studbook.sync.cursor import CURSOR_PATTERN, format_cursor, parse_cursor
 from studbook.sync.schemas import CatalogPage
-from studbook.sync.service import StoredPage, find_next_page
+from studbook.sync.service import StoredPage, find_next_page, find_pinned_page
 
 _ACCEPTS_GZIP = re.compile(r"\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))", re.IGNORECASE)
 
@@ -34,8 +34,11 @@ def get_catalog_page(
 ) -> Response:
     """Returns the next page that holds a row newer than `since`."""
     since_time = _parse_since(since) if since else None
-    with request.app.state.engine.connect() as connection:
-        page = find_next_page(connection, since_time, parse_cursor(cursor) if cursor else None)
+    engine = request.app.state.engine
+    if cursor:
+        page = find_pinned_page(engine, since_time, parse_cursor(cursor))
+    else:
+        page = find_next_page(engine, since_time, cursor=None)
     if page:
         return _build_page_response(request, page, is_pinned=cursor is not None)
     if cursor:

@@ -1,14 +1,17 @@
 """Finds the catalog page to serve. This is the API's hot path, so it bypasses the ORM."""
 
 import datetime
-from functools import cache
+from functools import cache, lru_cache
 from typing import NamedTuple
 
-from sqlalchemy import Connection, Select, bindparam, func, or_, select
+from sqlalchemy import Engine, Select, bindparam, func, or_, select
 
 from studbook.database import UtcDateTime
 from studbook.sync.cursor import Cursor
 from studbook.sync.models import CatalogPageRow, CatalogVersionRow
+
+# About four full syncs, at 50 kB a page.
+CACHED_PAGE_COUNT = 512
 
 
 class StoredPage(NamedTuple):
@@ -17,7 +20,7 @@ class StoredPage(NamedTuple):
 
 
 def find_next_page(
-    connection: Connection, since: datetime.datetime | None, cursor: Cursor | None
+    engine: Engine, since: datetime.datetime | None, cursor: Cursor | None
 ) -> StoredPage | None:
     """Returns the next page with a row newer than `since`, or else the last page.
 
@@ -25,8 +28,17 @@ def find_next_page(
     """
     version, first_index = cursor or (None, 0)
     parameters = {"version": version, "first_index": first_index, "since": since}
-    row = connection.execute(_build_page_query(), parameters).first()
+    with engine.connect() as connection:
+        row = connection.execute(_build_page_query(), parameters).first()
     return StoredPage(Cursor(row.published_at, row.page_index), row.gzip_body) if row else None
+
+
+@lru_cache(maxsize=CACHED_PAGE_COUNT)
+def find_pinned_page(
+    engine: Engine, since: datetime.datetime | None, cursor: Cursor
+) -> StoredPage | None:
+    """`find_next_page`, cached. A version is immutable, so no entry needs invalidation."""
+    return find_next_page(engine, since, cursor)
 
 
 @cache
