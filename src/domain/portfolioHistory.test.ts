@@ -4,8 +4,15 @@ import { toEpochDay } from './dates';
 import { valuePortfolio } from './portfolio';
 import { buildPortfolioHistory } from './portfolioHistory';
 
-/** The samples on 6, 7 and 8 January of a set that rose from $100 to $120 over those days. */
-function listSamples({ ownedItem = {}, listing = {}, savedPoints = [], exchange = USD_EXCHANGE }) {
+/** The daily samples of a set that rose from $100 on 6 January to $120 on 8 January. */
+function listSamples({
+  ownedItem = {},
+  listing = {},
+  savedPoints = [],
+  exchange = USD_EXCHANGE,
+  startDate = '2027-01-06',
+  today = '2027-01-08',
+}) {
   const holding = buildHolding(ownedItem, { newPrice: 120, ...listing });
   const portfolio = valuePortfolio([holding], exchange);
   const history = {
@@ -18,8 +25,8 @@ function listSamples({ ownedItem = {}, listing = {}, savedPoints = [], exchange 
     historiesBySetNumber: new Map([['10255', history]]),
     savedPoints,
     exchange,
-    startDate: '2027-01-06',
-    today: '2027-01-08',
+    startDate,
+    today,
   });
 }
 
@@ -35,6 +42,22 @@ it('rebuilds days without a saved point from price history', () => {
 
 it('takes the first known price for the days before it', () => {
   expect(listValues({ ownedItem: { condition: 'built' } })).toEqual([19000, 19000, 20000]);
+});
+
+it('holds a price constant before its history and after it', () => {
+  expect(listValues({ startDate: '2027-01-04', today: '2027-01-10' })).toEqual([
+    10000, 10000, 10000, 11000, 12000, 12000, 12000,
+  ]);
+});
+
+it('interpolates the first day of a range that starts between two prices', () => {
+  expect(listValues({ startDate: '2027-01-07' })).toEqual([11000, 12000]);
+});
+
+it('stays at 0 while the price of a sold item keeps rising', () => {
+  const sale = buildSale({ date: '2027-01-07' });
+
+  expect(listValues({ ownedItem: { sale }, today: '2027-01-10' })).toEqual([10000, 0, 0, 0, 0]);
 });
 
 it('counts an item from its purchase date', () => {

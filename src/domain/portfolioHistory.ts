@@ -36,23 +36,23 @@ export interface PortfolioHistoryInputs {
   today: CalendarDate;
 }
 
-/** The amounts that change only with a purchase or a sale. */
-interface Position {
+/** The collection on one day or, in a `Timeline`, its change on that day. */
+interface Totals {
   copyCount: number;
   investedCents: Cents;
   /** Estimated prices have no history, so they count at today's amount. */
   estimatedCents: Cents;
-}
-
-interface DayTotal {
-  day: EpochDay;
-  date: CalendarDate;
   marketUsdCents: number;
-  /** Since the previous sample day. */
-  positionChange: Position;
+  /** The slope of `marketUsdCents`, which is linear between two prices. */
+  marketUsdCentsPerDay: number;
 }
 
-const EMPTY_POSITION: Position = { copyCount: 0, investedCents: 0, estimatedCents: 0 };
+/** One change per day. Summing changes costs a step per price, instead of one per item and day. */
+interface Timeline {
+  startDay: EpochDay;
+  changes: Totals[];
+}
+
 const MAX_PAST_SAMPLE_COUNT = 52;
 
 /** Evenly spaced days from `startDay` up to, but not including, `endDay`. */
@@ -65,61 +65,78 @@ function listSampleDays(startDay: EpochDay, endDay: EpochDay): EpochDay[] {
   );
 }
 
-/** Adds `quantity` copies at each day's price: linear between prices, constant outside them. */
-function addMarketValues(dayTotals: DayTotal[], series: PriceSeries, quantity: number): void {
-  const { days, usdCents } = series;
-  let totalIndex = 0;
-  let total = dayTotals[0];
-  // Starting infinitely early makes the slope 0 up to the first price.
-  let previousDay = -Infinity;
-  let previousValue = 0;
-  for (let index = 0; index < days.length; index += 1) {
+function createTotals(): Totals {
+  return {
+    copyCount: 0,
+    investedCents: 0,
+    estimatedCents: 0,
+    marketUsdCents: 0,
+    marketUsdCentsPerDay: 0,
+  };
+}
+
+/** Adds `quantity` copies from `firstDay` on: linear between prices, constant outside them. */
+function addMarketValue(
+  { startDay, changes }: Timeline,
+  { days, usdCents }: PriceSeries,
+  firstDay: EpochDay,
+  quantity: number,
+): void {
+  const firstChange = changes[firstDay - startDay];
+  if (!firstChange) return;
+  // Starting infinitely late makes the slope 0 after the last price.
+  let nextDay = Infinity;
+  let nextValue = 0;
+  let nextSlope = 0;
+  for (let index = days.length - 1; index >= 0 && nextDay > firstDay; index -= 1) {
     const day = days[index];
     const price = usdCents[index];
     if (day === undefined || typeof price !== 'number') continue;
     const value = quantity * price;
-    const slope = (value - previousValue) / (day - previousDay);
-    while (total && total.day < day) {
-      total.marketUsdCents += value - slope * (day - total.day);
-      totalIndex += 1;
-      total = dayTotals[totalIndex];
-    }
-    previousDay = day;
-    previousValue = value;
+    const slope = (nextValue - value) / (nextDay - day);
+    const segmentStart = day > firstDay ? changes[day - startDay] : firstChange;
+    const segmentEnd = slope === 0 ? undefined : changes[nextDay - startDay];
+    if (segmentStart) segmentStart.marketUsdCentsPerDay += slope;
+    if (segmentEnd) segmentEnd.marketUsdCentsPerDay -= slope;
+    nextDay = day;
+    nextValue = value;
+    nextSlope = slope;
   }
-  for (const laterTotal of dayTotals.slice(totalIndex)) laterTotal.marketUsdCents += previousValue;
+  firstChange.marketUsdCents += nextValue + nextSlope * Math.max(firstDay - nextDay, 0);
 }
 
-function addPosition(total: Position | undefined, position: Position, sign: 1 | -1): void {
-  if (!total) return;
-  total.copyCount += sign * position.copyCount;
-  total.investedCents += sign * position.investedCents;
-  total.estimatedCents += sign * position.estimatedCents;
-}
-
-function countSamplesBefore(dayTotals: DayTotal[], date: CalendarDate): number {
-  const index = dayTotals.findIndex((total) => total.date >= date);
-  return index === -1 ? dayTotals.length : index;
-}
-
-function addHolding(dayTotals: DayTotal[], holding: ValuedHolding, history?: PriceHistory): void {
+function addHolding(timeline: Timeline, holding: ValuedHolding, history?: PriceHistory): void {
   const { ownedItem, catalogItem, unitPrice, costCents } = holding;
   const { purchaseDate, sale, quantity, condition } = ownedItem;
-  const startIndex = purchaseDate ? countSamplesBefore(dayTotals, purchaseDate) : 0;
-  const endIndex = sale ? countSamplesBefore(dayTotals, sale.date) : dayTotals.length;
-  if (startIndex >= endIndex) return;
+  const { startDay, changes } = timeline;
+  const series = catalogItem && getPriceSeries(catalogItem, history, getPriceType(condition));
+  const purchaseDay = purchaseDate ? Math.max(toEpochDay(purchaseDate), startDay) : startDay;
+  const transfers = [{ day: purchaseDay, sign: 1 }];
+  if (sale) transfers.push({ day: Math.max(toEpochDay(sale.date), purchaseDay), sign: -1 });
 
-  const position = {
-    copyCount: quantity,
-    investedCents: costCents ?? 0,
-    estimatedCents: unitPrice?.isEstimated ? quantity * unitPrice.cents : 0,
-  };
-  addPosition(dayTotals[startIndex]?.positionChange, position, 1);
-  addPosition(dayTotals[endIndex]?.positionChange, position, -1);
-  if (catalogItem) {
-    const series = getPriceSeries(catalogItem, history, getPriceType(condition));
-    addMarketValues(dayTotals.slice(startIndex, endIndex), series, quantity);
+  for (const { day, sign } of transfers) {
+    const change = changes[day - startDay];
+    if (!change) return;
+    change.copyCount += sign * quantity;
+    change.investedCents += sign * (costCents ?? 0);
+    if (unitPrice?.isEstimated) change.estimatedCents += sign * quantity * unitPrice.cents;
+    if (series) addMarketValue(timeline, series, day, sign * quantity);
   }
+}
+
+/** The totals of each day of `changes`. */
+function accumulateChanges(changes: Totals[]): Totals[] {
+  let totals = createTotals();
+  return changes.map((change) => {
+    totals = {
+      copyCount: totals.copyCount + change.copyCount,
+      investedCents: totals.investedCents + change.investedCents,
+      estimatedCents: totals.estimatedCents + change.estimatedCents,
+      marketUsdCents: totals.marketUsdCents + totals.marketUsdCentsPerDay + change.marketUsdCents,
+      marketUsdCentsPerDay: totals.marketUsdCentsPerDay + change.marketUsdCentsPerDay,
+    };
+    return totals;
+  });
 }
 
 /**
@@ -128,28 +145,26 @@ function addHolding(dayTotals: DayTotal[], holding: ValuedHolding, history?: Pri
  */
 export function buildPortfolioHistory(inputs: PortfolioHistoryInputs): PortfolioSample[] {
   const { portfolio, historiesBySetNumber, savedPoints, exchange, startDate, today } = inputs;
-  const dayTotals = listSampleDays(toEpochDay(startDate), toEpochDay(today)).map((day) => ({
-    day,
-    date: fromEpochDay(day),
-    marketUsdCents: 0,
-    positionChange: { ...EMPTY_POSITION },
-  }));
+  const startDay = toEpochDay(startDate);
+  const endDay = toEpochDay(today);
+  const timeline = { startDay, changes: Array.from({ length: endDay - startDay }, createTotals) };
   for (const holding of portfolio.holdings) {
-    addHolding(dayTotals, holding, historiesBySetNumber.get(holding.ownedItem.refId));
+    addHolding(timeline, holding, historiesBySetNumber.get(holding.ownedItem.refId));
   }
 
+  const dailyTotals = accumulateChanges(timeline.changes);
   const savedPointsByDate = new Map(savedPoints.map((point) => [point.date, point]));
-  const position = { ...EMPTY_POSITION };
-  const pastSamples = dayTotals.map(({ date, marketUsdCents, positionChange }) => {
-    addPosition(position, positionChange, 1);
+  const pastSamples = listSampleDays(startDay, endDay).map((day) => {
+    const date = fromEpochDay(day);
+    const totals = dailyTotals[day - startDay] ?? createTotals();
     const convert = (usdCents: number): Cents =>
       convertUsd(roundCents(usdCents), exchange, date) ?? 0;
     const savedPoint = savedPointsByDate.get(date);
     const valueCents =
-      savedPoint?.copyCount === position.copyCount
+      savedPoint?.copyCount === totals.copyCount
         ? convert(savedPoint.valueUsdCents)
-        : convert(marketUsdCents) + position.estimatedCents;
-    return { date, valueCents, investedCents: position.investedCents };
+        : convert(totals.marketUsdCents) + totals.estimatedCents;
+    return { date, valueCents, investedCents: totals.investedCents };
   });
 
   const { valueCents, costCents } = portfolio.totals;
