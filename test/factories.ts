@@ -1,6 +1,7 @@
 import type { ApiSchemas } from '@/api/types';
-import { decodeCatalogItem, encodeMinifig, encodeSet } from '@/db/itemDocument';
+import { decodeItemSummary, encodeMinifig, encodeSet } from '@/db/itemDocument';
 import { encodePrices } from '@/db/priceDocument';
+import { decodeValuation, encodeValuation } from '@/db/valuationDocument';
 import type { CatalogSet, Minifig } from '@/domain/catalog';
 import type { Exchange } from '@/domain/exchange';
 import type { OwnedItem, Sale } from '@/domain/ownedItem';
@@ -98,12 +99,13 @@ export function buildMinifigListing(overrides: Partial<MinifigListing> = {}): Mi
 
 export function buildCatalogSet(overrides: Partial<SetListing> = {}) {
   const listing = buildSetListing(overrides);
-  return decodeCatalogItem(encodeSet(listing), encodePrices(listing)) as CatalogSet;
+  const summary = decodeItemSummary(encodeSet(listing), encodePrices(listing));
+  return { ...summary, valuation: decodeValuation(encodeValuation(listing)) } as CatalogSet;
 }
 
 export function buildMinifig(overrides: Partial<MinifigListing> = {}) {
   const listing = buildMinifigListing(overrides);
-  return decodeCatalogItem(encodeMinifig(listing), encodePrices(listing)) as Minifig;
+  return decodeItemSummary(encodeMinifig(listing), encodePrices(listing)) as Minifig;
 }
 
 export function buildOwnedItem(overrides: Partial<OwnedItem> = {}): OwnedItem {

@@ -1,9 +1,9 @@
 import type { ApiSchemas } from '@/api/types';
-import type { CatalogItem, CatalogSet, SetCategory, SetStatus } from '@/domain/catalog';
+import type { CatalogSet, ItemSummary, SetCategory, SetStatus } from '@/domain/catalog';
 import type { CalendarDate } from '@/domain/dates';
 import { CURRENCIES, toCents } from '@/domain/money';
 
-import { decodeCurrentPrices, decodeValuation, type PriceDocument } from './priceDocument';
+import { decodeCurrentPrices, type PriceDocument } from './priceDocument';
 
 type SetDocument = [
   kind: 'set',
@@ -72,7 +72,7 @@ export function encodeMinifig(row: ApiSchemas['Minifig']): MinifigDocument {
   return ['minifig', figId, name, imageUrl, isWithdrawn, bricklinkId, series, exclusive];
 }
 
-export function decodeCatalogItem(item: ItemDocument, prices: PriceDocument | null): CatalogItem {
+export function decodeItemSummary(item: ItemDocument, prices: PriceDocument | null): ItemSummary {
   if (item[0] === 'minifig') {
     return {
       kind: item[0],
@@ -102,6 +102,5 @@ export function decodeCatalogItem(item: ItemDocument, prices: PriceDocument | nu
     exitDate: item[12],
     retailPrices: item[13],
     prices: decodeCurrentPrices(prices),
-    valuation: decodeValuation(prices),
   };
 }

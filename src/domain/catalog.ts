@@ -79,7 +79,8 @@ interface CatalogItemBase extends ItemRef {
   prices: CurrentPrices;
 }
 
-export interface CatalogSet extends CatalogItemBase {
+/** A set without its valuation, which would double the time to read a large collection. */
+export interface SetSummary extends CatalogItemBase {
   kind: 'set';
   theme: string;
   subtheme: string | null;
@@ -90,6 +91,9 @@ export interface CatalogSet extends CatalogItemBase {
   launchDate: CalendarDate | null;
   exitDate: CalendarDate | null;
   retailPrices: Partial<Record<Currency, Cents>>;
+}
+
+export interface CatalogSet extends SetSummary {
   valuation: Valuation | null;
 }
 
@@ -101,6 +105,7 @@ export interface Minifig extends CatalogItemBase {
 }
 
 export type CatalogItem = CatalogSet | Minifig;
+export type ItemSummary = SetSummary | Minifig;
 
 /** The latest prices of one item at one source. */
 export interface PriceSnapshot {
@@ -145,6 +150,6 @@ export function getItemKey({ kind, refId }: ItemRef): string {
 }
 
 /** The number that collectors know an item by. */
-export function getDisplayNumber(item: CatalogItem): string {
+export function getDisplayNumber(item: ItemSummary): string {
   return item.kind === 'minifig' ? (item.bricklinkId ?? item.refId) : item.refId;
 }

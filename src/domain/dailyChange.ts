@@ -1,4 +1,4 @@
-import { type CatalogItem, getItemKey, type PriceType } from './catalog';
+import { getItemKey, type ItemSummary, type PriceType } from './catalog';
 import type { CalendarDate } from './dates';
 import { convertUsd, type Exchange } from './exchange';
 import { type Cents, getPercentChange } from './money';
@@ -14,7 +14,7 @@ export interface DailyChangeContext {
 
 /** The movement of one unit price on the catalog date. */
 export interface PriceMove {
-  item: CatalogItem;
+  item: ItemSummary;
   priceType: PriceType;
   priceCents: Cents;
   changeCents: Cents;

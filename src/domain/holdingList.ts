@@ -1,6 +1,6 @@
 import type { Condition } from './ownedItem';
 import type { ValuedHolding } from './portfolio';
-import { foldText } from './searchText';
+import { foldText, matchesSearchTerms } from './searchText';
 import { sortByValue, type SortDirection, type SortValue } from './sortByValue';
 
 export const SORT_KEYS = ['value', 'gain', 'name', 'date'] as const;
@@ -48,4 +48,15 @@ export function filterHoldings(
     if (saleStatus === 'sold') return ownedItem.sale !== null;
     return ownedItem.sale === null && ownedItem.kind === 'set';
   });
+}
+
+export function searchHoldings(
+  holdings: ValuedHolding[],
+  searchTextsById: Map<string, string>,
+  terms: string[],
+): ValuedHolding[] {
+  if (terms.length === 0) return holdings;
+  return holdings.filter(({ ownedItem }) =>
+    matchesSearchTerms(searchTextsById.get(ownedItem.id) ?? '', terms),
+  );
 }

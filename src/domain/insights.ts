@@ -1,4 +1,4 @@
-import { type CatalogItem, getItemKey } from './catalog';
+import { getItemKey, type ItemSummary } from './catalog';
 import { groupByKey } from './groupByKey';
 import type { Cents } from './money';
 import type { Condition } from './ownedItem';
@@ -21,7 +21,7 @@ export interface AllocationSlice {
 
 /** All copies of one item in one condition whose profit is known. */
 export interface HoldingPerformance {
-  item: CatalogItem;
+  item: ItemSummary;
   condition: Condition;
   quantity: number;
   profitCents: Cents;

@@ -1,10 +1,10 @@
-import { type CatalogItem, getItemKey } from './catalog';
+import { getItemKey, type ItemSummary } from './catalog';
 import type { Cents } from './money';
 import type { ValuedHolding } from './portfolio';
 
 /** All priced copies of one item, whatever their condition. */
 export interface ItemValue {
-  item: CatalogItem;
+  item: ItemSummary;
   quantity: number;
   valueCents: Cents;
   isEstimated: boolean;

@@ -7,10 +7,13 @@ import {
 } from '@test/factories';
 
 import { getOutlook } from './outlook';
-import { type Holding, valuePortfolio } from './portfolio';
+import { valuePortfolio } from './portfolio';
 
-function getHoldingsOutlook(holdings: Holding[]) {
-  return getOutlook(valuePortfolio(holdings, USD_EXCHANGE), '2027-01-08');
+function getHoldingsOutlook(holdings) {
+  const valuations = new Map(
+    holdings.map(({ catalogItem }) => [catalogItem.refId, catalogItem.valuation]),
+  );
+  return getOutlook(valuePortfolio(holdings, USD_EXCHANGE), valuations, '2027-01-08');
 }
 
 it('sums the range of every copy in its own condition', () => {

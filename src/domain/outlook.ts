@@ -1,5 +1,5 @@
 import { type PriceType, type Tier, TIERS, type Valuation } from './catalog';
-import { getReliableValuation } from './confidence';
+import { isReliable } from './confidence';
 import type { CalendarDate } from './dates';
 import { buildYearForecast, type ForecastRange, projectPrice, type YearForecast } from './forecast';
 import { sumQuantities } from './itemCounts';
@@ -31,10 +31,13 @@ interface ForecastHolding {
   quantity: number;
 }
 
-function listForecastHoldings(holdings: ValuedHolding[]): ForecastHolding[] {
-  return holdings.flatMap(({ catalogItem, unitPrice, ownedItem: { condition, quantity } }) => {
-    const valuation = catalogItem?.kind === 'set' ? getReliableValuation(catalogItem) : null;
-    if (!valuation || !unitPrice) return [];
+function listForecastHoldings(
+  holdings: ValuedHolding[],
+  valuationsBySetNumber: Map<string, Valuation>,
+): ForecastHolding[] {
+  return holdings.flatMap(({ unitPrice, ownedItem: { refId, condition, quantity } }) => {
+    const valuation = valuationsBySetNumber.get(refId);
+    if (!valuation || !isReliable(valuation) || !unitPrice) return [];
     return { valuation, priceType: getPriceType(condition), unitCents: unitPrice.cents, quantity };
   });
 }
@@ -55,9 +58,13 @@ function sumRanges(holdings: ForecastHolding[], baseCents: Cents, month: number)
 }
 
 /** The unsold collection's next 12 months, or null if none of its value has a forecast. */
-export function getOutlook(portfolio: Portfolio, today: CalendarDate): Outlook | null {
+export function getOutlook(
+  portfolio: Portfolio,
+  valuationsBySetNumber: Map<string, Valuation>,
+  today: CalendarDate,
+): Outlook | null {
   const { valueCents, copyCount, unpricedCount } = portfolio.totals;
-  const holdings = listForecastHoldings(portfolio.unsoldHoldings);
+  const holdings = listForecastHoldings(portfolio.unsoldHoldings, valuationsBySetNumber);
   const unchangedCents = valueCents - sumValues(holdings);
   if (unchangedCents === valueCents) return null;
 

@@ -1,4 +1,4 @@
-import type { CatalogItem } from './catalog';
+import type { ItemSummary } from './catalog';
 import type { CalendarDate } from './dates';
 import { convertMoney, type Exchange } from './exchange';
 import { sumQuantities } from './itemCounts';
@@ -9,7 +9,7 @@ import { getUnitPrice, isOutdatedPrice, type UnitPrice } from './prices';
 export interface Holding {
   ownedItem: OwnedItem;
   /** Null if the cached catalog lacks the item. */
-  catalogItem: CatalogItem | null;
+  catalogItem: ItemSummary | null;
 }
 
 /** Amounts are in the exchange's currency, cover the whole quantity, and are null if unknown. */

@@ -1,4 +1,4 @@
-import type { CatalogItem } from './catalog';
+import type { ItemSummary } from './catalog';
 import type { Exchange } from './exchange';
 import { getDefaultSortOrder, sortHoldings } from './holdingList';
 import type { Money } from './money';
@@ -12,7 +12,7 @@ export interface PricePaid {
 }
 
 /** The amount that "Paid retail" records. Null for a figure, and without a known retail price. */
-export function getRetailAmount(item: CatalogItem | null, exchange: Exchange): Money | null {
+export function getRetailAmount(item: ItemSummary | null, exchange: Exchange): Money | null {
   const cents = item?.kind === 'set' ? getRetailPrice(item, exchange) : null;
   return cents === null ? null : { cents, currency: exchange.currency };
 }

@@ -1,11 +1,12 @@
 import {
-  type CatalogItem,
   type CatalogSet,
+  type ItemSummary,
   type Minifig,
   PRICE_TYPES,
   type PriceHistory,
   type PriceSnapshot,
   type PriceType,
+  type SetSummary,
 } from './catalog';
 import { getReliableValuation } from './confidence';
 import { type CalendarDate, countDaysBetween, type EpochDay, toEpochDay } from './dates';
@@ -35,12 +36,12 @@ export interface PriceSeries {
 }
 
 /** The native retail price where one exists, otherwise the converted USD one. */
-export function getRetailPrice(set: CatalogSet, exchange: Exchange): Cents | null {
+export function getRetailPrice(set: SetSummary, exchange: Exchange): Cents | null {
   return set.retailPrices[exchange.currency] ?? convertUsd(set.retailPrices.USD ?? null, exchange);
 }
 
 export function getUnitPrice(
-  item: CatalogItem,
+  item: ItemSummary,
   priceType: PriceType,
   exchange: Exchange,
 ): UnitPrice | null {
@@ -54,7 +55,7 @@ export function getUnitPrice(
 
 /** One source's price of `item`. The model's price of an untraded set on sale is its retail price. */
 export function getSnapshotPrice(
-  item: CatalogItem,
+  item: ItemSummary,
   snapshot: PriceSnapshot,
   priceType: PriceType,
   exchange: Exchange,
@@ -97,7 +98,7 @@ export function getPrediction24(
 
 /** An item's market prices. History is published weekly, so the current price ends them. */
 export function getPriceSeries(
-  item: CatalogItem,
+  item: ItemSummary,
   history: PriceHistory | undefined,
   priceType: PriceType,
 ): PriceSeries {
@@ -114,7 +115,7 @@ export function getPriceSeries(
 
 /** The known prices of `getPriceSeries`. */
 export function listPricePoints(
-  item: CatalogItem,
+  item: ItemSummary,
   history: PriceHistory | undefined,
   priceType: PriceType,
 ): PricePoint[] {

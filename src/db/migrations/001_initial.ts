@@ -82,6 +82,7 @@ CREATE TABLE current_prices (
   kind TEXT NOT NULL,
   ref_id TEXT NOT NULL,
   document TEXT NOT NULL,
+  valuation_document TEXT,
   PRIMARY KEY (ref_id, kind)
 ) STRICT, WITHOUT ROWID;
 

@@ -1,15 +1,17 @@
 import type { CatalogItem } from '@/domain/catalog';
 
-import { decodeCatalogItem } from '../itemDocument';
+import { decodeItemSummary } from '../itemDocument';
+import { decodeValuation } from '../valuationDocument';
 
 /** The result columns of `CATALOG_ITEM_COLUMNS`. */
 export interface CatalogItemRow {
   item_document: string;
   price_document: string | null;
+  valuation_document: string | null;
 }
 
 export const CATALOG_ITEM_COLUMNS =
-  'catalog_items.document AS item_document, current_prices.document AS price_document';
+  'catalog_items.document AS item_document, current_prices.document AS price_document, valuation_document';
 
 /**
  * The joins that `CATALOG_ITEM_COLUMNS` needs. Both arguments are SQL expressions, never input.
@@ -24,5 +26,9 @@ export function joinCatalogItem(kindExpression: string, refIdExpression: string)
 
 export function toCatalogItem<Item extends CatalogItem>(row: CatalogItemRow): Item {
   const priceDocument = row.price_document === null ? null : JSON.parse(row.price_document);
-  return decodeCatalogItem(JSON.parse(row.item_document), priceDocument) as Item;
+  const item = decodeItemSummary(JSON.parse(row.item_document), priceDocument);
+  if (item.kind === 'minifig') return item as Item;
+  const valuation =
+    row.valuation_document === null ? null : decodeValuation(JSON.parse(row.valuation_document));
+  return { ...item, valuation } as Item;
 }

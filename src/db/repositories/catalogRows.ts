@@ -8,6 +8,7 @@ import { getSearchText } from '@/domain/searchText';
 import type { UpsertRow } from '../bulkInsert';
 import { encodeMinifig, encodeSet } from '../itemDocument';
 import { encodePrices } from '../priceDocument';
+import { encodeValuation } from '../valuationDocument';
 
 /** A catalog page, or the result of a single lookup. */
 export type CatalogContent = Partial<ApiSchemas['CatalogPage']>;
@@ -79,11 +80,13 @@ export function toCatalogRows({
         kind: 'set',
         ref_id: row.setNumber,
         document: encodePrices(row),
+        valuation_document: encodeValuation(row),
       })),
       ...minifigPrices.map((row) => ({
         kind: 'minifig',
         ref_id: row.figId,
         document: encodePrices(row),
+        valuation_document: null,
       })),
     ],
     price_snapshots: prices.map((row) => ({

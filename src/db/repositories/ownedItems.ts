@@ -1,55 +1,80 @@
-import type { OwnedItem } from '@/domain/ownedItem';
+import type { ItemKind } from '@/domain/catalog';
+import type { CalendarDate } from '@/domain/dates';
+import type { Money } from '@/domain/money';
+import type { Condition, ItemSource, OwnedItem, Sale } from '@/domain/ownedItem';
 import type { Holding } from '@/domain/portfolio';
 
 import { upsertRows } from '../bulkInsert';
-import type { SqlConnection, SqlValue } from '../database';
-import { decodeCatalogItem, type ItemDocument } from '../itemDocument';
+import type { SqlConnection } from '../database';
+import { decodeItemSummary, type ItemDocument } from '../itemDocument';
+import { listDocuments } from '../listDocuments';
 import type { PriceDocument } from '../priceDocument';
 import { joinCatalogItem } from './catalogItemRow';
 
-const OWNED_ITEM_JSON = `json_object(
-  'id', id, 'kind', owned_items.kind, 'refId', owned_items.ref_id, 'quantity', quantity,
-  'purchasePrice', CASE WHEN purchase_cents IS NOT NULL THEN
+const OWNED_ITEM_JSON = `json_array(
+  id, owned_items.kind, owned_items.ref_id, quantity,
+  CASE WHEN purchase_cents IS NOT NULL THEN
     json_object('cents', purchase_cents, 'currency', purchase_currency) END,
-  'purchaseDate', purchase_date, 'condition', condition, 'source', source, 'notes', notes,
-  'sale', CASE WHEN sale_cents IS NOT NULL THEN json_object('priceCents', sale_cents,
+  purchase_date, condition, source, notes,
+  CASE WHEN sale_cents IS NOT NULL THEN json_object('priceCents', sale_cents,
     'feesCents', sale_fees_cents, 'currency', sale_currency, 'date', sale_date) END,
-  'createdAt', created_at
+  created_at
 )`;
 
-type HoldingDocument = [OwnedItem, ItemDocument | null, PriceDocument | null];
+/** The value of `OWNED_ITEM_JSON`. A tuple parses in half the time of an object. */
+type OwnedItemDocument = [
+  id: string,
+  kind: ItemKind,
+  refId: string,
+  quantity: number,
+  purchasePrice: Money | null,
+  purchaseDate: CalendarDate | null,
+  condition: Condition,
+  source: ItemSource,
+  notes: string,
+  sale: Sale | null,
+  createdAt: string,
+];
 
-/**
- * Parses the JSON column `document` of each row of `query`. The rows travel as one text, which
- * reaches JavaScript and parses much faster than thousands of cells.
- */
-async function listDocuments<Document>(
-  sql: SqlConnection,
-  query: string,
-  parameters: SqlValue[] = [],
-): Promise<Document[]> {
-  const [row] = await sql.getAllAsync<{ documents: string }>(
-    `SELECT concat('[', group_concat(document), ']') AS documents FROM (${query})`,
-    parameters,
-  );
-  return JSON.parse(row?.documents ?? '[]') as Document[];
+interface HoldingDocument {
+  owned: OwnedItemDocument;
+  item: ItemDocument | null;
+  prices: PriceDocument | null;
+}
+
+function decodeOwnedItem(document: OwnedItemDocument): OwnedItem {
+  return {
+    id: document[0],
+    kind: document[1],
+    refId: document[2],
+    quantity: document[3],
+    purchasePrice: document[4],
+    purchaseDate: document[5],
+    condition: document[6],
+    source: document[7],
+    notes: document[8],
+    sale: document[9],
+    createdAt: document[10],
+  };
 }
 
 /** Oldest record first. */
-export function listOwnedItems(sql: SqlConnection): Promise<OwnedItem[]> {
-  return listDocuments(
+export async function listOwnedItems(sql: SqlConnection): Promise<OwnedItem[]> {
+  const documents = await listDocuments<OwnedItemDocument>(
     sql,
     `SELECT ${OWNED_ITEM_JSON} AS document FROM owned_items ORDER BY rowid`,
   );
+  return documents.map(decodeOwnedItem);
 }
 
-export function listOwnedItemsByIds(sql: SqlConnection, ids: string[]): Promise<OwnedItem[]> {
-  return listDocuments(
+export async function listOwnedItemsByIds(sql: SqlConnection, ids: string[]): Promise<OwnedItem[]> {
+  const documents = await listDocuments<OwnedItemDocument>(
     sql,
     `SELECT ${OWNED_ITEM_JSON} AS document FROM owned_items
      WHERE id IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(ids)],
   );
+  return documents.map(decodeOwnedItem);
 }
 
 export async function findOwnedItem(sql: SqlConnection, id: string): Promise<OwnedItem | null> {
@@ -61,14 +86,17 @@ export async function findOwnedItem(sql: SqlConnection, id: string): Promise<Own
 export async function listHoldings(sql: SqlConnection): Promise<Holding[]> {
   const documents = await listDocuments<HoldingDocument>(
     sql,
-    `SELECT concat('[', ${OWNED_ITEM_JSON}, ',', coalesce(catalog_items.document, 'null'), ',',
-       coalesce(current_prices.document, 'null'), ']') AS document
+    `SELECT concat(
+       '{"owned":', ${OWNED_ITEM_JSON},
+       ',"item":', coalesce(catalog_items.document, 'null'),
+       ',"prices":', coalesce(current_prices.document, 'null'), '}'
+     ) AS document
      FROM owned_items LEFT ${joinCatalogItem('owned_items.kind', 'owned_items.ref_id')}
      ORDER BY owned_items.rowid`,
   );
-  return documents.map(([ownedItem, item, prices]) => ({
-    ownedItem,
-    catalogItem: item && decodeCatalogItem(item, prices),
+  return documents.map(({ owned, item, prices }) => ({
+    ownedItem: decodeOwnedItem(owned),
+    catalogItem: item && decodeItemSummary(item, prices),
   }));
 }
 

@@ -1,9 +1,13 @@
-import type { ItemRef, PriceHistory, PriceSnapshot } from '@/domain/catalog';
+import type { ItemRef, PriceHistory, PriceSnapshot, Valuation } from '@/domain/catalog';
 import type { CalendarDate } from '@/domain/dates';
 import type { FxTable } from '@/domain/exchange';
 import type { Currency } from '@/domain/money';
 
-import type { SqlConnection } from '../database';
+import type { SqlConnection, SqlValue } from '../database';
+import { listDocuments } from '../listDocuments';
+import { decodeValuation, type ValuationDocument } from '../valuationDocument';
+
+const OWNED_SET_NUMBERS = "SELECT ref_id FROM owned_items WHERE kind = 'set'";
 
 export async function listPriceSnapshots(
   sql: SqlConnection,
@@ -18,13 +22,17 @@ export async function listPriceSnapshots(
   return rows.map((row) => ({ ...row, isAsking: row.isAsking === 1 }));
 }
 
-interface PriceHistoryRow {
-  set_number: string;
-  document: string;
-}
-
-function toHistoriesBySetNumber(rows: PriceHistoryRow[]): Map<string, PriceHistory> {
-  return new Map(rows.map((row) => [row.set_number, JSON.parse(row.document) as PriceHistory]));
+/** `query` selects `set_number` and the JSON column `document`. */
+function listSetDocuments<Document>(
+  sql: SqlConnection,
+  query: string,
+  parameters: SqlValue[] = [],
+): Promise<[setNumber: string, document: Document][]> {
+  return listDocuments(
+    sql,
+    `SELECT concat('[', json_quote(set_number), ',', document, ']') AS document FROM (${query})`,
+    parameters,
+  );
 }
 
 /** The histories of `setNumbers`, by set number. A set that was never traded has none. */
@@ -32,22 +40,31 @@ export async function readPriceHistories(
   sql: SqlConnection,
   setNumbers: string[],
 ): Promise<Map<string, PriceHistory>> {
-  const rows = await sql.getAllAsync<PriceHistoryRow>(
+  const entries = await listSetDocuments<PriceHistory>(
+    sql,
     'SELECT * FROM price_histories WHERE set_number IN (SELECT value FROM json_each(?))',
     [JSON.stringify(setNumbers)],
   );
-  return toHistoriesBySetNumber(rows);
+  return new Map(entries);
 }
 
 export async function readOwnedSetHistories(
   sql: SqlConnection,
 ): Promise<Map<string, PriceHistory>> {
-  const rows = await sql.getAllAsync<PriceHistoryRow>(
-    `SELECT * FROM price_histories
-     WHERE set_number IN (SELECT ref_id FROM owned_items WHERE kind = 'set')`,
-    [],
+  const entries = await listSetDocuments<PriceHistory>(
+    sql,
+    `SELECT * FROM price_histories WHERE set_number IN (${OWNED_SET_NUMBERS})`,
   );
-  return toHistoriesBySetNumber(rows);
+  return new Map(entries);
+}
+
+export async function readOwnedSetValuations(sql: SqlConnection): Promise<Map<string, Valuation>> {
+  const entries = await listSetDocuments<ValuationDocument>(
+    sql,
+    `SELECT ref_id AS set_number, valuation_document AS document FROM current_prices
+     WHERE kind = 'set' AND ref_id IN (${OWNED_SET_NUMBERS})`,
+  );
+  return new Map(entries.map(([setNumber, document]) => [setNumber, decodeValuation(document)]));
 }
 
 export async function readFxTable(sql: SqlConnection): Promise<FxTable> {

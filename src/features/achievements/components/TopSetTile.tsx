@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Typography } from '@/components/ui/Typography';
-import type { CatalogItem } from '@/domain/catalog';
+import type { ItemSummary } from '@/domain/catalog';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
 import { createStyles } from '@/theme';
 
-export function TopSetTile({ item }: { item: CatalogItem }): ReactElement {
+export function TopSetTile({ item }: { item: ItemSummary }): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.tile}>

@@ -3,7 +3,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ItemRow } from '@/components/ui/ItemRow';
-import type { CatalogItem } from '@/domain/catalog';
+import type { ItemSummary } from '@/domain/catalog';
 import { getUnitPrice } from '@/domain/prices';
 import { getItemPath } from '@/features/navigation/routes';
 import { useExchange } from '@/features/sync/hooks/useExchange';
@@ -12,7 +12,7 @@ import { formatMoney, formatQuantity, joinFacts } from '@/i18n/format';
 import { getItemCaption } from '../itemLabels';
 import { CatalogPicture } from './CatalogPicture';
 
-type Props = Partial<ComponentProps<typeof ItemRow>> & { item: CatalogItem; quantity?: number };
+type Props = Partial<ComponentProps<typeof ItemRow>> & { item: ItemSummary; quantity?: number };
 
 /** An item with its new price, opening its detail screen. Any `ItemRow` prop overrides that. */
 export function CatalogItemRow({ item, quantity = 1, ...rowProps }: Props): ReactElement {

@@ -6,7 +6,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Typography } from '@/components/ui/Typography';
 import { getPriceType } from '@/domain/ownedItem';
 import type { ValuedHolding } from '@/domain/portfolio';
-import { AnalystLine } from '@/features/investor/components/AnalystLine';
+import { OwnedAnalystLine } from '@/features/investor/components/OwnedAnalystLine';
 import { formatDate } from '@/i18n/format';
 import { createStyles } from '@/theme';
 
@@ -38,7 +38,7 @@ export function HoldingRowDetails({ holding }: { holding: ValuedHolding }): Reac
         </View>
       )}
       {catalogItem?.kind === 'set' && (
-        <AnalystLine set={catalogItem} priceType={getPriceType(ownedItem.condition)} />
+        <OwnedAnalystLine set={catalogItem} priceType={getPriceType(ownedItem.condition)} />
       )}
     </>
   );

@@ -3,7 +3,7 @@ import { type UseFormSetValue, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { CatalogItem } from '@/domain/catalog';
+import type { ItemSummary } from '@/domain/catalog';
 import { getRetailAmount } from '@/domain/pricePaid';
 import { FormAmountField } from '@/features/forms/components/FormAmountField';
 import { useExchange } from '@/features/sync/hooks/useExchange';
@@ -14,7 +14,7 @@ import type { OwnedItemControl, OwnedItemFields } from '../schemas/ownedItemSche
 type Props = {
   control: OwnedItemControl;
   setValue: UseFormSetValue<OwnedItemFields>;
-  catalogItem: CatalogItem | null;
+  catalogItem: ItemSummary | null;
 };
 
 export function PricePaidField({ control, setValue, catalogItem }: Props): ReactElement {

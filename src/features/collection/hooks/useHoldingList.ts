@@ -5,11 +5,11 @@ import {
   filterHoldings,
   getDefaultSortOrder,
   type HoldingFilter,
+  searchHoldings,
   sortHoldings,
   type SortOrder,
 } from '@/domain/holdingList';
 import { type HoldingTotals, sumHoldings, type ValuedHolding } from '@/domain/portfolio';
-import { matchesSearchTerms } from '@/domain/searchText';
 import { useSearchTerms } from '@/features/catalog/hooks/useSearchTerms';
 import { useSqlQuery } from '@/runtime/useSqlQuery';
 
@@ -35,6 +35,7 @@ export function useHoldingList(holdings: ValuedHolding[]): HoldingListState {
   const { data: searchTextsById } = useSqlQuery(
     ['collection', 'searchTexts'],
     readOwnedSearchTexts,
+    { enabled: query !== '' },
   );
   const sortedHoldings = useMemo(
     () => sortHoldings(filterHoldings(holdings, filter), sortOrder),
@@ -42,9 +43,7 @@ export function useHoldingList(holdings: ValuedHolding[]): HoldingListState {
   );
   const rows = useMemo(
     () =>
-      sortedHoldings.filter(({ ownedItem }) =>
-        matchesSearchTerms(searchTextsById?.get(ownedItem.id) ?? '', terms),
-      ),
+      searchTextsById ? searchHoldings(sortedHoldings, searchTextsById, terms) : sortedHoldings,
     [sortedHoldings, searchTextsById, terms],
   );
   const totals = useMemo(() => sumHoldings(rows), [rows]);

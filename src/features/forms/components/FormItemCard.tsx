@@ -3,13 +3,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { ItemHeader } from '@/components/ui/ItemHeader';
-import type { CatalogItem, ItemRef } from '@/domain/catalog';
+import type { ItemRef, ItemSummary } from '@/domain/catalog';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
 import { getItemCaption, getItemName } from '@/features/catalog/itemLabels';
 
 type Props = {
   /** A catalog item, or the bare reference of one that the catalog lacks. */
-  item: CatalogItem | ItemRef;
+  item: ItemSummary | ItemRef;
   /** Replaces the item's number and theme. */
   caption?: string;
   /** Shown under a divider, such as figures that follow the form's values. */

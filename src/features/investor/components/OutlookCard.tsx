@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
+import { ReadFailureBanner } from '@/components/ui/ReadFailureBanner';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StatRow } from '@/components/ui/StatRow';
 import { Typography } from '@/components/ui/Typography';
@@ -17,6 +18,7 @@ import { formatRange } from '../investorLabels';
 import { ForecastChart } from './ForecastChart';
 import { NoForecastCard } from './NoForecastCard';
 import { TierMix } from './TierMix';
+import { useOwnedValuations } from '../hooks/useOwnedValuations';
 
 /** The host screen shows the portfolio's loading and error states. */
 export function OutlookCard(): ReactElement | null {
@@ -24,9 +26,14 @@ export function OutlookCard(): ReactElement | null {
   const today = useToday();
   const { currency } = useExchange();
   const { data: portfolio } = usePortfolio();
-  const outlook = useMemo(() => portfolio && getOutlook(portfolio, today), [portfolio, today]);
+  const { data: valuations, isError, refetch } = useOwnedValuations();
+  const outlook = useMemo(
+    () => portfolio && valuations && getOutlook(portfolio, valuations, today),
+    [portfolio, valuations, today],
+  );
   const title = t('investor.outlook.title');
-  if (!portfolio) return null;
+  if (isError) return <ReadFailureBanner onRetry={() => void refetch()} />;
+  if (outlook === undefined) return null;
   if (!outlook) return <NoForecastCard title={title} reason={t('investor.outlook.tooFewSales')} />;
 
   const { endRange, changePercent, tierShares, unchangedCount } = outlook;
