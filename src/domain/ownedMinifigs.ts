@@ -4,7 +4,7 @@ import type { Exchange } from './exchange';
 import { sumQuantities } from './itemCounts';
 import type { Cents } from './money';
 import { type Condition, getPriceType, ITEM_SOURCES, type ItemSource } from './ownedItem';
-import { getUnitPrice, isOutdatedPrice } from './prices';
+import { getFirstLiveDate, getUnitPrice } from './prices';
 import { foldText, matchesSearchTerms } from './searchText';
 import { sortByValue, type SortValue } from './sortByValue';
 
@@ -72,10 +72,12 @@ export function sumMinifigs(
 }
 
 export function countOutdatedMinifigs(ownedMinifigs: OwnedMinifig[], today: CalendarDate): number {
+  const firstLiveDate = getFirstLiveDate(today);
   const outdatedCopies = ownedMinifigs.flatMap(({ minifig, copies }) =>
-    copies.filter(
-      ({ condition }) => minifig && isOutdatedPrice(minifig.prices[getPriceType(condition)], today),
-    ),
+    copies.filter(({ condition }) => {
+      const priceDate = minifig?.prices[getPriceType(condition)]?.date;
+      return priceDate && priceDate < firstLiveDate;
+    }),
   );
   return sumQuantities(outdatedCopies);
 }

@@ -4,7 +4,7 @@ import { convertMoney, type Exchange } from './exchange';
 import { sumQuantities } from './itemCounts';
 import type { Cents } from './money';
 import { getPriceType, type OwnedItem, type Sale } from './ownedItem';
-import { getUnitPrice, isOutdatedPrice, type UnitPrice } from './prices';
+import { getFirstLiveDate, getUnitPrice, type UnitPrice } from './prices';
 
 export interface Holding {
   ownedItem: OwnedItem;
@@ -82,9 +82,11 @@ export function countCopies(holdings: Holding[]): number {
 }
 
 export function countOutdatedCopies(holdings: ValuedHolding[], today: CalendarDate): number {
-  return countCopies(
-    holdings.filter((holding) => isUnsold(holding) && isOutdatedPrice(holding.unitPrice, today)),
+  const firstLiveDate = getFirstLiveDate(today);
+  const outdatedHoldings = holdings.filter(
+    ({ unitPrice }) => unitPrice?.date && unitPrice.date < firstLiveDate,
   );
+  return countCopies(outdatedHoldings.filter(isUnsold));
 }
 
 /** `holdings` must be all unsold or all sold: the two kinds of profit are never added. */

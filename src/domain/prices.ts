@@ -9,7 +9,7 @@ import {
   type SetSummary,
 } from './catalog';
 import { getReliableValuation } from './confidence';
-import { type CalendarDate, countDaysBetween, type EpochDay, toEpochDay } from './dates';
+import { addCalendarDays, type CalendarDate, type EpochDay, toEpochDay } from './dates';
 import { convertUsd, type Exchange } from './exchange';
 import type { Cents } from './money';
 
@@ -66,15 +66,13 @@ export function getSnapshotPrice(
     : convertUsd(snapshot[`${priceType}UsdCents`], exchange);
 }
 
-type DatedPrice = Pick<UnitPrice, 'date'>;
-
-export function isLivePrice(price: DatedPrice, today: CalendarDate): boolean {
-  return price.date !== null && countDaysBetween(price.date, today) <= MAX_LIVE_PRICE_AGE_DAYS;
+/** A market price from before this date is outdated. */
+export function getFirstLiveDate(today: CalendarDate): CalendarDate {
+  return addCalendarDays(today, -MAX_LIVE_PRICE_AGE_DAYS);
 }
 
-/** Whether `price` is a market price that is no longer live. */
-export function isOutdatedPrice(price: DatedPrice | null, today: CalendarDate): boolean {
-  return price !== null && price.date !== null && !isLivePrice(price, today);
+export function isLivePrice(price: Pick<UnitPrice, 'date'>, today: CalendarDate): boolean {
+  return price.date !== null && price.date >= getFirstLiveDate(today);
 }
 
 /** The collectible set whose prices `minifig` took for lack of its own, if any. */

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListHeader } from '@/components/ui/ListHeader';
 import { SearchField } from '@/components/ui/SearchField';
 import { useIsCompact } from '@/components/ui/useIsCompact';
-import { countOutdatedCopies, hasKnownProfit, type Portfolio } from '@/domain/portfolio';
-import { useToday } from '@/features/calendar/useToday';
+import { hasKnownProfit, type Portfolio } from '@/domain/portfolio';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
 
 import { HoldingListControls } from './HoldingListControls';
@@ -26,8 +25,6 @@ export function HoldingListHeader({ portfolio, list, selection }: Props): ReactE
     () => portfolio?.holdings.some(({ ownedItem }) => ownedItem.kind === 'set' || ownedItem.sale),
     [portfolio],
   );
-  const today = useToday();
-  const outdatedCount = useMemo(() => countOutdatedCopies(list.rows, today), [list.rows, today]);
   const { saleStatus } = list.filter;
   const listsAllUnsoldSets = saleStatus === 'unsold' && !list.isNarrowed;
 
@@ -39,7 +36,7 @@ export function HoldingListHeader({ portfolio, list, selection }: Props): ReactE
           <TotalsCard
             saleStatus={saleStatus}
             totals={list.totals}
-            outdatedCount={outdatedCount}
+            outdatedCount={list.outdatedCount}
             isNarrowed={list.isNarrowed}
             isProfitKnown={list.rows.length === 0 || list.rows.some(hasKnownProfit)}
             minifigValueCents={

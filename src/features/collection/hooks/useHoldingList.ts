@@ -9,7 +9,13 @@ import {
   sortHoldings,
   type SortOrder,
 } from '@/domain/holdingList';
-import { type HoldingTotals, sumHoldings, type ValuedHolding } from '@/domain/portfolio';
+import {
+  countOutdatedCopies,
+  type HoldingTotals,
+  sumHoldings,
+  type ValuedHolding,
+} from '@/domain/portfolio';
+import { useToday } from '@/features/calendar/useToday';
 import { useSearchTerms } from '@/features/catalog/hooks/useSearchTerms';
 import { useSqlQuery } from '@/runtime/useSqlQuery';
 
@@ -25,28 +31,40 @@ export interface HoldingListState {
   rows: ValuedHolding[];
   /** Of `rows`. */
   totals: HoldingTotals;
+  outdatedCount: number;
 }
 
 export function useHoldingList(holdings: ValuedHolding[]): HoldingListState {
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<HoldingFilter>({ saleStatus: 'unsold', condition: null });
   const [sortOrder, setSortOrder] = useState(getDefaultSortOrder('value'));
+  const today = useToday();
   const terms = useSearchTerms(query);
   const { data: searchTextsById } = useSqlQuery(
     ['collection', 'searchTexts'],
     readOwnedSearchTexts,
     { enabled: query !== '' },
   );
-  const sortedHoldings = useMemo(
-    () => sortHoldings(filterHoldings(holdings, filter), sortOrder),
-    [holdings, filter, sortOrder],
-  );
-  const rows = useMemo(
-    () =>
-      searchTextsById ? searchHoldings(sortedHoldings, searchTextsById, terms) : sortedHoldings,
-    [sortedHoldings, searchTextsById, terms],
-  );
-  const totals = useMemo(() => sumHoldings(rows), [rows]);
+  const matches = useMemo(() => {
+    const filteredHoldings = filterHoldings(holdings, filter);
+    return searchTextsById
+      ? searchHoldings(filteredHoldings, searchTextsById, terms)
+      : filteredHoldings;
+  }, [holdings, filter, searchTextsById, terms]);
+  const rows = useMemo(() => sortHoldings(matches, sortOrder), [matches, sortOrder]);
+  const totals = useMemo(() => sumHoldings(matches), [matches]);
+  const outdatedCount = useMemo(() => countOutdatedCopies(matches, today), [matches, today]);
   const isNarrowed = terms.length > 0 || filter.condition !== null;
-  return { query, setQuery, filter, setFilter, sortOrder, setSortOrder, isNarrowed, rows, totals };
+  return {
+    query,
+    setQuery,
+    filter,
+    setFilter,
+    sortOrder,
+    setSortOrder,
+    isNarrowed,
+    rows,
+    totals,
+    outdatedCount,
+  };
 }
