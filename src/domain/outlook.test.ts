@@ -30,7 +30,10 @@ it('sums the range of every copy in its own condition', () => {
 });
 
 it('counts a set with too few sales at its current value', () => {
-  const outlook = getHoldingsOutlook([buildHolding(), buildHolding({}, { confidence: 10 })]);
+  const outlook = getHoldingsOutlook([
+    buildHolding(),
+    buildHolding({}, { setNumber: '7921', confidence: 10 }),
+  ]);
 
   expect(outlook).toMatchObject({
     endRange: { lowCents: 46_000 },
@@ -52,7 +55,7 @@ it('splits the value by tier, best first, with minifigures in none', () => {
 
   const outlook = getHoldingsOutlook([
     { ownedItem: buildOwnedItem({ kind: 'minifig', refId: minifig.refId }), catalogItem: minifig },
-    buildHolding({}, { tier: 'D' }),
+    buildHolding({}, { setNumber: '7921', tier: 'D' }),
     buildHolding({ quantity: 2 }, { tier: 'A', newPrice: 300 }),
   ]);
 

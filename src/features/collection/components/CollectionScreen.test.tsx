@@ -37,6 +37,7 @@ function listRowNames() {
 
 it('recovers from a failed read on "Try again"', async () => {
   const app = await createTestApp({ ownedItems: [buildOwnedItem()] });
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
   await app.connection.execAsync('ALTER TABLE owned_items RENAME TO unreadable');
   await renderApp(app, '/collection');
 
