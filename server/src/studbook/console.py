@@ -11,8 +11,9 @@ from sqlalchemy.exc import DBAPIError
 from studbook.errors import OperatorError
 from studbook.settings import DATABASE_URL_EXAMPLE
 
-# PyMySQL does not name this code.
+# PyMySQL does not name these two codes.
 ACCESS_DENIED_NO_PASSWORD_ERROR = 1698
+PLUGIN_IS_NOT_LOADED = 1524
 PROBLEMS_BY_ERROR_CODE = {
     CR.CR_CONN_HOST_ERROR: "MySQL is unreachable",
     CR.CR_SERVER_GONE_ERROR: "MySQL is unreachable",
@@ -21,6 +22,8 @@ PROBLEMS_BY_ERROR_CODE = {
     ER.DBACCESS_DENIED_ERROR: "MySQL refused the login",
     ER.HOST_NOT_PRIVILEGED: "MySQL refused the login",
     ACCESS_DENIED_NO_PASSWORD_ERROR: "MySQL refused the login",
+    # MySQL gives an unknown user a random authentication plugin, which may be a disabled one.
+    PLUGIN_IS_NOT_LOADED: "MySQL refused the login",
     ER.TABLEACCESS_DENIED_ERROR: "The MySQL user lacks a privilege",
     ER.BAD_DB_ERROR: "The database does not exist",
 }
