@@ -56,6 +56,7 @@ test('a shelf scan lists three sets and adds the two that are selected', async (
   await page.getByRole('button', { name: 'Add 2 sets' }).click();
   await page.getByRole('button', { name: 'Add to collection' }).click();
   await expect(page.getByRole('checkbox')).toHaveCount(1);
+  await expect(page).toHaveURL('/scan/shelf');
   await page.goto('/collection');
 
   await expect(page.getByRole('tab', { name: 'Sets · 2' })).toBeVisible();

@@ -13,6 +13,7 @@ async function addAssemblySquare(page: Page, pricePaid: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Price paid' }).fill(pricePaid);
   await page.getByRole('button', { name: 'Save', exact: true }).click();
   await expect(getVisibleText(page, `Paid $${pricePaid}.00`)).toBeVisible();
+  await expect(page).toHaveURL('/set/10255');
 }
 
 async function switchToPounds(page: Page): Promise<void> {

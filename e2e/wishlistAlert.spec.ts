@@ -14,6 +14,7 @@ test('a reached target raises a notification that opens the set, and stays on To
   await page.getByLabel('Target price').fill(target);
   await page.getByRole('button', { name: 'Save', exact: true }).click();
   await expect(page.getByText('Saved to “My wishlist”')).toBeVisible();
+  await expect(page).toHaveURL('/set/10255');
   // The browser's stand-in shows a notification as a toast with this button.
   const notificationButton = page.getByRole('button', { name: 'Open', exact: true });
 

@@ -6,4 +6,6 @@ export async function completeUpgrade(page: Page): Promise<void> {
   const button = page.getByRole('button', { name: 'Turn on analyst mode' });
   await button.click();
   await expect(button).toBeHidden();
+  // The browser's history follows asynchronously, and an earlier reload would reopen the screen.
+  await expect(page).not.toHaveURL('/upgrade');
 }
