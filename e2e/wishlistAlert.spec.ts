@@ -1,5 +1,5 @@
-import { fetchAssemblySquarePrice } from './support/api';
-import { completeOnboarding } from './support/app';
+import { disconnectApi, fetchAssemblySquarePrice, reconnectApi } from './support/api';
+import { completeOnboarding, getVisibleText } from './support/app';
 import { expect, test } from './support/test';
 
 test('a reached target raises a notification that opens the set, and stays on Today', async ({
@@ -9,7 +9,10 @@ test('a reached target raises a notification that opens the set, and stays on To
   const price = await fetchAssemblySquarePrice(request);
   const target = (price + 5).toFixed(2);
   await completeOnboarding(page);
+  // A refresh that ended after the save would fire the alert before the next launch.
+  await disconnectApi(page);
   await page.goto('/set/10255');
+  await expect(getVisibleText(page, 'Prices as of')).toBeVisible();
   await page.getByRole('button', { name: 'Add to wishlist' }).click();
   await page.getByLabel('Target price').fill(target);
   await page.getByRole('button', { name: 'Save', exact: true }).click();
@@ -19,6 +22,7 @@ test('a reached target raises a notification that opens the set, and stays on To
   const notificationButton = page.getByRole('button', { name: 'Open', exact: true });
 
   // Each launch refreshes the prices.
+  await reconnectApi(page);
   await page.goto('/');
   await notificationButton.click();
   await expect(page).toHaveURL('/set/10255');
