@@ -79,7 +79,7 @@ interface CatalogItemBase extends ItemRef {
   prices: CurrentPrices;
 }
 
-/** A set without its valuation, which would double the time to read a large collection. */
+/** A set without its valuation, which is slow to parse for a large collection. */
 export interface SetSummary extends CatalogItemBase {
   kind: 'set';
   theme: string;
