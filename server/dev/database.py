@@ -13,13 +13,13 @@ from dev.sample.catalog import store_sample_catalog
 from dev.sample.rows import read_sample
 from dev.simulation import list_traded_items, simulate_fx_rates
 from studbook.catalog.models import SetRow
+from studbook.credits.store import list_source_credits, store_source_credit
 from studbook.database import begin_session, create_database_engine
 from studbook.errors import OperatorError
 from studbook.jobs.refresh import run_refresh
 from studbook.prices.models import PriceObservationRow
 from studbook.prices.store import store_fx_rates, store_price_observations
 from studbook.sources.protocols import Sources
-from studbook.sync.credits import list_source_credits, store_source_credit
 
 
 def create_database_if_missing(engine: Engine) -> None:

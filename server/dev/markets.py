@@ -13,11 +13,12 @@ from dev.simulation import (
     simulate_new_price,
     simulate_used_ratio,
 )
+from studbook.catalog.schemas import ItemKind
+from studbook.credits.schemas import SourceCredit
 from studbook.prices.money import round_to_cents
 from studbook.prices.records import PriceObservation
-from studbook.prices.schemas import ItemKind, PriceSource
+from studbook.prices.schemas import PriceSource
 from studbook.sources.market import FetchContext, MarketItem, MarketQuote, convert_quote
-from studbook.sync.schemas import SourceCredit
 
 SIMULATION_CREDIT = SourceCredit(
     name="Simulated prices",

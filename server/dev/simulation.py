@@ -8,8 +8,8 @@ from decimal import Decimal
 from functools import cache
 
 from dev.sample.rows import REFERENCE_DATE, Sample
+from studbook.catalog.schemas import Currency, ItemKind
 from studbook.prices.records import FxRateRecord
-from studbook.prices.schemas import Currency, ItemKind
 
 HISTORY_DAYS = 3 * 365
 # The period in days and the relative amplitude of each sine wave of a price.

@@ -6,9 +6,10 @@ from decimal import Decimal
 import polars as pl
 
 from studbook.catalog.records import CatalogRecords, MinifigRecord, SetDetailsRecord, SetRecord
+from studbook.catalog.schemas import ItemKind
 from studbook.catalog.store import store_catalog, store_set_details
 from studbook.prices.records import PriceObservation
-from studbook.prices.schemas import ItemKind, PriceSource
+from studbook.prices.schemas import PriceSource
 from studbook.prices.store import store_price_observations
 from studbook.valuation.schemas import OBSERVATIONS_SCHEMA
 

@@ -14,9 +14,8 @@ from studbook.catalog.records import (
     SetDetailsRecord,
     SetRecord,
 )
-from studbook.catalog.schemas import SetCategory
+from studbook.catalog.schemas import ItemKind, SetCategory
 from studbook.catalog.store import store_bag_codes, store_catalog, store_set_details
-from studbook.prices.schemas import ItemKind
 
 
 def store_sample_catalog(session: Session, sample: Sample) -> None:

@@ -10,10 +10,10 @@ from fastapi.middleware.cors import CORSMiddleware
 from fastapi.responses import JSONResponse
 
 from studbook import health
-from studbook.catalog.router import router as catalog_router
 from studbook.database import create_database_engine
 from studbook.discover.router import router as discover_router
 from studbook.leaderboard.router import router as leaderboard_router
+from studbook.lookup.router import router as lookup_router
 from studbook.push.router import router as push_router
 from studbook.request_limits import RateLimiter, RateLimitSettings
 from studbook.settings import Settings, load_settings
@@ -52,7 +52,7 @@ def create_app(
     for router in (
         health.router,
         sync_router,
-        catalog_router,
+        lookup_router,
         discover_router,
         leaderboard_router,
         push_router,

@@ -10,11 +10,11 @@ from dev.markets import SIMULATION_CREDIT
 from studbook.catalog.models import SetRow
 from studbook.catalog.records import CatalogRecords, SetRecord
 from studbook.catalog.store import store_catalog
+from studbook.credits.store import store_source_credit
 from studbook.database import create_database_engine
 from studbook.errors import OperatorError
 from studbook.prices.models import PriceObservationRow
 from studbook.sources.credits import REBRICKABLE_CREDIT
-from studbook.sync.credits import store_source_credit
 from tests.sync_client import fetch_rows
 
 

@@ -1,9 +1,9 @@
 import datetime
 from decimal import Decimal
 
+from studbook.credits.schemas import SourceCredit
 from studbook.prices.schemas import PriceSource
 from studbook.sources.market import MarketQuote
-from studbook.sync.schemas import SourceCredit
 from tests.factories import build_set, store_sets
 from tests.sources.responses import TODAY
 

@@ -10,11 +10,11 @@ from studbook.catalog.records import (
     MinifigRecord,
     SetDetailsRecord,
 )
-from studbook.catalog.schemas import SetCategory
+from studbook.catalog.schemas import ItemKind, SetCategory
 from studbook.catalog.store import store_catalog, store_set_details
 from studbook.jobs.candidates import load_candidates
 from studbook.prices.records import PriceObservation
-from studbook.prices.schemas import ItemKind, PriceSource
+from studbook.prices.schemas import PriceSource
 from studbook.prices.store import store_price_observations
 from tests.factories import build_set, store_sets
 from tests.jobs.fakes import store_numbered_sets

@@ -5,10 +5,10 @@ import httpx
 import pytest
 from sqlalchemy import select
 
+from studbook.catalog.schemas import Currency
 from studbook.jobs.pricing import MarketRun
 from studbook.prices.models import PriceObservationRow
 from studbook.prices.records import FxRateRecord
-from studbook.prices.schemas import Currency
 from studbook.prices.store import store_fx_rates
 from studbook.service_client import AuthenticationError, RateLimitError, ServiceUnavailableError
 from studbook.sources.brickowl import BrickOwlMarket

@@ -6,7 +6,7 @@ from unittest.mock import Mock
 
 import httpx
 
-from studbook.prices.schemas import ItemKind
+from studbook.catalog.schemas import ItemKind
 from studbook.sources.market import FetchContext, MarketItem
 
 TODAY = datetime.date(2026, 12, 16)

@@ -1,8 +1,8 @@
 import pytest
 
 from dev.temporary_database import delete_all_rows
+from studbook.credits.store import store_source_credit
 from studbook.sources.credits import ECB_CREDIT
-from studbook.sync.credits import store_source_credit
 from studbook.sync.schemas import CatalogPage
 from tests.factories import build_set, store_sets
 from tests.sync_client import fetch_catalog, fetch_pages

@@ -17,10 +17,9 @@ from studbook.catalog.models import (
     SetRow,
 )
 from studbook.catalog.records import ExternalSystem
-from studbook.catalog.schemas import SetCategory
+from studbook.catalog.schemas import ItemKind, SetCategory
 from studbook.catalog.status import compute_status
 from studbook.frames import read_frame
-from studbook.prices.schemas import ItemKind
 
 # Bundles nest, as in a box of multipacks. The limit also ends a cycle in the source data.
 MAX_BUNDLE_DEPTH = 4

@@ -6,8 +6,7 @@ from dataclasses import dataclass, field
 from decimal import Decimal
 from enum import StrEnum
 
-from studbook.catalog.schemas import SetCategory
-from studbook.prices.schemas import ItemKind
+from studbook.catalog.schemas import ItemKind, SetCategory
 
 
 class ExternalSystem(StrEnum):

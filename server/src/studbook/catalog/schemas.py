@@ -3,8 +3,21 @@ from enum import StrEnum
 
 from pydantic import Field
 
-from studbook.prices.schemas import Currency, MinifigPrice, Valuation
 from studbook.schemas import ApiModel, JsonDecimal
+
+
+class Currency(StrEnum):
+    GBP = "GBP"
+    USD = "USD"
+    EUR = "EUR"
+    CAD = "CAD"
+    AUD = "AUD"
+    ILS = "ILS"
+
+
+class ItemKind(StrEnum):
+    SET = "set"
+    MINIFIG = "minifig"
 
 
 class SetStatus(StrEnum):
@@ -66,13 +79,3 @@ class BagCode(ApiModel):
     set_number: str | None = Field(description="Null if the catalog lacks the collectible.")
     fig_id: str | None = Field(description="Null for a vehicle or a figure outside the catalog.")
     is_withdrawn: bool
-
-
-class BarcodeMatch(CatalogSet):
-    valuation: Valuation | None
-    other_set_numbers: list[str] = Field(description="Other sets that carry the same barcode.")
-
-
-class BagMatch(BagCode):
-    minifig: Minifig | None
-    minifig_price: MinifigPrice | None

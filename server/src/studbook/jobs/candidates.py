@@ -10,12 +10,12 @@ from sqlalchemy.orm import Session
 
 from studbook.catalog.models import ExternalIdRow, MinifigRow, SetDetailsRow, SetRow
 from studbook.catalog.records import ExternalSystem
-from studbook.catalog.schemas import SetCategory
+from studbook.catalog.schemas import ItemKind, SetCategory
 from studbook.catalog.series import load_series_entry_names
 from studbook.jobs.models import MarketAttemptRow
 from studbook.jobs.priority import Attempt, Candidate
 from studbook.prices.frames import load_latest_observations
-from studbook.prices.schemas import ItemKind, PriceSource
+from studbook.prices.schemas import PriceSource
 from studbook.sources.market import MarketItem
 
 USD_PER_PIECE = 0.1

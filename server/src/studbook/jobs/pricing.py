@@ -8,6 +8,8 @@ from decimal import Decimal
 from sqlalchemy import Engine, select
 from sqlalchemy.orm import Session
 
+from studbook.catalog.schemas import Currency
+from studbook.credits.store import store_source_credit
 from studbook.database import begin_session, upsert_rows
 from studbook.jobs.budget import BudgetExhaustedError, CallBudget
 from studbook.jobs.candidates import load_candidates, load_market_ids
@@ -15,11 +17,9 @@ from studbook.jobs.models import MarketAttemptRow
 from studbook.jobs.priority import Attempt, Candidate, rank_candidates
 from studbook.prices.models import FxRateRow
 from studbook.prices.records import PriceObservation
-from studbook.prices.schemas import Currency
 from studbook.prices.store import store_price_observations
 from studbook.service_client import AuthenticationError, RateLimitError, ServiceError
 from studbook.sources.market import FetchContext, Market, MarketItem, MarketQuote, convert_quote
-from studbook.sync.credits import store_source_credit
 
 logger = logging.getLogger(__name__)
 

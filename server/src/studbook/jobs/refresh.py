@@ -9,6 +9,7 @@ from functools import partial
 from sqlalchemy import Engine
 
 from studbook.catalog.store import store_catalog, store_set_details
+from studbook.credits.store import store_source_credit
 from studbook.database import begin_session, hold_named_lock
 from studbook.errors import OperatorError
 from studbook.jobs.budget import BudgetExhaustedError, CallBudget
@@ -17,7 +18,6 @@ from studbook.prices.store import store_fx_rates
 from studbook.service_client import ServiceError
 from studbook.sources.market import Market
 from studbook.sources.protocols import CatalogSource, RateSource, SetDetailsSource, Sources
-from studbook.sync.credits import store_source_credit
 from studbook.sync.publication import publish_catalog
 
 logger = logging.getLogger(__name__)

@@ -4,9 +4,9 @@ import polars as pl
 from sqlalchemy import and_, func, select, text
 from sqlalchemy.orm import Session
 
+from studbook.catalog.schemas import ItemKind
 from studbook.frames import read_frame
 from studbook.prices.models import FxRateRow, PriceObservationRow
-from studbook.prices.schemas import ItemKind
 from studbook.prices.series import LIVE_PERIOD
 
 ID_COLUMNS = {ItemKind.SET: "set_number", ItemKind.MINIFIG: "fig_id"}

@@ -4,7 +4,8 @@ import datetime
 from dataclasses import dataclass
 from decimal import Decimal
 
-from studbook.prices.schemas import Currency, ItemKind, PriceSource
+from studbook.catalog.schemas import Currency, ItemKind
+from studbook.prices.schemas import PriceSource
 
 
 @dataclass(frozen=True, kw_only=True)

@@ -3,21 +3,8 @@ from enum import StrEnum
 
 from pydantic import Field
 
+from studbook.catalog.schemas import Currency, ItemKind
 from studbook.schemas import ApiModel, JsonDecimal
-
-
-class Currency(StrEnum):
-    GBP = "GBP"
-    USD = "USD"
-    EUR = "EUR"
-    CAD = "CAD"
-    AUD = "AUD"
-    ILS = "ILS"
-
-
-class ItemKind(StrEnum):
-    SET = "set"
-    MINIFIG = "minifig"
 
 
 class PriceSource(StrEnum):

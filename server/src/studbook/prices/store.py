@@ -8,12 +8,13 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from studbook.catalog.models import MinifigRow, SetRow
+from studbook.catalog.schemas import ItemKind
 from studbook.catalog.store import NOT_IN_CATALOG
 from studbook.database import upsert_rows
 from studbook.prices.models import FxRateRow, PriceObservationRow
 from studbook.prices.money import CENT
 from studbook.prices.records import FxRateRecord, PriceObservation
-from studbook.prices.schemas import ItemKind, PriceSource
+from studbook.prices.schemas import PriceSource
 from studbook.reports import ImportReport
 
 MAX_PRICE = Decimal(1_000_000)

@@ -12,7 +12,8 @@ import httpx
 from oauthlib import oauth1
 from pydantic import BaseModel, ValidationError
 
-from studbook.prices.schemas import ItemKind, PriceSource
+from studbook.catalog.schemas import ItemKind
+from studbook.prices.schemas import PriceSource
 from studbook.service_client import RequestRejectedError, ServiceClient, Sleep
 from studbook.sources.collectibles import get_bricklink_number
 from studbook.sources.credits import MARKET_CREDITS

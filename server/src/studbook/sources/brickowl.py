@@ -7,9 +7,10 @@ from typing import Annotated
 import httpx
 from pydantic import BaseModel, BeforeValidator, Field, RootModel
 
+from studbook.catalog.schemas import ItemKind
 from studbook.errors import OperatorError
 from studbook.prices.money import round_to_cents
-from studbook.prices.schemas import ItemKind, PriceSource
+from studbook.prices.schemas import PriceSource
 from studbook.service_client import RequestRejectedError, ServiceClient, Sleep
 from studbook.sources.collectibles import get_bricklink_number
 from studbook.sources.credits import MARKET_CREDITS

@@ -7,7 +7,7 @@ catalog, but the complete series on BrickLink, where that figure is `colmar2-2`.
 import re
 
 from studbook.catalog.identifiers import add_set_variant
-from studbook.prices.schemas import ItemKind
+from studbook.catalog.schemas import ItemKind
 from studbook.sources.market import MarketItem
 
 BRICKLINK_PREFIX_BY_SERIES = {

@@ -1,7 +1,7 @@
 """The attribution that the terms of each source require."""
 
+from studbook.credits.schemas import SourceCredit
 from studbook.prices.schemas import PriceSource
-from studbook.sync.schemas import SourceCredit
 
 REBRICKABLE_CREDIT = SourceCredit(
     name="Rebrickable",

@@ -10,8 +10,9 @@ import httpx
 from pydantic import BaseModel
 
 from studbook.catalog.identifiers import get_base_number
+from studbook.catalog.schemas import ItemKind
 from studbook.prices.money import round_to_cents
-from studbook.prices.schemas import ItemKind, PriceSource
+from studbook.prices.schemas import PriceSource
 from studbook.schemas import ApiModel
 from studbook.service_client import AuthenticationError, InvalidResponseError, ServiceClient, Sleep
 from studbook.sources.collectibles import is_single_figure

@@ -6,9 +6,10 @@ from dataclasses import asdict, dataclass
 from decimal import Decimal
 from typing import Protocol
 
+from studbook.catalog.schemas import ItemKind
+from studbook.credits.schemas import SourceCredit
 from studbook.prices.records import PriceObservation
-from studbook.prices.schemas import ItemKind, PriceSource
-from studbook.sync.schemas import SourceCredit
+from studbook.prices.schemas import PriceSource
 
 
 @dataclass(frozen=True, slots=True)

@@ -6,9 +6,9 @@ from dataclasses import dataclass
 from typing import Protocol
 
 from studbook.catalog.records import CatalogRecords, SetDetailsRecord
+from studbook.credits.schemas import SourceCredit
 from studbook.prices.records import FxRateRecord
 from studbook.sources.market import Market
-from studbook.sync.schemas import SourceCredit
 
 
 class CatalogSource(Protocol):

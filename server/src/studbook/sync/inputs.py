@@ -5,8 +5,8 @@ import polars as pl
 from sqlalchemy.orm import Session
 
 from studbook.catalog.frames import load_bag_codes, load_minifigs, load_sets
+from studbook.catalog.schemas import ItemKind
 from studbook.prices.frames import load_fx_rates, load_latest_snapshots, load_sold_observations
-from studbook.prices.schemas import ItemKind
 from studbook.prices.series import build_price_series
 from studbook.sync.rows import load_published_rows
 

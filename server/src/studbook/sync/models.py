@@ -7,15 +7,6 @@ from sqlalchemy.orm import Mapped, mapped_column
 from studbook.database import Base, UtcDateTime
 
 
-class SourceCreditRow(Base):
-    __tablename__ = "source_credits"
-
-    name: Mapped[str] = mapped_column(String(128), primary_key=True)
-    notice: Mapped[str] = mapped_column(Text)
-    url: Mapped[str | None] = mapped_column(String(512))
-    is_simulated: Mapped[bool]
-
-
 class PublishedRow(Base):
     """The JSON that clients hold for one catalog row, and the version in which it last changed."""
 

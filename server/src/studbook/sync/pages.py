@@ -6,10 +6,11 @@ from collections.abc import Iterator, Sequence
 import polars as pl
 from pydantic.alias_generators import to_snake
 
+from studbook.credits.schemas import SourceCredit
 from studbook.sync.cursor import Cursor, format_cursor
 from studbook.sync.models import CatalogPageRow, CatalogVersionRow
 from studbook.sync.rows import SectionName
-from studbook.sync.schemas import CatalogPage, SourceCredit
+from studbook.sync.schemas import CatalogPage
 
 PAGE_ROW_COUNT = 2000
 GZIP_WINDOW_BITS = 16 + zlib.MAX_WBITS

@@ -11,11 +11,11 @@ from sqlalchemy import Engine, delete, select, update
 from sqlalchemy.orm import Session
 
 from studbook.catalog.models import SetRow
+from studbook.credits.store import list_source_credits
 from studbook.database import begin_session, hold_named_lock
 from studbook.discover.rankings import build_discover_lists, select_set_of_day
 from studbook.discover.service import store_discover_lists, store_set_of_day
 from studbook.errors import OperatorError
-from studbook.sync.credits import list_source_credits
 from studbook.sync.inputs import PublicationInputs, load_publication_inputs
 from studbook.sync.models import CatalogVersionRow
 from studbook.sync.pages import build_pages

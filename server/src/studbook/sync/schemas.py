@@ -3,15 +3,9 @@ import datetime
 from pydantic import Field
 
 from studbook.catalog.schemas import BagCode, CatalogSet, Minifig
+from studbook.credits.schemas import SourceCredit
 from studbook.prices.schemas import FxRate, MinifigPrice, PriceHistory, PriceSnapshot, Valuation
 from studbook.schemas import ApiModel
-
-
-class SourceCredit(ApiModel):
-    name: str
-    notice: str = Field(description="The attribution to show to users.")
-    url: str | None
-    is_simulated: bool
 
 
 class CatalogPage(ApiModel):

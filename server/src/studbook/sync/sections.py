@@ -5,7 +5,7 @@ import datetime
 import polars as pl
 
 from studbook.catalog.bag_matching import match_bag_codes
-from studbook.catalog.schemas import BagCode, CatalogSet, Minifig
+from studbook.catalog.schemas import BagCode, CatalogSet, Currency, ItemKind, Minifig
 from studbook.prices.changes import align_changes_with_published
 from studbook.prices.current import (
     CURRENT_PRICE_COLUMNS,
@@ -15,9 +15,7 @@ from studbook.prices.current import (
 )
 from studbook.prices.history import build_price_histories
 from studbook.prices.schemas import (
-    Currency,
     FxRate,
-    ItemKind,
     MinifigPrice,
     PriceBasis,
     PriceHistory,

@@ -2,9 +2,9 @@ import json
 
 import pytest
 
+from studbook.catalog.schemas import ItemKind
+from studbook.credits.store import list_source_credits
 from studbook.prices.frames import load_sold_observations
-from studbook.prices.schemas import ItemKind
-from studbook.sync.credits import list_source_credits
 from tests.sources.files.rebrickable_files import build_rebrickable_files
 from tests.sync_client import fetch_catalog
 

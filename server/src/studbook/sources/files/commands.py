@@ -14,6 +14,7 @@ from studbook.catalog.frames import load_minifig_bricklink_ids
 from studbook.catalog.series import load_series_entry_names
 from studbook.catalog.store import store_bag_codes, store_catalog, store_set_details
 from studbook.console import show_progress
+from studbook.credits.store import store_source_credit
 from studbook.database import begin_session
 from studbook.migrations import open_migrated_engine
 from studbook.prices.records import PriceObservation
@@ -27,7 +28,6 @@ from studbook.sources.files.errors import MalformedFileError
 from studbook.sources.files.prices import parse_minifig_prices, parse_set_prices
 from studbook.sources.files.series_prices import correct_series_prices
 from studbook.sources.files.set_details import parse_set_details
-from studbook.sync.credits import store_source_credit
 
 app = typer.Typer(
     no_args_is_help=True, help="Load data from files. `studbook publish` then serves it."

@@ -9,8 +9,8 @@ from collections.abc import Iterator, Mapping
 from decimal import ROUND_HALF_UP, Decimal
 from xml.etree import ElementTree
 
+from studbook.catalog.schemas import Currency
 from studbook.prices.records import FxRateRecord
-from studbook.prices.schemas import Currency
 from studbook.sources.files.csv_table import read_csv_rows
 from studbook.sources.files.errors import MalformedFileError
 from studbook.sources.files.values import create_date_parser, parse_decimal

@@ -4,9 +4,10 @@ from collections.abc import Callable, Mapping, Sequence
 from dataclasses import replace
 
 from studbook.catalog.identifiers import normalize_set_number
+from studbook.catalog.schemas import ItemKind
 from studbook.prices.frames import ID_COLUMNS
 from studbook.prices.records import PriceObservation
-from studbook.prices.schemas import ItemKind, PriceSource
+from studbook.prices.schemas import PriceSource
 from studbook.sources.files.csv_table import read_csv_rows
 from studbook.sources.files.values import create_date_parser, parse_count, parse_money
 

@@ -14,8 +14,7 @@ from studbook.catalog.records import (
     MinifigRecord,
     SetRecord,
 )
-from studbook.catalog.schemas import SetCategory
-from studbook.prices.schemas import ItemKind
+from studbook.catalog.schemas import ItemKind, SetCategory
 from studbook.sources.files.csv_table import CsvRow, read_csv_rows
 from studbook.sources.files.errors import MalformedFileError
 from studbook.sources.files.rebrickable_themes import parse_themes

@@ -5,7 +5,7 @@ from decimal import Decimal
 
 from studbook.catalog.identifiers import normalize_barcode, normalize_set_number
 from studbook.catalog.records import SetDetailsRecord
-from studbook.prices.schemas import Currency
+from studbook.catalog.schemas import Currency
 from studbook.sources.files.csv_table import CsvRow, read_csv_rows
 from studbook.sources.files.values import create_date_parser, parse_count, parse_money
 

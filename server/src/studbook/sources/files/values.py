@@ -7,8 +7,8 @@ from contextlib import suppress
 from decimal import Decimal
 from functools import lru_cache, partial
 
+from studbook.catalog.schemas import Currency
 from studbook.prices.money import round_to_cents
-from studbook.prices.schemas import Currency
 
 MAX_NUMBER = 99_999_999
 

@@ -3,9 +3,9 @@
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from studbook.credits.models import SourceCreditRow
+from studbook.credits.schemas import SourceCredit
 from studbook.database import upsert_rows
-from studbook.sync.models import SourceCreditRow
-from studbook.sync.schemas import SourceCredit
 
 
 def store_source_credit(session: Session, credit: SourceCredit) -> None:

@@ -5,7 +5,8 @@ from sqlalchemy.orm import Session
 
 from studbook.catalog.identifiers import RANDOM_PACK_SUFFIX
 from studbook.catalog.models import SetBarcodeRow, SetRow
-from studbook.catalog.schemas import BagCode, BagMatch, BarcodeMatch, CatalogSet, Minifig
+from studbook.catalog.schemas import BagCode, CatalogSet, Minifig
+from studbook.lookup.schemas import BagMatch, BarcodeMatch
 from studbook.prices.schemas import MinifigPrice, Valuation
 from studbook.sync.rows import SectionName, find_published_row
 

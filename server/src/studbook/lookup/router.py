@@ -8,9 +8,9 @@ from studbook.catalog.identifiers import (
     BARCODE_PATTERN,
     normalize_barcode,
 )
-from studbook.catalog.schemas import BagMatch, BarcodeMatch
-from studbook.catalog.service import find_bag_match, find_barcode_match
 from studbook.database import RequestSession
+from studbook.lookup.schemas import BagMatch, BarcodeMatch
+from studbook.lookup.service import find_bag_match, find_barcode_match
 
 router = APIRouter(
     prefix="/catalog", tags=["catalog"], responses={404: {"description": "The code is unknown."}}
