@@ -55,7 +55,9 @@ def test_new_and_used_sales_form_one_quote():
         build_bricklink_guide(build_bricklink_order(500), build_bricklink_order(540)),
     )
 
-    assert fetch_quotes(service) == [MarketQuote(TODAY, 710, 520, sold_count=5)]
+    assert fetch_quotes(service) == [
+        MarketQuote(TODAY, 710, 520, sold_count=5, weekly_sale_count=2)
+    ]
 
 
 def test_dated_sales_backfill_history():
@@ -63,7 +65,13 @@ def test_dated_sales_backfill_history():
     orders = [build_bricklink_order(600, earlier_date), build_bricklink_order(700)]
     service = MockService(build_bricklink_guide(*orders), build_bricklink_guide())
 
-    assert fetch_quotes(service)[0] == MarketQuote(earlier_date, 600, None)
+    assert fetch_quotes(service)[0] == MarketQuote(earlier_date, 600, None, weekly_sale_count=1)
+
+
+def test_weekly_sale_count_covers_seven_days():
+    orders = [build_bricklink_order(700, datetime.date(2026, 12, day)) for day in (9, 10, 16)]
+
+    assert fetch_quotes(MockService(build_bricklink_guide(*orders)))[-1].weekly_sale_count == 2
 
 
 def test_sold_count_omits_orders_older_than_six_months():

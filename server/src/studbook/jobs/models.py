@@ -26,5 +26,8 @@ class MarketAttemptRow(Base):
     # Consecutive attempts that gave no new quote.
     miss_count: Mapped[int]
     last_quote_date: Mapped[datetime.date | None]
+    # New copies on sale on `listed_count_date`, if counting them costs a call.
+    listed_count: Mapped[int | None]
+    listed_count_date: Mapped[datetime.date | None]
     # The market's own id of the item, if finding it costs a call.
     market_id: Mapped[str | None] = mapped_column(String(64))

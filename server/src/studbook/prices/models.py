@@ -21,6 +21,7 @@ class PriceObservationRow(Base):
     used_price: Mapped[Decimal | None] = mapped_column(Numeric(10, 2))
     sold_count: Mapped[int | None]
     listed_count: Mapped[int | None]
+    weekly_sale_count: Mapped[int | None]
 
 
 class FxRateRow(Base):

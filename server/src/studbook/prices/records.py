@@ -22,6 +22,8 @@ class PriceObservation:
     # Sales in the six months before `date`.
     sold_count: int | None = None
     listed_count: int | None = None
+    # Orders in the seven days up to `date`. None if the source does not date its sales.
+    weekly_sale_count: int | None = None
 
 
 @dataclass(frozen=True, kw_only=True)

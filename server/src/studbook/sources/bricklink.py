@@ -23,6 +23,7 @@ from studbook.sources.sales import Sale, compute_prices_by_date
 BASE_URL = "https://api.bricklink.com/api/store/v1"
 ITEM_TYPES = {ItemKind.SET: "SET", ItemKind.MINIFIG: "MINIFIG"}
 SOLD_COUNT_WINDOW = datetime.timedelta(days=183)
+WEEK = datetime.timedelta(days=7)
 
 # oauthlib logs the consumer key and token of each signature at DEBUG.
 logging.getLogger("oauthlib").setLevel(logging.WARNING)
@@ -118,7 +119,8 @@ def _get_status(response: httpx.Response) -> int:
 def _build_quotes(
     new_orders: list[_Order], used_orders: list[_Order], today: datetime.date
 ) -> list[MarketQuote]:
-    new_prices = compute_prices_by_date(_convert_orders(new_orders, today), today)
+    new_sales = _convert_orders(new_orders, today)
+    new_prices = compute_prices_by_date(new_sales, today)
     used_prices = compute_prices_by_date(_convert_orders(used_orders, today), today)
     sold_count = sum(
         order.quantity
@@ -132,6 +134,7 @@ def _build_quotes(
             new_price=new_prices.get(date),
             used_price=used_prices.get(date),
             sold_count=sold_count if date == dates[-1] else None,
+            weekly_sale_count=sum(date - WEEK < sale.date <= date for sale in new_sales),
         )
         for date in dates
     ]

@@ -26,13 +26,14 @@ class MarketItem:
 
 @dataclass(frozen=True, slots=True)
 class MarketQuote:
-    """An item's USD prices on `date`. Both counts are of new copies; sales cover six months."""
+    """An item's USD prices on `date`. The counts are those of `PriceObservation`."""
 
     date: datetime.date
     new_price: Decimal | None
     used_price: Decimal | None
     sold_count: int | None = None
     listed_count: int | None = None
+    weekly_sale_count: int | None = None
 
 
 @dataclass(frozen=True)
