@@ -47,6 +47,9 @@ class SimulatedMarket:
     def fetch_quotes(self, item: MarketItem, context: FetchContext) -> list[MarketQuote]:
         return self._simulate_history(self.items[item.ref_id], context.today)
 
+    def fetch_listed_count(self, item: MarketItem, context: FetchContext) -> None:
+        """Each quote already carries its `listed_count`."""
+
     def list_missed_observations(
         self, last_run_date: datetime.date, today: datetime.date
     ) -> list[PriceObservation]:

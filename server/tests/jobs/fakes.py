@@ -20,6 +20,7 @@ class FakeMarket:
         self.credit = SourceCredit(name=source.value, notice="Notice", url=None, is_simulated=True)
         self.daily_call_limit = daily_call_limit
         self.requested_ids = []
+        self.counted_ids = []
         self._results = results or {}
 
     def supports_item(self, item):
@@ -32,6 +33,11 @@ class FakeMarket:
         if isinstance(result, BaseException):
             raise result
         return result
+
+    def fetch_listed_count(self, item, context):
+        context.record_call()
+        self.counted_ids.append(item.ref_id)
+        return 40
 
 
 def store_numbered_sets(session, set_count):

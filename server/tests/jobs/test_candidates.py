@@ -16,7 +16,7 @@ from studbook.jobs.candidates import load_candidates
 from studbook.prices.records import PriceObservation
 from studbook.prices.schemas import PriceSource
 from studbook.prices.store import store_price_observations
-from tests.factories import build_set, store_sets
+from tests.factories import build_set, store_details, store_sets
 from tests.jobs.fakes import store_numbered_sets
 from tests.sources.responses import TODAY
 
@@ -56,6 +56,15 @@ def test_often_sold_and_recent_sets_are_active(session):
     flags = [candidate.is_active for candidate in load_candidates_by_id(session).values()]
 
     assert flags == [True, True, False]
+
+
+def test_minifig_has_the_owners_of_its_sets(session):
+    contents = {"fig-000001": 2}
+    store_sets(session, *(build_set(number, minifig_quantities=contents) for number in ("1", "2")))
+    store_details(session, "1", owner_count=300)
+    store_details(session, "2", owner_count=50)
+
+    assert load_candidates_by_id(session)["fig-000001"].owner_count == 350
 
 
 def test_withdrawn_unreleased_and_placeholder_sets_are_omitted(session):

@@ -5,15 +5,21 @@ import httpx
 import pytest
 from sqlalchemy import select
 
-from studbook.catalog.schemas import Currency
+from studbook.catalog.schemas import Currency, SetCategory
 from studbook.jobs.pricing import MarketRun
 from studbook.prices.models import PriceObservationRow
 from studbook.prices.records import FxRateRecord
 from studbook.prices.store import store_fx_rates
-from studbook.service_client import AuthenticationError, RateLimitError, ServiceUnavailableError
+from studbook.service_client import (
+    AuthenticationError,
+    RateLimitError,
+    RequestRejectedError,
+    ServiceError,
+    ServiceUnavailableError,
+)
 from studbook.sources.brickowl import BrickOwlMarket
 from studbook.sources.market import MarketQuote
-from tests.factories import build_set, store_sets
+from tests.factories import build_set, store_details, store_sets
 from tests.jobs.fakes import FakeMarket, store_numbered_sets
 from tests.sources.responses import (
     TODAY,
@@ -26,6 +32,7 @@ from tests.sources.responses import (
 TOMORROW = TODAY + datetime.timedelta(days=1)
 EARLIER_DATE = datetime.date(2026, 9, 1)
 OUTAGE = ServiceUnavailableError("status 503")
+REJECTION = RequestRejectedError("status 400", 400, httpx.Response(400))
 
 
 def run_market(engine, market, date=TODAY):
@@ -69,7 +76,8 @@ def test_next_day_has_a_new_budget_and_starts_with_unpriced_items(engine, sessio
 
 def test_retries_count_against_the_budget(engine, session):
     store_numbered_sets(session, 3)
-    service = MockService(httpx.Response(503), httpx.Response(503), build_brickowl_lookup())
+    outages = [httpx.Response(503)] * 2
+    service = MockService(*outages, build_brickowl_lookup("1"), build_brickowl_history("80", "40"))
 
     run_market(engine, create_brickowl_market(session, service, daily_call_limit=4))
 
@@ -146,6 +154,59 @@ def test_run_in_which_every_item_fails_is_a_failure(engine, session):
 
     with pytest.raises(ServiceUnavailableError):
         run_market(engine, FakeMarket({"1001": OUTAGE}, daily_call_limit=1))
+
+
+def test_run_that_prices_no_item_is_a_failure(engine, session):
+    market = FakeMarket({set_number: [] for set_number in store_numbered_sets(session, 2)})
+
+    with pytest.raises(ServiceError, match="None of the 2 requested items has a price"):
+        run_market(engine, market)
+
+
+def test_market_that_rejects_every_request_stops_after_ten_items(engine, session):
+    market = FakeMarket(dict.fromkeys(store_numbered_sets(session, 12), REJECTION))
+
+    with pytest.raises(RequestRejectedError):
+        run_market(engine, market)
+
+    assert len(market.requested_ids) == 10
+
+
+def test_rejections_after_a_priced_item_do_not_stop_the_market(engine, session):
+    rejected_ids = store_numbered_sets(session, 13)[1:-1]
+
+    run_market(engine, FakeMarket(dict.fromkeys(rejected_ids, REJECTION)))
+
+    assert [row.ref_id for row in list_prices(session)] == ["1001", "1013"]
+
+
+def test_listings_are_counted_for_active_sets_only(engine, session):
+    recent_gear = build_set("gear", year=2026, category=SetCategory.GEAR)
+    old_sets = map(build_set, ["inactive", "often-sold", "popular"])
+    store_sets(session, recent_gear, build_set("recent", year=2026), *old_sets)
+    store_details(session, "popular", owner_count=900)
+    often_sold_quote = MarketQuote(TODAY, Decimal(100), None, sold_count=25)
+
+    market = run_market(engine, FakeMarket({"often-sold": [often_sold_quote]}))
+
+    assert sorted(market.counted_ids) == ["often-sold", "popular", "recent"]
+
+
+@pytest.mark.parametrize(("day_count", "expected"), [(29, []), (30, ["1001"])])
+def test_listings_are_counted_every_30_days(engine, session, day_count, expected):
+    store_sets(session, build_set("1001", year=2026))
+    run_market(engine, FakeMarket(), TODAY - datetime.timedelta(days=day_count))
+
+    assert run_market(engine, FakeMarket()).counted_ids == expected
+
+
+def test_later_quote_carries_the_listed_count(engine, session):
+    store_sets(session, build_set("1001", year=2026))
+    run_market(engine, FakeMarket())
+
+    run_market(engine, FakeMarket(), TOMORROW)
+
+    assert session.scalars(select(PriceObservationRow.listed_count)).all() == [40, 40]
 
 
 @pytest.mark.parametrize("error", [AuthenticationError("status 401"), RateLimitError("status 429")])

@@ -6,7 +6,7 @@ from unittest.mock import Mock
 
 import httpx
 
-from studbook.catalog.schemas import ItemKind
+from studbook.catalog.schemas import ItemKind, SetCategory
 from studbook.sources.market import FetchContext, MarketItem
 
 TODAY = datetime.date(2026, 12, 16)
@@ -34,8 +34,10 @@ def skip_sleep(seconds):
 
 
 def build_item(ref_id="75192", **overrides):
-    kind = ItemKind.MINIFIG if ref_id.startswith("fig-") else ItemKind.SET
-    return MarketItem(**{"kind": kind, "ref_id": ref_id, "name": "Example", **overrides})
+    if ref_id.startswith("fig-"):
+        return MarketItem(ItemKind.MINIFIG, ref_id, **{"name": "Example"} | overrides)
+    defaults = {"name": "Example", "category": SetCategory.SET}
+    return MarketItem(ItemKind.SET, ref_id, **defaults | overrides)
 
 
 def build_context(**overrides):
@@ -65,6 +67,15 @@ def build_bricklink_guide(*orders):
         "avg_price": f"{average:.4f}",
         "unit_quantity": len(orders),
         "price_detail": list(orders),
+    }
+    return httpx.Response(200, json={"meta": {"code": 200, "message": "OK"}, "data": data})
+
+
+def build_bricklink_stock_guide(*lot_quantities):
+    data = {
+        "unit_quantity": len(lot_quantities),
+        "total_quantity": sum(lot_quantities),
+        "price_detail": [{"quantity": count, "unit_price": "800.0000"} for count in lot_quantities],
     }
     return httpx.Response(200, json={"meta": {"code": 200, "message": "OK"}, "data": data})
 

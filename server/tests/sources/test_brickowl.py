@@ -3,6 +3,7 @@ from decimal import Decimal
 import httpx
 import pytest
 
+from studbook.catalog.schemas import SetCategory
 from studbook.errors import OperatorError
 from studbook.service_client import (
     AuthenticationError,
@@ -56,6 +57,30 @@ def test_cached_id_saves_the_lookup():
     assert [request.url.params["boid"] for request in service.requests] == ["777"]
 
 
+def test_mapped_id_replaces_the_lookup_and_the_cached_id():
+    service = MockService(build_brickowl_history("8", "4"))
+
+    fetch_quotes(service, build_item(brickowl_id="555"), market_ids={"75192": "777"})
+
+    assert [request.url.params["boid"] for request in service.requests] == ["555"]
+
+
+def test_mapping_that_holds_a_set_number_is_ignored():
+    service = MockService(LOOKUP, build_brickowl_history("8", "4"))
+
+    fetch_quotes(service, build_item(brickowl_id="75192-1"))
+
+    assert service.requests[-1].url.params["boid"] == "123456"
+
+
+@pytest.mark.parametrize(("brickowl_id", "expected"), [("555", True), (None, False)])
+def test_gear_is_supported_only_with_a_mapped_id(brickowl_id, expected):
+    market = BrickOwlMarket(MockService().http_client, "api-key", 1000)
+    item = build_item(category=SetCategory.GEAR, bricklink_id="850001", brickowl_id=brickowl_id)
+
+    assert market.supports_item(item) is expected
+
+
 def test_unknown_cached_id_is_removed():
     market_ids = {"75192": "777"}
 
@@ -68,6 +93,7 @@ def test_unknown_cached_id_is_removed():
     ("item", "expected"),
     [
         (build_item("75192"), ["75192-1", "Set", "set_number"]),
+        (build_item("1129", bricklink_id="1129-2"), ["1129-2", "Set", "bl_item_no"]),
         (build_item("71039-2", pieces=9, is_series_entry=True), ["colmar2-2", "Set", "bl_item_no"]),
         (build_item("fig-000001", bricklink_id="sw0001"), ["sw0001", "Minifigure", "bl_item_no"]),
     ],

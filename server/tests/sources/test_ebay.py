@@ -1,6 +1,7 @@
 import httpx
 import pytest
 
+from studbook.catalog.schemas import SetCategory
 from studbook.service_client import (
     AuthenticationError,
     InvalidResponseError,
@@ -115,6 +116,10 @@ def test_search_identifies_the_item(item, expected):
 
     params = service.requests[1].url.params
     assert (params["q"], params["category_ids"]) == expected
+
+
+def test_gear_is_unsupported():
+    assert not create_market(MockService()).supports_item(build_item(category=SetCategory.GEAR))
 
 
 def test_pack_of_a_series_is_unsupported():

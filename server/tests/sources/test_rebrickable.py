@@ -29,8 +29,9 @@ def test_downloads_form_a_catalog():
     assert (record.set_number, record.minifig_quantities) == ("75192", {"fig-000001": 2})
 
 
-def test_catalog_loads_without_the_mappings_file():
-    catalog = fetch_catalog(set_mappings=httpx.Response(404))
+@pytest.mark.parametrize("status", [403, 404, 503])
+def test_catalog_loads_without_the_mappings_file(status):
+    catalog = fetch_catalog(set_mappings=httpx.Response(status))
 
     assert (len(catalog.sets), len(catalog.external_ids)) == (1, 0)
 
@@ -42,7 +43,7 @@ def test_catalog_loads_without_the_mappings_file():
         ("sets", httpx.Response(429), RateLimitError),
         ("sets", httpx.Response(200, html=HTML_PAGE), MalformedFileError),
         ("sets", httpx.Response(200, content=TRUNCATED_SETS), MalformedFileError),
-        ("set_mappings", httpx.Response(503), ServiceUnavailableError),
+        ("minifigs", httpx.Response(503), ServiceUnavailableError),
     ],
 )
 def test_failed_download_gives_no_partial_catalog(name, response, expected_error):

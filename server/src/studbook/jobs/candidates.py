@@ -8,7 +8,7 @@ import polars as pl
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from studbook.catalog.models import ExternalIdRow, MinifigRow, SetDetailsRow, SetRow
+from studbook.catalog.models import ExternalIdRow, MinifigRow, SetDetailsRow, SetMinifigRow, SetRow
 from studbook.catalog.records import ExternalSystem
 from studbook.catalog.schemas import ItemKind, SetCategory
 from studbook.catalog.series import load_series_entry_names
@@ -19,26 +19,29 @@ from studbook.prices.schemas import PriceSource
 from studbook.sources.market import MarketItem
 
 USD_PER_PIECE = 0.1
-USD_PER_MINIFIG = 10
+USD_PER_MINIFIG = 5
 RECENT_YEAR_COUNT = 5
 ACTIVE_SOLD_COUNT = 25
 
 ItemKey = tuple[str, str]
 """`kind` and `ref_id`."""
+_ExternalIds = dict[tuple[str, str], str]
+"""The id by `external_system` and `ref_id`."""
 
 
 @dataclass(frozen=True, slots=True)
 class _CatalogEntry:
     item: MarketItem
     fallback_value_usd: float
+    owner_count: int
     is_recent: bool = False
 
 
 def load_candidates(session: Session, source: PriceSource, today: datetime.date) -> list[Candidate]:
-    bricklink_ids = _load_bricklink_ids(session)
+    external_ids = _load_external_ids(session)
     attempts = _load_attempts(session, source)
     latest_sales = _load_latest_sales(session)
-    entries = [*_load_sets(session, bricklink_ids, today), *_load_minifigs(session, bricklink_ids)]
+    entries = [*_load_sets(session, external_ids, today), *_load_minifigs(session, external_ids)]
     candidates = []
     for entry in entries:
         key = (entry.item.kind, entry.item.ref_id)
@@ -47,6 +50,7 @@ def load_candidates(session: Session, source: PriceSource, today: datetime.date)
             Candidate(
                 item=entry.item,
                 value_usd=price_usd or entry.fallback_value_usd,
+                owner_count=entry.owner_count,
                 is_active=entry.is_recent or sold_count >= ACTIVE_SOLD_COUNT,
                 last_attempt=attempts.get(key, Attempt()),
             )
@@ -61,61 +65,78 @@ def load_market_ids(session: Session, source: PriceSource) -> dict[str, str]:
 
 
 def _load_sets(
-    session: Session, bricklink_ids: dict[ItemKey, str], today: datetime.date
+    session: Session, external_ids: _ExternalIds, today: datetime.date
 ) -> Iterator[_CatalogEntry]:
     """Omits placeholders and sets that have not launched, which no market has sold."""
     has_launched = func.coalesce(SetDetailsRow.launch_date <= today, SetRow.year <= today.year)
     rows = session.execute(
-        select(SetRow.set_number, SetRow.name, SetRow.pieces, SetRow.year, SetDetailsRow.retail_usd)
+        select(SetRow.__table__, SetDetailsRow.retail_usd, SetDetailsRow.owner_count)
         .outerjoin(SetDetailsRow)
         .where(~SetRow.is_withdrawn, SetRow.category != SetCategory.PLACEHOLDER, has_launched)
         .order_by(SetRow.set_number)
     )
     series_entry_names = load_series_entry_names(session)
-    for set_number, name, pieces, year, retail_usd in rows:
+    for row in rows:
         item = MarketItem(
             kind=ItemKind.SET,
-            ref_id=set_number,
-            name=name,
-            pieces=pieces,
-            is_series_entry=set_number in series_entry_names,
-            bricklink_id=bricklink_ids.get((ItemKind.SET, set_number)),
+            ref_id=row.set_number,
+            name=row.name,
+            category=SetCategory(row.category),
+            pieces=row.pieces,
+            is_series_entry=row.set_number in series_entry_names,
+            bricklink_id=external_ids.get((ExternalSystem.BRICKLINK, row.set_number)),
+            brickowl_id=external_ids.get(("BO", row.set_number)),
         )
         yield _CatalogEntry(
             item,
-            fallback_value_usd=float(retail_usd or pieces * USD_PER_PIECE),
-            is_recent=today.year - year < RECENT_YEAR_COUNT,
+            fallback_value_usd=float(row.retail_usd or row.pieces * USD_PER_PIECE),
+            owner_count=row.owner_count or 0,
+            is_recent=today.year - row.year < RECENT_YEAR_COUNT,
         )
 
 
-def _load_minifigs(session: Session, bricklink_ids: dict[ItemKey, str]) -> Iterator[_CatalogEntry]:
+def _load_minifigs(session: Session, external_ids: _ExternalIds) -> Iterator[_CatalogEntry]:
+    """The owners of a minifigure are those of the sets that contain it."""
     rows = session.execute(
-        select(MinifigRow.fig_id, MinifigRow.name)
+        select(MinifigRow.fig_id, MinifigRow.name, func.sum(SetDetailsRow.owner_count))
+        .outerjoin_from(MinifigRow, SetMinifigRow)
+        .outerjoin(SetDetailsRow, SetDetailsRow.set_number == SetMinifigRow.set_number)
         .where(~MinifigRow.is_withdrawn)
+        .group_by(MinifigRow.fig_id)
         .order_by(MinifigRow.fig_id)
     )
-    for fig_id, name in rows:
-        bricklink_id = bricklink_ids.get((ItemKind.MINIFIG, fig_id))
-        item = MarketItem(ItemKind.MINIFIG, fig_id, name, bricklink_id=bricklink_id)
-        yield _CatalogEntry(item, fallback_value_usd=USD_PER_MINIFIG)
+    for fig_id, name, owner_count in rows:
+        item = MarketItem(
+            kind=ItemKind.MINIFIG,
+            ref_id=fig_id,
+            name=name,
+            bricklink_id=external_ids.get((ExternalSystem.BRICKLINK, fig_id)),
+            brickowl_id=external_ids.get(("BO", fig_id)),
+        )
+        yield _CatalogEntry(item, USD_PER_MINIFIG, int(owner_count or 0))
 
 
-def _load_bricklink_ids(session: Session) -> dict[ItemKey, str]:
-    """Omits an item with several BrickLink ids, which are versions with different prices."""
+def _load_external_ids(session: Session) -> _ExternalIds:
+    """Omits an item with several ids in one system, which are versions with different prices."""
     row = ExternalIdRow
     rows = session.execute(
-        select(row.kind, row.ref_id, func.min(row.external_id))
-        .where(row.external_system == ExternalSystem.BRICKLINK)
-        .group_by(row.kind, row.ref_id)
+        select(row.external_system, row.ref_id, func.min(row.external_id))
+        .group_by(row.kind, row.ref_id, row.external_system)
         .having(func.count() == 1)
     )
-    return {(kind, ref_id): external_id for kind, ref_id, external_id in rows}
+    return {(system, ref_id): external_id for system, ref_id, external_id in rows}
 
 
 def _load_attempts(session: Session, source: PriceSource) -> dict[ItemKey, Attempt]:
     rows = session.scalars(select(MarketAttemptRow).where(MarketAttemptRow.source == source))
     return {
-        (row.kind, row.ref_id): Attempt(row.attempted_on, row.miss_count, row.last_quote_date)
+        (row.kind, row.ref_id): Attempt(
+            row.attempted_on,
+            row.miss_count,
+            row.last_quote_date,
+            row.listed_count,
+            row.listed_count_date,
+        )
         for row in rows
     }
 

@@ -2,23 +2,28 @@
 
 import datetime
 import logging
-from dataclasses import replace
+from dataclasses import asdict, replace
 from decimal import Decimal
 
 from sqlalchemy import Engine, select
 from sqlalchemy.orm import Session
 
-from studbook.catalog.schemas import Currency
+from studbook.catalog.schemas import LISTED_CATEGORIES, Currency
 from studbook.credits.store import store_source_credit
 from studbook.database import begin_session, upsert_rows
 from studbook.jobs.budget import BudgetExhaustedError, CallBudget
-from studbook.jobs.candidates import load_candidates, load_market_ids
+from studbook.jobs.candidates import ACTIVE_SOLD_COUNT, load_candidates, load_market_ids
 from studbook.jobs.models import MarketAttemptRow
 from studbook.jobs.priority import Attempt, Candidate, rank_candidates
 from studbook.prices.models import FxRateRow
 from studbook.prices.records import PriceObservation
 from studbook.prices.store import store_price_observations
-from studbook.service_client import AuthenticationError, RateLimitError, ServiceError
+from studbook.service_client import (
+    AuthenticationError,
+    RateLimitError,
+    RequestRejectedError,
+    ServiceError,
+)
 from studbook.sources.market import FetchContext, Market, MarketItem, MarketQuote, convert_quote
 
 logger = logging.getLogger(__name__)
@@ -26,6 +31,7 @@ logger = logging.getLogger(__name__)
 # A killed job loses the quotes of at most this many items.
 ITEMS_PER_COMMIT = 100
 MAX_CONSECUTIVE_FAILURES = 10
+LISTED_COUNT_INTERVAL = datetime.timedelta(days=30)
 
 
 class MarketRun:
@@ -50,17 +56,19 @@ class MarketRun:
         self._item_errors: list[ServiceError] = []
 
     def price_items(self) -> str:
-        """Returns a summary. Raise ServiceError if the market fails, after storing what it gave."""
+        """Returns a summary. Raises ServiceError if the market fails or prices no item."""
         try:
             self._price_candidates(self._load_ranked_candidates())
         except BudgetExhaustedError:
             logger.info("%s: the daily budget is spent", self._market.credit.name)
         finally:
             self._commit_pending_rows()
-        if self._item_errors and self._priced_count + self._missed_count == 0:
+        if self._priced_count == 0 and self._item_errors:
             raise self._item_errors[-1]
+        if self._priced_count == 0 and self._missed_count > 0:
+            raise ServiceError(f"None of the {self._missed_count:,} requested items has a price")
         return (
-            f"{self._priced_count:,} items priced, {self._missed_count:,} without a new price, "
+            f"{self._priced_count:,} items priced, {self._missed_count:,} without a price, "
             f"{len(self._item_errors):,} failed; {self._budget.describe_usage()}"
         )
 
@@ -68,8 +76,9 @@ class MarketRun:
         with begin_session(self._engine) as session:
             candidates = load_candidates(session, self._market.source, self._today)
         return rank_candidates(
-            (candidate for candidate in candidates if self._market.supports_item(candidate.item)),
+            [candidate for candidate in candidates if self._market.supports_item(candidate.item)],
             self._today,
+            self._market.daily_call_limit,
         )
 
     def _price_candidates(self, candidates: list[Candidate]) -> None:
@@ -90,20 +99,41 @@ class MarketRun:
                 logger.info("%s: %s", self._market.credit.name, self._budget.describe_usage())
 
     def _price_candidate(self, candidate: Candidate) -> None:
-        item, last_attempt = candidate.item, candidate.last_attempt
-        quotes = self._market.fetch_quotes(item, self._context)
-        new_quotes = _select_new_quotes(quotes, last_attempt.last_quote_date)
-        if new_quotes:
+        item, attempt = candidate.item, candidate.last_attempt
+        quotes = self._fetch_quotes(item)
+        if new_quotes := _select_new_quotes(quotes, attempt.last_quote_date):
+            self._record_quotes(candidate, new_quotes)
+        else:
+            self._record_attempt(item, replace(attempt, miss_count=attempt.miss_count + 1))
+        if quotes:
             self._priced_count += 1
-            self._pending_observations += (
-                convert_quote(self._market, item.kind, item.ref_id, quote) for quote in new_quotes
-            )
-            self._record_attempt(item, Attempt(last_quote_date=new_quotes[-1].date))
         else:
             self._missed_count += 1
-            self._record_attempt(
-                item, replace(last_attempt, miss_count=last_attempt.miss_count + 1)
-            )
+
+    def _fetch_quotes(self, item: MarketItem) -> list[MarketQuote]:
+        try:
+            return self._market.fetch_quotes(item, self._context)
+        except RequestRejectedError:
+            if self._priced_count == 0:
+                raise
+            # The same request succeeded for another item, so this item's number is unknown.
+            return []
+
+    def _record_quotes(self, candidate: Candidate, quotes: list[MarketQuote]) -> None:
+        """The latest quote carries the item's `listed_count` until that is fetched again."""
+        item = candidate.item
+        *earlier_quotes, latest_quote = quotes
+        attempt = replace(candidate.last_attempt, miss_count=0, last_quote_date=latest_quote.date)
+        if _is_listed_count_due(candidate, latest_quote, self._today):
+            listed_count = self._market.fetch_listed_count(item, self._context)
+            attempt = replace(attempt, listed_count=listed_count, listed_count_date=self._today)
+        if attempt.listed_count is not None:
+            latest_quote = replace(latest_quote, listed_count=attempt.listed_count)
+        self._pending_observations += (
+            convert_quote(self._market, item.kind, item.ref_id, quote)
+            for quote in (*earlier_quotes, latest_quote)
+        )
+        self._record_attempt(item, attempt)
 
     def _record_failure(self, candidate: Candidate, error: ServiceError) -> None:
         """A failure counts as an attempt, or an item that always fails would stay first."""
@@ -117,9 +147,7 @@ class MarketRun:
                 "source": self._market.source.value,
                 "kind": item.kind.value,
                 "ref_id": item.ref_id,
-                "attempted_on": self._today,
-                "miss_count": attempt.miss_count,
-                "last_quote_date": attempt.last_quote_date,
+                **asdict(replace(attempt, attempted_on=self._today)),
                 "market_id": self._context.market_ids.get(item.ref_id),
             }
         )
@@ -132,6 +160,14 @@ class MarketRun:
             upsert_rows(session, MarketAttemptRow, self._pending_attempt_rows)
         self._pending_observations.clear()
         self._pending_attempt_rows.clear()
+
+
+def _is_listed_count_due(candidate: Candidate, quote: MarketQuote, today: datetime.date) -> bool:
+    """Counting starts once a set is active, and then repeats every LISTED_COUNT_INTERVAL."""
+    if count_date := candidate.last_attempt.listed_count_date:
+        return today - count_date >= LISTED_COUNT_INTERVAL
+    is_active = candidate.is_active or (quote.sold_count or 0) >= ACTIVE_SOLD_COUNT
+    return is_active and candidate.item.category in LISTED_CATEGORIES
 
 
 def _select_new_quotes(

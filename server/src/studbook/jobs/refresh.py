@@ -91,6 +91,9 @@ def _refresh_set_details(engine: Engine, source: SetDetailsSource, today: dateti
                 store_source_credit(session, source.credit)
     except BudgetExhaustedError:
         logger.warning("%s: the daily budget was spent before the last page", source.credit.name)
+    else:
+        if loaded_count == 0:
+            raise ServiceError("No page holds a set of the catalog")
     return f"details of {loaded_count:,} sets; {budget.describe_usage()}"
 
 

@@ -12,7 +12,8 @@ import httpx
 from oauthlib import oauth1
 from pydantic import BaseModel, ValidationError
 
-from studbook.catalog.schemas import ItemKind
+from studbook.catalog.identifiers import add_set_variant
+from studbook.catalog.schemas import ItemKind, SetCategory
 from studbook.prices.schemas import PriceSource
 from studbook.service_client import RequestRejectedError, ServiceClient, Sleep
 from studbook.sources.collectibles import get_bricklink_number
@@ -21,7 +22,6 @@ from studbook.sources.market import FetchContext, MarketItem, MarketQuote
 from studbook.sources.sales import Sale, compute_prices_by_date
 
 BASE_URL = "https://api.bricklink.com/api/store/v1"
-ITEM_TYPES = {ItemKind.SET: "SET", ItemKind.MINIFIG: "MINIFIG"}
 SOLD_COUNT_WINDOW = datetime.timedelta(days=183)
 WEEK = datetime.timedelta(days=7)
 
@@ -43,13 +43,21 @@ class _Order(BaseModel):
     date_ordered: datetime.datetime
 
 
-class _PriceGuide(BaseModel):
+class _SoldGuide(BaseModel):
     currency_code: Literal["USD"] = "USD"
     price_detail: list[_Order] | None = None
 
 
-class _PriceGuideResponse(BaseModel):
-    data: _PriceGuide
+class _SoldGuideResponse(BaseModel):
+    data: _SoldGuide
+
+
+class _StockGuide(BaseModel):
+    total_quantity: int = 0
+
+
+class _StockGuideResponse(BaseModel):
+    data: _StockGuide
 
 
 class OAuth1Auth(httpx.Auth):
@@ -81,31 +89,66 @@ class BrickLinkMarket:
         self._client = ServiceClient(self.credit.name, http_client, sleep, _get_status)
 
     def supports_item(self, item: MarketItem) -> bool:
-        return get_bricklink_number(item) is not None
+        return _get_item_path(item) is not None
 
     def fetch_quotes(self, item: MarketItem, context: FetchContext) -> list[MarketQuote]:
-        item_number = get_bricklink_number(item)
-        if item_number is None:
-            return []
-        url = f"{BASE_URL}/items/{ITEM_TYPES[item.kind]}/{quote(item_number, safe='')}/price"
         try:
-            new_orders = self._fetch_orders(url, "N", context)
-            used_orders = self._fetch_orders(url, "U", context)
-        except RequestRejectedError:
-            # The item number is the only part of the request that varies, so it is unknown.
+            new_orders = self._fetch_orders(item, "N", context)
+            used_orders = self._fetch_orders(item, "U", context)
+        except RequestRejectedError as error:
+            if error.status_code != httpx.codes.NOT_FOUND:
+                raise
             return []
         return _build_quotes(new_orders, used_orders, context.today)
 
-    def _fetch_orders(self, url: str, condition: str, context: FetchContext) -> list[_Order]:
-        response = self._client.send_request(
+    def fetch_listed_count(self, item: MarketItem, context: FetchContext) -> int:
+        response = self._fetch_guide(item, "stock", "N", context)
+        return self._client.parse_json(response, _StockGuideResponse).data.total_quantity
+
+    def _fetch_orders(
+        self, item: MarketItem, condition: str, context: FetchContext
+    ) -> list[_Order]:
+        """Returns orders up to `today`, oldest first. A run past midnight receives later ones."""
+        response = self._fetch_guide(item, "sold", condition, context)
+        orders = self._client.parse_json(response, _SoldGuideResponse).data.price_detail or []
+        return [
+            order
+            for order in sorted(orders, key=lambda order: order.date_ordered)
+            if order.unit_price > 0 and order.date_ordered.date() <= context.today
+        ]
+
+    def _fetch_guide(
+        self, item: MarketItem, guide_type: str, condition: str, context: FetchContext
+    ) -> httpx.Response:
+        return self._client.send_request(
             "GET",
-            url,
-            params={"guide_type": "sold", "new_or_used": condition, "currency_code": "USD"},
+            f"{BASE_URL}/items/{_get_item_path(item)}/price",
+            params={
+                "guide_type": guide_type,
+                "new_or_used": condition,
+                "currency_code": "USD",
+                "vat": "Y",
+            },
             auth=self._auth,
             before_attempt=context.record_call,
         )
-        orders = self._client.parse_json(response, _PriceGuideResponse).data.price_detail or []
-        return [order for order in orders if order.unit_price > 0]
+
+
+def _get_item_path(item: MarketItem) -> str | None:
+    """Returns the type and number of `item` in a URL, or None if its number is unknown."""
+    number = item.bricklink_id if item.is_merchandise else get_bricklink_number(item)
+    return f"{_get_item_type(item, number)}/{quote(number, safe='')}" if number else None
+
+
+def _get_item_type(item: MarketItem, number: str) -> str:
+    """The catalogs can classify a product differently, but only a `SET` number has a variant."""
+    if item.kind is ItemKind.MINIFIG:
+        return "MINIFIG"
+    # The manufacturer's number of gear can look like a variant, as `20085-1829` does.
+    set_number = add_set_variant(item.ref_id if item.is_merchandise else number)
+    if number == set_number:
+        return "SET"
+    return "BOOK" if item.category is SetCategory.BOOK else "GEAR"
 
 
 def _get_status(response: httpx.Response) -> int:
@@ -119,28 +162,27 @@ def _get_status(response: httpx.Response) -> int:
 def _build_quotes(
     new_orders: list[_Order], used_orders: list[_Order], today: datetime.date
 ) -> list[MarketQuote]:
-    new_sales = _convert_orders(new_orders, today)
+    new_sales = _convert_orders(new_orders)
     new_prices = compute_prices_by_date(new_sales, today)
-    used_prices = compute_prices_by_date(_convert_orders(used_orders, today), today)
+    used_prices = compute_prices_by_date(_convert_orders(used_orders), today)
     sold_count = sum(
         order.quantity
         for order in new_orders
         if today - order.date_ordered.date() <= SOLD_COUNT_WINDOW
     )
-    dates = sorted(new_prices.keys() | used_prices.keys())
+    # The guide does not cover the six months before an earlier quote.
+    sold_count_date = max(new_prices or used_prices, default=today)
     return [
         MarketQuote(
             date=date,
             new_price=new_prices.get(date),
             used_price=used_prices.get(date),
-            sold_count=sold_count if date == dates[-1] else None,
+            sold_count=sold_count if date >= sold_count_date else None,
             weekly_sale_count=sum(date - WEEK < sale.date <= date for sale in new_sales),
         )
-        for date in dates
+        for date in sorted(new_prices.keys() | used_prices.keys())
     ]
 
 
-def _convert_orders(orders: list[_Order], today: datetime.date) -> list[Sale]:
-    """Omits orders after `today`, which a run that passes midnight can receive."""
-    sales = (Sale(order.date_ordered.date(), order.unit_price) for order in orders)
-    return [sale for sale in sales if sale.date <= today]
+def _convert_orders(orders: list[_Order]) -> list[Sale]:
+    return [Sale(order.date_ordered.date(), order.unit_price) for order in orders]

@@ -7,6 +7,7 @@ from typing import Annotated
 import httpx
 from pydantic import BaseModel, BeforeValidator, Field, RootModel
 
+from studbook.catalog.identifiers import add_set_variant
 from studbook.catalog.schemas import ItemKind
 from studbook.errors import OperatorError
 from studbook.prices.money import round_to_cents
@@ -60,13 +61,17 @@ class BrickOwlMarket:
         self._client = ServiceClient(self.credit.name, http_client, sleep)
 
     def supports_item(self, item: MarketItem) -> bool:
-        return get_bricklink_number(item) is not None
+        return bool(_get_mapped_boid(item) or _build_lookup_params(item))
 
     def fetch_quotes(self, item: MarketItem, context: FetchContext) -> list[MarketQuote]:
         if context.gbp_per_usd is None:
             raise OperatorError("Brick Owl needs a GBP rate: enable the ECB or import rates")
         try:
-            boid = context.market_ids.get(item.ref_id) or self._fetch_boid(item, context)
+            boid = (
+                _get_mapped_boid(item)
+                or context.market_ids.get(item.ref_id)
+                or self._fetch_boid(item, context)
+            )
             if boid is None:
                 return []
             context.market_ids[item.ref_id] = boid
@@ -83,17 +88,14 @@ class BrickOwlMarket:
             return []
         return [MarketQuote(context.today, new_price, used_price)]
 
+    def fetch_listed_count(self, item: MarketItem, context: FetchContext) -> None:
+        """Brick Owl lists lots per destination country, so it has no worldwide count."""
+
     def _fetch_boid(self, item: MarketItem, context: FetchContext) -> str | None:
         """Returns Brick Owl's id of `item`, or None unless exactly one product matches."""
-        item_number = get_bricklink_number(item)
-        if item_number is None:
+        params = _build_lookup_params(item)
+        if params is None:
             return None
-        is_regular_set = item.kind is ItemKind.SET and not item.is_series_entry
-        params = {
-            "id": item_number,
-            "type": ITEM_TYPES[item.kind],
-            "id_type": "set_number" if is_regular_set else "bl_item_no",
-        }
         response = self._send_request("id_lookup", params, context)
         boids = set(self._client.parse_json(response, _IdLookup).boids)
         return boids.pop() if len(boids) == 1 else None
@@ -108,6 +110,24 @@ class BrickOwlMarket:
             params={"key": self._api_key, **params},
             before_attempt=context.record_call,
         )
+
+
+def _get_mapped_boid(item: MarketItem) -> str | None:
+    """Ignores a mapping that holds a set number such as `30066-1`, since an id is numeric."""
+    return item.brickowl_id if item.brickowl_id and item.brickowl_id.isdecimal() else None
+
+
+def _build_lookup_params(item: MarketItem) -> dict[str, str] | None:
+    """Returns None if `item` has no BrickLink number, or is neither a set nor a minifigure."""
+    number = get_bricklink_number(item)
+    if number is None or item.is_merchandise:
+        return None
+    is_set_number = number == add_set_variant(item.ref_id) and not item.is_series_entry
+    return {
+        "id": number,
+        "type": ITEM_TYPES[item.kind],
+        "id_type": "set_number" if is_set_number else "bl_item_no",
+    }
 
 
 def _convert_average(

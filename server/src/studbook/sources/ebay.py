@@ -78,7 +78,8 @@ class EbayMarket:
         self._access_token: str | None = None
 
     def supports_item(self, item: MarketItem) -> bool:
-        return _get_item_number(item) is not None
+        # Gear and books are listed outside the two categories that the search covers.
+        return not item.is_merchandise and _get_item_number(item) is not None
 
     def fetch_quotes(self, item: MarketItem, context: FetchContext) -> list[MarketQuote]:
         item_number = _get_item_number(item)
@@ -97,6 +98,9 @@ class EbayMarket:
         if new_price is None and used_price is None:
             return []
         return [MarketQuote(context.today, new_price, used_price, listed_count=len(new_prices))]
+
+    def fetch_listed_count(self, item: MarketItem, context: FetchContext) -> None:
+        """Each quote already carries its `listed_count`."""
 
     def _fetch_listings(self, params: dict[str, str], context: FetchContext) -> list[_Listing]:
         listings: list[_Listing] = []

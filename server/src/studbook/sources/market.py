@@ -6,7 +6,7 @@ from dataclasses import asdict, dataclass
 from decimal import Decimal
 from typing import Protocol
 
-from studbook.catalog.schemas import ItemKind
+from studbook.catalog.schemas import ItemKind, SetCategory
 from studbook.credits.schemas import SourceCredit
 from studbook.prices.records import PriceObservation
 from studbook.prices.schemas import PriceSource
@@ -19,9 +19,15 @@ class MarketItem:
     kind: ItemKind
     ref_id: str
     name: str
+    category: SetCategory | None = None
     pieces: int = 0
     is_series_entry: bool = False
     bricklink_id: str | None = None
+    brickowl_id: str | None = None
+
+    @property
+    def is_merchandise(self) -> bool:
+        return self.category in (SetCategory.GEAR, SetCategory.BOOK)
 
 
 @dataclass(frozen=True, slots=True)
@@ -59,6 +65,9 @@ class Market(Protocol):
 
     def fetch_quotes(self, item: MarketItem, context: FetchContext) -> list[MarketQuote]:
         """Returns quotes oldest first; none without a price. Raises ServiceError on failure."""
+
+    def fetch_listed_count(self, item: MarketItem, context: FetchContext) -> int | None:
+        """Returns the number of new copies on sale, or None if the market has no such request."""
 
 
 def convert_quote(

@@ -6,7 +6,7 @@ import time
 import httpx
 
 from studbook.catalog.records import CatalogRecords
-from studbook.service_client import RequestRejectedError, ServiceClient, Sleep
+from studbook.service_client import ServiceClient, ServiceError, Sleep
 from studbook.sources.credits import REBRICKABLE_CREDIT
 from studbook.sources.files.rebrickable import (
     OPTIONAL_FILE_NAMES,
@@ -30,10 +30,8 @@ class RebrickableSource:
         for name in OPTIONAL_FILE_NAMES:
             try:
                 files[name] = self._download_file(name)
-            except RequestRejectedError as error:
-                if error.status_code != httpx.codes.NOT_FOUND:
-                    raise
-                logger.warning("Rebrickable has no %s file", name)
+            except ServiceError as error:
+                logger.warning("Skipped the optional %s file: %s", name, error)
         return parse_rebrickable_catalog(files)
 
     def _download_file(self, name: str) -> bytes:
