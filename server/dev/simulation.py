@@ -46,7 +46,7 @@ def list_traded_items(sample: Sample) -> list[TradedItem]:
             reference_price=row.reference_price,
             launch_date=row.launch_date,
             exit_date=row.exit_date,
-            retail_price=float(row.retail_usd),
+            retail_price=float(row.retail_usd) if row.retail_usd else None,
             is_thinly_traded=row.is_thinly_traded,
         )
         for row in sample.sets

@@ -5,7 +5,14 @@ from decimal import Decimal
 
 import polars as pl
 
-from studbook.catalog.records import CatalogRecords, MinifigRecord, SetDetailsRecord, SetRecord
+from studbook.catalog.frames import load_minifigs, load_sets
+from studbook.catalog.records import (
+    CatalogRecords,
+    ExternalIdRecord,
+    MinifigRecord,
+    SetDetailsRecord,
+    SetRecord,
+)
 from studbook.catalog.schemas import ItemKind
 from studbook.catalog.store import store_catalog, store_set_details
 from studbook.prices.records import PriceObservation
@@ -24,6 +31,25 @@ def get_date(day_offset):
 def build_set(set_number="1000", **fields):
     defaults = {"name": f"Set {set_number}", "theme": "City", "year": 2018, "pieces": 500}
     return SetRecord(set_number=set_number, **defaults | fields)
+
+
+def build_series(base_number="7100", single_names=("Harpy",), name="Series 1", **fields):
+    """Returns a random pack, and singles from variant 2."""
+    names = {0: f"{name} - Random Box"} | dict(enumerate(single_names, start=2))
+    defaults = {"category": "collectible", "theme": "Collectible Minifigures", "pieces": 8}
+    return [
+        build_set(f"{base_number}-{variant}", name=set_name, **defaults | fields)
+        for variant, set_name in names.items()
+    ]
+
+
+def build_mapping(set_number, external_system, external_id):
+    return ExternalIdRecord(
+        kind=ItemKind.SET,
+        ref_id=set_number,
+        external_system=external_system,
+        external_id=external_id,
+    )
 
 
 def build_observation(day_offset=0, new_price=None, used_price=None, ref_id="1000", **fields):
@@ -61,3 +87,12 @@ def store_new_prices(session, prices_by_day_offset, ref_id="1000", **fields):
         for day_offset, price in prices_by_day_offset.items()
     ]
     return store_price_observations(session, observations)
+
+
+def load_set(session, set_number):
+    return load_sets(session, TODAY).filter(set_number=set_number).row(0, named=True)
+
+
+def load_minifig(session, fig_id):
+    minifigs = load_minifigs(session, load_sets(session, TODAY))
+    return minifigs.filter(fig_id=fig_id).row(0, named=True)

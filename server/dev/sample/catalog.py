@@ -15,6 +15,7 @@ from studbook.catalog.records import (
     SetRecord,
 )
 from studbook.catalog.schemas import ItemKind, SetCategory
+from studbook.catalog.series import COMPLETE_SERIES_NAME
 from studbook.catalog.store import store_bag_codes, store_catalog, store_set_details
 
 
@@ -43,7 +44,16 @@ def _build_set_record(row: SampleSet, sample: Sample) -> SetRecord:
             for minifig in sample.minifigs
             if minifig.set_number == row.set_number
         },
+        inner_set_quantities=dict.fromkeys(_list_inner_set_numbers(row, sample), 1),
     )
+
+
+def _list_inner_set_numbers(row: SampleSet, sample: Sample) -> list[str]:
+    """A complete series holds each set of its series that has a figure."""
+    if not COMPLETE_SERIES_NAME.search(row.name):
+        return []
+    series_numbers = {other.set_number for other in sample.sets if other.series == row.series}
+    return sorted(series_numbers & {minifig.set_number for minifig in sample.minifigs})
 
 
 def _build_details_record(row: SampleSet, sample: Sample) -> SetDetailsRecord:
@@ -65,7 +75,7 @@ def _build_details_record(row: SampleSet, sample: Sample) -> SetDetailsRecord:
 
 def _simulate_collector_counts(row: SampleSet) -> tuple[int | None, int | None]:
     """Returns the owner and wishlist counts. A premium over retail raises the second."""
-    if row.reference_price is None:
+    if row.reference_price is None or row.retail_usd is None:
         return None, None
     generator = random.Random(row.set_number)
     owner_count = generator.randint(4_000, 30_000)

@@ -25,7 +25,7 @@ class SampleSet(BaseModel):
     pieces: int
     launch_date: datetime.date
     exit_date: datetime.date | None = None
-    retail_usd: Decimal
+    retail_usd: Decimal | None = None
     retail_gbp: Decimal | None = None
     retail_eur: Decimal | None = None
     retail_cad: Decimal | None = None

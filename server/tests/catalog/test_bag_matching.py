@@ -4,14 +4,7 @@ from studbook.catalog.bag_matching import match_bag_codes
 from studbook.catalog.frames import load_bag_codes, load_minifigs, load_sets
 from studbook.catalog.records import BagCodeRecord
 from studbook.catalog.store import store_bag_codes
-from tests.factories import TODAY, build_set, store_sets
-
-
-def build_series(base_number, names, **fields):
-    return [
-        build_set(f"{base_number}-{variant}", name=name, category="collectible", **fields)
-        for variant, name in enumerate(names, start=2)
-    ]
+from tests.factories import TODAY, build_series, store_sets
 
 
 def match_names(session, names, release_year=None, column="set_number"):
@@ -20,7 +13,8 @@ def match_names(session, names, release_year=None, column="set_number"):
         for index, name in enumerate(names)
     ]
     store_bag_codes(session, records)
-    frames = (load_bag_codes(session), load_sets(session, TODAY), load_minifigs(session))
+    sets = load_sets(session, TODAY)
+    frames = (load_bag_codes(session), sets, load_minifigs(session, sets))
     return match_bag_codes(*frames).sort("code")[column].to_list()
 
 
@@ -79,3 +73,12 @@ def test_a_pack_of_two_figures_links_to_the_first_one_named(session):
     )
 
     assert match_names(session, [name], column="fig_id") == ["fig-2"]
+
+
+@pytest.mark.parametrize(
+    ("column", "expected"), [("name", "Dalmatian Suit"), ("series", "Animals")]
+)
+def test_a_matched_code_takes_the_spelling_of_the_catalog(session, column, expected):
+    store_sets(session, *build_series("7100", ["Dalmatian Suit"], name="Animals"))
+
+    assert match_names(session, ["Dalmation"], column=column) == [expected]

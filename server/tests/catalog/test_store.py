@@ -2,18 +2,9 @@ from decimal import Decimal
 
 import pytest
 
-from studbook.catalog.frames import load_minifigs, load_sets
 from studbook.catalog.records import ExternalIdRecord
 from studbook.errors import OperatorError
-from tests.factories import TODAY, build_set, store_details, store_sets
-
-
-def load_set(session, set_number):
-    return load_sets(session, TODAY).filter(set_number=set_number).row(0, named=True)
-
-
-def load_minifig(session, fig_id):
-    return load_minifigs(session).filter(fig_id=fig_id).row(0, named=True)
+from tests.factories import build_set, load_minifig, load_set, store_details, store_sets
 
 
 def test_a_set_missing_from_the_catalog_is_withdrawn_and_keeps_its_figures(session):

@@ -2,7 +2,7 @@ import pytest
 
 from studbook.catalog.records import BagCodeRecord
 from studbook.catalog.store import store_bag_codes
-from tests.factories import build_set, store_details, store_new_prices, store_sets
+from tests.factories import build_series, build_set, store_details, store_new_prices, store_sets
 
 
 def store_bag_code(session, code="6472866"):
@@ -29,6 +29,16 @@ def test_a_shared_barcode_gives_the_newest_set_first(session, publish_version, c
     match = client.get("/catalog/barcode/5702015869935").json()
 
     assert (match["setNumber"], match["otherSetNumbers"]) == ("2000", ["1000"])
+
+
+def test_a_barcode_of_one_figure_finds_only_the_random_pack(session, publish_version, client):
+    store_sets(session, *build_series("7100"))
+    store_details(session, "7100-2", barcodes=["5702017417820"])
+    publish_version()
+
+    match = client.get("/catalog/barcode/5702017417820").json()
+
+    assert (match["setNumber"], match["otherSetNumbers"]) == ("7100-0", [])
 
 
 def test_an_unpublished_set_is_not_found(session, client):

@@ -8,8 +8,8 @@ from typing import NamedTuple
 
 import polars as pl
 
-from studbook.catalog.identifiers import RANDOM_PACK_SUFFIX, get_base_number
-from studbook.catalog.schemas import SetCategory
+from studbook.catalog.identifiers import get_base_number
+from studbook.catalog.schemas import CollectibleKind
 
 MIN_WORD_SIMILARITY = 0.85
 MIN_NAME_SIMILARITY = 0.5
@@ -26,13 +26,11 @@ class _NameMatch(NamedTuple):
 def match_bag_codes(
     bag_codes: pl.DataFrame, sets: pl.DataFrame, minifigs: pl.DataFrame
 ) -> pl.DataFrame:
-    """Adds `set_number` and `fig_id` to `bag_codes`; each is null if the catalog has none."""
-    collectibles = sets.filter(
-        pl.col("category") == SetCategory.COLLECTIBLE,
-        ~pl.col("set_number").str.ends_with(RANDOM_PACK_SUFFIX),
-        has_inner_sets=False,
-        is_withdrawn=False,
-    )
+    """Adds `set_number` and `fig_id` to `bag_codes`; each is null if the catalog has none.
+
+    A matched code takes the catalog's spelling of `name` and `series`.
+    """
+    collectibles = sets.filter(collectible_kind=CollectibleKind.SINGLE, is_withdrawn=False)
     fig_ids_by_set = dict(collectibles.select("set_number", "minifig_ids").iter_rows())
     minifig_names = dict(minifigs.select("fig_id", "name").iter_rows())
     links = []
@@ -43,7 +41,14 @@ def match_bag_codes(
             links.append((series, match.name, match.set_number, fig_id))
     schema = dict.fromkeys(["series", "name", "set_number", "fig_id"], pl.String)
     link_frame = pl.DataFrame(links, schema=schema, orient="row").unique(["series", "name"])
-    return bag_codes.join(link_frame, on=["series", "name"], how="left")
+    catalog_names = collectibles.select("set_number", "series_name", set_name="name")
+    return (
+        bag_codes.join(link_frame, on=["series", "name"], how="left")
+        .join(catalog_names, on="set_number", how="left")
+        .with_columns(
+            name=pl.coalesce("set_name", "name"), series=pl.coalesce("series_name", "series")
+        )
+    )
 
 
 def _select_minifig(

@@ -6,6 +6,7 @@ import polars as pl
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
+from studbook.catalog.bricklink_numbers import add_bricklink_numbers
 from studbook.catalog.models import (
     BagCodeRow,
     ExternalIdRow,
@@ -18,6 +19,7 @@ from studbook.catalog.models import (
 )
 from studbook.catalog.records import ExternalSystem
 from studbook.catalog.schemas import ItemKind, SetCategory
+from studbook.catalog.series import add_series, assign_pack_details, holds_several_packs
 from studbook.catalog.status import compute_status
 from studbook.frames import read_frame
 
@@ -29,7 +31,8 @@ def load_sets(session: Session, today: datetime.date) -> pl.DataFrame:
     """Returns one row per set, withdrawn ones included, with its `status` on `today`.
 
     The columns are those of SetRow and SetDetailsRow, `barcodes`, `minifig_ids`,
-    `minifig_quantities`, `minifig_count`, `has_inner_sets` and `retail_price` (USD).
+    `minifig_quantities`, `minifig_count`, `has_inner_sets`, `retail_price` (USD),
+    `bricklink_number` and those of `add_series`.
     """
     barcodes = (
         read_frame(session, select(SetBarcodeRow))
@@ -43,57 +46,64 @@ def load_sets(session: Session, today: datetime.date) -> pl.DataFrame:
         .group_by("set_number")
         .agg(minifig_ids="fig_id", minifig_quantities="quantity")
     )
-    return (
+    sets = (
         read_frame(session, select(SetRow))
         .join(read_frame(session, select(SetDetailsRow)), on="set_number", how="left")
         .join(barcodes, on="set_number", how="left")
         .join(minifigs, on="set_number", how="left")
         .with_columns(pl.col("barcodes", "minifig_ids", "minifig_quantities").fill_null([]))
         .with_columns(
-            status=compute_status(today),
-            retail_price="retail_usd",
             minifig_count=pl.col("minifig_quantities").list.sum(),
             has_inner_sets=pl.col("set_number").is_in(inner_sets["set_number"].implode()),
         )
+    )
+    bricklink_ids = load_external_ids(session, ItemKind.SET, ExternalSystem.BRICKLINK)
+    return (
+        sets.pipe(add_series, inner_sets)
+        .pipe(assign_pack_details)
+        .pipe(add_bricklink_numbers, dict(bricklink_ids.iter_rows()))
+        .with_columns(status=compute_status(today), retail_price="retail_usd")
         .sort("set_number")
     )
 
 
-def load_minifigs(session: Session) -> pl.DataFrame:
-    """Returns the columns of MinifigRow, `bricklink_id`, `series` and `exclusive`."""
-    appearances = read_frame(
-        session,
-        select(SetMinifigRow.fig_id, SetRow.category, SetRow.theme, SetRow.subtheme)
-        .join(SetRow)
-        .where(
-            ~SetRow.is_withdrawn,
-            SetRow.category.not_in([SetCategory.BUNDLE, SetCategory.PLACEHOLDER]),
+def load_minifigs(session: Session, sets: pl.DataFrame) -> pl.DataFrame:
+    """Returns the columns of MinifigRow, `bricklink_id`, `series` and `exclusive`.
+
+    `exclusive` uses only published columns of `sets`, so a client counts the same appearances.
+    """
+    appearances = (
+        sets.filter(
+            ~pl.col("category").is_in([SetCategory.BUNDLE, SetCategory.PLACEHOLDER]),
+            ~holds_several_packs(),
+            is_withdrawn=False,
         )
-        .order_by(SetRow.year, SetRow.set_number),
-    )
-    is_collectible = pl.col("category") == SetCategory.COLLECTIBLE
-    appearance_summary = appearances.group_by("fig_id").agg(
-        exclusive=pl.len() == 1,
-        series=pl.coalesce("subtheme", "theme").filter(is_collectible).first(),
+        .sort("year", "set_number")
+        .explode("minifig_ids")
+        .group_by(fig_id="minifig_ids")
+        .agg(exclusive=pl.len() == 1, series=pl.col("series_name").drop_nulls().first())
     )
     bricklink_ids = load_minifig_bricklink_ids(session).group_by("fig_id").min()
     return (
         read_frame(session, select(MinifigRow))
-        .join(appearance_summary, on="fig_id", how="left")
+        .join(appearances, on="fig_id", how="left")
         .join(bricklink_ids, on="fig_id", how="left")
         .with_columns(pl.col("exclusive").fill_null(False))
     )
 
 
-def load_minifig_bricklink_ids(session: Session) -> pl.DataFrame:
-    """Returns pairs of `fig_id` and `bricklink_id`. Either can occur more than once."""
-    query = select(
-        ExternalIdRow.ref_id.label("fig_id"), ExternalIdRow.external_id.label("bricklink_id")
-    ).where(
-        ExternalIdRow.kind == ItemKind.MINIFIG,
-        ExternalIdRow.external_system == ExternalSystem.BRICKLINK,
+def load_external_ids(session: Session, kind: ItemKind, system: ExternalSystem) -> pl.DataFrame:
+    """Returns pairs of `ref_id` and `external_id`. Either can occur more than once."""
+    row = ExternalIdRow
+    query = select(row.ref_id, row.external_id).where(
+        row.kind == kind, row.external_system == system
     )
     return read_frame(session, query)
+
+
+def load_minifig_bricklink_ids(session: Session) -> pl.DataFrame:
+    ids = load_external_ids(session, ItemKind.MINIFIG, ExternalSystem.BRICKLINK)
+    return ids.select(fig_id="ref_id", bricklink_id="external_id")
 
 
 def load_bag_codes(session: Session) -> pl.DataFrame:

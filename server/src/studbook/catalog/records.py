@@ -11,6 +11,8 @@ from studbook.catalog.schemas import ItemKind, SetCategory
 
 class ExternalSystem(StrEnum):
     BRICKLINK = "BL"
+    BRICKOWL = "BO"
+    BRICKSET = "BS"
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -59,6 +61,7 @@ class CatalogRecords:
 class SetDetailsRecord:
     """None, like empty `barcodes`, means unknown and keeps the stored value."""
 
+    # Brickset's number, which for a few sets is not the catalog's.
     set_number: str
     retail_usd: Decimal | None = None
     retail_gbp: Decimal | None = None

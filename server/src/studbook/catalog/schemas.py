@@ -38,6 +38,15 @@ class SetCategory(StrEnum):
     PLACEHOLDER = "placeholder"
 
 
+class CollectibleKind(StrEnum):
+    """`single` is the content of one blind pack, and `randomPack` an unopened one."""
+
+    SINGLE = "single"
+    RANDOM_PACK = "randomPack"
+    COMPLETE_SERIES = "completeSeries"
+    MULTIPACK = "multipack"
+
+
 # The categories that appear in Discover, the Set of the Day and new-set notices.
 LISTED_CATEGORIES = (SetCategory.SET, SetCategory.COLLECTIBLE, SetCategory.BUNDLE)
 
@@ -58,6 +67,17 @@ class CatalogSet(ApiModel):
     barcodes: list[str] = Field(description="Each padded with leading zeros to 13 digits.")
     minifig_ids: list[str] = Field(description="Includes the figures of a bundle's inner sets.")
     minifig_quantities: list[int] = Field(description="Parallel to `minifigIds`.")
+    series_number: str | None = Field(
+        description="The base number of the set's blind-packed series, such as `71045`."
+    )
+    series_name: str | None
+    collectible_kind: CollectibleKind | None = Field(description="Null outside a series.")
+    is_collectible_figure: bool = Field(
+        description="A `single` that holds minifigures, even if `minifigIds` lists none yet."
+    )
+    bricklink_number: str | None = Field(
+        description="Such as `col25-1`; null if unknown or the same as `setNumber`. It is unique."
+    )
     is_withdrawn: bool
     updated_at: datetime.datetime
 
@@ -66,9 +86,12 @@ class Minifig(ApiModel):
     fig_id: str
     bricklink_id: str | None
     name: str
-    series: str | None
+    series: str | None = Field(description="The `seriesName` of a collectible figure.")
     image_url: str | None
-    exclusive: bool = Field(description="Found in exactly one set, bundles aside.")
+    exclusive: bool = Field(
+        description="In `minifigIds` of exactly one set, apart from withdrawn sets, bundles, "
+        "placeholders, complete series and multipacks."
+    )
     is_withdrawn: bool
 
 

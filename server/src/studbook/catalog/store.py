@@ -1,11 +1,13 @@
 """Writes catalog records. Every function is repeatable and leaves the commit to its caller."""
 
+from collections import defaultdict
 from collections.abc import Mapping, Sequence
 from dataclasses import asdict
 
 from sqlalchemy import delete, select, update
 from sqlalchemy.orm import Session
 
+from studbook.catalog.brickset_numbers import load_set_numbers_by_brickset_number
 from studbook.catalog.identifiers import normalize_barcode, normalize_set_number
 from studbook.catalog.models import (
     BagCodeRow,
@@ -47,21 +49,22 @@ def store_catalog(session: Session, catalog: CatalogRecords) -> ImportReport:
 def store_set_details(session: Session, records: Sequence[SetDetailsRecord]) -> ImportReport:
     """Skips unknown sets, and drops barcodes that `normalize_barcode` rejects."""
     report = ImportReport()
-    set_numbers = set(session.scalars(select(SetRow.set_number)))
+    set_numbers = load_set_numbers_by_brickset_number(session)
     rows = []
-    barcodes_by_set = {}
+    barcodes_by_set: dict[str, set[str]] = defaultdict(set)
     for record in records:
-        set_number = normalize_set_number(record.set_number)
-        if set_number not in set_numbers:
+        brickset_number = normalize_set_number(record.set_number)
+        if brickset_number not in set_numbers:
             report.skip_row(record.set_number, NOT_IN_CATALOG)
             continue
-        row = vars(record) | {"set_number": set_number}
-        if barcodes := set(filter(None, map(normalize_barcode, row.pop("barcodes")))):
-            barcodes_by_set[set_number] = barcodes
-        rows.append(row)
+        report.loaded_count += 1
+        for set_number in set_numbers[brickset_number]:
+            row = vars(record) | {"set_number": set_number}
+            for barcode in filter(None, map(normalize_barcode, row.pop("barcodes"))):
+                barcodes_by_set[set_number].add(barcode)
+            rows.append(row)
     upsert_rows(session, SetDetailsRow, rows, ignore_nulls=True)
     _replace_barcodes(session, barcodes_by_set)
-    report.loaded_count = len(rows)
     return report
 
 

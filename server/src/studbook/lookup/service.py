@@ -3,8 +3,8 @@
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from studbook.catalog.identifiers import RANDOM_PACK_SUFFIX
-from studbook.catalog.models import SetBarcodeRow, SetRow
+from studbook.catalog.identifiers import RANDOM_PACK_SUFFIX, get_base_number
+from studbook.catalog.models import SetBarcodeRow
 from studbook.catalog.schemas import BagCode, CatalogSet, Minifig
 from studbook.lookup.schemas import BagMatch, BarcodeMatch
 from studbook.prices.schemas import MinifigPrice, Valuation
@@ -13,29 +13,15 @@ from studbook.sync.rows import SectionName, find_published_row
 
 def find_barcode_match(session: Session, barcode: str) -> BarcodeMatch | None:
     """Returns the newest set that carries the 13-digit `barcode`, and names the others."""
-    set_numbers = session.scalars(
-        select(SetRow.set_number)
-        .join(SetBarcodeRow)
-        .where(
-            SetBarcodeRow.barcode == barcode,
-            SetRow.first_published_at.is_not(None),
-            ~SetRow.is_withdrawn,
-        )
-        # Every figure of a blind-packed series has the barcode of its pack.
-        .order_by(
-            SetRow.set_number.endswith(RANDOM_PACK_SUFFIX).desc(),
-            SetRow.year.desc(),
-            SetRow.set_number,
-        )
-    ).all()
-    set_number = set_numbers[0] if set_numbers else None
-    catalog_set = find_published_row(session, SectionName.SETS, CatalogSet, set_number)
-    if catalog_set is None:
+    matches = _list_sets_with_barcode(session, barcode)
+    if not matches:
         return None
+    catalog_set, *other_sets = sorted(matches, key=lambda match: (-match.year, match.set_number))
+    set_number = catalog_set.set_number
     return BarcodeMatch(
         **dict(catalog_set),
         valuation=find_published_row(session, SectionName.VALUATIONS, Valuation, set_number),
-        other_set_numbers=list(set_numbers[1:]),
+        other_set_numbers=[other_set.set_number for other_set in other_sets],
     )
 
 
@@ -49,3 +35,15 @@ def find_bag_match(session: Session, code: str) -> BagMatch | None:
         minifig=find_published_row(session, SectionName.MINIFIGS, Minifig, fig_id),
         minifig_price=find_published_row(session, SectionName.MINIFIG_PRICES, MinifigPrice, fig_id),
     )
+
+
+def _list_sets_with_barcode(session: Session, barcode: str) -> list[CatalogSet]:
+    query = select(SetBarcodeRow.set_number).where(SetBarcodeRow.barcode == barcode)
+    set_numbers = set(session.scalars(query))
+    # Publication moves the barcode of a blind-packed series to its random pack.
+    pack_numbers = {get_base_number(number) + RANDOM_PACK_SUFFIX for number in set_numbers}
+    candidates = (
+        find_published_row(session, SectionName.SETS, CatalogSet, set_number)
+        for set_number in set_numbers | pack_numbers
+    )
+    return [row for row in candidates if row and barcode in row.barcodes and not row.is_withdrawn]

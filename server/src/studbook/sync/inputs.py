@@ -27,9 +27,10 @@ class PublicationInputs:
 def load_publication_inputs(session: Session, today: datetime.date) -> PublicationInputs:
     set_observations = load_sold_observations(session, ItemKind.SET)
     minifig_observations = load_sold_observations(session, ItemKind.MINIFIG)
+    sets = load_sets(session, today)
     return PublicationInputs(
-        sets=load_sets(session, today),
-        minifigs=load_minifigs(session),
+        sets=sets,
+        minifigs=load_minifigs(session, sets),
         bag_codes=load_bag_codes(session),
         set_observations=set_observations,
         set_series=build_price_series(set_observations, "set_number"),

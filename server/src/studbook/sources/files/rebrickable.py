@@ -33,6 +33,7 @@ OPTIONAL_FILE_NAMES = ("set_mappings",)
 REQUIRED_FILE_NAMES = tuple(name for name in _COLUMNS if name not in OPTIONAL_FILE_NAMES)
 
 _BLIND_PACK_NAME = re.compile(r"\bRandom\b")
+_EXTERNAL_SYSTEMS = {system.value: system for system in ExternalSystem}
 
 
 class _Contents(NamedTuple):
@@ -156,10 +157,10 @@ def _classify_set(
 def _parse_external_ids(files: Mapping[str, bytes]) -> Iterator[ExternalIdRecord]:
     for row in _read_rows(files, "set_mappings"):
         ref_id = row.parse_required("set_num", normalize_set_number)
-        if row.get_text("ext_system").upper() == ExternalSystem.BRICKLINK:
+        if external_system := _EXTERNAL_SYSTEMS.get(row.get_text("ext_system").upper()):
             yield ExternalIdRecord(
                 kind=ItemKind.MINIFIG if ref_id.startswith("fig-") else ItemKind.SET,
                 ref_id=ref_id,
-                external_system=ExternalSystem.BRICKLINK,
+                external_system=external_system,
                 external_id=row.parse_required("ext_id", str),
             )

@@ -13,9 +13,9 @@ from decimal import Decimal
 from statistics import median
 
 from studbook.catalog.identifiers import RANDOM_PACK_SUFFIX, get_base_number, get_variant
+from studbook.catalog.series import COMPLETE_SERIES_NAME
 from studbook.prices.records import PriceObservation
 from studbook.prices.schemas import PriceSource
-from studbook.sources.collectibles import COMPLETE_SERIES_NAME
 
 PACK_VARIANT = 1
 COMPLETE_SERIES_VARIANT = 2
