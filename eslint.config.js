@@ -1,4 +1,5 @@
 const expoConfig = require('eslint-config-expo/flat');
+const { readdirSync } = require('node:fs');
 
 /** Imports point one way: routes → features → runtime, components, db, api, services → domain. */
 const FORBIDDEN_IMPORTS_BY_LAYER = {
@@ -8,7 +9,7 @@ const FORBIDDEN_IMPORTS_BY_LAYER = {
   services: ['app', 'features', 'runtime'],
   theme: ['app', 'features', 'runtime', 'components', 'db', 'api', 'services'],
   i18n: ['app', 'features', 'runtime', 'components', 'db', 'api', 'services'],
-  components: ['app', 'features', 'runtime', 'db', 'api'],
+  components: ['app', 'features', 'db', 'api'],
   runtime: ['app', 'features', 'components'],
   features: ['app'],
   app: ['runtime', 'components', 'db', 'api', 'services', 'domain'],
@@ -19,6 +20,50 @@ const layerZones = Object.entries(FORBIDDEN_IMPORTS_BY_LAYER).map(([layer, forbi
   from: forbiddenLayers.map((name) => `./src/${name}`),
   message: 'Imports point one way; see docs/architecture.md.',
 }));
+
+/** Lowest first. A feature imports only from the tiers before its own. */
+const FEATURE_TIERS = {
+  foundation: ['analyst', 'forms', 'portfolio', 'sync'],
+  catalog: ['catalog', 'leaderboard', 'notifications'],
+  panels: ['investor', 'offers', 'search'],
+  records: ['achievements', 'minifigs', 'ownedItems', 'reports', 'wishlists'],
+  workflows: ['backup', 'import', 'profitCheck', 'scanner', 'series', 'themes'],
+  screens: [
+    'collection',
+    'discover',
+    'insights',
+    'itemDetail',
+    'onboarding',
+    'settings',
+    'startup',
+    'today',
+  ],
+};
+
+const featureZones = readdirSync(`${__dirname}/src/features`).map((feature) => {
+  const tiers = Object.values(FEATURE_TIERS);
+  const tierIndex = tiers.findIndex((features) => features.includes(feature));
+  // A feature that FEATURE_TIERS lacks may import no other feature.
+  const lowerFeatures = tiers.slice(0, Math.max(tierIndex, 0)).flat();
+  return {
+    target: `./src/features/${feature}`,
+    from: './src/features',
+    except: [feature, ...lowerFeatures].map((name) => `./${name}`),
+    message: 'A feature imports only from lower tiers; see FEATURE_TIERS in eslint.config.js.',
+  };
+});
+
+const PACKAGE_ROOT_IMPORTS = ['date-fns', 'lucide-react-native'].map((name) => ({
+  name,
+  allowTypeImports: true,
+  message: 'Import the single module: the package root bundles all of them.',
+}));
+
+const UNGUARDED_ROUTER_IMPORT = {
+  name: 'expo-router',
+  importNames: ['router', 'useRouter', 'Link'],
+  message: 'Navigate with useGuardedRouter, which ignores a double tap.',
+};
 
 const HERMES_MESSAGE = 'Hermes does not implement this API on every platform.';
 
@@ -66,6 +111,13 @@ module.exports = [
         {
           zones: [
             ...layerZones,
+            ...featureZones,
+            {
+              target: './src/components',
+              from: './src/runtime',
+              except: ['./navigation'],
+              message: 'Shared components take their data as props.',
+            },
             {
               target: ['./src', './index.ts'],
               from: ['./dev', './test', './e2e', './bench'],
@@ -84,16 +136,7 @@ module.exports = [
         { name: '__DEV__', message: 'Hand development behaviour in from dev/index.ts.' },
         { name: 'crypto', message: HERMES_MESSAGE },
       ],
-      'no-restricted-imports': [
-        'error',
-        {
-          paths: ['date-fns', 'lucide-react-native'].map((name) => ({
-            name,
-            allowTypeImports: true,
-            message: 'Import the single module: the package root bundles all of them.',
-          })),
-        },
-      ],
+      'no-restricted-imports': ['error', ...PACKAGE_ROOT_IMPORTS, UNGUARDED_ROUTER_IMPORT],
       'no-restricted-properties': [
         'error',
         { property: 'toSorted', message: HERMES_MESSAGE },
@@ -115,5 +158,9 @@ module.exports = [
         },
       ],
     },
+  },
+  {
+    files: ['src/runtime/navigation/*.ts'],
+    rules: { 'no-restricted-imports': ['error', ...PACKAGE_ROOT_IMPORTS] },
   },
 ];

@@ -6,8 +6,8 @@
  */
 import { readFileSync, statSync } from 'node:fs';
 
-import { IMPORT_SITES } from '@/domain/importSite';
-import { CONDITIONS } from '@/domain/ownedItem';
+import { IMPORT_SITES } from '@/domain/collection/importSite';
+import { CONDITIONS } from '@/domain/collection/ownedItem';
 import { describeFileProblem, describeWarning, getSiteName } from '@/features/import/importLabels';
 import { isAmbiguousDate } from '@/features/import/readers/dates';
 import { assertFileSize, ImportFileError } from '@/features/import/readers/errors';

@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
 
-import { MILLISECONDS_PER_DAY } from '@/domain/dates';
+import { MILLISECONDS_PER_DAY } from '@/domain/calendar/dates';
 import { flushPendingWork } from '@test/renderApp';
 
 /** Moves the clock a day ahead while the app stays open, and waits for its next poll of the date. */

@@ -3,11 +3,11 @@ import { TextInput } from 'react-native';
 
 import { createHttpClient } from '@/api/httpClient';
 import { saveOwnedItems } from '@/db/repositories/ownedItems';
-import type { OwnedItem } from '@/domain/ownedItem';
-import type { Settings } from '@/domain/settings';
-import { saveSettings } from '@/features/settings/services/saveSettings';
+import type { OwnedItem } from '@/domain/collection/ownedItem';
+import type { Settings } from '@/domain/user/settings';
 import { syncCatalog } from '@/features/sync/services/syncCatalog';
 import { getRuntime } from '@/runtime/runtime';
+import { saveSettings } from '@/runtime/saveSettings';
 import type { DatePickerProps } from '@/services/types';
 
 import { buildSetListing, createTestId, FX_RATES } from './factories';

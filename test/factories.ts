@@ -2,10 +2,10 @@ import type { ApiSchemas } from '@/api/types';
 import { decodeItemSummary, encodeMinifig, encodeSet } from '@/db/itemDocument';
 import { encodePrices } from '@/db/priceDocument';
 import { decodeValuation, encodeValuation } from '@/db/valuationDocument';
-import type { CatalogSet, Minifig } from '@/domain/catalog';
-import type { Exchange } from '@/domain/exchange';
-import type { OwnedItem, Sale } from '@/domain/ownedItem';
-import type { WishItem } from '@/domain/wishlist';
+import type { CatalogSet, Minifig } from '@/domain/catalog/catalog';
+import type { OwnedItem, Sale } from '@/domain/collection/ownedItem';
+import type { Exchange } from '@/domain/money/exchange';
+import type { WishItem } from '@/domain/wishlists/wishlist';
 
 /** A set and its valuation as the server sends them. Amounts are in US dollars, not cents. */
 export type SetListing = ApiSchemas['CatalogSet'] & ApiSchemas['Valuation'];

@@ -1,6 +1,6 @@
 import { saveOwnedItems } from '@/db/repositories/ownedItems';
 import { readUserData } from '@/db/repositories/userData';
-import type { OwnedItem } from '@/domain/ownedItem';
+import type { OwnedItem } from '@/domain/collection/ownedItem';
 import type { ImportChoices } from '@/features/import/plan/importPlan';
 import { getDefaultAnswers } from '@/features/import/plan/questions';
 import type { ImportFile } from '@/features/import/readers/types';

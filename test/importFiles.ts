@@ -1,4 +1,4 @@
-import type { ImportSite } from '@/domain/importSite';
+import type { ImportSite } from '@/domain/collection/importSite';
 import { readImportFile } from '@/features/import/readers/readImportFile';
 
 export function encodeLines(...lines: string[]) {

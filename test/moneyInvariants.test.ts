@@ -1,18 +1,18 @@
 import fc from 'fast-check';
 
 import { listHoldings } from '@/db/repositories/ownedItems';
-import { addCalendarDays } from '@/domain/dates';
-import { CURRENCIES, type Currency, MAX_AMOUNT_CENTS } from '@/domain/money';
-import { CONDITIONS } from '@/domain/ownedItem';
-import { getPurchaseCost, sumHoldings, valuePortfolio } from '@/domain/portfolio';
-import { applySale, revertSale } from '@/domain/sale';
+import { addCalendarDays } from '@/domain/calendar/dates';
+import { CONDITIONS } from '@/domain/collection/ownedItem';
+import { applySale, revertSale } from '@/domain/collection/sale';
+import { CURRENCIES, type Currency, MAX_AMOUNT_CENTS } from '@/domain/money/money';
+import { getPurchaseCost, sumHoldings, valuePortfolio } from '@/domain/portfolio/portfolio';
 import {
   createOwnedItemSchema,
   toOwnedItemFields,
-} from '@/features/collection/schemas/ownedItemSchema';
-import { editOwnedItems } from '@/features/collection/services/editOwnedItems';
-import { saveSettings } from '@/features/settings/services/saveSettings';
+} from '@/features/ownedItems/schemas/ownedItemSchema';
+import { editOwnedItems } from '@/features/ownedItems/services/editOwnedItems';
 import type { Runtime } from '@/runtime/runtime';
+import { saveSettings } from '@/runtime/saveSettings';
 
 import { createTestApp } from './createTestApp';
 import { buildCatalogSet, buildOwnedItem } from './factories';

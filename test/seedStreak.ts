@@ -1,5 +1,5 @@
 import { storedStreak } from '@/db/repositories/achievements';
-import { INITIAL_STREAK, type Streak } from '@/domain/streak';
+import { INITIAL_STREAK, type Streak } from '@/domain/achievements/streak';
 import type { TestApp } from '@test/createTestApp';
 
 export function seedStreak({ runtime }: TestApp, streak: Partial<Streak>) {

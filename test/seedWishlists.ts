@@ -1,5 +1,5 @@
 import { saveWishItems, saveWishlists } from '@/db/repositories/wishlists';
-import type { WishItem } from '@/domain/wishlist';
+import type { WishItem } from '@/domain/wishlists/wishlist';
 
 import type { TestApp } from './createTestApp';
 import { buildWishItem } from './factories';

@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 
-import { BADGE_CODES } from '@/domain/badges';
-import { ITEM_KINDS, PRICE_TYPES } from '@/domain/catalog';
-import { fromEpochDay } from '@/domain/dates';
-import { IMPORT_SITES } from '@/domain/importSite';
-import { CURRENCIES, MAX_AMOUNT_CENTS } from '@/domain/money';
-import { CONDITIONS, ITEM_SOURCES, MAX_QUANTITY } from '@/domain/ownedItem';
-import { APPEARANCES, DEFAULT_SETTINGS } from '@/domain/settings';
-import { getWishlistNameKey } from '@/domain/wishlist';
+import { BADGE_CODES } from '@/domain/achievements/badges';
+import { fromEpochDay } from '@/domain/calendar/dates';
+import { ITEM_KINDS, PRICE_TYPES } from '@/domain/catalog/catalog';
+import { IMPORT_SITES } from '@/domain/collection/importSite';
+import { CONDITIONS, ITEM_SOURCES, MAX_QUANTITY } from '@/domain/collection/ownedItem';
+import { CURRENCIES, MAX_AMOUNT_CENTS } from '@/domain/money/money';
+import { APPEARANCES, DEFAULT_SETTINGS } from '@/domain/user/settings';
+import { getWishlistNameKey } from '@/domain/wishlists/wishlist';
 
 import { createTestId } from './factories';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { useCommand } from '@/features/forms/useCommand';
-import { useCatalogDate } from '@/features/sync/hooks/useSyncState';
+import { useCommand } from '@/features/forms/hooks/useCommand';
+import { useCatalogDate } from '@/runtime/useSyncState';
 
 import { loadSampleCollection } from './loadSampleCollection';
 

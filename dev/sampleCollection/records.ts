@@ -1,6 +1,6 @@
-import type { PriceType } from '@/domain/catalog';
-import type { Cents } from '@/domain/money';
-import type { Condition, ItemSource } from '@/domain/ownedItem';
+import type { PriceType } from '@/domain/catalog/catalog';
+import type { Condition, ItemSource } from '@/domain/collection/ownedItem';
+import type { Cents } from '@/domain/money/money';
 
 /** Amounts are in USD. An age is the number of days before today. */
 export interface SamplePurchase {

@@ -1,6 +1,6 @@
 import { getLocales } from 'expo-localization';
 
-import { CURRENCIES, type Currency } from '@/domain/money';
+import { CURRENCIES, type Currency } from '@/domain/money/money';
 import type { DeviceLocale } from '@/services/types';
 
 const REGIONS_BY_CURRENCY: Record<Currency, string[]> = {

@@ -1,4 +1,4 @@
-import type { SqlValue } from '@/db/database';
+import type { SqlParameter } from '@/db/database';
 import type { Services } from '@/services/types';
 
 import { readState } from './storage';
@@ -18,7 +18,7 @@ export function injectDatabaseFaults(openConnection: OpenConnection): OpenConnec
     return {
       execAsync: (script) => connection.execAsync(script),
       runAsync: (statement, parameters) => connection.runAsync(statement, parameters),
-      async getAllAsync<Row>(statement: string, parameters: SqlValue[]): Promise<Row[]> {
+      async getAllAsync<Row>(statement: string, parameters: SqlParameter[]): Promise<Row[]> {
         const fault = STARTUP_STATEMENT_PATTERN.test(statement) ? null : readState('databaseFault');
         if (fault === 'readFailure') throw new Error('databaseFault is "readFailure".');
         if (fault === 'pendingRead') return new Promise(() => undefined);

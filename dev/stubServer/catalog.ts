@@ -1,5 +1,5 @@
 import type { ApiSchemas } from '@/api/types';
-import { addCalendarDays } from '@/domain/dates';
+import { addCalendarDays } from '@/domain/calendar/dates';
 import { buildMinifigListing, buildSetListing, type SetListing } from '@test/factories';
 
 /** The date of the factories' prices. */

@@ -1,6 +1,6 @@
 import type { paths } from '@/api/schema';
 import type { ApiSchemas } from '@/api/types';
-import { addCalendarDays } from '@/domain/dates';
+import { addCalendarDays } from '@/domain/calendar/dates';
 
 import { BAG_CODES, CATALOG_DATE, CATALOG_PAGE, MINIFIGS, SETS } from './catalog';
 

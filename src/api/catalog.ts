@@ -1,6 +1,10 @@
 import type { AxiosInstance } from 'axios';
 
-import { DISCOVER_LIST_NAMES, type DiscoverListName, type Highlight } from '@/domain/highlights';
+import {
+  DISCOVER_LIST_NAMES,
+  type DiscoverListName,
+  type Highlight,
+} from '@/domain/catalog/highlights';
 
 import { fetchOptional } from './httpClient';
 import type { ApiSchemas } from './types';

@@ -1,1 +1,1 @@
-export { InsightsScreen as default } from '@/features/insights/components/InsightsScreen';
+export { PortfolioInsightsScreen as default } from '@/features/insights/components/PortfolioInsightsScreen';

@@ -1,7 +1,7 @@
-import type { SqlConnection, SqlValue } from './database';
+import type { SqlConnection, SqlParameter } from './database';
 
 /** Values by column name. A boolean is stored as 0 or 1, and an object as its JSON text. */
-export type UpsertRow = Record<string, SqlValue | boolean | object>;
+export type UpsertRow = Record<string, SqlParameter | boolean | object>;
 
 /** A statement whose only parameter is a JSON array. */
 export interface BulkStatement {

@@ -1,10 +1,10 @@
-export type SqlValue = string | number | null;
+export type SqlParameter = string | number | null;
 
 /** The part of expo-sqlite's connection that the app uses. */
 export interface SqlConnection {
   execAsync(script: string): Promise<void>;
-  runAsync(statement: string, parameters: SqlValue[]): Promise<unknown>;
-  getAllAsync<Row>(statement: string, parameters: SqlValue[]): Promise<Row[]>;
+  runAsync(statement: string, parameters: SqlParameter[]): Promise<unknown>;
+  getAllAsync<Row>(statement: string, parameters: SqlParameter[]): Promise<Row[]>;
 }
 
 export type SqlOperation<Result> = (sql: SqlConnection) => Promise<Result>;

@@ -1,7 +1,7 @@
 import type { ApiSchemas } from '@/api/types';
-import type { CatalogSet, ItemSummary, SetCategory, SetStatus } from '@/domain/catalog';
-import type { CalendarDate } from '@/domain/dates';
-import { CURRENCIES, toCents } from '@/domain/money';
+import type { CalendarDate } from '@/domain/calendar/dates';
+import type { CatalogSet, ItemSummary, SetCategory, SetStatus } from '@/domain/catalog/catalog';
+import { CURRENCIES, toCents } from '@/domain/money/money';
 
 import { decodeCurrentPrices, type PriceDocument } from './priceDocument';
 

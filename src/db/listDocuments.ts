@@ -1,4 +1,4 @@
-import type { SqlConnection, SqlValue } from './database';
+import type { SqlConnection, SqlParameter } from './database';
 
 /**
  * Parses the JSON column `document` of each row of `query`. The rows travel as one text, which
@@ -7,7 +7,7 @@ import type { SqlConnection, SqlValue } from './database';
 export async function listDocuments<Document>(
   sql: SqlConnection,
   query: string,
-  parameters: SqlValue[] = [],
+  parameters: SqlParameter[] = [],
 ): Promise<Document[]> {
   const [row] = await sql.getAllAsync<{ documents: string }>(
     `SELECT concat('[', group_concat(document), ']') AS documents FROM (${query})`,

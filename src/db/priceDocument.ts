@@ -1,7 +1,7 @@
 import type { ApiSchemas } from '@/api/types';
-import { type CatalogPrice, type CurrentPrices, NO_PRICES } from '@/domain/catalog';
-import type { CalendarDate } from '@/domain/dates';
-import { type Cents, toCents, toOptionalCents } from '@/domain/money';
+import type { CalendarDate } from '@/domain/calendar/dates';
+import { type CatalogPrice, type CurrentPrices, NO_PRICES } from '@/domain/catalog/catalog';
+import { type Cents, toCents, toOptionalCents } from '@/domain/money/money';
 
 type PriceTuple = [
   usdCents: Cents,

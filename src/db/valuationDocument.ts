@@ -1,6 +1,6 @@
 import type { ApiSchemas } from '@/api/types';
-import type { Tier, Valuation } from '@/domain/catalog';
-import { type Cents, toOptionalCents } from '@/domain/money';
+import type { Tier, Valuation } from '@/domain/catalog/catalog';
+import { type Cents, toOptionalCents } from '@/domain/money/money';
 
 /** The stored JSON of a set's valuation. */
 export type ValuationDocument = [

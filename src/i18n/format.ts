@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 
-import { type CalendarDate, toLocalDate } from '@/domain/dates';
-import type { Cents, Currency } from '@/domain/money';
+import { type CalendarDate, toLocalDate } from '@/domain/calendar/dates';
+import type { Cents, Currency } from '@/domain/money/money';
 
 import { i18n } from '.';
 

@@ -7,9 +7,9 @@ import { type CatalogVersion, storedCatalogVersion } from '@/db/repositories/cat
 import { readFxTable } from '@/db/repositories/prices';
 import { storedSettings } from '@/db/repositories/settings';
 import { storedSubscription } from '@/db/repositories/subscription';
-import type { FxTable } from '@/domain/exchange';
-import type { Settings } from '@/domain/settings';
-import { applyClockTime, type Subscription } from '@/domain/subscription';
+import type { FxTable } from '@/domain/money/exchange';
+import type { Settings } from '@/domain/user/settings';
+import { applyClockTime, type Subscription } from '@/domain/user/subscription';
 import type { Services } from '@/services/types';
 
 export type SyncFailure = 'offline' | 'unreachable' | 'serverError' | 'storage';

@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
-import { toCalendarDate, toLocalDate } from '@/domain/dates';
+import { toCalendarDate, toLocalDate } from '@/domain/calendar/dates';
 import { useTheme } from '@/theme';
 
 import type { DatePickerProps } from './types';

@@ -1,4 +1,4 @@
-import type { InactiveState, StorePurchase } from '@/domain/subscription';
+import type { InactiveState, StorePurchase } from '@/domain/user/subscription';
 
 export type BillingStatus =
   | { state: 'active'; purchase: StorePurchase }

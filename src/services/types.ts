@@ -3,8 +3,8 @@ import type { ComponentType } from 'react';
 import type { View } from 'react-native';
 
 import type { SqlConnection } from '@/db/database';
-import type { CalendarDate } from '@/domain/dates';
-import type { Settings } from '@/domain/settings';
+import type { CalendarDate } from '@/domain/calendar/dates';
+import type { Settings } from '@/domain/user/settings';
 
 import type { Billing } from './billing';
 

@@ -1,1 +1,1 @@
-export { PricesPaidScreen as default } from '@/features/collection/components/PricesPaidScreen';
+export { PricesPaidScreen as default } from '@/features/ownedItems/components/PricesPaidScreen';

@@ -1,1 +1,1 @@
-export { TabNavigator as default } from '@/features/navigation/components/TabNavigator';
+export { TabNavigator as default } from '@/features/startup/components/TabNavigator';

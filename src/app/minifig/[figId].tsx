@@ -1,1 +1,1 @@
-export { MinifigDetailScreen as default } from '@/features/minifigs/components/MinifigDetailScreen';
+export { MinifigDetailScreen as default } from '@/features/itemDetail/components/MinifigDetailScreen';

@@ -1,1 +1,1 @@
-export { SetDetailScreen as default } from '@/features/catalog/components/SetDetailScreen';
+export { SetDetailScreen as default } from '@/features/itemDetail/components/SetDetailScreen';

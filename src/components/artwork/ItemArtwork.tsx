@@ -1,6 +1,6 @@
 import { memo } from 'react';
 
-import type { ItemKind } from '@/domain/catalog';
+import type { ItemKind } from '@/domain/catalog/catalog';
 
 import { buildLargeStack, buildSmallStack, getArtworkColors } from './brickScenes';
 import { BrickStack } from './BrickStack';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Typography } from '@/components/ui/Typography';
-import { fromEpochDay } from '@/domain/dates';
+import { fromEpochDay } from '@/domain/calendar/dates';
 import { formatDate } from '@/i18n/format';
 
 import { clampValue } from './geometry';

@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { fromEpochDay, type EpochDay } from '@/domain/dates';
-import type { Currency } from '@/domain/money';
+import { fromEpochDay, type EpochDay } from '@/domain/calendar/dates';
+import type { Currency } from '@/domain/money/money';
 import { formatDate } from '@/i18n/format';
 import { playHaptic } from '@/services/haptics';
 import { getToneColors, useTheme } from '@/theme';
 
 import { ChartTooltip } from './ChartTooltip';
-import { formatDayFigures, listDayPoints } from './dayFigures';
+import { formatDayValues, listDayPoints } from './dayValues';
 import { findNearest } from './geometry';
 import { listChartDays, type ChartData, type ChartLayout } from './lineChartLayout';
 
@@ -54,7 +54,7 @@ export function ChartScrubber({ data, layout, width, currency }: Props): ReactEl
         </Svg>
         <ChartTooltip
           title={formatDate(fromEpochDay(day))}
-          lines={formatDayFigures(data, day, currency)}
+          lines={formatDayValues(data, day, currency)}
           x={x}
           chartWidth={width}
         />

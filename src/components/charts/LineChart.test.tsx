@@ -2,7 +2,7 @@ import '@/i18n';
 
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
-import { toEpochDay } from '@/domain/dates';
+import { toEpochDay } from '@/domain/calendar/dates';
 import { getLastAnnouncement } from '@test/device';
 
 import { LineChart } from './LineChart';

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { useLayoutWidth } from '@/components/ui/useLayoutWidth';
-import { fromEpochDay } from '@/domain/dates';
-import type { Currency } from '@/domain/money';
+import { fromEpochDay } from '@/domain/calendar/dates';
+import type { Currency } from '@/domain/money/money';
 import { formatDate, formatMoney } from '@/i18n/format';
 import { useTheme } from '@/theme';
 

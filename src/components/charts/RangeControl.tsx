@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import type { ChartRange } from '@/domain/chartRange';
+import type { ChartRange } from '@/domain/calendar/chartRange';
 
 type Props = {
   ranges: readonly ChartRange[];

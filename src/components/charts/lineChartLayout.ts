@@ -1,6 +1,6 @@
-import type { EpochDay } from '@/domain/dates';
-import type { Cents } from '@/domain/money';
-import type { ChartPoint } from '@/domain/priceChart';
+import type { EpochDay } from '@/domain/calendar/dates';
+import type { ChartPoint } from '@/domain/catalog/priceChart';
+import type { Cents } from '@/domain/money/money';
 import type { Tone } from '@/theme';
 
 import { createScale, getExtent, type Interval, type Scale } from './geometry';

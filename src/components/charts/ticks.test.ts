@@ -1,4 +1,4 @@
-import { fromEpochDay, toEpochDay } from '@/domain/dates';
+import { fromEpochDay, toEpochDay } from '@/domain/calendar/dates';
 
 import { getDateTicks, getValueTicks } from './ticks';
 

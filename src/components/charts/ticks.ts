@@ -1,5 +1,5 @@
-import { fromEpochDay, MILLISECONDS_PER_DAY, type EpochDay } from '@/domain/dates';
-import type { Cents } from '@/domain/money';
+import { fromEpochDay, MILLISECONDS_PER_DAY, type EpochDay } from '@/domain/calendar/dates';
+import type { Cents } from '@/domain/money/money';
 
 const CENTS_PER_UNIT = 100;
 const MAX_VALUE_INTERVAL_COUNT = 4;

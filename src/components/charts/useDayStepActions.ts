@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import type { AccessibilityActionEvent, AccessibilityProps } from 'react-native';
 
 import { announceMessage } from '@/components/ui/announcements';
-import { fromEpochDay } from '@/domain/dates';
-import type { Currency } from '@/domain/money';
+import { fromEpochDay } from '@/domain/calendar/dates';
+import type { Currency } from '@/domain/money/money';
 import { formatDate } from '@/i18n/format';
 
-import { formatDayFigures } from './dayFigures';
+import { formatDayValues } from './dayValues';
 import { listChartDays, type ChartData } from './lineChartLayout';
 
 const ACTION_NAMES = ['previousDay', 'nextDay'] as const;
@@ -26,7 +26,7 @@ export function useDayStepActions(data: ChartData, currency: Currency): Accessib
     if (day === undefined) return;
     spokenDay.current = day;
     announceMessage(
-      [formatDate(fromEpochDay(day), 'long'), ...formatDayFigures(data, day, currency)].join(', '),
+      [formatDate(fromEpochDay(day), 'long'), ...formatDayValues(data, day, currency)].join(', '),
     );
   }
 

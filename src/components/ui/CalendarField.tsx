@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { getToday, type CalendarDate } from '@/domain/dates';
+import { getToday, type CalendarDate } from '@/domain/calendar/dates';
 import { formatDate } from '@/i18n/format';
 import { useServices } from '@/services/context';
 

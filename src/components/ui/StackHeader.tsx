@@ -4,10 +4,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 import { createStyles, MAX_HEADER_FONT_SCALE } from '@/theme';
 
 import { IconButton } from './IconButton';
-import { navigateBack } from './navigateBack';
 import { Typography } from './Typography';
 import { useAndroidBack } from './useAndroidBack';
 
@@ -23,13 +23,14 @@ type Props = {
 export function StackHeader({ title, isModal, onBack, actions }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  const router = useGuardedRouter();
   useAndroidBack(onBack);
   return (
     <View style={styles.header}>
       <IconButton
         icon={isModal ? X : ChevronLeft}
         label={t(isModal ? 'common.close' : 'common.back')}
-        onPress={onBack ?? navigateBack}
+        onPress={onBack ?? router.back}
       />
       <Typography
         variant="heading"

@@ -3,8 +3,8 @@ import {
   type BadgeProgress,
   type EarnedBadge,
   listBadgeProgress,
-} from '@/domain/badges';
-import { INITIAL_STREAK, type Streak } from '@/domain/streak';
+} from '@/domain/achievements/badges';
+import { INITIAL_STREAK, type Streak } from '@/domain/achievements/streak';
 
 import { upsertRows } from '../bulkInsert';
 import type { SqlConnection } from '../database';

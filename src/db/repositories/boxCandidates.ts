@@ -1,4 +1,4 @@
-import type { CatalogSet } from '@/domain/catalog';
+import type { CatalogSet } from '@/domain/catalog/catalog';
 
 import type { SqlConnection } from '../database';
 import { listCatalogItems } from './catalog';

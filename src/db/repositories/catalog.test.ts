@@ -1,4 +1,4 @@
-import { getSearchTerms } from '@/domain/searchText';
+import { getSearchTerms } from '@/domain/search/searchText';
 import { createTestApp } from '@test/createTestApp';
 import { buildMinifigListing, buildSetListing } from '@test/factories';
 

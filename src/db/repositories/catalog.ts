@@ -1,4 +1,4 @@
-import type { CatalogItem, CatalogSet, ItemKind, Minifig } from '@/domain/catalog';
+import type { CatalogItem, CatalogSet, ItemKind, Minifig } from '@/domain/catalog/catalog';
 
 import type { SqlConnection } from '../database';
 import {

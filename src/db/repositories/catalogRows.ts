@@ -1,9 +1,9 @@
 import type { ApiSchemas } from '@/api/types';
-import type { PriceHistory, SetCategory } from '@/domain/catalog';
-import { toEpochDay } from '@/domain/dates';
-import { MICROS_PER_UNIT } from '@/domain/exchange';
-import { toOptionalCents } from '@/domain/money';
-import { getSearchText } from '@/domain/searchText';
+import { toEpochDay } from '@/domain/calendar/dates';
+import type { PriceHistory, SetCategory } from '@/domain/catalog/catalog';
+import { MICROS_PER_UNIT } from '@/domain/money/exchange';
+import { toOptionalCents } from '@/domain/money/money';
+import { getSearchText } from '@/domain/search/searchText';
 
 import type { UpsertRow } from '../bulkInsert';
 import { encodeMinifig, encodeSet } from '../itemDocument';

@@ -1,5 +1,5 @@
-import type { SourceCredit } from '@/domain/catalog';
-import type { CalendarDate } from '@/domain/dates';
+import type { CalendarDate } from '@/domain/calendar/dates';
+import type { SourceCredit } from '@/domain/catalog/catalog';
 
 import { defineStoredValue } from '../storedValue';
 

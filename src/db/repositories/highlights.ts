@@ -1,5 +1,10 @@
-import type { CatalogSet } from '@/domain/catalog';
-import type { Highlight, HighlightedSet, HighlightListName, PriceGain } from '@/domain/highlights';
+import type { CatalogSet } from '@/domain/catalog/catalog';
+import type {
+  Highlight,
+  HighlightedSet,
+  HighlightListName,
+  PriceGain,
+} from '@/domain/catalog/highlights';
 
 import { upsertRows } from '../bulkInsert';
 import type { SqlConnection } from '../database';

@@ -1,4 +1,4 @@
-import type { ImportedCopies } from '@/domain/importSite';
+import type { ImportedCopies } from '@/domain/collection/importSite';
 
 import type { SqlConnection } from '../database';
 

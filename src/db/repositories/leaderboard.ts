@@ -1,4 +1,4 @@
-import type { LeaderboardStanding } from '@/domain/leaderboard';
+import type { LeaderboardStanding } from '@/domain/achievements/leaderboard';
 
 import { defineStoredValue } from '../storedValue';
 

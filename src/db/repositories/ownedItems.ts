@@ -1,8 +1,8 @@
-import type { ItemKind } from '@/domain/catalog';
-import type { CalendarDate } from '@/domain/dates';
-import type { Money } from '@/domain/money';
-import type { Condition, ItemSource, OwnedItem, Sale } from '@/domain/ownedItem';
-import type { Holding } from '@/domain/portfolio';
+import type { CalendarDate } from '@/domain/calendar/dates';
+import type { ItemKind } from '@/domain/catalog/catalog';
+import type { Condition, ItemSource, OwnedItem, Sale } from '@/domain/collection/ownedItem';
+import type { Money } from '@/domain/money/money';
+import type { Holding } from '@/domain/portfolio/portfolio';
 
 import { upsertRows } from '../bulkInsert';
 import type { SqlConnection } from '../database';

@@ -1,6 +1,6 @@
-import type { OwnedItem } from '@/domain/ownedItem';
-import { searchMinifigs } from '@/domain/ownedMinifigs';
-import { getSearchTerms } from '@/domain/searchText';
+import type { OwnedItem } from '@/domain/collection/ownedItem';
+import { searchMinifigs } from '@/domain/collection/ownedMinifigs';
+import { getSearchTerms } from '@/domain/search/searchText';
 import { syncCatalog } from '@/features/sync/services/syncCatalog';
 import { createTestApp } from '@test/createTestApp';
 import { buildMinifigListing, buildOwnedItem, buildSetListing } from '@test/factories';

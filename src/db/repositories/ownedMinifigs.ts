@@ -1,5 +1,5 @@
-import type { Minifig } from '@/domain/catalog';
-import type { MinifigCopies, OwnedMinifig } from '@/domain/ownedMinifigs';
+import type { Minifig } from '@/domain/catalog/catalog';
+import type { MinifigCopies, OwnedMinifig } from '@/domain/collection/ownedMinifigs';
 
 import type { SqlConnection } from '../database';
 import { ITEM_NAME_SQL } from '../itemDocument';

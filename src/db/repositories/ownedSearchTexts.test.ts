@@ -1,4 +1,4 @@
-import { getSearchTerms, matchesSearchTerms } from '@/domain/searchText';
+import { getSearchTerms, matchesSearchTerms } from '@/domain/search/searchText';
 import { createTestApp } from '@test/createTestApp';
 import { buildOwnedItem, buildSetListing } from '@test/factories';
 

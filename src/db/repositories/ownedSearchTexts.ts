@@ -1,4 +1,4 @@
-import { foldText } from '@/domain/searchText';
+import { foldText } from '@/domain/search/searchText';
 
 import type { SqlConnection } from '../database';
 import { ITEM_NAME_SQL } from '../itemDocument';

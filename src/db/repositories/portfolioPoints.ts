@@ -1,4 +1,4 @@
-import type { PortfolioPoint } from '@/domain/portfolioHistory';
+import type { PortfolioPoint } from '@/domain/portfolio/portfolioHistory';
 
 import { upsertRows } from '../bulkInsert';
 import type { SqlConnection } from '../database';

@@ -1,9 +1,9 @@
-import type { ItemRef, PriceHistory, PriceSnapshot, Valuation } from '@/domain/catalog';
-import type { CalendarDate } from '@/domain/dates';
-import type { FxTable } from '@/domain/exchange';
-import type { Currency } from '@/domain/money';
+import type { CalendarDate } from '@/domain/calendar/dates';
+import type { ItemRef, PriceHistory, PriceSnapshot, Valuation } from '@/domain/catalog/catalog';
+import type { FxTable } from '@/domain/money/exchange';
+import type { Currency } from '@/domain/money/money';
 
-import type { SqlConnection, SqlValue } from '../database';
+import type { SqlConnection, SqlParameter } from '../database';
 import { listDocuments } from '../listDocuments';
 import { decodeValuation, type ValuationDocument } from '../valuationDocument';
 
@@ -26,7 +26,7 @@ export async function listPriceSnapshots(
 function listSetDocuments<Document>(
   sql: SqlConnection,
   query: string,
-  parameters: SqlValue[] = [],
+  parameters: SqlParameter[] = [],
 ): Promise<[setNumber: string, document: Document][]> {
   return listDocuments(
     sql,

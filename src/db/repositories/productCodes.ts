@@ -1,4 +1,4 @@
-import type { BagCode, CatalogSet } from '@/domain/catalog';
+import type { BagCode, CatalogSet } from '@/domain/catalog/catalog';
 
 import type { SqlConnection } from '../database';
 import {

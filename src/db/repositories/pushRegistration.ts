@@ -1,4 +1,4 @@
-import type { CalendarDate } from '@/domain/dates';
+import type { CalendarDate } from '@/domain/calendar/dates';
 
 import { defineStoredValue } from '../storedValue';
 

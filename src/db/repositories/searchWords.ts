@@ -1,4 +1,4 @@
-import type { ItemKind } from '@/domain/catalog';
+import type { ItemKind } from '@/domain/catalog/catalog';
 
 import type { SqlConnection } from '../database';
 

@@ -1,4 +1,4 @@
-import { NO_SUBSCRIPTION } from '@/domain/subscription';
+import { NO_SUBSCRIPTION } from '@/domain/user/subscription';
 
 import { defineStoredValue } from '../storedValue';
 

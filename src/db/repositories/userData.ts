@@ -1,5 +1,5 @@
-import type { CalendarDate } from '@/domain/dates';
-import type { UserData } from '@/domain/userData';
+import type { CalendarDate } from '@/domain/calendar/dates';
+import type { UserData } from '@/domain/user/userData';
 
 import type { SqlConnection } from '../database';
 import { defineStoredValue } from '../storedValue';

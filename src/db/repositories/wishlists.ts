@@ -1,12 +1,12 @@
-import { type CatalogItem, getItemKey, ITEM_KINDS } from '@/domain/catalog';
-import type { Cents, Currency } from '@/domain/money';
+import { type CatalogItem, getItemKey, ITEM_KINDS } from '@/domain/catalog/catalog';
+import type { Cents, Currency } from '@/domain/money/money';
 import {
   getWishlistNameKey,
   type Wish,
   type WishItem,
   type Wishlist,
   type WishlistContents,
-} from '@/domain/wishlist';
+} from '@/domain/wishlists/wishlist';
 
 import { upsertRows } from '../bulkInsert';
 import type { SqlConnection } from '../database';

@@ -1,8 +1,8 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { z } from 'zod';
 
-import type { CalendarDate } from '@/domain/dates';
-import type { UserData } from '@/domain/userData';
+import type { CalendarDate } from '@/domain/calendar/dates';
+import type { UserData } from '@/domain/user/userData';
 
 import { userDataSchema } from './schemas/userDataSchema';
 

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import { valueHolding } from '@/domain/portfolio';
+import { valueHolding } from '@/domain/portfolio/portfolio';
 import { buildCatalogSet, buildOwnedItem, USD_EXCHANGE } from '@test/factories';
 
 import { buildCollectionCsv } from './collectionCsv';

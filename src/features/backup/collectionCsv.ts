@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
 
-import { getDisplayNumber } from '@/domain/catalog';
-import type { Cents, Currency } from '@/domain/money';
-import type { ValuedHolding } from '@/domain/portfolio';
+import { getDisplayNumber } from '@/domain/catalog/catalog';
+import type { Cents, Currency } from '@/domain/money/money';
+import type { ValuedHolding } from '@/domain/portfolio/portfolio';
 import { i18n } from '@/i18n';
 import type { backup } from '@/i18n/en/backup';
 

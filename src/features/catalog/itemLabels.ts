@@ -1,4 +1,4 @@
-import { getDisplayNumber, type ItemRef, type ItemSummary } from '@/domain/catalog';
+import { getDisplayNumber, type ItemRef, type ItemSummary } from '@/domain/catalog/catalog';
 import { i18n } from '@/i18n';
 import { joinFacts } from '@/i18n/format';
 

@@ -1,7 +1,7 @@
-import type { CatalogSet } from '@/domain/catalog';
-import { countDaysBetween, type CalendarDate } from '@/domain/dates';
-import type { PriceGain } from '@/domain/highlights';
-import { isLivePrice, type UnitPrice } from '@/domain/prices';
+import { countDaysBetween, type CalendarDate } from '@/domain/calendar/dates';
+import type { CatalogSet } from '@/domain/catalog/catalog';
+import type { PriceGain } from '@/domain/catalog/highlights';
+import { isLivePrice, type UnitPrice } from '@/domain/catalog/prices';
 import { i18n } from '@/i18n';
 import { formatDate, formatPercentChange } from '@/i18n/format';
 

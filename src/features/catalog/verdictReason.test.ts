@@ -1,4 +1,4 @@
-import { getVerdict } from '@/domain/verdict';
+import { getVerdict } from '@/domain/valuation/verdict';
 import { buildCatalogSet, USD_EXCHANGE } from '@test/factories';
 
 import { formatVerdictReason } from './verdictReason';

@@ -1,5 +1,5 @@
-import { type Currency, getPercentChange } from '@/domain/money';
-import type { Verdict } from '@/domain/verdict';
+import { type Currency, getPercentChange } from '@/domain/money/money';
+import type { Verdict } from '@/domain/valuation/verdict';
 import { i18n } from '@/i18n';
 import { formatMoney } from '@/i18n/format';
 

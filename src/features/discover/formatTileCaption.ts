@@ -1,4 +1,4 @@
-import type { CatalogSet } from '@/domain/catalog';
+import type { CatalogSet } from '@/domain/catalog/catalog';
 import { i18n } from '@/i18n';
 import { formatDate } from '@/i18n/format';
 

@@ -1,5 +1,5 @@
-import type { ImportSite } from '@/domain/importSite';
-import { MAX_QUANTITY } from '@/domain/ownedItem';
+import type { ImportSite } from '@/domain/collection/importSite';
+import { MAX_QUANTITY } from '@/domain/collection/ownedItem';
 import { i18n } from '@/i18n';
 import { formatCount, formatDate } from '@/i18n/format';
 

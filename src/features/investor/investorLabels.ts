@@ -1,8 +1,8 @@
-import type { PriceSnapshot } from '@/domain/catalog';
-import { type CalendarDate, countDaysBetween, toCalendarDate } from '@/domain/dates';
-import type { ForecastRange } from '@/domain/forecast';
-import type { Currency } from '@/domain/money';
-import type { Subscription } from '@/domain/subscription';
+import { type CalendarDate, countDaysBetween, toCalendarDate } from '@/domain/calendar/dates';
+import type { PriceSnapshot } from '@/domain/catalog/catalog';
+import type { Currency } from '@/domain/money/money';
+import type { Subscription } from '@/domain/user/subscription';
+import type { ForecastRange } from '@/domain/valuation/forecast';
 import { i18n } from '@/i18n';
 import { formatDate, formatMoney, joinFacts } from '@/i18n/format';
 

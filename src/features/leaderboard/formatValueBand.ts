@@ -1,4 +1,4 @@
-import { BAND_THRESHOLDS_USD_CENTS } from '@/domain/leaderboard';
+import { BAND_THRESHOLDS_USD_CENTS } from '@/domain/achievements/leaderboard';
 import { i18n } from '@/i18n';
 import { formatMoney } from '@/i18n/format';
 

@@ -1,5 +1,5 @@
-import { CURRENCIES, type Currency } from '@/domain/money';
-import { DEFAULT_SETTINGS } from '@/domain/settings';
+import { CURRENCIES, type Currency } from '@/domain/money/money';
+import { DEFAULT_SETTINGS } from '@/domain/user/settings';
 import type { DeviceLocale } from '@/services/types';
 
 /** The currency of the first of the device's locales that has a supported one. */

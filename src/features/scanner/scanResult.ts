@@ -1,4 +1,4 @@
-import type { BagCode, CatalogItem, CatalogSet } from '@/domain/catalog';
+import type { BagCode, CatalogItem, CatalogSet } from '@/domain/catalog/catalog';
 
 export type NotFoundCause =
   | 'unknownBarcode'

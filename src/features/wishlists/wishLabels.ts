@@ -1,12 +1,12 @@
-import type { CalendarDate } from '@/domain/dates';
-import { convertMoney, type Exchange } from '@/domain/exchange';
-import type { Money } from '@/domain/money';
-import { isLivePrice } from '@/domain/prices';
-import type { WishAlert } from '@/domain/wishTargets';
-import { valueWish } from '@/domain/wishValues';
-import { getItemPath } from '@/features/navigation/routes';
+import type { CalendarDate } from '@/domain/calendar/dates';
+import { isLivePrice } from '@/domain/catalog/prices';
+import { convertMoney, type Exchange } from '@/domain/money/exchange';
+import type { Money } from '@/domain/money/money';
+import type { WishAlert } from '@/domain/wishlists/wishTargets';
+import { valueWish } from '@/domain/wishlists/wishValues';
 import { i18n } from '@/i18n';
 import { formatDate, formatMoney, joinFacts } from '@/i18n/format';
+import { getItemPath } from '@/runtime/navigation/routes';
 import type { LocalNotification } from '@/services/types';
 
 /** `money` in the exchange's currency at the latest rate, or unchanged if that rate is missing. */

@@ -1,1 +1,1 @@
-export { AddItemScreen as default } from '@/features/collection/components/AddItemScreen';
+export { AddOwnedItemScreen as default } from '@/features/ownedItems/components/AddOwnedItemScreen';

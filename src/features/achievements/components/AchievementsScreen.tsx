@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Search from 'lucide-react-native/icons/search';
 import Share from 'lucide-react-native/icons/share';
@@ -16,9 +15,10 @@ import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { showToast } from '@/components/ui/Toast';
-import { usePortfolio } from '@/features/collection/hooks/usePortfolio';
-import { useCommand } from '@/features/forms/useCommand';
+import { useCommand } from '@/features/forms/hooks/useCommand';
+import { usePortfolio } from '@/features/portfolio/hooks/usePortfolio';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
+import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 
 import { BadgeGrid } from './BadgeGrid';
 import { CollectionCard } from './CollectionCard';
@@ -28,6 +28,7 @@ import { shareCollectionCard } from '../services/shareCollectionCard';
 
 export function AchievementsScreen(): ReactElement {
   const { t } = useTranslation();
+  const router = useGuardedRouter();
   const achievements = useAchievements();
   const portfolio = usePortfolio();
   const cardRef = useRef<View>(null);

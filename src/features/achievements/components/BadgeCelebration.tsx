@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { announceMessage } from '@/components/ui/announcements';
 import { Icon } from '@/components/ui/Icon';
 import { Typography } from '@/components/ui/Typography';
-import type { BadgeCode } from '@/domain/badges';
+import type { BadgeCode } from '@/domain/achievements/badges';
 import { joinFacts } from '@/i18n/format';
 import { playHaptic } from '@/services/haptics';
 import { createStyles } from '@/theme';

@@ -7,7 +7,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { useIsCompact } from '@/components/ui/useIsCompact';
-import type { BadgeCode, BadgeProgress } from '@/domain/badges';
+import type { BadgeCode, BadgeProgress } from '@/domain/achievements/badges';
 import { createStyles } from '@/theme';
 
 import { BadgeMedal } from './BadgeMedal';

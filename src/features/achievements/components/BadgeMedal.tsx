@@ -12,7 +12,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { darkenColor, lightenColor } from '@/components/artwork/mixColors';
-import type { BadgeCode } from '@/domain/badges';
+import type { BadgeCode } from '@/domain/achievements/badges';
 import { BRICK_COLORS, createStyles, useTheme } from '@/theme';
 
 const MEDALS: Record<BadgeCode, { icon: LucideIcon; color: string }> = {

@@ -7,8 +7,8 @@ import { Badge } from '@/components/ui/Badge';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Sheet } from '@/components/ui/Sheet';
 import { Typography } from '@/components/ui/Typography';
-import type { BadgeProgress } from '@/domain/badges';
-import { toCalendarDate } from '@/domain/dates';
+import type { BadgeProgress } from '@/domain/achievements/badges';
+import { toCalendarDate } from '@/domain/calendar/dates';
 import { formatDate } from '@/i18n/format';
 import { createStyles } from '@/theme';
 

@@ -5,11 +5,11 @@ import { View } from 'react-native';
 import { LargeAmount } from '@/components/ui/LargeAmount';
 import { Typography } from '@/components/ui/Typography';
 import { ValueCard } from '@/components/ui/ValueCard';
-import { rankItemsByValue } from '@/domain/itemValues';
-import type { Portfolio } from '@/domain/portfolio';
-import { useExchange } from '@/features/sync/hooks/useExchange';
-import { useCatalogDate } from '@/features/sync/hooks/useSyncState';
+import { rankItemsByValue } from '@/domain/catalog/itemValues';
+import type { Portfolio } from '@/domain/portfolio/portfolio';
 import { formatDate, formatMoney, joinFacts } from '@/i18n/format';
+import { useExchange } from '@/runtime/useExchange';
+import { useCatalogDate } from '@/runtime/useSyncState';
 import { createStyles } from '@/theme';
 
 import { TopSetTile } from './TopSetTile';

@@ -7,10 +7,10 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Typography } from '@/components/ui/Typography';
-import { addCalendarDays, type CalendarDate } from '@/domain/dates';
-import { isDateInStreak, type Streak } from '@/domain/streak';
-import { useToday } from '@/features/calendar/useToday';
+import { isDateInStreak, type Streak } from '@/domain/achievements/streak';
+import { addCalendarDays, type CalendarDate } from '@/domain/calendar/dates';
 import { formatDate } from '@/i18n/format';
+import { useToday } from '@/runtime/useToday';
 import { createStyles } from '@/theme';
 
 const DAY_OFFSETS = [-6, -5, -4, -3, -2, -1, 0];

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Flame from 'lucide-react-native/icons/flame';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
+import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 import { createStyles, MAX_HEADER_FONT_SCALE } from '@/theme';
 
 import { useAchievements } from '../hooks/useAchievements';
@@ -13,6 +13,7 @@ import { useAchievements } from '../hooks/useAchievements';
 export function StreakPill(): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  const router = useGuardedRouter();
   const count = useAchievements().data?.streak.current;
 
   return (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Typography } from '@/components/ui/Typography';
-import type { ItemSummary } from '@/domain/catalog';
+import type { ItemSummary } from '@/domain/catalog/catalog';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
 import { createStyles } from '@/theme';
 

@@ -1,9 +1,9 @@
 import { useCallback, useState } from 'react';
 
 import { countSetsAndSales } from '@/db/repositories/achievements';
-import type { BadgeCode } from '@/domain/badges';
-import { useForegroundTask } from '@/features/startup/hooks/useForegroundTask';
+import type { BadgeCode } from '@/domain/achievements/badges';
 import type { Runtime } from '@/runtime/runtime';
+import { useForegroundTask } from '@/runtime/useForegroundTask';
 import { useSqlQuery } from '@/runtime/useSqlQuery';
 
 import { updateAchievements } from '../services/updateAchievements';

@@ -1,6 +1,6 @@
 import type { View } from 'react-native';
 
-import { getToday } from '@/domain/dates';
+import { getToday } from '@/domain/calendar/dates';
 import type { Runtime } from '@/runtime/runtime';
 
 export function shareCollectionCard({ services }: Runtime, cardView: View): Promise<void> {

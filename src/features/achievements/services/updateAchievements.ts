@@ -1,7 +1,7 @@
 import { readAchievements, saveBadges, storedStreak } from '@/db/repositories/achievements';
-import { type BadgeCode, isBadgeDue } from '@/domain/badges';
-import { toCalendarDate } from '@/domain/dates';
-import { advanceStreak } from '@/domain/streak';
+import { type BadgeCode, isBadgeDue } from '@/domain/achievements/badges';
+import { advanceStreak } from '@/domain/achievements/streak';
+import { toCalendarDate } from '@/domain/calendar/dates';
 import { commitChanges } from '@/runtime/commitChanges';
 import type { Runtime } from '@/runtime/runtime';
 

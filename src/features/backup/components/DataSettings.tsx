@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileUp from 'lucide-react-native/icons/file-up';
@@ -11,8 +10,9 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { showToast } from '@/components/ui/Toast';
-import { useCommand } from '@/features/forms/useCommand';
-import { useExchange } from '@/features/sync/hooks/useExchange';
+import { useCommand } from '@/features/forms/hooks/useCommand';
+import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
+import { useExchange } from '@/runtime/useExchange';
 
 import { DeleteDataSheet } from './DeleteDataSheet';
 import { useBackupCommand } from '../hooks/useBackupCommand';
@@ -21,6 +21,7 @@ import { exportCollectionCsv } from '../services/exportCollectionCsv';
 
 export function DataSettings(): ReactElement {
   const { t } = useTranslation();
+  const router = useGuardedRouter();
   const exchange = useExchange();
   const lastBackup = useLastBackup();
   const backupCommand = useBackupCommand();

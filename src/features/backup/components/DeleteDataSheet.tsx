@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
@@ -9,7 +8,8 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Typography } from '@/components/ui/Typography';
 import { DoubleTapGuard } from '@/features/forms/components/DoubleTapGuard';
-import { useFormCommand } from '@/features/forms/useFormCommand';
+import { useFormCommand } from '@/features/forms/hooks/useFormCommand';
+import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 
 import { useBackupCommand } from '../hooks/useBackupCommand';
 import { useLastBackup } from '../hooks/useLastBackup';
@@ -19,6 +19,7 @@ type Props = { visible: boolean; onClose: () => void };
 
 export function DeleteDataSheet({ visible, onClose }: Props): ReactElement {
   const { t } = useTranslation();
+  const router = useGuardedRouter();
   const lastBackup = useLastBackup();
   const backupCommand = useBackupCommand();
   const deleteCommand = useFormCommand<void, void>(deleteAllData, {

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Share from 'lucide-react-native/icons/share';
 import Smartphone from 'lucide-react-native/icons/smartphone';
@@ -10,13 +9,14 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
+import { StepHeading } from '@/components/ui/StepHeading';
 import { showToast } from '@/components/ui/Toast';
-import { countUnsoldItems, type UserData } from '@/domain/userData';
-import { useCommand } from '@/features/forms/useCommand';
-import { ItemCountCard } from '@/features/import/components/ItemCountCard';
-import { StepHeading } from '@/features/import/components/StepHeading';
+import { countUnsoldItems, type UserData } from '@/domain/user/userData';
+import { useCommand } from '@/features/forms/hooks/useCommand';
+import { ItemCountCard } from '@/features/portfolio/components/ItemCountCard';
 import { i18n } from '@/i18n';
 import { formatDate, joinFacts } from '@/i18n/format';
+import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 
 import { useBackupCommand } from '../hooks/useBackupCommand';
 import type { RestorePreview } from '../services/pickBackup';
@@ -37,6 +37,7 @@ export function RestoreReview({
   onBack,
 }: RestorePreview & { onBack: () => void }): ReactElement {
   const { t } = useTranslation();
+  const router = useGuardedRouter();
   const hasCurrentData = currentData.ownedItems.length + currentData.wishItems.length > 0;
   const backupCommand = useBackupCommand();
   const restoreCommand = useCommand(restoreBackup, {

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { type ReactElement, useState } from 'react';
@@ -9,7 +8,8 @@ import { BadgedIllustration } from '@/components/ui/BadgedIllustration';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
-import { useCommand } from '@/features/forms/useCommand';
+import { useCommand } from '@/features/forms/hooks/useCommand';
+import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 
 import { BackupFileError } from '../backupFile';
 import { RestoreReview } from './RestoreReview';
@@ -17,6 +17,7 @@ import { pickBackup, type RestorePreview } from '../services/pickBackup';
 
 export function RestoreScreen(): ReactElement {
   const { t } = useTranslation();
+  const router = useGuardedRouter();
   const [preview, setPreview] = useState<RestorePreview | null>(null);
   const pickCommand = useCommand(pickBackup, {
     onSuccess: (result) => setPreview(result),

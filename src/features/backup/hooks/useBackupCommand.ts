@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/ui/Toast';
-import { type Command, useCommand } from '@/features/forms/useCommand';
+import { type Command, useCommand } from '@/features/forms/hooks/useCommand';
 
 import { exportBackup } from '../services/exportBackup';
 

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
-import { BADGE_CODES } from '@/domain/badges';
-import { getItemKey, ITEM_KINDS, PRICE_TYPES } from '@/domain/catalog';
-import { IMPORT_SITES } from '@/domain/importSite';
-import { CURRENCIES, MAX_AMOUNT_CENTS } from '@/domain/money';
-import { CONDITIONS, ITEM_SOURCES, MAX_QUANTITY } from '@/domain/ownedItem';
-import { APPEARANCES } from '@/domain/settings';
-import type { UserData } from '@/domain/userData';
-import { getWishlistNameKey } from '@/domain/wishlist';
+import { BADGE_CODES } from '@/domain/achievements/badges';
+import { getItemKey, ITEM_KINDS, PRICE_TYPES } from '@/domain/catalog/catalog';
+import { IMPORT_SITES } from '@/domain/collection/importSite';
+import { CONDITIONS, ITEM_SOURCES, MAX_QUANTITY } from '@/domain/collection/ownedItem';
+import { CURRENCIES, MAX_AMOUNT_CENTS } from '@/domain/money/money';
+import { APPEARANCES } from '@/domain/user/settings';
+import type { UserData } from '@/domain/user/userData';
+import { getWishlistNameKey } from '@/domain/wishlists/wishlist';
 
 const idSchema = z.string().min(1);
 const countSchema = z.int().min(0);

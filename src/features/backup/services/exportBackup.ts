@@ -1,5 +1,5 @@
 import { readUserData, storedLastBackupDate } from '@/db/repositories/userData';
-import { getToday } from '@/domain/dates';
+import { getToday } from '@/domain/calendar/dates';
 import { commitChanges } from '@/runtime/commitChanges';
 import type { Runtime } from '@/runtime/runtime';
 

@@ -1,7 +1,7 @@
 import { listHoldings } from '@/db/repositories/ownedItems';
-import { getToday } from '@/domain/dates';
-import type { Exchange } from '@/domain/exchange';
-import { valuePortfolio } from '@/domain/portfolio';
+import { getToday } from '@/domain/calendar/dates';
+import type { Exchange } from '@/domain/money/exchange';
+import { valuePortfolio } from '@/domain/portfolio/portfolio';
 import type { Runtime } from '@/runtime/runtime';
 
 import { buildCollectionCsv } from '../collectionCsv';

@@ -1,5 +1,5 @@
 import { readUserData } from '@/db/repositories/userData';
-import type { UserData } from '@/domain/userData';
+import type { UserData } from '@/domain/user/userData';
 import type { Runtime } from '@/runtime/runtime';
 
 import { type Backup, BackupFileError, parseBackup } from '../backupFile';

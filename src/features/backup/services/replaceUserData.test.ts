@@ -2,8 +2,7 @@ import fc from 'fast-check';
 
 import { countCatalogSets } from '@/db/repositories/catalog';
 import { readUserData, writeUserData } from '@/db/repositories/userData';
-import { EMPTY_USER_DATA } from '@/domain/userData';
-import { addToShelf, useScannerStore } from '@/features/scanner/scannerStore';
+import { EMPTY_USER_DATA } from '@/domain/user/userData';
 import { createTestApp } from '@test/createTestApp';
 import { buildOwnedItem } from '@test/factories';
 import { failInserts } from '@test/failInserts';
@@ -62,14 +61,6 @@ describe('deleteAllData', () => {
     await deleteAllData(runtime);
 
     expect(await runtime.database.read(readUserData)).toEqual(EMPTY_USER_DATA);
-  });
-
-  it('empties the list of a shelf scan', async () => {
-    const { runtime } = await createTestApp();
-    addToShelf(['10255']);
-    await deleteAllData(runtime);
-
-    expect(useScannerStore.getState().shelfSetNumbers).toEqual([]);
   });
 
   it('keeps the cached catalog', async () => {

@@ -1,9 +1,8 @@
 import { storedLastBackupDate, writeUserData } from '@/db/repositories/userData';
-import type { CalendarDate } from '@/domain/dates';
-import { EMPTY_USER_DATA, type UserData } from '@/domain/userData';
+import type { CalendarDate } from '@/domain/calendar/dates';
+import { EMPTY_USER_DATA, type UserData } from '@/domain/user/userData';
 import { syncLeaderboard } from '@/features/leaderboard/services/syncLeaderboard';
 import { syncPushToken } from '@/features/notifications/services/syncPushToken';
-import { resetScannerStore } from '@/features/scanner/scannerStore';
 import { commitChanges } from '@/runtime/commitChanges';
 import type { Runtime } from '@/runtime/runtime';
 
@@ -32,7 +31,6 @@ export function restoreBackup(runtime: Runtime, { createdOn, data }: Backup): Pr
   return replaceUserData(runtime, data, createdOn);
 }
 
-export async function deleteAllData(runtime: Runtime): Promise<void> {
-  await replaceUserData(runtime, EMPTY_USER_DATA, null);
-  resetScannerStore();
+export function deleteAllData(runtime: Runtime): Promise<void> {
+  return replaceUserData(runtime, EMPTY_USER_DATA, null);
 }

@@ -1,13 +1,13 @@
-import { router } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ItemRow } from '@/components/ui/ItemRow';
-import type { ItemSummary } from '@/domain/catalog';
-import { getUnitPrice } from '@/domain/prices';
-import { getItemPath } from '@/features/navigation/routes';
-import { useExchange } from '@/features/sync/hooks/useExchange';
+import type { ItemSummary } from '@/domain/catalog/catalog';
+import { getUnitPrice } from '@/domain/catalog/prices';
 import { formatMoney, formatQuantity, joinFacts } from '@/i18n/format';
+import { getItemPath } from '@/runtime/navigation/routes';
+import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
+import { useExchange } from '@/runtime/useExchange';
 
 import { getItemCaption } from '../itemLabels';
 import { CatalogPicture } from './CatalogPicture';
@@ -17,6 +17,7 @@ type Props = Partial<ComponentProps<typeof ItemRow>> & { item: ItemSummary; quan
 /** An item with its new price, opening its detail screen. Any `ItemRow` prop overrides that. */
 export function CatalogItemRow({ item, quantity = 1, ...rowProps }: Props): ReactElement {
   const { t } = useTranslation();
+  const router = useGuardedRouter();
   const exchange = useExchange();
   const price = getUnitPrice(item, 'new', exchange);
   const priceProps = price

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ItemPicture } from '@/components/artwork/ItemPicture';
-import type { ItemRef } from '@/domain/catalog';
+import type { ItemRef } from '@/domain/catalog/catalog';
 
 type Props = {
   /** A catalog item, or the bare reference of one that the catalog lacks. */

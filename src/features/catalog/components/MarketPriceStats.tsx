@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type Stat, StatRow } from '@/components/ui/StatRow';
-import { type CatalogItem, PRICE_TYPES } from '@/domain/catalog';
-import { getUnitPrice } from '@/domain/prices';
-import { useToday } from '@/features/calendar/useToday';
-import { useExchange } from '@/features/sync/hooks/useExchange';
+import { type CatalogItem, PRICE_TYPES } from '@/domain/catalog/catalog';
+import { getUnitPrice } from '@/domain/catalog/prices';
 import { formatMoney } from '@/i18n/format';
+import { useExchange } from '@/runtime/useExchange';
+import { useToday } from '@/runtime/useToday';
 
 import { formatPriceStatus } from '../marketLabels';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/Badge';
-import type { VerdictCode } from '@/domain/verdict';
+import type { VerdictCode } from '@/domain/valuation/verdict';
 import type { Tone } from '@/theme';
 
 export const VERDICT_TONES: Record<VerdictCode, Tone> = {

@@ -9,7 +9,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Typography } from '@/components/ui/Typography';
 import { useIsCompact } from '@/components/ui/useIsCompact';
-import type { VerdictCode } from '@/domain/verdict';
+import type { VerdictCode } from '@/domain/valuation/verdict';
 import { createStyles, getToneColors, useTheme } from '@/theme';
 
 import { VERDICT_TONES } from './VerdictBadge';

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { findCatalogItem, type ItemOfKind } from '@/db/repositories/catalog';
-import { type ItemKind, normalizeSetNumber } from '@/domain/catalog';
+import { type ItemKind, normalizeSetNumber } from '@/domain/catalog/catalog';
 import { useSqlQuery } from '@/runtime/useSqlQuery';
 
 /** The data is null if the cached catalog lacks the item. Accepts `75192` and `75192-1`. */

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { listCatalogItems } from '@/db/repositories/catalog';
-import type { CatalogSet } from '@/domain/catalog';
+import type { CatalogSet } from '@/domain/catalog/catalog';
 import { useSqlQuery } from '@/runtime/useSqlQuery';
 
 export function useCatalogSets(setNumbers: string[]): UseQueryResult<CatalogSet[]> {

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { listHighlightedSets } from '@/db/repositories/highlights';
-import type { HighlightedSet, HighlightListName } from '@/domain/highlights';
+import type { HighlightedSet, HighlightListName } from '@/domain/catalog/highlights';
 import { useSqlQuery } from '@/runtime/useSqlQuery';
 
 export function useHighlightedSets(listName: HighlightListName): UseQueryResult<HighlightedSet[]> {

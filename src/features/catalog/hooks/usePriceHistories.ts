@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { readPriceHistories } from '@/db/repositories/prices';
-import type { PriceHistory } from '@/domain/catalog';
+import type { PriceHistory } from '@/domain/catalog/catalog';
 import { useSqlQuery } from '@/runtime/useSqlQuery';
 
 export function usePriceHistories(setNumbers: string[]): UseQueryResult<Map<string, PriceHistory>> {

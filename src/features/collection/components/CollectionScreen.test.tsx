@@ -2,7 +2,7 @@ import { fireEvent } from '@testing-library/react-native';
 import { screen } from 'expo-router/testing-library';
 
 import { listOwnedItems } from '@/db/repositories/ownedItems';
-import type { OwnedItem } from '@/domain/ownedItem';
+import type { OwnedItem } from '@/domain/collection/ownedItem';
 import { createTestApp } from '@test/createTestApp';
 import { buildMinifigListing, buildOwnedItem, buildSale, buildSetListing } from '@test/factories';
 import { flushPendingWork, renderApp } from '@test/renderApp';

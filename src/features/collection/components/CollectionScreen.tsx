@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
@@ -7,9 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
-import type { ItemKind } from '@/domain/catalog';
-import type { ValuedHolding } from '@/domain/portfolio';
+import type { ItemKind } from '@/domain/catalog/catalog';
+import type { ValuedHolding } from '@/domain/portfolio/portfolio';
 import { MinifigList } from '@/features/minifigs/components/MinifigList';
+import { usePortfolio } from '@/features/portfolio/hooks/usePortfolio';
+import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 
 import { HoldingList } from './HoldingList';
 import { KindSegments } from './KindSegments';
@@ -17,12 +18,12 @@ import { SelectionActions } from './SelectionActions';
 import { SelectionHeader } from './SelectionHeader';
 import { useHoldingList } from '../hooks/useHoldingList';
 import { useHoldingSelection } from '../hooks/useHoldingSelection';
-import { usePortfolio } from '../hooks/usePortfolio';
 
 const NO_HOLDINGS: ValuedHolding[] = [];
 
 export function CollectionScreen(): ReactElement {
   const { t } = useTranslation();
+  const router = useGuardedRouter();
   const [kind, setKind] = useState<ItemKind>('set');
   const portfolioQuery = usePortfolio();
   const list = useHoldingList(portfolioQuery.data?.holdings ?? NO_HOLDINGS);

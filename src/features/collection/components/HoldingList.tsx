@@ -4,17 +4,17 @@ import { type ReactElement, useState } from 'react';
 import { getSegmentPosition } from '@/components/ui/CardSegment';
 import { useScrollContentStyle } from '@/components/ui/useScrollContentStyle';
 import { useTabScrollRef } from '@/components/ui/useTabScrollRef';
-import type { ValuedHolding } from '@/domain/portfolio';
-import { useExchange } from '@/features/sync/hooks/useExchange';
+import type { ValuedHolding } from '@/domain/portfolio/portfolio';
+import { DeleteItemsSheet } from '@/features/ownedItems/components/DeleteItemsSheet';
+import type { PortfolioQuery } from '@/features/portfolio/hooks/usePortfolio';
 import { useManualRefresh } from '@/features/sync/hooks/useManualRefresh';
+import { useExchange } from '@/runtime/useExchange';
 
-import { DeleteItemsSheet } from './DeleteItemsSheet';
 import { HoldingListHeader } from './HoldingListHeader';
 import { HoldingListPlaceholder } from './HoldingListPlaceholder';
 import { HoldingRow } from './HoldingRow';
 import type { HoldingListState } from '../hooks/useHoldingList';
 import type { HoldingSelection } from '../hooks/useHoldingSelection';
-import type { PortfolioQuery } from '../hooks/usePortfolio';
 
 type Props = {
   portfolioQuery: PortfolioQuery;

@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { OptionSheet } from '@/components/ui/OptionSheet';
-import { SALE_STATUSES } from '@/domain/holdingList';
-import { type Condition, CONDITIONS } from '@/domain/ownedItem';
+import { SALE_STATUSES } from '@/domain/collection/holdingList';
+import { type Condition, CONDITIONS } from '@/domain/collection/ownedItem';
 
 import { SortChip } from './SortChip';
 import type { HoldingListState } from '../hooks/useHoldingList';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListHeader } from '@/components/ui/ListHeader';
 import { SearchField } from '@/components/ui/SearchField';
 import { useIsCompact } from '@/components/ui/useIsCompact';
-import { hasKnownProfit, type Portfolio } from '@/domain/portfolio';
+import { hasKnownProfit, type Portfolio } from '@/domain/portfolio/portfolio';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
 
 import { HoldingListControls } from './HoldingListControls';

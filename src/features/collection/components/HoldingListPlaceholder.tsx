@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
@@ -9,15 +8,17 @@ import { BadgedIllustration } from '@/components/ui/BadgedIllustration';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
+import type { PortfolioQuery } from '@/features/portfolio/hooks/usePortfolio';
+import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 
 import type { HoldingListState } from '../hooks/useHoldingList';
-import type { PortfolioQuery } from '../hooks/usePortfolio';
 
 type Props = { portfolioQuery: PortfolioQuery; list: HoldingListState };
 
 /** Says why the list has no rows, and what to do next. */
 export function HoldingListPlaceholder({ portfolioQuery, list }: Props): ReactElement {
   const { t } = useTranslation();
+  const router = useGuardedRouter();
   const { filter, setFilter, setQuery } = list;
 
   function clearSearchAndCondition(): void {

@@ -1,4 +1,4 @@
-import { type Href, router } from 'expo-router';
+import { type Href } from 'expo-router';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
@@ -8,14 +8,15 @@ import { useTranslation } from 'react-i18next';
 import type { SegmentPosition } from '@/components/ui/CardSegment';
 import { ItemRow } from '@/components/ui/ItemRow';
 import type { SwipeAction } from '@/components/ui/SwipeActions';
-import type { Currency } from '@/domain/money';
-import type { Holding, ValuedHolding } from '@/domain/portfolio';
+import type { Currency } from '@/domain/money/money';
+import type { Holding, ValuedHolding } from '@/domain/portfolio/portfolio';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
 import { getItemName } from '@/features/catalog/itemLabels';
-import { getEditItemHref, getItemPath, getSellItemHref } from '@/features/navigation/routes';
+import { formatProfit, formatValue, getHoldingCaption } from '@/features/portfolio/holdingLabels';
+import { getEditItemHref, getItemPath, getSellItemHref } from '@/runtime/navigation/routes';
+import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 import { getChangeTone } from '@/theme';
 
-import { formatProfit, formatValue, getHoldingCaption } from '../holdingLabels';
 import { HoldingRowDetails } from './HoldingRowDetails';
 import { SelectablePicture } from './SelectablePicture';
 
@@ -42,6 +43,7 @@ export const HoldingRow = memo(function HoldingRow({
   ...position
 }: Props): ReactElement {
   const { t } = useTranslation();
+  const router = useGuardedRouter();
   const { ownedItem, catalogItem, valueCents, profitCents } = holding;
   const { id, purchasePrice, sale } = ownedItem;
   const item = catalogItem ?? ownedItem;

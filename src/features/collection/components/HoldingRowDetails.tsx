@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { Typography } from '@/components/ui/Typography';
-import { getPriceType } from '@/domain/ownedItem';
-import type { ValuedHolding } from '@/domain/portfolio';
-import { OwnedAnalystLine } from '@/features/investor/components/OwnedAnalystLine';
+import { getPriceType } from '@/domain/collection/ownedItem';
+import type { ValuedHolding } from '@/domain/portfolio/portfolio';
+import { OwnedAnalystLine } from '@/features/analyst/components/OwnedAnalystLine';
 import { formatDate } from '@/i18n/format';
 import { createStyles } from '@/theme';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { ITEM_KINDS, type ItemKind } from '@/domain/catalog';
+import { ITEM_KINDS, type ItemKind } from '@/domain/catalog/catalog';
 import { useOwnedMinifigCount } from '@/features/minifigs/hooks/useOwnedMinifigCount';
 import { formatCount, joinFacts } from '@/i18n/format';
 import { createStyles } from '@/theme';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CheckMark } from '@/components/ui/CheckMark';
-import type { ItemRef } from '@/domain/catalog';
+import type { ItemRef } from '@/domain/catalog/catalog';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
 import { createStyles } from '@/theme';
 

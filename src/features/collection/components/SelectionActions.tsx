@@ -8,13 +8,13 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { showToast } from '@/components/ui/Toast';
-import { CONDITIONS } from '@/domain/ownedItem';
-import { useCommand } from '@/features/forms/useCommand';
+import { CONDITIONS } from '@/domain/collection/ownedItem';
+import { useCommand } from '@/features/forms/hooks/useCommand';
+import { DeleteItemsSheet } from '@/features/ownedItems/components/DeleteItemsSheet';
+import { editOwnedItems } from '@/features/ownedItems/services/editOwnedItems';
 import { createStyles } from '@/theme';
 
-import { DeleteItemsSheet } from './DeleteItemsSheet';
 import type { HoldingSelection } from '../hooks/useHoldingSelection';
-import { editOwnedItems } from '../services/editOwnedItems';
 
 /** The bar above the tabs that acts on the selected rows. */
 export function SelectionActions({ selection }: { selection: HoldingSelection }): ReactElement {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { TabHeader } from '@/components/ui/TabHeader';
-import type { ValuedHolding } from '@/domain/portfolio';
+import type { ValuedHolding } from '@/domain/portfolio/portfolio';
 
 import type { HoldingSelection } from '../hooks/useHoldingSelection';
 

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/Chip';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { getDefaultSortOrder, SORT_KEYS, type SortOrder } from '@/domain/holdingList';
+import { getDefaultSortOrder, SORT_KEYS, type SortOrder } from '@/domain/collection/holdingList';
 
 const DIRECTIONS = ['descending', 'ascending'] as const;
 const DIRECTION_ICONS = { descending: ArrowDownWideNarrow, ascending: ArrowUpNarrowWide };

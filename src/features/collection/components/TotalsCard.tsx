@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,14 +7,14 @@ import { Divider } from '@/components/ui/Divider';
 import { StatRow } from '@/components/ui/StatRow';
 import { TextLink } from '@/components/ui/TextLink';
 import { Typography } from '@/components/ui/Typography';
-import type { SaleStatus } from '@/domain/holdingList';
-import type { Cents } from '@/domain/money';
-import type { HoldingTotals } from '@/domain/portfolio';
-import { useExchange } from '@/features/sync/hooks/useExchange';
+import type { SaleStatus } from '@/domain/collection/holdingList';
+import type { Cents } from '@/domain/money/money';
+import type { HoldingTotals } from '@/domain/portfolio/portfolio';
+import { formatPriceCounts, formatValue, getProfitStat } from '@/features/portfolio/holdingLabels';
 import { formatMoney, joinFacts } from '@/i18n/format';
+import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
+import { useExchange } from '@/runtime/useExchange';
 import { createStyles } from '@/theme';
-
-import { formatPriceCounts, formatValue, getProfitStat } from '../holdingLabels';
 
 type Props = {
   saleStatus: SaleStatus;
@@ -38,6 +37,7 @@ export function TotalsCard({
 }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  const router = useGuardedRouter();
   const { currency } = useExchange();
   const { copyCount, unpricedCount, unknownCostCount } = totals;
   const isValueKnown = copyCount === 0 || unpricedCount < copyCount;

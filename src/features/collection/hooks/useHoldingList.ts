@@ -8,16 +8,16 @@ import {
   searchHoldings,
   sortHoldings,
   type SortOrder,
-} from '@/domain/holdingList';
+} from '@/domain/collection/holdingList';
 import {
   countOutdatedCopies,
   type HoldingTotals,
   sumHoldings,
   type ValuedHolding,
-} from '@/domain/portfolio';
-import { useToday } from '@/features/calendar/useToday';
-import { useSearchTerms } from '@/features/catalog/hooks/useSearchTerms';
+} from '@/domain/portfolio/portfolio';
+import { useSearchTerms } from '@/features/search/hooks/useSearchTerms';
 import { useSqlQuery } from '@/runtime/useSqlQuery';
+import { useToday } from '@/runtime/useToday';
 
 export interface HoldingListState {
   query: string;

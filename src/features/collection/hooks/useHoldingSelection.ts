@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 
 import { useAndroidBack } from '@/components/ui/useAndroidBack';
-import type { ValuedHolding } from '@/domain/portfolio';
+import type { ValuedHolding } from '@/domain/portfolio/portfolio';
 import { playHaptic } from '@/services/haptics';
 
 export interface HoldingSelection {

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,8 +8,9 @@ import { useInputBoxStyle } from '@/components/ui/InputBox';
 import { ListHeader } from '@/components/ui/ListHeader';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
-import { DISCOVER_LIST_NAMES, type DiscoverListName } from '@/domain/highlights';
+import { DISCOVER_LIST_NAMES, type DiscoverListName } from '@/domain/catalog/highlights';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
+import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 import { createStyles } from '@/theme';
 
 import { useCatalogSetCount } from '../hooks/useCatalogSetCount';
@@ -20,6 +20,7 @@ type Props = { listName: DiscoverListName; onChangeList: (listName: DiscoverList
 export function DiscoverControls({ listName, onChangeList }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  const router = useGuardedRouter();
   const boxStyle = useInputBoxStyle(false);
   const setCount = useCatalogSetCount();
 

@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { BadgedIllustration } from '@/components/ui/BadgedIllustration';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
-import type { DiscoverListName } from '@/domain/highlights';
+import type { DiscoverListName } from '@/domain/catalog/highlights';
 import { useHighlightedSets } from '@/features/catalog/hooks/useHighlightedSets';
 import { useManualRefresh } from '@/features/sync/hooks/useManualRefresh';
-import { useCatalogDate, useSyncState } from '@/features/sync/hooks/useSyncState';
+import { useCatalogDate, useSyncState } from '@/runtime/useSyncState';
 
 import { TileGridSkeleton } from './TileGridSkeleton';
 

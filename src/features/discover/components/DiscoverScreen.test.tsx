@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import type { DiscoverListName } from '@/domain/highlights';
+import type { DiscoverListName } from '@/domain/catalog/highlights';
 import { syncCatalog } from '@/features/sync/services/syncCatalog';
 import { createTestApp, type TestAppOptions } from '@test/createTestApp';
 import { buildOwnedItem, buildSetListing } from '@test/factories';

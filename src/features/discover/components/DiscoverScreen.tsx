@@ -1,5 +1,4 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { router } from 'expo-router';
 import Calculator from 'lucide-react-native/icons/calculator';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { type ReactElement, useState } from 'react';
@@ -11,13 +10,14 @@ import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
 import { useScrollContentStyle } from '@/components/ui/useScrollContentStyle';
 import { useTabScrollRef } from '@/components/ui/useTabScrollRef';
-import { getItemKey } from '@/domain/catalog';
-import type { DiscoverListName, HighlightedSet } from '@/domain/highlights';
+import { getItemKey } from '@/domain/catalog/catalog';
+import type { DiscoverListName, HighlightedSet } from '@/domain/catalog/highlights';
 import { SimulatedPricesNote } from '@/features/catalog/components/SimulatedPricesNote';
 import { useHighlightedSets } from '@/features/catalog/hooks/useHighlightedSets';
-import { useOwnedSetCounts } from '@/features/collection/hooks/useOwnedCounts';
+import { useOwnedSetCounts } from '@/features/portfolio/hooks/useOwnedCounts';
 import { useManualRefresh } from '@/features/sync/hooks/useManualRefresh';
 import { useWishedItemKeys } from '@/features/wishlists/hooks/useWishedItemKeys';
+import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 import { createStyles } from '@/theme';
 
 import { DiscoverControls } from './DiscoverControls';
@@ -30,6 +30,7 @@ const MIN_TWO_COLUMN_WIDTH = 290;
 export function DiscoverScreen(): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  const router = useGuardedRouter();
   const contentStyle = useScrollContentStyle();
   const listRef = useTabScrollRef<FlashListRef<HighlightedSet>>();
   const { width, fontScale } = useWindowDimensions();

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Heart from 'lucide-react-native/icons/heart';
 import type { ReactElement } from 'react';
@@ -9,17 +8,18 @@ import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Typography } from '@/components/ui/Typography';
 import { useIsCompact } from '@/components/ui/useIsCompact';
-import type { HighlightedSet } from '@/domain/highlights';
-import { getUnitPrice } from '@/domain/prices';
-import { getVerdict } from '@/domain/verdict';
-import { useToday } from '@/features/calendar/useToday';
+import type { HighlightedSet } from '@/domain/catalog/highlights';
+import { getUnitPrice } from '@/domain/catalog/prices';
+import { getVerdict } from '@/domain/valuation/verdict';
+import { AnalystLine } from '@/features/analyst/components/AnalystLine';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
 import { VerdictBadge } from '@/features/catalog/components/VerdictBadge';
 import { formatGain, formatGainPeriod, formatPriceNote } from '@/features/catalog/marketLabels';
-import { AnalystLine } from '@/features/investor/components/AnalystLine';
-import { getItemPath } from '@/features/navigation/routes';
-import { useExchange } from '@/features/sync/hooks/useExchange';
 import { formatMoney, formatPercentChange, joinFacts } from '@/i18n/format';
+import { getItemPath } from '@/runtime/navigation/routes';
+import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
+import { useExchange } from '@/runtime/useExchange';
+import { useToday } from '@/runtime/useToday';
 import { createStyles, getChangeTone, useTheme } from '@/theme';
 
 import { formatTileCaption } from '../formatTileCaption';
@@ -31,6 +31,7 @@ type Props = HighlightedSet & { ownedCount: number; isWished: boolean };
 export function SetTile({ set, gain, ownedCount, isWished }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  const router = useGuardedRouter();
   const { colors } = useTheme();
   const isCompact = useIsCompact();
   const today = useToday();

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OptionSheet } from '@/components/ui/OptionSheet';
-import { CURRENCIES, type Currency } from '@/domain/money';
+import { CURRENCIES, type Currency } from '@/domain/money/money';
 import { getCurrencySymbol } from '@/i18n/format';
 
 type Props = {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 
-import type { DiscardGuard } from '../useDiscardGuard';
+import type { DiscardGuard } from '../hooks/useDiscardGuard';
 
 export function DiscardSheet({ guard }: { guard: DiscardGuard }): ReactElement {
   const { t } = useTranslation();

@@ -3,11 +3,11 @@ import { type FieldPathByValue, type FieldValues, useController } from 'react-ho
 
 import { AmountField } from '@/components/ui/AmountField';
 import type { LabeledInputProps } from '@/components/ui/TextField';
-import type { Currency } from '@/domain/money';
+import type { Currency } from '@/domain/money/money';
 
 import type { FieldBinding } from '../fieldBinding';
-import { useTextBinding } from '../useTextBinding';
 import { CurrencySheet } from './CurrencySheet';
+import { useTextBinding } from '../hooks/useTextBinding';
 
 type Props<Values extends FieldValues> = LabeledInputProps & {
   /** The field that holds the amount's currency. Several amounts can share one. */

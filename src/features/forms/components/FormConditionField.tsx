@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LabeledField } from '@/components/ui/LabeledField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { type Condition, CONDITIONS, getPriceType } from '@/domain/ownedItem';
+import { type Condition, CONDITIONS, getPriceType } from '@/domain/collection/ownedItem';
 
 import type { FieldBinding } from '../fieldBinding';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 
 import { CalendarField } from '@/components/ui/CalendarField';
-import type { CalendarDate } from '@/domain/dates';
+import type { CalendarDate } from '@/domain/calendar/dates';
 
 import type { FieldBinding } from '../fieldBinding';
 

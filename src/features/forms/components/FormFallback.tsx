@@ -6,9 +6,9 @@ import { BrickIllustration } from '@/components/artwork/BrickIllustration';
 import { CardSkeleton } from '@/components/ui/CardSkeleton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
-import { navigateBack } from '@/components/ui/navigateBack';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
+import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 
 type Props = {
   title: string;
@@ -21,6 +21,7 @@ type Props = {
 /** Stands in for a modal form until the item that it is about has loaded. */
 export function FormFallback({ title, query, subject = 'record' }: Props): ReactElement {
   const { t } = useTranslation();
+  const router = useGuardedRouter();
 
   function renderContent(): ReactElement {
     if (query.isError) return <ErrorState onRetry={query.refetch} />;
@@ -30,7 +31,7 @@ export function FormFallback({ title, query, subject = 'record' }: Props): React
         title={t(`forms.missing.${subject}Title`)}
         message={t(`forms.missing.${subject}Message`)}
         artwork={<BrickIllustration scene="scattered" />}
-        action={{ label: t('common.back'), onPress: navigateBack }}
+        action={{ label: t('common.back'), onPress: router.back }}
       />
     );
   }

@@ -3,10 +3,10 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { QuantityStepper } from '@/components/ui/QuantityStepper';
-import { MAX_QUANTITY } from '@/domain/ownedItem';
+import { MAX_QUANTITY } from '@/domain/collection/ownedItem';
 
 import type { FieldBinding } from '../fieldBinding';
-import { useTextBinding } from '../useTextBinding';
+import { useTextBinding } from '../hooks/useTextBinding';
 
 type Props = { label?: string; hint?: string; max?: number };
 

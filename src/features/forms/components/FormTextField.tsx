@@ -4,7 +4,7 @@ import type { FieldValues } from 'react-hook-form';
 import { type LabeledInputProps, TextField } from '@/components/ui/TextField';
 
 import type { FieldBinding } from '../fieldBinding';
-import { useTextBinding } from '../useTextBinding';
+import { useTextBinding } from '../hooks/useTextBinding';
 
 export function FormTextField<Values extends FieldValues, Output>({
   control,

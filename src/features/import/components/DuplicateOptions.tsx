@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { getItemKey } from '@/domain/catalog';
-import type { OwnedItem } from '@/domain/ownedItem';
+import { getItemKey } from '@/domain/catalog/catalog';
+import type { OwnedItem } from '@/domain/collection/ownedItem';
 
 import type { ImportChoices, ImportPlan } from '../plan/importPlan';
 

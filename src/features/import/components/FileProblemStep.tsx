@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import FileUp from 'lucide-react-native/icons/file-up';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +6,7 @@ import { BrickIllustration } from '@/components/artwork/BrickIllustration';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
+import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 
 import { describeFileProblem } from '../importLabels';
 import { ImportFileError } from '../readers/errors';
@@ -15,6 +15,7 @@ type Props = { error: Error; onPickFile: () => void; onBack: () => void };
 
 export function FileProblemStep({ error, onPickFile, onBack }: Props): ReactElement {
   const { t } = useTranslation();
+  const router = useGuardedRouter();
   const problem = error instanceof ImportFileError ? error.problem : null;
   const isBackupFile = problem?.code === 'backupFile';
   const restoreAction = { label: t('backup.restoreTitle'), onPress: () => router.push('/restore') };

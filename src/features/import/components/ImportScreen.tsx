@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
-import type { ImportSite } from '@/domain/importSite';
-import { useCommand } from '@/features/forms/useCommand';
+import type { ImportSite } from '@/domain/collection/importSite';
+import { useCommand } from '@/features/forms/hooks/useCommand';
 
 import { FileProblemStep } from './FileProblemStep';
 import { OtherSiteStep } from './OtherSiteStep';

@@ -6,7 +6,7 @@ import { BadgedIllustration } from '@/components/ui/BadgedIllustration';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
-import type { ImportSite } from '@/domain/importSite';
+import type { ImportSite } from '@/domain/collection/importSite';
 
 import { getSiteName } from '../importLabels';
 

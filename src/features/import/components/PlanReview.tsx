@@ -5,14 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
-import { useToday } from '@/features/calendar/useToday';
-import { useFormCommand } from '@/features/forms/useFormCommand';
-import { useSetting } from '@/features/settings/hooks/useSetting';
+import { useFormCommand } from '@/features/forms/hooks/useFormCommand';
+import { ItemCountCard } from '@/features/portfolio/components/ItemCountCard';
+import { useSetting } from '@/runtime/useSetting';
+import { useToday } from '@/runtime/useToday';
 
 import type { PlanInputs } from '../hooks/usePlanInputs';
 import { getSiteName } from '../importLabels';
 import { DuplicateOptions } from './DuplicateOptions';
-import { ItemCountCard } from './ItemCountCard';
 import { PlanList } from './PlanList';
 import { QuestionCard } from './QuestionCard';
 import { buildImportPlan, countPlannedItems, type ImportChoices } from '../plan/importPlan';

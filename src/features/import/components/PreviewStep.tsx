@@ -10,7 +10,7 @@ import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
-import { useCatalogDate } from '@/features/sync/hooks/useSyncState';
+import { useCatalogDate } from '@/runtime/useSyncState';
 
 import { PlanReview } from './PlanReview';
 import { usePlanInputs } from '../hooks/usePlanInputs';

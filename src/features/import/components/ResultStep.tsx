@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import Heart from 'lucide-react-native/icons/heart';
 import Layers from 'lucide-react-native/icons/layers';
@@ -13,16 +12,17 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
+import { StepHeading } from '@/components/ui/StepHeading';
 import { TintedIcon } from '@/components/ui/TintedIcon';
 import { showToast } from '@/components/ui/Toast';
-import { lacksPricePaid } from '@/domain/pricePaid';
-import { usePortfolio } from '@/features/collection/hooks/usePortfolio';
+import { lacksPricePaid } from '@/domain/collection/pricePaid';
 import { DoubleTapGuard } from '@/features/forms/components/DoubleTapGuard';
-import { useFormCommand } from '@/features/forms/useFormCommand';
+import { useFormCommand } from '@/features/forms/hooks/useFormCommand';
+import { ItemCountCard } from '@/features/portfolio/components/ItemCountCard';
+import { usePortfolio } from '@/features/portfolio/hooks/usePortfolio';
+import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 
 import { getSiteName } from '../importLabels';
-import { ItemCountCard } from './ItemCountCard';
-import { StepHeading } from './StepHeading';
 import { countPlannedItems } from '../plan/importPlan';
 import type { ImportReceipt } from '../services/commitImport';
 import { undoImport } from '../services/undoImport';
@@ -31,6 +31,7 @@ type Props = { receipt: ImportReceipt; onUndone: () => void };
 
 export function ResultStep({ receipt, onUndone }: Props): ReactElement {
   const { t } = useTranslation();
+  const router = useGuardedRouter();
   const { site, plan, quantityChangeById, wishes } = receipt;
   const hasMissingPrices = usePortfolio().data?.holdings.some(
     (holding) => quantityChangeById.has(holding.ownedItem.id) && lacksPricePaid(holding),

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import FileUp from 'lucide-react-native/icons/file-up';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
@@ -13,10 +12,11 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
-import { IMPORT_SITES, type ImportSite } from '@/domain/importSite';
+import { StepHeading } from '@/components/ui/StepHeading';
+import { IMPORT_SITES, type ImportSite } from '@/domain/collection/importSite';
+import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 
 import { getSiteName } from '../importLabels';
-import { StepHeading } from './StepHeading';
 
 type Props = {
   site: ImportSite;
@@ -27,6 +27,7 @@ type Props = {
 
 export function SiteStep({ site, isReading, onSiteChange, onPickFile }: Props): ReactElement {
   const { t } = useTranslation();
+  const router = useGuardedRouter();
   return (
     <Screen
       header={<StackHeader title={t('importing.title')} />}

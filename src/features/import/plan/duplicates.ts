@@ -1,5 +1,5 @@
-import { getItemKey } from '@/domain/catalog';
-import { MAX_QUANTITY, type NewOwnedItem, type OwnedItem } from '@/domain/ownedItem';
+import { getItemKey } from '@/domain/catalog/catalog';
+import { MAX_QUANTITY, type NewOwnedItem, type OwnedItem } from '@/domain/collection/ownedItem';
 
 /** Equal for purchases that differ in nothing but quantity. */
 function getPurchaseKey(purchase: NewOwnedItem): string {

@@ -1,10 +1,15 @@
-import { type CatalogItem, getItemKey, type ItemRef, type PriceType } from '@/domain/catalog';
-import type { CalendarDate } from '@/domain/dates';
+import type { CalendarDate } from '@/domain/calendar/dates';
+import {
+  type CatalogItem,
+  getItemKey,
+  type ItemRef,
+  type PriceType,
+} from '@/domain/catalog/catalog';
+import type { ImportedCopies } from '@/domain/collection/importSite';
+import { countItems, type ItemCounts } from '@/domain/collection/itemCounts';
+import type { NewOwnedItem, OwnedItem } from '@/domain/collection/ownedItem';
 import { groupByKey } from '@/domain/groupByKey';
-import type { ImportedCopies } from '@/domain/importSite';
-import { countItems, type ItemCounts } from '@/domain/itemCounts';
-import type { Money } from '@/domain/money';
-import type { NewOwnedItem, OwnedItem } from '@/domain/ownedItem';
+import type { Money } from '@/domain/money/money';
 
 import { allocateImportedCopies, canMergePurchase } from './duplicates';
 import type { MatchedEntry, MatchedFile } from './matching';

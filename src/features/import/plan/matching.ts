@@ -1,4 +1,4 @@
-import { type CatalogItem, getItemKey } from '@/domain/catalog';
+import { type CatalogItem, getItemKey } from '@/domain/catalog/catalog';
 
 import { getUnpaddedId } from '../readers/references';
 import type { FileEntry, ImportFile } from '../readers/types';

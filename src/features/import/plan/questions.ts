@@ -1,7 +1,12 @@
-import type { PriceType } from '@/domain/catalog';
-import type { CalendarDate } from '@/domain/dates';
-import { CURRENCIES, type Currency, type Money } from '@/domain/money';
-import { type Condition, CONDITIONS, getPriceType, type NewOwnedItem } from '@/domain/ownedItem';
+import type { CalendarDate } from '@/domain/calendar/dates';
+import type { PriceType } from '@/domain/catalog/catalog';
+import {
+  type Condition,
+  CONDITIONS,
+  getPriceType,
+  type NewOwnedItem,
+} from '@/domain/collection/ownedItem';
+import { CURRENCIES, type Currency, type Money } from '@/domain/money/money';
 
 import { isAmbiguousDate } from '../readers/dates';
 import type { FileCondition, FileEntry, FilePrice, ImportFile, RowWarning } from '../readers/types';

@@ -1,4 +1,4 @@
-import { type Cents, CURRENCIES, type Currency } from '@/domain/money';
+import { type Cents, CURRENCIES, type Currency } from '@/domain/money/money';
 
 export type DecimalSeparator = '.' | ',';
 

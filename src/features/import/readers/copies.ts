@@ -1,4 +1,4 @@
-import type { Condition } from '@/domain/ownedItem';
+import type { Condition } from '@/domain/collection/ownedItem';
 
 import { parseQuantity } from './amounts';
 import type { Layout } from './layouts';

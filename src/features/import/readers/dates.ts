@@ -1,4 +1,4 @@
-import { addCalendarDays, type CalendarDate } from '@/domain/dates';
+import { addCalendarDays, type CalendarDate } from '@/domain/calendar/dates';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';
 

@@ -1,5 +1,5 @@
-import { MAX_AMOUNT_CENTS } from '@/domain/money';
-import { MAX_QUANTITY } from '@/domain/ownedItem';
+import { MAX_QUANTITY } from '@/domain/collection/ownedItem';
+import { MAX_AMOUNT_CENTS } from '@/domain/money/money';
 
 import {
   type CurrencyMark,

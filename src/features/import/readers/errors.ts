@@ -1,4 +1,4 @@
-import type { ImportSite } from '@/domain/importSite';
+import type { ImportSite } from '@/domain/collection/importSite';
 
 export const MAX_FILE_MEGABYTES = 20;
 export const MAX_ROW_COUNT = 50_000;

@@ -1,4 +1,4 @@
-import type { ImportSite } from '@/domain/importSite';
+import type { ImportSite } from '@/domain/collection/importSite';
 
 export const FIELDS = [
   'number',

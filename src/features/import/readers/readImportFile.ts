@@ -1,6 +1,6 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 
-import type { ImportSite } from '@/domain/importSite';
+import type { ImportSite } from '@/domain/collection/importSite';
 
 import { readCsvTable } from './csv';
 import { readEntries } from './entries';

@@ -1,4 +1,4 @@
-import { type ItemKind, type ItemRef, normalizeSetNumber } from '@/domain/catalog';
+import { type ItemKind, type ItemRef, normalizeSetNumber } from '@/domain/catalog/catalog';
 
 import { parseQuantity } from './amounts';
 import { COLLECTIBLE_SERIES } from './collectibleSeries';

@@ -1,7 +1,7 @@
-import type { ItemRef } from '@/domain/catalog';
-import type { ImportSite } from '@/domain/importSite';
-import type { Cents } from '@/domain/money';
-import type { Condition } from '@/domain/ownedItem';
+import type { ItemRef } from '@/domain/catalog/catalog';
+import type { ImportSite } from '@/domain/collection/importSite';
+import type { Condition } from '@/domain/collection/ownedItem';
+import type { Cents } from '@/domain/money/money';
 
 import type { CurrencyMark } from './amounts';
 import type { DateReadings } from './dates';

@@ -1,4 +1,4 @@
-import type { ImportSite } from '@/domain/importSite';
+import type { ImportSite } from '@/domain/collection/importSite';
 import type { Runtime } from '@/runtime/runtime';
 
 import { assertFileSize } from '../readers/errors';

@@ -4,8 +4,8 @@ import { listCatalogItems } from '@/db/repositories/catalog';
 import { listImportedCopies } from '@/db/repositories/importedCopies';
 import { listOwnedItems } from '@/db/repositories/ownedItems';
 import { listWishItems } from '@/db/repositories/wishlists';
-import type { ItemKind } from '@/domain/catalog';
-import type { ImportSite } from '@/domain/importSite';
+import type { ItemKind } from '@/domain/catalog/catalog';
+import type { ImportSite } from '@/domain/collection/importSite';
 
 import type { CollectionState } from '../plan/importPlan';
 import { matchCatalogItems, type MatchedFile, translateMinifigIds } from '../plan/matching';

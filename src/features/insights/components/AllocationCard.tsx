@@ -7,11 +7,11 @@ import { Card } from '@/components/ui/Card';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Typography } from '@/components/ui/Typography';
-import { allocateValue, type AllocationSlice } from '@/domain/insights';
-import type { Holding, Portfolio, ValuedHolding } from '@/domain/portfolio';
-import { useExchange } from '@/features/sync/hooks/useExchange';
+import { allocateValue, type AllocationSlice } from '@/domain/portfolio/insights';
+import type { Holding, Portfolio, ValuedHolding } from '@/domain/portfolio/portfolio';
 import { i18n } from '@/i18n';
 import { formatMoney, formatPercent } from '@/i18n/format';
+import { useExchange } from '@/runtime/useExchange';
 import { BRICK_COLORS, createStyles } from '@/theme';
 
 import { TotalRow } from './TotalRow';

@@ -3,17 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Divider } from '@/components/ui/Divider';
-import { getSignedFigure } from '@/components/ui/getSignedFigure';
+import { getSignedAmount } from '@/components/ui/getSignedAmount';
 import { LargeAmount } from '@/components/ui/LargeAmount';
 import { StatRow } from '@/components/ui/StatRow';
 import { Typography } from '@/components/ui/Typography';
 import { ValueCard } from '@/components/ui/ValueCard';
-import { getAnnualReturn } from '@/domain/annualReturn';
-import type { RealisedProfit } from '@/domain/insights';
-import { hasKnownProfit, type Portfolio } from '@/domain/portfolio';
-import { useToday } from '@/features/calendar/useToday';
-import { useExchange } from '@/features/sync/hooks/useExchange';
+import { getAnnualReturn } from '@/domain/portfolio/annualReturn';
+import type { RealisedProfit } from '@/domain/portfolio/insights';
+import { hasKnownProfit, type Portfolio } from '@/domain/portfolio/portfolio';
 import { formatPercentChange } from '@/i18n/format';
+import { useExchange } from '@/runtime/useExchange';
+import { useToday } from '@/runtime/useToday';
 
 type Props = { portfolio: Portfolio; realisedProfit: RealisedProfit };
 
@@ -56,8 +56,8 @@ export function AnnualReturnCard({ portfolio, realisedProfit }: Props): ReactEle
       <Divider />
       <StatRow
         stats={[
-          { label: t('insights.unrealisedProfit'), ...getSignedFigure(unrealisedCents, currency) },
-          { label: t('insights.realisedProfit'), ...getSignedFigure(realisedCents, currency) },
+          { label: t('insights.unrealisedProfit'), ...getSignedAmount(unrealisedCents, currency) },
+          { label: t('insights.realisedProfit'), ...getSignedAmount(realisedCents, currency) },
         ]}
       />
     </ValueCard>

@@ -1,8 +1,8 @@
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getRealisedProfit, rankPerformances } from '@/domain/insights';
-import type { Portfolio } from '@/domain/portfolio';
+import { getRealisedProfit, rankPerformances } from '@/domain/portfolio/insights';
+import type { Portfolio } from '@/domain/portfolio/portfolio';
 import { SimulatedPricesNote } from '@/features/catalog/components/SimulatedPricesNote';
 import { PortfolioOutlook } from '@/features/investor/components/PortfolioOutlook';
 

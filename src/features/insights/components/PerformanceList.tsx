@@ -4,11 +4,11 @@ import { View } from 'react-native';
 
 import { getSegmentPosition } from '@/components/ui/CardSegment';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { getDisplayNumber, getItemKey } from '@/domain/catalog';
-import type { HoldingPerformance } from '@/domain/insights';
+import { getDisplayNumber, getItemKey } from '@/domain/catalog/catalog';
+import type { HoldingPerformance } from '@/domain/portfolio/insights';
 import { CatalogItemRow } from '@/features/catalog/components/CatalogItemRow';
-import { useExchange } from '@/features/sync/hooks/useExchange';
 import { formatMoney, formatPercentChange, formatQuantity, joinFacts } from '@/i18n/format';
+import { useExchange } from '@/runtime/useExchange';
 import { getChangeTone } from '@/theme';
 
 type Props = { title: string; performances: HoldingPerformance[] };

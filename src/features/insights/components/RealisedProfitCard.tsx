@@ -5,10 +5,10 @@ import { BarChart } from '@/components/charts/BarChart';
 import { Card } from '@/components/ui/Card';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Typography } from '@/components/ui/Typography';
-import type { RealisedProfit } from '@/domain/insights';
-import type { Cents } from '@/domain/money';
-import { useExchange } from '@/features/sync/hooks/useExchange';
+import type { Cents } from '@/domain/money/money';
+import type { RealisedProfit } from '@/domain/portfolio/insights';
 import { formatMoney } from '@/i18n/format';
+import { useExchange } from '@/runtime/useExchange';
 import { getChangeTone } from '@/theme';
 
 import { TotalRow } from './TotalRow';

@@ -6,12 +6,12 @@ import { Card } from '@/components/ui/Card';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StatRow } from '@/components/ui/StatRow';
 import { Typography } from '@/components/ui/Typography';
-import type { Cents } from '@/domain/money';
-import type { HoldingTotals } from '@/domain/portfolio';
-import { formatPriceCounts } from '@/features/collection/holdingLabels';
-import { useExchange } from '@/features/sync/hooks/useExchange';
-import { INVESTED_LINE, PortfolioChart } from '@/features/today/components/PortfolioChart';
+import type { Cents } from '@/domain/money/money';
+import type { HoldingTotals } from '@/domain/portfolio/portfolio';
+import { INVESTED_LINE, PortfolioChart } from '@/features/portfolio/components/PortfolioChart';
+import { formatPriceCounts } from '@/features/portfolio/holdingLabels';
 import { formatMoney } from '@/i18n/format';
+import { useExchange } from '@/runtime/useExchange';
 
 export function ValueHistoryCard({ totals }: { totals: HoldingTotals }): ReactElement {
   const { t } = useTranslation();

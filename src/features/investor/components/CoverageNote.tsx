@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Typography } from '@/components/ui/Typography';
-import type { CatalogSet, PriceType } from '@/domain/catalog';
-import { isBandBacktested } from '@/domain/forecast';
-import { useToday } from '@/features/calendar/useToday';
+import type { CatalogSet, PriceType } from '@/domain/catalog/catalog';
+import { isBandBacktested } from '@/domain/valuation/forecast';
+import { useToday } from '@/runtime/useToday';
 
 type Props = { set: CatalogSet; priceType: PriceType };
 

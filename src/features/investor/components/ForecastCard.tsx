@@ -7,20 +7,25 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextLink } from '@/components/ui/TextLink';
 import { Typography } from '@/components/ui/Typography';
-import { type CatalogSet, PRICE_TYPES, type PriceType, type Valuation } from '@/domain/catalog';
-import { buildYearForecast, projectPrice } from '@/domain/forecast';
-import { filterPointsByRange, listChartPoints } from '@/domain/priceChart';
-import { getUnitPrice } from '@/domain/prices';
-import { useToday } from '@/features/calendar/useToday';
+import {
+  type CatalogSet,
+  PRICE_TYPES,
+  type PriceType,
+  type Valuation,
+} from '@/domain/catalog/catalog';
+import { filterPointsByRange, listChartPoints } from '@/domain/catalog/priceChart';
+import { getUnitPrice } from '@/domain/catalog/prices';
+import { buildYearForecast, projectPrice } from '@/domain/valuation/forecast';
+import { TierBadge } from '@/features/analyst/components/TierBadge';
 import { usePriceHistories } from '@/features/catalog/hooks/usePriceHistories';
-import { useExchange } from '@/features/sync/hooks/useExchange';
+import { useExchange } from '@/runtime/useExchange';
+import { useToday } from '@/runtime/useToday';
 
 import { formatRange } from '../investorLabels';
 import { CoverageNote } from './CoverageNote';
 import { ForecastChart } from './ForecastChart';
 import { ForecastExplanationSheet } from './ForecastExplanationSheet';
 import { ForecastStats } from './ForecastStats';
-import { TierBadge } from './TierBadge';
 
 type Props = { set: CatalogSet; valuation: Valuation };
 

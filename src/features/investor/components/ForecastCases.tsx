@@ -3,17 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { getSignedFigure } from '@/components/ui/getSignedFigure';
+import { getSignedAmount } from '@/components/ui/getSignedAmount';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StatRow } from '@/components/ui/StatRow';
 import { Typography } from '@/components/ui/Typography';
-import type { CatalogSet, PriceType } from '@/domain/catalog';
-import { FORECAST_CASES, getPredictionRange } from '@/domain/forecast';
-import type { Cents } from '@/domain/money';
-import { useExchange } from '@/features/sync/hooks/useExchange';
+import type { CatalogSet, PriceType } from '@/domain/catalog/catalog';
+import type { Cents } from '@/domain/money/money';
+import { FORECAST_CASES, getPredictionRange } from '@/domain/valuation/forecast';
+import { AnalystGate } from '@/features/analyst/components/AnalystGate';
 import { formatMoney } from '@/i18n/format';
+import { useExchange } from '@/runtime/useExchange';
 
-import { AnalystGate } from './AnalystGate';
 import { CoverageNote } from './CoverageNote';
 
 type Props = { set: CatalogSet; priceType: PriceType; getMargin: (salePriceCents: Cents) => Cents };
@@ -30,7 +30,7 @@ export function ForecastCases({ set, priceType, getMargin }: Props): ReactElemen
     const priceCents = range[`${forecastCase}Cents`];
     return {
       label: t(`investor.cases.${forecastCase}`),
-      ...getSignedFigure(getMargin(priceCents), exchange.currency),
+      ...getSignedAmount(getMargin(priceCents), exchange.currency),
       caption: t('investor.cases.salePrice', {
         amount: formatMoney(priceCents, exchange.currency),
       }),

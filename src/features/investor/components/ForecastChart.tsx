@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { LineChart } from '@/components/charts/LineChart';
 import { Typography } from '@/components/ui/Typography';
-import type { YearForecast } from '@/domain/forecast';
-import type { ChartPoint } from '@/domain/priceChart';
-import { useExchange } from '@/features/sync/hooks/useExchange';
+import type { ChartPoint } from '@/domain/catalog/priceChart';
+import type { YearForecast } from '@/domain/valuation/forecast';
+import { useExchange } from '@/runtime/useExchange';
 import { createStyles } from '@/theme';
 
 import { formatRange } from '../investorLabels';

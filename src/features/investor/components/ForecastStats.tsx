@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StatRow } from '@/components/ui/StatRow';
-import type { PriceType, Valuation } from '@/domain/catalog';
-import { getGrowth, getVolatilityLevel } from '@/domain/forecast';
-import { isLivePrice, type UnitPrice } from '@/domain/prices';
-import { useToday } from '@/features/calendar/useToday';
+import type { PriceType, Valuation } from '@/domain/catalog/catalog';
+import { isLivePrice, type UnitPrice } from '@/domain/catalog/prices';
+import { getGrowth, getVolatilityLevel } from '@/domain/valuation/forecast';
 import { formatPriceStatus } from '@/features/catalog/marketLabels';
-import { useExchange } from '@/features/sync/hooks/useExchange';
 import { formatDate, formatMoney, formatPercent, formatPercentChange } from '@/i18n/format';
+import { useExchange } from '@/runtime/useExchange';
+import { useToday } from '@/runtime/useToday';
 import { getChangeTone } from '@/theme';
 
 type Props = { valuation: Valuation; priceType: PriceType; price: UnitPrice };

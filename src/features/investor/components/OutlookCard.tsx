@@ -7,18 +7,18 @@ import { ReadFailureBanner } from '@/components/ui/ReadFailureBanner';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StatRow } from '@/components/ui/StatRow';
 import { Typography } from '@/components/ui/Typography';
-import { getOutlook } from '@/domain/outlook';
-import { useToday } from '@/features/calendar/useToday';
-import { usePortfolio } from '@/features/collection/hooks/usePortfolio';
-import { useExchange } from '@/features/sync/hooks/useExchange';
+import { getOutlook } from '@/domain/valuation/outlook';
+import { useOwnedValuations } from '@/features/analyst/hooks/useOwnedValuations';
+import { usePortfolio } from '@/features/portfolio/hooks/usePortfolio';
 import { formatPercentChange } from '@/i18n/format';
+import { useExchange } from '@/runtime/useExchange';
+import { useToday } from '@/runtime/useToday';
 import { getChangeTone } from '@/theme';
 
 import { formatRange } from '../investorLabels';
 import { ForecastChart } from './ForecastChart';
 import { NoForecastCard } from './NoForecastCard';
 import { TierMix } from './TierMix';
-import { useOwnedValuations } from '../hooks/useOwnedValuations';
 
 /** The host screen shows the portfolio's loading and error states. */
 export function OutlookCard(): ReactElement | null {

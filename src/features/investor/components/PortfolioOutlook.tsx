@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AnalystGate } from './AnalystGate';
+import { AnalystGate } from '@/features/analyst/components/AnalystGate';
+
 import { OutlookCard } from './OutlookCard';
 
 export function PortfolioOutlook(): ReactElement {

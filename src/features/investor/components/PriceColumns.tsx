@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { PRICE_TYPES, type PriceType } from '@/domain/catalog';
+import { PRICE_TYPES, type PriceType } from '@/domain/catalog/catalog';
 
 const COLUMN_WIDTH = 72;
 /** Two columns at this scale fill the narrowest card. */

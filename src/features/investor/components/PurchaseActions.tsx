@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import type { Subscription } from '@/domain/subscription';
-import { type Command, useCommand } from '@/features/forms/useCommand';
+import type { Subscription } from '@/domain/user/subscription';
+import { useSubscription } from '@/features/analyst/hooks/useSubscription';
+import { type Command, useCommand } from '@/features/forms/hooks/useCommand';
 
 import { useMonthlyPrice } from '../hooks/useMonthlyPrice';
-import { useSubscription } from '../hooks/useSubscription';
 import {
   type BillingFailure,
   purchaseSubscription,

@@ -2,16 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
-import type { CatalogSet } from '@/domain/catalog';
-import { getReliableValuation } from '@/domain/confidence';
-import { useCommand } from '@/features/forms/useCommand';
-import { saveSettings } from '@/features/settings/services/saveSettings';
+import type { CatalogSet } from '@/domain/catalog/catalog';
+import { getReliableValuation } from '@/domain/valuation/confidence';
+import { AnalystGate } from '@/features/analyst/components/AnalystGate';
+import { useAnalystAccess } from '@/features/analyst/hooks/useAnalystAccess';
+import { useCommand } from '@/features/forms/hooks/useCommand';
+import { saveSettings } from '@/runtime/saveSettings';
 
-import { AnalystGate } from './AnalystGate';
 import { ForecastCard } from './ForecastCard';
 import { NoForecastCard } from './NoForecastCard';
 import { SourcePricePanel } from './SourcePricePanel';
-import { useAnalystAccess } from '../hooks/useAnalystAccess';
 
 export function SetAnalystPanels({ set }: { set: CatalogSet }): ReactElement {
   const { t } = useTranslation();

@@ -6,7 +6,12 @@ import { CardSkeleton } from '@/components/ui/CardSkeleton';
 import { DividedRows } from '@/components/ui/DividedRows';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Typography } from '@/components/ui/Typography';
-import { type CatalogItem, type CatalogSet, MARKET_SOURCES, PRICE_SOURCES } from '@/domain/catalog';
+import {
+  type CatalogItem,
+  type CatalogSet,
+  MARKET_SOURCES,
+  PRICE_SOURCES,
+} from '@/domain/catalog/catalog';
 
 import { PriceColumns } from './PriceColumns';
 import { SourcePriceRow } from './SourcePriceRow';

@@ -1,7 +1,8 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AnalystGate } from './AnalystGate';
+import { AnalystGate } from '@/features/analyst/components/AnalystGate';
+
 import { SourcePriceCard } from './SourcePriceCard';
 
 export function SourcePricePanel(cardProps: ComponentProps<typeof SourcePriceCard>): ReactElement {

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Typography } from '@/components/ui/Typography';
-import type { CatalogItem, PriceSnapshot, PriceSource, PriceType } from '@/domain/catalog';
-import { getSnapshotPrice } from '@/domain/prices';
-import { useToday } from '@/features/calendar/useToday';
-import { useExchange } from '@/features/sync/hooks/useExchange';
+import type { CatalogItem, PriceSnapshot, PriceSource, PriceType } from '@/domain/catalog/catalog';
+import { getSnapshotPrice } from '@/domain/catalog/prices';
 import { formatMoney } from '@/i18n/format';
+import { useExchange } from '@/runtime/useExchange';
+import { useToday } from '@/runtime/useToday';
 
 import { formatSnapshotCaption } from '../investorLabels';
 import { PriceColumns } from './PriceColumns';

@@ -1,5 +1,4 @@
 import { openURL } from 'expo-linking';
-import { router } from 'expo-router';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Crown from 'lucide-react-native/icons/crown';
@@ -14,15 +13,16 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { showToast } from '@/components/ui/Toast';
 import { Typography } from '@/components/ui/Typography';
-import { toCalendarDate } from '@/domain/dates';
-import { getCheckDeadline, type Store } from '@/domain/subscription';
-import { useToday } from '@/features/calendar/useToday';
-import { useCommand } from '@/features/forms/useCommand';
-import { saveSettings } from '@/features/settings/services/saveSettings';
+import { toCalendarDate } from '@/domain/calendar/dates';
+import { getCheckDeadline, type Store } from '@/domain/user/subscription';
+import { useAnalystAccess } from '@/features/analyst/hooks/useAnalystAccess';
+import { useSubscription } from '@/features/analyst/hooks/useSubscription';
+import { useCommand } from '@/features/forms/hooks/useCommand';
 import { formatRecentDate } from '@/i18n/format';
+import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
+import { saveSettings } from '@/runtime/saveSettings';
+import { useToday } from '@/runtime/useToday';
 
-import { useAnalystAccess } from '../hooks/useAnalystAccess';
-import { useSubscription } from '../hooks/useSubscription';
 import { formatSubscriptionStatus } from '../investorLabels';
 
 const MANAGEMENT_URLS: Record<Store, string> = {
@@ -32,6 +32,7 @@ const MANAGEMENT_URLS: Record<Store, string> = {
 
 export function SubscriptionSettings(): ReactElement {
   const { t } = useTranslation();
+  const router = useGuardedRouter();
   const today = useToday();
   const subscription = useSubscription();
   const access = useAnalystAccess();

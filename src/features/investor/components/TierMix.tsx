@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Typography } from '@/components/ui/Typography';
-import type { TierShare } from '@/domain/outlook';
+import type { TierShare } from '@/domain/valuation/outlook';
 import { formatPercent } from '@/i18n/format';
 import { BRICK_COLORS, createStyles } from '@/theme';
 

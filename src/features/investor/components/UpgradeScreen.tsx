@@ -11,13 +11,13 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { Typography } from '@/components/ui/Typography';
-import { useCommand } from '@/features/forms/useCommand';
-import { useCloseScreen } from '@/features/navigation/useCloseScreen';
-import { saveSettings } from '@/features/settings/services/saveSettings';
+import { useAnalystAccess } from '@/features/analyst/hooks/useAnalystAccess';
+import { useCommand } from '@/features/forms/hooks/useCommand';
+import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
+import { saveSettings } from '@/runtime/saveSettings';
 
 import { PurchaseActions } from './PurchaseActions';
 import { UpgradeHero } from './UpgradeHero';
-import { useAnalystAccess } from '../hooks/useAnalystAccess';
 
 const BENEFITS = [
   { name: 'forecast', icon: TrendingUp },
@@ -28,9 +28,9 @@ const BENEFITS = [
 
 export function UpgradeScreen(): ReactElement {
   const { t } = useTranslation();
+  const router = useGuardedRouter();
   const access = useAnalystAccess();
-  const closeScreen = useCloseScreen();
-  const saveCommand = useCommand(saveSettings, { onSuccess: closeScreen, isSingleUse: true });
+  const saveCommand = useCommand(saveSettings, { onSuccess: router.back, isSingleUse: true });
   const isLocked = access === 'locked';
 
   const continueButton = (

@@ -5,16 +5,16 @@ import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StatRow } from '@/components/ui/StatRow';
-import type { CatalogSet } from '@/domain/catalog';
-import { FORECAST_CASES, getPredictionRange } from '@/domain/forecast';
-import { useExchange } from '@/features/sync/hooks/useExchange';
+import type { CatalogSet } from '@/domain/catalog/catalog';
+import { FORECAST_CASES, getPredictionRange } from '@/domain/valuation/forecast';
+import { TierBadge } from '@/features/analyst/components/TierBadge';
+import { useAnalystAccess } from '@/features/analyst/hooks/useAnalystAccess';
+import { useUnlockAction } from '@/features/analyst/hooks/useUnlockAction';
 import { formatMoney } from '@/i18n/format';
+import { useExchange } from '@/runtime/useExchange';
 import { createStyles } from '@/theme';
 
 import { CoverageNote } from './CoverageNote';
-import { TierBadge } from './TierBadge';
-import { useAnalystAccess } from '../hooks/useAnalystAccess';
-import { useUnlockAction } from '../hooks/useUnlockAction';
 
 /** The low, expected and high new price in two years. Its lock is one line, to fit the sheet. */
 export function VerdictCases({ set }: { set: CatalogSet }): ReactElement | null {

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { subscribeToClock } from '@/features/calendar/subscribeToClock';
-import { useForegroundTask } from '@/features/startup/hooks/useForegroundTask';
 import { useRuntime } from '@/runtime/context';
+import { subscribeToClock } from '@/runtime/subscribeToClock';
+import { useForegroundTask } from '@/runtime/useForegroundTask';
 
 import { checkSubscription, recordClockTime } from '../services/subscription';
 

@@ -1,4 +1,4 @@
-import { isInvestor } from '@/domain/subscription';
+import { isInvestor } from '@/domain/user/subscription';
 import { getRuntime } from '@/runtime/runtime';
 import type { BillingStatus } from '@/services/billing';
 import { createTestApp, type TestApp } from '@test/createTestApp';

@@ -8,7 +8,7 @@ import {
   isInvestor,
   type Subscription,
   type SubscriptionCheck,
-} from '@/domain/subscription';
+} from '@/domain/user/subscription';
 import type { Runtime } from '@/runtime/runtime';
 import type { BillingStatus } from '@/services/billing';
 

@@ -8,7 +8,7 @@ import { StackHeader } from '@/components/ui/StackHeader';
 import { TintedIcon } from '@/components/ui/TintedIcon';
 import { Typography } from '@/components/ui/Typography';
 import { ValueCard } from '@/components/ui/ValueCard';
-import { useCommand } from '@/features/forms/useCommand';
+import { useCommand } from '@/features/forms/hooks/useCommand';
 import { playHaptic } from '@/services/haptics';
 
 import { SentFields } from './SentFields';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
-import { useSetting } from '@/features/settings/hooks/useSetting';
+import { useSetting } from '@/runtime/useSetting';
 
 import { JoinScreen } from './JoinScreen';
 import { LeaveButton } from './LeaveButton';

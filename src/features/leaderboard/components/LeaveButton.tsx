@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { showToast } from '@/components/ui/Toast';
-import { useFormCommand } from '@/features/forms/useFormCommand';
+import { useFormCommand } from '@/features/forms/hooks/useFormCommand';
 
 import { leaveLeaderboard } from '../services/membership';
 

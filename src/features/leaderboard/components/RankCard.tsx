@@ -9,7 +9,7 @@ import { LargeAmount } from '@/components/ui/LargeAmount';
 import { TintedIcon } from '@/components/ui/TintedIcon';
 import { Typography } from '@/components/ui/Typography';
 import { ValueCard } from '@/components/ui/ValueCard';
-import type { LeaderboardStanding } from '@/domain/leaderboard';
+import type { LeaderboardStanding } from '@/domain/achievements/leaderboard';
 
 const MAX_TOP_PERCENT = 50;
 

@@ -10,8 +10,8 @@ import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Typography } from '@/components/ui/Typography';
-import { getLeaderboardScore } from '@/domain/leaderboard';
-import { usePortfolio } from '@/features/collection/hooks/usePortfolio';
+import { getLeaderboardScore } from '@/domain/achievements/leaderboard';
+import { usePortfolio } from '@/features/portfolio/hooks/usePortfolio';
 
 import { formatValueBand } from '../formatValueBand';
 

@@ -5,9 +5,9 @@ import { Banner } from '@/components/ui/Banner';
 import { CardSkeleton } from '@/components/ui/CardSkeleton';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { ValueCardSkeleton } from '@/components/ui/ValueCardSkeleton';
-import { toCalendarDate } from '@/domain/dates';
-import { useToday } from '@/features/calendar/useToday';
+import { toCalendarDate } from '@/domain/calendar/dates';
 import { formatRecentDate } from '@/i18n/format';
+import { useToday } from '@/runtime/useToday';
 
 import { BandSpreadCard } from './BandSpreadCard';
 import { RankCard } from './RankCard';

@@ -1,4 +1,4 @@
-import { useForegroundTask } from '@/features/startup/hooks/useForegroundTask';
+import { useForegroundTask } from '@/runtime/useForegroundTask';
 
 import { syncLeaderboard } from '../services/syncLeaderboard';
 

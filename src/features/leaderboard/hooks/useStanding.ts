@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { storedLeaderboardRegistration } from '@/db/repositories/leaderboard';
-import type { LeaderboardStanding } from '@/domain/leaderboard';
+import type { LeaderboardStanding } from '@/domain/achievements/leaderboard';
 import { useRuntime } from '@/runtime/context';
 import { useSqlQuery } from '@/runtime/useSqlQuery';
 

@@ -1,5 +1,5 @@
-import { saveSettings } from '@/features/settings/services/saveSettings';
 import type { Runtime } from '@/runtime/runtime';
+import { saveSettings } from '@/runtime/saveSettings';
 
 import { syncLeaderboard } from './syncLeaderboard';
 

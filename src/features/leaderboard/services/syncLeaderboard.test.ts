@@ -1,6 +1,6 @@
 import { storedLeaderboardRegistration } from '@/db/repositories/leaderboard';
-import { DEFAULT_SETTINGS } from '@/domain/settings';
-import { EMPTY_USER_DATA } from '@/domain/userData';
+import { DEFAULT_SETTINGS } from '@/domain/user/settings';
+import { EMPTY_USER_DATA } from '@/domain/user/userData';
 import { deleteAllData, restoreBackup } from '@/features/backup/services/replaceUserData';
 import { createTestApp } from '@test/createTestApp';
 import { buildOwnedItem } from '@test/factories';

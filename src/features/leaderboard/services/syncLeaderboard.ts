@@ -4,7 +4,7 @@ import {
   storedLeaderboardRegistration,
 } from '@/db/repositories/leaderboard';
 import { listHoldings } from '@/db/repositories/ownedItems';
-import { getLeaderboardScore, type LeaderboardStanding } from '@/domain/leaderboard';
+import { getLeaderboardScore, type LeaderboardStanding } from '@/domain/achievements/leaderboard';
 import { commitChanges } from '@/runtime/commitChanges';
 import type { Runtime } from '@/runtime/runtime';
 import { serializeTask } from '@/runtime/serializeTask';

@@ -5,7 +5,7 @@ import { getSegmentPosition } from '@/components/ui/CardSegment';
 import { ListHeader } from '@/components/ui/ListHeader';
 import { useScrollContentStyle } from '@/components/ui/useScrollContentStyle';
 import { useTabScrollRef } from '@/components/ui/useTabScrollRef';
-import type { OwnedMinifig } from '@/domain/ownedMinifigs';
+import type { OwnedMinifig } from '@/domain/collection/ownedMinifigs';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
 import { useManualRefresh } from '@/features/sync/hooks/useManualRefresh';
 

@@ -12,7 +12,7 @@ import {
   MINIFIG_SORT_KEYS,
   MINIFIG_SOURCE_FILTERS,
   type MinifigSourceFilter,
-} from '@/domain/ownedMinifigs';
+} from '@/domain/collection/ownedMinifigs';
 
 import type { MinifigListState } from '../hooks/useMinifigList';
 

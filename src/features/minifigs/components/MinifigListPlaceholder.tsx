@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,12 +7,14 @@ import { MinifigFigure } from '@/components/artwork/MinifigFigure';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
+import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 
 import type { MinifigListState } from '../hooks/useMinifigList';
 
 /** Says why the list has no rows, and what to do next. */
 export function MinifigListPlaceholder({ list }: { list: MinifigListState }): ReactElement {
   const { t } = useTranslation();
+  const router = useGuardedRouter();
   const { data: ownedMinifigs, isError, refetch } = list.minifigsQuery;
   if (isError) return <ErrorState onRetry={refetch} />;
   if (!ownedMinifigs) return <ListSkeleton />;

@@ -1,24 +1,24 @@
-import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/Badge';
 import type { SegmentPosition } from '@/components/ui/CardSegment';
 import { ItemRow } from '@/components/ui/ItemRow';
-import type { ItemRef } from '@/domain/catalog';
+import type { ItemRef } from '@/domain/catalog/catalog';
 import {
   findSharedPriceType,
   isStandalone,
   type MinifigCopies,
   type OwnedMinifig,
   sumMinifigs,
-} from '@/domain/ownedMinifigs';
+} from '@/domain/collection/ownedMinifigs';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
 import { getItemName } from '@/features/catalog/itemLabels';
-import { getItemPath } from '@/features/navigation/routes';
-import { useExchange } from '@/features/sync/hooks/useExchange';
 import { i18n } from '@/i18n';
 import { formatMoney, formatQuantity, joinFacts } from '@/i18n/format';
+import { getItemPath } from '@/runtime/navigation/routes';
+import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
+import { useExchange } from '@/runtime/useExchange';
 
 /** `In 75192 · Trade` */
 function formatSources(copies: MinifigCopies[]): string {
@@ -36,6 +36,7 @@ export const MinifigRow = memo(function MinifigRow({
   ...position
 }: SegmentPosition & { figure: OwnedMinifig }): ReactElement {
   const { t } = useTranslation();
+  const router = useGuardedRouter();
   const exchange = useExchange();
   const { figId, minifig, copies } = figure;
   const item: ItemRef = minifig ?? { kind: 'minifig', refId: figId };

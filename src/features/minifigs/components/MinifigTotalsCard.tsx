@@ -11,11 +11,11 @@ import {
   type MinifigTotals,
   type OwnedMinifig,
   sumMinifigs,
-} from '@/domain/ownedMinifigs';
-import { useToday } from '@/features/calendar/useToday';
-import { formatPriceCounts } from '@/features/collection/holdingLabels';
-import { useExchange } from '@/features/sync/hooks/useExchange';
+} from '@/domain/collection/ownedMinifigs';
+import { formatPriceCounts } from '@/features/portfolio/holdingLabels';
 import { formatMoney, joinFacts } from '@/i18n/format';
+import { useExchange } from '@/runtime/useExchange';
+import { useToday } from '@/runtime/useToday';
 
 export const MinifigTotalsCard = memo(function MinifigTotalsCard({
   figures,

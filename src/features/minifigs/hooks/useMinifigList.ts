@@ -9,9 +9,9 @@ import {
   type OwnedMinifig,
   searchMinifigs,
   sortMinifigs,
-} from '@/domain/ownedMinifigs';
-import { useSearchTerms } from '@/features/catalog/hooks/useSearchTerms';
-import { useExchange } from '@/features/sync/hooks/useExchange';
+} from '@/domain/collection/ownedMinifigs';
+import { useSearchTerms } from '@/features/search/hooks/useSearchTerms';
+import { useExchange } from '@/runtime/useExchange';
 import { useSqlQuery } from '@/runtime/useSqlQuery';
 
 const NO_FILTER: MinifigFilter = { source: 'any', isExclusiveOnly: false };

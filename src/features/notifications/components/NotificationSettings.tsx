@@ -9,9 +9,9 @@ import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { showToast } from '@/components/ui/Toast';
-import { useCommand } from '@/features/forms/useCommand';
-import { useSetting } from '@/features/settings/hooks/useSetting';
+import { useCommand } from '@/features/forms/hooks/useCommand';
 import { useRuntime } from '@/runtime/context';
+import { useSetting } from '@/runtime/useSetting';
 
 import { useNotificationPermission } from '../hooks/useNotificationPermission';
 import { setNewSetNotices } from '../services/setNewSetNotices';

@@ -3,7 +3,7 @@ import { openSettings } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/ui/Toast';
-import { useCommand } from '@/features/forms/useCommand';
+import { useCommand } from '@/features/forms/hooks/useCommand';
 import { useServices } from '@/services/context';
 import type { PermissionState } from '@/services/types';
 

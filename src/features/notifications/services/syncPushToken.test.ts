@@ -1,5 +1,5 @@
 import { deleteAllData } from '@/features/backup/services/replaceUserData';
-import { saveSettings } from '@/features/settings/services/saveSettings';
+import { saveSettings } from '@/runtime/saveSettings';
 import { createTestApp, type TestApp } from '@test/createTestApp';
 
 import { syncPushToken } from './syncPushToken';

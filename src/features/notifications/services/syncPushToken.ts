@@ -1,6 +1,6 @@
 import { registerPushToken, removePushToken } from '@/api/pushTokens';
 import { type PushRegistration, storedPushRegistration } from '@/db/repositories/pushRegistration';
-import { getToday } from '@/domain/dates';
+import { getToday } from '@/domain/calendar/dates';
 import type { Runtime } from '@/runtime/runtime';
 import { serializeTask } from '@/runtime/serializeTask';
 

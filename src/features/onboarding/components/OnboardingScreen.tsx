@@ -1,4 +1,4 @@
-import { Redirect, router } from 'expo-router';
+import { Redirect } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,11 +7,12 @@ import { ButtonRow } from '@/components/ui/ButtonRow';
 import { LabeledField } from '@/components/ui/LabeledField';
 import { Screen } from '@/components/ui/Screen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { CURRENCIES } from '@/domain/money';
-import { useCommand } from '@/features/forms/useCommand';
-import { useSetting } from '@/features/settings/hooks/useSetting';
-import { saveSettings } from '@/features/settings/services/saveSettings';
+import { CURRENCIES } from '@/domain/money/money';
+import { useCommand } from '@/features/forms/hooks/useCommand';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
+import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
+import { saveSettings } from '@/runtime/saveSettings';
+import { useSetting } from '@/runtime/useSetting';
 import { useServices } from '@/services/context';
 
 import { getDefaultCurrency } from '../getDefaultCurrency';
@@ -22,6 +23,7 @@ const CURRENCY_OPTIONS = CURRENCIES.map((code) => ({ value: code, label: code })
 
 export function OnboardingScreen(): ReactElement {
   const { t } = useTranslation();
+  const router = useGuardedRouter();
   const { getLocales } = useServices();
   // Read once: finishing here navigates by itself, and a redirect would replace that route.
   const [wasOnboarded] = useState(useSetting('isOnboarded'));

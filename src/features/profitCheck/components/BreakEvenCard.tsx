@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Typography } from '@/components/ui/Typography';
-import { type Deal, getBreakEvenPrice } from '@/domain/profitCheck';
-import { useExchange } from '@/features/sync/hooks/useExchange';
+import { type Deal, getBreakEvenPrice } from '@/domain/valuation/profitCheck';
 import { formatMoney } from '@/i18n/format';
+import { useExchange } from '@/runtime/useExchange';
 
 export function BreakEvenCard({ deal }: { deal: Deal }): ReactElement {
   const { t } = useTranslation();

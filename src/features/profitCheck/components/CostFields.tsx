@@ -7,10 +7,10 @@ import { TextField } from '@/components/ui/TextField';
 import { showToast } from '@/components/ui/Toast';
 import { Typography } from '@/components/ui/Typography';
 import { useIsCompact } from '@/components/ui/useIsCompact';
-import { useTextBinding } from '@/features/forms/useTextBinding';
-import { saveSettings } from '@/features/settings/services/saveSettings';
-import { useExchange } from '@/features/sync/hooks/useExchange';
+import { useTextBinding } from '@/features/forms/hooks/useTextBinding';
 import { useRuntime } from '@/runtime/context';
+import { saveSettings } from '@/runtime/saveSettings';
+import { useExchange } from '@/runtime/useExchange';
 import { createStyles } from '@/theme';
 
 import { type DealControl, feePercentSchema } from '../schemas/dealSchema';

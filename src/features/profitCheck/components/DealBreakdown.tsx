@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
-import { getSignedFigure, type Figure } from '@/components/ui/getSignedFigure';
+import { getSignedAmount, type Figure } from '@/components/ui/getSignedAmount';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Typography } from '@/components/ui/Typography';
-import type { Cents } from '@/domain/money';
-import type { Deal, DealOutlook } from '@/domain/profitCheck';
-import { useExchange } from '@/features/sync/hooks/useExchange';
+import type { Cents } from '@/domain/money/money';
+import type { Deal, DealOutlook } from '@/domain/valuation/profitCheck';
 import { formatMoney, formatPercentChange } from '@/i18n/format';
+import { useExchange } from '@/runtime/useExchange';
 import { getChangeTone } from '@/theme';
 
-import { BreakdownRow } from './BreakdownRow';
+import { DealLine } from './DealLine';
 
 type Props = { deal: Deal; outlook: DealOutlook };
 
@@ -28,7 +28,7 @@ export function DealBreakdown({ deal, outlook }: Props): ReactElement {
 
   const costCell = toAmountCell(-deal.costCents);
   const marginCells = resales.map((resale) =>
-    getSignedFigure(resale?.marginCents ?? null, currency),
+    getSignedAmount(resale?.marginCents ?? null, currency),
   );
   const percentCells = resales.map((resale) => {
     const percent = resale?.marginPercent ?? null;
@@ -41,25 +41,25 @@ export function DealBreakdown({ deal, outlook }: Props): ReactElement {
   return (
     <Card>
       <SectionHeader title={t('profitCheck.breakdown.title')} variant="card" />
-      <BreakdownRow
+      <DealLine
         label=""
         cells={[
           { value: t('profitCheck.breakdown.now'), tone: 'secondary' },
           { value: t('profitCheck.breakdown.later'), tone: 'secondary' },
         ]}
       />
-      <BreakdownRow
+      <DealLine
         label={t('profitCheck.breakdown.salePrice')}
         cells={[outlook.currentPrice?.cents ?? null, outlook.predictionCents].map(toAmountCell)}
       />
-      <BreakdownRow
+      <DealLine
         label={t('profitCheck.breakdown.fee')}
         cells={resales.map((resale) => toAmountCell(resale && -resale.feeCents))}
       />
-      <BreakdownRow label={t('profitCheck.breakdown.cost')} cells={[costCell, costCell]} />
+      <DealLine label={t('profitCheck.breakdown.cost')} cells={[costCell, costCell]} />
       <Divider />
-      <BreakdownRow label={t('profitCheck.breakdown.margin')} cells={marginCells} />
-      <BreakdownRow label={t('profitCheck.breakdown.marginPercent')} cells={percentCells} />
+      <DealLine label={t('profitCheck.breakdown.margin')} cells={marginCells} />
+      <DealLine label={t('profitCheck.breakdown.marginPercent')} cells={percentCells} />
       <Typography variant="footnote" tone="secondary">
         {t('profitCheck.breakdown.note')}
       </Typography>

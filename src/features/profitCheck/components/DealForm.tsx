@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
@@ -12,26 +11,27 @@ import { IconButton } from '@/components/ui/IconButton';
 import { KeyboardSafeView } from '@/components/ui/KeyboardSafeView';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
-import type { CatalogSet } from '@/domain/catalog';
-import { getPriceType } from '@/domain/ownedItem';
-import { getRetailPrice } from '@/domain/prices';
-import { getDealOutlook, getResale } from '@/domain/profitCheck';
-import { getVerdict } from '@/domain/verdict';
+import type { CatalogSet } from '@/domain/catalog/catalog';
+import { getRetailPrice } from '@/domain/catalog/prices';
+import { getPriceType } from '@/domain/collection/ownedItem';
+import { getDealOutlook, getResale } from '@/domain/valuation/profitCheck';
+import { getVerdict } from '@/domain/valuation/verdict';
+import { AnalystLine } from '@/features/analyst/components/AnalystLine';
+import { FormItemCard } from '@/features/catalog/components/FormItemCard';
 import { SimulatedPricesNote } from '@/features/catalog/components/SimulatedPricesNote';
 import { VerdictBanner } from '@/features/catalog/components/VerdictBanner';
 import { getItemCaption } from '@/features/catalog/itemLabels';
 import { formatVerdictReason } from '@/features/catalog/verdictReason';
-import { AmountShortcut } from '@/features/collection/components/AmountShortcut';
-import { useOwnedCount } from '@/features/collection/hooks/useOwnedCounts';
+import { AmountShortcut } from '@/features/forms/components/AmountShortcut';
 import { FormConditionField } from '@/features/forms/components/FormConditionField';
-import { FormItemCard } from '@/features/forms/components/FormItemCard';
-import { useTextBinding } from '@/features/forms/useTextBinding';
-import { AnalystLine } from '@/features/investor/components/AnalystLine';
+import { useTextBinding } from '@/features/forms/hooks/useTextBinding';
 import { ForecastCases } from '@/features/investor/components/ForecastCases';
-import { getAddItemHref } from '@/features/navigation/routes';
+import { useOwnedCount } from '@/features/portfolio/hooks/useOwnedCounts';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
-import { useExchange } from '@/features/sync/hooks/useExchange';
 import { joinFacts } from '@/i18n/format';
+import { getAddItemHref } from '@/runtime/navigation/routes';
+import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
+import { useExchange } from '@/runtime/useExchange';
 
 import { BreakEvenCard } from './BreakEvenCard';
 import { CostFields } from './CostFields';
@@ -48,6 +48,7 @@ type Props = {
 /** The margins and the verdict sit beside the asking price, so they stay above the keyboard. */
 export function DealForm({ set, form, onChangeSet }: Props): ReactElement {
   const { t } = useTranslation();
+  const router = useGuardedRouter();
   const exchange = useExchange();
   const { control, handleSubmit } = form;
   const fields = useWatch({ control });

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getSignedFigure } from '@/components/ui/getSignedFigure';
+import { getSignedAmount } from '@/components/ui/getSignedAmount';
 import { StatRow } from '@/components/ui/StatRow';
-import type { DealOutlook } from '@/domain/profitCheck';
-import { useToday } from '@/features/calendar/useToday';
+import type { DealOutlook } from '@/domain/valuation/profitCheck';
 import { formatPriceStatus } from '@/features/catalog/marketLabels';
-import { useExchange } from '@/features/sync/hooks/useExchange';
 import { formatMoney, joinFacts } from '@/i18n/format';
+import { useExchange } from '@/runtime/useExchange';
+import { useToday } from '@/runtime/useToday';
 
 export function DealMargins({ outlook }: { outlook: DealOutlook }): ReactElement {
   const { t } = useTranslation();
@@ -31,12 +31,12 @@ export function DealMargins({ outlook }: { outlook: DealOutlook }): ReactElement
         {
           label: t('profitCheck.marginNow'),
           caption: currentCaption,
-          ...getSignedFigure(currentResale?.marginCents ?? null, currency),
+          ...getSignedAmount(currentResale?.marginCents ?? null, currency),
         },
         {
           label: t('profitCheck.marginLater'),
           caption: predictedCaption,
-          ...getSignedFigure(predictedResale?.marginCents ?? null, currency),
+          ...getSignedAmount(predictedResale?.marginCents ?? null, currency),
         },
       ]}
     />

@@ -8,9 +8,9 @@ import { CardSkeleton } from '@/components/ui/CardSkeleton';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
-import type { CatalogSet } from '@/domain/catalog';
+import type { CatalogSet } from '@/domain/catalog/catalog';
 import { useCatalogItem } from '@/features/catalog/hooks/useCatalogItem';
-import { useSetting } from '@/features/settings/hooks/useSetting';
+import { useSetting } from '@/runtime/useSetting';
 
 import { DealForm } from './DealForm';
 import { SetPicker } from './SetPicker';

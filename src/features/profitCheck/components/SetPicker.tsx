@@ -7,8 +7,8 @@ import { BadgedIllustration } from '@/components/ui/BadgedIllustration';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
 import { StackHeader } from '@/components/ui/StackHeader';
-import type { CatalogSet } from '@/domain/catalog';
-import { SetSearch } from '@/features/catalog/components/SetSearch';
+import type { CatalogSet } from '@/domain/catalog/catalog';
+import { SetSearch } from '@/features/search/components/SetSearch';
 
 type Props = {
   /** The number that a link asked for, if the catalog lacks it. */

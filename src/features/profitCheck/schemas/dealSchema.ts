@@ -1,8 +1,8 @@
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
-import { CONDITIONS } from '@/domain/ownedItem';
-import { amountSchema, optionalAmountSchema } from '@/features/forms/fieldSchemas';
+import { CONDITIONS } from '@/domain/collection/ownedItem';
+import { amountSchema, optionalAmountSchema } from '@/features/forms/schemas/fieldSchemas';
 import { i18n } from '@/i18n';
 
 /** Text to a percentage below 100: `12.9`, `12,9` or `13%`. A blank field is 0. */

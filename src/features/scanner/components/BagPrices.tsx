@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/ui/Card';
-import type { CatalogItem } from '@/domain/catalog';
+import type { CatalogItem } from '@/domain/catalog/catalog';
 import { MarketPriceStats } from '@/features/catalog/components/MarketPriceStats';
 import { useCatalogItem } from '@/features/catalog/hooks/useCatalogItem';
 

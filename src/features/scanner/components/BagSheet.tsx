@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,10 +8,11 @@ import { Button } from '@/components/ui/Button';
 import { ItemHeader } from '@/components/ui/ItemHeader';
 import { SheetPanel } from '@/components/ui/SheetPanel';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
-import { getItemPath } from '@/features/navigation/routes';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
+import { getItemPath } from '@/runtime/navigation/routes';
+import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 
-import { openAddForm } from '../navigation';
+import { useScannerNavigation } from '../hooks/useScannerNavigation';
 import { dismissResult } from '../scannerStore';
 import type { ScanResultOf } from '../scanResult';
 import { BagPrices } from './BagPrices';
@@ -27,6 +27,8 @@ export function BagSheet({
   result: ScanResultOf<'bag'>;
 }): ReactElement {
   const { t } = useTranslation();
+  const router = useGuardedRouter();
+  const { openAddForm } = useScannerNavigation();
   useAnnouncement(bagCode.name);
 
   if (!item) {

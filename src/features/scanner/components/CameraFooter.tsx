@@ -5,10 +5,10 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { Touchable } from '@/components/ui/Touchable';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
-import { useCatalogDate } from '@/features/sync/hooks/useSyncState';
+import { useCatalogDate } from '@/runtime/useSyncState';
 import { createStyles, useTheme } from '@/theme';
 
-import { openManualSearch } from '../navigation';
+import { useScannerNavigation } from '../hooks/useScannerNavigation';
 import { isShelfActive, useScannerStore } from '../scannerStore';
 import { CameraButton } from './CameraButton';
 import { ShelfSummary } from './ShelfSummary';
@@ -19,6 +19,7 @@ type Props = { isCameraReady: boolean; onTakePhoto: () => void };
 export function CameraFooter({ isCameraReady, onTakePhoto }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { openManualSearch } = useScannerNavigation();
   const { colors } = useTheme();
   const hasCatalog = useCatalogDate() !== null;
   const hasShutter = useScannerStore((state) => state.mode === 'box');

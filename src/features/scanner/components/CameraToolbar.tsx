@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { navigateBack } from '@/components/ui/navigateBack';
 import { TAB_LIST_ROLE } from '@/components/ui/tabListRole';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { useIsCompact } from '@/components/ui/useIsCompact';
+import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 import { createStyles, MAX_HEADER_FONT_SCALE } from '@/theme';
 import { CAMERA_COLORS } from '@/theme/cameraColors';
 
@@ -20,12 +20,13 @@ type Props = { isTorchOn: boolean; onToggleTorch: () => void };
 export function CameraToolbar({ isTorchOn, onToggleTorch }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  const router = useGuardedRouter();
   const isCompact = useIsCompact();
   const selectedMode = useScannerStore((state) => state.mode);
 
   return (
     <View style={[styles.toolbar, isCompact && styles.compact]}>
-      <CameraButton icon={X} label={t('common.close')} isLabelHidden onPress={navigateBack} />
+      <CameraButton icon={X} label={t('common.close')} isLabelHidden onPress={router.back} />
       <View
         accessibilityRole={TAB_LIST_ROLE}
         accessibilityLabel={t('scanner.modeLabel')}

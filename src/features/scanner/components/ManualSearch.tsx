@@ -8,8 +8,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SearchField } from '@/components/ui/SearchField';
 import { StackHeader } from '@/components/ui/StackHeader';
-import { parseProductCode } from '@/domain/productCode';
-import { SetSearch } from '@/features/catalog/components/SetSearch';
+import { parseProductCode } from '@/domain/scanning/productCode';
+import { SetSearch } from '@/features/search/components/SetSearch';
 import { useRuntime } from '@/runtime/context';
 
 import { showResult } from '../scannerStore';

@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { CenteredMessage } from '@/components/ui/CenteredMessage';
 import { SheetPanel } from '@/components/ui/SheetPanel';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
-import { useCatalogDate } from '@/features/sync/hooks/useSyncState';
+import { useCatalogDate } from '@/runtime/useSyncState';
 import { createStyles, useTheme } from '@/theme';
 
 import { dismissResult } from '../scannerStore';

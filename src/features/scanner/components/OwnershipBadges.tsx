@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
-import { getItemKey, type ItemRef } from '@/domain/catalog';
-import { useOwnedCount } from '@/features/collection/hooks/useOwnedCounts';
+import { getItemKey, type ItemRef } from '@/domain/catalog/catalog';
+import { useOwnedCount } from '@/features/portfolio/hooks/useOwnedCounts';
 import { useWishedItemKeys } from '@/features/wishlists/hooks/useWishedItemKeys';
 
 type Props = {

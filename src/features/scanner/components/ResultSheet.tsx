@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 
-import { openManualSearch } from '../navigation';
+import { useScannerNavigation } from '../hooks/useScannerNavigation';
 import { selectMode } from '../scannerStore';
 import type { ScanResult } from '../scanResult';
 import { BagSheet } from './BagSheet';
@@ -16,6 +16,7 @@ type Props = { result: ScanResult; isOverCamera: boolean };
 
 export function ResultSheet({ result, isOverCamera }: Props): ReactElement {
   const { t } = useTranslation();
+  const { openManualSearch } = useScannerNavigation();
   const onSearch = isOverCamera ? openManualSearch : undefined;
 
   switch (result.type) {

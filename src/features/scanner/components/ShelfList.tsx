@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { router } from 'expo-router';
 import Library from 'lucide-react-native/icons/library';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,9 +12,10 @@ import { ListHeader } from '@/components/ui/ListHeader';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useScrollContentStyle } from '@/components/ui/useScrollContentStyle';
-import { type CatalogSet, getItemKey } from '@/domain/catalog';
+import { type CatalogSet, getItemKey } from '@/domain/catalog/catalog';
 import { VerdictRow } from '@/features/catalog/components/VerdictRow';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
+import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 
 import { useShelfSets } from '../hooks/useShelfSets';
 import { showResult } from '../scannerStore';
@@ -24,6 +24,7 @@ type Props = { selectedNumbers: string[]; onChangeSelection: (setNumbers: string
 
 export function ShelfList({ selectedNumbers, onChangeSelection }: Props): ReactElement {
   const { t } = useTranslation();
+  const router = useGuardedRouter();
   const contentStyle = useScrollContentStyle();
   const { data: sets = [], isPending, isError, refetch } = useShelfSets();
   const isAllSelected = selectedNumbers.length === sets.length;

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { showToast } from '@/components/ui/Toast';
+import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 
 import { addToShelf, removeFromShelf, useScannerStore } from '../scannerStore';
 import { ResultSheetHost } from './ResultSheetHost';
@@ -16,6 +16,7 @@ import { ShelfList } from './ShelfList';
 /** The verdicts of a shelf scan, from which the user ticks the sets to add. */
 export function ShelfScreen(): ReactElement {
   const { t } = useTranslation();
+  const router = useGuardedRouter();
   const setNumbers = useScannerStore((state) => state.shelfSetNumbers);
   const [checkedNumbers, setCheckedNumbers] = useState<string[]>([]);
   // A checked set leaves the shelf once it has been added.

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Library from 'lucide-react-native/icons/library';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,10 +8,11 @@ import { Card } from '@/components/ui/Card';
 import { TintedIcon } from '@/components/ui/TintedIcon';
 import { Typography } from '@/components/ui/Typography';
 import { useIsCompact } from '@/components/ui/useIsCompact';
-import { getVerdict } from '@/domain/verdict';
+import { getVerdict } from '@/domain/valuation/verdict';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
 import { VerdictBadge } from '@/features/catalog/components/VerdictBadge';
-import { useExchange } from '@/features/sync/hooks/useExchange';
+import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
+import { useExchange } from '@/runtime/useExchange';
 import { createStyles } from '@/theme';
 
 import { useShelfSets } from '../hooks/useShelfSets';
@@ -21,6 +21,7 @@ import { useShelfSets } from '../hooks/useShelfSets';
 export function ShelfSummary(): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  const router = useGuardedRouter();
   const exchange = useExchange();
   const isCompact = useIsCompact();
   const { data: sets = [] } = useShelfSets();

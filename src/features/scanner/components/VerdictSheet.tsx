@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,23 +6,24 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ItemHeader } from '@/components/ui/ItemHeader';
 import { SheetPanel } from '@/components/ui/SheetPanel';
-import type { CatalogSet } from '@/domain/catalog';
-import { getVerdict } from '@/domain/verdict';
+import type { CatalogSet } from '@/domain/catalog/catalog';
+import { getVerdict } from '@/domain/valuation/verdict';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
 import { VerdictBanner } from '@/features/catalog/components/VerdictBanner';
 import { useCatalogItem } from '@/features/catalog/hooks/useCatalogItem';
 import { getItemCaption } from '@/features/catalog/itemLabels';
 import { formatVerdictReason } from '@/features/catalog/verdictReason';
 import { VerdictCases } from '@/features/investor/components/VerdictCases';
-import { getAddWishHref, getItemPath, getProfitCheckHref } from '@/features/navigation/routes';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
-import { useExchange } from '@/features/sync/hooks/useExchange';
 import { joinFacts } from '@/i18n/format';
+import { getAddWishHref, getItemPath, getProfitCheckHref } from '@/runtime/navigation/routes';
+import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
+import { useExchange } from '@/runtime/useExchange';
 
-import { openAddForm } from '../navigation';
+import { useScannerNavigation } from '../hooks/useScannerNavigation';
 import { dismissResult } from '../scannerStore';
 import { OwnershipBadges } from './OwnershipBadges';
-import { VerdictFigures } from './VerdictFigures';
+import { VerdictMetrics } from './VerdictMetrics';
 
 type Props = {
   /** As it was when it matched. The sheet follows a later sync. */
@@ -34,6 +34,8 @@ type Props = {
 
 export function VerdictSheet({ matchedSet, children }: Props): ReactElement {
   const { t } = useTranslation();
+  const router = useGuardedRouter();
+  const { openAddForm } = useScannerNavigation();
   const exchange = useExchange();
   const set = useCatalogItem('set', matchedSet.refId).data ?? matchedSet;
   const verdict = getVerdict(set, exchange);
@@ -70,7 +72,7 @@ export function VerdictSheet({ matchedSet, children }: Props): ReactElement {
       </ItemHeader>
       {children}
       <VerdictBanner code={verdict.code} reason={formatVerdictReason(verdict, exchange.currency)} />
-      <VerdictFigures set={set} />
+      <VerdictMetrics set={set} />
       <VerdictCases set={set} />
       <SyncStatus />
     </SheetPanel>

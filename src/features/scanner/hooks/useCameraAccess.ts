@@ -1,6 +1,6 @@
 import { type PermissionResponse, useCameraPermissions } from 'expo-camera';
 
-import { useForegroundTask } from '@/features/startup/hooks/useForegroundTask';
+import { useForegroundTask } from '@/runtime/useForegroundTask';
 
 export interface CameraAccess {
   /** Null until the system has answered. */

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
-import type { CatalogSet } from '@/domain/catalog';
-import type { CalendarDate } from '@/domain/dates';
-import type { Exchange } from '@/domain/exchange';
-import { CURRENCIES, toAmountText } from '@/domain/money';
-import { CONDITIONS, type NewOwnedItem } from '@/domain/ownedItem';
-import { getRetailPrice } from '@/domain/prices';
-import { pastDateSchema } from '@/features/collection/schemas/pastDateSchema';
-import { optionalAmountSchema } from '@/features/forms/fieldSchemas';
+import type { CalendarDate } from '@/domain/calendar/dates';
+import type { CatalogSet } from '@/domain/catalog/catalog';
+import { getRetailPrice } from '@/domain/catalog/prices';
+import { CONDITIONS, type NewOwnedItem } from '@/domain/collection/ownedItem';
+import type { Exchange } from '@/domain/money/exchange';
+import { CURRENCIES, toAmountText } from '@/domain/money/money';
+import { optionalAmountSchema } from '@/features/forms/schemas/fieldSchemas';
+import { pastDateSchema } from '@/features/forms/schemas/pastDateSchema';
 
 export const shelfPurchaseSchema = z
   .object({

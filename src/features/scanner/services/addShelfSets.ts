@@ -1,5 +1,5 @@
-import type { NewOwnedItem } from '@/domain/ownedItem';
-import { addOwnedItems } from '@/features/collection/services/addOwnedItems';
+import type { NewOwnedItem } from '@/domain/collection/ownedItem';
+import { addOwnedItems } from '@/features/ownedItems/services/addOwnedItems';
 import type { Runtime } from '@/runtime/runtime';
 
 import { removeFromShelf } from '../scannerStore';

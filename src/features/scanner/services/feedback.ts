@@ -1,5 +1,5 @@
 import { announceMessage } from '@/components/ui/announcements';
-import type { CatalogSet } from '@/domain/catalog';
+import type { CatalogSet } from '@/domain/catalog/catalog';
 import { playHaptic } from '@/services/haptics';
 
 import { addToShelf, showResult } from '../scannerStore';

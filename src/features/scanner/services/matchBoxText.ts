@@ -1,6 +1,6 @@
 import { listSetsByNumbers, listSetsByWords } from '@/db/repositories/boxCandidates';
-import { type BoxCandidate, isFullMatch, rankBoxCandidates } from '@/domain/boxMatch';
-import { parseBoxText } from '@/domain/boxText';
+import { type BoxCandidate, isFullMatch, rankBoxCandidates } from '@/domain/scanning/boxMatch';
+import { parseBoxText } from '@/domain/scanning/boxText';
 import type { Runtime } from '@/runtime/runtime';
 
 /** The cached sets that agree with the recognised `lines` of a photo, best first. */

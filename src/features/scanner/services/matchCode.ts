@@ -5,9 +5,9 @@ import type { SqlConnection } from '@/db/database';
 import { findCatalogItem, listCatalogItems } from '@/db/repositories/catalog';
 import { storeLookupResult } from '@/db/repositories/catalogUpdate';
 import { findBagCode, hasBagCodes, listSetsByBarcode } from '@/db/repositories/productCodes';
-import { getPrintedNumber } from '@/domain/boxMatch';
-import type { CatalogSet } from '@/domain/catalog';
-import { hasValidCheckDigit, type ProductCode } from '@/domain/productCode';
+import type { CatalogSet } from '@/domain/catalog/catalog';
+import { getPrintedNumber } from '@/domain/scanning/boxMatch';
+import { hasValidCheckDigit, type ProductCode } from '@/domain/scanning/productCode';
 import { commitChanges } from '@/runtime/commitChanges';
 import type { Runtime } from '@/runtime/runtime';
 

@@ -1,5 +1,5 @@
 import { showToast } from '@/components/ui/Toast';
-import { parseProductCode, type ProductCode } from '@/domain/productCode';
+import { parseProductCode, type ProductCode } from '@/domain/scanning/productCode';
 import { i18n } from '@/i18n';
 import type { Runtime } from '@/runtime/runtime';
 

@@ -1,5 +1,5 @@
 import { showToast } from '@/components/ui/Toast';
-import { type BoxCandidate, selectBoxMatch, selectShelfSets } from '@/domain/boxMatch';
+import { type BoxCandidate, selectBoxMatch, selectShelfSets } from '@/domain/scanning/boxMatch';
 import { i18n } from '@/i18n';
 import type { Runtime } from '@/runtime/runtime';
 

@@ -1,5 +1,4 @@
 import Constants from 'expo-constants';
-import { router } from 'expo-router';
 import Database from 'lucide-react-native/icons/database';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
@@ -11,11 +10,13 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Typography } from '@/components/ui/Typography';
+import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 import { createStyles } from '@/theme';
 
 export function AboutSettings(): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  const router = useGuardedRouter();
   return (
     <>
       <SectionHeader title={t('settings.about')} />

@@ -7,7 +7,7 @@ import { StackHeader } from '@/components/ui/StackHeader';
 import { Typography } from '@/components/ui/Typography';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
 import { useManualRefresh } from '@/features/sync/hooks/useManualRefresh';
-import { useSyncState } from '@/features/sync/hooks/useSyncState';
+import { useSyncState } from '@/runtime/useSyncState';
 
 import { SourceCreditCard } from './SourceCreditCard';
 

@@ -8,13 +8,12 @@ import { ListRow } from '@/components/ui/ListRow';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { APPEARANCES } from '@/domain/settings';
+import { APPEARANCES } from '@/domain/user/settings';
 import { CurrencySheet } from '@/features/forms/components/CurrencySheet';
-import { useCommand } from '@/features/forms/useCommand';
-import { useExchange } from '@/features/sync/hooks/useExchange';
-
-import { useSetting } from '../hooks/useSetting';
-import { saveSettings } from '../services/saveSettings';
+import { useCommand } from '@/features/forms/hooks/useCommand';
+import { saveSettings } from '@/runtime/saveSettings';
+import { useExchange } from '@/runtime/useExchange';
+import { useSetting } from '@/runtime/useSetting';
 
 export function DisplaySettings(): ReactElement {
   const { t } = useTranslation();

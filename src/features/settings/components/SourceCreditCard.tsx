@@ -9,7 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { showToast } from '@/components/ui/Toast';
 import { Typography } from '@/components/ui/Typography';
-import type { SourceCredit } from '@/domain/catalog';
+import type { SourceCredit } from '@/domain/catalog/catalog';
 
 export function SourceCreditCard({ credit }: { credit: SourceCredit }): ReactElement {
   const { t } = useTranslation();

@@ -2,14 +2,14 @@ import { type ReactElement, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { ToastHost } from '@/components/ui/Toast';
-import { RegistrationCleanup } from '@/features/backup/components/RegistrationCleanup';
-import { RootNavigator } from '@/features/navigation/components/RootNavigator';
-import { useSetting } from '@/features/settings/hooks/useSetting';
 import { useAutomaticSync } from '@/features/sync/hooks/useAutomaticSync';
+import { useSetting } from '@/runtime/useSetting';
 import { useServices } from '@/services/context';
 import { ThemeProvider } from '@/theme';
 
 import { AppEffects } from './AppEffects';
+import { RegistrationCleanup } from './RegistrationCleanup';
+import { RootNavigator } from './RootNavigator';
 
 export function AppShell(): ReactElement {
   const appearance = useSetting('appearance');

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Typography } from '@/components/ui/Typography';
-
-import { useSyncState } from '../hooks/useSyncState';
+import { useSyncState } from '@/runtime/useSyncState';
 
 export function DownloadProgress(): ReactElement {
   const { t } = useTranslation();

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
-import { useToday } from '@/features/calendar/useToday';
-import { useSetting } from '@/features/settings/hooks/useSetting';
 import { formatRecentDate } from '@/i18n/format';
+import { useExchange } from '@/runtime/useExchange';
+import { useSetting } from '@/runtime/useSetting';
+import { useCatalogDate, useIsFirstDownload, useSyncState } from '@/runtime/useSyncState';
+import { useToday } from '@/runtime/useToday';
 
 import { DownloadProgress } from './DownloadProgress';
-import { useExchange } from '../hooks/useExchange';
 import { useManualRefresh } from '../hooks/useManualRefresh';
-import { useCatalogDate, useIsFirstDownload, useSyncState } from '../hooks/useSyncState';
 
 /** The first download, the "Prices as of" banner or a missing rate. Nothing if all is current. */
 export function SyncStatus(): ReactElement | null {

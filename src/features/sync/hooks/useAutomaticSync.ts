@@ -1,8 +1,8 @@
 import NetInfo from '@react-native-community/netinfo';
 import { useEffect } from 'react';
 
-import { useForegroundTask } from '@/features/startup/hooks/useForegroundTask';
 import { useRuntime } from '@/runtime/context';
+import { useForegroundTask } from '@/runtime/useForegroundTask';
 
 import { syncCatalog } from '../services/syncCatalog';
 

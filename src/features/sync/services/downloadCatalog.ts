@@ -6,7 +6,7 @@ import { type BulkStatement, runBulkStatements } from '@/db/bulkInsert';
 import type { Database, SqlOperation } from '@/db/database';
 import { buildStageInserts, createStage } from '@/db/repositories/catalogUpdate';
 import type { CatalogVersion } from '@/db/repositories/catalogVersion';
-import { getToday } from '@/domain/dates';
+import { getToday } from '@/domain/calendar/dates';
 import type { Runtime } from '@/runtime/runtime';
 
 export interface CatalogDownload {

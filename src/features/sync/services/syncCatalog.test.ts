@@ -1,7 +1,7 @@
 import { findCatalogItem } from '@/db/repositories/catalog';
 import { storeLookupResult } from '@/db/repositories/catalogUpdate';
 import { listHoldings, listOwnedItems } from '@/db/repositories/ownedItems';
-import { addOwnedItems } from '@/features/collection/services/addOwnedItems';
+import { addOwnedItems } from '@/features/ownedItems/services/addOwnedItems';
 import { createTestApp, type TestApp } from '@test/createTestApp';
 import { buildOwnedItem, buildSetListing } from '@test/factories';
 import { allowInserts, failInserts } from '@test/failInserts';

@@ -4,8 +4,7 @@ import { applyStage, deleteCatalog, dropStage } from '@/db/repositories/catalogU
 import { storedCatalogVersion } from '@/db/repositories/catalogVersion';
 import { replaceHighlights } from '@/db/repositories/highlights';
 import { readFxTable } from '@/db/repositories/prices';
-import type { Highlight } from '@/domain/highlights';
-import { checkWishAlerts } from '@/features/wishlists/services/checkWishAlerts';
+import type { Highlight } from '@/domain/catalog/highlights';
 import type { Runtime, SyncFailure } from '@/runtime/runtime';
 
 import { type CatalogDownload, downloadCatalog, StageWriteError } from './downloadCatalog';
@@ -40,7 +39,6 @@ async function runSync(runtime: Runtime): Promise<SyncFailure | null> {
   const highlights = await fetchHighlights(runtime.services.http).catch(() => null);
   try {
     await applyDownload(runtime, download, highlights);
-    await checkWishAlerts(runtime);
     return null;
   } catch {
     return 'storage';

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/Badge';
-import type { DailyChange } from '@/domain/dailyChange';
-import type { Currency } from '@/domain/money';
+import type { Currency } from '@/domain/money/money';
+import type { DailyChange } from '@/domain/portfolio/dailyChange';
 import { formatMoney } from '@/i18n/format';
 import { getChangeTone } from '@/theme';
 

@@ -9,7 +9,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListHeader } from '@/components/ui/ListHeader';
 import { Typography } from '@/components/ui/Typography';
 import { useScrollContentStyle } from '@/components/ui/useScrollContentStyle';
-import type { Portfolio } from '@/domain/portfolio';
+import type { Portfolio } from '@/domain/portfolio/portfolio';
 import { usePriceHistories } from '@/features/catalog/hooks/usePriceHistories';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
 

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Sparkline } from '@/components/charts/Sparkline';
 import type { SegmentPosition } from '@/components/ui/CardSegment';
-import type { PriceHistory } from '@/domain/catalog';
-import type { PriceMove } from '@/domain/dailyChange';
-import { listPricePoints } from '@/domain/prices';
+import type { PriceHistory } from '@/domain/catalog/catalog';
+import { listPricePoints } from '@/domain/catalog/prices';
+import type { PriceMove } from '@/domain/portfolio/dailyChange';
 import { CatalogItemRow } from '@/features/catalog/components/CatalogItemRow';
-import { useExchange } from '@/features/sync/hooks/useExchange';
 import { formatMoney, formatPercentChange, joinFacts } from '@/i18n/format';
+import { useExchange } from '@/runtime/useExchange';
 import { getChangeTone } from '@/theme';
 
 const SPARKLINE_POINT_COUNT = 10;

@@ -5,7 +5,7 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
-import { usePortfolio } from '@/features/collection/hooks/usePortfolio';
+import { usePortfolio } from '@/features/portfolio/hooks/usePortfolio';
 
 import { MoverList } from './MoverList';
 

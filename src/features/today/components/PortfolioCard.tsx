@@ -5,13 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { LargeAmount } from '@/components/ui/LargeAmount';
 import { Typography } from '@/components/ui/Typography';
 import { ValueCard } from '@/components/ui/ValueCard';
-import type { DailyChange } from '@/domain/dailyChange';
-import type { Portfolio } from '@/domain/portfolio';
-import { useExchange } from '@/features/sync/hooks/useExchange';
+import type { DailyChange } from '@/domain/portfolio/dailyChange';
+import type { Portfolio } from '@/domain/portfolio/portfolio';
+import { PortfolioChart } from '@/features/portfolio/components/PortfolioChart';
 import { formatMoney } from '@/i18n/format';
+import { useExchange } from '@/runtime/useExchange';
 
 import { DailyChangeBadge } from './DailyChangeBadge';
-import { PortfolioChart } from './PortfolioChart';
 import { PortfolioStats } from './PortfolioStats';
 
 export function PortfolioCard({

@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { LegendKey } from '@/components/charts/LegendKey';
 import { StatRow } from '@/components/ui/StatRow';
 import { Typography } from '@/components/ui/Typography';
-import type { Currency } from '@/domain/money';
-import { countOutdatedCopies, hasKnownProfit, type Portfolio } from '@/domain/portfolio';
-import { useToday } from '@/features/calendar/useToday';
+import type { Currency } from '@/domain/money/money';
+import { countOutdatedCopies, hasKnownProfit, type Portfolio } from '@/domain/portfolio/portfolio';
+import { INVESTED_LINE } from '@/features/portfolio/components/PortfolioChart';
 import { formatCount, formatMoney, joinFacts } from '@/i18n/format';
+import { useToday } from '@/runtime/useToday';
 import { getChangeTone } from '@/theme';
-
-import { INVESTED_LINE } from './PortfolioChart';
 
 /** From here on, amounts drop their cents to fit a third of the card. */
 const MIN_ROUNDED_CENTS = 100_000;

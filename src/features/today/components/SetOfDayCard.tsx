@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,18 +5,20 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Typography } from '@/components/ui/Typography';
 import { useIsCompact } from '@/components/ui/useIsCompact';
-import { getUnitPrice } from '@/domain/prices';
-import { useToday } from '@/features/calendar/useToday';
+import { getUnitPrice } from '@/domain/catalog/prices';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
 import { useHighlightedSets } from '@/features/catalog/hooks/useHighlightedSets';
 import { formatGain, formatSetStatus } from '@/features/catalog/marketLabels';
-import { getItemPath } from '@/features/navigation/routes';
-import { useExchange } from '@/features/sync/hooks/useExchange';
 import { formatMoney, joinFacts } from '@/i18n/format';
+import { getItemPath } from '@/runtime/navigation/routes';
+import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
+import { useExchange } from '@/runtime/useExchange';
+import { useToday } from '@/runtime/useToday';
 import { getChangeTone } from '@/theme';
 
 export function SetOfDayCard(): ReactElement | null {
   const { t } = useTranslation();
+  const router = useGuardedRouter();
   const today = useToday();
   const exchange = useExchange();
   const isCompact = useIsCompact();

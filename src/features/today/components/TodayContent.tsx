@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
@@ -6,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
-import type { Portfolio } from '@/domain/portfolio';
+import type { Portfolio } from '@/domain/portfolio/portfolio';
 import { PortfolioOutlook } from '@/features/investor/components/PortfolioOutlook';
 import { TriggeredAlerts } from '@/features/wishlists/components/TriggeredAlerts';
+import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 import { useServices } from '@/services/context';
 
 import { MostValuable } from './MostValuable';
@@ -19,6 +19,7 @@ import { useDailyMoves } from '../hooks/useDailyMoves';
 
 export function TodayContent({ portfolio }: { portfolio: Portfolio }): ReactElement {
   const { t } = useTranslation();
+  const router = useGuardedRouter();
   const { CollectionStarter } = useServices();
   const { change, moves } = useDailyMoves(portfolio);
   const { totals } = portfolio;

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
@@ -14,17 +13,19 @@ import { useIsCompact } from '@/components/ui/useIsCompact';
 import { useTabScrollRef } from '@/components/ui/useTabScrollRef';
 import { ValueCardSkeleton } from '@/components/ui/ValueCardSkeleton';
 import { StreakPill } from '@/features/achievements/components/StreakPill';
-import { useToday } from '@/features/calendar/useToday';
 import { SimulatedPricesNote } from '@/features/catalog/components/SimulatedPricesNote';
-import { usePortfolio } from '@/features/collection/hooks/usePortfolio';
+import { usePortfolio } from '@/features/portfolio/hooks/usePortfolio';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
 import { useManualRefresh } from '@/features/sync/hooks/useManualRefresh';
 import { formatDate } from '@/i18n/format';
+import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
+import { useToday } from '@/runtime/useToday';
 
 import { TodayContent } from './TodayContent';
 
 export function TodayScreen(): ReactElement {
   const { t } = useTranslation();
+  const router = useGuardedRouter();
   const today = useToday();
   const isCompact = useIsCompact();
   const portfolio = usePortfolio();

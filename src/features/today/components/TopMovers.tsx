@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Activity from 'lucide-react-native/icons/activity';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,8 +7,9 @@ import { getSegmentPosition } from '@/components/ui/CardSegment';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import type { PriceMove } from '@/domain/dailyChange';
+import type { PriceMove } from '@/domain/portfolio/dailyChange';
 import { usePriceHistories } from '@/features/catalog/hooks/usePriceHistories';
+import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 
 import { MoverRow } from './MoverRow';
 import { useChangeDayLabel } from '../hooks/useChangeDayLabel';
@@ -18,6 +18,7 @@ const TOP_MOVER_COUNT = 5;
 
 export function TopMovers({ moves }: { moves: PriceMove[] }): ReactElement {
   const { t } = useTranslation();
+  const router = useGuardedRouter();
   const day = useChangeDayLabel();
   const topMoves = moves.slice(0, TOP_MOVER_COUNT);
   const { data: histories } = usePriceHistories(topMoves.map(({ item }) => item.refId));

@@ -1,11 +1,11 @@
 import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MILLISECONDS_PER_DAY } from '@/domain/dates';
-import { subscribeToClock } from '@/features/calendar/subscribeToClock';
-import { useToday } from '@/features/calendar/useToday';
-import { useCatalogDate, useSyncState } from '@/features/sync/hooks/useSyncState';
+import { MILLISECONDS_PER_DAY } from '@/domain/calendar/dates';
 import { formatRecentDate } from '@/i18n/format';
+import { subscribeToClock } from '@/runtime/subscribeToClock';
+import { useCatalogDate, useSyncState } from '@/runtime/useSyncState';
+import { useToday } from '@/runtime/useToday';
 
 /** "today", or "on 6 January" once the cached catalog version is over a day old. */
 export function useChangeDayLabel(): string {

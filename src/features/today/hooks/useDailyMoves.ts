@@ -1,10 +1,15 @@
 import { useMemo } from 'react';
 
-import { getDailyChange, rankMovers, type DailyChange, type PriceMove } from '@/domain/dailyChange';
-import type { Portfolio } from '@/domain/portfolio';
-import { useToday } from '@/features/calendar/useToday';
-import { useExchange } from '@/features/sync/hooks/useExchange';
-import { useCatalogDate } from '@/features/sync/hooks/useSyncState';
+import {
+  getDailyChange,
+  rankMovers,
+  type DailyChange,
+  type PriceMove,
+} from '@/domain/portfolio/dailyChange';
+import type { Portfolio } from '@/domain/portfolio/portfolio';
+import { useExchange } from '@/runtime/useExchange';
+import { useCatalogDate } from '@/runtime/useSyncState';
+import { useToday } from '@/runtime/useToday';
 
 export function useDailyMoves({ unsoldHoldings }: Portfolio): {
   change: DailyChange;

@@ -1,15 +1,16 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import Heart from 'lucide-react-native/icons/heart';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Banner } from '@/components/ui/Banner';
-import { containsItem, listMemberships } from '@/domain/wishlist';
+import { containsItem, listMemberships } from '@/domain/wishlists/wishlist';
 import { useCatalogItem } from '@/features/catalog/hooks/useCatalogItem';
-import { addItemParamsSchema } from '@/features/collection/schemas/addItemParamsSchema';
 import { FormFallback } from '@/features/forms/components/FormFallback';
-import { getEditWishHref } from '@/features/navigation/routes';
+import { addItemParamsSchema } from '@/features/forms/schemas/addItemParamsSchema';
+import { getEditWishHref } from '@/runtime/navigation/routes';
+import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 
 import { WishForm } from './WishForm';
 import { useWishlistSnapshot } from '../hooks/useWishlistContents';
@@ -22,6 +23,7 @@ const paramsSchema = addItemParamsSchema
 
 export function AddWishScreen(): ReactElement {
   const { t } = useTranslation();
+  const router = useGuardedRouter();
   const { kind, refId, wishlistId } = paramsSchema.parse(useLocalSearchParams());
   const itemQuery = useCatalogItem(kind, refId);
   const listsQuery = useWishlistSnapshot(refId);

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { LabeledField } from '@/components/ui/LabeledField';
-import type { Wishlist } from '@/domain/wishlist';
+import type { Wishlist } from '@/domain/wishlists/wishlist';
 import { FormTextField } from '@/features/forms/components/FormTextField';
 import { createStyles } from '@/theme';
 

@@ -2,7 +2,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { containsItem } from '@/domain/wishlist';
+import { containsItem } from '@/domain/wishlists/wishlist';
 import { FormFallback } from '@/features/forms/components/FormFallback';
 
 import { WishForm } from './WishForm';

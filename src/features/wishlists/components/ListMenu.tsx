@@ -8,8 +8,8 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { type Option, OptionSheet } from '@/components/ui/OptionSheet';
-import type { WishlistContents } from '@/domain/wishlist';
-import { useFormCommand } from '@/features/forms/useFormCommand';
+import type { WishlistContents } from '@/domain/wishlists/wishlist';
+import { useFormCommand } from '@/features/forms/hooks/useFormCommand';
 
 import { ListNameSheet } from './ListNameSheet';
 import { ReorderListsSheet } from './ReorderListsSheet';

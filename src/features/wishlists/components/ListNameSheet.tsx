@@ -7,9 +7,9 @@ import { z } from 'zod';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
-import type { Wishlist } from '@/domain/wishlist';
+import type { Wishlist } from '@/domain/wishlists/wishlist';
 import { FormTextField } from '@/features/forms/components/FormTextField';
-import { useFormCommand } from '@/features/forms/useFormCommand';
+import { useFormCommand } from '@/features/forms/hooks/useFormCommand';
 import type { Runtime } from '@/runtime/runtime';
 
 import { createListNameSchema } from '../schemas/listNameSchema';

@@ -6,11 +6,11 @@ import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { type Stat, StatRow } from '@/components/ui/StatRow';
 import { Typography } from '@/components/ui/Typography';
-import type { WishlistContents } from '@/domain/wishlist';
-import { sumWishes } from '@/domain/wishValues';
-import { formatPriceCounts } from '@/features/collection/holdingLabels';
-import { useExchange } from '@/features/sync/hooks/useExchange';
+import type { WishlistContents } from '@/domain/wishlists/wishlist';
+import { sumWishes } from '@/domain/wishlists/wishValues';
+import { formatPriceCounts } from '@/features/portfolio/holdingLabels';
 import { formatMoney } from '@/i18n/format';
+import { useExchange } from '@/runtime/useExchange';
 import { createStyles } from '@/theme';
 
 import { ListMenu } from './ListMenu';

@@ -9,9 +9,9 @@ import { DividedRows } from '@/components/ui/DividedRows';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { showToast } from '@/components/ui/Toast';
-import type { Wish, Wishlist, WishlistContents } from '@/domain/wishlist';
+import type { Wish, Wishlist, WishlistContents } from '@/domain/wishlists/wishlist';
 import { getItemName } from '@/features/catalog/itemLabels';
-import { useFormCommand } from '@/features/forms/useFormCommand';
+import { useFormCommand } from '@/features/forms/hooks/useFormCommand';
 
 import { ListNameSheet } from './ListNameSheet';
 import { DuplicateWishError, saveWishItem } from '../services/editWishItems';

@@ -10,8 +10,8 @@ import { DividedRows } from '@/components/ui/DividedRows';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
-import type { WishlistContents } from '@/domain/wishlist';
-import { useFormCommand } from '@/features/forms/useFormCommand';
+import type { WishlistContents } from '@/domain/wishlists/wishlist';
+import { useFormCommand } from '@/features/forms/hooks/useFormCommand';
 
 import { moveWishlist } from '../services/editWishlists';
 

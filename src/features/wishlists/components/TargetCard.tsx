@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { type Stat, StatRow } from '@/components/ui/StatRow';
 import { Typography } from '@/components/ui/Typography';
-import type { Wish } from '@/domain/wishlist';
-import { valueWish } from '@/domain/wishValues';
-import { useToday } from '@/features/calendar/useToday';
+import type { Wish } from '@/domain/wishlists/wishlist';
+import { valueWish } from '@/domain/wishlists/wishValues';
 import { formatPriceStatus } from '@/features/catalog/marketLabels';
-import { useExchange } from '@/features/sync/hooks/useExchange';
 import { formatMoney, formatPercent } from '@/i18n/format';
+import { useExchange } from '@/runtime/useExchange';
+import { useToday } from '@/runtime/useToday';
 
 import { formatConverted } from '../wishLabels';
 

@@ -5,13 +5,13 @@ import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
-import type { CatalogItem } from '@/domain/catalog';
-import { parseAmount, roundCents, toAmountText } from '@/domain/money';
-import { getRetailPrice, getUnitPrice } from '@/domain/prices';
-import { compareWithTarget } from '@/domain/wishTargets';
+import type { CatalogItem } from '@/domain/catalog/catalog';
+import { getRetailPrice, getUnitPrice } from '@/domain/catalog/prices';
+import { parseAmount, roundCents, toAmountText } from '@/domain/money/money';
+import { compareWithTarget } from '@/domain/wishlists/wishTargets';
 import { FormAmountField } from '@/features/forms/components/FormAmountField';
-import { useExchange } from '@/features/sync/hooks/useExchange';
 import { formatMoney } from '@/i18n/format';
+import { useExchange } from '@/runtime/useExchange';
 import { createStyles } from '@/theme';
 
 import type { WishControl } from '../schemas/wishSchema';

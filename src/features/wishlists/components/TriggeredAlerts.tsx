@@ -1,13 +1,13 @@
-import { router } from 'expo-router';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { listActiveAlerts } from '@/domain/wishTargets';
-import { useToday } from '@/features/calendar/useToday';
-import { useExchange } from '@/features/sync/hooks/useExchange';
+import { listActiveAlerts } from '@/domain/wishlists/wishTargets';
+import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
+import { useExchange } from '@/runtime/useExchange';
+import { useToday } from '@/runtime/useToday';
 
 import { useWishlistContents } from '../hooks/useWishlistContents';
 import { describeAlert } from '../wishLabels';
@@ -16,6 +16,7 @@ const COLLAPSED_ALERT_COUNT = 3;
 
 export function TriggeredAlerts(): ReactElement {
   const { t } = useTranslation();
+  const router = useGuardedRouter();
   const today = useToday();
   const exchange = useExchange();
   const { data: wishlists = [] } = useWishlistContents();

@@ -1,4 +1,4 @@
-import { type Href, router } from 'expo-router';
+import { type Href } from 'expo-router';
 import Heart from 'lucide-react-native/icons/heart';
 import HeartOff from 'lucide-react-native/icons/heart-off';
 import ListPlus from 'lucide-react-native/icons/list-plus';
@@ -10,11 +10,12 @@ import { DividedRows } from '@/components/ui/DividedRows';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
-import type { CatalogItem } from '@/domain/catalog';
-import { listMemberships } from '@/domain/wishlist';
-import { getAddWishHref, getEditWishHref } from '@/features/navigation/routes';
-import { useExchange } from '@/features/sync/hooks/useExchange';
+import type { CatalogItem } from '@/domain/catalog/catalog';
+import { listMemberships } from '@/domain/wishlists/wishlist';
 import { joinFacts } from '@/i18n/format';
+import { getAddWishHref, getEditWishHref } from '@/runtime/navigation/routes';
+import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
+import { useExchange } from '@/runtime/useExchange';
 
 import { useWishlistContents } from '../hooks/useWishlistContents';
 import { useWishRemoval } from '../hooks/useWishRemoval';
@@ -23,6 +24,7 @@ import { formatTarget } from '../wishLabels';
 /** The heart of a detail screen. It adds `item`, or shows the lists that already hold it. */
 export function WishButton({ item }: { item: CatalogItem }): ReactElement {
   const { t } = useTranslation();
+  const router = useGuardedRouter();
   const exchange = useExchange();
   const removeWishes = useWishRemoval();
   const { data: wishlists = [] } = useWishlistContents();

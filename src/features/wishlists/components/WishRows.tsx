@@ -1,16 +1,16 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { router } from 'expo-router';
 import { type ReactElement, useMemo, useState } from 'react';
 
 import { getSegmentPosition } from '@/components/ui/CardSegment';
 import { useScrollContentStyle } from '@/components/ui/useScrollContentStyle';
 import { useTabScrollRef } from '@/components/ui/useTabScrollRef';
-import type { Wish, WishlistContents } from '@/domain/wishlist';
-import { sortWishes } from '@/domain/wishValues';
+import type { Wish, WishlistContents } from '@/domain/wishlists/wishlist';
+import { sortWishes } from '@/domain/wishlists/wishValues';
 import { getItemName } from '@/features/catalog/itemLabels';
-import { getAddItemHref, getEditWishHref, getItemPath } from '@/features/navigation/routes';
-import { useExchange } from '@/features/sync/hooks/useExchange';
 import { useManualRefresh } from '@/features/sync/hooks/useManualRefresh';
+import { getAddItemHref, getEditWishHref, getItemPath } from '@/runtime/navigation/routes';
+import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
+import { useExchange } from '@/runtime/useExchange';
 
 import { MoveWishSheet } from './MoveWishSheet';
 import { WishRow } from './WishRow';
@@ -29,6 +29,7 @@ type Props = {
 
 /** The items of one list, and the sheets that act on an item. */
 export function WishRows({ wishes, wishlists, header, placeholder }: Props): ReactElement {
+  const router = useGuardedRouter();
   const contentStyle = useScrollContentStyle();
   const listRef = useTabScrollRef<FlashListRef<Wish>>();
   const exchange = useExchange();

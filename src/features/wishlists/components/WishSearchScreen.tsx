@@ -1,14 +1,15 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import Heart from 'lucide-react-native/icons/heart';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ItemRow } from '@/components/ui/ItemRow';
-import type { CatalogItem } from '@/domain/catalog';
-import { listMemberships } from '@/domain/wishlist';
-import { SearchScreen } from '@/features/catalog/components/SearchScreen';
+import type { CatalogItem } from '@/domain/catalog/catalog';
+import { listMemberships } from '@/domain/wishlists/wishlist';
 import { getItemCaption } from '@/features/catalog/itemLabels';
-import { getAddWishHref, getEditWishHref } from '@/features/navigation/routes';
+import { SearchScreen } from '@/features/search/components/SearchScreen';
+import { getAddWishHref, getEditWishHref } from '@/runtime/navigation/routes';
+import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 import { useTheme } from '@/theme';
 
 import { useWishlistContents } from '../hooks/useWishlistContents';
@@ -16,6 +17,7 @@ import { useWishlistContents } from '../hooks/useWishlistContents';
 /** The catalog search, with rows that add to the list `wishlistId`, or else to the first list. */
 export function WishSearchScreen(): ReactElement {
   const { t } = useTranslation();
+  const router = useGuardedRouter();
   const { colors } = useTheme();
   const { data: wishlists = [] } = useWishlistContents();
   const { wishlistId = wishlists[0]?.id } = useLocalSearchParams<{ wishlistId?: string }>();

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ItemHeader } from '@/components/ui/ItemHeader';
 import { Sheet } from '@/components/ui/Sheet';
-import type { Wish } from '@/domain/wishlist';
+import type { Wish } from '@/domain/wishlists/wishlist';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
 import { getItemCaption, getItemName } from '@/features/catalog/itemLabels';
 import { formatSetStatus } from '@/features/catalog/marketLabels';

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Heart from 'lucide-react-native/icons/heart';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Plus from 'lucide-react-native/icons/plus';
@@ -15,10 +14,11 @@ import { ListHeader } from '@/components/ui/ListHeader';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
-import { getWishSearchHref } from '@/features/navigation/routes';
 import { PermissionBanner } from '@/features/notifications/components/PermissionBanner';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
 import { formatCount, joinFacts } from '@/i18n/format';
+import { getWishSearchHref } from '@/runtime/navigation/routes';
+import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 
 import { ListNameSheet } from './ListNameSheet';
 import { ListSummaryCard } from './ListSummaryCard';
@@ -28,6 +28,7 @@ import { createWishlist } from '../services/editWishlists';
 
 export function WishlistsScreen(): ReactElement {
   const { t } = useTranslation();
+  const router = useGuardedRouter();
   const { data: wishlists = [], isPending, isFetching, isError, refetch } = useWishlistContents();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const [isCreating, setIsCreating] = useState(false);

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/ui/Toast';
-import type { WishItem } from '@/domain/wishlist';
-import { useCommand } from '@/features/forms/useCommand';
+import type { WishItem } from '@/domain/wishlists/wishlist';
+import { useCommand } from '@/features/forms/hooks/useCommand';
 
 import { removeWishItems, restoreWishItems } from '../services/editWishItems';
 

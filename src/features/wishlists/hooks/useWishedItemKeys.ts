@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { getItemKey } from '@/domain/catalog';
+import { getItemKey } from '@/domain/catalog/catalog';
 
 import { useWishlistContents } from './useWishlistContents';
 

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { listWishlistContents } from '@/db/repositories/wishlists';
-import type { WishlistContents } from '@/domain/wishlist';
+import type { WishlistContents } from '@/domain/wishlists/wishlist';
 import { useSqlQuery } from '@/runtime/useSqlQuery';
 
 /** Every list with its items. All callers share one database read. */

@@ -1,6 +1,10 @@
 import { z } from 'zod';
 
-import { getWishlistNameKey, MAX_WISHLIST_NAME_LENGTH, type Wishlist } from '@/domain/wishlist';
+import {
+  getWishlistNameKey,
+  MAX_WISHLIST_NAME_LENGTH,
+  type Wishlist,
+} from '@/domain/wishlists/wishlist';
 import { i18n } from '@/i18n';
 
 /** A name of 1 to 40 code points that none of `otherLists` has, ignoring case. */

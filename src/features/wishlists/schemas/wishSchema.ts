@@ -1,10 +1,10 @@
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
-import { PRICE_TYPES, type PriceType } from '@/domain/catalog';
-import { CURRENCIES, type Currency } from '@/domain/money';
-import type { Wishlist } from '@/domain/wishlist';
-import { optionalAmountSchema } from '@/features/forms/fieldSchemas';
+import { PRICE_TYPES, type PriceType } from '@/domain/catalog/catalog';
+import { CURRENCIES, type Currency } from '@/domain/money/money';
+import type { Wishlist } from '@/domain/wishlists/wishlist';
+import { optionalAmountSchema } from '@/features/forms/schemas/fieldSchemas';
 import { i18n } from '@/i18n';
 
 import { createListNameSchema } from './listNameSchema';

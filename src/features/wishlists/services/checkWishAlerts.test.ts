@@ -3,6 +3,8 @@ import { createTestApp, type TestApp, type TestAppOptions } from '@test/createTe
 import { buildMinifigListing, buildSetListing, type SetListing } from '@test/factories';
 import { seedWishlists } from '@test/seedWishlists';
 
+import { checkWishAlerts } from './checkWishAlerts';
+
 /** Set 10255 costs $250 and has a target of $100. */
 async function createAppWithTarget(options?: TestAppOptions) {
   const app = await createTestApp(options);
@@ -11,9 +13,10 @@ async function createAppWithTarget(options?: TestAppOptions) {
   return app;
 }
 
-function syncListing({ server, runtime }: TestApp, listing: Partial<SetListing>) {
+async function syncListing({ server, runtime }: TestApp, listing: Partial<SetListing>) {
   server.publish({ sets: [buildSetListing(listing)] });
-  return syncCatalog(runtime);
+  await syncCatalog(runtime);
+  await checkWishAlerts(runtime);
 }
 
 describe('checkWishAlerts, after a sync', () => {
@@ -69,6 +72,7 @@ describe('checkWishAlerts, after a sync', () => {
     });
 
     await syncCatalog(app.runtime);
+    await checkWishAlerts(app.runtime);
 
     expect(app.services.notifier.shownNotifications).toMatchObject([
       { body: 'Now $6.00 used · target $100.00', url: '/minifig/fig-014655' },
@@ -85,6 +89,7 @@ describe('checkWishAlerts, after a sync', () => {
     await seedWishlists(app, { Imported: setNumbers.map((refId) => ({ refId })) });
 
     await syncCatalog(app.runtime);
+    await checkWishAlerts(app.runtime);
 
     expect(app.services.notifier.shownNotifications).toEqual([
       { title: '4 prices hit your targets', body: 'Set 1 · Set 2 · Set 3 · Set 4', url: '/' },

@@ -1,6 +1,6 @@
 import { listWishes, saveWishItems } from '@/db/repositories/wishlists';
-import { getToday } from '@/domain/dates';
-import { evaluateAlerts, type WishAlert } from '@/domain/wishTargets';
+import { getToday } from '@/domain/calendar/dates';
+import { evaluateAlerts, type WishAlert } from '@/domain/wishlists/wishTargets';
 import { commitChanges } from '@/runtime/commitChanges';
 import type { Runtime } from '@/runtime/runtime';
 

@@ -1,7 +1,7 @@
 import { deleteWishItems, listWishItems, saveWishItems } from '@/db/repositories/wishlists';
-import { getItemKey, type ItemRef } from '@/domain/catalog';
-import type { WishItem, Wishlist } from '@/domain/wishlist';
-import { isSameTarget, type WishTarget } from '@/domain/wishTargets';
+import { getItemKey, type ItemRef } from '@/domain/catalog/catalog';
+import type { WishItem, Wishlist } from '@/domain/wishlists/wishlist';
+import { isSameTarget, type WishTarget } from '@/domain/wishlists/wishTargets';
 import { promptForNotifications } from '@/features/notifications/services/permission';
 import { commitChanges } from '@/runtime/commitChanges';
 import type { Runtime } from '@/runtime/runtime';

@@ -1,6 +1,6 @@
 import type { SqlConnection } from '@/db/database';
 import { deleteWishlist, listWishlists, saveWishlists } from '@/db/repositories/wishlists';
-import { reorderWishlists, type Wishlist } from '@/domain/wishlist';
+import { reorderWishlists, type Wishlist } from '@/domain/wishlists/wishlist';
 import { commitChanges } from '@/runtime/commitChanges';
 import type { Runtime } from '@/runtime/runtime';
 

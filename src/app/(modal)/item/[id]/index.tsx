@@ -1,1 +1,1 @@
-export { EditItemScreen as default } from '@/features/collection/components/EditItemScreen';
+export { EditOwnedItemScreen as default } from '@/features/ownedItems/components/EditOwnedItemScreen';

@@ -1,1 +1,1 @@
-export { SellItemScreen as default } from '@/features/collection/components/SellItemScreen';
+export { SellItemScreen as default } from '@/features/ownedItems/components/SellItemScreen';

@@ -1,0 +1,31 @@
+import { getItemKey, type ItemSummary } from './catalog';
+import type { Cents } from '../money/money';
+import type { ValuedHolding } from '../portfolio/portfolio';
+
+/** All priced copies of one item, whatever their condition. */
+export interface ItemValue {
+  item: ItemSummary;
+  quantity: number;
+  valueCents: Cents;
+  isEstimated: boolean;
+}
+
+/** Each priced item once, the most valuable first. */
+export function rankItemsByValue(unsoldHoldings: ValuedHolding[]): ItemValue[] {
+  const valuesByItemKey = new Map<string, ItemValue>();
+  for (const { ownedItem, catalogItem: item, unitPrice } of unsoldHoldings) {
+    if (!item || !unitPrice) continue;
+    const itemKey = getItemKey(item);
+    const total = valuesByItemKey.get(itemKey) ?? {
+      item,
+      quantity: 0,
+      valueCents: 0,
+      isEstimated: false,
+    };
+    total.quantity += ownedItem.quantity;
+    total.valueCents += ownedItem.quantity * unitPrice.cents;
+    total.isEstimated ||= unitPrice.isEstimated;
+    valuesByItemKey.set(itemKey, total);
+  }
+  return [...valuesByItemKey.values()].sort((a, b) => b.valueCents - a.valueCents);
+}

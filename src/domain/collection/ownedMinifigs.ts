@@ -1,0 +1,126 @@
+import { sumQuantities } from './itemCounts';
+import { type Condition, getPriceType, ITEM_SOURCES, type ItemSource } from './ownedItem';
+import type { CalendarDate } from '../calendar/dates';
+import type { Minifig, PriceType } from '../catalog/catalog';
+import { getFirstLiveDate, getUnitPrice } from '../catalog/prices';
+import { sortByValue, type SortValue } from '../catalog/sortByValue';
+import type { Exchange } from '../money/exchange';
+import type { Cents } from '../money/money';
+import { foldText, matchesSearchTerms } from '../search/searchText';
+
+/** The copies of a figure that one unsold record holds. Those inside a set share its condition. */
+export interface MinifigCopies {
+  quantity: number;
+  condition: Condition;
+  /** The owned set that holds the copies; null for a standalone figure. */
+  setNumber: string | null;
+  /** Always `set` for copies inside an owned set. */
+  source: ItemSource;
+}
+
+export interface OwnedMinifig {
+  figId: string;
+  /** Null if the cached catalog lacks the figure. */
+  minifig: Minifig | null;
+  /** The figure's catalog search text and the numbers of the owned sets that hold it. */
+  searchText: string;
+  copies: MinifigCopies[];
+}
+
+/** Each count is of copies. */
+export interface MinifigTotals {
+  /** The sum of the known prices; null if there are copies and none has a price. */
+  valueCents: Cents | null;
+  copyCount: number;
+  estimatedCount: number;
+  unpricedCount: number;
+}
+
+export const MINIFIG_SOURCE_FILTERS = ['any', 'standalone', ...ITEM_SOURCES] as const;
+export type MinifigSourceFilter = (typeof MINIFIG_SOURCE_FILTERS)[number];
+
+export interface MinifigFilter {
+  source: MinifigSourceFilter;
+  isExclusiveOnly: boolean;
+}
+
+export const MINIFIG_SORT_KEYS = ['value', 'quantity', 'name'] as const;
+export type MinifigSortKey = (typeof MINIFIG_SORT_KEYS)[number];
+
+export function isStandalone({ setNumber }: MinifigCopies): boolean {
+  return setNumber === null;
+}
+
+/** Sums the copies that pass `isIncluded`. */
+export function sumMinifigs(
+  ownedMinifigs: OwnedMinifig[],
+  exchange: Exchange,
+  isIncluded: (copies: MinifigCopies) => boolean = () => true,
+): MinifigTotals {
+  const totals = { valueCents: 0, copyCount: 0, estimatedCount: 0, unpricedCount: 0 };
+  for (const { minifig, copies } of ownedMinifigs) {
+    for (const { quantity, condition } of copies.filter(isIncluded)) {
+      const price = minifig && getUnitPrice(minifig, getPriceType(condition), exchange);
+      totals.copyCount += quantity;
+      if (price) totals.valueCents += quantity * price.cents;
+      else totals.unpricedCount += quantity;
+      if (price?.isEstimated) totals.estimatedCount += quantity;
+    }
+  }
+  const isValueUnknown = totals.copyCount > 0 && totals.unpricedCount === totals.copyCount;
+  return isValueUnknown ? { ...totals, valueCents: null } : totals;
+}
+
+export function countOutdatedMinifigs(ownedMinifigs: OwnedMinifig[], today: CalendarDate): number {
+  const firstLiveDate = getFirstLiveDate(today);
+  const outdatedCopies = ownedMinifigs.flatMap(({ minifig, copies }) =>
+    copies.filter(({ condition }) => {
+      const priceDate = minifig?.prices[getPriceType(condition)]?.date;
+      return priceDate && priceDate < firstLiveDate;
+    }),
+  );
+  return sumQuantities(outdatedCopies);
+}
+
+/** The price type that values every copy, or null if some are new and some used. */
+export function findSharedPriceType({ copies }: OwnedMinifig): PriceType | null {
+  const [priceType, ...otherTypes] = new Set(
+    copies.map(({ condition }) => getPriceType(condition)),
+  );
+  return priceType && otherTypes.length === 0 ? priceType : null;
+}
+
+/** A source filter also drops each figure's other copies, so that rows sum to their total. */
+export function filterMinifigs(
+  ownedMinifigs: OwnedMinifig[],
+  { source, isExclusiveOnly }: MinifigFilter,
+): OwnedMinifig[] {
+  const figures = ownedMinifigs.filter(({ minifig }) => !isExclusiveOnly || minifig?.exclusive);
+  if (source === 'any') return figures;
+  const matchesSource = (copies: MinifigCopies): boolean =>
+    source === 'standalone' ? isStandalone(copies) : copies.source === source;
+  return figures
+    .map((figure) => ({ ...figure, copies: figure.copies.filter(matchesSource) }))
+    .filter(({ copies }) => copies.length > 0);
+}
+
+export function searchMinifigs(ownedMinifigs: OwnedMinifig[], terms: string[]): OwnedMinifig[] {
+  if (terms.length === 0) return ownedMinifigs;
+  return ownedMinifigs.filter(({ searchText }) => matchesSearchTerms(searchText, terms));
+}
+
+/** Ascending order of this value puts the highest amount, or the first name, first. */
+function getSortValue(figure: OwnedMinifig, key: MinifigSortKey, exchange: Exchange): SortValue {
+  if (key === 'name') return foldText(figure.minifig?.name ?? figure.figId);
+  const { valueCents, copyCount } = sumMinifigs([figure], exchange);
+  if (key === 'quantity') return -copyCount;
+  return valueCents === null ? null : -valueCents;
+}
+
+export function sortMinifigs(
+  ownedMinifigs: OwnedMinifig[],
+  key: MinifigSortKey,
+  exchange: Exchange,
+): OwnedMinifig[] {
+  return sortByValue(ownedMinifigs, (figure) => getSortValue(figure, key, exchange));
+}

@@ -1,0 +1,126 @@
+import type { CalendarDate } from '../calendar/dates';
+import type { ItemSummary } from '../catalog/catalog';
+import { getFirstLiveDate, getUnitPrice, type UnitPrice } from '../catalog/prices';
+import { sumQuantities } from '../collection/itemCounts';
+import { getPriceType, type OwnedItem, type Sale } from '../collection/ownedItem';
+import { convertMoney, type Exchange } from '../money/exchange';
+import type { Cents } from '../money/money';
+
+export interface Holding {
+  ownedItem: OwnedItem;
+  /** Null if the cached catalog lacks the item. */
+  catalogItem: ItemSummary | null;
+}
+
+/** Amounts are in the exchange's currency, cover the whole quantity, and are null if unknown. */
+export interface ValuedHolding extends Holding {
+  unitPrice: UnitPrice | null;
+  /** The current value or, once sold, the sale price less fees. */
+  valueCents: Cents | null;
+  costCents: Cents | null;
+  /** Unrealised profit or, once sold, realised profit. */
+  profitCents: Cents | null;
+}
+
+/** Each amount sums the known ones. Each count is of copies. */
+export interface HoldingTotals {
+  valueCents: Cents;
+  costCents: Cents;
+  profitCents: Cents;
+  /** `profitCents` over the cost of the copies that it covers; null if that cost is 0. */
+  profitPercent: number | null;
+  copyCount: number;
+  setCount: number;
+  estimatedCount: number;
+  unpricedCount: number;
+  unknownCostCount: number;
+}
+
+export interface Portfolio {
+  /** Sold and unsold, oldest record first. */
+  holdings: ValuedHolding[];
+  unsoldHoldings: ValuedHolding[];
+  /** Of `unsoldHoldings`. */
+  totals: HoldingTotals;
+}
+
+export function getPurchaseCost(ownedItem: OwnedItem, exchange: Exchange): Cents | null {
+  if (!ownedItem.purchasePrice) return null;
+  const unitCents = convertMoney(ownedItem.purchasePrice, exchange, ownedItem.purchaseDate);
+  return unitCents === null ? null : unitCents * ownedItem.quantity;
+}
+
+function getSaleProceeds(sale: Sale, exchange: Exchange): Cents | null {
+  const proceeds = { cents: sale.priceCents - sale.feesCents, currency: sale.currency };
+  return convertMoney(proceeds, exchange, sale.date);
+}
+
+export function valueHolding(
+  { ownedItem, catalogItem }: Holding,
+  exchange: Exchange,
+): ValuedHolding {
+  const unitPrice =
+    catalogItem && getUnitPrice(catalogItem, getPriceType(ownedItem.condition), exchange);
+  const valueCents = ownedItem.sale
+    ? getSaleProceeds(ownedItem.sale, exchange)
+    : unitPrice && unitPrice.cents * ownedItem.quantity;
+  const costCents = getPurchaseCost(ownedItem, exchange);
+  const profitCents = valueCents === null || costCents === null ? null : valueCents - costCents;
+  return { ownedItem, catalogItem, unitPrice, valueCents, costCents, profitCents };
+}
+
+export function isUnsold({ ownedItem }: Holding): boolean {
+  return ownedItem.sale === null;
+}
+
+export function hasKnownProfit({ profitCents }: ValuedHolding): boolean {
+  return profitCents !== null;
+}
+
+export function countCopies(holdings: Holding[]): number {
+  return sumQuantities(holdings.map(({ ownedItem }) => ownedItem));
+}
+
+export function countOutdatedCopies(holdings: ValuedHolding[], today: CalendarDate): number {
+  const firstLiveDate = getFirstLiveDate(today);
+  const outdatedHoldings = holdings.filter(
+    ({ unitPrice }) => unitPrice?.date && unitPrice.date < firstLiveDate,
+  );
+  return countCopies(outdatedHoldings.filter(isUnsold));
+}
+
+/** `holdings` must be all unsold or all sold: the two kinds of profit are never added. */
+export function sumHoldings(holdings: ValuedHolding[]): HoldingTotals {
+  const totals: HoldingTotals = {
+    valueCents: 0,
+    costCents: 0,
+    profitCents: 0,
+    profitPercent: null,
+    copyCount: 0,
+    setCount: 0,
+    estimatedCount: 0,
+    unpricedCount: 0,
+    unknownCostCount: 0,
+  };
+  let profitBaseCents = 0;
+  for (const { ownedItem, unitPrice, valueCents, costCents, profitCents } of holdings) {
+    const { kind, quantity, sale } = ownedItem;
+    totals.valueCents += valueCents ?? 0;
+    totals.costCents += costCents ?? 0;
+    totals.profitCents += profitCents ?? 0;
+    totals.copyCount += quantity;
+    if (kind === 'set') totals.setCount += quantity;
+    if (!sale && unitPrice?.isEstimated) totals.estimatedCount += quantity;
+    if (valueCents === null) totals.unpricedCount += quantity;
+    if (costCents === null) totals.unknownCostCount += quantity;
+    else if (profitCents !== null) profitBaseCents += costCents;
+  }
+  if (profitBaseCents > 0) totals.profitPercent = (totals.profitCents / profitBaseCents) * 100;
+  return totals;
+}
+
+export function valuePortfolio(holdings: Holding[], exchange: Exchange): Portfolio {
+  const valuedHoldings = holdings.map((holding) => valueHolding(holding, exchange));
+  const unsoldHoldings = valuedHoldings.filter(isUnsold);
+  return { holdings: valuedHoldings, unsoldHoldings, totals: sumHoldings(unsoldHoldings) };
+}

@@ -1,0 +1,26 @@
+import type { Currency } from '../money/money';
+
+export const APPEARANCES = ['system', 'light', 'dark'] as const;
+export type Appearance = (typeof APPEARANCES)[number];
+
+/** The user's choices. The subscription is not one of them, so a backup cannot grant it. */
+export interface Settings {
+  isOnboarded: boolean;
+  currency: Currency;
+  appearance: Appearance;
+  analystMode: boolean;
+  notifyNewSets: boolean;
+  /** The leaderboard identity; null unless the user has joined. */
+  anonId: string | null;
+  sellingFeePercent: number;
+}
+
+export const DEFAULT_SETTINGS: Settings = {
+  isOnboarded: false,
+  currency: 'USD',
+  appearance: 'system',
+  analystMode: false,
+  notifyNewSets: false,
+  anonId: null,
+  sellingFeePercent: 0,
+};

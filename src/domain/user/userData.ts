@@ -1,0 +1,36 @@
+import { DEFAULT_SETTINGS, type Settings } from './settings';
+import type { EarnedBadge } from '../achievements/badges';
+import { INITIAL_STREAK, type Streak } from '../achievements/streak';
+import type { ImportedCopies } from '../collection/importSite';
+import { countItems, type ItemCounts } from '../collection/itemCounts';
+import type { OwnedItem } from '../collection/ownedItem';
+import type { PortfolioPoint } from '../portfolio/portfolioHistory';
+import type { WishItem, Wishlist } from '../wishlists/wishlist';
+
+/** Everything of which the device holds the only copy. The subscription belongs to the store. */
+export interface UserData {
+  settings: Settings;
+  ownedItems: OwnedItem[];
+  importedCopies: ImportedCopies[];
+  wishlists: Wishlist[];
+  wishItems: WishItem[];
+  portfolioPoints: PortfolioPoint[];
+  badges: EarnedBadge[];
+  streak: Streak;
+}
+
+export const EMPTY_USER_DATA: UserData = {
+  settings: DEFAULT_SETTINGS,
+  ownedItems: [],
+  importedCopies: [],
+  wishlists: [],
+  wishItems: [],
+  portfolioPoints: [],
+  badges: [],
+  streak: INITIAL_STREAK,
+};
+
+export function countUnsoldItems({ ownedItems, wishItems }: UserData): ItemCounts {
+  const unsoldItems = ownedItems.filter((item) => item.sale === null);
+  return countItems(unsoldItems, wishItems.length);
+}

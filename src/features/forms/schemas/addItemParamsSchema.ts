@@ -1,0 +1,21 @@
+import { z } from 'zod';
+
+import { ITEM_KINDS } from '@/domain/catalog/catalog';
+import { CONDITIONS, ITEM_SOURCES } from '@/domain/collection/ownedItem';
+import { MAX_AMOUNT_CENTS } from '@/domain/money/money';
+
+/** The query of `getAddItemHref`. A link can hold anything, so an invalid value counts as absent. */
+export const addItemParamsSchema = z.object({
+  kind: z.enum(ITEM_KINDS).catch('set'),
+  refId: z.string().catch(''),
+  priceCents: z
+    .string()
+    .regex(/^\d+$/)
+    .transform(Number)
+    .pipe(z.number().max(MAX_AMOUNT_CENTS))
+    .nullable()
+    .catch(null),
+  condition: z.enum(CONDITIONS).nullable().catch(null),
+  source: z.enum(ITEM_SOURCES).catch('purchase'),
+  wishItemId: z.string().nullable().catch(null),
+});

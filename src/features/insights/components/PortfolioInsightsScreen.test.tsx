@@ -1,0 +1,63 @@
+import { screen } from '@testing-library/react-native';
+
+import type { OwnedItem } from '@/domain/collection/ownedItem';
+import { createTestApp } from '@test/createTestApp';
+import { buildOwnedItem, buildSetListing } from '@test/factories';
+import { renderApp } from '@test/renderApp';
+import { pressControl } from '@test/userActions';
+
+async function renderInsights(ownedItems: Partial<OwnedItem>[]) {
+  const sets = [
+    buildSetListing({ newPrice: 60.5 }),
+    buildSetListing({
+      setNumber: '75192',
+      name: 'Millennium Falcon',
+      theme: 'Star Wars',
+      usedPrice: 181.5,
+    }),
+  ];
+  await renderApp(
+    await createTestApp({ sets, ownedItems: ownedItems.map(buildOwnedItem) }),
+    '/insights',
+  );
+}
+
+describe('Insights', () => {
+  it('annualises $50 that grew to $60.50 in two years as 10%', async () => {
+    await renderInsights([{ purchaseDate: '2025-01-08' }]);
+
+    expect(screen.getByText('+10.0%')).toBeOnTheScreen();
+  });
+
+  it('withholds the annualised return of a recent purchase', async () => {
+    await renderInsights([{ purchaseDate: '2027-01-01' }]);
+
+    expect(screen.getByText('Too early to tell')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['By theme', 'Star Wars 75.0%, Icons 25.0%'],
+    ['By condition', 'Built 75.0%, Sealed 25.0%'],
+  ])('splits the value under "%s"', async (grouping, expectedShares) => {
+    await renderInsights([{}, { refId: '75192', condition: 'built' }]);
+
+    await pressControl('tab', grouping);
+
+    expect(screen.getByLabelText(expectedShares)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Total value $242.00')).toBeOnTheScreen();
+  });
+
+  it('shows the realised profit after everything is sold', async () => {
+    await renderInsights([
+      { sale: { priceCents: 12_000, feesCents: 1000, currency: 'USD', date: '2026-12-01' } },
+    ]);
+
+    expect(screen.getByLabelText('All years +$60.00')).toBeOnTheScreen();
+  });
+
+  it('explains an empty collection', async () => {
+    await renderInsights([]);
+
+    expect(screen.getByText('No insights yet')).toBeOnTheScreen();
+  });
+});

@@ -1,8 +1,0 @@
-import { useStore } from 'zustand';
-
-import type { Subscription } from '@/domain/subscription';
-import { useRuntime } from '@/runtime/context';
-
-export function useSubscription(): Subscription {
-  return useStore(useRuntime().subscriptionStore);
-}

@@ -1,0 +1,56 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Gauge from 'lucide-react-native/icons/gauge';
+import Heart from 'lucide-react-native/icons/heart';
+import Package from 'lucide-react-native/icons/package';
+import Shapes from 'lucide-react-native/icons/shapes';
+import ToyBrick from 'lucide-react-native/icons/toy-brick';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Divider } from '@/components/ui/Divider';
+import { ListRow } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { Typography } from '@/components/ui/Typography';
+import { SCORE_FACTORS } from '@/domain/catalog/catalog';
+
+const FACTOR_ICONS = {
+  retirement: CalendarClock,
+  growth: TrendingUp,
+  demand: Heart,
+  supply: Package,
+  theme: Shapes,
+  pieceValue: ToyBrick,
+};
+
+export function ScoreExplanationSheet(sheetProps: {
+  visible: boolean;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Sheet {...sheetProps} title={t('catalog.score.sheetTitle')}>
+      <Typography tone="secondary">{t('catalog.score.introduction')}</Typography>
+      <View>
+        {SCORE_FACTORS.map((factor) => (
+          <ListRow
+            key={factor}
+            icon={FACTOR_ICONS[factor]}
+            title={t(`catalog.score.factors.${factor}`)}
+            subtitle={t(`catalog.score.explanations.${factor}`)}
+          />
+        ))}
+        <Divider />
+        <ListRow
+          icon={Gauge}
+          title={t('catalog.score.confidence')}
+          subtitle={t('catalog.score.confidenceExplanation')}
+        />
+      </View>
+      <Typography variant="footnote" tone="secondary">
+        {t('catalog.score.disclaimer')}
+      </Typography>
+    </Sheet>
+  );
+}

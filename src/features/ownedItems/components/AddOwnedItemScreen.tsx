@@ -1,0 +1,48 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { NewOwnedItem } from '@/domain/collection/ownedItem';
+import { useCatalogItem } from '@/features/catalog/hooks/useCatalogItem';
+import { FormFallback } from '@/features/forms/components/FormFallback';
+import { addItemParamsSchema } from '@/features/forms/schemas/addItemParamsSchema';
+import { useExchange } from '@/runtime/useExchange';
+import { useToday } from '@/runtime/useToday';
+
+import { OwnedItemForm } from './OwnedItemForm';
+import { addOwnedItem } from '../services/addOwnedItems';
+
+const DEFAULT_CONDITIONS = { set: 'sealed', minifig: 'opened' } as const;
+
+export function AddOwnedItemScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { kind, refId, priceCents, condition, source, wishItemId } =
+    addItemParamsSchema.parse(useLocalSearchParams());
+  const query = useCatalogItem(kind, refId);
+  const { currency } = useExchange();
+  const today = useToday();
+  const title = t('collection.itemForm.addTitle');
+  const catalogItem = query.data;
+  if (!catalogItem) return <FormFallback title={title} query={query} subject="catalog" />;
+
+  const initialItem: NewOwnedItem = {
+    kind,
+    refId: catalogItem.refId,
+    quantity: 1,
+    purchasePrice: priceCents === null ? null : { cents: priceCents, currency },
+    purchaseDate: today,
+    condition: condition ?? DEFAULT_CONDITIONS[kind],
+    source,
+    notes: '',
+  };
+  return (
+    <OwnedItemForm
+      title={title}
+      holding={{ catalogItem, ownedItem: { ...initialItem, id: '', createdAt: '', sale: null } }}
+      saveDetails={(runtime, details) =>
+        addOwnedItem(runtime, { ...initialItem, ...details }, wishItemId)
+      }
+      savedMessage={t('collection.itemForm.added', { name: catalogItem.name })}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import { Fragment, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import type { ItemRef } from '@/domain/catalog/catalog';
+import { SALE_STATUSES } from '@/domain/collection/holdingList';
+import { isUnsold } from '@/domain/portfolio/portfolio';
+import { usePortfolio } from '@/features/portfolio/hooks/usePortfolio';
+
+import { OwnedCopyCard } from './OwnedCopyCard';
+
+/** The user's copies of `item`, then its sales. Nothing if there are neither. */
+export function OwnedCopies({ item }: { item: ItemRef }): ReactElement {
+  const { t } = useTranslation();
+  const { data: portfolio } = usePortfolio();
+  const holdings = (portfolio?.holdings ?? []).filter(
+    ({ ownedItem }) => ownedItem.kind === item.kind && ownedItem.refId === item.refId,
+  );
+  const holdingsByStatus = {
+    unsold: holdings.filter(isUnsold),
+    sold: holdings.filter((holding) => !isUnsold(holding)),
+  };
+  return (
+    <>
+      {SALE_STATUSES.filter((status) => holdingsByStatus[status].length > 0).map((status) => (
+        <Fragment key={status}>
+          <SectionHeader title={t(`collection.copies.title.${status}`)} />
+          {holdingsByStatus[status].map((holding) => (
+            <OwnedCopyCard key={holding.ownedItem.id} holding={holding} />
+          ))}
+        </Fragment>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,102 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { Card } from '@/components/ui/Card';
+import { StatRow } from '@/components/ui/StatRow';
+import { Typography } from '@/components/ui/Typography';
+import type { CalendarDate } from '@/domain/calendar/dates';
+import type { OwnedItem, Sale } from '@/domain/collection/ownedItem';
+import { convertMoney, type Exchange } from '@/domain/money/exchange';
+import type { Money } from '@/domain/money/money';
+import type { ValuedHolding } from '@/domain/portfolio/portfolio';
+import { formatCopies, getProfitStat, getValueStat } from '@/features/portfolio/holdingLabels';
+import { i18n } from '@/i18n';
+import { formatDate, formatMoney, joinFacts } from '@/i18n/format';
+import { getEditItemHref, getSellItemHref } from '@/runtime/navigation/routes';
+import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
+import { useExchange } from '@/runtime/useExchange';
+
+/** The amount as the user typed it, then its value in the display currency if that differs. */
+function formatTypedAmount(amount: Money, exchange: Exchange, date: CalendarDate | null): string {
+  const typedText = formatMoney(amount.cents, amount.currency);
+  const convertedCents = convertMoney(amount, exchange, date);
+  if (amount.currency === exchange.currency || convertedCents === null) return typedText;
+  return `${typedText} (${formatMoney(convertedCents, exchange.currency)})`;
+}
+
+function formatPricePaid(ownedItem: OwnedItem, exchange: Exchange): string {
+  const { purchasePrice, purchaseDate, quantity } = ownedItem;
+  if (!purchasePrice) return i18n.t('collection.copies.noPricePaid');
+  if (purchasePrice.cents === 0) return i18n.t('collection.copies.gift');
+  const amount = formatTypedAmount(purchasePrice, exchange, purchaseDate);
+  return i18n.t('collection.copies.paid', { amount, count: quantity });
+}
+
+function formatSale({ priceCents, feesCents, currency, date }: Sale, exchange: Exchange): string {
+  const priceText = formatTypedAmount({ cents: priceCents, currency }, exchange, date);
+  const feesText = formatTypedAmount({ cents: feesCents, currency }, exchange, date);
+  return joinFacts([
+    i18n.t('collection.copies.soldFor', { amount: priceText }),
+    feesCents > 0 && i18n.t('collection.copies.fees', { amount: feesText }),
+    formatDate(date),
+  ]);
+}
+
+export function OwnedCopyCard({ holding }: { holding: ValuedHolding }): ReactElement {
+  const { t } = useTranslation();
+  const router = useGuardedRouter();
+  const exchange = useExchange();
+  const { ownedItem, profitCents } = holding;
+  const { id, kind, notes, purchaseDate, purchasePrice, sale, source } = ownedItem;
+  const editLabel = t(sale ? 'collection.copies.editPurchase' : 'common.edit');
+  return (
+    <Card>
+      <View style={styles.facts}>
+        <Typography variant="heading">
+          {joinFacts([formatCopies(ownedItem), kind === 'minifig' && t(`terms.source.${source}`)])}
+        </Typography>
+        <Typography variant="caption" tone="secondary">
+          {joinFacts([
+            formatPricePaid(ownedItem, exchange),
+            purchaseDate && formatDate(purchaseDate),
+          ])}
+        </Typography>
+        {sale && (
+          <Typography variant="caption" tone="secondary">
+            {formatSale(sale, exchange)}
+          </Typography>
+        )}
+        {notes !== '' && (
+          <Typography variant="caption" numberOfLines={4}>
+            {notes}
+          </Typography>
+        )}
+      </View>
+      <StatRow
+        stats={[
+          getValueStat(holding, exchange.currency),
+          getProfitStat(sale ? 'sold' : 'unsold', profitCents, exchange.currency),
+        ]}
+      />
+      <ButtonRow>
+        <Button
+          label={purchasePrice ? editLabel : t('collection.addPricePaid')}
+          variant="secondary"
+          size="small"
+          onPress={() => router.navigate(getEditItemHref(id))}
+        />
+        <Button
+          label={t(sale ? 'collection.editSale' : 'collection.markSold')}
+          variant="secondary"
+          size="small"
+          onPress={() => router.navigate(getSellItemHref(id))}
+        />
+      </ButtonRow>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ facts: { gap: 2 } });

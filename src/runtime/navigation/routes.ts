@@ -1,0 +1,48 @@
+import type { Href } from 'expo-router';
+
+import type { ItemRef } from '@/domain/catalog/catalog';
+import type { Condition, ItemSource } from '@/domain/collection/ownedItem';
+import type { Cents } from '@/domain/money/money';
+
+/** Initial values of the add form. */
+export interface AddItemDefaults {
+  /** Per copy, in the display currency. */
+  priceCents?: Cents;
+  condition?: Condition;
+  source?: ItemSource;
+  /** The wish item that the same transaction removes. */
+  wishItemId?: string;
+}
+
+export function getItemPath({ kind, refId }: ItemRef): string {
+  return `/${kind}/${encodeURIComponent(refId)}`;
+}
+
+export function getAddItemHref({ kind, refId }: ItemRef, defaults: AddItemDefaults = {}): Href {
+  return { pathname: '/item/add', params: { kind, refId, ...defaults } };
+}
+
+export function getEditItemHref(id: string): Href {
+  return { pathname: '/item/[id]', params: { id } };
+}
+
+export function getSellItemHref(id: string): Href {
+  return { pathname: '/item/[id]/sell', params: { id } };
+}
+
+export function getProfitCheckHref(setNumber: string): Href {
+  return { pathname: '/profit-check', params: { setNumber } };
+}
+
+/** Without `wishlistId`, the form starts on the first list that lacks the item. */
+export function getAddWishHref({ kind, refId }: ItemRef, wishlistId?: string): Href {
+  return { pathname: '/wish/add', params: { kind, refId, ...(wishlistId && { wishlistId }) } };
+}
+
+export function getEditWishHref(id: string): Href {
+  return { pathname: '/wish/[id]', params: { id } };
+}
+
+export function getWishSearchHref(wishlistId?: string): Href {
+  return { pathname: '/wish/search', params: wishlistId ? { wishlistId } : {} };
+}
