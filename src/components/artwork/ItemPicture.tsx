@@ -13,8 +13,10 @@ const PHOTO_MARGIN_SCALE = 0.06;
 
 type Props = ArtworkSubject & {
   imageUrl?: string | null;
-  /** The height, and the width too unless `isFullWidth`. */
-  size?: number;
+  /** The side of a square in points. `tile` and `hero` fill the parent. */
+  size?: number | 'tile' | 'hero';
+  /** Omits the artwork's tinted background. */
+  isFrameless?: boolean;
   isFullWidth?: boolean;
   radius?: number;
 };
@@ -24,6 +26,7 @@ export function ItemPicture({
   imageUrl,
   size = 52,
   isFullWidth,
+  isFrameless,
   radius,
   ...subject
 }: Props): ReactElement {
@@ -32,6 +35,8 @@ export function ItemPicture({
   // Holds the URL, not a flag, because a list recycles this component for other items.
   const [loadedUrl, setLoadedUrl] = useState<string>();
   const isPhotoLoaded = !!imageUrl && loadedUrl === imageUrl;
+  const side = typeof size === 'number' ? size : '100%';
+  const nominalSize = typeof size === 'number' ? size : 120;
   const { base } = getArtworkColors(subject.themeName ?? subject.refId);
 
   return (
@@ -40,22 +45,22 @@ export function ItemPicture({
       style={[
         styles.frame,
         {
-          width: isFullWidth ? '100%' : size,
-          height: size,
+          width: isFullWidth ? '100%' : side,
+          height: side,
           borderRadius: radius ?? radii.thumbnail,
-          backgroundColor: mixColors(colors.surface, base, 0.14),
+          backgroundColor: isFrameless ? undefined : mixColors(colors.surface, base, 0.14),
         },
       ]}
     >
       {/* Android fades each layer of a pressed row separately, so it would show through. */}
       {!isPhotoLoaded && (
-        <ItemArtwork {...subject} size={Math.round(size * ARTWORK_SCALES[subject.kind])} />
+        <ItemArtwork {...subject} size={Math.round(nominalSize * ARTWORK_SCALES[subject.kind])} />
       )}
       {!!imageUrl && (
         <View
           style={[
             StyleSheet.absoluteFill,
-            { padding: size * PHOTO_MARGIN_SCALE },
+            { padding: nominalSize * PHOTO_MARGIN_SCALE },
             isPhotoLoaded && styles.loaded,
           ]}
         >

@@ -5,8 +5,9 @@ import type { ItemRef } from '@/domain/catalog/catalog';
 
 type Props = {
   /** A catalog item, or the bare reference of one that the catalog lacks. */
-  item: ItemRef & { theme?: string; imageUrl?: string | null };
-  size?: number;
+  item: ItemRef & { name?: string; theme?: string; imageUrl?: string | null };
+  size?: number | 'tile' | 'hero';
+  isFrameless?: boolean;
   isFullWidth?: boolean;
   radius?: number;
 };
