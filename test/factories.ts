@@ -109,8 +109,10 @@ export function buildMinifig(overrides: Partial<MinifigListing> = {}) {
 }
 
 export function buildOwnedItem(overrides: Partial<OwnedItem> = {}): OwnedItem {
+  const id = overrides.id ?? createTestId();
   return {
-    id: createTestId(),
+    id,
+    purchaseId: id,
     kind: 'set',
     refId: '10255',
     quantity: 1,
@@ -119,6 +121,8 @@ export function buildOwnedItem(overrides: Partial<OwnedItem> = {}): OwnedItem {
     condition: 'sealed',
     source: 'purchase',
     notes: '',
+    location: '',
+    ownValue: null,
     sale: null,
     createdAt: '2026-06-01T12:00:00.000Z',
     ...overrides,

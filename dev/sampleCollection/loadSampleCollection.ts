@@ -42,6 +42,8 @@ function toOwnedItem(runtime: Runtime, purchase: SamplePurchase): OwnedItem {
     condition: 'sealed',
     source: 'purchase',
     notes: '',
+    location: '',
+    ownValue: null,
     purchasePrice: priceCents === null ? null : { cents: priceCents, currency: 'USD' },
     purchaseDate: addCalendarDays(getToday(), -ageDays),
     ...fields,

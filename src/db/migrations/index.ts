@@ -1,8 +1,9 @@
 import type { Database } from '../database';
 import { initialMigration } from './001_initial';
+import { recordDetailsMigration } from './003_record_details';
 
 /** Append only: the script at index N upgrades a database from `user_version` N to N + 1. */
-const MIGRATIONS = [initialMigration];
+const MIGRATIONS = [initialMigration, recordDetailsMigration];
 
 /**
  * The cache, in KiB, holds a whole catalog. `page_size` must precede the switch to WAL. Without a

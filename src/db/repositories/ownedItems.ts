@@ -18,7 +18,9 @@ const OWNED_ITEM_JSON = `json_array(
   purchase_date, condition, source, notes,
   CASE WHEN sale_cents IS NOT NULL THEN json_object('priceCents', sale_cents,
     'feesCents', sale_fees_cents, 'currency', sale_currency, 'date', sale_date) END,
-  created_at
+  created_at, purchase_id, location,
+  CASE WHEN own_value_cents IS NOT NULL THEN
+    json_object('cents', own_value_cents, 'currency', own_value_currency) END
 )`;
 
 /** The value of `OWNED_ITEM_JSON`. A tuple parses in half the time of an object. */
@@ -34,6 +36,9 @@ type OwnedItemDocument = [
   notes: string,
   sale: Sale | null,
   createdAt: string,
+  purchaseId: string,
+  location: string,
+  ownValue: Money | null,
 ];
 
 interface HoldingDocument {
@@ -55,6 +60,9 @@ function decodeOwnedItem(document: OwnedItemDocument): OwnedItem {
     notes: document[8],
     sale: document[9],
     createdAt: document[10],
+    purchaseId: document[11],
+    location: document[12],
+    ownValue: document[13],
   };
 }
 
@@ -118,6 +126,10 @@ export function saveOwnedItems(sql: SqlConnection, ownedItems: OwnedItem[]): Pro
     sale_currency: item.sale?.currency ?? null,
     sale_date: item.sale?.date ?? null,
     created_at: item.createdAt,
+    purchase_id: item.purchaseId,
+    location: item.location,
+    own_value_cents: item.ownValue?.cents ?? null,
+    own_value_currency: item.ownValue?.currency ?? null,
   }));
   return upsertRows(sql, 'owned_items', rows);
 }

@@ -20,6 +20,8 @@ export interface Sale {
 
 export interface OwnedItem extends ItemRef {
   id: string;
+  /** Shared by the parts of a split record, which have one price paid, date and source. */
+  purchaseId: string;
   quantity: number;
   /** Per copy. 0 is a gift and null is unknown. */
   purchasePrice: Money | null;
@@ -27,13 +29,33 @@ export interface OwnedItem extends ItemRef {
   condition: Condition;
   source: ItemSource;
   notes: string;
+  /** Where the copies are stored, or empty. */
+  location: string;
+  /** Per copy. Replaces the market price in every total. */
+  ownValue: Money | null;
   sale: Sale | null;
   /** An ISO 8601 instant. */
   createdAt: string;
 }
 
-export type NewOwnedItem = Omit<OwnedItem, 'id' | 'sale' | 'createdAt'>;
+export type NewOwnedItem = Omit<OwnedItem, 'id' | 'purchaseId' | 'sale' | 'createdAt'>;
 
 export function getPriceType(condition: Condition): PriceType {
   return condition === 'sealed' ? 'new' : 'used';
+}
+
+function sortKeys(_key: string, value: unknown): unknown {
+  if (typeof value !== 'object' || value === null) return value;
+  return Object.fromEntries(
+    Object.entries(value).sort(([first], [second]) => (first < second ? -1 : 1)),
+  );
+}
+
+/**
+ * Equal for records that describe interchangeable copies. It names the fields that it ignores, so
+ * a field added to `OwnedItem` keeps records apart by default.
+ */
+export function getDetailsKey(item: NewOwnedItem & Partial<OwnedItem>): string {
+  const { id, purchaseId, quantity, sale, createdAt, ...details } = item;
+  return JSON.stringify(details, sortKeys);
 }

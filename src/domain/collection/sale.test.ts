@@ -26,7 +26,7 @@ describe('applySale', () => {
 });
 
 describe('revertSale', () => {
-  const soldItem = buildOwnedItem({ id: 'split', quantity: 2, sale });
+  const soldItem = buildOwnedItem({ id: 'split', purchaseId: 'original', quantity: 2, sale });
 
   it('returns the copies to the record that they were split from', () => {
     const original = buildOwnedItem({ id: 'original', quantity: 3 });
@@ -37,10 +37,11 @@ describe('revertSale', () => {
   it.each([
     ['has another condition', { condition: 'built' }],
     ['has another price', { purchasePrice: { cents: 4000, currency: 'USD' } }],
+    ['has another location', { location: 'Loft' }],
     ['has no room for them', { quantity: 998 }],
     ['is sold too', { sale }],
   ] as const)('keeps the copies in their own record if the original %s', (_title, changes) => {
-    const original = buildOwnedItem(changes);
+    const original = buildOwnedItem({ id: 'original', ...changes });
 
     expect(revertSale(soldItem, [original, soldItem])).toEqual({ ...soldItem, sale: null });
   });

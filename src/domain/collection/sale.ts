@@ -1,4 +1,4 @@
-import { MAX_QUANTITY, type OwnedItem, type Sale } from './ownedItem';
+import { getDetailsKey, MAX_QUANTITY, type OwnedItem, type Sale } from './ownedItem';
 
 export interface SoldCopies {
   quantity: number;
@@ -21,20 +21,6 @@ export function applySale(
   ];
 }
 
-function isSamePurchase(first: OwnedItem, second: OwnedItem): boolean {
-  return (
-    first.kind === second.kind &&
-    first.refId === second.refId &&
-    first.createdAt === second.createdAt &&
-    first.purchasePrice?.cents === second.purchasePrice?.cents &&
-    first.purchasePrice?.currency === second.purchasePrice?.currency &&
-    first.purchaseDate === second.purchaseDate &&
-    first.condition === second.condition &&
-    first.source === second.source &&
-    first.notes === second.notes
-  );
-}
-
 /**
  * The unsold record that holds the copies of `soldItem` again: the one of `ownedItems` that they
  * were split from, if it still describes them and has room, otherwise their own.
@@ -45,7 +31,8 @@ export function revertSale(soldItem: OwnedItem, ownedItems: OwnedItem[]): OwnedI
       ownedItem.id !== soldItem.id &&
       ownedItem.sale === null &&
       ownedItem.quantity + soldItem.quantity <= MAX_QUANTITY &&
-      isSamePurchase(ownedItem, soldItem),
+      ownedItem.purchaseId === soldItem.purchaseId &&
+      getDetailsKey(ownedItem) === getDetailsKey(soldItem),
   );
   if (!originalItem) return { ...soldItem, sale: null };
   return { ...originalItem, quantity: originalItem.quantity + soldItem.quantity };

@@ -14,6 +14,15 @@ describe('parseBackup', () => {
     });
   });
 
+  it('joins the parts of a record that version 1 split into one purchase', () => {
+    const [item] = VERSION_1_BACKUP.data.ownedItems;
+    const data = { ...VERSION_1_BACKUP.data, ownedItems: [item, { ...item, id: 'split' }] };
+
+    const backup = parseBackup(encodeLines(JSON.stringify({ ...VERSION_1_BACKUP, data })));
+
+    expect(backup.data.ownedItems.map(({ purchaseId }) => purchaseId)).toEqual([item.id, item.id]);
+  });
+
   it('opens a backup that an editor saved with a byte-order mark', () => {
     expect(parseBackup(encodeLines(`\uFEFF${TEXT}`)).data.ownedItems).toHaveLength(3);
   });

@@ -3,7 +3,13 @@ import { z } from 'zod';
 import { BADGE_CODES } from '@/domain/achievements/badges';
 import { getItemKey, ITEM_KINDS, PRICE_TYPES } from '@/domain/catalog/catalog';
 import { IMPORT_SITES } from '@/domain/collection/importSite';
-import { CONDITIONS, ITEM_SOURCES, MAX_QUANTITY } from '@/domain/collection/ownedItem';
+import {
+  CONDITIONS,
+  getDetailsKey,
+  ITEM_SOURCES,
+  MAX_QUANTITY,
+  type OwnedItem,
+} from '@/domain/collection/ownedItem';
 import { CURRENCIES, MAX_AMOUNT_CENTS } from '@/domain/money/money';
 import { APPEARANCES } from '@/domain/user/settings';
 import type { UserData } from '@/domain/user/userData';
@@ -27,6 +33,7 @@ const settingsSchema = z.object({
 
 const ownedItemSchema = z.object({
   id: idSchema,
+  purchaseId: idSchema.optional(),
   ...itemRefFields,
   quantity: z.int().min(1).max(MAX_QUANTITY),
   purchasePrice: moneySchema.nullable(),
@@ -34,6 +41,8 @@ const ownedItemSchema = z.object({
   condition: z.enum(CONDITIONS),
   source: z.enum(ITEM_SOURCES),
   notes: z.string(),
+  location: z.string().default(''),
+  ownValue: moneySchema.nullable().default(null),
   sale: z
     .object({
       priceCents: centsSchema,
@@ -44,6 +53,17 @@ const ownedItemSchema = z.object({
     .nullable(),
   createdAt: z.iso.datetime(),
 });
+
+/** Version 1 has no `purchaseId`. There, the parts of a split record share all their details. */
+function assignPurchaseIds(items: z.output<typeof ownedItemSchema>[]): OwnedItem[] {
+  const purchaseIdsByKey = new Map<string, string>();
+  return items.map((item) => {
+    const key = item.createdAt + getDetailsKey(item);
+    const purchaseId = item.purchaseId ?? purchaseIdsByKey.get(key) ?? item.id;
+    purchaseIdsByKey.set(key, purchaseId);
+    return { ...item, purchaseId };
+  });
+}
 
 const wishItemSchema = z.object({
   id: idSchema,
@@ -76,7 +96,7 @@ function hasConsistentKeys({ ownedItems, wishlists, wishItems }: UserData): bool
 export const userDataSchema: z.ZodType<UserData> = z
   .object({
     settings: settingsSchema,
-    ownedItems: z.array(ownedItemSchema),
+    ownedItems: z.array(ownedItemSchema).transform(assignPurchaseIds),
     importedCopies: z.array(
       z.object({ site: z.enum(IMPORT_SITES), ...itemRefFields, quantity: z.int().min(1) }),
     ),

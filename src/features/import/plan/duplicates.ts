@@ -1,17 +1,13 @@
-import { getItemKey } from '@/domain/catalog/catalog';
-import { MAX_QUANTITY, type NewOwnedItem, type OwnedItem } from '@/domain/collection/ownedItem';
+import {
+  getDetailsKey,
+  MAX_QUANTITY,
+  type NewOwnedItem,
+  type OwnedItem,
+} from '@/domain/collection/ownedItem';
 
-/** Equal for purchases that differ in nothing but quantity. */
+/** Ignores the location and own value, which the user may have set since the import. */
 function getPurchaseKey(purchase: NewOwnedItem): string {
-  const { condition, purchasePrice, purchaseDate, notes } = purchase;
-  return [
-    getItemKey(purchase),
-    condition,
-    purchasePrice?.cents,
-    purchasePrice?.currency,
-    purchaseDate,
-    notes,
-  ].join('|');
+  return getDetailsKey({ ...purchase, location: '', ownValue: null });
 }
 
 /**
@@ -56,7 +52,7 @@ export function canMergePurchase(purchase: NewOwnedItem, record: OwnedItem): boo
   return (
     record.sale === null &&
     record.quantity + purchase.quantity <= MAX_QUANTITY &&
-    getPurchaseKey(completedPurchase) === getPurchaseKey(record)
+    getDetailsKey(completedPurchase) === getDetailsKey(record)
   );
 }
 
@@ -65,7 +61,7 @@ export function combinePurchases(purchases: NewOwnedItem[]): NewOwnedItem[] {
   const records: NewOwnedItem[] = [];
   const latestRecordByKey = new Map<string, NewOwnedItem>();
   for (const purchase of purchases) {
-    const key = getPurchaseKey(purchase);
+    const key = getDetailsKey(purchase);
     const record = latestRecordByKey.get(key);
     if (record && record.quantity + purchase.quantity <= MAX_QUANTITY) {
       record.quantity += purchase.quantity;

@@ -110,6 +110,8 @@ export function resolvePurchase(
       condition: resolveCondition(entry, answers),
       source: 'purchase',
       notes: entry.notes,
+      location: '',
+      ownValue: null,
     },
     warnings: isFutureDate
       ? [...entry.warnings, { code: 'futureDate', cellText: date }]

@@ -34,11 +34,16 @@ export function AddOwnedItemScreen(): ReactElement {
     condition: condition ?? DEFAULT_CONDITIONS[kind],
     source,
     notes: '',
+    location: '',
+    ownValue: null,
   };
   return (
     <OwnedItemForm
       title={title}
-      holding={{ catalogItem, ownedItem: { ...initialItem, id: '', createdAt: '', sale: null } }}
+      holding={{
+        catalogItem,
+        ownedItem: { ...initialItem, id: '', purchaseId: '', createdAt: '', sale: null },
+      }}
       saveDetails={(runtime, details) =>
         addOwnedItem(runtime, { ...initialItem, ...details }, wishItemId)
       }

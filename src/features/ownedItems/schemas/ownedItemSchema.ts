@@ -17,6 +17,9 @@ const fieldsSchema = z.object({
   purchaseDate: pastDateSchema.nullable(),
   source: z.enum(ITEM_SOURCES),
   notes: z.string().trim(),
+  location: z.string().trim(),
+  ownValue: optionalAmountSchema,
+  ownValueCurrency: z.enum(CURRENCIES),
 });
 
 export type OwnedItemFields = z.input<typeof fieldsSchema>;
@@ -37,23 +40,23 @@ export function createOwnedItemSchema(
       const message = i18n.t('collection.validation.purchaseAfterSale', { date });
       context.addIssue({ code: 'custom', path: ['purchaseDate'], message });
     })
-    .transform(({ price, currency, ...details }) => ({
+    .transform(({ price, currency, ownValue, ownValueCurrency, ...details }) => ({
       ...details,
       purchasePrice: price === null ? null : { cents: price, currency },
+      ownValue: ownValue === null ? null : { cents: ownValue, currency: ownValueCurrency },
     }));
 }
 
 export function toOwnedItemFields(
-  { purchasePrice, quantity, condition, purchaseDate, source, notes }: OwnedItemDetails,
+  { purchasePrice, quantity, ownValue, ...details }: OwnedItemDetails,
   defaultCurrency: Currency,
 ): OwnedItemFields {
   return {
+    ...details,
     price: toAmountText(purchasePrice?.cents),
     currency: purchasePrice?.currency ?? defaultCurrency,
     quantity: String(quantity),
-    condition,
-    purchaseDate,
-    source,
-    notes,
+    ownValue: toAmountText(ownValue?.cents),
+    ownValueCurrency: ownValue?.currency ?? defaultCurrency,
   };
 }

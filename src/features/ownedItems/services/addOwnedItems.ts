@@ -5,7 +5,8 @@ import { commitChanges } from '@/runtime/commitChanges';
 import type { Runtime } from '@/runtime/runtime';
 
 export function createOwnedItem({ services }: Runtime, newItem: NewOwnedItem): OwnedItem {
-  return { ...newItem, id: services.createId(), sale: null, createdAt: new Date().toISOString() };
+  const id = services.createId();
+  return { ...newItem, id, purchaseId: id, sale: null, createdAt: new Date().toISOString() };
 }
 
 /** Adds all of `newItems`, or none. */

@@ -27,6 +27,8 @@ export const shelfPurchaseSchema = z
       condition,
       source: 'purchase',
       notes: '',
+      location: '',
+      ownValue: null,
     })),
   );
 
