@@ -13,8 +13,8 @@ export interface ItemValue {
 /** Each priced item once, the most valuable first. */
 export function rankItemsByValue(unsoldHoldings: ValuedHolding[]): ItemValue[] {
   const valuesByItemKey = new Map<string, ItemValue>();
-  for (const { ownedItem, catalogItem: item, unitPrice } of unsoldHoldings) {
-    if (!item || !unitPrice) continue;
+  for (const { ownedItem, catalogItem: item, unitPrice, valueCents } of unsoldHoldings) {
+    if (!item || valueCents === null) continue;
     const itemKey = getItemKey(item);
     const total = valuesByItemKey.get(itemKey) ?? {
       item,
@@ -23,8 +23,8 @@ export function rankItemsByValue(unsoldHoldings: ValuedHolding[]): ItemValue[] {
       isEstimated: false,
     };
     total.quantity += ownedItem.quantity;
-    total.valueCents += ownedItem.quantity * unitPrice.cents;
-    total.isEstimated ||= unitPrice.isEstimated;
+    total.valueCents += valueCents;
+    total.isEstimated ||= !ownedItem.ownValue && unitPrice?.isEstimated === true;
     valuesByItemKey.set(itemKey, total);
   }
   return [...valuesByItemKey.values()].sort((a, b) => b.valueCents - a.valueCents);

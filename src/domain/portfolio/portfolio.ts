@@ -14,8 +14,9 @@ export interface Holding {
 
 /** Amounts are in the exchange's currency, cover the whole quantity, and are null if unknown. */
 export interface ValuedHolding extends Holding {
+  /** The catalog's price, also for a record with an own value. */
   unitPrice: UnitPrice | null;
-  /** The current value or, once sold, the sale price less fees. */
+  /** The own value, else the catalog's or, once sold, the sale price less fees. */
   valueCents: Cents | null;
   costCents: Cents | null;
   /** Unrealised profit or, once sold, realised profit. */
@@ -55,6 +56,15 @@ function getSaleProceeds(sale: Sale, exchange: Exchange): Cents | null {
   return convertMoney(proceeds, exchange, sale.date);
 }
 
+function getUnsoldValue(
+  { ownValue, quantity }: OwnedItem,
+  unitPrice: UnitPrice | null,
+  exchange: Exchange,
+): Cents | null {
+  const unitCents = ownValue ? convertMoney(ownValue, exchange) : (unitPrice?.cents ?? null);
+  return unitCents === null ? null : unitCents * quantity;
+}
+
 export function valueHolding(
   { ownedItem, catalogItem }: Holding,
   exchange: Exchange,
@@ -63,7 +73,7 @@ export function valueHolding(
     catalogItem && getUnitPrice(catalogItem, getPriceType(ownedItem.condition), exchange);
   const valueCents = ownedItem.sale
     ? getSaleProceeds(ownedItem.sale, exchange)
-    : unitPrice && unitPrice.cents * ownedItem.quantity;
+    : getUnsoldValue(ownedItem, unitPrice, exchange);
   const costCents = getPurchaseCost(ownedItem, exchange);
   const profitCents = valueCents === null || costCents === null ? null : valueCents - costCents;
   return { ownedItem, catalogItem, unitPrice, valueCents, costCents, profitCents };
@@ -104,13 +114,13 @@ export function sumHoldings(holdings: ValuedHolding[]): HoldingTotals {
   };
   let profitBaseCents = 0;
   for (const { ownedItem, unitPrice, valueCents, costCents, profitCents } of holdings) {
-    const { kind, quantity, sale } = ownedItem;
+    const { kind, quantity, sale, ownValue } = ownedItem;
     totals.valueCents += valueCents ?? 0;
     totals.costCents += costCents ?? 0;
     totals.profitCents += profitCents ?? 0;
     totals.copyCount += quantity;
     if (kind === 'set') totals.setCount += quantity;
-    if (!sale && unitPrice?.isEstimated) totals.estimatedCount += quantity;
+    if (!sale && !ownValue && unitPrice?.isEstimated) totals.estimatedCount += quantity;
     if (valueCents === null) totals.unpricedCount += quantity;
     if (costCents === null) totals.unknownCostCount += quantity;
     else if (profitCents !== null) profitBaseCents += costCents;

@@ -38,13 +38,20 @@ export function formatProfit(profitCents: Cents | null, currency: Currency): str
   return formatMoney(profitCents, currency, { isSigned: true });
 }
 
+/** "Your value" or "Estimated"; undefined for a market price and for a sold record. */
+export function getValueMarker({ ownedItem, unitPrice }: ValuedHolding): string | undefined {
+  if (ownedItem.sale) return undefined;
+  if (ownedItem.ownValue) return i18n.t('portfolio.ownValue');
+  return unitPrice?.isEstimated ? i18n.t('terms.estimated') : undefined;
+}
+
 export function getValueStat(holding: ValuedHolding, currency: Currency): Stat {
   const isSold = holding.ownedItem.sale !== null;
   return {
     label: i18n.t(isSold ? 'collection.value.sold' : 'collection.value.unsold'),
     value: formatValue(holding.valueCents, currency),
     tone: holding.valueCents === null ? 'secondary' : 'primary',
-    caption: !isSold && holding.unitPrice?.isEstimated ? i18n.t('terms.estimated') : undefined,
+    caption: getValueMarker(holding),
   };
 }
 

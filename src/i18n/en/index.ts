@@ -14,6 +14,7 @@ import { navigation } from './navigation';
 import { notificationChannels } from './notificationChannels';
 import { notifications } from './notifications';
 import { onboarding } from './onboarding';
+import { portfolio } from './portfolio';
 import { profitCheck } from './profitCheck';
 import { scanner } from './scanner';
 import { settings } from './settings';
@@ -41,6 +42,7 @@ export const en = {
   notificationChannels,
   notifications,
   onboarding,
+  portfolio,
   profitCheck,
   scanner,
   settings,
