@@ -16,7 +16,7 @@ from studbook.jobs.candidates import load_candidates
 from studbook.prices.records import PriceObservation
 from studbook.prices.schemas import PriceSource
 from studbook.prices.store import store_price_observations
-from tests.factories import build_set, store_details, store_sets
+from tests.factories import build_mapping, build_series, build_set, store_details, store_sets
 from tests.jobs.fakes import store_numbered_sets
 from tests.sources.responses import TODAY
 
@@ -82,11 +82,28 @@ def test_withdrawn_unreleased_and_placeholder_sets_are_omitted(session):
     assert list(load_candidates_by_id(session)) == ["1001"]
 
 
-@pytest.mark.parametrize(("set_number", "expected"), [("79999-2", True), ("620-3", False)])
-def test_number_with_a_random_pack_is_a_series(session, set_number, expected):
-    store_catalog(session, CatalogRecords(sets=[build_set("79999-0"), build_set(set_number)]))
+@pytest.mark.parametrize(
+    ("set_number", "expected"),
+    [("75192", "75192-1"), ("620-3", "620-3"), ("71039-2", "colmar2-2"), ("71039-0", "71039-1")],
+)
+def test_unmapped_set_has_a_derived_bricklink_id(session, set_number, expected):
+    store_sets(session, build_set("75192"), build_set("620-3"), *build_series("71039"))
 
-    assert load_candidates_by_id(session)[set_number].item.is_series_entry is expected
+    assert load_candidates_by_id(session)[set_number].item.bricklink_id == expected
+
+
+@pytest.mark.parametrize(("set_number", "expected"), [("850001", "850001"), ("850002", None)])
+def test_gear_has_only_a_mapped_bricklink_id(session, set_number, expected):
+    gear = [build_set(number, category=SetCategory.GEAR) for number in ("850001", "850002")]
+    store_sets(session, *gear, external_ids=[build_mapping("850001", "BL", "850001")])
+
+    assert load_candidates_by_id(session)[set_number].item.bricklink_id == expected
+
+
+def test_set_has_its_mapped_brickowl_id(session):
+    store_sets(session, build_set("1001"), external_ids=[build_mapping("1001", "BO", "555")])
+
+    assert load_candidates_by_id(session)["1001"].item.brickowl_id == "555"
 
 
 @pytest.mark.parametrize(

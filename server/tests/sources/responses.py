@@ -36,7 +36,7 @@ def skip_sleep(seconds):
 def build_item(ref_id="75192", **overrides):
     if ref_id.startswith("fig-"):
         return MarketItem(ItemKind.MINIFIG, ref_id, **{"name": "Example"} | overrides)
-    defaults = {"name": "Example", "category": SetCategory.SET}
+    defaults = {"name": "Example", "category": SetCategory.SET, "bricklink_id": f"{ref_id}-1"}
     return MarketItem(ItemKind.SET, ref_id, **defaults | overrides)
 
 

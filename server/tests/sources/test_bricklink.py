@@ -94,10 +94,8 @@ def test_listed_count_is_the_number_of_copies_in_all_lots():
     assert market.fetch_listed_count(build_item(), build_context()) == 9
 
 
-def test_gear_without_a_mapping_is_not_supported():
-    item = build_item("850001", category=SetCategory.GEAR)
-
-    assert not create_market(MockService()).supports_item(item)
+def test_item_without_a_number_is_unsupported():
+    assert not create_market(MockService()).supports_item(build_item(bricklink_id=None))
 
 
 def test_dated_sales_backfill_history():
@@ -136,7 +134,7 @@ def test_zero_price_or_unknown_item_gives_no_quote(response):
 @pytest.mark.parametrize(
     ("item", "expected_path"),
     [
-        (build_item("71039-2", pieces=10, is_series_entry=True), "SET/colmar2-2"),
+        (build_item("71039-2", bricklink_id="colmar2-2"), "SET/colmar2-2"),
         (build_item("fig-000001", bricklink_id="sw0001"), "MINIFIG/sw0001"),
         (build_item("A/B?"), "SET/A%2FB%3F-1"),
         (build_item("850001", category=SetCategory.GEAR, bricklink_id="850001"), "GEAR/850001"),

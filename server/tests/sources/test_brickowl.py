@@ -94,7 +94,7 @@ def test_unknown_cached_id_is_removed():
     [
         (build_item("75192"), ["75192-1", "Set", "set_number"]),
         (build_item("1129", bricklink_id="1129-2"), ["1129-2", "Set", "bl_item_no"]),
-        (build_item("71039-2", pieces=9, is_series_entry=True), ["colmar2-2", "Set", "bl_item_no"]),
+        (build_item("71039-2", bricklink_id="colmar2-2"), ["colmar2-2", "Set", "bl_item_no"]),
         (build_item("fig-000001", bricklink_id="sw0001"), ["sw0001", "Minifigure", "bl_item_no"]),
     ],
 )

@@ -1,7 +1,7 @@
 import httpx
 import pytest
 
-from studbook.catalog.schemas import SetCategory
+from studbook.catalog.schemas import CollectibleKind, SetCategory
 from studbook.service_client import (
     AuthenticationError,
     InvalidResponseError,
@@ -104,7 +104,7 @@ def test_token_is_reused_until_it_is_refused():
         (build_item("620-3", name="Plate (Blue, Large)"), ("LEGO 620 Plate Blue Large", "19006")),
         (build_item("fig-000001", bricklink_id="sw0001"), ("LEGO sw0001", "263012")),
         (
-            build_item("71039-2", name="Moon Knight", pieces=10, is_series_entry=True),
+            build_item("71039-2", name="Moon Knight", collectible_kind=CollectibleKind.SINGLE),
             ("LEGO 71039 Moon Knight", "263012"),
         ),
     ],
@@ -123,7 +123,7 @@ def test_gear_is_unsupported():
 
 
 def test_pack_of_a_series_is_unsupported():
-    item = build_item("71039-0", is_series_entry=True)
+    item = build_item("71039-0", collectible_kind=CollectibleKind.RANDOM_PACK)
 
     assert not create_market(MockService()).supports_item(item)
 

@@ -77,7 +77,7 @@ def add_bricklink_numbers(sets: pl.DataFrame, mapped_numbers: Mapping[str, str])
     """
     current_sets = sets.filter(is_withdrawn=False).sort("set_number")
     numbers = {
-        set_number: _get_bricklink_number(set_number, kind, mapped_numbers.get(set_number))
+        set_number: get_bricklink_number(set_number, kind, mapped_numbers.get(set_number))
         for set_number, kind in current_sets.select("set_number", "collectible_kind").iter_rows()
     }
     set_numbers_by_number: dict[str, str] = {}
@@ -98,7 +98,7 @@ def add_bricklink_numbers(sets: pl.DataFrame, mapped_numbers: Mapping[str, str])
     )
 
 
-def _get_bricklink_number(
+def get_bricklink_number(
     set_number: str, kind: CollectibleKind | None, mapped_number: str | None
 ) -> str | None:
     """Returns None for an unmapped series entry, whose own number names another product."""

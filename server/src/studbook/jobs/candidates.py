@@ -2,16 +2,18 @@
 
 import datetime
 from collections.abc import Iterator
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 import polars as pl
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from studbook.catalog.models import ExternalIdRow, MinifigRow, SetDetailsRow, SetMinifigRow, SetRow
+from studbook.catalog.bricklink_numbers import get_bricklink_number
+from studbook.catalog.frames import load_sets
+from studbook.catalog.identifiers import add_set_variant
+from studbook.catalog.models import ExternalIdRow, MinifigRow, SetDetailsRow, SetMinifigRow
 from studbook.catalog.records import ExternalSystem
-from studbook.catalog.schemas import ItemKind, SetCategory
-from studbook.catalog.series import load_series_entry_names
+from studbook.catalog.schemas import CollectibleKind, ItemKind, SetCategory, SetStatus
 from studbook.jobs.models import MarketAttemptRow
 from studbook.jobs.priority import Attempt, Candidate
 from studbook.prices.frames import load_latest_observations
@@ -41,7 +43,10 @@ def load_candidates(session: Session, source: PriceSource, today: datetime.date)
     external_ids = _load_external_ids(session)
     attempts = _load_attempts(session, source)
     latest_sales = _load_latest_sales(session)
-    entries = [*_load_sets(session, external_ids, today), *_load_minifigs(session, external_ids)]
+    entries = [
+        *_load_set_entries(session, external_ids, today),
+        *_load_minifig_entries(session, external_ids),
+    ]
     candidates = []
     for entry in entries:
         key = (entry.item.kind, entry.item.ref_id)
@@ -64,38 +69,43 @@ def load_market_ids(session: Session, source: PriceSource) -> dict[str, str]:
     return {ref_id: market_id for ref_id, market_id in rows if market_id is not None}
 
 
-def _load_sets(
+def _load_set_entries(
     session: Session, external_ids: _ExternalIds, today: datetime.date
 ) -> Iterator[_CatalogEntry]:
     """Omits placeholders and sets that have not launched, which no market has sold."""
-    has_launched = func.coalesce(SetDetailsRow.launch_date <= today, SetRow.year <= today.year)
-    rows = session.execute(
-        select(SetRow.__table__, SetDetailsRow.retail_usd, SetDetailsRow.owner_count)
-        .outerjoin(SetDetailsRow)
-        .where(~SetRow.is_withdrawn, SetRow.category != SetCategory.PLACEHOLDER, has_launched)
-        .order_by(SetRow.set_number)
+    sets = load_sets(session, today).filter(
+        pl.col("category") != SetCategory.PLACEHOLDER,
+        pl.col("status") != SetStatus.UPCOMING,
+        is_withdrawn=False,
     )
-    series_entry_names = load_series_entry_names(session)
-    for row in rows:
+    for row in sets.iter_rows(named=True):
         item = MarketItem(
             kind=ItemKind.SET,
-            ref_id=row.set_number,
-            name=row.name,
-            category=SetCategory(row.category),
-            pieces=row.pieces,
-            is_series_entry=row.set_number in series_entry_names,
-            bricklink_id=external_ids.get((ExternalSystem.BRICKLINK, row.set_number)),
-            brickowl_id=external_ids.get(("BO", row.set_number)),
+            ref_id=row["set_number"],
+            name=row["name"],
+            category=SetCategory(row["category"]),
+            collectible_kind=row["collectible_kind"] and CollectibleKind(row["collectible_kind"]),
+            bricklink_id=external_ids.get((ExternalSystem.BRICKLINK, row["set_number"])),
+            brickowl_id=external_ids.get((ExternalSystem.BRICKOWL, row["set_number"])),
         )
         yield _CatalogEntry(
-            item,
-            fallback_value_usd=float(row.retail_usd or row.pieces * USD_PER_PIECE),
-            owner_count=row.owner_count or 0,
-            is_recent=today.year - row.year < RECENT_YEAR_COUNT,
+            _resolve_bricklink_id(item),
+            fallback_value_usd=row["retail_price"] or row["pieces"] * USD_PER_PIECE,
+            owner_count=row["owner_count"] or 0,
+            is_recent=today.year - row["year"] < RECENT_YEAR_COUNT,
         )
 
 
-def _load_minifigs(session: Session, external_ids: _ExternalIds) -> Iterator[_CatalogEntry]:
+def _resolve_bricklink_id(item: MarketItem) -> MarketItem:
+    """The number of gear or a book cannot be derived from `ref_id`, so it needs a mapping."""
+    if item.is_merchandise:
+        return item
+    set_number = add_set_variant(item.ref_id)
+    bricklink_id = get_bricklink_number(set_number, item.collectible_kind, item.bricklink_id)
+    return replace(item, bricklink_id=bricklink_id)
+
+
+def _load_minifig_entries(session: Session, external_ids: _ExternalIds) -> Iterator[_CatalogEntry]:
     """The owners of a minifigure are those of the sets that contain it."""
     rows = session.execute(
         select(MinifigRow.fig_id, MinifigRow.name, func.sum(SetDetailsRow.owner_count))
@@ -111,7 +121,7 @@ def _load_minifigs(session: Session, external_ids: _ExternalIds) -> Iterator[_Ca
             ref_id=fig_id,
             name=name,
             bricklink_id=external_ids.get((ExternalSystem.BRICKLINK, fig_id)),
-            brickowl_id=external_ids.get(("BO", fig_id)),
+            brickowl_id=external_ids.get((ExternalSystem.BRICKOWL, fig_id)),
         )
         yield _CatalogEntry(item, USD_PER_MINIFIG, int(owner_count or 0))
 

@@ -16,7 +16,6 @@ from studbook.catalog.identifiers import add_set_variant
 from studbook.catalog.schemas import ItemKind, SetCategory
 from studbook.prices.schemas import PriceSource
 from studbook.service_client import RequestRejectedError, ServiceClient, Sleep
-from studbook.sources.collectibles import get_bricklink_number
 from studbook.sources.credits import MARKET_CREDITS
 from studbook.sources.market import FetchContext, MarketItem, MarketQuote
 from studbook.sources.sales import Sale, compute_prices_by_date
@@ -89,7 +88,7 @@ class BrickLinkMarket:
         self._client = ServiceClient(self.credit.name, http_client, sleep, _get_status)
 
     def supports_item(self, item: MarketItem) -> bool:
-        return _get_item_path(item) is not None
+        return item.bricklink_id is not None
 
     def fetch_quotes(self, item: MarketItem, context: FetchContext) -> list[MarketQuote]:
         try:
@@ -134,10 +133,10 @@ class BrickLinkMarket:
         )
 
 
-def _get_item_path(item: MarketItem) -> str | None:
-    """Returns the type and number of `item` in a URL, or None if its number is unknown."""
-    number = item.bricklink_id if item.is_merchandise else get_bricklink_number(item)
-    return f"{_get_item_type(item, number)}/{quote(number, safe='')}" if number else None
+def _get_item_path(item: MarketItem) -> str:
+    if item.bricklink_id is None:
+        raise ValueError(f"Item {item.ref_id} has no bricklink_id")
+    return f"{_get_item_type(item, item.bricklink_id)}/{quote(item.bricklink_id, safe='')}"
 
 
 def _get_item_type(item: MarketItem, number: str) -> str:

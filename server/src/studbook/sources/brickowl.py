@@ -13,7 +13,6 @@ from studbook.errors import OperatorError
 from studbook.prices.money import round_to_cents
 from studbook.prices.schemas import PriceSource
 from studbook.service_client import RequestRejectedError, ServiceClient, Sleep
-from studbook.sources.collectibles import get_bricklink_number
 from studbook.sources.credits import MARKET_CREDITS
 from studbook.sources.market import FetchContext, MarketItem, MarketQuote
 
@@ -119,12 +118,11 @@ def _get_mapped_boid(item: MarketItem) -> str | None:
 
 def _build_lookup_params(item: MarketItem) -> dict[str, str] | None:
     """Returns None if `item` has no BrickLink number, or is neither a set nor a minifigure."""
-    number = get_bricklink_number(item)
-    if number is None or item.is_merchandise:
+    if item.bricklink_id is None or item.is_merchandise:
         return None
-    is_set_number = number == add_set_variant(item.ref_id) and not item.is_series_entry
+    is_set_number = item.bricklink_id == add_set_variant(item.ref_id) and not item.collectible_kind
     return {
-        "id": number,
+        "id": item.bricklink_id,
         "type": ITEM_TYPES[item.kind],
         "id_type": "set_number" if is_set_number else "bl_item_no",
     }

@@ -10,12 +10,11 @@ import httpx
 from pydantic import BaseModel
 
 from studbook.catalog.identifiers import get_base_number
-from studbook.catalog.schemas import ItemKind
+from studbook.catalog.schemas import CollectibleKind, ItemKind
 from studbook.prices.money import round_to_cents
 from studbook.prices.schemas import PriceSource
 from studbook.schemas import ApiModel
 from studbook.service_client import AuthenticationError, InvalidResponseError, ServiceClient, Sleep
-from studbook.sources.collectibles import is_single_figure
 from studbook.sources.credits import MARKET_CREDITS
 from studbook.sources.market import FetchContext, MarketItem, MarketQuote
 
@@ -149,16 +148,17 @@ def _get_item_number(item: MarketItem) -> str | None:
     """Returns the number that sellers put in a title, or None if no search isolates `item`."""
     if item.kind is ItemKind.MINIFIG:
         return item.bricklink_id
-    if item.is_series_entry and not is_single_figure(item):
+    if item.collectible_kind not in (None, CollectibleKind.SINGLE):
         return None
     return get_base_number(item.ref_id)
 
 
 def _build_search_params(item: MarketItem, item_number: str) -> dict[str, str]:
-    is_figure = item.kind is ItemKind.MINIFIG or item.is_series_entry
+    is_collectible = item.collectible_kind is not None
+    is_figure = item.kind is ItemKind.MINIFIG or is_collectible
     is_later_variant = item.kind is ItemKind.SET and item.ref_id != item_number
     query = f"LEGO {item_number}"
-    if item.is_series_entry or is_later_variant:
+    if is_collectible or is_later_variant:
         # Only words are sent, because commas and parentheses are search operators.
         query = " ".join([query, *re.findall(r"\w+", item.name)])
     return {

@@ -6,7 +6,7 @@ from dataclasses import asdict, dataclass
 from decimal import Decimal
 from typing import Protocol
 
-from studbook.catalog.schemas import ItemKind, SetCategory
+from studbook.catalog.schemas import CollectibleKind, ItemKind, SetCategory
 from studbook.credits.schemas import SourceCredit
 from studbook.prices.records import PriceObservation
 from studbook.prices.schemas import PriceSource
@@ -14,14 +14,13 @@ from studbook.prices.schemas import PriceSource
 
 @dataclass(frozen=True, slots=True)
 class MarketItem:
-    """A set or minifigure. `is_series_entry` marks every entry of a blind-packed series."""
+    """A set or minifigure. An unknown id is None, since a guess could price another product."""
 
     kind: ItemKind
     ref_id: str
     name: str
     category: SetCategory | None = None
-    pieces: int = 0
-    is_series_entry: bool = False
+    collectible_kind: CollectibleKind | None = None
     bricklink_id: str | None = None
     brickowl_id: str | None = None
 
