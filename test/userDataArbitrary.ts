@@ -55,6 +55,7 @@ export const userDataArbitrary = fc
       notifyNewSets: fc.boolean(),
       anonId: fc.option(fc.uuid()),
       sellingFeePercent: fc.nat(10_000).map((basisPoints) => basisPoints / 100),
+      collectionLayout: fc.constantFrom(...LIST_LAYOUTS),
     }),
     ownedItems: fc.array(
       fc.record({

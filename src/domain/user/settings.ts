@@ -3,6 +3,9 @@ import type { Currency } from '../money/money';
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 export type Appearance = (typeof APPEARANCES)[number];
 
+export const LIST_LAYOUTS = ['grid', 'list'] as const;
+export type ListLayout = (typeof LIST_LAYOUTS)[number];
+
 /** The user's choices. The subscription is not one of them, so a backup cannot grant it. */
 export interface Settings {
   isOnboarded: boolean;
@@ -13,6 +16,7 @@ export interface Settings {
   /** The leaderboard identity; null unless the user has joined. */
   anonId: string | null;
   sellingFeePercent: number;
+  collectionLayout: ListLayout;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -23,4 +27,5 @@ export const DEFAULT_SETTINGS: Settings = {
   notifyNewSets: false,
   anonId: null,
   sellingFeePercent: 0,
+  collectionLayout: 'grid',
 };

@@ -11,7 +11,7 @@ import {
   type OwnedItem,
 } from '@/domain/collection/ownedItem';
 import { CURRENCIES, MAX_AMOUNT_CENTS } from '@/domain/money/money';
-import { APPEARANCES } from '@/domain/user/settings';
+import { APPEARANCES, DEFAULT_SETTINGS, LIST_LAYOUTS } from '@/domain/user/settings';
 import type { UserData } from '@/domain/user/userData';
 import { getWishlistNameKey } from '@/domain/wishlists/wishlist';
 
@@ -29,6 +29,7 @@ const settingsSchema = z.object({
   notifyNewSets: z.boolean(),
   anonId: z.guid().nullable(),
   sellingFeePercent: z.number().min(0).max(100),
+  collectionLayout: z.enum(LIST_LAYOUTS).default(DEFAULT_SETTINGS.collectionLayout),
 });
 
 const ownedItemSchema = z.object({

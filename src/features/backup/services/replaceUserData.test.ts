@@ -7,12 +7,16 @@ import { createTestApp } from '@test/createTestApp';
 import { buildOwnedItem } from '@test/factories';
 import { failInserts } from '@test/failInserts';
 import { FakeLeaderboard } from '@test/fakes/leaderboard';
+import { encodeLines } from '@test/importFiles';
 import { userDataArbitrary } from '@test/userDataArbitrary';
 
 import { exportBackup } from './exportBackup';
 import { pickBackup } from './pickBackup';
 import { deleteAllData, restoreBackup } from './replaceUserData';
-import VERSION_1_BACKUP from '../fixtures/backupVersion1.json';
+import { parseBackup } from '../backupFile';
+import VERSION_1_FILE from '../fixtures/backupVersion1.json';
+
+const VERSION_1_BACKUP = parseBackup(encodeLines(JSON.stringify(VERSION_1_FILE)));
 
 describe('restoreBackup', () => {
   it('brings back exactly what another device exported', async () => {
