@@ -6,7 +6,7 @@ import { ITEM_KINDS, PRICE_TYPES } from '@/domain/catalog/catalog';
 import { IMPORT_SITES } from '@/domain/collection/importSite';
 import { CONDITIONS, ITEM_SOURCES, MAX_QUANTITY } from '@/domain/collection/ownedItem';
 import { CURRENCIES, MAX_AMOUNT_CENTS } from '@/domain/money/money';
-import { APPEARANCES, DEFAULT_SETTINGS } from '@/domain/user/settings';
+import { APPEARANCES, LIST_LAYOUTS, DEFAULT_SETTINGS } from '@/domain/user/settings';
 import { getWishlistNameKey } from '@/domain/wishlists/wishlist';
 
 import { createTestId } from './factories';
