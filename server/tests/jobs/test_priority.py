@@ -107,6 +107,13 @@ def test_items_that_never_sell_use_under_a_tenth_of_the_budget():
     assert sum(attempt_counts[f"unsold{index}"] for index in range(50)) < 365
 
 
+def test_month_old_cheap_price_ranks_before_a_recent_valuable_one():
+    valuable = build_candidate("1001", value_usd=800, is_active=True, days_ago=4)
+    cheap = build_candidate("1002", value_usd=5, days_ago=30)
+
+    assert rank_candidates([valuable, cheap], TODAY, NO_POPULAR_SET) == [cheap, valuable]
+
+
 def test_cheapest_item_is_still_repriced():
     valuable = [build_candidate(str(index), value_usd=800, is_active=True) for index in range(20)]
     cheapest = build_candidate("cheapest", value_usd=0)

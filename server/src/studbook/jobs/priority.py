@@ -90,13 +90,13 @@ def _rank_repricing(candidates: Sequence[Candidate], today: datetime.date) -> li
 
 
 def _compute_priority(candidate: Candidate, today: datetime.date) -> float:
-    """Priority grows with time without limit, so no item starves."""
+    """The days are squared, so that even a cheap item is repriced while its price is live."""
     weight = math.sqrt(max(candidate.value_usd, MIN_VALUE_USD))
     if candidate.item.is_merchandise:
         weight *= MERCHANDISE_WEIGHT
     elif candidate.is_active:
         weight *= ACTIVE_WEIGHT
-    return _count_overdue_days(candidate, today) * weight
+    return _count_overdue_days(candidate, today) ** 2 * weight
 
 
 def _count_overdue_days(candidate: Candidate, today: datetime.date) -> int:
