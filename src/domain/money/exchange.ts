@@ -1,4 +1,4 @@
-import { type Cents, type Currency, type Money, roundCents } from './money';
+import { type Cents, CURRENCIES, type Currency, type Money, roundCents } from './money';
 import type { CalendarDate } from '../calendar/dates';
 
 /** One currency's rates as parallel arrays, oldest first. */
@@ -40,6 +40,22 @@ function findRate(fxTable: FxTable, currency: Currency, date: CalendarDate | nul
 
 export function hasRate(fxTable: FxTable, currency: Currency): boolean {
   return findRate(fxTable, currency, null) !== null;
+}
+
+/** The date of the newest rate of any currency, or null if there is none. */
+export function getLatestRateDate(fxTable: FxTable): CalendarDate | null {
+  const lastDates = Object.values(fxTable).flatMap(({ dates }) => dates.slice(-1));
+  return lastDates.sort().at(-1) ?? null;
+}
+
+/** `exchange` with the rates of `date` as its only rates. */
+export function getExchangeOn({ currency, fxTable }: Exchange, date: CalendarDate): Exchange {
+  const datedTable: FxTable = {};
+  for (const code of CURRENCIES) {
+    const rate = findRate(fxTable, code, date);
+    if (rate !== null) datedTable[code] = { dates: [date], microsPerUsd: [rate] };
+  }
+  return { currency, fxTable: datedTable };
 }
 
 /**

@@ -8,7 +8,7 @@ import { type Cents, getPercentChange } from '../money/money';
 import type { Portfolio, ValuedHolding } from '../portfolio/portfolio';
 
 export interface TierShare {
-  /** Null for minifigures, and for sets with too few sales. */
+  /** Null for minifigures, own values and sets with too few sales. */
   tier: Tier | null;
   /** Of today's value. */
   percent: number;
@@ -35,9 +35,9 @@ function listForecastHoldings(
   holdings: ValuedHolding[],
   valuationsBySetNumber: Map<string, Valuation>,
 ): ForecastHolding[] {
-  return holdings.flatMap(({ unitPrice, ownedItem: { refId, condition, quantity } }) => {
+  return holdings.flatMap(({ unitPrice, ownedItem: { refId, condition, quantity, ownValue } }) => {
     const valuation = valuationsBySetNumber.get(refId);
-    if (!valuation || !isReliable(valuation) || !unitPrice) return [];
+    if (!valuation || !isReliable(valuation) || !unitPrice || ownValue) return [];
     return { valuation, priceType: getPriceType(condition), unitCents: unitPrice.cents, quantity };
   });
 }
