@@ -1,4 +1,5 @@
 import { type AxiosAdapter, type AxiosInstance, create, isAxiosError } from 'axios';
+import { ZodError, type ZodType } from 'zod';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 
@@ -7,9 +8,9 @@ export function getErrorStatus(error: unknown): number | null {
   return isAxiosError(error) ? (error.response?.status ?? null) : null;
 }
 
-/** Whether `error` is that of a failed request, or of a response body that is not JSON. */
+/** Whether `error` is that of a failed request, or of a response body that is invalid. */
 export function isRequestError(error: unknown): boolean {
-  return isAxiosError(error) || error instanceof SyntaxError;
+  return isAxiosError(error) || error instanceof SyntaxError || error instanceof ZodError;
 }
 
 function isClientError(error: unknown): boolean {
@@ -38,10 +39,14 @@ export function createHttpClient(baseUrl: string, adapter?: AxiosAdapter): Axios
   return client;
 }
 
-/** The body of `GET path`, or null if the server answers 404. */
-export async function fetchOptional<Body>(http: AxiosInstance, path: string): Promise<Body | null> {
+/** The validated body of `GET path`, or null if the server answers 404. */
+export async function fetchOptional<Body>(
+  http: AxiosInstance,
+  path: string,
+  schema: ZodType<Body>,
+): Promise<Body | null> {
   try {
-    return (await http.get<Body>(path)).data;
+    return schema.parse((await http.get(path)).data);
   } catch (error) {
     if (getErrorStatus(error) === 404) return null;
     throw error;

@@ -1,12 +1,12 @@
 import type { AxiosInstance } from 'axios';
 
+import { subscriptionVerificationSchema } from './responseSchemas';
 import type { ApiSchemas } from './types';
-
-type SubscriptionVerification = ApiSchemas['SubscriptionVerification'];
 
 export async function verifyPurchase(
   http: AxiosInstance,
   purchase: ApiSchemas['SubscriptionRequest'],
-): Promise<SubscriptionVerification> {
-  return (await http.post<SubscriptionVerification>('/subscriptions/verify', purchase)).data;
+): Promise<ApiSchemas['SubscriptionVerification']> {
+  const { data } = await http.post('/subscriptions/verify', purchase);
+  return subscriptionVerificationSchema.parse(data);
 }

@@ -3,28 +3,15 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createDatabase, type Database } from '@/db/database';
 import { migrateDatabase } from '@/db/migrations';
-import { type CatalogVersion, storedCatalogVersion } from '@/db/repositories/catalogVersion';
+import { storedCatalogVersion } from '@/db/repositories/catalogVersion';
 import { readFxTable } from '@/db/repositories/prices';
 import { storedSettings } from '@/db/repositories/settings';
 import { storedSubscription } from '@/db/repositories/subscription';
-import type { FxTable } from '@/domain/money/exchange';
 import type { Settings } from '@/domain/user/settings';
 import { applyClockTime, type Subscription } from '@/domain/user/subscription';
 import type { Services } from '@/services/types';
 
-export type SyncFailure = 'offline' | 'unreachable' | 'serverError' | 'storage';
-
-export interface SyncState {
-  /** Null until the first sync completes. */
-  version: CatalogVersion | null;
-  fxTable: FxTable;
-  /** The sync in progress. It resolves to its failure, if any, and never rejects. */
-  activeSync: Promise<SyncFailure | null> | null;
-  /** The downloaded share of `activeSync`, from 0 to 1. */
-  progress: number;
-  /** Why the cached prices may be out of date. */
-  failure: SyncFailure | null;
-}
+import { NO_SYNC_ACTIVITY, type SyncState } from './syncState';
 
 /** The running app. Features pass it to their services, which also run without a React tree. */
 export interface Runtime {
@@ -64,13 +51,7 @@ async function openRuntime(services: Services): Promise<Runtime> {
     queryClient: createQueryClient(),
     settingsStore: createStore(() => settings),
     subscriptionStore: createStore(() => applyClockTime(subscription, Date.now())),
-    syncStore: createStore<SyncState>(() => ({
-      version,
-      fxTable,
-      activeSync: null,
-      progress: 0,
-      failure: null,
-    })),
+    syncStore: createStore<SyncState>(() => ({ ...NO_SYNC_ACTIVITY, version, fxTable })),
   };
 }
 

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import type { CalendarDate } from '@/domain/calendar/dates';
 
 import { useRuntime } from './context';
-import type { SyncState } from './runtime';
+import type { SyncState } from './syncState';
 
 export function useSyncState<Value>(selectValue: (state: SyncState) => Value): Value {
   return useStore(useRuntime().syncStore, selectValue);

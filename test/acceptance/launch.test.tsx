@@ -8,7 +8,10 @@ import { pressButton } from '@test/userActions';
 test('check 1: after "Start empty", Today shows 0, "No sets yet" and the Set of the Day', async () => {
   const app = await createTestApp({ isFreshInstall: true });
   const gain = { percent: 6.2, startDate: '2027-01-01', endDate: '2027-01-08' };
-  app.server.setResponse('GET /set-of-day', { status: 200, body: { setNumber: '10255', gain } });
+  app.server.setResponse('GET /set-of-day', {
+    status: 200,
+    body: { date: '2027-01-08', setNumber: '10255', gain },
+  });
   await renderApp(app);
 
   await pressButton('Start empty');

@@ -11,10 +11,9 @@ import { View } from 'react-native';
 import { createStyles, getToneColors, useTheme } from '@/theme';
 
 import { useAnnouncement } from './announcements';
-import type { Action } from './Button';
 import { Icon } from './Icon';
 import { OptionalTouchable } from './OptionalTouchable';
-import { TextLink } from './TextLink';
+import { TextLink, type TextLinkAction } from './TextLink';
 import { Typography } from './Typography';
 
 const VARIANTS = {
@@ -31,7 +30,7 @@ type Props = {
   title?: string;
   message: string;
   icon?: LucideIcon;
-  action?: Action;
+  action?: TextLinkAction;
   /** Makes the whole banner a button with a chevron. Use this or `action`. */
   onPress?: () => void;
 };

@@ -1,23 +1,38 @@
 import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
 
-import { createStyles, type Tone } from '@/theme';
+import { createStyles, type Tone, useTheme } from '@/theme';
 
 import type { Action } from './Button';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
+
+export type TextLinkAction = Action & { loading?: boolean };
 
 /** A small text action. Its touch target overflows the line that it sits in. */
 export function TextLink({
   label,
   onPress,
   tone = 'accent',
-}: Action & { tone?: Tone }): ReactElement {
+  loading = false,
+}: TextLinkAction & { tone?: Tone }): ReactElement {
   const styles = useStyles();
+  const { colors } = useTheme();
   return (
-    <Touchable onPress={() => onPress()} style={styles.link}>
-      <Typography variant="captionStrong" tone={tone}>
-        {label}
-      </Typography>
+    <Touchable
+      accessibilityLabel={label}
+      aria-busy={loading}
+      disabled={loading}
+      onPress={() => onPress()}
+      style={styles.link}
+    >
+      {loading ? (
+        <ActivityIndicator color={colors.textSecondary} />
+      ) : (
+        <Typography variant="captionStrong" tone={tone}>
+          {label}
+        </Typography>
+      )}
     </Touchable>
   );
 }

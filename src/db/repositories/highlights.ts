@@ -33,14 +33,15 @@ export async function listHighlightedSets(
 
 export async function replaceHighlights(
   sql: SqlConnection,
+  listName: HighlightListName,
   highlights: Highlight[],
 ): Promise<void> {
-  const rows = highlights.map(({ listName, setNumber, gain }, index) => ({
-    sort_order: index,
+  // `sort_order` is the rowid, so it follows the order of insertion.
+  const rows = highlights.map(({ setNumber, gain }) => ({
     list_name: listName,
     set_number: setNumber,
     gain_document: gain,
   }));
-  await sql.execAsync('DELETE FROM highlights');
+  await sql.runAsync('DELETE FROM highlights WHERE list_name = ?', [listName]);
   await upsertRows(sql, 'highlights', rows);
 }

@@ -4,8 +4,9 @@ import type { CalendarDate } from '../calendar/dates';
 export const DISCOVER_LIST_NAMES = ['new', 'retiring', 'upcoming', 'gainers'] as const;
 export type DiscoverListName = (typeof DISCOVER_LIST_NAMES)[number];
 
-/** A list of sets that the server selects. `setOfDay` holds at most one. */
-export type HighlightListName = DiscoverListName | 'setOfDay';
+/** The lists of sets that the server selects. `setOfDay` holds at most one. */
+export const HIGHLIGHT_LIST_NAMES = [...DISCOVER_LIST_NAMES, 'setOfDay'] as const;
+export type HighlightListName = (typeof HIGHLIGHT_LIST_NAMES)[number];
 
 /** The change of a new price: over 7 days, or the latest known period if history is sparse. */
 export interface PriceGain {
@@ -15,7 +16,6 @@ export interface PriceGain {
 }
 
 export interface Highlight {
-  listName: HighlightListName;
   setNumber: string;
   gain: PriceGain | null;
 }

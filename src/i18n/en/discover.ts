@@ -32,9 +32,5 @@ export const discover = {
       title: 'No gainers yet',
       message: 'Sets appear here once their market price has risen.',
     },
-    noCatalog: {
-      title: 'Nothing to browse yet',
-      message: 'New, retiring and fast-rising sets arrive with the catalogue.',
-    },
   },
 } as const;

@@ -11,5 +11,17 @@ export const sync = {
     unreachable: 'Studbook couldn’t connect. Check your connection or Wi-Fi sign-in.',
     serverError: 'Prices are unavailable right now. Try again later.',
     storage: 'The new prices couldn’t be saved. Check your free storage.',
+    unexpected: 'Something went wrong while updating prices. Your collection is safe.',
+  },
+  notDownloaded: {
+    catalog: 'The catalogue hasn’t downloaded yet',
+    list: 'This list couldn’t be downloaded',
+  },
+  downloadFailure: {
+    offline: 'It will download as soon as you’re online.',
+    unreachable: 'Check your connection or Wi-Fi sign-in. Studbook keeps trying.',
+    serverError: 'Our server is having trouble. Studbook keeps trying.',
+    storage: 'There is no room for it. Check your free storage.',
+    unexpected: 'Something went wrong. Studbook keeps trying.',
   },
 } as const;

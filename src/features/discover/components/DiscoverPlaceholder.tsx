@@ -8,8 +8,9 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import type { DiscoverListName } from '@/domain/catalog/highlights';
 import { useHighlightedSets } from '@/features/catalog/hooks/useHighlightedSets';
+import { DownloadErrorState } from '@/features/sync/components/DownloadErrorState';
 import { useManualRefresh } from '@/features/sync/hooks/useManualRefresh';
-import { useCatalogDate, useSyncState } from '@/runtime/useSyncState';
+import { useCatalogDate, useIsFirstDownload, useSyncState } from '@/runtime/useSyncState';
 
 import { TileGridSkeleton } from './TileGridSkeleton';
 
@@ -19,17 +20,21 @@ export function DiscoverPlaceholder({ listName }: { listName: DiscoverListName }
   const { isPending, isError, refetch } = useHighlightedSets(listName);
   const { onRefresh } = useManualRefresh();
   const hasCatalog = useCatalogDate() !== null;
+  const isFirstDownload = useIsFirstDownload();
   const isSyncing = useSyncState((state) => state.activeSync !== null);
+  const hasFailed = useSyncState(
+    ({ failure, failedListNames }) => failure !== null || failedListNames.includes(listName),
+  );
 
   if (isError) return <ErrorState onRetry={refetch} />;
-  if (isPending || isSyncing) return <TileGridSkeleton />;
+  if (isPending || isSyncing || isFirstDownload) return <TileGridSkeleton />;
+  if (hasFailed) return <DownloadErrorState subject={hasCatalog ? 'list' : 'catalog'} />;
 
-  const cause = hasCatalog ? listName : 'noCatalog';
   return (
     <EmptyState
       artwork={<BadgedIllustration icon={Compass} />}
-      title={t(`discover.empty.${cause}.title`)}
-      message={t(`discover.empty.${cause}.message`)}
+      title={t(`discover.empty.${listName}.title`)}
+      message={t(`discover.empty.${listName}.message`)}
       action={{ label: t('discover.refresh'), icon: RefreshCw, onPress: onRefresh }}
     />
   );

@@ -7,7 +7,8 @@ import type { Action } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
-import { useIsFirstDownload } from '@/runtime/useSyncState';
+import { DownloadErrorState } from '@/features/sync/components/DownloadErrorState';
+import { useIsFirstDownload, useSyncState } from '@/runtime/useSyncState';
 
 type Props = { search: UseQueryResult; query: string; action?: Action };
 
@@ -15,8 +16,10 @@ type Props = { search: UseQueryResult; query: string; action?: Action };
 export function SearchPlaceholder({ search, query, action }: Props): ReactElement {
   const { t } = useTranslation();
   const isFirstDownload = useIsFirstDownload();
+  const hasCatalog = useSyncState((state) => state.version !== null);
   if (search.isError) return <ErrorState onRetry={search.refetch} />;
   if (search.isPending || isFirstDownload) return <ListSkeleton />;
+  if (!hasCatalog) return <DownloadErrorState subject="catalog" />;
   return (
     <EmptyState
       artwork={<BrickIllustration scene="scattered" />}

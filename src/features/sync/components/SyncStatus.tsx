@@ -20,11 +20,13 @@ export function SyncStatus(): ReactElement | null {
   const isFirstDownload = useIsFirstDownload();
   const chosenCurrency = useSetting('currency');
   const { currency } = useExchange();
-  const retryAction = { label: t('sync.retry'), onPress: useManualRefresh().onRefresh };
+  const isSyncing = useSyncState((state) => state.activeSync !== null);
+  const { onRefresh } = useManualRefresh();
+  const retryAction = { label: t('sync.retry'), onPress: onRefresh, loading: isSyncing };
 
   if (isFirstDownload) return <DownloadProgress />;
   if (catalogDate === null) {
-    if (failure === 'serverError' || failure === 'storage') {
+    if (failure === 'serverError' || failure === 'storage' || failure === 'unexpected') {
       return (
         <Banner variant="warning" message={t(`sync.failure.${failure}`)} action={retryAction} />
       );

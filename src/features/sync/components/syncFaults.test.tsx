@@ -22,6 +22,8 @@ function expectCollectionValue(amount: string) {
   expect(screen.getByLabelText(`Collection value ${amount}`)).toBeOnTheScreen();
 }
 
+beforeEach(() => void jest.spyOn(console, 'warn').mockImplementation(() => undefined));
+
 describe('a failed refresh', () => {
   // A toast that is still showing would appear in the next test.
   afterEach(() => act(() => jest.advanceTimersByTimeAsync(10_000)));

@@ -2,20 +2,40 @@ import NetInfo from '@react-native-community/netinfo';
 import { useEffect } from 'react';
 
 import { useRuntime } from '@/runtime/context';
+import type { Runtime } from '@/runtime/runtime';
 import { useForegroundTask } from '@/runtime/useForegroundTask';
+import { useSyncState } from '@/runtime/useSyncState';
 
 import { syncCatalog } from '../services/syncCatalog';
+import { getRetryDelayMs } from '../syncFailure';
 
-/** Syncs at launch, on return to the foreground, and when the connection returns. */
+function handleConnectionChange(runtime: Runtime, isConnected: boolean | null): void {
+  const { syncStore } = runtime;
+  if (isConnected === false) {
+    syncStore.setState({ failure: 'offline' });
+  } else if (syncStore.getState().failure) {
+    // Restarts the backoff, because the sync that this joins may still be timing out.
+    syncStore.setState({ failedAttemptCount: 0 });
+    void syncCatalog(runtime);
+  }
+}
+
+/** Syncs at launch, on return to the foreground, on reconnection, and again after a failure. */
 export function useAutomaticSync(): void {
   const runtime = useRuntime();
+  const failure = useSyncState((state) => state.failure);
+  const failedAttemptCount = useSyncState((state) => state.failedAttemptCount);
+
   useForegroundTask(syncCatalog);
   useEffect(
     () =>
-      NetInfo.addEventListener(({ isConnected }) => {
-        if (isConnected === false) runtime.syncStore.setState({ failure: 'offline' });
-        else if (runtime.syncStore.getState().failure) void syncCatalog(runtime);
-      }),
+      NetInfo.addEventListener(({ isConnected }) => handleConnectionChange(runtime, isConnected)),
     [runtime],
   );
+  useEffect(() => {
+    if (failedAttemptCount === 0) return;
+    const delayMs = getRetryDelayMs(failure, failedAttemptCount);
+    const timer = setTimeout(() => void syncCatalog(runtime), delayMs);
+    return () => clearTimeout(timer);
+  }, [runtime, failure, failedAttemptCount]);
 }

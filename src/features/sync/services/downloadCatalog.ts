@@ -1,13 +1,14 @@
-import type { AxiosInstance } from 'axios';
-
 import { fetchCatalogPage } from '@/api/catalog';
 import { getErrorStatus } from '@/api/httpClient';
-import { type BulkStatement, runBulkStatements } from '@/db/bulkInsert';
-import type { Database, SqlOperation } from '@/db/database';
+import type { ApiSchemas } from '@/api/types';
+import { runBulkStatements } from '@/db/bulkInsert';
 import { buildStageInserts, createStage } from '@/db/repositories/catalogUpdate';
 import type { CatalogVersion } from '@/db/repositories/catalogVersion';
 import { getToday } from '@/domain/calendar/dates';
 import type { Runtime } from '@/runtime/runtime';
+import type { DownloadCheckpoint } from '@/runtime/syncState';
+
+type CatalogPage = ApiSchemas['CatalogPage'];
 
 export interface CatalogDownload {
   version: CatalogVersion;
@@ -16,80 +17,85 @@ export interface CatalogDownload {
   hasRows: boolean;
 }
 
-interface PreparedPage {
-  version: CatalogVersion;
-  nextCursor: string | null;
-  progress: number;
-  inserts: BulkStatement[];
-}
-
-export class StageWriteError extends Error {}
-
 const EXPIRED_CURSOR_STATUS = 410;
 
-/** Needs no transaction, because a stage is discarded after any failure. */
-async function writeStage(database: Database, operation: SqlOperation<void>): Promise<void> {
-  try {
-    await database.read(operation);
-  } catch (cause) {
-    throw new StageWriteError('Writing the sync stage failed.', { cause });
-  }
+/** False if `page` comes from another database, or from one restored to an earlier state. */
+function isSuccessor(page: CatalogPage, version: CatalogVersion): boolean {
+  return (
+    page.catalogId === version.catalogId &&
+    Date.parse(page.publishedAt) >= Date.parse(version.publishedAt)
+  );
 }
 
-/** Keeps no reference to the parsed rows, so that they are freed before the next page arrives. */
-async function preparePage(
-  http: AxiosInstance,
-  since: string | null,
-  cursor: string | null,
-): Promise<PreparedPage> {
-  const page = await fetchCatalogPage(http, { since, cursor });
-  const { catalogId, publishedAt, credits, nextCursor } = page;
-  return {
-    version: { catalogId, publishedAt, credits, syncedOn: getToday() },
-    nextCursor,
-    progress: (page.pageIndex + 1) / page.pageCount,
-    inserts: buildStageInserts('sync', page),
-  };
+async function stagePage(runtime: Runtime, since: string | null, page: CatalogPage): Promise<void> {
+  const inserts = buildStageInserts('sync', page);
+  await runtime.database.write((sql) => runBulkStatements(sql, inserts));
+  const { catalogId, nextCursor, pageIndex, pageCount } = page;
+  runtime.syncStore.setState({
+    checkpoint: nextCursor === null ? null : { catalogId, since, cursor: nextCursor },
+    progress: (pageIndex + 1) / pageCount,
+  });
 }
 
-async function downloadPages(
+/** Stages `firstPage` and every page after it. Resolves to the version that they belong to. */
+async function stageRemainingPages(
   runtime: Runtime,
-  cachedVersion: CatalogVersion | null,
-): Promise<CatalogDownload> {
-  const { services, database, syncStore } = runtime;
-  const since = cachedVersion?.publishedAt ?? null;
-  let page = await preparePage(services.http, since, null);
-
-  // Changes from another database, or from one restored to an earlier state, do not fit the cache.
-  const isCacheForeign =
-    cachedVersion !== null &&
-    (page.version.catalogId !== cachedVersion.catalogId ||
-      Date.parse(page.version.publishedAt) < Date.parse(cachedVersion.publishedAt));
-  if (isCacheForeign) return downloadPages(runtime, null);
-
-  await writeStage(database, (sql) => createStage(sql, 'sync'));
-  let hasRows = false;
-  while (true) {
-    const { version, nextCursor, progress, inserts } = page;
-    hasRows ||= inserts.length > 0;
-    syncStore.setState({ progress });
+  since: string | null,
+  firstPage: CatalogPage,
+): Promise<CatalogVersion> {
+  let page = firstPage;
+  while (page.nextCursor !== null) {
     // SQLite stages this page on its own thread while the next one downloads.
-    const [nextPage] = await Promise.all([
-      nextCursor === null ? null : preparePage(services.http, since, nextCursor),
-      writeStage(database, (sql) => runBulkStatements(sql, inserts)),
+    [page] = await Promise.all([
+      fetchCatalogPage(runtime.services.http, { since, cursor: page.nextCursor }),
+      stagePage(runtime, since, page),
     ]);
-    if (!nextPage) return { version, isComplete: cachedVersion === null, hasRows };
-    page = nextPage;
   }
+  await stagePage(runtime, since, page);
+  const { catalogId, publishedAt, credits } = page;
+  return { catalogId, publishedAt, credits, syncedOn: getToday() };
 }
 
-/** Stages everything newer than the cached version, restarting once if the new version expires. */
+/** Stages everything newer than `baseVersion`, or the whole catalog if that is null. */
+async function startDownload(
+  runtime: Runtime,
+  baseVersion: CatalogVersion | null,
+): Promise<CatalogDownload> {
+  runtime.syncStore.setState({ checkpoint: null, progress: 0 });
+  const since = baseVersion?.publishedAt ?? null;
+  const page = await fetchCatalogPage(runtime.services.http, { since, cursor: null });
+  if (baseVersion && !isSuccessor(page, baseVersion)) return startDownload(runtime, null);
+
+  await runtime.database.write((sql) => createStage(sql, 'sync'));
+  const version = await stageRemainingPages(runtime, since, page);
+  // The last page holds only the credits, so a download of one page has no rows.
+  return { version, isComplete: since === null, hasRows: page.nextCursor !== null };
+}
+
+async function resumeDownload(
+  runtime: Runtime,
+  { catalogId, since, cursor }: DownloadCheckpoint,
+): Promise<CatalogDownload> {
+  const page = await fetchCatalogPage(runtime.services.http, { since, cursor });
+  if (page.catalogId !== catalogId) return startDownload(runtime, null);
+  const version = await stageRemainingPages(runtime, since, page);
+  return { version, isComplete: since === null, hasRows: true };
+}
+
+/**
+ * Stages everything newer than the cached version. Resumes an interrupted download from its
+ * checkpoint, and restarts once if the server no longer holds the version that the cursor pins.
+ */
 export async function downloadCatalog(runtime: Runtime): Promise<CatalogDownload> {
-  const cachedVersion = runtime.syncStore.getState().version;
+  const { version, checkpoint } = runtime.syncStore.getState();
+  // After the cache was rebuilt, the staged changes have no base.
+  const canResume = checkpoint !== null && checkpoint.since === (version?.publishedAt ?? null);
   try {
-    return await downloadPages(runtime, cachedVersion);
+    return await (canResume
+      ? resumeDownload(runtime, checkpoint)
+      : startDownload(runtime, version));
   } catch (error) {
     if (getErrorStatus(error) !== EXPIRED_CURSOR_STATUS) throw error;
-    return downloadPages(runtime, cachedVersion);
+    return startDownload(runtime, version);
   }
 }

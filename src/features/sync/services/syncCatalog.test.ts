@@ -26,6 +26,8 @@ function respondOnce({ server }: TestApp, cursor, response) {
   server.addHandler(({ params }) => (params.cursor === cursor ? responses.pop() : undefined));
 }
 
+beforeEach(() => void jest.spyOn(console, 'warn').mockImplementation(() => undefined));
+
 it('applies every page of a newer version', async () => {
   const app = await createStaleApp();
 
@@ -87,7 +89,7 @@ describe.each([
   ['status 403', { status: 403 }, 'serverError'],
   ['truncated JSON', { status: 200, body: '{"catalogId": "test-ca' }, 'unreachable'],
   ['a captive portal page', { status: 200, body: '<html>Sign in</html>' }, 'unreachable'],
-  ['JSON that is not a catalog page', { status: 200, body: { login: true } }, 'unreachable'],
+  ['JSON that is not a catalog page', { status: 200, body: { login: true } }, 'serverError'],
 ])('after %s', (_description, response, expectedFailure) => {
   let app: TestApp;
 
@@ -104,6 +106,38 @@ describe.each([
   it('keeps the cached prices', async () => {
     expect(await readNewPrice(app)).toBe(25000);
   });
+});
+
+it('recovers after a page without publishedAt', async () => {
+  const app = await createStaleApp();
+  const { data: lastPage } = await app.services.http.get('/catalog', { params: { cursor: '3' } });
+  respondOnce(app, '2', { status: 200, body: { ...lastPage, publishedAt: undefined } });
+
+  expect(await syncCatalog(app.runtime)).toBe('serverError');
+  expect(await readNewPrice(app)).toBe(25000);
+  await syncCatalog(app.runtime);
+  expect(await readNewPrice(app)).toBe(27000);
+});
+
+it('reports a TypeError as unexpected, and logs it', async () => {
+  const app = await createStaleApp();
+  const error = new TypeError('rows is undefined');
+  jest.spyOn(app.connection, 'runAsync').mockRejectedValueOnce(error);
+
+  expect(await syncCatalog(app.runtime)).toBe('unexpected');
+  expect(console.warn).toHaveBeenCalledWith(expect.any(String), error);
+});
+
+it('keeps the pages that it staged before an interruption', async () => {
+  const app = await createTestApp();
+  app.server.publish({ sets: [buildSetListing({ newPrice: 260 })] });
+  respondOnce(app, '1', { status: 429 });
+  await syncCatalog(app.runtime);
+  respondOnce(app, null, { status: 429 });
+
+  await syncCatalog(app.runtime);
+
+  expect(await readNewPrice(app)).toBe(26000);
 });
 
 it('restarts if the version expires during the download', async () => {
@@ -136,7 +170,9 @@ it('reports a server error if the version expires again after the restart', asyn
 
 it('changes nothing if staging a page fails', async () => {
   const app = await createStaleApp();
-  jest.spyOn(app.connection, 'runAsync').mockRejectedValueOnce(new Error('out of memory'));
+  jest
+    .spyOn(app.connection, 'runAsync')
+    .mockRejectedValueOnce(new Error('database or disk is full'));
 
   expect(await syncCatalog(app.runtime)).toBe('storage');
   expect(await readNewPrice(app)).toBe(25000);

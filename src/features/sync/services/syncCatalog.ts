@@ -1,47 +1,48 @@
-import { fetchHighlights } from '@/api/catalog';
-import { getErrorStatus } from '@/api/httpClient';
+import { isRequestError } from '@/api/httpClient';
 import { applyStage, deleteCatalog, dropStage } from '@/db/repositories/catalogUpdate';
 import { storedCatalogVersion } from '@/db/repositories/catalogVersion';
 import { replaceHighlights } from '@/db/repositories/highlights';
 import { readFxTable } from '@/db/repositories/prices';
-import type { Highlight } from '@/domain/catalog/highlights';
-import type { Runtime, SyncFailure } from '@/runtime/runtime';
+import { HIGHLIGHT_LIST_NAMES } from '@/domain/catalog/highlights';
+import type { Runtime } from '@/runtime/runtime';
+import type { SyncFailure } from '@/runtime/syncState';
 
-import { type CatalogDownload, downloadCatalog, StageWriteError } from './downloadCatalog';
+import { type CatalogDownload, downloadCatalog } from './downloadCatalog';
+import { downloadHighlights, type HighlightsByListName } from './downloadHighlights';
+import { classifySyncError } from '../syncFailure';
 
 async function applyDownload(
   { database, queryClient, syncStore }: Runtime,
   { version, isComplete, hasRows }: CatalogDownload,
-  highlights: Highlight[] | null,
+  highlightsByListName: HighlightsByListName,
 ): Promise<void> {
   const hasChanges = isComplete || hasRows;
   const fxTable = await database.write(async (sql) => {
     if (isComplete) await deleteCatalog(sql);
+    else if ((await storedCatalogVersion.read(sql)) === null) {
+      throw new Error('The cache was rebuilt during the download, so the delta has no base.');
+    }
     await applyStage(sql, 'sync');
-    if (highlights) await replaceHighlights(sql, highlights);
+    await dropStage(sql, 'sync');
+    for (const [listName, highlights] of highlightsByListName) {
+      await replaceHighlights(sql, listName, highlights);
+    }
     await storedCatalogVersion.write(sql, version);
     return hasChanges ? readFxTable(sql) : syncStore.getState().fxTable;
   });
-  syncStore.setState({ version, fxTable });
-  await queryClient.invalidateQueries(hasChanges ? {} : { queryKey: ['catalog'] });
+  const failedListNames = HIGHLIGHT_LIST_NAMES.filter((name) => !highlightsByListName.has(name));
+  syncStore.setState({ version, fxTable, failedListNames });
+  await queryClient.invalidateQueries(hasChanges ? {} : { queryKey: ['catalog', 'highlights'] });
 }
 
 async function runSync(runtime: Runtime): Promise<SyncFailure | null> {
-  let download: CatalogDownload;
   try {
-    download = await downloadCatalog(runtime);
-  } catch (error) {
-    if (error instanceof StageWriteError) return 'storage';
-    return getErrorStatus(error) === null ? 'unreachable' : 'serverError';
-  }
-
-  // New prices matter more than new highlights, so a failure here keeps the cached highlights.
-  const highlights = await fetchHighlights(runtime.services.http).catch(() => null);
-  try {
-    await applyDownload(runtime, download, highlights);
+    const download = await downloadCatalog(runtime);
+    await applyDownload(runtime, download, await downloadHighlights(runtime.services.http));
     return null;
-  } catch {
-    return 'storage';
+  } catch (error) {
+    if (!isRequestError(error)) console.warn('The catalog sync failed.', error);
+    return classifySyncError(error);
   }
 }
 
@@ -50,16 +51,18 @@ async function runSync(runtime: Runtime): Promise<SyncFailure | null> {
  * Joins a sync that is in progress. Resolves to the failure, if any.
  */
 export function syncCatalog(runtime: Runtime): Promise<SyncFailure | null> {
-  const { database, syncStore } = runtime;
+  const { syncStore } = runtime;
   const { activeSync } = syncStore.getState();
   if (activeSync) return activeSync;
 
-  const sync = runSync(runtime).then(async (failure) => {
-    // This only frees memory, so its own failure does not fail the sync.
-    await database.read((sql) => dropStage(sql, 'sync')).catch(() => undefined);
-    syncStore.setState({ activeSync: null, failure });
+  const sync = runSync(runtime).then((failure) => {
+    syncStore.setState(({ failedListNames, failedAttemptCount }) => ({
+      activeSync: null,
+      failure,
+      failedAttemptCount: failure || failedListNames.length > 0 ? failedAttemptCount + 1 : 0,
+    }));
     return failure;
   });
-  syncStore.setState({ activeSync: sync, progress: 0 });
+  syncStore.setState({ activeSync: sync });
   return sync;
 }

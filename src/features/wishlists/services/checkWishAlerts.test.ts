@@ -96,11 +96,11 @@ describe('checkWishAlerts, after a sync', () => {
     ]);
   });
 
-  it('completes the sync if the notification fails', async () => {
+  it('resolves if the notification fails', async () => {
     const app = await createAppWithTarget();
     jest.spyOn(app.services.notifier, 'showNotification').mockRejectedValue(new Error('Refused'));
     jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
 
-    expect(await syncListing(app, { newPrice: 95 })).toBeNull();
+    await expect(syncListing(app, { newPrice: 95 })).resolves.toBeUndefined();
   });
 });
