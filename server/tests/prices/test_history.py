@@ -1,10 +1,10 @@
 from studbook.prices.history import build_price_histories
-from studbook.prices.series import build_price_series
 from tests.factories import TODAY, build_observation, build_observation_frame, get_date
+from tests.prices.factories import build_series
 
 
 def build_history(*observations):
-    series = build_price_series(build_observation_frame(*observations))
+    series = build_series(build_observation_frame(*observations))
     return build_price_histories(series, TODAY).row(0, named=True)
 
 

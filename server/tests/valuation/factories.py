@@ -4,10 +4,10 @@ import numpy as np
 import polars as pl
 
 from studbook.catalog.status import compute_status
-from studbook.prices.series import build_price_series
 from studbook.valuation.schemas import OBSERVATIONS_SCHEMA, SETS_SCHEMA
 from studbook.valuation.service import value_sets
 from tests.factories import TODAY, build_observation, build_observation_frame, get_date
+from tests.prices.factories import build_series
 
 # Annual log returns relative to the market.
 THEME_RETURNS = {"Falling": -0.1, "Steady": 0.0, "Rising": 0.1}
@@ -41,7 +41,7 @@ def get_exit_date(retirement_age):
 
 
 def value_frames(sets, observations):
-    return value_sets(sets, build_price_series(observations), observations, TODAY)
+    return value_sets(sets, build_series(observations), observations, TODAY)
 
 
 def value_catalog(set_rows, observations=()):
@@ -78,6 +78,7 @@ def simulate_market(market_return=0.04, set_count=450, day_offsets=(-1095, -730,
             used_price=(prices / 2).round(2),
             sold_count=None,
             listed_count=None,
+            weekly_sale_count=None,
         )
         snapshots.append(snapshot.cast(OBSERVATIONS_SCHEMA))
     return sets, pl.concat(snapshots)

@@ -10,7 +10,6 @@ import polars as pl
 from pydantic.alias_generators import to_camel
 
 from studbook.prices.current import CURRENT_PRICE_COLUMNS
-from studbook.prices.schemas import PriceBasis
 from studbook.prices.series import CONDITIONS, LIVE_PERIOD
 
 
@@ -20,7 +19,8 @@ def align_changes_with_published(
     """Dates a change from a live published price `today`, and measures it from that price.
 
     `published_rows` holds each item's `row_key` and, as `content`, the JSON of its CurrentPrices.
-    Items without a live published price keep the change that their series gives.
+    Items without a live published price from the same source keep the change that their series
+    gives.
     """
     published = _parse_published_prices(published_rows, market_prices.schema)
     is_repriced = pl.any_horizontal(
@@ -59,9 +59,12 @@ def _parse_published_prices(published_rows: pl.DataFrame, schema: pl.Schema) -> 
     return published_rows.select("row_key", prices).unnest("content")
 
 
+def _has_same_source(condition: str) -> pl.Expr:
+    return pl.col(f"published_{condition}_price_source") == pl.col(f"{condition}_price_source")
+
+
 def _get_published_price(condition: str) -> pl.Expr:
-    is_market_price = pl.col(f"published_{condition}_price_basis") == PriceBasis.MARKET
-    return pl.when(is_market_price).then(f"published_{condition}_price")
+    return pl.when(_has_same_source(condition)).then(f"published_{condition}_price")
 
 
 def _compute_previous_price(condition: str, today: datetime.date) -> pl.Expr:
@@ -71,4 +74,5 @@ def _compute_previous_price(condition: str, today: datetime.date) -> pl.Expr:
         pl.when(has_changed_today).then(f"published_previous_{condition}_price"),
         _get_published_price(condition),
     )
-    return pl.when(opening_price != pl.col(f"{condition}_price")).then(opening_price)
+    has_changed = opening_price != pl.col(f"{condition}_price")
+    return pl.when(_has_same_source(condition), has_changed).then(opening_price)

@@ -61,6 +61,7 @@ def _summarize_condition(series: pl.DataFrame, id_column: str, condition: str) -
     latest_prices = points.group_by(id_column).agg(
         price.last(),
         date.last().alias(f"{condition}_price_date"),
+        pl.col(f"{condition}_price_source").last().cast(pl.String),
         pl.lit(PriceBasis.MARKET.value).alias(f"{condition}_price_basis"),
     )
     latest_changes = (

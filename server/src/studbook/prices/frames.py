@@ -1,7 +1,10 @@
 """Loads price observations as Polars frames."""
 
+import datetime
+from itertools import pairwise
+
 import polars as pl
-from sqlalchemy import and_, func, select, text
+from sqlalchemy import ColumnElement, Subquery, and_, func, or_, select
 from sqlalchemy.orm import Session
 
 from studbook.catalog.schemas import ItemKind
@@ -11,52 +14,53 @@ from studbook.prices.series import LIVE_PERIOD
 
 ID_COLUMNS = {ItemKind.SET: "set_number", ItemKind.MINIFIG: "fig_id"}
 
-# GROUP_CONCAT truncates at this many bytes. It is centuries of one item's daily prices.
-MAX_CSV_BYTE_COUNT = 4_000_000
+UNTHINNED_PERIOD = datetime.timedelta(days=366)
+# The days before a source's last observation of an item decide whether that one is set aside.
+FINAL_DAY_COUNT = 183
 
-_CSV_SCHEMA = pl.Schema(
-    {
-        "date": pl.Date(),
-        "new_price": pl.Float64(),
-        "used_price": pl.Float64(),
-        "sold_count": pl.Int64(),
-        "listed_count": pl.Int64(),
-    }
-)
+_row = PriceObservationRow
+# Grouping by this prefix of the primary key lets MySQL skip the other observations.
+_SERIES_KEY = (_row.kind, _row.ref_id, _row.source, _row.is_asking)
 
 
 def load_sold_observations(session: Session, kind: ItemKind = ItemKind.SET) -> pl.DataFrame:
-    """Returns the observations of sold prices, with `ref_id` named as in ID_COLUMNS.
+    """Returns every observation of sold prices, with `ref_id` named as in ID_COLUMNS."""
+    return _read_observations(session, kind, _is_sale_of(kind))
 
-    MySQL sends one CSV text per item and source, because PyMySQL decodes each field in Python.
-    """
-    row = PriceObservationRow
-    cells = (func.coalesce(row.__table__.c[name], "") for name in _CSV_SCHEMA)
-    query = (
-        select(
-            row.ref_id.label(ID_COLUMNS[kind]),
-            row.source,
-            func.count().label("line_count"),
-            func.aggregate_strings(func.concat_ws(",", *cells), "\n").label("csv"),
-        )
-        .where(row.kind == kind, ~row.is_asking)
-        .group_by(row.ref_id, row.source)
+
+def load_recent_observations(
+    session: Session, kind: ItemKind, today: datetime.date
+) -> pl.DataFrame:
+    """Returns the sold observations of UNTHINNED_PERIOD, and the final days of older series."""
+    latest = _select_latest_dates(_is_sale_of(kind))
+    is_recent = or_(
+        _row.date >= today - UNTHINNED_PERIOD,
+        _row.date >= func.subdate(latest.c.date, FINAL_DAY_COUNT),
     )
-    session.execute(text(f"SET SESSION group_concat_max_len = {MAX_CSV_BYTE_COUNT}"))
-    groups = read_frame(session, query)
-    keys = groups.select(pl.col(ID_COLUMNS[kind], "source").repeat_by("line_count").explode())
-    csv_text = "\n".join([",".join(_CSV_SCHEMA), *groups["csv"]])
-    return keys.hstack(pl.read_csv(csv_text.encode(), schema=_CSV_SCHEMA)).rechunk()
+    return _read_observations(session, kind, _is_in_series(latest), is_recent)
+
+
+def load_thinned_observations(session: Session, today: datetime.date) -> pl.DataFrame:
+    """Returns the recent observations of sets, and each source's last of each earlier half-year."""
+    kind = ItemKind.SET
+    frames = [load_recent_observations(session, kind, today)]
+    first_date = session.scalar(select(func.min(_row.date)).where(_is_sale_of(kind))) or today
+    for start_date, end_date in _list_half_years(first_date, today - UNTHINNED_PERIOD):
+        latest = _select_latest_dates(
+            _is_sale_of(kind), _row.date >= start_date, _row.date < end_date
+        )
+        frames.append(
+            _read_observations(session, kind, _is_in_series(latest), _row.date == latest.c.date)
+        )
+    return pl.concat(frames).unique([ID_COLUMNS[kind], "source", "date"], maintain_order=True)
 
 
 def load_latest_observations(session: Session) -> pl.DataFrame:
     """Returns the latest sold and the latest asking observation of each item at each source."""
-    row = PriceObservationRow
-    # Grouping by a prefix of the primary key lets MySQL skip the older observations.
-    series_key = (row.kind, row.ref_id, row.source, row.is_asking)
-    latest = select(*series_key, func.max(row.date).label("date")).group_by(*series_key).subquery()
-    is_latest = and_(*(row.__table__.c[name] == column for name, column in latest.c.items()))
-    return read_frame(session, select(row).join(latest, is_latest))
+    latest = _select_latest_dates()
+    return read_frame(
+        session, select(_row).where(_is_in_series(latest), _row.date == latest.c.date)
+    )
 
 
 def load_latest_snapshots(session: Session) -> pl.DataFrame:
@@ -74,3 +78,47 @@ def load_latest_snapshots(session: Session) -> pl.DataFrame:
 
 def load_fx_rates(session: Session) -> pl.DataFrame:
     return read_frame(session, select(FxRateRow))
+
+
+def _read_observations(
+    session: Session, kind: ItemKind, *conditions: ColumnElement[bool]
+) -> pl.DataFrame:
+    query = select(
+        _row.ref_id.label(ID_COLUMNS[kind]),
+        _row.source,
+        _row.date,
+        _row.new_price,
+        _row.used_price,
+        _row.sold_count,
+        _row.listed_count,
+        _row.weekly_sale_count,
+    )
+    return read_frame(session, query.where(*conditions))
+
+
+def _is_sale_of(kind: ItemKind) -> ColumnElement[bool]:
+    return and_(_row.kind == kind, ~_row.is_asking)
+
+
+def _select_latest_dates(*conditions: ColumnElement[bool]) -> Subquery:
+    """Returns the key of each series, and its latest `date` among the rows of `conditions`."""
+    latest_date = func.max(_row.date).label("date")
+    return select(*_SERIES_KEY, latest_date).where(*conditions).group_by(*_SERIES_KEY).subquery()
+
+
+def _is_in_series(series: Subquery) -> ColumnElement[bool]:
+    return and_(*(column == series.c[column.key] for column in _SERIES_KEY))
+
+
+def _list_half_years(
+    start_date: datetime.date, end_date: datetime.date
+) -> list[tuple[datetime.date, datetime.date]]:
+    """Splits a period on each 1 January and 1 July. Ends are exclusive."""
+    boundaries = (
+        datetime.date(year, month, 1)
+        for year in range(start_date.year, end_date.year + 1)
+        for month in (1, 7)
+    )
+    inner_boundaries = [date for date in boundaries if start_date < date < end_date]
+    dates = [start_date, *inner_boundaries, end_date]
+    return list(pairwise(dates)) if start_date < end_date else []

@@ -32,16 +32,18 @@ class Tier(StrEnum):
 
 
 class CurrentPrices(ApiModel):
-    """An item's current prices in USD. Only a `market` price has a date."""
+    """An item's current prices in USD. Only a `market` price has a date and a source."""
 
     new_price: JsonDecimal | None
     new_price_basis: PriceBasis | None
     new_price_date: datetime.date | None
+    new_price_source: PriceSource | None
     used_price: JsonDecimal | None
     used_price_basis: PriceBasis | None
     used_price_date: datetime.date | None
+    used_price_source: PriceSource | None
     changed_on: datetime.date | None = Field(
-        description="The UTC date of the latest change from one market price to another."
+        description="The UTC date of the latest change between two market prices of one source."
     )
     previous_new_price: JsonDecimal | None = Field(
         description="Null unless the new price changed on `changedOn`."
@@ -55,8 +57,17 @@ class MinifigPrice(CurrentPrices):
     fig_id: str
 
 
+class ScoreFactor(StrEnum):
+    RETIREMENT = "retirement"
+    GROWTH = "growth"
+    DEMAND = "demand"
+    SUPPLY = "supply"
+    THEME = "theme"
+    PIECE_VALUE = "pieceValue"
+
+
 class ScoreFactors(ApiModel):
-    """Each from 0 to 100; higher favours buying."""
+    """Each from 0 to 100; higher favours buying. A factor in `unknownFactors` is 50."""
 
     retirement: int
     growth: int
@@ -71,6 +82,8 @@ class Forecast(ApiModel):
 
     growth: float = Field(description="Expected change over 12 months; 0.05 is +5%.")
     used_growth: float = Field(description="The same for the used price.")
+    low_ratios: list[float] = Field(description="The lower edge after 1 to 12 months.")
+    high_ratios: list[float] = Field(description="The upper edge after 1 to 12 months.")
     low_ratio12: float
     high_ratio12: float
     low_ratio24: float
@@ -81,6 +94,7 @@ class Valuation(CurrentPrices):
     set_number: str
     brick_score: int
     factors: ScoreFactors
+    unknown_factors: list[ScoreFactor] = Field(description="The factors without data.")
     confidence: int
     trend90: float | None = Field(description="Percent change of the new price over 90 days.")
     volatility: float | None = Field(description="Annualised, in percent.")
@@ -101,6 +115,10 @@ class PriceSnapshot(ApiModel):
     is_asking: bool = Field(description="Asking prices never enter a value.")
     new_price: JsonDecimal | None
     used_price: JsonDecimal | None
+    is_new_price_set_aside: bool = Field(
+        description="Other prices contradict `newPrice`, so it enters no value."
+    )
+    is_used_price_set_aside: bool
     sold_count: int | None
 
 

@@ -21,15 +21,16 @@ BACKFILL_AGE = datetime.timedelta(days=14)
 def compute_history_fingerprints(
     series: pl.DataFrame, revalued_at: datetime.datetime
 ) -> pl.DataFrame:
-    """The fingerprint changes with `revalued_at`, the first date, and any backfilled price."""
+    """The fingerprint changes with `revalued_at`, the sources, the first date and any backfill."""
     prices = pl.col("new_price", "used_price")
     old_cents = pl.when(_is_old(revalued_at)).then(prices * 100).round()
-    fingerprint = pl.concat_str(prices, "date", pl.lit(revalued_at.isoformat()), separator=" ")
+    sources = pl.col("new_price_source", "used_price_source")
+    inputs = pl.struct(prices, sources, "date", revalued_at=pl.lit(revalued_at.isoformat()))
     return (
         series.with_columns(old_cents)
         .group_by("set_number")
-        .agg(prices.sum(), pl.col("date").min())
-        .select("set_number", fingerprint=fingerprint)
+        .agg(prices.sum(), sources.drop_nulls().first(), pl.col("date").min())
+        .select("set_number", fingerprint=inputs.struct.json_encode())
     )
 
 

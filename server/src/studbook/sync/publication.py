@@ -54,7 +54,7 @@ def publish_catalog(
         )
         version = _create_version(previous_version, now, revalue_all)
         with track_step("Reading the catalog and prices"):
-            inputs = load_publication_inputs(session, version.published_at.date())
+            inputs = load_publication_inputs(session, version)
         if inputs.sets.is_empty():
             raise OperatorError(
                 "The catalog is empty. Run `studbook import rebrickable`, "

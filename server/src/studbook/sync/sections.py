@@ -15,6 +15,7 @@ from studbook.prices.current import (
 )
 from studbook.prices.history import build_price_histories
 from studbook.prices.schemas import (
+    Forecast,
     FxRate,
     MinifigPrice,
     PriceBasis,
@@ -31,7 +32,6 @@ from studbook.sync.rows import Section, SectionName
 from studbook.valuation.service import value_sets
 
 RETAIL_CURRENCIES = (Currency.USD, Currency.GBP, Currency.EUR, Currency.CAD)
-BAND_RATIO_COLUMNS = ("low_ratio12", "high_ratio12", "low_ratio24", "high_ratio24")
 
 
 def build_sections(inputs: PublicationInputs, version: CatalogVersionRow) -> list[Section]:
@@ -88,7 +88,7 @@ def _build_valuation_section(valued_sets: pl.DataFrame) -> Section:
         factors=pl.struct(
             pl.col(f"{name}_factor").alias(name) for name in ScoreFactors.model_fields
         ),
-        forecast=pl.struct("growth", "used_growth", pl.col(BAND_RATIO_COLUMNS).round(2)),
+        forecast=pl.struct(*Forecast.model_fields),
     )
     return Section(SectionName.VALUATIONS, Valuation, rows, ["set_number"], ["fingerprint"])
 
@@ -125,6 +125,8 @@ def _build_snapshot_section(
         is_asking=False,
         new_price="model_new_price",
         used_price="model_used_price",
+        is_new_price_set_aside=False,
+        is_used_price_set_aside=False,
         sold_count=pl.lit(None, pl.Int64),
         fingerprint=pl.when(is_traded).then(weekly_fingerprint).otherwise("fingerprint"),
     )

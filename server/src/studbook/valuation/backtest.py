@@ -7,6 +7,7 @@ from dataclasses import dataclass
 import polars as pl
 
 from studbook.catalog.status import compute_status
+from studbook.prices.outliers import mark_set_aside_prices
 from studbook.prices.schemas import PriceSource
 from studbook.prices.series import LIVE_PERIOD, build_price_series
 from studbook.valuation.estimates import add_estimates, estimate_from_curves
@@ -124,7 +125,8 @@ def evaluate_estimates(
     """Cross-validates by set: each fold's sets are estimated as if they were never traded."""
     observations = observations.filter(pl.col("date") <= as_of).sort("date")
     sets = normalize_sets(sets).with_columns(status=compute_status(as_of))
-    snapshot = build_snapshot(sets, build_price_series(observations), observations, as_of)
+    price_series = build_price_series(mark_set_aside_prices(observations), as_of)
+    snapshot = build_snapshot(sets, price_series, observations, as_of)
     curve_new_prices, curve_used_prices = estimate_from_curves(snapshot)
     snapshot = snapshot.with_columns(
         pl.col(PRICE_COLUMNS).name.prefix("real_"),

@@ -94,6 +94,9 @@ def add_features(
     new_returns = _compute_relative_returns(rows, price_series, "new_price", start_dates)
     used_returns = _compute_relative_returns(rows, price_series, "used_price", start_dates)
     piece_price = (base_price / pl.col("pieces")).log()
+    informs_theme = pl.all_horizontal(
+        pl.col("new_price").is_not_null(), pl.coalesce("momentum", "premium").is_not_null()
+    )
     return rows.with_columns(
         recent_return=new_returns.to_series(0),
         momentum=new_returns.mean_horizontal(),
@@ -103,6 +106,7 @@ def add_features(
         relative_piece_price=_subtract_median(piece_price, "cohort"),
         peer_premium=_subtract_median(pl.col("premium"), "theme", "year"),
     ).with_columns(
+        has_theme_prices=informs_theme.any().over("theme"),
         theme_momentum=_compute_theme_mean("momentum"),
         theme_used_momentum=_compute_theme_mean("used_momentum"),
         theme_premium=_compute_theme_mean("relative_premium"),

@@ -31,10 +31,11 @@ OBSERVATIONS_SCHEMA = pl.Schema(
         "used_price": pl.Float64(),
         "sold_count": pl.Int64(),
         "listed_count": pl.Int64(),
+        "weekly_sale_count": pl.Int64(),
     }
 )
 
-# Market prices: one row per set and date, with sources combined and outliers removed.
+# Market prices: one row per set and date, from one source and without set-aside prices.
 PRICE_SERIES_SCHEMA = pl.Schema(
     {
         "set_number": pl.String(),
@@ -57,12 +58,15 @@ VALUATIONS_SCHEMA = pl.Schema(
         "supply_factor": pl.Int64(),
         "theme_factor": pl.Int64(),
         "piece_value_factor": pl.Int64(),
+        "unknown_factors": pl.List(pl.String()),
         "confidence": pl.Int64(),
         "trend90": pl.Float64(),
         "volatility": pl.Float64(),
         "tier": pl.String(),
         "growth": pl.Float64(),
         "used_growth": pl.Float64(),
+        "low_ratios": pl.List(pl.Float64()),
+        "high_ratios": pl.List(pl.Float64()),
         "low_ratio12": pl.Float64(),
         "high_ratio12": pl.Float64(),
         "low_ratio24": pl.Float64(),

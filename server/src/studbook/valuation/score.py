@@ -3,7 +3,7 @@
 import numpy as np
 import polars as pl
 
-from studbook.prices.schemas import Tier
+from studbook.prices.schemas import ScoreFactor, Tier
 from studbook.valuation.forecast import MIN_TRAINING_ROWS
 from studbook.valuation.retirement import RELATIVE_RETURN_CURVE, interpolate_curve
 
@@ -28,31 +28,42 @@ HIGH_VOLATILITY = 30
 
 
 def add_brick_score(features: pl.DataFrame, training_rows: pl.DataFrame) -> pl.DataFrame:
-    """Adds the six factors and `brick_score`, the percentile of their weighted sum."""
+    """Adds the six factors and `brick_score`, the percentile of their weighted sum.
+
+    A factor without data counts as NEUTRAL_PERCENTILE, and is listed in `unknown_factors`.
+    """
     # Without a fitted forecast, the expected return would only repeat the retirement factor.
     is_fitted = training_rows.height >= MIN_TRAINING_ROWS
     growth = pl.col("expected_return" if is_fitted else "relative_premium")
-    factors = compute_factors(features, growth).fill_null(NEUTRAL_PERCENTILE)
+    known_factors = compute_factors(features, growth)
+    factors = known_factors.fill_null(NEUTRAL_PERCENTILE)
     weights = fit_factor_weights(compute_factors(training_rows, growth), training_rows["target"])
     weighted_factors = factors.select(pl.col(name) * weight for name, weight in weights.items())
     brick_scores = _compute_percentiles(features, pl.lit(weighted_factors.sum_horizontal()))
     scores = factors.with_columns(brick_score=brick_scores)
-    return features.hstack(scores.select(pl.all().round().cast(pl.Int64)))
+    return features.with_columns(
+        *scores.select(pl.all().round().cast(pl.Int64)),
+        unknown_factors=_list_unknown_factors(known_factors),
+    )
 
 
 def compute_factors(rows: pl.DataFrame, growth: pl.Expr) -> pl.DataFrame:
     """Returns each factor as the mean percentile of its signals; null where all are unknown."""
+    has_price = pl.col("base_price").is_not_null()
     signals = {
         "retirement_factor": [
             pl.lit(interpolate_curve(RELATIVE_RETURN_CURVE, rows["retirement_age"]))
         ],
-        "growth_factor": [growth],
+        "growth_factor": [pl.when(has_price).then(growth)],
         "demand_factor": [
             pl.col("wishlist_count") / (pl.col("owner_count") + PRIOR_OWNER_COUNT),
             pl.col("sold_count"),
         ],
         "supply_factor": [pl.col("sell_through")],
-        "theme_factor": [pl.col("theme_momentum"), pl.col("theme_premium")],
+        "theme_factor": [
+            pl.when("has_theme_prices").then("theme_momentum"),
+            pl.when("has_theme_prices").then("theme_premium"),
+        ],
         "piece_value_factor": [-pl.col("relative_piece_price")],
     }
     return pl.select(
@@ -83,6 +94,14 @@ def compute_tier() -> pl.Expr:
     is_uncertain = is_volatile | (pl.col("confidence") < LOW_CONFIDENCE)
     tier_index = (score_index + is_uncertain).clip(upper_bound=len(tiers) - 1)
     return tier_index.replace_strict(dict(enumerate(tiers)), return_dtype=pl.String)
+
+
+def _list_unknown_factors(factors: pl.DataFrame) -> pl.Series:
+    names = (
+        pl.when(pl.col(f"{factor.name.lower()}_factor").is_null()).then(pl.lit(factor.value))
+        for factor in ScoreFactor
+    )
+    return factors.select(pl.concat_list(names).list.drop_nulls()).to_series()
 
 
 def _compute_percentiles(rows: pl.DataFrame, signal: pl.Expr) -> pl.Series:

@@ -5,6 +5,7 @@ from collections.abc import Sequence
 
 import polars as pl
 
+from studbook.prices.outliers import mark_set_aside_prices
 from studbook.prices.series import build_price_series
 from studbook.valuation.comparables import add_comparables
 from studbook.valuation.estimates import add_estimates, round_price
@@ -17,7 +18,7 @@ from studbook.valuation.forecast import (
     compute_used_mid_ratio,
 )
 from studbook.valuation.history import DAYS_PER_YEAR, join_by_set
-from studbook.valuation.jumps import apply_plausible_jumps
+from studbook.valuation.jumps import mark_unconfirmed_jumps
 from studbook.valuation.market import add_confidence, add_trend, add_volatility
 from studbook.valuation.schemas import (
     OBSERVATIONS_SCHEMA,
@@ -27,7 +28,9 @@ from studbook.valuation.schemas import (
 from studbook.valuation.score import add_brick_score, compute_tier
 from studbook.valuation.training import build_training_rows
 
-RATIO_DECIMALS = 3
+GROWTH_DECIMALS = 3
+BAND_DECIMALS = 2
+MONTHS_PER_YEAR = 12
 
 
 def value_sets(
@@ -39,16 +42,6 @@ def value_sets(
     """Returns one VALUATIONS_SCHEMA row per row of `sets`, in the same order."""
     price_series = _select_known_rows(price_series, PRICE_SERIES_SCHEMA, as_of)
     observations = _select_known_rows(observations, OBSERVATIONS_SCHEMA, as_of)
-    # `growth` is relative to the current price, which differs from `base_price` after a jump.
-    jump_ratio = (pl.col("jump_price") / pl.col("new_price")).fill_null(1)
-    ratios = {
-        "growth": jump_ratio * compute_mid_ratio(years=1) - 1,
-        "used_growth": compute_used_mid_ratio(years=1) - 1,
-        "low_ratio12": compute_low_ratio(years=1),
-        "high_ratio12": compute_high_ratio(years=1),
-        "low_ratio24": compute_low_ratio(years=2),
-        "high_ratio24": compute_high_ratio(years=2),
-    }
     valuations = (
         _run_model(sets, price_series, observations, as_of)
         .pipe(add_trend, price_series, as_of)
@@ -56,7 +49,7 @@ def value_sets(
         .pipe(add_confidence, observations)
         .pipe(add_comparables)
         .with_columns(
-            **{name: ratio.round(RATIO_DECIMALS) for name, ratio in ratios.items()},
+            **_build_forecast_columns(),
             prediction24=round_price(pl.col("base_price") * compute_mid_ratio(years=2)),
             used_prediction24=round_price(
                 pl.col("used_base_price") * compute_used_mid_ratio(years=2)
@@ -80,10 +73,27 @@ def forecast_prices(
     """
     # Truncating before cleaning keeps a later price from confirming or refuting an outlier.
     observations = _select_known_rows(observations, OBSERVATIONS_SCHEMA, as_of)
-    price_series = build_price_series(observations)
+    price_series = build_price_series(mark_set_aside_prices(observations), as_of)
     traded_sets = sets.join(price_series.drop_nulls("new_price"), on="set_number", how="semi")
     rows = _run_model(traded_sets, price_series, observations, as_of)
     return pl.concat(_expand_forecast(rows, as_of, end_date) for end_date in end_dates)
+
+
+def _build_forecast_columns() -> dict[str, pl.Expr]:
+    """Returns the fields of `Forecast`. Clients read the band of each month, and compute none."""
+    columns = {
+        "growth": (compute_mid_ratio(years=1) - 1).round(GROWTH_DECIMALS),
+        "used_growth": (compute_used_mid_ratio(years=1) - 1).round(GROWTH_DECIMALS),
+    }
+    for edge, compute_ratio in (("low", compute_low_ratio), ("high", compute_high_ratio)):
+        monthly_ratios = [
+            compute_ratio(month / MONTHS_PER_YEAR).round(BAND_DECIMALS)
+            for month in range(1, MONTHS_PER_YEAR + 1)
+        ]
+        columns[f"{edge}_ratios"] = pl.concat_list(monthly_ratios)
+        columns[f"{edge}_ratio12"] = monthly_ratios[-1]
+        columns[f"{edge}_ratio24"] = compute_ratio(2).round(BAND_DECIMALS)
+    return columns
 
 
 def _run_model(
@@ -96,7 +106,7 @@ def _run_model(
     snapshot = (
         build_snapshot(sets, price_series, observations, as_of)
         .pipe(add_estimates)
-        .pipe(apply_plausible_jumps, observations)
+        .pipe(mark_unconfirmed_jumps, price_series)
     )
     features, training_rows = add_forecast_parameters(
         add_features(snapshot, price_series, as_of),
