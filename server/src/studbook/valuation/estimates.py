@@ -5,6 +5,7 @@ from sklearn.model_selection import KFold
 from sklearn.preprocessing import TargetEncoder
 
 from studbook.catalog.schemas import SetStatus
+from studbook.valuation.features import compute_wishlist_ratio
 from studbook.valuation.regression import BoostingParameters, fit_regressor
 from studbook.valuation.retirement import (
     NEW_TO_RETAIL_CURVE,
@@ -18,7 +19,15 @@ RETAIL_BASE_PRICE = 4.0
 RETAIL_PRICE_PER_PIECE = 0.1
 # The share of one condition's log distance from its estimate that the other condition repeats.
 CROSS_CONDITION_WEIGHT = 0.7
+# An estimate keeps the used price within these shares of the new price.
+MIN_USED_TO_NEW_RATIO = 0.15
 MAX_USED_TO_NEW_RATIO = 0.9
+# A set with more wishlists per owner than this is priced by its rarity.
+RARE_WISHLIST_RATIO = 2.5
+# For this many years after release, a retail price is a basis even for a much wanted set.
+RETAIL_BASIS_YEARS = 3
+# Fewer pieces are a single minifigure or part, whose price does not follow its size.
+MIN_SIZED_PIECE_COUNT = 10
 MIN_PRICE = 0.01
 
 ESTIMATE_PARAMETERS = BoostingParameters(
@@ -44,20 +53,22 @@ def add_estimates(snapshot: pl.DataFrame) -> pl.DataFrame:
     new_price, used_price = pl.col("new_price"), pl.col("used_price")
     new_correction = (used_price / used_estimate).fill_null(1) ** CROSS_CONDITION_WEIGHT
     used_correction = (new_price / new_estimate).fill_null(1) ** CROSS_CONDITION_WEIGHT
-    has_evidence = pl.any_horizontal(
-        pl.col("retail_price", "pieces", "new_price", "used_price").is_not_null()
-    )
     on_sale_price = pl.when(pl.col("status") != SetStatus.RETIRED.value, new_price.is_null()).then(
         "retail_price"
     )
-    model_new_price = pl.coalesce(
-        on_sale_price, pl.max_horizontal(new_estimate * new_correction, used_price)
+    corrected_new_price = (new_estimate * new_correction).clip(
+        used_price, used_price / MIN_USED_TO_NEW_RATIO
     )
-    max_used_price = MAX_USED_TO_NEW_RATIO * pl.min_horizontal(new_price, model_new_price)
-    model_used_price = pl.min_horizontal(used_estimate * used_correction, max_used_price)
+    current_new_price = pl.coalesce(new_price, on_sale_price, corrected_new_price)
+    model_used_price = (used_estimate * used_correction).clip(
+        MIN_USED_TO_NEW_RATIO * current_new_price, MAX_USED_TO_NEW_RATIO * current_new_price
+    )
+    model_new_price = pl.coalesce(
+        on_sale_price, pl.max_horizontal(corrected_new_price, model_used_price)
+    )
     return snapshot.with_columns(
-        model_new_price=pl.when(has_evidence).then(round_price(model_new_price)),
-        model_used_price=pl.when(has_evidence).then(round_price(model_used_price)),
+        model_new_price=pl.when(_has_basis()).then(round_price(model_new_price)),
+        model_used_price=pl.when(_has_basis()).then(round_price(model_used_price)),
         is_estimated=new_price.is_null() & on_sale_price.is_null(),
     ).with_columns(
         base_price=pl.coalesce(new_price, "model_new_price"),
@@ -85,6 +96,20 @@ def estimate_from_curves(snapshot: pl.DataFrame) -> tuple[pl.Series, pl.Series]:
     retail_prices = snapshot.select(estimate_retail_price()).to_series()
     new_prices = retail_prices * interpolate_curve(NEW_TO_RETAIL_CURVE, snapshot["retirement_age"])
     return new_prices, new_prices * interpolate_curve(USED_TO_NEW_CURVE, snapshot["retirement_age"])
+
+
+def _has_basis() -> pl.Expr:
+    """Whether a sale, or attributes that are known to explain prices, support an estimate."""
+    has_retail_price = pl.col("retail_price").is_not_null()
+    is_rare = (compute_wishlist_ratio() > RARE_WISHLIST_RATIO).fill_null(False)
+    # Only collector counts tell a common tiny set from a rare one.
+    min_piece_count = pl.when(pl.col("owner_count") > 0).then(1).otherwise(MIN_SIZED_PIECE_COUNT)
+    return pl.any_horizontal(
+        pl.col("new_price", "used_price").is_not_null(),
+        has_retail_price & (pl.col("status") != SetStatus.RETIRED.value),
+        has_retail_price & (pl.col("release_age") < RETAIL_BASIS_YEARS),
+        ~is_rare & (has_retail_price | (pl.col("pieces") >= min_piece_count)),
+    )
 
 
 def _refine_estimates(

@@ -42,6 +42,8 @@ LOOKBACK_DAYS = (180, 360, 720)
 # A theme's mean is shrunk as if the theme held this many more sets with a value of zero.
 THEME_PRIOR_SET_COUNT = 20
 MAX_THEME_CONTRIBUTION = 0.5
+# Keeps a set with a handful of owners from an extreme wishlist ratio.
+PRIOR_OWNER_COUNT = 50
 
 
 def normalize_sets(sets: pl.DataFrame) -> pl.DataFrame:
@@ -71,6 +73,10 @@ def build_snapshot(
             price_age=compute_years_between(pl.col("new_price_date"), pl.lit(as_of)),
         )
     )
+
+
+def compute_wishlist_ratio() -> pl.Expr:
+    return pl.col("wishlist_count") / (pl.col("owner_count") + PRIOR_OWNER_COUNT)
 
 
 def add_features(

@@ -7,6 +7,7 @@ import polars as pl
 
 from studbook.prices.series import LIVE_PERIOD
 from studbook.valuation.history import (
+    DAYS_PER_YEAR,
     compute_years_between,
     get_latest_prices,
     join_by_set,
@@ -20,6 +21,9 @@ TREND_TOLERANCE = datetime.timedelta(days=45)
 MIN_VOLATILITY_RETURNS = 3
 MAX_VOLATILITY_RETURNS = 24
 
+# Under this, the app shows "Low data" in place of a verdict.
+LOW_CONFIDENCE = 30
+MAX_CONFIDENT_PRICE_YEARS = 1
 ESTIMATE_CONFIDENCE = 10
 BASE_CONFIDENCE = 20
 FULL_VOLUME_SALE_COUNT = 50
@@ -78,15 +82,29 @@ def add_confidence(snapshot: pl.DataFrame, observations: pl.DataFrame) -> pl.Dat
         * (1 - MAX_AGE_PENALTY * (1 - freshness))
         * (1 - MAX_DISAGREEMENT_PENALTY * (1 - pl.col("agreement")))
     )
+    market_confidence = BASE_CONFIDENCE + (100 - BASE_CONFIDENCE) * evidence.fill_null(0)
+    is_lone_sale = (sale_count <= 1) | (pl.col("live_sold_count") <= 1)
     confidence = (
         pl.when(pl.col("base_price").is_null())
         .then(0)
         .when("is_estimated")
         .then(ESTIMATE_CONFIDENCE)
-        .otherwise(BASE_CONFIDENCE + (100 - BASE_CONFIDENCE) * evidence.fill_null(0))
+        .when(is_lone_sale | _is_price_outdated())
+        .then(market_confidence.clip(upper_bound=LOW_CONFIDENCE - 1))
+        .otherwise(market_confidence)
     )
     rows = join_by_set(snapshot, _summarize_sources(observations))
     return snapshot.hstack(rows.select(confidence=confidence.round().cast(pl.Int64)))
+
+
+def _is_price_outdated() -> pl.Expr:
+    """Retirement changes a set's market, so a price from before it counts only while it is live."""
+    price_age = pl.col("price_age")
+    predates_retirement = pl.col("exit_date").is_not_null() & pl.col("retirement_age").is_between(
+        0, price_age, closed="right"
+    )
+    is_live = price_age <= LIVE_PERIOD.days / DAYS_PER_YEAR
+    return (price_age > MAX_CONFIDENT_PRICE_YEARS) | (predates_retirement & ~is_live)
 
 
 def _summarize_sources(observations: pl.DataFrame) -> pl.DataFrame:
@@ -99,15 +117,17 @@ def _summarize_sources(observations: pl.DataFrame) -> pl.DataFrame:
         observations.filter(price > 0)
         .group_by("set_number", "source")
         .agg(
-            pl.col("date", "new_price").last(),
+            pl.col("date", "new_price", "sold_count").last(),
             price_count=price.len(),
             distinct_price_count=price.n_unique(),
         )
     )
     distinct_price_count = pl.col("distinct_price_count").sum()
-    live_prices = price.filter(pl.col("date") >= pl.col("date").max() - LIVE_PERIOD)
+    is_live = pl.col("date") >= pl.col("date").max() - LIVE_PERIOD
+    live_prices = price.filter(is_live)
     spread = (live_prices.max() / live_prices.min()).log(DISAGREEMENT_RATIO)
     return sources.group_by("set_number").agg(
+        live_sold_count=pl.col("sold_count").filter(is_live).max(),
         implied_sale_count=distinct_price_count.clip(upper_bound=MAX_IMPLIED_SALE_COUNT),
         has_repeated_price=distinct_price_count < pl.col("price_count").sum(),
         agreement=pl.when(live_prices.len() > 1)

@@ -4,6 +4,8 @@ import numpy as np
 import polars as pl
 
 from studbook.prices.schemas import ScoreFactor, Tier
+from studbook.valuation.features import compute_wishlist_ratio
+from studbook.valuation.market import LOW_CONFIDENCE
 from studbook.valuation.forecast import MIN_TRAINING_ROWS
 from studbook.valuation.retirement import RELATIVE_RETURN_CURVE, interpolate_curve
 
@@ -19,11 +21,8 @@ MIN_FACTOR_WEIGHTS = {
 NEUTRAL_PERCENTILE = 50.0
 # With fewer traded sets than this, percentiles compare with the whole catalog.
 MIN_REFERENCE_SETS = 30
-# Keeps a set with a handful of owners from an extreme wishlist ratio.
-PRIOR_OWNER_COUNT = 50
 
 TIER_SCORE_THRESHOLDS = (80, 60, 40)
-LOW_CONFIDENCE = 30
 HIGH_VOLATILITY = 30
 
 
@@ -55,10 +54,7 @@ def compute_factors(rows: pl.DataFrame, growth: pl.Expr) -> pl.DataFrame:
             pl.lit(interpolate_curve(RELATIVE_RETURN_CURVE, rows["retirement_age"]))
         ],
         "growth_factor": [pl.when(has_price).then(growth)],
-        "demand_factor": [
-            pl.col("wishlist_count") / (pl.col("owner_count") + PRIOR_OWNER_COUNT),
-            pl.col("sold_count"),
-        ],
+        "demand_factor": [compute_wishlist_ratio(), pl.col("sold_count")],
         "supply_factor": [pl.col("sell_through")],
         "theme_factor": [
             pl.when("has_theme_prices").then("theme_momentum"),
