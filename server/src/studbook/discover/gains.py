@@ -1,6 +1,6 @@
-"""Ranks sets by the rise of their new market price. Every function is pure.
+"""Ranks well-traded sets by the rise of their new market price. Every function is pure.
 
-Each returns `set_number` and the fields of `PriceGain`, highest gain first.
+Each ranking holds `set_number` and the fields of `PriceGain`, highest gain first.
 """
 
 import datetime
@@ -10,61 +10,81 @@ import polars as pl
 from studbook.prices.series import LIVE_PERIOD
 
 GAIN_PERIOD = datetime.timedelta(days=7)
+MAX_END_PRICE_AGE = datetime.timedelta(days=2)
 
-# Without these limits, long periods rank single sales of cheap or rare sets first.
-MIN_SOLD_COUNT = 30
-MIN_DISTINCT_PRICE_COUNT = 3
 MIN_START_PRICE = 20
+MIN_SOLD_COUNT = 30
+MIN_WEEKLY_SALE_COUNT = 3
+MIN_DISTINCT_PRICE_COUNT = 3
+
+# Sampling error alone moves a price by about 37% / √sold_count a week, so among thousands of sets
+# the highest gains are errors. A gain over LARGE_GAIN_PERCENT must exceed four of those deviations.
+LARGE_GAIN_PERCENT = 10
+NOISE_PERCENT_PER_SALE = 4 * 37
 
 
-def compute_weekly_gains(series: pl.DataFrame, today: datetime.date) -> pl.DataFrame:
+def compute_weekly_gains(
+    series: pl.DataFrame, observations: pl.DataFrame, today: datetime.date
+) -> pl.DataFrame:
     """Compares the current price with the one that was live GAIN_PERIOD ago."""
     start_date = today - GAIN_PERIOD
-    price, date = pl.col("new_price"), pl.col("date")
-    return _rank_gains(
-        series.filter(price.is_not_null(), date >= start_date - LIVE_PERIOD)
-        .group_by("set_number")
-        .agg(start_price=price.filter(date <= start_date).last(), end_price=price.last())
-        .with_columns(start_date=start_date, end_date=today)
+    changes = _compute_changes(series, pl.lit(start_date)).filter(
+        pl.col("start_date") >= start_date - LIVE_PERIOD,
+        pl.col("end_date") >= today - MAX_END_PRICE_AGE,
     )
+    return _rank_gains(changes, observations).with_columns(start_date=start_date, end_date=today)
 
 
 def compute_latest_gains(series: pl.DataFrame, observations: pl.DataFrame) -> pl.DataFrame:
-    """Compares the last two prices of the well-traded sets that were priced most recently."""
+    """Compares each of the newest prices with the last one at least GAIN_PERIOD before it."""
+    changes = _compute_changes(series, pl.col("date").last() - GAIN_PERIOD).filter(
+        pl.col("end_date") >= pl.col("end_date").max() - LIVE_PERIOD
+    )
+    return _rank_gains(changes, observations)
+
+
+def _compute_changes(series: pl.DataFrame, latest_start_date: pl.Expr) -> pl.DataFrame:
     price, date = pl.col("new_price"), pl.col("date")
-    return _rank_gains(
+    return (
         series.filter(price.is_not_null())
-        .join(_find_well_traded_sets(observations), on="set_number", how="semi")
-        .sort("date")
         .group_by("set_number")
         .agg(
-            start_price=price.tail(2).first(),
+            source=pl.col("new_price_source").last().cast(pl.String),
+            start_price=price.filter(date <= latest_start_date).last(),
+            start_date=date.filter(date <= latest_start_date).last(),
             end_price=price.last(),
-            start_date=date.tail(2).first(),
             end_date=date.last(),
         )
-        .filter(
-            pl.col("start_price") >= MIN_START_PRICE,
-            pl.col("end_date") >= pl.col("end_date").max() - LIVE_PERIOD,
-        )
+    )
+
+
+def _rank_gains(changes: pl.DataFrame, observations: pl.DataFrame) -> pl.DataFrame:
+    percent = (100 * (pl.col("end_price") / pl.col("start_price") - 1)).round(1)
+    noise_percent = NOISE_PERCENT_PER_SALE / pl.col("sold_count").sqrt()
+    return (
+        changes.join(_find_well_traded_sets(observations), on=["set_number", "source"])
+        .filter(percent > 0, pl.col("start_price") >= MIN_START_PRICE)
+        .remove(percent > LARGE_GAIN_PERCENT, percent < noise_percent)
+        .select("set_number", "start_date", "end_date", percent=percent)
+        .sort("percent", "set_number", descending=[True, False])
     )
 
 
 def _find_well_traded_sets(observations: pl.DataFrame) -> pl.DataFrame:
-    """Goes by the latest sales count or, if no source reports any, by how often prices moved."""
-    counted = observations.drop_nulls("sold_count")
-    if counted.is_empty():
-        distinct_prices = observations.drop_nulls("new_price").unique(["set_number", "new_price"])
-        price_counts = distinct_prices.group_by("set_number").len()
-        return price_counts.filter(pl.col("len") >= MIN_DISTINCT_PRICE_COUNT)
-    latest_counts = counted.sort("date", "sold_count").unique("set_number", keep="last")
-    return latest_counts.filter(pl.col("sold_count") >= MIN_SOLD_COUNT)
+    """Goes by each source's latest counts or, if no source reports any, by how often prices moved.
 
-
-def _rank_gains(changes: pl.DataFrame) -> pl.DataFrame:
-    percent = (100 * (pl.col("end_price") / pl.col("start_price") - 1)).round(1)
-    return (
-        changes.select("set_number", "start_date", "end_date", percent=percent)
-        .filter(pl.col("percent") > 0)
-        .sort("percent", "set_number", descending=[True, False])
+    Only a source that dates its sales has a `weekly_sale_count` to fall short of.
+    """
+    sources = (
+        observations.drop_nulls("new_price")
+        .group_by("set_number", "source")
+        .agg(
+            pl.col("sold_count", "weekly_sale_count").sort_by("date").drop_nulls().last(),
+            distinct_price_count=pl.col("new_price").n_unique(),
+        )
+    )
+    if sources["sold_count"].count() == 0:
+        return sources.filter(pl.col("distinct_price_count") >= MIN_DISTINCT_PRICE_COUNT)
+    return sources.filter(pl.col("sold_count") >= MIN_SOLD_COUNT).remove(
+        pl.col("weekly_sale_count") < MIN_WEEKLY_SALE_COUNT
     )

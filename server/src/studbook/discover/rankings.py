@@ -8,7 +8,7 @@ from studbook.catalog.schemas import LISTED_CATEGORIES, SetStatus
 from studbook.discover.gains import compute_latest_gains, compute_weekly_gains
 from studbook.discover.schemas import DiscoverList, DiscoverListName, PriceGain, SetOfDay
 
-LIST_LENGTH = 100
+GAINER_COUNT = 100
 NEW_PERIOD = datetime.timedelta(days=90)
 ROTATION_LENGTH = 30
 
@@ -27,9 +27,11 @@ def build_discover_lists(
     )
     retiring_sets = listed_sets.filter(status=SetStatus.RETIRING)
     upcoming_sets = listed_sets.filter(status=SetStatus.UPCOMING)
-    gains = _select_gains(compute_weekly_gains(series, today), listed_sets, LIST_LENGTH)
+    gains = _select_gains(
+        compute_weekly_gains(series, observations, today), listed_sets, GAINER_COUNT
+    )
     if not gains:
-        gains = _select_gains(compute_latest_gains(series, observations), listed_sets, LIST_LENGTH)
+        gains = _select_gains(compute_latest_gains(series, observations), listed_sets, GAINER_COUNT)
     return {
         DiscoverListName.NEW: _rank_by_date(new_sets, "launch_date", today),
         DiscoverListName.RETIRING: _rank_by_date(retiring_sets, "exit_date", today),
@@ -46,7 +48,7 @@ def select_set_of_day(
     Without one, the best latest known gains take turns, since they do not change from day to day.
     """
     retired_sets = sets.filter(_IS_LISTED, status=SetStatus.RETIRED)
-    gains = _select_gains(compute_weekly_gains(series, today), retired_sets, 1)
+    gains = _select_gains(compute_weekly_gains(series, observations, today), retired_sets, 1)
     if not gains:
         latest_gains = compute_latest_gains(series, observations)
         gains = _select_gains(latest_gains, retired_sets, ROTATION_LENGTH)
@@ -65,7 +67,7 @@ def _rank_by_date(sets: pl.DataFrame, date_column: str, today: datetime.date) ->
     ranked_sets = sets.sort(
         distance, -pl.col("retail_price"), -pl.col("pieces"), "set_number", nulls_last=True
     )
-    return DiscoverList(set_numbers=ranked_sets["set_number"].head(LIST_LENGTH).to_list(), gains={})
+    return DiscoverList(set_numbers=ranked_sets["set_number"].to_list(), gains={})
 
 
 def _select_gains(gains: pl.DataFrame, sets: pl.DataFrame, limit: int) -> dict[str, PriceGain]:

@@ -9,7 +9,7 @@ router = APIRouter(tags=["discover"])
 
 @router.get("/discover/{list_name}")
 def get_discover_list(session: RequestSession, list_name: DiscoverListName) -> DiscoverList:
-    """Returns up to 100 sets, best first."""
+    """Returns the whole list in order. `gainers` holds the 100 highest gains."""
     return load_discover_list(session, list_name)
 
 

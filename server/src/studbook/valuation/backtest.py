@@ -28,6 +28,8 @@ MIN_WINDOW_YEARS = 0.75
 MAX_WINDOW_YEARS = 2.5
 BASELINE_ANNUAL_GROWTH = 0.05
 ESTIMATE_FOLD_COUNT = 5
+# The inclusive ranges of the Brick Score that the verdict tells apart.
+SCORE_BANDS = ((0, 39), (40, 69), (70, 100))
 
 
 @dataclass(frozen=True)
@@ -43,6 +45,8 @@ class WindowResult:
     band_coverage: float
     forecast_correlation: float
     score_correlation: float
+    # The median annual return in each of SCORE_BANDS, or None without sets; 0.05 is +5%.
+    score_band_returns: list[float | None]
 
 
 @dataclass(frozen=True)
@@ -97,6 +101,17 @@ def evaluate_forecasts(
     return results
 
 
+def evaluate_fallback_forecasts(
+    sets: pl.DataFrame,
+    observations: pl.DataFrame,
+    start_date: datetime.date,
+    end_dates: list[datetime.date],
+) -> list[WindowResult]:
+    """Hides all but the live prices of `start_date`, as on a server without history."""
+    observations = observations.filter(pl.col("date") >= start_date - LIVE_PERIOD)
+    return evaluate_forecasts(sets, observations, start_date, end_dates)
+
+
 def summarize_window(
     rows: pl.DataFrame, start_date: datetime.date, end_date: datetime.date
 ) -> WindowResult:
@@ -107,6 +122,7 @@ def summarize_window(
     )
     years = (end_date - start_date).days / DAYS_PER_YEAR
     fixed_return = math.log1p(BASELINE_ANNUAL_GROWTH) * years
+    annual_return = (real_return / years).exp() - 1
     metrics = rows.select(
         set_count=pl.len(),
         no_change_error=real_return.abs().mean(),
@@ -115,6 +131,10 @@ def summarize_window(
         band_coverage=real_return.is_between(low, high).mean(),
         forecast_correlation=pl.corr(real_return, mid, method="spearman"),
         score_correlation=pl.corr(real_return, "brick_score", method="spearman"),
+        score_band_returns=pl.concat_list(
+            annual_return.filter(pl.col("brick_score").is_between(*band)).median()
+            for band in SCORE_BANDS
+        ),
     )
     return WindowResult(start_date, end_date, **metrics.row(0, named=True))
 

@@ -70,9 +70,13 @@ def print_backtest(
         {window[0].date(): [window[1].date()]} if window else backtest.find_windows(observations)
     )
     results: list[backtest.WindowResult] = []
+    fallback_results: list[backtest.WindowResult] = []
     for start_date, end_dates in windows.items():
         with show_progress(f"Fitting the model as of {start_date}"):
             results += backtest.evaluate_forecasts(sets, observations, start_date, end_dates)
+            fallback_results += backtest.evaluate_fallback_forecasts(
+                sets, observations, start_date, end_dates
+            )
     if not results:
         raise OperatorError(
             f"Too little price history: a window needs {backtest.MIN_SET_COUNT} sets with "
@@ -82,7 +86,9 @@ def print_backtest(
     with show_progress("Cross-validating estimated prices"):
         estimate_results = backtest.evaluate_estimates(sets, observations, last_date)
     console = Console()
-    console.print(_build_window_table(results))
+    console.print(_build_window_table("Forecasts of new prices", results))
+    console.print(_build_window_table("Fallback curve, without history", fallback_results))
+    console.print(_build_score_table(results, fallback_results))
     console.print(_build_estimate_table(estimate_results, last_date))
 
 
@@ -99,9 +105,9 @@ def _load_inputs() -> tuple[pl.DataFrame, pl.DataFrame]:
         return load_sets(session, _get_today()), load_sold_observations(session)
 
 
-def _build_window_table(results: list[backtest.WindowResult]) -> Table:
+def _build_window_table(title: str, results: list[backtest.WindowResult]) -> Table:
     table = _create_table(
-        "Forecasts of new prices: mean absolute log error, coverage, Spearman",
+        f"{title}: mean absolute log error, coverage, Spearman",
         ["Start", "End", "Sets", "No change", "5% a year", "Model", "In band", "Forecast", "Score"],
     )
     for result in results:
@@ -116,6 +122,22 @@ def _build_window_table(results: list[backtest.WindowResult]) -> Table:
             f"{result.forecast_correlation:.2f}",
             f"{result.score_correlation:.2f}",
         )
+    return table
+
+
+def _build_score_table(
+    results: list[backtest.WindowResult], fallback_results: list[backtest.WindowResult]
+) -> Table:
+    table = _create_table(
+        "Median annual return of the new price, by Brick Score",
+        ["Score from", "Start", "End", *(f"{low}-{high}" for low, high in backtest.SCORE_BANDS)],
+    )
+    for label, window_results in (("history", results), ("fallback", fallback_results)):
+        for result in window_results:
+            returns = (
+                "-" if value is None else f"{value:+.1%}" for value in result.score_band_returns
+            )
+            table.add_row(label, str(result.start_date), str(result.end_date), *returns)
     return table
 
 

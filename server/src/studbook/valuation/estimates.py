@@ -4,7 +4,7 @@ import polars as pl
 from sklearn.model_selection import KFold
 from sklearn.preprocessing import TargetEncoder
 
-from studbook.catalog.schemas import SetStatus
+from studbook.catalog.schemas import SetCategory, SetStatus
 from studbook.valuation.features import compute_wishlist_ratio
 from studbook.valuation.regression import BoostingParameters, fit_regressor
 from studbook.valuation.retirement import (
@@ -26,8 +26,8 @@ MAX_USED_TO_NEW_RATIO = 0.9
 RARE_WISHLIST_RATIO = 2.5
 # For this many years after release, a retail price is a basis even for a much wanted set.
 RETAIL_BASIS_YEARS = 3
-# Fewer pieces are a single minifigure or part, whose price does not follow its size.
-MIN_SIZED_PIECE_COUNT = 10
+# A set with fewer pieces per minifigure holds nothing else, so its size says nothing of its price.
+MAX_PIECES_PER_MINIFIG = 10
 MIN_PRICE = 0.01
 
 ESTIMATE_PARAMETERS = BoostingParameters(
@@ -64,7 +64,8 @@ def add_estimates(snapshot: pl.DataFrame) -> pl.DataFrame:
         MIN_USED_TO_NEW_RATIO * current_new_price, MAX_USED_TO_NEW_RATIO * current_new_price
     )
     model_new_price = pl.coalesce(
-        on_sale_price, pl.max_horizontal(corrected_new_price, model_used_price)
+        on_sale_price,
+        pl.max_horizontal(corrected_new_price, model_used_price / MAX_USED_TO_NEW_RATIO),
     )
     return snapshot.with_columns(
         model_new_price=pl.when(_has_basis()).then(round_price(model_new_price)),
@@ -101,14 +102,19 @@ def estimate_from_curves(snapshot: pl.DataFrame) -> tuple[pl.Series, pl.Series]:
 def _has_basis() -> pl.Expr:
     """Whether a sale, or attributes that are known to explain prices, support an estimate."""
     has_retail_price = pl.col("retail_price").is_not_null()
-    is_rare = (compute_wishlist_ratio() > RARE_WISHLIST_RATIO).fill_null(False)
-    # Only collector counts tell a common tiny set from a rare one.
-    min_piece_count = pl.when(pl.col("owner_count") > 0).then(1).otherwise(MIN_SIZED_PIECE_COUNT)
+    is_much_wanted = compute_wishlist_ratio() > RARE_WISHLIST_RATIO
+    # Only collector counts tell a common giveaway minifigure from a rare one.
+    is_uncounted_giveaway = pl.all_horizontal(
+        pl.col("category") == SetCategory.SET.value,
+        pl.col("pieces") < MAX_PIECES_PER_MINIFIG * pl.col("minifig_count"),
+        pl.col("retail_price", "owner_count").is_null(),
+    )
+    may_be_rare = (is_much_wanted | is_uncounted_giveaway).fill_null(False)
     return pl.any_horizontal(
         pl.col("new_price", "used_price").is_not_null(),
         has_retail_price & (pl.col("status") != SetStatus.RETIRED.value),
         has_retail_price & (pl.col("release_age") < RETAIL_BASIS_YEARS),
-        ~is_rare & (has_retail_price | (pl.col("pieces") >= min_piece_count)),
+        ~may_be_rare & (has_retail_price | pl.col("pieces").is_not_null()),
     )
 
 

@@ -5,8 +5,8 @@ import polars as pl
 
 from studbook.prices.schemas import ScoreFactor, Tier
 from studbook.valuation.features import compute_wishlist_ratio
-from studbook.valuation.market import LOW_CONFIDENCE
 from studbook.valuation.forecast import MIN_TRAINING_ROWS
+from studbook.valuation.market import LOW_CONFIDENCE
 from studbook.valuation.retirement import RELATIVE_RETURN_CURVE, interpolate_curve
 
 # A factor's weight is its rank correlation with past returns, but at least this much.
