@@ -7,7 +7,12 @@ import polars as pl
 
 from studbook.valuation.features import FEATURE_NAMES
 from studbook.valuation.regression import BoostingParameters, Regressor, fit_regressor
-from studbook.valuation.retirement import RELATIVE_RETURN_CURVE, interpolate_curve
+from studbook.valuation.retirement import (
+    HIGH_WIDTH_CURVE,
+    LOW_WIDTH_CURVE,
+    RELATIVE_RETURN_CURVE,
+    interpolate_curve,
+)
 
 # Fixed, because a drift fitted to a few years extrapolates their boom or slump. Used prices
 # have no drift.
@@ -32,7 +37,6 @@ ERROR_PARAMETERS = BoostingParameters(
 )
 # Distances in log price from the mid value to an edge of the band.
 MIN_BAND_WIDTH = 0.02
-FALLBACK_BAND_WIDTH = 0.25
 ESTIMATE_BAND_WIDTH = 0.6
 DRIFT_BAND_WIDTH_PER_YEAR = 0.05
 
@@ -92,8 +96,8 @@ def _scale_band_width(width_column: str, years: float) -> pl.Expr:
 def _add_fallback_parameters(rows: pl.DataFrame) -> pl.DataFrame:
     return rows.with_columns(
         expected_return=interpolate_curve(RELATIVE_RETURN_CURVE, rows["retirement_age"]),
-        low_width=FALLBACK_BAND_WIDTH,
-        high_width=FALLBACK_BAND_WIDTH,
+        low_width=interpolate_curve(LOW_WIDTH_CURVE, rows["retirement_age"]),
+        high_width=interpolate_curve(HIGH_WIDTH_CURVE, rows["retirement_age"]),
     )
 
 

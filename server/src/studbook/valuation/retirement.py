@@ -21,6 +21,9 @@ RELATIVE_RETURN_CURVE: Curve = {
     6: 0,
     25: -0.04,
 }
+# Distances in log price from a one-year forecast to the 10th and 90th percentile of real prices.
+LOW_WIDTH_CURVE: Curve = {6: 0.25, 25: 0.35}
+HIGH_WIDTH_CURVE: Curve = {0: 0.23, 6: 0.25, 12: 0.36, 25: 0.48}
 NEW_TO_RETAIL_CURVE: Curve = {0: 0.9, 3: 1.1, 5: 1.4, 9: 1.8, 15: 3, 26: 5}
 USED_TO_NEW_CURVE: Curve = {0: 0.75, 5: 0.62, 15: 0.43, 26: 0.31}
 
