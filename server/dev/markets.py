@@ -26,6 +26,7 @@ SIMULATION_CREDIT = SourceCredit(
     url=None,
     is_simulated=True,
 )
+WEEKS_PER_HALF_YEAR = 26
 DAILY_HISTORY_DAYS = 14
 THIN_TRADE_INTERVAL_DAYS = 420
 
@@ -78,6 +79,7 @@ class SimulatedMarket:
             new_price=round_to_cents(Decimal(new_price)),
             used_price=round_to_cents(Decimal(new_price * simulate_used_ratio(item, date))),
             sold_count=None if self.is_asking else sold_count,
+            weekly_sale_count=None if self.is_asking else round(sold_count / WEEKS_PER_HALF_YEAR),
             listed_count=round(sold_count * draw_constant(f"{item.ref_id} listed", 0.5, 4)),
         )
 

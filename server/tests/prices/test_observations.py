@@ -1,9 +1,18 @@
+import datetime
+
 import pytest
 from polars.testing import assert_frame_equal
 
-from studbook.prices.frames import load_sold_observations
+from studbook.prices.frames import load_sold_observations, load_thinned_observations
 from studbook.prices.store import store_price_observations
-from tests.factories import build_observation, build_observation_frame, build_set, store_sets
+from tests.factories import (
+    TODAY,
+    build_observation,
+    build_observation_frame,
+    build_set,
+    store_new_prices,
+    store_sets,
+)
 
 
 @pytest.mark.parametrize(
@@ -41,3 +50,21 @@ def test_a_long_history_is_loaded_completely(session):
     loaded_frame = load_sold_observations(session)
 
     assert_frame_equal(loaded_frame, build_observation_frame(*observations), check_row_order=False)
+
+
+def load_thinned_dates(session, day_count):
+    store_sets(session, build_set())
+    store_new_prices(session, dict.fromkeys(range(-day_count, 1), 100))
+    return sorted(load_thinned_observations(session, TODAY)["date"])
+
+
+def test_thinning_keeps_every_day_of_the_last_year(session):
+    assert len(load_thinned_dates(session, day_count=366)) == 367
+
+
+def test_thinning_keeps_the_last_day_of_each_earlier_half_year(session):
+    assert load_thinned_dates(session, day_count=800)[:-367] == [
+        datetime.date(2023, 6, 30),
+        datetime.date(2023, 12, 31),
+        datetime.date(2024, 6, 14),
+    ]

@@ -120,6 +120,74 @@ def test_two_changes_on_one_date_add_up(session, publish_valuation):
     assert get_change(publish_valuation()) == ("2025-06-16", 100, None)
 
 
+def test_two_steady_sources_give_no_change(session, publish_valuation):
+    store_new_prices(session, {-1: 100})
+    publish_valuation(-1)
+    store_new_prices(session, {0: 140}, source="marketB")
+
+    valuation = publish_valuation()
+
+    assert (valuation["newPrice"], valuation["changedOn"]) == (100, None)
+
+
+def test_a_switch_of_source_is_not_a_change(session, publish_valuation):
+    store_new_prices(session, {-1: 140}, source="marketB")
+    publish_valuation(-1)
+    store_new_prices(session, {0: 100})
+
+    assert get_change(publish_valuation()) == (None, None, None)
+
+
+def test_a_switch_of_source_beside_a_change_of_the_other_condition(session, publish_valuation):
+    store_new_prices(session, {-1: 140}, source="marketB", used_price=60)
+    publish_valuation(-1)
+    store_new_prices(session, {0: 140}, source="marketB", used_price=65)
+    store_new_prices(session, {0: 100})
+
+    assert get_change(publish_valuation()) == ("2025-06-16", None, 60)
+
+
+def test_only_a_market_price_has_a_source(session, publish_valuation):
+    store_new_prices(session, {0: 140}, source="marketB")
+
+    valuation = publish_valuation()
+
+    assert (valuation["newPriceSource"], valuation["usedPriceSource"]) == ("marketB", None)
+
+
+def test_a_switch_of_source_replaces_the_history_at_once(session, publish_version, client):
+    store_new_prices(session, {-2: 140}, source="marketB")
+    publish_version(-1)
+    store_new_prices(session, {-2: 100})
+    publish_version()
+
+    assert fetch_catalog(client)["priceHistories"]["1000"]["newPrices"] == [100]
+
+
+@pytest.mark.parametrize("ref_id", ["1000", "fig-1"])
+def test_a_set_aside_price_is_marked_at_its_source(session, publish_version, client, ref_id):
+    store_sets(session, build_set(minifig_quantities={"fig-1": 1}))
+    store_new_prices(session, {-9: 100, 0: 900}, ref_id, used_price=60)
+    publish_version()
+
+    snapshot = fetch_catalog(client)["prices"][ref_id, "marketA"]
+
+    assert (snapshot["isNewPriceSetAside"], snapshot["isUsedPriceSetAside"]) == (True, False)
+
+
+def test_a_final_outlier_stays_set_aside_in_thinned_history(session, publish_valuation):
+    store_new_prices(session, {-1010: 100, -1000: 900})
+
+    assert publish_valuation()["newPrice"] == 100
+
+
+def test_confidence_falls_on_the_day_that_the_price_is_over_a_year_old(session, publish_valuation):
+    store_new_prices(session, {-366: 100}, sold_count=50)
+    publish_valuation(-1)
+
+    assert publish_valuation()["confidence"] == 29
+
+
 def test_a_figure_takes_the_price_of_its_collectible_set(session, publish_version, client):
     store_sets(session, build_set(category="collectible", minifig_quantities={"fig-1": 1}))
     store_new_prices(session, {0: 7})

@@ -6,6 +6,7 @@ import pytest
 
 from studbook.valuation.backtest import (
     evaluate_estimates,
+    evaluate_fallback_forecasts,
     evaluate_forecasts,
     find_windows,
     summarize_window,
@@ -30,6 +31,7 @@ FOUR_YEARS = datetime.timedelta(days=1461)
         ("band_coverage", 2 / 3),
         ("forecast_correlation", 1),
         ("score_correlation", -0.5),
+        ("score_band_returns", [2**0.25 - 1, 4**0.25 - 1, 0.5**0.25 - 1]),
     ],
 )
 def test_window_metric(metric, expected_value):
@@ -86,6 +88,15 @@ def test_fitted_band_covers_about_80_percent_of_later_prices():
     [result] = evaluate_forecasts(sets, observations, TODAY, [get_date(365)])
 
     assert result.band_coverage == pytest.approx(0.8, abs=0.06)
+
+
+def test_fallback_forecast_learns_nothing_from_history():
+    sets, observations = simulate_market(day_offsets=(-1095, -730, -365, 0, 365))
+
+    [result] = evaluate_fallback_forecasts(sets, observations, TODAY, [get_date(365)])
+
+    # All sets have one age, so the curve gives each of them about 4% a year.
+    assert result.model_error == pytest.approx(result.fixed_growth_error, abs=0.002)
 
 
 def test_estimate_error_is_measured_on_held_out_sets():

@@ -45,6 +45,14 @@ def test_backtest_prints_the_baselines_of_each_window(session, run_command, opti
     assert "2024-06-16 2025-06-16 20 0.095 0.047" in " ".join(result.stdout.split())
 
 
+def test_backtest_prints_the_return_of_each_score_band(session, run_command):
+    store_rising_sets(session)
+
+    result = run_command("backtest")
+
+    assert "2024-06-16 2025-06-16 +10.0% +10.0% +10.0%" in " ".join(result.stdout.split())
+
+
 @pytest.mark.parametrize(
     ("arguments", "expected_message"),
     [

@@ -63,6 +63,43 @@ def test_used_estimate_stays_below_the_new_market_price():
     assert valuation["model_used_price"] == 9
 
 
+def test_used_estimate_is_at_least_15_percent_of_the_new_market_price():
+    valuation = value_set([build_observation(new_price=8000)], retail_price=None, pieces=3)
+
+    assert valuation["model_used_price"] == 1200
+
+
+def test_used_market_price_is_at_least_15_percent_of_the_new_estimate():
+    valuation = value_set([build_observation(used_price=3)], retail_price=500.0, year=1980)
+
+    assert valuation["model_new_price"] == 20
+
+
+HIGH_DEMAND = {"retail_price": 2.99, "pieces": 8, "owner_count": 700, "wishlist_count": 5000}
+GIVEAWAY_MINIFIG = {"retail_price": None, "pieces": 4, "minifig_count": 1}
+
+
+@pytest.mark.parametrize("fields", [HIGH_DEMAND, GIVEAWAY_MINIFIG], ids=["chase", "giveaway"])
+def test_untraded_rare_item_has_no_estimate(fields):
+    valuation = value_set(**fields)
+
+    assert (valuation["model_new_price"], valuation["model_used_price"]) == (None, None)
+
+
+def test_sale_in_one_condition_gives_a_rare_item_an_estimate():
+    assert value_set([build_observation(new_price=6000)], **HIGH_DEMAND)["model_used_price"] == 900
+
+
+def test_widely_owned_giveaway_has_an_estimate():
+    valuation = value_set(**GIVEAWAY_MINIFIG, owner_count=3000, exit_date=get_exit_date(4))
+
+    assert valuation["model_new_price"] == 5.5
+
+
+def test_high_demand_set_on_sale_is_worth_its_retail_price():
+    assert value_set(**HIGH_DEMAND, year=2025)["model_new_price"] == 2.99
+
+
 def test_estimate_learns_the_premium_of_the_theme():
     sets, observations = simulate_market(market_return=0.04)
     untraded_sets = build_set_frame([build_set_row("9", theme="Falling", retail_price=100.0)])

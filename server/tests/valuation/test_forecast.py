@@ -50,9 +50,21 @@ def test_forecast_compounds_the_drift_over_any_horizon():
 
 
 def test_band_without_history_combines_the_fixed_widths():
-    valuation = value_set([build_observation(new_price=200)])
+    valuation = value_set([build_observation(new_price=200)], exit_date=get_exit_date(6))
 
     assert (valuation["low_ratio12"], valuation["high_ratio12"]) == (0.77, 1.29)
+
+
+def test_band_without_history_is_wider_for_a_long_retired_set():
+    valuation = value_set([build_observation(new_price=200)], exit_date=get_exit_date(25))
+
+    assert (valuation["low_ratio12"], valuation["high_ratio12"]) == (0.7, 1.62)
+
+
+def test_first_month_has_over_half_the_band_of_a_year():
+    valuation = value_set([build_observation(new_price=200)], exit_date=get_exit_date(6))
+
+    assert (valuation["low_ratios"][0], valuation["high_ratios"][0]) == (0.87, 1.14)
 
 
 def test_band_widens_with_the_horizon(market_valuations):
@@ -70,7 +82,7 @@ def test_year_old_price_has_the_band_of_one_more_year():
 def test_band_of_an_estimated_price_includes_the_error_of_the_estimate():
     expected_ratio = math.exp(math.hypot(0.25, 0.05, 0.6))
 
-    assert value_set()["high_ratio12"] == round(expected_ratio, 2)
+    assert value_set(exit_date=get_exit_date(6))["high_ratio12"] == round(expected_ratio, 2)
 
 
 @pytest.mark.parametrize(

@@ -3,7 +3,7 @@ import pytest
 
 from studbook.valuation.score import MIN_FACTOR_WEIGHTS, compute_tier, fit_factor_weights
 from tests.factories import build_observation
-from tests.valuation.factories import build_set_row, get_exit_date, value_catalog
+from tests.valuation.factories import build_set_row, get_exit_date, value_catalog, value_set
 
 
 def get_values(valuations, name):
@@ -60,6 +60,18 @@ def test_unknown_factor_is_neutral():
     ]
 
     assert value_catalog(sets)["3"]["demand_factor"] == 50
+
+
+def test_untraded_set_lists_its_unknown_factors():
+    valuation = value_set(retail_price=None, pieces=0)
+
+    assert valuation["unknown_factors"] == ["growth", "demand", "supply", "theme", "pieceValue"]
+
+
+def test_set_with_prices_and_counts_has_no_unknown_factor():
+    valuation = value_set([build_observation(0, 100, sold_count=10, listed_count=5)])
+
+    assert valuation["unknown_factors"] == []
 
 
 @pytest.mark.parametrize("name", ["theme_factor", "growth_factor", "brick_score"])

@@ -9,6 +9,7 @@ import datetime
 import polars as pl
 
 from studbook.prices.current import CURRENT_PRICE_COLUMNS
+from studbook.valuation.market import LOW_CONFIDENCE
 from studbook.valuation.schemas import SETS_SCHEMA
 
 # These drift daily for most sets, so only their first arrival counts as a change.
@@ -37,7 +38,7 @@ def compute_history_fingerprints(
 def compute_valuation_fingerprints(
     priced_sets: pl.DataFrame, series: pl.DataFrame, revalued_at: datetime.datetime
 ) -> pl.DataFrame:
-    """The fingerprint changes with a set's facts, market prices or history fingerprint.
+    """The fingerprint changes with a set's facts, market prices, missing data or history.
 
     All change with `revalued_at`, and whenever a backfill doubles the model's training data.
     """
@@ -47,6 +48,8 @@ def compute_valuation_fingerprints(
         *(name for name in SETS_SCHEMA if name not in DEMAND_COLUMNS),
         *CURRENT_PRICE_COLUMNS,
         pl.col(DEMAND_COLUMNS).is_null(),
+        is_low_data=pl.col("confidence") < LOW_CONFIDENCE,
+        unknown_factors="unknown_factors",
         history="fingerprint",
         revalued_at=pl.lit(revalued_at.isoformat()),
         training_magnitude=training_row_count.bit_length(),

@@ -59,11 +59,11 @@ def _value_sets(inputs: PublicationInputs, version: CatalogVersionRow) -> pl.Dat
         "set_number",
         today,
     )
-    priced_sets = inputs.sets.join(market_prices, on="set_number", how="left")
-    fingerprints = compute_valuation_fingerprints(priced_sets, series, version.revalued_at)
-    return fill_estimated_prices(
-        priced_sets.join(valuations, on="set_number").join(fingerprints, on="set_number")
+    priced_sets = inputs.sets.join(market_prices, on="set_number", how="left").join(
+        valuations, on="set_number"
     )
+    fingerprints = compute_valuation_fingerprints(priced_sets, series, version.revalued_at)
+    return fill_estimated_prices(priced_sets.join(fingerprints, on="set_number"))
 
 
 def _build_set_section(sets: pl.DataFrame, published_at: datetime.datetime) -> Section:

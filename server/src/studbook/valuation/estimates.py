@@ -24,7 +24,7 @@ MIN_USED_TO_NEW_RATIO = 0.15
 MAX_USED_TO_NEW_RATIO = 0.9
 # A set with more wishlists per owner than this is priced by its rarity.
 RARE_WISHLIST_RATIO = 2.5
-# For this many years after release, a retail price is a basis even for a much wanted set.
+# For this many years after release, a retail price is a basis even for a set in high demand.
 RETAIL_BASIS_YEARS = 3
 # A set with fewer pieces per minifigure holds nothing else, so its size says nothing of its price.
 MAX_PIECES_PER_MINIFIG = 10
@@ -102,14 +102,14 @@ def estimate_from_curves(snapshot: pl.DataFrame) -> tuple[pl.Series, pl.Series]:
 def _has_basis() -> pl.Expr:
     """Whether a sale, or attributes that are known to explain prices, support an estimate."""
     has_retail_price = pl.col("retail_price").is_not_null()
-    is_much_wanted = compute_wishlist_ratio() > RARE_WISHLIST_RATIO
+    is_in_high_demand = compute_wishlist_ratio() > RARE_WISHLIST_RATIO
     # Only collector counts tell a common giveaway minifigure from a rare one.
     is_uncounted_giveaway = pl.all_horizontal(
         pl.col("category") == SetCategory.SET.value,
         pl.col("pieces") < MAX_PIECES_PER_MINIFIG * pl.col("minifig_count"),
         pl.col("retail_price", "owner_count").is_null(),
     )
-    may_be_rare = (is_much_wanted | is_uncounted_giveaway).fill_null(False)
+    may_be_rare = (is_in_high_demand | is_uncounted_giveaway).fill_null(False)
     return pl.any_horizontal(
         pl.col("new_price", "used_price").is_not_null(),
         has_retail_price & (pl.col("status") != SetStatus.RETIRED.value),

@@ -49,7 +49,7 @@ def add_brick_score(features: pl.DataFrame, training_rows: pl.DataFrame) -> pl.D
 def compute_factors(rows: pl.DataFrame, growth: pl.Expr) -> pl.DataFrame:
     """Returns each factor as the mean percentile of its signals; null where all are unknown."""
     has_price = pl.col("base_price").is_not_null()
-    signals = {
+    signals: dict[str, list[pl.Expr]] = {
         "retirement_factor": [
             pl.lit(interpolate_curve(RELATIVE_RETURN_CURVE, rows["retirement_age"]))
         ],
