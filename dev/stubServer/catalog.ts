@@ -118,6 +118,8 @@ function buildPriceSnapshot(set: SetListing): ApiSchemas['PriceSnapshot'] {
     isAsking: false,
     newPrice: set.newPrice,
     usedPrice: set.usedPrice,
+    isNewPriceSetAside: false,
+    isUsedPriceSetAside: false,
     soldCount: 24,
   };
 }
