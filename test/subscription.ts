@@ -1,5 +1,6 @@
 import type { ApiSchemas } from '@/api/types';
 import { purchaseSubscription } from '@/features/investor/services/subscription';
+import { saveSettings } from '@/runtime/saveSettings';
 
 import { createTestApp, type TestApp, type TestAppOptions } from './createTestApp';
 
@@ -15,11 +16,10 @@ export function setVerifiedStatus(
 
 /** `createTestApp` in analyst mode, with a subscription that the server has just verified. */
 export async function createInvestorApp(options: TestAppOptions = {}) {
-  const app = await createTestApp({
-    ...options,
-    settings: { analystMode: true, ...options.settings },
-  });
+  const app = await createTestApp(options);
   setVerifiedStatus(app, 'active');
   await purchaseSubscription(app.runtime);
+  // The purchase has turned analyst mode on, which `options` may override.
+  await saveSettings(app.runtime, { ...options.settings });
   return app;
 }

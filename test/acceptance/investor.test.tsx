@@ -43,7 +43,7 @@ test('check 9: locked panels show the bands and sources to an investor in analys
   fireEvent.press(unlockButtons[0]!);
   await flushPendingWork();
   await pressButton(SUBSCRIBE_LABEL);
-  await pressButton('Turn on analyst mode');
+  await pressButton('Done');
 
   expect(
     screen.getByRole('image', {

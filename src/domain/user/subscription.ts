@@ -41,8 +41,12 @@ export const NO_SUBSCRIPTION = createSubscription(
   0,
 );
 
-export function isInvestor({ state, isStale }: Subscription): boolean {
-  return (state === 'active' || state === 'unverified') && !isStale;
+export function isPaidFor({ state }: SubscriptionCheck): boolean {
+  return state === 'active' || state === 'unverified';
+}
+
+export function isInvestor(subscription: Subscription): boolean {
+  return isPaidFor(subscription) && !subscription.isStale;
 }
 
 /** The last time at which `subscription` is honoured without another check. */
@@ -61,12 +65,7 @@ export function applyClockTime(subscription: Subscription, now: number): Subscri
   };
 }
 
-/**
- * Whether `purchase` may start a period of unverified access. That period never follows another
- * one, and never overrides the server's rejection of the same purchase.
- */
-export function canStartUnverifiedAccess(cached: Subscription, purchase: StorePurchase): boolean {
-  if (isInvestor(cached) || cached.state === 'unverified') return false;
-  const isRejected = cached.state === 'expired' || cached.state === 'refused';
-  return !isRejected || cached.purchase?.purchaseToken !== purchase.purchaseToken;
+/** Whether `purchase` was paid for after the check that produced `cached`. */
+export function isNewPurchase(cached: Subscription, purchase: StorePurchase): boolean {
+  return cached.state === 'pending' || cached.purchase?.purchaseToken !== purchase.purchaseToken;
 }

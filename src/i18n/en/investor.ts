@@ -145,6 +145,7 @@ export const investor = {
     paidUntil: 'Active · paid until {{date}}',
     unverified: 'Active · still to be confirmed',
     checked: 'Last checked {{checkDate}}. Works offline until {{deadline}}.',
+    provisional: 'Not confirmed yet. Works until {{deadline}} while Studbook keeps trying.',
     manage: 'Manage subscription',
     store: {
       appStore: 'Change or cancel in the App Store',

@@ -38,7 +38,7 @@ export function SubscriptionSettings(): ReactElement {
   const access = useAnalystAccess();
   const saveCommand = useCommand(saveSettings);
   const isLocked = access === 'locked';
-  const { purchase, checkTime } = subscription;
+  const { state, purchase, checkTime } = subscription;
 
   function formatTime(time: number): string {
     return formatRecentDate(toCalendarDate(new Date(time)), today);
@@ -82,7 +82,7 @@ export function SubscriptionSettings(): ReactElement {
       </RowGroup>
       {!isLocked && (
         <Typography variant="footnote" tone="secondary">
-          {t('investor.settings.checked', {
+          {t(`investor.settings.${state === 'active' ? 'checked' : 'provisional'}`, {
             checkDate: formatTime(checkTime),
             deadline: formatTime(getCheckDeadline(subscription)),
           })}

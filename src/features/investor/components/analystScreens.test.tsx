@@ -179,7 +179,7 @@ describe('Verdict sheet', () => {
 
     await pressButton('Unlock the 2-year range');
     await pressButton(/^Subscribe/);
-    await pressButton('Turn on analyst mode');
+    await pressButton('Done');
 
     expect(screen.getByText('$192.50')).toBeOnTheScreen();
     expect(screen.getByText('$385.00')).toBeOnTheScreen();

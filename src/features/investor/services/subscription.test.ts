@@ -119,14 +119,37 @@ describe('while verification is down', () => {
     expect(hasAccess(app)).toBe(true);
   });
 
-  it('admits a subscriber who returns after 20 days', async () => {
+  it('does not renew a subscription that is past its 7 days', async () => {
     const app = await createInvestorApp();
     app.server.setResponse(VERIFY_ROUTE, { status: 503 });
 
     await checkAfter(app, 20 * DAY_MS);
 
+    expect(hasAccess(app)).toBe(false);
+  });
+
+  it('admits a returning subscriber whose purchase reuses the expired token', async () => {
+    const app = await createInvestorApp();
+    setVerifiedStatus(app, 'expired');
+    await checkSubscription(app.runtime);
+    app.server.setResponse(VERIFY_ROUTE, { status: 503 });
+
+    await purchaseSubscription(app.runtime);
+
     expect(hasAccess(app)).toBe(true);
   });
+
+  it.each([{ message: 'maintenance' }, { status: 'paused', expiresAt: null }])(
+    'keeps a valid subscription after the response %j',
+    async (body) => {
+      const app = await createInvestorApp();
+      app.server.setResponse(VERIFY_ROUTE, { status: 200, body });
+
+      await checkSubscription(app.runtime);
+
+      expect(app.runtime.subscriptionStore.getState().state).toBe('active');
+    },
+  );
 
   it('ends unverified access after 7 days, even on a restore', async () => {
     const app = await createTestApp();
@@ -150,5 +173,24 @@ describe('while verification is down', () => {
     await checkSubscription(app.runtime);
 
     expect(hasAccess(app)).toBe(expectedAccess);
+  });
+});
+
+describe('analyst mode', () => {
+  it('is turned on by a purchase', async () => {
+    const app = await createTestApp();
+    setVerifiedStatus(app, 'active');
+
+    await purchaseSubscription(app.runtime);
+
+    expect(app.runtime.settingsStore.getState().analystMode).toBe(true);
+  });
+
+  it('stays off through a check once the subscriber has turned it off', async () => {
+    const app = await createInvestorApp({ settings: { analystMode: false } });
+
+    await checkSubscription(app.runtime);
+
+    expect(app.runtime.settingsStore.getState().analystMode).toBe(false);
   });
 });

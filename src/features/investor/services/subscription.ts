@@ -1,15 +1,16 @@
-import { getErrorStatus } from '@/api/httpClient';
 import { verifyPurchase } from '@/api/subscriptions';
 import { storedSubscription } from '@/db/repositories/subscription';
 import {
   applyClockTime,
-  canStartUnverifiedAccess,
   createSubscription,
   isInvestor,
+  isNewPurchase,
+  isPaidFor,
   type Subscription,
   type SubscriptionCheck,
 } from '@/domain/user/subscription';
 import type { Runtime } from '@/runtime/runtime';
+import { saveSettings } from '@/runtime/saveSettings';
 import type { BillingStatus } from '@/services/billing';
 
 /** Why a purchase or restore failed, where the cached subscription's state does not say. */
@@ -24,34 +25,42 @@ async function saveSubscription(runtime: Runtime, subscription: Subscription): P
     .catch(console.warn);
 }
 
+/** Restarts the 7 days. A subscription that has just begun also turns analyst mode on. */
+async function saveCheck(runtime: Runtime, check: SubscriptionCheck): Promise<void> {
+  const hasBegun = isPaidFor(check) && !isPaidFor(runtime.subscriptionStore.getState());
+  await saveSubscription(runtime, createSubscription(check, Date.now()));
+  if (hasBegun) await saveSettings(runtime, { analystMode: true }).catch(console.warn);
+}
+
 /**
- * Has the server verify an active `status`. Resolves to null if the cached subscription stands.
- * Unverified access needs proof that the device is online, or it would extend the offline limit.
+ * Has the server verify an active `status`. If that fails, a new purchase is `unverified`. For
+ * any other the result is null, and the cached subscription stands.
  */
 async function verifyStatus(
   { services, subscriptionStore }: Runtime,
   status: BillingStatus,
-  { isKnownOnline }: { isKnownOnline: boolean },
+  { isJustPaid = false } = {},
 ): Promise<SubscriptionCheck | null> {
   if (status.state !== 'active') return { state: status.state, purchase: null, expiresAt: null };
   const { purchase } = status;
   try {
     const verification = await verifyPurchase(services.http, purchase);
     return { state: verification.status, purchase, expiresAt: verification.expiresAt };
-  } catch (error) {
-    const isOnline = isKnownOnline || getErrorStatus(error) !== null;
-    if (!isOnline || !canStartUnverifiedAccess(subscriptionStore.getState(), purchase)) return null;
-    return { state: 'unverified', purchase, expiresAt: null };
+  } catch {
+    // A store can reuse the token of an expired subscription for a returning subscriber.
+    const isNew = isJustPaid || isNewPurchase(subscriptionStore.getState(), purchase);
+    return isNew ? { state: 'unverified', purchase, expiresAt: null } : null;
   }
 }
 
 async function applyStoreResponse(
   runtime: Runtime,
   status: BillingStatus,
+  options?: { isJustPaid: boolean },
 ): Promise<BillingFailure | null> {
-  const check = await verifyStatus(runtime, status, { isKnownOnline: true });
+  const check = await verifyStatus(runtime, status, options);
   if (!check) return 'verificationFailed';
-  await saveSubscription(runtime, createSubscription(check, Date.now()));
+  await saveCheck(runtime, check);
   return null;
 }
 
@@ -66,12 +75,10 @@ export async function checkSubscription(runtime: Runtime): Promise<void> {
   const { checkTime } = subscriptionStore.getState();
   await recordClockTime(runtime);
   const status = await services.billing.getStatus().catch(() => null);
-  const check = status && (await verifyStatus(runtime, status, { isKnownOnline: false }));
+  const check = status && (await verifyStatus(runtime, status));
   // Closing the store's payment sheet starts a check, which must not overwrite the purchase.
   const isSuperseded = subscriptionStore.getState().checkTime !== checkTime;
-  if (check && !isSuperseded) {
-    await saveSubscription(runtime, createSubscription(check, Date.now()));
-  }
+  if (check && !isSuperseded) await saveCheck(runtime, check);
 }
 
 export async function purchaseSubscription(runtime: Runtime): Promise<BillingFailure | null> {
@@ -79,7 +86,7 @@ export async function purchaseSubscription(runtime: Runtime): Promise<BillingFai
   if (!status) return 'storeUnreachable';
   if (status.state === 'refused') return 'declined';
   const isCancelled = status.state === 'none';
-  return isCancelled ? null : applyStoreResponse(runtime, status);
+  return isCancelled ? null : applyStoreResponse(runtime, status, { isJustPaid: true });
 }
 
 export async function restoreSubscription(runtime: Runtime): Promise<BillingFailure | null> {
