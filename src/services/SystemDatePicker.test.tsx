@@ -67,3 +67,9 @@ test('a render with new callbacks does not reopen the Android dialog', () => {
 
   expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1);
 });
+
+it('selects the highlighted day when the iOS calendar opens', () => {
+  const { onChange } = renderPicker('ios');
+
+  expect(onChange).toHaveBeenCalledWith('2026-03-15');
+});

@@ -40,6 +40,10 @@ function DateDialog(props: DatePickerProps): null {
 
 function InlineCalendar(props: DatePickerProps): ReactElement {
   const { colors, isDark } = useTheme();
+  // iOS reports no tap on the highlighted day, so an empty field takes that day on opening.
+  const selectHighlightedDay = useEffectEvent(() => props.onChange(props.value));
+  useEffect(() => selectHighlightedDay(), []);
+
   return (
     <DateTimePicker
       {...toPickerDates(props)}

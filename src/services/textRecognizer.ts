@@ -1,11 +1,25 @@
+import { File } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
+
 import type { TextRecognizer } from './types';
+
+/** Applies the EXIF orientation to the pixels, because the iOS recogniser ignores that tag. */
+async function saveUprightCopy(imageUri: string): Promise<File> {
+  const image = await ImageManipulator.manipulate(imageUri).renderAsync();
+  return new File((await image.saveAsync()).uri);
+}
 
 export const deviceTextRecognizer: TextRecognizer = {
   async recognizeText(imageUri) {
     // Importing the package loads its native module, which only box scanning needs.
     const { extractTextFromImage } = await import('expo-text-extractor');
-    const blocks = await extractTextFromImage(imageUri);
-    // iOS returns single lines; Android returns blocks of lines.
-    return blocks.flatMap((block) => block.split('\n'));
+    const uprightFile = await saveUprightCopy(imageUri);
+    try {
+      const blocks = await extractTextFromImage(uprightFile.uri);
+      // iOS returns single lines; Android returns blocks of lines.
+      return blocks.flatMap((block) => block.split('\n'));
+    } finally {
+      uprightFile.delete();
+    }
   },
 };

@@ -41,6 +41,8 @@ export function InputBox({
         cursorColor={colors.accent}
         // iOS lifts a multiline input above the keyboard only if the input cannot scroll itself.
         scrollEnabled={false}
+        // An iOS number pad has no return key. With a hint, it gets a toolbar with a Done button.
+        enterKeyHint={inputProps.multiline ? undefined : 'done'}
         {...inputProps}
         onFocus={(event) => {
           setIsFocused(true);

@@ -6,12 +6,14 @@ export const settings = {
   version: 'Studbook {{version}}',
   trademark:
     'LEGO® is a trademark of the LEGO Group, which does not sponsor, authorise or endorse this app.',
+  legal: { privacyPolicy: 'Privacy policy', termsOfUse: 'Terms of use' },
+  linkFailed: 'That link couldn’t be opened.',
   privacy: {
     title: 'Privacy',
     summary: 'What leaves your phone',
     headline: 'Your collection stays on this phone',
     message:
-      'Studbook has no account, adverts or analytics. Your list of sets, prices paid, notes and wishlists are never uploaded.',
+      'Studbook has no account or adverts, and does not track you. Your list of sets, prices paid, notes and wishlists are never uploaded.',
     leaderboard: {
       title: 'Your leaderboard entry',
       text: 'Only if you join: a random ID, your number of sets and a value band. Leaving removes it.',
@@ -32,6 +34,14 @@ export const settings = {
       title: 'Requests for photos',
       text: 'Photos load from the site that hosts them, which sees the ones you view.',
     },
+    links: {
+      title: 'Links that you open',
+      text: 'A link to BrickLink or eBay tells that site which item you are checking.',
+    },
+    scannerMetrics: {
+      title: 'Scanner metrics, on Android',
+      text: 'Scanning uses Google’s ML Kit, which sends Google usage and performance metrics, but never your pictures.',
+    },
     closing: 'Nothing else leaves your phone.',
   },
   credits: {
@@ -39,7 +49,6 @@ export const settings = {
     summary: 'Where prices come from',
     introduction: 'The catalogue, prices and exchange rates on your phone come from these sources.',
     simulated: 'Simulated',
-    linkFailed: 'That link couldn’t be opened.',
     emptyTitle: 'No sources to show yet',
     emptyMessage: 'They arrive with the catalogue.',
     refresh: 'Update the catalogue',

@@ -1,6 +1,8 @@
 import { type Href, router, useNavigation } from 'expo-router';
 import { useMemo } from 'react';
 
+import { runAfterSheetDismissal } from './sheetDismissal';
+
 export interface GuardedRouter {
   push: (href: Href) => void;
   navigate: (href: Href) => void;
@@ -23,7 +25,7 @@ export function useGuardedRouter(): GuardedRouter {
   const navigation = useNavigation();
   return useMemo(() => {
     function runIfFocused(action: () => void): void {
-      if (navigation.isFocused()) action();
+      if (navigation.isFocused()) runAfterSheetDismissal(action);
     }
     return {
       push: (href) => runIfFocused(() => router.push(href)),

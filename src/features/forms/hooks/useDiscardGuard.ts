@@ -2,6 +2,7 @@ import { useNavigation } from 'expo-router';
 import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
 
+import { runAfterSheetDismissal } from '@/runtime/navigation/sheetDismissal';
 import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 
 export interface DiscardGuard {
@@ -32,7 +33,7 @@ export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
     isConfirming: blockedAction !== null,
     confirmDiscard: () => {
       setBlockedAction(null);
-      if (blockedAction) navigation.dispatch(blockedAction);
+      if (blockedAction) runAfterSheetDismissal(() => navigation.dispatch(blockedAction));
     },
     cancelDiscard: () => setBlockedAction(null),
     closeForm: () => {

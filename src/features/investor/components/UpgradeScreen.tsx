@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
+import { LegalLinks } from '@/components/ui/LegalLinks';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
@@ -59,6 +60,7 @@ export function UpgradeScreen(): ReactElement {
       <Typography variant="footnote" tone="secondary" align="center">
         {t('investor.upgrade.terms')} {t('investor.disclaimer')}
       </Typography>
+      <LegalLinks />
     </Screen>
   );
 }

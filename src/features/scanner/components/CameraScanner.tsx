@@ -2,7 +2,7 @@ import { type BarcodeType, CameraView } from 'expo-camera';
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useDeferredValue, useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { useRuntime } from '@/runtime/context';
@@ -22,8 +22,11 @@ import { scanCode } from '../services/scanCode';
 import { scanPhoto } from '../services/scanPhoto';
 
 const PHOTO_OPTIONS = { quality: 0.8, shutterSound: false };
-/** Lets a small Data Matrix be read from 20 cm, the closest that some phones can focus. */
-const BAG_ZOOM = 0.1;
+/**
+ * Lets a small Data Matrix be read from 20 cm, the closest that some phones can focus. Android
+ * multiplies the maximum ratio (8 to 10 on most phones) by `zoom`; iOS raises it to that power.
+ */
+const BAG_ZOOM = Platform.OS === 'android' ? 0.25 : 0.15;
 
 const BARCODE_TYPES: BarcodeType[] = ['ean13', 'upc_a'];
 const BAG_TYPES: BarcodeType[] = ['datamatrix'];

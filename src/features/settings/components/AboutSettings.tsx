@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { BrickIllustration } from '@/components/artwork/BrickIllustration';
+import { LegalLinks } from '@/components/ui/LegalLinks';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -34,6 +35,7 @@ export function AboutSettings(): ReactElement {
           onPress={() => router.navigate('/settings/credits')}
         />
       </RowGroup>
+      <LegalLinks />
       <View style={styles.footer}>
         <BrickIllustration scene="logo" size={44} />
         <Typography variant="captionStrong">

@@ -1,4 +1,6 @@
+import Activity from 'lucide-react-native/icons/activity';
 import Bell from 'lucide-react-native/icons/bell';
+import ExternalLink from 'lucide-react-native/icons/external-link';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Receipt from 'lucide-react-native/icons/receipt';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
@@ -22,6 +24,8 @@ const DISCLOSURES = [
   { key: 'purchaseToken', icon: Receipt },
   { key: 'scannedCode', icon: ScanBarcode },
   { key: 'photos', icon: ImageIcon },
+  { key: 'links', icon: ExternalLink },
+  { key: 'scannerMetrics', icon: Activity },
 ] as const;
 
 export function PrivacyScreen(): ReactElement {

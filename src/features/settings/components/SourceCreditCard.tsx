@@ -1,4 +1,3 @@
-import { openURL } from 'expo-linking';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
+import { openWebPage } from '@/components/ui/openWebPage';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { showToast } from '@/components/ui/Toast';
 import { Typography } from '@/components/ui/Typography';
 import type { SourceCredit } from '@/domain/catalog/catalog';
 
@@ -15,14 +14,10 @@ export function SourceCreditCard({ credit }: { credit: SourceCredit }): ReactEle
   const { t } = useTranslation();
   const { name, notice, url, isSimulated } = credit;
 
-  function openLink(linkUrl: string): void {
-    openURL(linkUrl).catch(() => showToast({ message: t('settings.credits.linkFailed') }));
-  }
-
   return (
     <Card
       accessibilityRole={url ? 'link' : undefined}
-      onPress={url ? () => openLink(url) : undefined}
+      onPress={url ? () => openWebPage(url) : undefined}
     >
       <SectionHeader
         variant="card"
