@@ -1,10 +1,12 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
+import { type ReactElement, type ReactNode, type Ref, use } from 'react';
 import { RefreshControl, ScrollView, View, type ScrollViewProps } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, useTheme } from '@/theme';
 
 import { PinnedFooter } from './PinnedFooter';
+import { ScreenToastHost } from './Toast';
 import { useScrollContentStyle } from './useScrollContentStyle';
 
 type Props = {
@@ -33,6 +35,8 @@ export function Screen({
   const styles = useStyles();
   const { colors } = useTheme();
   const contentStyle = useScrollContentStyle();
+  const insets = useSafeAreaInsets();
+  const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
 
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.screen}>
@@ -61,6 +65,7 @@ export function Screen({
       ) : (
         <View style={styles.fixedContent}>{children}</View>
       )}
+      <ScreenToastHost bottomInset={footer || hasTabBar ? 0 : insets.bottom} />
       {footer ? <PinnedFooter>{footer}</PinnedFooter> : null}
     </SafeAreaView>
   );

@@ -7,7 +7,6 @@ import { createStyles } from '@/theme';
 
 import { KeyboardSafeView } from './KeyboardSafeView';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
-import { ToastHost } from './Toast';
 
 // iOS refuses to present a modal while another animates out, and sheets often open one.
 const MODAL_ANIMATION = Platform.OS === 'ios' ? 'none' : 'fade';
@@ -46,8 +45,6 @@ export function Sheet({
             <SheetPanel {...panelProps} />
           </View>
         </KeyboardSafeView>
-        {/* An Android modal is a window of its own, which covers the root's toast. */}
-        {Platform.OS === 'android' && <ToastHost />}
       </GestureHandlerRootView>
     </Modal>
   );

@@ -11,6 +11,7 @@ import { createStyles } from '@/theme';
 import { TIMINGS } from '@/theme/motion';
 
 import { IconButton } from './IconButton';
+import { ToastHost } from './Toast';
 import { Typography } from './Typography';
 
 const ENTRY_OFFSET = 160;
@@ -47,44 +48,48 @@ export function SheetPanel({ title, onClose, footer, children }: SheetPanelProps
     });
 
   return (
-    <Animated.View
-      accessibilityViewIsModal
-      onAccessibilityEscape={onClose}
-      style={[styles.panel, { paddingBottom }, slideStyle]}
-    >
-      <GestureDetector gesture={dragGesture}>
-        <View collapsable={false} style={styles.header}>
-          <View style={styles.handle} />
-          {!!title && (
-            <View style={styles.titleRow}>
-              <Typography variant="sectionTitle" accessibilityRole="header" style={styles.title}>
-                {title}
-              </Typography>
-              <IconButton
-                icon={X}
-                label={t('common.close')}
-                variant="plain"
-                tone="secondary"
-                onPress={onClose}
-              />
-            </View>
-          )}
-        </View>
-      </GestureDetector>
-      <ScrollView
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, !!footer && styles.contentAboveFooter]}
+    <>
+      <ToastHost />
+      <Animated.View
+        accessibilityViewIsModal
+        onAccessibilityEscape={onClose}
+        style={[styles.panel, { paddingBottom }, slideStyle]}
       >
-        {children}
-      </ScrollView>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
-    </Animated.View>
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false} style={styles.header}>
+            <View style={styles.handle} />
+            {!!title && (
+              <View style={styles.titleRow}>
+                <Typography variant="sectionTitle" accessibilityRole="header" style={styles.title}>
+                  {title}
+                </Typography>
+                <IconButton
+                  icon={X}
+                  label={t('common.close')}
+                  variant="plain"
+                  tone="secondary"
+                  onPress={onClose}
+                />
+              </View>
+            )}
+          </View>
+        </GestureDetector>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, !!footer && styles.contentAboveFooter]}
+        >
+          {children}
+        </ScrollView>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </Animated.View>
+    </>
   );
 }
 
 const useStyles = createStyles(({ colors, spacing }) => ({
   panel: {
+    flexShrink: 1,
     maxHeight: '96%',
     borderTopLeftRadius: 28,
     borderTopRightRadius: 28,

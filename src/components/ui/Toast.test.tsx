@@ -1,16 +1,12 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { View } from 'react-native';
 
 import { showToast, ToastHost } from './Toast';
 
 jest.useFakeTimers();
 
 function renderToast(toast) {
-  render(
-    <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
-      <ToastHost />
-    </SafeAreaInsetsContext>,
-  );
+  render(<ToastHost />);
   act(() => showToast(toast));
 }
 
@@ -31,4 +27,19 @@ test('the action of a toast is still available after five seconds', () => {
   fireEvent.press(screen.getByRole('button', { name: 'Undo' }));
 
   expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+test('only the host that mounted last shows a toast', () => {
+  render(
+    <View>
+      <ToastHost />
+      <View testID="sheet">
+        <ToastHost />
+      </View>
+    </View>,
+  );
+
+  act(() => showToast({ message: 'Saved' }));
+
+  expect(screen.getByText('Saved')).toBe(within(screen.getByTestId('sheet')).getByText('Saved'));
 });

@@ -5,6 +5,7 @@ import { type ReactElement, useDeferredValue, useEffect, useRef, useState } from
 import { Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { ScreenToastHost } from '@/components/ui/Toast';
 import { useRuntime } from '@/runtime/context';
 import { ThemeProvider } from '@/theme';
 import { CAMERA_COLORS } from '@/theme/cameraColors';
@@ -92,6 +93,7 @@ export function CameraScanner({ onCameraError }: { onCameraError: () => void }):
         <SafeAreaView style={styles.overlay}>
           <CameraToolbar isTorchOn={isTorchOn} onToggleTorch={() => setIsTorchOn(!isTorchOn)} />
           <Viewfinder />
+          <ScreenToastHost />
           <CameraFooter
             isCameraReady={isCameraReady}
             onTakePhoto={() => void scanPhoto(runtime, takePhoto)}

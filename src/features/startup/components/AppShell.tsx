@@ -1,7 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { ToastHost } from '@/components/ui/Toast';
 import { useAutomaticSync } from '@/features/sync/hooks/useAutomaticSync';
 import { useSetting } from '@/runtime/useSetting';
 import { useServices } from '@/services/context';
@@ -22,7 +21,6 @@ export function AppShell(): ReactElement {
       <GestureHandlerRootView>
         <RootNavigator />
         {isOnboarded ? <AppEffects /> : <RegistrationCleanup />}
-        <ToastHost />
       </GestureHandlerRootView>
     </ThemeProvider>
   );
