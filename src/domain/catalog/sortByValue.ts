@@ -1,25 +1,24 @@
-import { groupByKey } from '../groupByKey';
-
 export type SortDirection = 'ascending' | 'descending';
 
 /** The values of one sort are all numbers or all strings. Null is unknown. */
 export type SortValue = number | string | null;
 
-/**
- * Items with an unknown value come last in both directions. Only the distinct values are sorted,
- * and by the engine's own comparison: a comparator function is slow in an interpreter.
- */
+function compareValues(first: SortValue, second: SortValue, direction: SortDirection): number {
+  if (first === second) return 0;
+  if (first === null) return 1;
+  if (second === null) return -1;
+  const order = first < second ? -1 : 1;
+  return direction === 'ascending' ? order : -order;
+}
+
+/** A stable sort. Items with an unknown value come last in both directions. */
 export function sortByValue<Item>(
   items: Item[],
   getValue: (item: Item) => SortValue,
   direction: SortDirection = 'ascending',
 ): Item[] {
-  const itemsByValue = groupByKey(items, getValue);
-  const values = [...itemsByValue.keys()].filter((value) => value !== null);
-  const sortedValues = (typeof values[0] === 'number' ? Float64Array.from(values) : values).sort();
-
-  const sortedItems: Item[] = [];
-  for (const value of sortedValues) sortedItems.push(...(itemsByValue.get(value) ?? []));
-  if (direction === 'descending') sortedItems.reverse();
-  return sortedItems.concat(itemsByValue.get(null) ?? []);
+  return items
+    .map((item) => ({ item, value: getValue(item) }))
+    .sort((first, second) => compareValues(first.value, second.value, direction))
+    .map(({ item }) => item);
 }

@@ -3,6 +3,7 @@ export const forms = {
   currency: 'Currency',
   condition: 'Condition',
   conditionHint: { new: 'Valued at the new price.', used: 'Valued at the used price.' },
+  pricePaidFor: 'Price paid for {{name}}',
   notInCatalog: 'Not in the catalogue',
   missing: {
     catalogTitle: 'Not in the catalogue',
