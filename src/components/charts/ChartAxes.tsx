@@ -13,15 +13,19 @@ export const DATE_AXIS_HEIGHT = 16;
 const DATE_LABEL_WIDTH = 58;
 const DATE_LABEL_PITCH = 68;
 
-/** The layout reserves fixed room for the labels; the chart's accessibility label has the figures. */
+/** The layout reserves fixed room for the labels; the chart's accessibility label has the amounts. */
 const LABEL_PROPS = { variant: 'micro', tone: 'secondary', allowFontScaling: false } as const;
 
-export function ChartAxes({ layout }: { layout: ChartLayout }): ReactElement {
+type Props = { layout: ChartLayout; endLabel?: string };
+
+export function ChartAxes({ layout, endLabel }: Props): ReactElement {
   const { plotWidth, dayExtent, valueTicks, scaleX } = layout;
   const dateTicks = getDateTicks(
     ...dayExtent,
     Math.max(1, Math.floor(plotWidth / DATE_LABEL_PITCH)),
   );
+  const maxTickX = endLabel ? plotWidth - DATE_LABEL_WIDTH : plotWidth;
+  const tickDays = dateTicks.days.filter((day) => scaleX(day) <= maxTickX);
 
   return (
     <>
@@ -30,7 +34,7 @@ export function ChartAxes({ layout }: { layout: ChartLayout }): ReactElement {
           {label}
         </Typography>
       ))}
-      {dateTicks.days.map((day) => (
+      {tickDays.map((day) => (
         <Typography
           key={day}
           {...LABEL_PROPS}
@@ -43,6 +47,11 @@ export function ChartAxes({ layout }: { layout: ChartLayout }): ReactElement {
           {formatDate(fromEpochDay(day), dateTicks.style)}
         </Typography>
       ))}
+      {!!endLabel && (
+        <Typography {...LABEL_PROPS} align="right" style={[styles.date, { left: maxTickX }]}>
+          {endLabel}
+        </Typography>
+      )}
     </>
   );
 }

@@ -5,7 +5,7 @@ import { getToneColors, useTheme } from '@/theme';
 
 import type { ChartSeries } from './lineChartLayout';
 
-/** A short sample of a series' line, for the `marker` of a `StatRow` figure. */
+/** A short sample of a series' line, for the `marker` of a `Stat`. */
 export function LegendKey({
   tone,
   isDashed,

@@ -7,10 +7,10 @@ import { getLastAnnouncement } from '@test/device';
 
 import { LineChart } from './LineChart';
 
-function renderChart() {
+function renderChart(lastPoint = {}) {
   const points = [
     { day: toEpochDay('2026-12-01'), cents: 10000 },
-    { day: toEpochDay('2027-01-08'), cents: 12550 },
+    { day: toEpochDay('2027-01-08'), cents: 12550, ...lastPoint },
   ];
   render(<LineChart series={[{ label: 'New', tone: 'accent', points }]} currency="USD" />);
 }
@@ -28,4 +28,13 @@ test.each([
   }
 
   expect(getLastAnnouncement()).toBe(expected);
+});
+
+test('an approximate point is spoken as such, without cents', () => {
+  renderChart({ isApproximate: true });
+
+  const nativeEvent = { actionName: 'previousDay' };
+  fireEvent(screen.getByRole('image'), 'accessibilityAction', { nativeEvent });
+
+  expect(getLastAnnouncement()).toBe('8 January 2027, New about $126');
 });

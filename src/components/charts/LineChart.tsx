@@ -5,31 +5,44 @@ import Svg, { Path } from 'react-native-svg';
 
 import { useLayoutWidth } from '@/components/ui/useLayoutWidth';
 import { fromEpochDay } from '@/domain/calendar/dates';
-import type { Currency } from '@/domain/money/money';
+import type { Cents, Currency } from '@/domain/money/money';
 import { formatDate, formatMoney } from '@/i18n/format';
 import { useTheme } from '@/theme';
 
 import { ChartAxes, DATE_AXIS_HEIGHT } from './ChartAxes';
+import { ChartExtremes } from './ChartExtremes';
 import { ChartPlaceholder } from './ChartPlaceholder';
 import { ChartScrubber } from './ChartScrubber';
 import { traceArea } from './geometry';
-import { layOutChart, listChartDays, type ChartData, type ChartSeries } from './lineChartLayout';
+import {
+  layOutChart,
+  layOutEdgeChart,
+  listChartDays,
+  type ChartData,
+  type ChartSeries,
+} from './lineChartLayout';
 import { SeriesLine } from './SeriesLine';
 import { useDayStepActions } from './useDayStepActions';
 
 type Props = ChartData & {
   currency: Currency;
-  /** Replaces the default, which gives the first and last figure of each series. */
+  /** Replaces the default, which gives the first and last amount of each series. */
   accessibilityLabel?: string;
+  /** `edge` spans the whole width, and labels the first series' high and low in place of axes. */
+  variant?: 'axes' | 'edge';
+  /** Labels the last day on the date axis, such as "Today". */
+  endLabel?: string;
   height?: number;
   /** Replaces the default text for a chart of fewer than two days. */
   placeholder?: string;
 };
 
-/** Amounts over time, with labelled axes and a scrub tooltip. */
+/** Amounts over time, with a labelled scale and a scrub tooltip. */
 export function LineChart({
   currency,
   accessibilityLabel,
+  variant = 'axes',
+  endLabel,
   height = 170,
   placeholder,
   ...data
@@ -60,9 +73,11 @@ export function LineChart({
     });
   }
 
-  const layout = layOutChart(data, { width, height: height - DATE_AXIS_HEIGHT }, (cents) =>
-    formatMoney(cents, currency, { isRounded: true }),
-  );
+  const hasAxes = variant === 'axes';
+  const formatScale = (cents: Cents): string => formatMoney(cents, currency, { isRounded: true });
+  const layout = hasAxes
+    ? layOutChart(data, { width, height: height - DATE_AXIS_HEIGHT }, formatScale)
+    : layOutEdgeChart(data, { width, height });
   const { plotWidth, plotHeight, valueTicks, scaleX, scaleY } = layout;
 
   return (
@@ -93,10 +108,18 @@ export function LineChart({
               />
             )}
             {data.series.map((series) => (
-              <SeriesLine key={series.label} series={series} layout={layout} />
+              <SeriesLine key={series.label} series={series} layout={layout} hasMarkers={hasAxes} />
             ))}
           </Svg>
-          <ChartAxes layout={layout} />
+          {hasAxes ? (
+            <ChartAxes layout={layout} endLabel={endLabel} />
+          ) : (
+            <ChartExtremes
+              points={data.series[0]?.points ?? []}
+              layout={layout}
+              currency={currency}
+            />
+          )}
           <ChartScrubber data={data} layout={layout} width={width} currency={currency} />
         </>
       )}

@@ -9,13 +9,9 @@ import type { ChartLayout, ChartSeries } from './lineChartLayout';
 /** A sparse series marks each observation, so that a straight run is not taken for data. */
 const MAX_MARKED_POINT_COUNT = 10;
 
-export function SeriesLine({
-  series,
-  layout,
-}: {
-  series: ChartSeries;
-  layout: ChartLayout;
-}): ReactElement | null {
+type Props = { series: ChartSeries; layout: ChartLayout; hasMarkers: boolean };
+
+export function SeriesLine({ series, layout, hasMarkers }: Props): ReactElement | null {
   const gradientId = useId();
   const color = getToneColors(useTheme().colors, series.tone).foreground;
   const { points, isDashed, hasArea } = series;
@@ -54,11 +50,12 @@ export function SeriesLine({
         strokeLinecap="round"
         strokeLinejoin="round"
       />
-      {positions.length <= MAX_MARKED_POINT_COUNT &&
+      {hasMarkers &&
+        positions.length <= MAX_MARKED_POINT_COUNT &&
         positions.map(({ x, y }) => (
           <Circle key={x} cx={x} cy={y} r={isDashed ? 2.5 : 3.5} fill={color} />
         ))}
-      {!isDashed && (
+      {hasMarkers && !isDashed && (
         <Circle
           cx={end.x}
           cy={end.y}

@@ -1,22 +1,26 @@
 import type { EpochDay } from '@/domain/calendar/dates';
-import type { Cents, Currency } from '@/domain/money/money';
+import type { Currency } from '@/domain/money/money';
+import { i18n } from '@/i18n';
 import { formatMoney } from '@/i18n/format';
 
-import type { ChartData, ChartSeries } from './lineChartLayout';
+import type { ChartData, ChartSeries, SeriesPoint } from './lineChartLayout';
 
-type DayPoint = Pick<ChartSeries, 'label' | 'tone'> & { cents: Cents };
+type DayPoint = Pick<ChartSeries, 'label' | 'tone'> & SeriesPoint;
 
 export function listDayPoints({ series }: ChartData, day: EpochDay): DayPoint[] {
   return series.flatMap(({ label, tone, points }) =>
-    points.filter((point) => point.day === day).map(({ cents }) => ({ label, tone, cents })),
+    points.filter((point) => point.day === day).map((point) => ({ ...point, label, tone })),
   );
 }
 
 /** One line for each series that has a point on `day`, and one for the band. */
 export function formatDayValues(data: ChartData, day: EpochDay, currency: Currency): string[] {
-  const lines = listDayPoints(data, day).map(
-    ({ label, cents }) => `${label} ${formatMoney(cents, currency)}`,
-  );
+  const lines = listDayPoints(data, day).map(({ label, cents, isApproximate }) => {
+    const amount = formatMoney(cents, currency, { isRounded: isApproximate });
+    return isApproximate
+      ? i18n.t('common.chart.approximate', { label, amount })
+      : `${label} ${amount}`;
+  });
   const range = data.band?.find((point) => point.day === day && point.lowCents < point.highCents);
   if (!range) return lines;
   return [

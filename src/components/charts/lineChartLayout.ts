@@ -8,10 +8,12 @@ import { getValueTicks } from './ticks';
 
 export type BandPoint = { day: EpochDay; lowCents: Cents; highCents: Cents };
 
+export type SeriesPoint = ChartPoint & { isApproximate?: boolean };
+
 export type ChartSeries = {
   label: string;
   /** Oldest first. */
-  points: readonly ChartPoint[];
+  points: readonly SeriesPoint[];
   tone: Tone;
   isDashed?: boolean;
   hasArea?: boolean;
@@ -33,6 +35,10 @@ export type ChartLayout = {
 const PLOT_INSET = 7;
 const AXIS_CHARACTER_WIDTH = 7;
 const AXIS_GAP = 6;
+/** Leaves room for the labels of the highest and the lowest point. */
+export const EXTREME_LABEL_INSET = 24;
+/** The scale spans at least this share of the highest value, so a tiny change draws a low slope. */
+const MIN_SPAN_RATIO = 0.01;
 
 export function listChartDays({ series }: ChartData): EpochDay[] {
   return [...new Set(series.flatMap(({ points }) => points.map(({ day }) => day)))];
@@ -65,5 +71,28 @@ export function layOutChart(
     scaleX: createScale(dayExtent, xRange),
     scaleY,
     invertX: createScale(xRange, dayExtent),
+  };
+}
+
+/** Fits `data` into `size` from edge to edge, without axes. */
+export function layOutEdgeChart(
+  data: ChartData,
+  { width, height }: { width: number; height: number },
+): ChartLayout {
+  const [low, high] = getExtent(
+    data.series.flatMap(({ points }) => points.map(({ cents }) => cents)),
+  );
+  const margin = Math.max(0, high * MIN_SPAN_RATIO - (high - low)) / 2;
+  const yRange = [height - EXTREME_LABEL_INSET, EXTREME_LABEL_INSET] as const;
+  const dayExtent = getExtent(listChartDays(data));
+
+  return {
+    plotWidth: width,
+    plotHeight: height,
+    dayExtent,
+    valueTicks: [],
+    scaleX: createScale(dayExtent, [0, width]),
+    scaleY: createScale([low - margin, high + margin], yRange),
+    invertX: createScale([0, width], dayExtent),
   };
 }

@@ -4,9 +4,11 @@ import type { Cents } from '@/domain/money/money';
 const CENTS_PER_UNIT = 100;
 const MAX_VALUE_INTERVAL_COUNT = 4;
 const MIN_DAYS_FOR_MONTH_TICKS = 120;
+/** Within a year, a month's name is unambiguous. */
+const MAX_DAYS_FOR_MONTH_NAMES = 367;
 const MIN_DAYS_FOR_YEAR_TICKS = 730;
 
-export type DateTicks = { days: EpochDay[]; style: 'dayMonth' | 'monthYear' | 'year' };
+export type DateTicks = { days: EpochDay[]; style: 'dayMonth' | 'month' | 'monthYear' | 'year' };
 
 /** Two to five round amounts that enclose `min` and `max`. The step is 1, 2 or 5 × 10ⁿ units. */
 export function getValueTicks(min: Cents, max: Cents): Cents[] {
@@ -47,7 +49,8 @@ export function getDateTicks(startDay: EpochDay, endDay: EpochDay, maxCount: num
     return { days: sampleDays(listMonthStarts(startDay, endDay, 12), maxCount), style: 'year' };
   }
   if (dayCount > MIN_DAYS_FOR_MONTH_TICKS) {
-    return { days: sampleDays(listMonthStarts(startDay, endDay, 1), maxCount), style: 'monthYear' };
+    const style = dayCount > MAX_DAYS_FOR_MONTH_NAMES ? 'monthYear' : 'month';
+    return { days: sampleDays(listMonthStarts(startDay, endDay, 1), maxCount), style };
   }
   const allDays = Array.from({ length: dayCount }, (_, index) => startDay + index);
   return { days: sampleDays(allDays, maxCount), style: 'dayMonth' };

@@ -16,7 +16,10 @@ export function LargeAmount({ amount }: { amount: string }): ReactElement {
   const { colors, text } = useTheme();
   const [width, handleLayout] = useLayoutWidth();
   const { fontScale } = useWindowDimensions();
-  const fontSize = fitFontSize(amount.length, text.display.fontSize * fontScale, width);
+  const unitText = amount.replace(CENTS_PATTERN, '');
+  const centsText = amount.slice(unitText.length);
+  const characterCount = unitText.length + centsText.length * CENTS_SCALE;
+  const fontSize = fitFontSize(characterCount, text.display.fontSize * fontScale, width);
 
   return (
     <View onLayout={handleLayout}>
@@ -27,9 +30,9 @@ export function LargeAmount({ amount }: { amount: string }): ReactElement {
         // A fractional height would leave an unpainted edge on the shared collection card.
         style={{ fontSize, lineHeight: Math.round(fontSize * 1.25) }}
       >
-        {amount.replace(CENTS_PATTERN, '')}
+        {unitText}
         <Text style={{ fontSize: fontSize * CENTS_SCALE, color: colors.textSecondary }}>
-          {CENTS_PATTERN.exec(amount)?.[0]}
+          {centsText}
         </Text>
       </Typography>
     </View>

@@ -16,7 +16,7 @@ const LABEL_CHARACTER_WIDTH = 6.5;
 
 export type Stat = {
   label: string;
-  /** Null shows a dash for an unknown figure. */
+  /** Null shows a dash for an unknown value. */
   value: string | null;
   tone?: Tone;
   /** A small line under the value, such as "Estimated". */
@@ -28,7 +28,7 @@ export type Stat = {
 
 type Props = { stats: readonly Stat[]; size?: 'regular' | 'large' };
 
-/** Two or three labelled figures. They shrink together to fit, and stack if that is too small. */
+/** Two or three labelled values. They shrink together to fit, and stack if that is too small. */
 export function StatRow({ stats, size = 'regular' }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -43,7 +43,7 @@ export function StatRow({ stats, size = 'regular' }: Props): ReactElement {
     .map((word) => word.length);
   const columnWidth = (width - COLUMN_GAP * (stats.length - 1)) / stats.length;
   const fittedSize = fitFontSize(Math.max(1, ...wordLengths), preferredSize, columnWidth);
-  // With large text, a label that wraps would push its figure out of line with the others.
+  // With large text, a label that wraps would push its value out of line with the others.
   const labelWidths = stats.map(({ label }) => label.length * LABEL_CHARACTER_WIDTH);
   const minColumnWidth =
     fontScale > 1 ? Math.max(MIN_COLUMN_WIDTH, ...labelWidths) : MIN_COLUMN_WIDTH;

@@ -21,6 +21,9 @@ export const common = {
   chart: {
     empty: 'No history to draw yet',
     series: '{{label}} went from {{start}} on {{startDate}} to {{end}} on {{endDate}}.',
+    approximate: '{{label}} about {{amount}}',
+    high: 'High {{amount}}',
+    low: 'Low {{amount}}',
     nextDay: 'Read a later date',
     previousDay: 'Read an earlier date',
     outOf100: 'of 100',
