@@ -25,6 +25,8 @@ const LIGHT_PALETTE = {
   scrim: 'rgba(10, 14, 28, 0.5)',
   /** Catalog photos have a white ground in both schemes. */
   photoBackground: '#FFFFFF',
+  /** Drawn over a photo, so that its white ground keeps an edge and does not glare. */
+  photoTint: 'rgba(16, 22, 43, 0.04)',
   switchThumb: '#FFFFFF',
   switchTrackOff: '#8A92A8',
 };
@@ -52,6 +54,7 @@ const DARK_PALETTE: Palette = {
   watch: '#FFCF5C',
   watchTint: '#3A2E10',
   scrim: 'rgba(0, 0, 0, 0.65)',
+  photoTint: 'rgba(16, 22, 43, 0.12)',
   switchTrackOff: '#626B88',
 };
 

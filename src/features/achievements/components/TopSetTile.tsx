@@ -10,7 +10,9 @@ export function TopSetTile({ item }: { item: ItemSummary }): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.tile}>
-      <CatalogPicture item={item} size={72} radius={0} isFullWidth />
+      <View style={styles.picture}>
+        <CatalogPicture item={item} size="tile" radius={0} />
+      </View>
       <View style={styles.caption}>
         <Typography variant="micro" align="center" numberOfLines={3} allowFontScaling={false}>
           {item.name}
@@ -27,6 +29,7 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
     borderRadius: radii.thumbnail,
     backgroundColor: colors.surface,
   },
+  picture: { height: 72 },
   caption: {
     flexGrow: 1,
     justifyContent: 'center',

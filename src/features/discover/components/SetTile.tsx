@@ -44,7 +44,9 @@ export function SetTile({ set, gain, ownedCount, isWished }: Props): ReactElemen
 
   return (
     <Card onPress={() => router.push(getItemPath(set))} style={styles.tile}>
-      <CatalogPicture item={set} size={TILE_PICTURE_HEIGHT} isFullWidth />
+      <View style={styles.picture}>
+        <CatalogPicture item={set} size="tile" />
+      </View>
       <View style={styles.text}>
         <Typography variant={isCompact ? 'captionStrong' : 'bodyStrong'} numberOfLines={3}>
           {set.name}
@@ -105,6 +107,7 @@ export function SetTile({ set, gain, ownedCount, isWished }: Props): ReactElemen
 
 const useStyles = createStyles(({ colors, spacing, radii }) => ({
   tile: { flexGrow: 1, gap: spacing.sm, padding: spacing.sm, paddingBottom: spacing.md },
+  picture: { height: TILE_PICTURE_HEIGHT },
   text: { flexGrow: 1, gap: 1, paddingHorizontal: spacing.xs },
   pricing: { marginTop: 'auto', gap: 2, paddingTop: spacing.sm },
   priceRow: {

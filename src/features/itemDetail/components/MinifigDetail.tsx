@@ -59,7 +59,7 @@ export function MinifigDetail({ minifig, sets, copies }: MinifigDetailData): Rea
         />
       }
     >
-      <CatalogPicture item={minifig} size={PICTURE_HEIGHT} radius={radii.valueCard} isFullWidth />
+      <CatalogPicture item={minifig} size={PICTURE_HEIGHT} radius={radii.valueCard} />
       <View style={styles.summary}>
         <Typography variant="title" accessibilityRole="header">
           {minifig.name}

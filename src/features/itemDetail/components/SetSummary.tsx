@@ -34,7 +34,7 @@ export function SetSummary({ set }: { set: CatalogSet }): ReactElement {
   return (
     <>
       <View>
-        <CatalogPicture item={set} size={SET_PICTURE_HEIGHT} radius={radii.valueCard} isFullWidth />
+        <CatalogPicture item={set} size={SET_PICTURE_HEIGHT} radius={radii.valueCard} />
         <View style={styles.status}>
           <Typography variant="micro" tone={STATUS_TONES[set.status]}>
             {formatSetStatus(set)}

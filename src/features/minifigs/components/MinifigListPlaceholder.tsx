@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BrickIllustration } from '@/components/artwork/BrickIllustration';
-import { MinifigFigure } from '@/components/artwork/MinifigFigure';
+import { MinifigIllustration } from '@/components/artwork/MinifigIllustration';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
@@ -32,7 +32,7 @@ export function MinifigListPlaceholder({ list }: { list: MinifigListState }): Re
     <EmptyState
       title={t('minifigs.empty.title')}
       message={t('minifigs.empty.message')}
-      artwork={<MinifigFigure />}
+      artwork={<MinifigIllustration />}
       action={{
         label: t('minifigs.empty.search'),
         icon: Search,

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ItemPicture } from '@/components/artwork/ItemPicture';
 import { useAnnouncement } from '@/components/ui/announcements';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -38,7 +37,12 @@ export function BagSheet({
         footer={<Button label={t('common.close')} variant="secondary" onPress={dismissResult} />}
       >
         <ItemHeader
-          picture={<ItemPicture kind="minifig" refId={bagCode.code} size={PICTURE_SIZE} />}
+          picture={
+            <CatalogPicture
+              item={{ kind: 'minifig', refId: bagCode.code, name: bagCode.name }}
+              size={PICTURE_SIZE}
+            />
+          }
           name={bagCode.name}
           caption={bagCode.series}
         />

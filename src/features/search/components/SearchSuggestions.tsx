@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
-import { ItemPicture } from '@/components/artwork/ItemPicture';
 import { Card } from '@/components/ui/Card';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Typography } from '@/components/ui/Typography';
 import { useIsCompact } from '@/components/ui/useIsCompact';
 import { useScrollContentStyle } from '@/components/ui/useScrollContentStyle';
 import type { ItemKind } from '@/domain/catalog/catalog';
+import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
 import { createStyles } from '@/theme';
 
 export function SearchSuggestions({
@@ -38,7 +38,7 @@ export function SearchSuggestions({
             onPress={() => onSelect(query)}
             style={[styles.tile, isCompact && styles.fullWidth]}
           >
-            <ItemPicture kind={kind} refId={query} size={44} />
+            <CatalogPicture item={{ kind, refId: query, name: query, theme: query }} size={44} />
             <Typography variant="captionStrong" style={styles.label}>
               {query}
             </Typography>

@@ -1,0 +1,64 @@
+import type { ItemRef } from '@/domain/catalog/catalog';
+import { BRICK_COLORS } from '@/theme/colors';
+
+import { MINIFIG_IMAGES, MODEL_IMAGES } from './artworkImages';
+import {
+  EVERYDAY_OUTFITS,
+  FIXED_THEME_RULES,
+  MINIFIG_NAME_RULES,
+  SET_NAME_RULES,
+  THEME_RULES,
+  type ArtworkRule,
+  type Choices,
+  type ModelName,
+  type OutfitName,
+} from './artworkRules';
+
+const { blue, green, orange, pink, purple, teal, yellow } = BRICK_COLORS;
+const TINTS: Choices<string> = [orange, blue, green, purple, yellow, teal, pink];
+
+/** `name` and `theme` decide the drawing, and `refId` its colours. */
+export type ArtworkSubject = ItemRef & { name?: string; theme?: string };
+
+export type Artwork = {
+  image: number;
+  /** The colour that tints the background. */
+  tint: string;
+};
+
+/** Picks the same choice for the same `key` on every device. */
+function pickByHash<Choice>(choices: Choices<Choice>, key: string): Choice {
+  // FNV-1a. Its low bits repeat between similar keys, so the index comes from the higher ones.
+  const hash = [...key].reduce(
+    (state, character) => Math.imul(state ^ character.charCodeAt(0), 0x01000193),
+    0x811c9dc5,
+  );
+  return choices[(hash >>> 8) % choices.length] ?? choices[0];
+}
+
+function findChoices<Choice>(rules: ArtworkRule<Choice>[], text = ''): Choices<Choice> | undefined {
+  return rules.find(({ pattern }) => pattern.test(text))?.choices;
+}
+
+export function selectModel({ refId, name, theme }: ArtworkSubject): ModelName {
+  const choices =
+    findChoices(FIXED_THEME_RULES, theme) ??
+    findChoices(SET_NAME_RULES, name) ??
+    findChoices(THEME_RULES, theme);
+  return choices ? pickByHash(choices, `${refId} model`) : 'bricks';
+}
+
+export function selectOutfit({ refId, name }: ArtworkSubject): OutfitName {
+  return pickByHash(findChoices(MINIFIG_NAME_RULES, name) ?? EVERYDAY_OUTFITS, `${refId} outfit`);
+}
+
+export function selectArtwork(subject: ArtworkSubject): Artwork {
+  const { kind, refId, theme } = subject;
+  const isMinifig = kind === 'minifig' || theme === 'Collectible Minifigures';
+  return {
+    image: isMinifig
+      ? MINIFIG_IMAGES[selectOutfit(subject)]
+      : pickByHash(MODEL_IMAGES[selectModel(subject)], `${refId} colors`),
+    tint: pickByHash(TINTS, `${refId} tint`),
+  };
+}
