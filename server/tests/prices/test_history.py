@@ -35,6 +35,6 @@ def test_prices_older_than_three_months_are_monthly():
     assert build_daily_history(-197, -108)["day_steps"] == [0, 30, 31, 28]
 
 
-def test_prices_older_than_a_year_are_quarterly():
-    # From 1 July 2023 to the ends of September and December.
-    assert build_daily_history(-716, -533)["day_steps"] == [0, 91, 92]
+def test_prices_older_than_a_year_are_half_yearly():
+    # From 1 January 2023 to the ends of June and December.
+    assert build_daily_history(-897, -533)["day_steps"] == [0, 180, 184]

@@ -3,6 +3,7 @@ import datetime
 import pytest
 from polars.testing import assert_frame_equal
 
+from studbook.catalog.schemas import ItemKind
 from studbook.prices.frames import load_sold_observations, load_thinned_observations
 from studbook.prices.store import store_price_observations
 from tests.factories import (
@@ -55,7 +56,7 @@ def test_a_long_history_is_loaded_completely(session):
 def load_thinned_dates(session, day_count):
     store_sets(session, build_set())
     store_new_prices(session, dict.fromkeys(range(-day_count, 1), 100))
-    return sorted(load_thinned_observations(session, TODAY)["date"])
+    return sorted(load_thinned_observations(session, ItemKind.SET, TODAY)["date"])
 
 
 def test_thinning_keeps_every_day_of_the_last_year(session):

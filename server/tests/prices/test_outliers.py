@@ -101,6 +101,14 @@ def test_a_well_traded_new_price_contradicts_a_far_higher_used_price():
     assert list_set_aside_prices(build_observation(0, 12, 900, sold_count=20)) == [900]
 
 
+def test_a_price_without_a_sold_count_takes_the_last_known_one():
+    prices = list_set_aside_prices(
+        build_observation(-280, 75, sold_count=26), build_observation(0, 92, 670)
+    )
+
+    assert prices == [670]
+
+
 @pytest.mark.parametrize(("used_price", "expected_prices"), [(9.99, [9.99]), (10, [])])
 def test_a_used_price_under_one_percent_of_the_new_price_is_set_aside(used_price, expected_prices):
     assert list_set_aside_prices(build_observation(0, 1000, used_price)) == expected_prices

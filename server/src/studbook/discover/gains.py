@@ -17,10 +17,14 @@ MIN_SOLD_COUNT = 30
 MIN_WEEKLY_SALE_COUNT = 3
 MIN_DISTINCT_PRICE_COUNT = 3
 
-# Sampling error alone moves a price by about 37% / √sold_count a week, so among thousands of sets
-# the highest gains are errors. A gain over LARGE_GAIN_PERCENT must exceed four of those deviations.
-LARGE_GAIN_PERCENT = 10
-NOISE_PERCENT_PER_SALE = 4 * 37
+# Among thousands of sets, the highest gains are sampling errors. A gain over SMALL_GAIN_PERCENT
+# therefore counts only if it reaches MIN_Z_SCORE standard errors.
+SMALL_GAIN_PERCENT = 5
+MIN_Z_SCORE = 3.5
+SALE_DEVIATION_PERCENT = 22
+# A sale of the last week has a weight of about this over `sold_count` in a source's price.
+RECENT_SALE_WEIGHT = 8
+WEEKS_PER_SOLD_COUNT = 26
 
 
 def compute_weekly_gains(
@@ -60,14 +64,20 @@ def _compute_changes(series: pl.DataFrame, latest_start_date: pl.Expr) -> pl.Dat
 
 def _rank_gains(changes: pl.DataFrame, observations: pl.DataFrame) -> pl.DataFrame:
     percent = (100 * (pl.col("end_price") / pl.col("start_price") - 1)).round(1)
-    noise_percent = NOISE_PERCENT_PER_SALE / pl.col("sold_count").sqrt()
     return (
         changes.join(_find_well_traded_sets(observations), on=["set_number", "source"])
         .filter(percent > 0, pl.col("start_price") >= MIN_START_PRICE)
-        .remove(percent > LARGE_GAIN_PERCENT, percent < noise_percent)
+        .remove(percent > SMALL_GAIN_PERCENT, percent < MIN_Z_SCORE * _compute_standard_error())
         .select("set_number", "start_date", "end_date", percent=percent)
         .sort("percent", "set_number", descending=[True, False])
     )
+
+
+def _compute_standard_error() -> pl.Expr:
+    """Returns the percentage by which a week of sales moves a price whose true level is flat."""
+    sold_count = pl.col("sold_count")
+    sale_count = pl.coalesce("weekly_sale_count", sold_count / WEEKS_PER_SOLD_COUNT)
+    return SALE_DEVIATION_PERCENT * sale_count.sqrt() * RECENT_SALE_WEIGHT / sold_count
 
 
 def _find_well_traded_sets(observations: pl.DataFrame) -> pl.DataFrame:

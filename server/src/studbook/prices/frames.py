@@ -9,14 +9,15 @@ from sqlalchemy.orm import Session
 
 from studbook.catalog.schemas import ItemKind
 from studbook.frames import read_frame
+from studbook.prices.history import MONTHLY_PERIOD
+from studbook.prices.jumps import RECENT_PERIOD
 from studbook.prices.models import FxRateRow, PriceObservationRow
 from studbook.prices.series import LIVE_PERIOD
 
 ID_COLUMNS = {ItemKind.SET: "set_number", ItemKind.MINIFIG: "fig_id"}
 
-UNTHINNED_PERIOD = datetime.timedelta(days=366)
-# The days before a source's last observation of an item decide whether that one is set aside.
-FINAL_DAY_COUNT = 183
+# Only sets have charts, which have a point a month for a year.
+UNTHINNED_PERIODS = {ItemKind.SET: MONTHLY_PERIOD, ItemKind.MINIFIG: RECENT_PERIOD}
 
 _row = PriceObservationRow
 # Grouping by this prefix of the primary key lets MySQL skip the other observations.
@@ -28,30 +29,17 @@ def load_sold_observations(session: Session, kind: ItemKind = ItemKind.SET) -> p
     return _read_observations(session, kind, _is_sale_of(kind))
 
 
-def load_recent_observations(
+def load_thinned_observations(
     session: Session, kind: ItemKind, today: datetime.date
 ) -> pl.DataFrame:
-    """Returns the sold observations of UNTHINNED_PERIOD, and the final days of older series."""
-    latest = _select_latest_dates(_is_sale_of(kind))
-    is_recent = or_(
-        _row.date >= today - UNTHINNED_PERIOD,
-        _row.date >= func.subdate(latest.c.date, FINAL_DAY_COUNT),
-    )
-    return _read_observations(session, kind, _is_in_series(latest), is_recent)
-
-
-def load_thinned_observations(session: Session, today: datetime.date) -> pl.DataFrame:
-    """Returns the recent observations of sets, and each source's last of each earlier half-year."""
-    kind = ItemKind.SET
-    frames = [load_recent_observations(session, kind, today)]
-    first_date = session.scalar(select(func.min(_row.date)).where(_is_sale_of(kind))) or today
-    for start_date, end_date in _list_half_years(first_date, today - UNTHINNED_PERIOD):
-        latest = _select_latest_dates(
-            _is_sale_of(kind), _row.date >= start_date, _row.date < end_date
-        )
-        frames.append(
-            _read_observations(session, kind, _is_in_series(latest), _row.date == latest.c.date)
-        )
+    """Returns the recent sold observations, and each source's last of each earlier half-year."""
+    recent_start_date = today - UNTHINNED_PERIODS[kind]
+    first_date = _find_first_date(session, kind) or today
+    frames = [
+        _load_last_observations(session, kind, start_date, end_date)
+        for start_date, end_date in _list_half_years(first_date, recent_start_date)
+    ]
+    frames.append(_load_recent_observations(session, kind, recent_start_date))
     return pl.concat(frames).unique([ID_COLUMNS[kind], "source", "date"], maintain_order=True)
 
 
@@ -78,6 +66,29 @@ def load_latest_snapshots(session: Session) -> pl.DataFrame:
 
 def load_fx_rates(session: Session) -> pl.DataFrame:
     return read_frame(session, select(FxRateRow))
+
+
+def _find_first_date(session: Session, kind: ItemKind) -> datetime.date | None:
+    first_dates = select(func.min(_row.date)).where(_is_sale_of(kind)).group_by(*_SERIES_KEY)
+    return min(session.scalars(first_dates), default=None)
+
+
+def _load_last_observations(
+    session: Session, kind: ItemKind, start_date: datetime.date, end_date: datetime.date
+) -> pl.DataFrame:
+    latest = _select_latest_dates(_is_sale_of(kind), _row.date >= start_date, _row.date < end_date)
+    return _read_observations(session, kind, _is_in_series(latest), _row.date == latest.c.date)
+
+
+def _load_recent_observations(
+    session: Session, kind: ItemKind, start_date: datetime.date
+) -> pl.DataFrame:
+    """Includes the RECENT_PERIOD before each series ends, which can set its last price aside."""
+    latest = _select_latest_dates(_is_sale_of(kind))
+    is_recent = or_(
+        _row.date >= start_date, _row.date >= func.subdate(latest.c.date, RECENT_PERIOD.days)
+    )
+    return _read_observations(session, kind, _is_in_series(latest), is_recent)
 
 
 def _read_observations(

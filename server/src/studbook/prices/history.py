@@ -6,11 +6,10 @@ import polars as pl
 
 WEEKLY_PERIOD = datetime.timedelta(days=92)
 MONTHLY_PERIOD = datetime.timedelta(days=366)
-QUARTERLY_PERIOD = datetime.timedelta(days=3 * 366)
 
 
 def build_price_histories(series: pl.DataFrame, today: datetime.date) -> pl.DataFrame:
-    """Keeps each set's first point, then the last prices of each week, month, quarter or half."""
+    """Keeps each set's first point, then the last prices of each week, month or half-year."""
     date = pl.col("date")
     bucket = (
         pl.when(pl.col("set_number").is_first_distinct())
@@ -19,8 +18,6 @@ def build_price_histories(series: pl.DataFrame, today: datetime.date) -> pl.Data
         .then(date.dt.truncate("1w").clip(lower_bound=today - WEEKLY_PERIOD))
         .when(date >= today - MONTHLY_PERIOD)
         .then(date.dt.truncate("1mo").clip(lower_bound=today - MONTHLY_PERIOD))
-        .when(date >= today - QUARTERLY_PERIOD)
-        .then(date.dt.truncate("1q").clip(lower_bound=today - QUARTERLY_PERIOD))
         .otherwise(date.dt.truncate("6mo"))
     )
     return (

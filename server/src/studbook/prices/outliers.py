@@ -28,6 +28,7 @@ def mark_set_aside_prices(
         item=_encode_strings(observations[id_column]),
         source=_encode_strings(observations["source"]),
     ).sort("item", "source", "date")
+    rows = rows.with_columns(pl.col("sold_count").forward_fill().over("item", "source"))
     new_prices = _select_consistent_prices(rows, "new_price")
     new_prices = _remove_disputed_prices(new_prices, is_weak=_IS_LONE_SALE)
     used_prices = _select_consistent_prices(rows, "used_price")

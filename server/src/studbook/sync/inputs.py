@@ -9,7 +9,6 @@ from studbook.prices.frames import (
     ID_COLUMNS,
     load_fx_rates,
     load_latest_snapshots,
-    load_recent_observations,
     load_thinned_observations,
 )
 from studbook.prices.outliers import SET_ASIDE_COLUMNS, mark_set_aside_prices
@@ -35,9 +34,11 @@ def load_publication_inputs(session: Session, version: CatalogVersionRow) -> Pub
     today = version.published_at.date()
     # Thinning by `today` would change old prices, and so resend their histories, every day.
     revalued_on = version.revalued_at.date()
-    set_observations = mark_set_aside_prices(load_thinned_observations(session, revalued_on))
+    set_observations = mark_set_aside_prices(
+        load_thinned_observations(session, ItemKind.SET, revalued_on)
+    )
     minifig_observations = mark_set_aside_prices(
-        load_recent_observations(session, ItemKind.MINIFIG, revalued_on), "fig_id"
+        load_thinned_observations(session, ItemKind.MINIFIG, revalued_on), "fig_id"
     )
     observations = {ItemKind.SET: set_observations, ItemKind.MINIFIG: minifig_observations}
     sets = load_sets(session, today)
