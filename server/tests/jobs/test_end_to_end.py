@@ -80,12 +80,12 @@ def test_set_combines_rebrickable_and_brickset(run_job, client):
     assert (catalog_set["name"], catalog_set["retailPrices"]) == ("Falcon", {"USD": 799.99})
 
 
-def test_value_is_the_median_of_the_sold_sources_only(run_job, client):
+def test_value_comes_from_bricklink_alone(run_job, client):
     run_job()
 
     [valuation] = fetch_rows(client, "valuations")
-    # BrickLink's median is $700, and Brick Owl's £592 and £400 are $740 and $500.
-    assert (valuation["newPrice"], valuation["usedPrice"]) == (720, 500)
+    # BrickLink's price is $700, and Brick Owl's £592 and £400 are $740 and $500.
+    assert (valuation["newPrice"], valuation["usedPrice"]) == (700, 500)
 
 
 def test_only_ebay_is_flagged_as_asking(run_job, client):
@@ -130,7 +130,7 @@ def test_outlier_sale_does_not_move_the_value(run_job, services, client):
     run_job(NOW + datetime.timedelta(days=1))
 
     [valuation] = fetch_rows(client, "valuations")
-    assert (valuation["newPrice"], valuation["newPriceDate"]) == (720, "2026-12-17")
+    assert (valuation["newPrice"], valuation["newPriceDate"]) == (700, "2026-12-17")
 
 
 def test_new_sale_changes_the_value_on_the_day_of_the_run(run_job, services, client):
