@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { listHoldings } from '@/db/repositories/ownedItems';
 import { addCalendarDays } from '@/domain/calendar/dates';
 import { CONDITIONS } from '@/domain/collection/ownedItem';
-import { applySale, revertSale } from '@/domain/collection/sale';
+import { revertSale, sellCopies } from '@/domain/collection/purchaseParts';
 import { CURRENCIES, type Currency, MAX_AMOUNT_CENTS } from '@/domain/money/money';
 import { getPurchaseCost, sumHoldings, valuePortfolio } from '@/domain/portfolio/portfolio';
 import {
@@ -78,7 +78,9 @@ async function readPortfolio({ database, settingsStore, syncStore }: Runtime) {
 async function resaveItems(runtime: Runtime, displayCurrency: Currency) {
   const edits = (await runtime.database.read(listHoldings)).map(({ ownedItem }) => ({
     id: ownedItem.id,
-    ...createOwnedItemSchema(null).parse(toOwnedItemFields(ownedItem, displayCurrency)),
+    ...createOwnedItemSchema(ownedItem, [ownedItem]).parse(
+      toOwnedItemFields(ownedItem, displayCurrency),
+    ),
   }));
   await editOwnedItems(runtime, edits);
 }
@@ -98,7 +100,7 @@ test('rows sum to their total, to the cent', () => {
 
 test('a partial sale conserves quantity', () => {
   const property = fc.property(itemsWithSoldCopies, ({ ownedItem, soldCopies }) => {
-    const records = applySale(ownedItem, soldCopies, 'split');
+    const records = sellCopies([ownedItem], ownedItem.id, soldCopies, () => 'split');
 
     expect(sumExactly(records.map((record) => record.quantity))).toBe(ownedItem.quantity);
   });
@@ -110,7 +112,7 @@ test('a partial sale conserves cost in every currency', () => {
     itemsWithSoldCopies,
     exchanges,
     ({ ownedItem, soldCopies }, exchange) => {
-      const records = applySale(ownedItem, soldCopies, 'split');
+      const records = sellCopies([ownedItem], ownedItem.id, soldCopies, () => 'split');
 
       const costs = records.map((record) => getPurchaseCost(record, exchange));
       expect(sumExactly(costs)).toBe(getPurchaseCost(ownedItem, exchange) ?? 0);
@@ -121,9 +123,9 @@ test('a partial sale conserves cost in every currency', () => {
 
 test('undoing any sale restores the original record', () => {
   const property = fc.property(itemsWithSoldCopies, ({ ownedItem, soldCopies }) => {
-    const records = applySale(ownedItem, soldCopies, 'split');
+    const records = sellCopies([ownedItem], ownedItem.id, soldCopies, () => 'split');
 
-    expect(revertSale(records.at(-1), records)).toEqual(ownedItem);
+    expect(revertSale(records, records.at(-1).id)).toEqual([ownedItem]);
   });
   fc.assert(property, { seed: SEED });
 });

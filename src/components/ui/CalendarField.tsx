@@ -1,13 +1,15 @@
 import Calendar from 'lucide-react-native/icons/calendar';
+import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { getToday, type CalendarDate } from '@/domain/calendar/dates';
 import { formatDate } from '@/i18n/format';
 import { useServices } from '@/services/context';
 
 import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 import { useInputBoxStyle } from './InputBox';
 import { LabeledField, type FieldLabels } from './LabeledField';
 import { Touchable } from './Touchable';
@@ -17,12 +19,21 @@ type Props = FieldLabels & {
   /** Null if the date is unknown. */
   value: CalendarDate | null;
   onChange: (date: CalendarDate) => void;
+  /** For an optional date: shows a button that makes it unknown. */
+  onClear?: () => void;
   minimumDate?: CalendarDate;
   maximumDate?: CalendarDate;
 };
 
 /** A date that opens the platform's picker. */
-export function CalendarField({ label, hint, error, value, ...pickerProps }: Props): ReactElement {
+export function CalendarField({
+  label,
+  hint,
+  error,
+  value,
+  onClear,
+  ...pickerProps
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { DatePicker } = useServices();
   const [isOpen, setIsOpen] = useState(false);
@@ -36,17 +47,31 @@ export function CalendarField({ label, hint, error, value, ...pickerProps }: Pro
 
   return (
     <LabeledField label={label} hint={hint} error={error}>
-      <Touchable
-        accessibilityLabel={`${label}, ${valueText}`}
-        aria-expanded={isOpen}
-        onPress={togglePicker}
-        style={[boxStyle, styles.box]}
-      >
-        <Typography tone={value ? 'primary' : 'secondary'} style={styles.value}>
-          {valueText}
-        </Typography>
-        <Icon icon={Calendar} tone="accent" />
-      </Touchable>
+      <View style={styles.row}>
+        <Touchable
+          accessibilityLabel={`${label}, ${valueText}`}
+          aria-expanded={isOpen}
+          onPress={togglePicker}
+          style={[boxStyle, styles.box]}
+        >
+          <Typography tone={value ? 'primary' : 'secondary'} style={styles.value}>
+            {valueText}
+          </Typography>
+          <Icon icon={Calendar} tone="accent" />
+        </Touchable>
+        {onClear && value !== null && (
+          <IconButton
+            icon={X}
+            label={t('forms.clearDate')}
+            variant="muted"
+            tone="secondary"
+            onPress={() => {
+              setIsOpen(false);
+              onClear();
+            }}
+          />
+        )}
+      </View>
       {isOpen && (
         <DatePicker
           {...pickerProps}
@@ -60,6 +85,7 @@ export function CalendarField({ label, hint, error, value, ...pickerProps }: Pro
 }
 
 const styles = StyleSheet.create({
-  box: { paddingHorizontal: 14, paddingVertical: 13 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  box: { flex: 1, paddingHorizontal: 14, paddingVertical: 13 },
   value: { flex: 1 },
 });

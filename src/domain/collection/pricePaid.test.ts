@@ -1,65 +1,43 @@
-import { buildHolding, buildMinifig, GBP_EXCHANGE, USD_EXCHANGE } from '@test/factories';
+import { buildHolding, buildMinifig, USD_EXCHANGE } from '@test/factories';
 
-import {
-  applyPricesPaid,
-  getRetailAmount,
-  listHoldingsWithoutPricePaid,
-  listRetailPricesPaid,
-} from './pricePaid';
+import { getRetailAmount, listUnpricedPurchases } from './pricePaid';
 import { valueHolding } from '../portfolio/portfolio';
 
 test('a figure has no retail amount', () => {
   expect(getRetailAmount(buildMinifig(), USD_EXCHANGE)).toBeNull();
 });
 
-describe('listHoldingsWithoutPricePaid', () => {
-  function listIds(holdings) {
-    const valuedHoldings = holdings.map((holding) => valueHolding(holding, USD_EXCHANGE));
-    return listHoldingsWithoutPricePaid(valuedHoldings).map(({ ownedItem }) => ownedItem.id);
+describe('listUnpricedPurchases', () => {
+  function listPurchases(holdings) {
+    return listUnpricedPurchases(holdings.map((holding) => valueHolding(holding, USD_EXCHANGE)));
   }
 
   it('puts the most valuable first', () => {
-    const holdings = [
+    const purchases = listPurchases([
       buildHolding({ id: 'low', purchasePrice: null }, { newPrice: 10 }),
       buildHolding({ id: 'high', purchasePrice: null }, { newPrice: 500 }),
-    ];
+    ]);
 
-    expect(listIds(holdings)).toEqual(['high', 'low']);
+    expect(purchases.map(({ ownedItem }) => ownedItem.id)).toEqual(['high', 'low']);
   });
 
   it('leaves out a gift', () => {
-    expect(listIds([buildHolding({ purchasePrice: { cents: 0, currency: 'USD' } })])).toEqual([]);
+    expect(listPurchases([buildHolding({ purchasePrice: { cents: 0, currency: 'USD' } })])).toEqual(
+      [],
+    );
   });
-});
 
-describe('listRetailPricesPaid', () => {
-  it('gives the retail price in the currency of the exchange', () => {
-    const holding = buildHolding(
-      { id: 'a', purchasePrice: null },
-      { retailPrices: { GBP: 94.99 } },
+  it('lists the parts of a split record once', () => {
+    const parts = [2, 1].map((quantity) =>
+      buildHolding({ purchaseId: 'a', quantity, purchasePrice: null }),
     );
 
-    expect(listRetailPricesPaid([holding], GBP_EXCHANGE)).toEqual([
-      { id: 'a', purchasePrice: { cents: 9499, currency: 'GBP' } },
+    expect(listPurchases(parts)).toMatchObject([{ copyCount: 3, isRepeated: false }]);
+  });
+
+  it('marks a purchase of an item that was bought twice', () => {
+    expect(listPurchases([buildHolding(), buildHolding({ purchasePrice: null })])).toMatchObject([
+      { isRepeated: true },
     ]);
   });
-
-  it.each([
-    ['with a price paid', buildHolding()],
-    ['without a retail price', buildHolding({ purchasePrice: null }, { retailPrices: {} })],
-  ])('leaves out a set %s', (_description, holding) => {
-    expect(listRetailPricesPaid([holding], USD_EXCHANGE)).toEqual([]);
-  });
-});
-
-test('applyPricesPaid changes only the holding with the same id', () => {
-  const holdings = ['a', 'b'].map((id) => buildHolding({ id, purchasePrice: null }));
-  const purchasePrice = { cents: 2500, currency: 'USD' } as const;
-
-  const pricedHoldings = applyPricesPaid(holdings, [{ id: 'b', purchasePrice }]);
-
-  expect(pricedHoldings.map(({ ownedItem }) => ownedItem.purchasePrice)).toEqual([
-    null,
-    purchasePrice,
-  ]);
 });

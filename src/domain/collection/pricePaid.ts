@@ -1,14 +1,17 @@
-import { getDefaultSortOrder, sortHoldings } from './holdingList';
-import type { ItemSummary } from '../catalog/catalog';
+import { getItemKey, type ItemSummary } from '../catalog/catalog';
 import { getRetailPrice } from '../catalog/prices';
+import { sortByValue } from '../catalog/sortByValue';
+import { groupByKey } from '../groupByKey';
 import type { Exchange } from '../money/exchange';
 import type { Money } from '../money/money';
-import type { Holding, ValuedHolding } from '../portfolio/portfolio';
+import { countCopies, type Holding, type ValuedHolding } from '../portfolio/portfolio';
 
-export interface PricePaid {
-  /** Of the owned item. */
-  id: string;
-  purchasePrice: Money;
+/** A purchase without a price paid, represented by its most valuable part. */
+export interface UnpricedPurchase extends Holding {
+  /** In all its parts. */
+  copyCount: number;
+  /** Whether the same item has another purchase. */
+  isRepeated: boolean;
 }
 
 /** The amount that "Paid retail" records. Null for a figure, and without a known retail price. */
@@ -22,22 +25,18 @@ export function lacksPricePaid({ ownedItem }: Holding): boolean {
 }
 
 /** Most valuable first, since those prices change the profit most. */
-export function listHoldingsWithoutPricePaid(holdings: ValuedHolding[]): ValuedHolding[] {
-  return sortHoldings(holdings.filter(lacksPricePaid), getDefaultSortOrder('value'));
-}
-
-/** The retail price of each of `holdings` that has one and lacks a price paid. */
-export function listRetailPricesPaid(holdings: Holding[], exchange: Exchange): PricePaid[] {
-  return holdings.filter(lacksPricePaid).flatMap(({ ownedItem, catalogItem }) => {
-    const purchasePrice = getRetailAmount(catalogItem, exchange);
-    return purchasePrice ? [{ id: ownedItem.id, purchasePrice }] : [];
+export function listUnpricedPurchases(holdings: ValuedHolding[]): UnpricedPurchase[] {
+  const holdingsByItemKey = groupByKey(holdings, ({ ownedItem }) => getItemKey(ownedItem));
+  const sortedHoldings = sortByValue(
+    holdings.filter(lacksPricePaid),
+    ({ valueCents }) => valueCents,
+    'descending',
+  );
+  const partsByPurchaseId = groupByKey(sortedHoldings, ({ ownedItem }) => ownedItem.purchaseId);
+  return [...partsByPurchaseId.values()].flatMap((parts) => {
+    const [part] = parts;
+    if (!part) return [];
+    const isRepeated = holdingsByItemKey.get(getItemKey(part.ownedItem))?.length !== parts.length;
+    return { ...part, copyCount: countCopies(parts), isRepeated };
   });
-}
-
-export function applyPricesPaid(holdings: Holding[], prices: PricePaid[]): Holding[] {
-  const pricesById = new Map(prices.map((price) => [price.id, price]));
-  return holdings.map(({ ownedItem, catalogItem }) => ({
-    ownedItem: { ...ownedItem, ...pricesById.get(ownedItem.id) },
-    catalogItem,
-  }));
 }

@@ -33,8 +33,12 @@ function toBasisPoints(percent: number): number {
   return Math.round(percent * 100);
 }
 
+export function getSellingFee(salePriceCents: Cents, feePercent: number): Cents {
+  return roundCents((salePriceCents * toBasisPoints(feePercent)) / BASIS_POINTS_PER_UNIT);
+}
+
 export function getResale({ costCents, feePercent }: Deal, salePriceCents: Cents): Resale {
-  const feeCents = roundCents((salePriceCents * toBasisPoints(feePercent)) / BASIS_POINTS_PER_UNIT);
+  const feeCents = getSellingFee(salePriceCents, feePercent);
   const proceedsCents = salePriceCents - feeCents;
   return {
     feeCents,

@@ -4,6 +4,8 @@ export const forms = {
   condition: 'Condition',
   conditionHint: { new: 'Valued at the new price.', used: 'Valued at the used price.' },
   pricePaidFor: 'Price paid for {{name}}',
+  feeInvalid: 'Enter a fee under 100%, like 12.9.',
+  clearDate: 'Clear date',
   notInCatalog: 'Not in the catalogue',
   missing: {
     catalogTitle: 'Not in the catalogue',

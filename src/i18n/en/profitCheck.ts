@@ -10,7 +10,6 @@ export const profitCheck = {
   extraCostsHint: 'Postage, tax or travel.',
   sellingFee: 'Selling fee',
   sellingFeeHint: 'Kept for next time.',
-  sellingFeeInvalid: 'Enter a fee under 100%, like 12.9.',
   awaitingPrice: 'Enter the asking price to see your margin and the verdict.',
   awaitingCorrection: 'Correct the marked field to see your margin and the verdict.',
   marginNow: 'Margin now',

@@ -10,11 +10,14 @@ type Props = {
   label: string;
   minimumDate?: CalendarDate;
   maximumDate?: CalendarDate;
+  /** Adds a button that sets the field to null. */
+  isOptional?: boolean;
 };
 
 export function FormDateField<Values extends FieldValues, Output>({
   control,
   name,
+  isOptional,
   ...calendarProps
 }: FieldBinding<Values, Output, CalendarDate | null> & Props): ReactElement {
   const { field, fieldState } = useController({ control, name });
@@ -24,6 +27,7 @@ export function FormDateField<Values extends FieldValues, Output>({
       value={field.value}
       error={fieldState.error?.message}
       onChange={field.onChange}
+      onClear={isOptional ? () => field.onChange(null) : undefined}
     />
   );
 }

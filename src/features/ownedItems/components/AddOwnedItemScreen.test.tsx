@@ -4,7 +4,7 @@ import { screen } from 'expo-router/testing-library';
 import { listOwnedItems } from '@/db/repositories/ownedItems';
 import { listWishItems } from '@/db/repositories/wishlists';
 import { createTestApp, type TestApp, type TestAppOptions } from '@test/createTestApp';
-import { buildMinifigListing } from '@test/factories';
+import { buildMinifigListing, buildOwnedItem, buildSetListing } from '@test/factories';
 import { allowInserts, failInserts } from '@test/failInserts';
 import { renderApp } from '@test/renderApp';
 import { seedWishlists } from '@test/seedWishlists';
@@ -130,5 +130,34 @@ describe('buying a wish item', () => {
     await pressButton('Save');
 
     expect(await listWishItems(app.connection)).toHaveLength(1);
+  });
+});
+
+describe('a minifigure added as "From a set"', () => {
+  async function saveMinifig(ownedItems) {
+    const app = await openAddForm('/item/add?kind=minifig&refId=fig-014655&source=set', {
+      sets: [buildSetListing({ minifigIds: ['fig-014655'], minifigQuantities: [1] })],
+      minifigs: [buildMinifigListing()],
+      ownedItems,
+    });
+    await pressButton('Save');
+    return app;
+  }
+
+  it('is saved at once if no owned set holds it', async () => {
+    const app = await saveMinifig([]);
+
+    expect(await listOwnedItems(app.connection)).toMatchObject([{ source: 'set' }]);
+  });
+
+  it.each([
+    ['Add an extra one', 2],
+    ['Cancel', 1],
+  ])('after "%s" with its set owned, leaves %i records', async (answer, expectedCount) => {
+    const app = await saveMinifig([buildOwnedItem()]);
+
+    await pressButton(answer);
+
+    expect(await listOwnedItems(app.connection)).toHaveLength(expectedCount);
   });
 });

@@ -43,7 +43,9 @@ export function AddOwnedItemScreen(): ReactElement {
       holding={{
         catalogItem,
         ownedItem: { ...initialItem, id: '', purchaseId: '', createdAt: '', sale: null },
+        parts: [],
       }}
+      isNew
       saveDetails={(runtime, details) =>
         addOwnedItem(runtime, { ...initialItem, ...details }, wishItemId)
       }

@@ -20,7 +20,6 @@ export function EditOwnedItemScreen(): ReactElement {
       holding={query.data}
       saveDetails={(runtime, details) => editOwnedItems(runtime, [{ id, ...details }])}
       savedMessage={t('collection.itemForm.saved')}
-      canDelete
     />
   );
 }

@@ -1,16 +1,18 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { Card } from '@/components/ui/Card';
-import { StatRow } from '@/components/ui/StatRow';
+import { type Stat, StatRow } from '@/components/ui/StatRow';
 import { Typography } from '@/components/ui/Typography';
 import type { CalendarDate } from '@/domain/calendar/dates';
 import type { OwnedItem, Sale } from '@/domain/collection/ownedItem';
 import { convertMoney, type Exchange } from '@/domain/money/exchange';
-import type { Money } from '@/domain/money/money';
+import type { Currency, Money } from '@/domain/money/money';
 import type { ValuedHolding } from '@/domain/portfolio/portfolio';
 import { formatCopies, getProfitStat, getValueStat } from '@/features/portfolio/holdingLabels';
 import { i18n } from '@/i18n';
@@ -18,6 +20,8 @@ import { formatDate, formatMoney, joinFacts } from '@/i18n/format';
 import { getEditItemHref, getSellItemHref } from '@/runtime/navigation/routes';
 import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 import { useExchange } from '@/runtime/useExchange';
+
+import { NetProceedsLine } from './NetProceedsLine';
 
 /** The amount as the user typed it, then its value in the display currency if that differs. */
 function formatTypedAmount(amount: Money, exchange: Exchange, date: CalendarDate | null): string {
@@ -45,19 +49,46 @@ function formatSale({ priceCents, feesCents, currency, date }: Sale, exchange: E
   ]);
 }
 
+/** An own value is shown beside the market value that it replaces. */
+function listStats(holding: ValuedHolding, currency: Currency): Stat[] {
+  const { ownedItem, unitPrice, profitCents } = holding;
+  const valueStat = getValueStat(holding, currency);
+  const profitStat = getProfitStat(ownedItem.sale ? 'sold' : 'unsold', profitCents, currency);
+  if (ownedItem.sale || !ownedItem.ownValue) return [valueStat, profitStat];
+  return [
+    { label: i18n.t('portfolio.ownValue'), value: valueStat.value },
+    {
+      label: i18n.t(unitPrice?.isEstimated ? 'terms.estimated' : 'collection.copies.market'),
+      value: unitPrice && formatMoney(unitPrice.cents * ownedItem.quantity, currency),
+      tone: 'secondary',
+    },
+    { ...profitStat, label: i18n.t('collection.copies.profit') },
+  ];
+}
+
 export function OwnedCopyCard({ holding }: { holding: ValuedHolding }): ReactElement {
   const { t } = useTranslation();
   const router = useGuardedRouter();
   const exchange = useExchange();
-  const { ownedItem, profitCents } = holding;
-  const { id, kind, notes, purchaseDate, purchasePrice, sale, source } = ownedItem;
+  const { ownedItem, valueCents } = holding;
+  const { id, kind, location, notes, purchaseDate, purchasePrice, sale, source } = ownedItem;
   const editLabel = t(sale ? 'collection.copies.editPurchase' : 'common.edit');
   return (
     <Card>
       <View style={styles.facts}>
-        <Typography variant="heading">
-          {joinFacts([formatCopies(ownedItem), kind === 'minifig' && t(`terms.source.${source}`)])}
-        </Typography>
+        <View style={styles.title}>
+          <Typography variant="heading">
+            {joinFacts([
+              formatCopies(ownedItem),
+              kind === 'minifig' && t(`terms.source.${source}`),
+            ])}
+          </Typography>
+          {!sale && location !== '' && (
+            <View style={styles.location}>
+              <Badge label={location} icon={MapPin} size="small" />
+            </View>
+          )}
+        </View>
         <Typography variant="caption" tone="secondary">
           {joinFacts([
             formatPricePaid(ownedItem, exchange),
@@ -75,12 +106,8 @@ export function OwnedCopyCard({ holding }: { holding: ValuedHolding }): ReactEle
           </Typography>
         )}
       </View>
-      <StatRow
-        stats={[
-          getValueStat(holding, exchange.currency),
-          getProfitStat(sale ? 'sold' : 'unsold', profitCents, exchange.currency),
-        ]}
-      />
+      <StatRow stats={listStats(holding, exchange.currency)} />
+      {!sale && valueCents !== null && <NetProceedsLine valueCents={valueCents} />}
       <ButtonRow>
         <Button
           label={purchasePrice ? editLabel : t('collection.addPricePaid')}
@@ -99,4 +126,14 @@ export function OwnedCopyCard({ holding }: { holding: ValuedHolding }): ReactEle
   );
 }
 
-const styles = StyleSheet.create({ facts: { gap: 2 } });
+const styles = StyleSheet.create({
+  facts: { gap: 2 },
+  title: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 4,
+  },
+  location: { maxWidth: '100%' },
+});

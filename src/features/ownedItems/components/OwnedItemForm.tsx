@@ -4,15 +4,19 @@ import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { IconButton } from '@/components/ui/IconButton';
 import { showToast } from '@/components/ui/Toast';
-import type { Holding } from '@/domain/portfolio/portfolio';
+import {
+  findFirstSaleDate,
+  type OwnedItemDetails,
+  type OwnedItemEdit,
+} from '@/domain/collection/purchaseParts';
 import { FormItemCard } from '@/features/catalog/components/FormItemCard';
 import { DiscardSheet } from '@/features/forms/components/DiscardSheet';
 import { FormConditionField } from '@/features/forms/components/FormConditionField';
 import { FormDateField } from '@/features/forms/components/FormDateField';
-import { FormQuantityField } from '@/features/forms/components/FormQuantityField';
 import { FormTextField } from '@/features/forms/components/FormTextField';
 import { useDiscardGuard } from '@/features/forms/hooks/useDiscardGuard';
 import { useFormCommand } from '@/features/forms/hooks/useFormCommand';
@@ -21,22 +25,28 @@ import { useExchange } from '@/runtime/useExchange';
 import { useToday } from '@/runtime/useToday';
 
 import { DeleteItemsSheet } from './DeleteItemsSheet';
+import { EditedCountSheet } from './EditedCountSheet';
+import { MoreDetailsFields } from './MoreDetailsFields';
 import { OwnedItemPreview } from './OwnedItemPreview';
 import { PricePaidField } from './PricePaidField';
+import { RecordQuantityField } from './RecordQuantityField';
+import { findSplitQuestion } from '../findSplitQuestion';
 import { SourceField } from './SourceField';
-import {
-  createOwnedItemSchema,
-  type OwnedItemDetails,
-  toOwnedItemFields,
-} from '../schemas/ownedItemSchema';
+import { useContainingSetNumbers } from '../hooks/useContainingSetNumbers';
+import type { HoldingSnapshot } from '../hooks/useHoldingSnapshot';
+import { createOwnedItemSchema, toOwnedItemFields } from '../schemas/ownedItemSchema';
+
+type SubmittedDetails = OwnedItemDetails & Pick<OwnedItemEdit, 'editedCount'>;
+
+type PendingSplit = { details: OwnedItemDetails; question: string };
 
 type Props = {
   title: string;
   /** The initial values, and the item that they are about. */
-  holding: Holding;
-  saveDetails: (runtime: Runtime, details: OwnedItemDetails) => Promise<void>;
+  holding: HoldingSnapshot;
+  saveDetails: (runtime: Runtime, details: SubmittedDetails) => Promise<void>;
   savedMessage: string;
-  canDelete?: boolean;
+  isNew?: boolean;
 };
 
 export function OwnedItemForm({
@@ -44,16 +54,22 @@ export function OwnedItemForm({
   holding,
   saveDetails,
   savedMessage,
-  canDelete,
+  isNew = false,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const { currency } = useExchange();
-  const { ownedItem, catalogItem } = holding;
-  const saleDate = ownedItem.sale?.date ?? null;
+  const { ownedItem, catalogItem, parts } = holding;
+  const setNumbers = useContainingSetNumbers(ownedItem);
+  const inSetsNote =
+    setNumbers.length > 0
+      ? t('collection.inSets.note', { count: setNumbers.length, setNumber: setNumbers.join() })
+      : undefined;
+  const [pendingSplit, setPendingSplit] = useState<PendingSplit | null>(null);
+  const [pendingDuplicate, setPendingDuplicate] = useState<OwnedItemDetails | null>(null);
   const [isDeleting, setIsDeleting] = useState(false);
   const { control, formState, handleSubmit, setValue } = useForm({
-    resolver: zodResolver(createOwnedItemSchema(saleDate)),
+    resolver: zodResolver(createOwnedItemSchema(ownedItem, parts)),
     defaultValues: toOwnedItemFields(ownedItem, currency),
   });
   const guard = useDiscardGuard(formState.isDirty);
@@ -65,15 +81,22 @@ export function OwnedItemForm({
     },
   });
 
+  function submitDetails(details: OwnedItemDetails): void {
+    const question = isNew ? null : findSplitQuestion(ownedItem, details);
+    if (question) setPendingSplit({ details, question });
+    else if (isNew && details.source === 'set' && inSetsNote) setPendingDuplicate(details);
+    else saveCommand.run(details);
+  }
+
   return (
     <FormScreen
       title={title}
       submitLabel={t('common.save')}
-      onSubmit={handleSubmit(saveCommand.run)}
+      onSubmit={handleSubmit(submitDetails)}
       isSubmitting={saveCommand.isPending}
       error={saveCommand.errorMessage}
       headerActions={
-        canDelete && (
+        !isNew && (
           <IconButton
             icon={Trash}
             label={t('common.delete')}
@@ -86,16 +109,17 @@ export function OwnedItemForm({
       <FormItemCard item={catalogItem ?? ownedItem}>
         <OwnedItemPreview control={control} holding={holding} />
       </FormItemCard>
-      <PricePaidField control={control} setValue={setValue} catalogItem={catalogItem} />
+      <PricePaidField control={control} setValue={setValue} holding={holding} />
       <FormConditionField control={control} name="condition" />
-      <FormQuantityField control={control} name="quantity" />
+      <RecordQuantityField control={control} holding={holding} />
       <FormDateField
         control={control}
         name="purchaseDate"
         label={t('collection.itemForm.date')}
-        maximumDate={saleDate ?? today}
+        maximumDate={findFirstSaleDate(parts) ?? today}
+        isOptional
       />
-      {ownedItem.kind === 'minifig' && <SourceField control={control} />}
+      {ownedItem.kind === 'minifig' && <SourceField control={control} hint={inSetsNote} />}
       <FormTextField
         control={control}
         name="notes"
@@ -103,6 +127,28 @@ export function OwnedItemForm({
         placeholder={t('collection.itemForm.notesPlaceholder')}
         multiline
       />
+      <MoreDetailsFields control={control} initialItem={ownedItem} />
+      {pendingSplit && (
+        <EditedCountSheet
+          question={pendingSplit.question}
+          quantity={pendingSplit.details.quantity}
+          onSelect={(editedCount) => saveCommand.run({ ...pendingSplit.details, editedCount })}
+          onClose={() => setPendingSplit(null)}
+        />
+      )}
+      {pendingDuplicate && inSetsNote && (
+        <ConfirmSheet
+          visible
+          title={t('collection.inSets.title')}
+          message={t('collection.inSets.message', { note: inSetsNote })}
+          confirmLabel={t('collection.inSets.confirm')}
+          onConfirm={() => {
+            setPendingDuplicate(null);
+            saveCommand.run(pendingDuplicate);
+          }}
+          onClose={() => setPendingDuplicate(null)}
+        />
+      )}
       <DiscardSheet guard={guard} />
       {isDeleting && (
         <DeleteItemsSheet

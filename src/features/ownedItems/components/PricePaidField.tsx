@@ -3,25 +3,27 @@ import { type UseFormSetValue, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { ItemSummary } from '@/domain/catalog/catalog';
 import { getRetailAmount } from '@/domain/collection/pricePaid';
+import { countOtherCopies } from '@/domain/collection/purchaseParts';
 import { AmountShortcut } from '@/features/forms/components/AmountShortcut';
 import { FormAmountField } from '@/features/forms/components/FormAmountField';
 import { useExchange } from '@/runtime/useExchange';
 
+import type { HoldingSnapshot } from '../hooks/useHoldingSnapshot';
 import type { OwnedItemControl, OwnedItemFields } from '../schemas/ownedItemSchema';
 
 type Props = {
   control: OwnedItemControl;
   setValue: UseFormSetValue<OwnedItemFields>;
-  catalogItem: ItemSummary | null;
+  holding: HoldingSnapshot;
 };
 
-export function PricePaidField({ control, setValue, catalogItem }: Props): ReactElement {
+export function PricePaidField({ control, setValue, holding }: Props): ReactElement {
   const { t } = useTranslation();
   const { fxTable } = useExchange();
   const currency = useWatch({ control, name: 'currency' });
-  const retailAmount = getRetailAmount(catalogItem, { currency, fxTable });
+  const otherCount = countOtherCopies(holding.parts, holding.ownedItem.id);
+  const retailAmount = getRetailAmount(holding.catalogItem, { currency, fxTable });
   return (
     <View>
       <FormAmountField
@@ -29,7 +31,11 @@ export function PricePaidField({ control, setValue, catalogItem }: Props): React
         name="price"
         currencyName="currency"
         label={t('collection.itemForm.price')}
-        hint={t('collection.itemForm.priceHint')}
+        hint={
+          otherCount > 0
+            ? t('collection.itemForm.sharedPriceHint', { count: otherCount })
+            : t('collection.itemForm.priceHint')
+        }
         placeholder={t('common.unknown')}
       />
       {retailAmount && (

@@ -1,27 +1,36 @@
-import { useIsFetching } from '@tanstack/react-query';
-import { type ReactElement, useState } from 'react';
+import Tag from 'lucide-react-native/icons/tag';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BadgedIllustration } from '@/components/ui/BadgedIllustration';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { StackHeader } from '@/components/ui/StackHeader';
+import { listUnpricedPurchases } from '@/domain/collection/pricePaid';
 import { FormFallback } from '@/features/forms/components/FormFallback';
 import { usePortfolio } from '@/features/portfolio/hooks/usePortfolio';
+import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 
-import { PricesPaidFlow } from './PricesPaidFlow';
+import { PricesPaidForm } from './PricesPaidForm';
 
 export function PricesPaidScreen(): ReactElement {
   const { t } = useTranslation();
+  const router = useGuardedRouter();
   const query = usePortfolio();
-  const isReloading = useIsFetching({ queryKey: ['collection'] }) > 0;
-  // The flow fixes its queue when it mounts, so it waits for a reload that is in progress.
-  const [isReady, setIsReady] = useState(false);
-  if (!isReady && !isReloading) setIsReady(true);
+  const holdings = query.data?.holdings;
+  const purchases = useMemo(() => holdings && listUnpricedPurchases(holdings), [holdings]);
+  const title = t('collection.pricesPaid.title');
 
-  if (!isReady || !query.data) {
-    return (
-      <FormFallback
-        title={t('collection.pricesPaid.title')}
-        query={{ ...query, data: undefined }}
+  if (!purchases) return <FormFallback title={title} query={query} />;
+  if (purchases.length > 0) return <PricesPaidForm purchases={purchases} />;
+  return (
+    <Screen header={<StackHeader title={title} isModal />}>
+      <EmptyState
+        artwork={<BadgedIllustration icon={Tag} />}
+        title={t('collection.pricesPaid.completeTitle')}
+        message={t('collection.pricesPaid.completeMessage')}
+        action={{ label: t('common.done'), onPress: router.back }}
       />
-    );
-  }
-  return <PricesPaidFlow holdings={query.data.holdings} />;
+    </Screen>
+  );
 }

@@ -5,9 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { FormScreen } from '@/components/ui/FormScreen';
 import { showToast } from '@/components/ui/Toast';
-import type { SoldCopies } from '@/domain/collection/sale';
-import { toAmountText } from '@/domain/money/money';
-import { type Holding, valueHolding } from '@/domain/portfolio/portfolio';
+import { getMaxSoldQuantity, type SoldCopies } from '@/domain/collection/purchaseParts';
+import { valueHolding } from '@/domain/portfolio/portfolio';
 import { FormItemCard } from '@/features/catalog/components/FormItemCard';
 import { DiscardSheet } from '@/features/forms/components/DiscardSheet';
 import { FormAmountField } from '@/features/forms/components/FormAmountField';
@@ -19,21 +18,24 @@ import { formatProfit, getHoldingCaption } from '@/features/portfolio/holdingLab
 import { useExchange } from '@/runtime/useExchange';
 import { useToday } from '@/runtime/useToday';
 
+import { SaleFeesField } from './SaleFeesField';
 import { SalePreview } from './SalePreview';
 import { UndoSaleButton } from './UndoSaleButton';
+import type { HoldingSnapshot } from '../hooks/useHoldingSnapshot';
 import { createSaleSchema, toSaleFields } from '../schemas/saleSchema';
 import { saveSale } from '../services/sales';
 
 /** Sells copies of `holding`, or edits the sale that it has. */
-export function SaleForm({ holding }: { holding: Holding }): ReactElement {
+export function SaleForm({ holding }: { holding: HoldingSnapshot }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const exchange = useExchange();
-  const { ownedItem, catalogItem } = holding;
-  const { id, purchaseDate, quantity } = ownedItem;
+  const { ownedItem, catalogItem, parts } = holding;
+  const { id, purchaseDate } = ownedItem;
+  const maxQuantity = getMaxSoldQuantity(parts, ownedItem);
   const isEditing = ownedItem.sale !== null;
-  const { control, formState, handleSubmit } = useForm({
-    resolver: zodResolver(createSaleSchema(ownedItem)),
+  const { control, formState, handleSubmit, setValue } = useForm({
+    resolver: zodResolver(createSaleSchema(ownedItem, parts)),
     defaultValues: toSaleFields(ownedItem, exchange.currency),
   });
   const guard = useDiscardGuard(formState.isDirty);
@@ -66,13 +68,13 @@ export function SaleForm({ holding }: { holding: Holding }): ReactElement {
       <FormItemCard item={catalogItem ?? ownedItem} caption={getHoldingCaption(holding)}>
         <SalePreview control={control} holding={holding} />
       </FormItemCard>
-      {!isEditing && quantity > 1 && (
+      {maxQuantity > 1 && (
         <FormQuantityField
           control={control}
           name="quantity"
           label={t('collection.saleForm.quantity')}
-          hint={t('collection.saleForm.quantityHint', { count: quantity })}
-          max={quantity}
+          hint={t('collection.saleForm.quantityHint', { count: maxQuantity })}
+          max={maxQuantity}
         />
       )}
       <FormAmountField
@@ -80,16 +82,9 @@ export function SaleForm({ holding }: { holding: Holding }): ReactElement {
         name="price"
         currencyName="currency"
         label={t('collection.saleForm.price')}
-        hint={quantity > 1 ? t('collection.saleForm.priceHint') : undefined}
+        hint={maxQuantity > 1 ? t('collection.saleForm.priceHint') : undefined}
       />
-      <FormAmountField
-        control={control}
-        name="fees"
-        currencyName="currency"
-        label={t('collection.saleForm.fees')}
-        hint={t('collection.saleForm.feesHint')}
-        placeholder={toAmountText(0)}
-      />
+      <SaleFeesField control={control} setValue={setValue} />
       <FormDateField
         control={control}
         name="date"

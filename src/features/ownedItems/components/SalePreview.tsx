@@ -3,7 +3,7 @@ import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { type Stat, StatRow } from '@/components/ui/StatRow';
-import type { SoldCopies } from '@/domain/collection/sale';
+import type { SoldCopies } from '@/domain/collection/purchaseParts';
 import { type Holding, valueHolding } from '@/domain/portfolio/portfolio';
 import { optionalAmountSchema, quantitySchema } from '@/features/forms/schemas/fieldSchemas';
 import { getProfitStat, getValueStat } from '@/features/portfolio/holdingLabels';

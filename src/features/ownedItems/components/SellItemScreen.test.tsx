@@ -67,7 +67,10 @@ it('edits a recorded sale in place', async () => {
 });
 
 it('merges the copies of an undone sale into their original record', async () => {
-  const ownedItems = [buildOwnedItem({ id: 'a' }), buildOwnedItem({ id: 'b', sale })];
+  const ownedItems = [
+    buildOwnedItem({ id: 'a' }),
+    buildOwnedItem({ id: 'b', purchaseId: 'a', sale }),
+  ];
   const app = await createTestApp({ ownedItems });
   await renderApp(app, '/item/b/sell');
 
@@ -77,4 +80,17 @@ it('merges the copies of an undone sale into their original record', async () =>
   expect(await listOwnedItems(app.connection)).toMatchObject([
     { id: 'a', quantity: 2, sale: null },
   ]);
+});
+
+it('fills the fees from the remembered selling fee', async () => {
+  const app = await createTestApp({
+    ownedItems: [buildOwnedItem({ id: 'a' })],
+    settings: { sellingFeePercent: 12.9 },
+  });
+  await renderApp(app, '/item/a/sell');
+  await fillField('Sale price', '300');
+
+  await pressButton('12.9% fee · $38.70');
+
+  expect(screen.getByLabelText('Fees')).toHaveDisplayValue('38.70');
 });

@@ -10,12 +10,14 @@ import { createStyles } from '@/theme';
 
 import type { OwnedItemControl } from '../schemas/ownedItemSchema';
 
-export function SourceField({ control }: { control: OwnedItemControl }): ReactElement {
+type Props = { control: OwnedItemControl; hint: string | undefined };
+
+export function SourceField({ control, hint }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'source' });
   return (
-    <LabeledField label={t('collection.itemForm.source')}>
+    <LabeledField label={t('collection.itemForm.source')} hint={hint}>
       <View style={styles.options}>
         {ITEM_SOURCES.map((source) => (
           <Chip

@@ -1,10 +1,10 @@
-import { buildOwnedItem } from '@test/factories';
+import { buildOwnedItem, buildSale } from '@test/factories';
 
 import { createOwnedItemSchema, type OwnedItemFields, toOwnedItemFields } from './ownedItemSchema';
 
-function parseFields(changes: Partial<OwnedItemFields>, saleDate: string | null = null) {
-  const fields = { ...toOwnedItemFields(buildOwnedItem(), 'USD'), ...changes };
-  return createOwnedItemSchema(saleDate).safeParse(fields);
+function parseFields(changes: Partial<OwnedItemFields>, parts = [buildOwnedItem()]) {
+  const fields = { ...toOwnedItemFields(parts[0], 'USD'), ...changes };
+  return createOwnedItemSchema(parts[0], parts).safeParse(fields);
 }
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 8, 23, 59) }));
@@ -36,8 +36,25 @@ it.each([
   expect(parseFields({ [name]: value }).error.issues).toMatchObject([{ path: [name], message }]);
 });
 
-it('rejects a purchase date after the sale', () => {
-  expect(parseFields({ purchaseDate: '2026-12-02' }, '2026-12-01').error.issues).toMatchObject([
+it('rejects a purchase date after the sale of another part', () => {
+  const parts = [buildOwnedItem(), buildOwnedItem({ sale: buildSale({ date: '2026-12-01' }) })];
+
+  expect(parseFields({ purchaseDate: '2026-12-02' }, parts).error.issues).toMatchObject([
     { path: ['purchaseDate'], message: 'Choose a date on or before the sale, 1 December 2026.' },
   ]);
+});
+
+it('rejects more sold copies than the purchase has', () => {
+  const parts = [buildOwnedItem({ sale: buildSale() }), buildOwnedItem({ quantity: 2 })];
+
+  expect(parseFields({ quantity: '4' }, parts).error.issues).toMatchObject([
+    { message: 'Enter a quantity from 1 to 3.' },
+  ]);
+});
+
+it('reads an own value in its own currency', () => {
+  expect(parseFields({ ownValue: '80', ownValueCurrency: 'GBP' }).data.ownValue).toEqual({
+    cents: 8000,
+    currency: 'GBP',
+  });
 });

@@ -1,10 +1,23 @@
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
-import type { CalendarDate } from '@/domain/calendar/dates';
-import { CONDITIONS, ITEM_SOURCES, type NewOwnedItem } from '@/domain/collection/ownedItem';
+import {
+  CONDITIONS,
+  ITEM_SOURCES,
+  MAX_QUANTITY,
+  type OwnedItem,
+} from '@/domain/collection/ownedItem';
+import {
+  findFirstSaleDate,
+  getMaxSoldQuantity,
+  type OwnedItemDetails,
+} from '@/domain/collection/purchaseParts';
 import { CURRENCIES, type Currency, toAmountText } from '@/domain/money/money';
-import { optionalAmountSchema, quantitySchema } from '@/features/forms/schemas/fieldSchemas';
+import {
+  createQuantitySchema,
+  optionalAmountSchema,
+  quantitySchema,
+} from '@/features/forms/schemas/fieldSchemas';
 import { pastDateSchema } from '@/features/forms/schemas/pastDateSchema';
 import { i18n } from '@/i18n';
 import { formatDate } from '@/i18n/format';
@@ -24,16 +37,17 @@ const fieldsSchema = z.object({
 
 export type OwnedItemFields = z.input<typeof fieldsSchema>;
 
-/** The part of an owned item that its form edits. */
-export type OwnedItemDetails = Omit<NewOwnedItem, 'kind' | 'refId'>;
-
 export type OwnedItemControl = Control<OwnedItemFields, unknown, OwnedItemDetails>;
 
-/** `saleDate` is null for an unsold item. */
+/** `parts` are the records of the purchase that `ownedItem` belongs to. */
 export function createOwnedItemSchema(
-  saleDate: CalendarDate | null,
+  ownedItem: OwnedItem,
+  parts: OwnedItem[],
 ): z.ZodType<OwnedItemDetails, OwnedItemFields> {
+  const saleDate = findFirstSaleDate(parts);
+  const maxQuantity = ownedItem.sale ? getMaxSoldQuantity(parts, ownedItem) : MAX_QUANTITY;
   return fieldsSchema
+    .extend({ quantity: createQuantitySchema(maxQuantity) })
     .superRefine(({ purchaseDate }, context) => {
       if (!saleDate || !purchaseDate || purchaseDate <= saleDate) return;
       const date = formatDate(saleDate, 'long');

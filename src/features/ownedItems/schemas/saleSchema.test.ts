@@ -5,7 +5,7 @@ import { createSaleSchema, type SaleFields, toSaleFields } from './saleSchema';
 function parseFields(changes: Partial<SaleFields>, purchaseDate: string | null = '2026-06-01') {
   const ownedItem = buildOwnedItem({ quantity: 3, purchaseDate });
   const fields = { ...toSaleFields(ownedItem, 'GBP'), price: '120', ...changes };
-  return createSaleSchema(ownedItem).safeParse(fields);
+  return createSaleSchema(ownedItem, [ownedItem]).safeParse(fields);
 }
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 8, 12) }));

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { type CalendarDate, getToday } from '@/domain/calendar/dates';
 import type { OwnedItem } from '@/domain/collection/ownedItem';
-import type { SoldCopies } from '@/domain/collection/sale';
+import { getMaxSoldQuantity, type SoldCopies } from '@/domain/collection/purchaseParts';
 import { CURRENCIES, type Currency, toAmountText } from '@/domain/money/money';
 import {
   amountSchema,
@@ -21,11 +21,14 @@ export type SaleFields = {
   date: CalendarDate;
 };
 
-export function createSaleSchema(ownedItem: OwnedItem): z.ZodType<SoldCopies, SaleFields> {
+export function createSaleSchema(
+  ownedItem: OwnedItem,
+  parts: OwnedItem[],
+): z.ZodType<SoldCopies, SaleFields> {
   const { purchaseDate } = ownedItem;
   return z
     .object({
-      quantity: createQuantitySchema(ownedItem.quantity),
+      quantity: createQuantitySchema(getMaxSoldQuantity(parts, ownedItem)),
       price: amountSchema,
       fees: optionalAmountSchema,
       currency: z.enum(CURRENCIES),

@@ -1,23 +1,16 @@
-import {
-  deleteOwnedItems,
-  listOwnedItemsByIds,
-  saveOwnedItems,
-} from '@/db/repositories/ownedItems';
-import type { OwnedItem } from '@/domain/collection/ownedItem';
+import { deleteOwnedItems } from '@/db/repositories/ownedItems';
+import { editParts, type OwnedItemEdit } from '@/domain/collection/purchaseParts';
 import { commitChanges } from '@/runtime/commitChanges';
 import type { Runtime } from '@/runtime/runtime';
 
-import type { OwnedItemDetails } from '../schemas/ownedItemSchema';
-
-export type OwnedItemEdit = Pick<OwnedItem, 'id'> & Partial<OwnedItemDetails>;
+import { rewritePurchases } from './rewritePurchases';
 
 /** Applies all of `edits`, or none. */
 export function editOwnedItems(runtime: Runtime, edits: OwnedItemEdit[]): Promise<void> {
   const editsById = new Map(edits.map((edit) => [edit.id, edit]));
-  return commitChanges(runtime, ['collection'], async (sql) => {
-    const ownedItems = await listOwnedItemsByIds(sql, [...editsById.keys()]);
-    const editedItems = ownedItems.map((item) => ({ ...item, ...editsById.get(item.id) }));
-    await saveOwnedItems(sql, editedItems);
+  return rewritePurchases(runtime, [...editsById.keys()], (parts) => {
+    const partEdits = parts.flatMap(({ id }) => editsById.get(id) ?? []);
+    return editParts(parts, partEdits, runtime.services.createId);
   });
 }
 

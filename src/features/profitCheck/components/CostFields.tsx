@@ -8,12 +8,13 @@ import { showToast } from '@/components/ui/Toast';
 import { Typography } from '@/components/ui/Typography';
 import { useIsCompact } from '@/components/ui/useIsCompact';
 import { useTextBinding } from '@/features/forms/hooks/useTextBinding';
+import { feePercentSchema } from '@/features/forms/schemas/feePercentSchema';
 import { useRuntime } from '@/runtime/context';
 import { saveSettings } from '@/runtime/saveSettings';
 import { useExchange } from '@/runtime/useExchange';
 import { createStyles } from '@/theme';
 
-import { type DealControl, feePercentSchema } from '../schemas/dealSchema';
+import type { DealControl } from '../schemas/dealSchema';
 
 /** The extra costs, and the selling fee, which is stored whenever it is valid. */
 export function CostFields({ control }: { control: DealControl }): ReactElement {

@@ -1,4 +1,4 @@
-import { feePercentSchema } from './dealSchema';
+import { feePercentSchema } from './feePercentSchema';
 
 test.each([
   ['', 0],

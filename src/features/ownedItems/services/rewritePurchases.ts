@@ -1,0 +1,31 @@
+import { deleteOwnedItems, listOwnedItems, saveOwnedItems } from '@/db/repositories/ownedItems';
+import type { OwnedItem } from '@/domain/collection/ownedItem';
+import { groupByKey } from '@/domain/groupByKey';
+import { commitChanges } from '@/runtime/commitChanges';
+import type { Runtime } from '@/runtime/runtime';
+
+/** In one transaction, replaces the parts of each purchase that holds one of the records `ids`. */
+export function rewritePurchases(
+  runtime: Runtime,
+  ids: string[],
+  rewriteParts: (parts: OwnedItem[]) => OwnedItem[],
+): Promise<void> {
+  const idSet = new Set(ids);
+  return commitChanges(runtime, ['collection'], async (sql) => {
+    const partsByPurchaseId = groupByKey(await listOwnedItems(sql), (item) => item.purchaseId);
+    const purchases = [...partsByPurchaseId.values()].filter((parts) =>
+      parts.some(({ id }) => idSet.has(id)),
+    );
+    const oldParts = purchases.flat();
+    const foundCount = oldParts.filter(({ id }) => idSet.has(id)).length;
+    if (foundCount < idSet.size) throw new Error(`Only ${foundCount} of ${idSet.size} ids exist.`);
+
+    const newParts = purchases.flatMap(rewriteParts);
+    const newIds = new Set(newParts.map(({ id }) => id));
+    await saveOwnedItems(sql, newParts);
+    await deleteOwnedItems(
+      sql,
+      oldParts.map(({ id }) => id).filter((id) => !newIds.has(id)),
+    );
+  });
+}
