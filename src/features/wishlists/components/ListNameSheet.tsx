@@ -37,7 +37,7 @@ export function ListNameSheet<Result>({
   onClose,
 }: Props<Result>): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(z.object({ name: createListNameSchema(otherLists) })),
     defaultValues: { name: initialName },
   });
@@ -54,6 +54,7 @@ export function ListNameSheet<Result>({
     <Sheet
       visible
       title={title}
+      onReady={() => setFocus('name')}
       onClose={onClose}
       footer={<Button label={submitLabel} loading={saveCommand.isPending} onPress={submitName} />}
     >
@@ -62,7 +63,6 @@ export function ListNameSheet<Result>({
         name="name"
         label={t('wishlists.list.name')}
         placeholder={t('wishlists.list.namePlaceholder')}
-        autoFocus
         enterKeyHint="done"
         onSubmitEditing={submitName}
       />
