@@ -130,6 +130,19 @@ def test_sandbox_follows_production_if_test_purchases_are_accepted(verify_purcha
     ]
 
 
+def test_sandbox_purchase_is_verified_before_the_first_release(verify_purchase):
+    service = MockService(httpx.Response(401), build_response(build_entry(environment="Sandbox")))
+
+    assert verify_purchase(service, subscription_accept_test_purchases=True) == ("active", TOMORROW)
+
+
+def test_production_401_is_not_a_refusal_if_the_sandbox_lacks_the_purchase(verify_purchase):
+    service = MockService(httpx.Response(401), build_error(4040010))
+
+    with pytest.raises(ServiceError):
+        verify_purchase(service, subscription_accept_test_purchases=True)
+
+
 def test_malformed_transaction_id_is_refused_without_a_request(verify_purchase):
     service = MockService(build_response(build_entry()))
 

@@ -12,7 +12,7 @@ from pydantic import AwareDatetime
 
 from studbook.errors import OperatorError
 from studbook.schemas import ApiModel
-from studbook.service_client import RequestRejectedError, ServiceClient
+from studbook.service_client import AuthenticationError, RequestRejectedError, ServiceClient
 from studbook.subscriptions.schemas import SubscriptionStatus, SubscriptionVerification
 from studbook.subscriptions.settings import AppStoreSettings
 from studbook.subscriptions.signed_data import decode_signed_data
@@ -71,9 +71,6 @@ class AppStoreVerifier:
     def __init__(self, client: ServiceClient, settings: AppStoreSettings) -> None:
         self._client = client
         self._settings = settings
-        self._environments = ["Production"]
-        if settings.subscription_accept_test_purchases:
-            self._environments.append("Sandbox")
         self._private_key = _load_private_key(settings.app_store_private_key_file)
         self._root_certificate = _load_root_certificate(settings.app_store_root_certificate_file)
 
@@ -82,11 +79,25 @@ class AppStoreVerifier:
     ) -> SubscriptionVerification:
         if not TRANSACTION_ID_PATTERN.fullmatch(purchase_token):
             return REFUSED
-        for environment in self._environments:
-            if entries := self._fetch_last_transactions(environment, purchase_token, now):
-                results = [self._verify_transaction(entry, environment, now) for entry in entries]
-                return _select_best_result(results)
-        return REFUSED
+        if not self._settings.subscription_accept_test_purchases:
+            return self._verify_in_environment("Production", purchase_token, now)
+        try:
+            result = self._verify_in_environment("Production", purchase_token, now)
+        except AuthenticationError:
+            # Production answers 401 until the app's first release, and also for an invalid key.
+            result = self._verify_in_environment("Sandbox", purchase_token, now)
+            if result == REFUSED:
+                raise
+        if result == REFUSED:
+            return self._verify_in_environment("Sandbox", purchase_token, now)
+        return result
+
+    def _verify_in_environment(
+        self, environment: str, transaction_id: str, now: datetime.datetime
+    ) -> SubscriptionVerification:
+        entries = self._fetch_last_transactions(environment, transaction_id, now)
+        results = [self._verify_transaction(entry, environment, now) for entry in entries]
+        return _select_best_result(results)
 
     def _fetch_last_transactions(
         self, environment: str, transaction_id: str, now: datetime.datetime
@@ -167,4 +178,4 @@ def _load_root_certificate(path: Path) -> x509.Certificate:
 
 def _select_best_result(results: list[SubscriptionVerification]) -> SubscriptionVerification:
     priority = [SubscriptionStatus.ACTIVE, SubscriptionStatus.EXPIRED, SubscriptionStatus.REFUSED]
-    return min(results, key=lambda result: priority.index(result.status))
+    return min(results, key=lambda result: priority.index(result.status), default=REFUSED)
