@@ -14,6 +14,7 @@ from studbook.prices.schemas import PriceSource
 from studbook.push.tokens import store_token
 from studbook.service_client import AuthenticationError
 from studbook.sources.protocols import Sources
+from tests.factories import build_set, store_sets
 from tests.jobs.fakes import NOW, FakeMarket, store_numbered_sets
 from tests.sync_client import fetch_rows
 
@@ -100,7 +101,7 @@ def test_daily_job_announces_the_sets_that_it_publishes(engine, session):
     store_numbered_sets(session, 1)
     refresh_markets(engine)
     store_token(session, "ExponentPushToken[device]")
-    store_numbered_sets(session, 3)
+    store_sets(session, build_set("2001", year=2999), build_set("2002", year=2999))
     push_client = Mock(**{"send_message.return_value": {}})
 
     run_daily_job(engine, Sources(), push_client)

@@ -1,3 +1,4 @@
+import datetime
 import json
 from contextlib import suppress
 from unittest.mock import Mock
@@ -15,6 +16,7 @@ from studbook.sync.publication import publish_catalog
 from tests.factories import build_set, store_sets
 from tests.push.fake_expo import build_error_result, build_token
 
+CURRENT_YEAR = datetime.datetime.now(datetime.UTC).year
 TOKEN = build_token("subscriber")
 
 
@@ -22,9 +24,9 @@ TOKEN = build_token("subscriber")
 def publish_set(engine, session):
     records = []
 
-    def publish(name, category=SetCategory.SET):
+    def publish(name, category=SetCategory.SET, year=CURRENT_YEAR):
         set_number = str(10000 + len(records))
-        records.append(build_set(set_number, name=name, category=category))
+        records.append(build_set(set_number, name=name, category=category, year=year))
         store_sets(session, *records)
         publish_catalog(engine)
 
@@ -80,7 +82,7 @@ def test_added_sets_are_sent_as_one_digest(expo, publish_set, send_digest):
             "title": "2 new sets",
             "body": "Just added: Rivendell and Jazz Club",
             "channelId": "new-sets",
-            "data": {"url": "/discover"},
+            "data": {"url": "/discover?list=new"},
         }
     ]
 
@@ -104,6 +106,30 @@ def test_next_digest_omits_announced_sets(expo, publish_set, send_digest):
 @pytest.mark.parametrize("category", [SetCategory.BOOK, SetCategory.GEAR, SetCategory.PLACEHOLDER])
 def test_entry_that_is_not_a_set_sends_nothing(publish_set, send_digest, category):
     publish_set("Key Chain", category)
+
+    assert send_digest() == 0
+
+
+def test_upcoming_set_opens_the_upcoming_list(expo, publish_set, send_digest):
+    publish_set("Clock Tower", year=CURRENT_YEAR + 1)
+
+    send_digest()
+
+    [message] = expo.messages
+    assert message["body"] == "Coming soon: Clock Tower"
+    assert message["data"] == {"url": "/discover?list=upcoming"}
+
+
+def test_old_set_that_no_list_holds_sends_nothing(publish_set, send_digest):
+    publish_set("Yellow Castle", year=1978)
+
+    assert send_digest() == 0
+
+
+def test_bulk_load_sends_nothing(engine, session, monkeypatch, send_digest):
+    monkeypatch.setattr("studbook.push.digest.MAX_ADDED_SET_COUNT", 2)
+    store_sets(session, *(build_set(str(number), year=CURRENT_YEAR) for number in range(3)))
+    publish_catalog(engine)
 
     assert send_digest() == 0
 
@@ -209,10 +235,10 @@ def test_access_token_is_sent_if_configured(engine, expo, publish_set):
 
 
 def test_long_digest_names_two_sets_and_counts_the_rest():
-    message = build_digest_message(["Rivendell", "Jazz Club", "Jaws", "Titanic"])
+    message = build_digest_message("new", ["Rivendell", "Jazz Club", "Jaws", "Titanic"])
 
     assert message.body == "Just added: Rivendell, Jazz Club and 2 more"
 
 
 def test_title_of_one_set_is_singular():
-    assert build_digest_message(["Rivendell"]).title == "1 new set"
+    assert build_digest_message("new", ["Rivendell"]).title == "1 new set"

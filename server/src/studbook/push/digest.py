@@ -9,8 +9,9 @@ from sqlalchemy import Engine, func, select, update
 from sqlalchemy.orm import Session
 
 from studbook.catalog.models import SetRow
-from studbook.catalog.schemas import LISTED_CATEGORIES
 from studbook.database import begin_session, hold_named_lock
+from studbook.discover.schemas import DiscoverListName
+from studbook.discover.service import load_discover_list
 from studbook.push.expo import (
     MAX_MESSAGES_PER_REQUEST,
     ExpoPushClient,
@@ -22,6 +23,9 @@ from studbook.push.receipts import store_tickets
 from studbook.service_client import InvalidResponseError, ServiceError, ServiceUnavailableError
 
 NAMED_SET_COUNT = 2
+# A version that adds more sets than this loads an existing catalog, as the first version does.
+MAX_ADDED_SET_COUNT = 1000
+BODY_PREFIXES = {DiscoverListName.NEW: "Just added", DiscoverListName.UPCOMING: "Coming soon"}
 
 
 @dataclass(frozen=True)
@@ -61,7 +65,7 @@ def send_new_set_digest(engine: Engine, push_client: ExpoPushClient) -> int:
     return sent_count
 
 
-def build_digest_message(set_names: Sequence[str]) -> PushMessage:
+def build_digest_message(list_name: DiscoverListName, set_names: Sequence[str]) -> PushMessage:
     set_count = len(set_names)
     if set_count > NAMED_SET_COUNT:
         body = f"{', '.join(set_names[:NAMED_SET_COUNT])} and {set_count - NAMED_SET_COUNT:,} more"
@@ -69,24 +73,22 @@ def build_digest_message(set_names: Sequence[str]) -> PushMessage:
         body = " and ".join(set_names)
     return PushMessage(
         title="1 new set" if set_count == 1 else f"{set_count:,} new sets",
-        body=f"Just added: {body}",
+        body=f"{BODY_PREFIXES[list_name]}: {body}",
         channel_id="new-sets",
-        data={"url": "/discover"},
+        data={"url": f"/discover?list={list_name}"},
     )
 
 
 def _plan_batches(session: Session) -> list[_Batch]:
-    first_load_at, until = session.execute(
-        select(func.min(SetRow.first_published_at), func.max(SetRow.first_published_at))
-    ).one()
-    if first_load_at is None:
+    loaded_at = _find_latest_load_time(session)
+    if loaded_at is None:
         return []
+    until = session.scalar(select(func.max(SetRow.first_published_at)))
     batches = []
     for since in session.scalars(select(PushTokenRow.notified_until).distinct()).all():
-        set_names = _list_new_set_names(session, since or first_load_at)
-        if not set_names:
+        message = _create_message(session, max(since or loaded_at, loaded_at))
+        if message is None:
             continue
-        message = build_digest_message(set_names)
         tokens = session.scalars(
             select(PushTokenRow.token).where(PushTokenRow.notified_until == since)
         ).all()
@@ -96,15 +98,29 @@ def _plan_batches(session: Session) -> list[_Batch]:
     return batches
 
 
-def _list_new_set_names(session: Session, since: datetime.datetime) -> Sequence[str]:
+def _find_latest_load_time(session: Session) -> datetime.datetime | None:
+    """Returns the time of the latest version that loaded a catalog, whose sets are not news."""
+    added_at = SetRow.first_published_at
+    bulk_loads = select(added_at).group_by(added_at).having(func.count() > MAX_ADDED_SET_COUNT)
+    latest_bulk_load_at = session.scalar(bulk_loads.order_by(added_at.desc()).limit(1))
+    return latest_bulk_load_at or session.scalar(select(func.min(added_at)))
+
+
+def _create_message(session: Session, since: datetime.datetime) -> PushMessage | None:
+    """A notice opens one Discover list, so it covers only the list with the most added sets."""
+    names = {name: _list_added_set_names(session, name, since) for name in BODY_PREFIXES}
+    list_name = max(names, key=lambda name: len(names[name]))
+    return build_digest_message(list_name, names[list_name]) if names[list_name] else None
+
+
+def _list_added_set_names(
+    session: Session, list_name: DiscoverListName, since: datetime.datetime
+) -> Sequence[str]:
     """The newest and largest sets come first, because the message names only those."""
+    set_numbers = load_discover_list(session, list_name).set_numbers
     return session.scalars(
         select(SetRow.name)
-        .where(
-            SetRow.first_published_at > since,
-            SetRow.category.in_(LISTED_CATEGORIES),
-            ~SetRow.is_withdrawn,
-        )
+        .where(SetRow.first_published_at > since, SetRow.set_number.in_(set_numbers))
         .order_by(SetRow.year.desc(), SetRow.pieces.desc(), SetRow.set_number)
     ).all()
 
