@@ -3,7 +3,8 @@ from unittest.mock import Mock
 
 import pytest
 
-from studbook.jobs.scheduler import create_scheduler
+from studbook.errors import OperatorError
+from studbook.jobs.scheduler import create_scheduler, run_daily_job_with_retries
 from studbook.sources.protocols import Sources
 from studbook.sync.publication import publish_catalog
 from tests.jobs.fakes import store_numbered_sets
@@ -37,3 +38,20 @@ def test_only_a_missed_run_starts_at_once(engine, session, published_at, expecte
 
 def test_receipts_are_checked_every_15_minutes(engine):
     assert get_job(engine, "push-receipts").trigger.interval == datetime.timedelta(minutes=15)
+
+
+def run_with_outcomes(monkeypatch, outcomes):
+    """Returns the delays between the attempts, in minutes."""
+    monkeypatch.setattr("studbook.jobs.scheduler.run_daily_job", Mock(side_effect=outcomes))
+    delays = []
+    run_daily_job_with_retries(Mock(), Sources(), Mock(), sleep=delays.append)
+    return [seconds / 60 for seconds in delays]
+
+
+def test_failed_job_is_retried_until_it_succeeds(monkeypatch):
+    assert run_with_outcomes(monkeypatch, [OperatorError(), OSError(), None]) == [30, 60]
+
+
+def test_fourth_failure_is_final(monkeypatch):
+    with pytest.raises(OperatorError):
+        run_with_outcomes(monkeypatch, [OperatorError()] * 4 + [None])
