@@ -1,10 +1,10 @@
 """Packs published rows into the gzipped pages of a catalog version."""
 
-import zlib
+import gzip
 from collections.abc import Iterator, Sequence
 
 import polars as pl
-from pydantic.alias_generators import to_snake
+from pydantic_core import from_json, to_json
 
 from studbook.credits.schemas import SourceCredit
 from studbook.sync.cursor import Cursor, format_cursor
@@ -13,7 +13,6 @@ from studbook.sync.rows import SectionName
 from studbook.sync.schemas import CatalogPage
 
 PAGE_ROW_COUNT = 2000
-GZIP_WINDOW_BITS = 16 + zlib.MAX_WBITS
 
 # Rows of this many recent versions get pages of their own, so a recent client receives nothing
 # twice. Older versions share pages, which keeps a first sync to few requests.
@@ -43,41 +42,19 @@ def build_pages(
             published_at=version.published_at,
             page_index=page_index,
             newest_row_at=None if is_last else rows["published_at"][0],
-            gzip_body=_compress_page(_serialize_page(envelope, rows)),
+            gzip_body=gzip.compress(_serialize_page(envelope, rows)),
         )
 
 
 def _split_rows(rows: pl.DataFrame) -> Iterator[pl.DataFrame]:
     version_index = pl.col("published_at").rle_id().clip(upper_bound=SEPARATE_VERSION_COUNT)
-    sorted_rows = _order_for_compression(rows).sort(
-        "published_at", descending=True, maintain_order=True
-    )
+    sorted_rows = rows.sort("published_at", "section", "row_key", descending=[True, False, False])
     for group in sorted_rows.with_columns(group=version_index).partition_by("group"):
         yield from group.iter_slices(PAGE_ROW_COUNT)
 
 
-def _order_for_compression(rows: pl.DataFrame) -> pl.DataFrame:
-    """Puts rows of one source, date and similar price together, which gzips a tenth smaller."""
-    content = pl.col("content")
-    return rows.sort(
-        "section",
-        content.str.extract(r'"source":("\w+","date":"[-\d]+")').alias("source_and_date"),
-        content.str.extract(r'"newPrices?":\[?([\d.]+)').cast(pl.Float64).alias("first_price"),
-        "row_key",
-    )
-
-
-def _serialize_page(envelope: CatalogPage, rows: pl.DataFrame) -> str:
-    """Joins the stored JSON of `rows` into the page, without parsing it again."""
-    header = envelope.model_dump_json(exclude={to_snake(section) for section in SectionName})
-    arrays = (
-        f'"{section}":[{",".join(rows.filter(section=section.value)["content"])}]'
-        for section in SectionName
-    )
-    return header.removesuffix("}") + "," + ",".join(arrays) + "}"
-
-
-def _compress_page(page: str) -> bytes:
-    # Z_FILTERED suits text with many digits, but the gzip module does not expose it.
-    compressor = zlib.compressobj(level=9, wbits=GZIP_WINDOW_BITS, strategy=zlib.Z_FILTERED)
-    return compressor.compress(page.encode()) + compressor.flush()
+def _serialize_page(envelope: CatalogPage, rows: pl.DataFrame) -> bytes:
+    page = envelope.model_dump(mode="json")
+    for section, content in rows.select("section", "content").iter_rows():
+        page[section].append(from_json(content))
+    return to_json(page)
