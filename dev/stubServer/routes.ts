@@ -54,7 +54,7 @@ export const ROUTES: Routes = {
   '/catalog/bag/{code}': { get: findBagMatch },
   '/discover/{list_name}': { get: (listName) => DISCOVER_LISTS.get(listName) ?? null },
   '/set-of-day': { get: () => ({ date: CATALOG_DATE, setNumber: '10255', gain: WEEKLY_GAIN }) },
-  '/leaderboard': { post: () => ({ rank: 42, of: 250 }) },
+  '/leaderboard': { post: () => ({ rank: 42, of: 250, tiedCount: 0 }) },
   '/leaderboard/bands': { get: () => ({ bandCounts: [30, 55, 50, 70, 25, 12, 6, 2] }) },
   '/leaderboard/{anon_id}': { delete: () => undefined },
   '/push-tokens': { post: () => undefined },

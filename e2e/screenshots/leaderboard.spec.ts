@@ -18,7 +18,7 @@ test('Leaderboard', async ({ page }) => {
 
   // The development server's leaderboard has no other entries.
   await page.route(`${API_URL}/leaderboard`, (route) =>
-    route.fulfill({ json: { rank: 212, of: 2480 } }),
+    route.fulfill({ json: { rank: 212, of: 2480, tiedCount: 0 } }),
   );
   await page.route(`${API_URL}/leaderboard/bands`, (route) =>
     route.fulfill({ json: { bandCounts: [310, 590, 480, 760, 205, 98, 31, 6] } }),

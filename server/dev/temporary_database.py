@@ -13,7 +13,7 @@ from studbook.settings import load_settings
 
 
 @contextmanager
-def create_temporary_database(name_prefix: str) -> Iterator[Engine]:
+def create_temporary_database(name_prefix: str, revision: str = "heads") -> Iterator[Engine]:
     """Uses the server of `DATABASE_URL`, but never the database that it names."""
     server_url = make_url(load_settings(DevSettings).database_url).set(database="")
     database_name = f"{name_prefix}_{uuid.uuid4().hex[:12]}"
@@ -22,7 +22,7 @@ def create_temporary_database(name_prefix: str) -> Iterator[Engine]:
         connection.execute(text(f"CREATE DATABASE {database_name}"))
     engine = create_database_engine(server_url.set(database=database_name))
     try:
-        migrate_database(engine)
+        migrate_database(engine, revision)
         yield engine
     finally:
         engine.dispose()

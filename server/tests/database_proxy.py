@@ -9,6 +9,8 @@ class DatabaseProxy:
         self._target_url = target_url
         self._port = 0
         self._writers = []
+        # While frozen, the proxy accepts connections and forwards nothing.
+        self.is_frozen = False
 
     @property
     def database_url(self):
@@ -29,11 +31,12 @@ class DatabaseProxy:
         target_reader, target_writer = await asyncio.open_connection(url.host, url.port or 3306)
         self._writers += [client_writer, target_writer]
         await asyncio.gather(
-            _copy_stream(client_reader, target_writer), _copy_stream(target_reader, client_writer)
+            self._copy_stream(client_reader, target_writer),
+            self._copy_stream(target_reader, client_writer),
         )
 
-
-async def _copy_stream(reader, writer):
-    with closing(writer), suppress(ConnectionError):
-        while data := await reader.read(65_536):
-            writer.write(data)
+    async def _copy_stream(self, reader, writer):
+        with closing(writer), suppress(ConnectionError):
+            while data := await reader.read(65_536):
+                if not self.is_frozen:
+                    writer.write(data)

@@ -74,7 +74,8 @@ def store_sets(session, *sets, minifig_names=None, external_ids=()):
     fig_ids = {fig_id for record in sets for fig_id in record.minifig_quantities}
     names = {fig_id: f"Figure {fig_id}" for fig_id in fig_ids} | (minifig_names or {})
     minifigs = [MinifigRecord(fig_id=fig_id, name=name) for fig_id, name in names.items()]
-    store_catalog(session, CatalogRecords(sets=sets, minifigs=minifigs, external_ids=external_ids))
+    catalog = CatalogRecords(sets=sets, minifigs=minifigs, external_ids=external_ids)
+    store_catalog(session, catalog, allow_drop=True)
 
 
 def store_details(session, set_number="1000", **fields):

@@ -31,3 +31,21 @@ def fetch_catalog(client, **parameters):
 
 def fetch_rows(client, section):
     return [row for page in fetch_pages(client) for row in page[section]]
+
+
+class CachingClient:
+    """Applies deltas to `rows`, and replaces them when `catalogId` differs."""
+
+    def __init__(self, client):
+        self._client = client
+        self._catalog_id = None
+
+    def sync_catalog(self):
+        page = self._client.get("/catalog").raise_for_status().json()
+        if page["catalogId"] == self._catalog_id:
+            for section, rows in fetch_catalog(self._client, since=self._since).items():
+                self.rows[section].update(rows)
+        else:
+            self.rows = fetch_catalog(self._client)
+        self._catalog_id, self._since = page["catalogId"], page["publishedAt"]
+        return self.rows

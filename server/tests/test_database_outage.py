@@ -1,6 +1,8 @@
 import pytest
 from anyio.from_thread import start_blocking_portal
+from fastapi.testclient import TestClient
 
+from studbook.app import create_app
 from tests.database_proxy import DatabaseProxy
 
 
@@ -32,6 +34,15 @@ def test_routes_answer_503_while_mysql_is_down(client, proxy, portal, path):
 
     assert response.status_code == 503
     assert response.json() == {"detail": "The database is unavailable. Try again shortly."}
+
+
+def test_a_request_to_a_frozen_database_answers_503(settings, proxy, monkeypatch):
+    monkeypatch.setattr("studbook.app.REQUEST_QUERY_TIMEOUT_SECONDS", 1)
+    with TestClient(create_app(settings)) as client:
+        client.get("/health").raise_for_status()
+        proxy.is_frozen = True
+
+        assert client.get("/health").status_code == 503
 
 
 def test_the_first_request_after_a_mysql_restart_succeeds(client, proxy, portal):

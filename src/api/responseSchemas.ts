@@ -74,6 +74,7 @@ export const setOfDaySchema: ResponseSchema<'SetOfDay'> = z.object({
 export const leaderboardRankSchema: ResponseSchema<'LeaderboardRank'> = z.object({
   rank: z.int().positive(),
   of: z.int().positive(),
+  tiedCount: countSchema,
 });
 
 export const leaderboardBandsSchema: ResponseSchema<'LeaderboardBands'> = z.object({

@@ -29,6 +29,6 @@ export class FakeLeaderboard {
     const entry = body as ApiSchemas['LeaderboardEntry'];
     this.deleteEntry(entry.anonId);
     this.entries.push(entry);
-    return { status: 200, body: { rank: 42, of: 250 } };
+    return { status: 200, body: { rank: 42, of: 250, tiedCount: 0 } };
   }
 }

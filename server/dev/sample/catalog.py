@@ -25,7 +25,7 @@ def store_sample_catalog(session: Session, sample: Sample) -> None:
         minifigs=[MinifigRecord(fig_id=row.fig_id, name=row.name) for row in sample.minifigs],
         external_ids=_build_bricklink_ids(sample),
     )
-    store_catalog(session, catalog)
+    store_catalog(session, catalog, allow_drop=True)
     store_set_details(session, [_build_details_record(row, sample) for row in sample.sets])
     store_bag_codes(session, _build_bag_codes(sample))
 

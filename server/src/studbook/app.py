@@ -10,7 +10,7 @@ from fastapi.middleware.cors import CORSMiddleware
 from fastapi.responses import JSONResponse
 
 from studbook import health
-from studbook.database import create_database_engine
+from studbook.database import REQUEST_QUERY_TIMEOUT_SECONDS, create_database_engine
 from studbook.discover.router import router as discover_router
 from studbook.leaderboard.router import router as leaderboard_router
 from studbook.lookup.router import router as lookup_router
@@ -43,7 +43,7 @@ def create_app(
     app = FastAPI(
         title="Studbook API", version=version("studbook"), lifespan=_dispose_engine_on_shutdown
     )
-    app.state.engine = create_database_engine(settings.database_url)
+    app.state.engine = create_database_engine(settings.database_url, REQUEST_QUERY_TIMEOUT_SECONDS)
     app.state.rate_limiter = RateLimiter(load_settings(RateLimitSettings))
     app.state.subscription_verifiers = subscription_verifiers or {}
     app.add_middleware(CORSMiddleware, allow_origins=settings.cors_origins, allow_methods=["*"])

@@ -1,12 +1,25 @@
 """The engine, the declarative base and the MySQL-specific statements that packages share."""
 
 import datetime
+import threading
 from collections.abc import Iterator, Mapping, Sequence
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 from typing import Annotated
 
 from fastapi import Depends, Request
-from sqlalchemy import URL, Dialect, Engine, TypeDecorator, create_engine, func, make_url, select
+from sqlalchemy import (
+    URL,
+    Connection,
+    Dialect,
+    Engine,
+    TypeDecorator,
+    create_engine,
+    func,
+    make_url,
+    select,
+    text,
+)
 from sqlalchemy.dialects import mysql
 from sqlalchemy.orm import DeclarativeBase, Session
 
@@ -14,6 +27,13 @@ from studbook.errors import OperatorError
 from studbook.settings import Settings, load_settings
 
 CONNECT_TIMEOUT_SECONDS = 5
+# A request can wait twice, for the ping and for a new connection. The app's timeout is 10 s.
+REQUEST_QUERY_TIMEOUT_SECONDS = 4
+COMMAND_QUERY_TIMEOUT_SECONDS = 3600
+
+LOCK_PING_INTERVAL_SECONDS = 30
+# MySQL frees the locks of a host that has sent nothing for this long.
+LOCK_IDLE_TIMEOUT_SECONDS = 600
 
 
 class UtcDateTime(TypeDecorator[datetime.datetime]):
@@ -45,13 +65,19 @@ class LockUnavailableError(OperatorError):
     pass
 
 
-def create_database_engine(database_url: str | URL) -> Engine:
+def create_database_engine(
+    database_url: str | URL, query_timeout_seconds: float = COMMAND_QUERY_TIMEOUT_SECONDS
+) -> Engine:
     """Connects lazily, and replaces pooled connections that the server has closed."""
     return create_engine(
         make_url(database_url).set(drivername="mysql+pymysql"),
         pool_pre_ping=True,
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args={
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            "read_timeout": query_timeout_seconds,
+            "write_timeout": query_timeout_seconds,
+        },
     )
 
 
@@ -72,13 +98,17 @@ def begin_session(engine: Engine) -> Iterator[Session]:
         yield session
 
 
-def _begin_request_session(request: Request) -> Iterator[Session]:
-    with begin_session(request.app.state.engine) as session:
-        yield session
+async def _get_engine(request: Request) -> Engine:
+    engine: Engine = request.app.state.engine
+    return engine
 
 
-RequestSession = Annotated[Session, Depends(_begin_request_session, scope="function")]
-"""One transaction per request, committed before the response is sent."""
+RequestEngine = Annotated[Engine, Depends(_get_engine)]
+"""A route opens and closes its own session.
+
+A session from a dependency would hold its connection while the request waits for a thread. In a
+burst, every thread then waits for one of those connections.
+"""
 
 
 def upsert_rows(
@@ -112,6 +142,30 @@ def hold_named_lock(engine: Engine, name: str) -> Iterator[None]:
         if not connection.scalar(select(func.get_lock(lock_name, 0))):
             raise LockUnavailableError(f"Another {name} is running on this database.")
         try:
+            with _keep_connection_open(connection):
+                yield
+        finally:
+            if not connection.invalidated:
+                connection.execute(select(func.release_lock(lock_name)))
+
+
+@contextmanager
+def _keep_connection_open(connection: Connection) -> Iterator[None]:
+    """Pings from a thread, since MySQL and proxies close an idle connection.
+
+    A failed ping is raised after the block.
+    """
+    is_finished = threading.Event()
+
+    def ping_until_finished() -> None:
+        while not is_finished.wait(LOCK_PING_INTERVAL_SECONDS):
+            connection.execute(select(1))
+
+    connection.execute(text(f"SET SESSION wait_timeout = {LOCK_IDLE_TIMEOUT_SECONDS}"))
+    with ThreadPoolExecutor(max_workers=1) as executor:
+        pings = executor.submit(ping_until_finished)
+        try:
             yield
         finally:
-            connection.execute(select(func.release_lock(lock_name)))
+            is_finished.set()
+        pings.result()

@@ -7,7 +7,7 @@ from fastapi import APIRouter, FastAPI, Request, status
 from fastapi.responses import JSONResponse
 from sqlalchemy import exc, select
 
-from studbook.database import RequestSession
+from studbook.database import RequestEngine, begin_session
 from studbook.schemas import ApiModel
 
 RETRY_AFTER_SECONDS = 5
@@ -21,9 +21,10 @@ class Health(ApiModel):
 
 
 @router.get("/health")
-def get_health(session: RequestSession) -> Health:
+def get_health(engine: RequestEngine) -> Health:
     """Answers 503 while the database is unreachable."""
-    session.execute(select(1))
+    with begin_session(engine) as session:
+        session.execute(select(1))
     return Health(status="ok")
 
 

@@ -17,7 +17,8 @@ MAX_BODY_BYTES = 4096
 
 
 class RateLimitSettings(EnvironmentSettings):
-    rate_limit: str = "60/minute"
+    # A mobile carrier puts hundreds of phones behind one address, and a launch sends two requests.
+    rate_limit: str = "600/minute"
     # With memory://, each worker process counts on its own.
     rate_limit_storage_url: str = "memory://"
     # The proxies whose X-Forwarded-For header gives the client address.

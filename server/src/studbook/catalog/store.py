@@ -8,6 +8,7 @@ from sqlalchemy import delete, select, update
 from sqlalchemy.orm import Session
 
 from studbook.catalog.brickset_numbers import load_set_numbers_by_brickset_number
+from studbook.catalog.drop_guard import check_catalog_size
 from studbook.catalog.identifiers import normalize_barcode, normalize_set_number
 from studbook.catalog.models import (
     BagCodeRow,
@@ -27,10 +28,14 @@ from studbook.reports import ImportReport
 NOT_IN_CATALOG = "not in the catalog"
 
 
-def store_catalog(session: Session, catalog: CatalogRecords) -> ImportReport:
+def store_catalog(
+    session: Session, catalog: CatalogRecords, *, allow_drop: bool = False
+) -> ImportReport:
     """Replaces the catalog. Sets and figures that `catalog` lacks are withdrawn, not deleted."""
     if not catalog.sets:
         raise OperatorError("The catalog holds no sets; storing it would withdraw every set.")
+    if not allow_drop:
+        check_catalog_size(session, catalog)
     withdrawn_ids = _list_missing_ids(session, catalog)
     _replace_rows(session, SetRow, [_build_set_row(record) for record in catalog.sets])
     _replace_rows(session, MinifigRow, [asdict(record) for record in catalog.minifigs])

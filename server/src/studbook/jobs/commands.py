@@ -16,6 +16,7 @@ from studbook.push.settings import PushSettings
 from studbook.service_client import create_http_client
 from studbook.settings import load_settings
 from studbook.sources.factory import create_sources
+from studbook.sources.files.commands import AllowDrop
 from studbook.sources.protocols import Sources
 from studbook.sources.settings import SourceSettings
 
@@ -25,10 +26,10 @@ app = typer.Typer()
 
 
 @app.command("refresh")
-def refresh_catalog() -> None:
+def refresh_catalog(allow_drop: AllowDrop = False) -> None:
     """Run the daily job once: read the enabled sources, then value and publish the catalog."""
     with _open_job_resources() as (engine, sources, push_client):
-        run_daily_job(engine, sources, push_client)
+        run_daily_job(engine, sources, push_client, allow_drop=allow_drop)
 
 
 @app.command("run-scheduler")

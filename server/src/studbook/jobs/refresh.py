@@ -34,7 +34,11 @@ class RefreshReport:
 
 
 def run_refresh(
-    engine: Engine, sources: Sources, now: datetime.datetime | None = None
+    engine: Engine,
+    sources: Sources,
+    now: datetime.datetime | None = None,
+    *,
+    allow_drop: bool = False,
 ) -> RefreshReport:
     """Raises LockUnavailableError if another run holds the lock.
 
@@ -43,7 +47,7 @@ def run_refresh(
     today = (now or datetime.datetime.now(datetime.UTC)).date()
     failed_source_names = []
     with hold_named_lock(engine, LOCK_NAME):
-        for source_name, run_step in _list_steps(engine, sources, today):
+        for source_name, run_step in _list_steps(engine, sources, today, allow_drop):
             try:
                 logger.info("%s: %s", source_name, run_step())
             except Exception as error:
@@ -56,10 +60,10 @@ def run_refresh(
 
 
 def _list_steps(
-    engine: Engine, sources: Sources, today: datetime.date
+    engine: Engine, sources: Sources, today: datetime.date, allow_drop: bool
 ) -> Iterator[tuple[str, _Step]]:
     if catalog := sources.catalog:
-        yield catalog.credit.name, partial(_refresh_catalog, engine, catalog, today)
+        yield catalog.credit.name, partial(_refresh_catalog, engine, catalog, today, allow_drop)
     if set_details := sources.set_details:
         yield set_details.credit.name, partial(_refresh_set_details, engine, set_details, today)
     if rates := sources.rates:
@@ -68,14 +72,16 @@ def _list_steps(
         yield market.credit.name, partial(_refresh_prices, engine, market, today)
 
 
-def _refresh_catalog(engine: Engine, source: CatalogSource, today: datetime.date) -> str:
+def _refresh_catalog(
+    engine: Engine, source: CatalogSource, today: datetime.date, allow_drop: bool
+) -> str:
     # Rebrickable allows one automated download a day. A failed one may be repeated.
     budget = CallBudget(engine, source.credit.name, today, call_limit=1)
     if budget.is_exhausted:
         return "already loaded today"
     catalog = source.fetch_catalog()
     with begin_session(engine) as session:
-        store_catalog(session, catalog)
+        store_catalog(session, catalog, allow_drop=allow_drop)
         store_source_credit(session, source.credit)
     budget.record_call()
     return f"{len(catalog.sets):,} sets and {len(catalog.minifigs):,} minifigures"

@@ -1,5 +1,6 @@
 """Entries and their running totals. A rank reads the totals, never the entries."""
 
+import datetime
 import uuid
 
 from sqlalchemy import Uuid
@@ -14,6 +15,8 @@ class EntryRow(Base):
     anon_id: Mapped[uuid.UUID] = mapped_column(Uuid(native_uuid=False), primary_key=True)
     value_band: Mapped[int]
     set_count: Mapped[int]
+    # The UTC date of the latest post. A time of day could link the entry to other requests.
+    posted_on: Mapped[datetime.date] = mapped_column(index=True)
 
 
 class BandTotalRow(Base):

@@ -24,6 +24,7 @@ class LeaderboardEntry(ApiModel):
 class LeaderboardRank(ApiModel):
     rank: int = Field(description="By value band, then set count. Equal entries share a rank.")
     of: int = Field(description="The number of entries.")
+    tied_count: int = Field(description="The number of other entries that share `rank`.")
 
 
 class LeaderboardBands(ApiModel):

@@ -8,7 +8,7 @@ from studbook.catalog.identifiers import (
     BARCODE_PATTERN,
     normalize_barcode,
 )
-from studbook.database import RequestSession
+from studbook.database import RequestEngine, begin_session
 from studbook.lookup.schemas import BagMatch, BarcodeMatch
 from studbook.lookup.service import find_bag_match, find_barcode_match
 
@@ -19,11 +19,12 @@ router = APIRouter(
 
 @router.get("/barcode/{code}")
 def get_barcode_match(
-    session: RequestSession,
+    engine: RequestEngine,
     code: Annotated[str, Path(pattern=BARCODE_PATTERN, description="An EAN or UPC-A.")],
 ) -> BarcodeMatch:
     barcode = normalize_barcode(code)
-    match = find_barcode_match(session, barcode) if barcode else None
+    with begin_session(engine) as session:
+        match = find_barcode_match(session, barcode) if barcode else None
     if match is None:
         raise HTTPException(status.HTTP_404_NOT_FOUND, "No set has this barcode.")
     return match
@@ -31,13 +32,14 @@ def get_barcode_match(
 
 @router.get("/bag/{code}")
 def get_bag_match(
-    session: RequestSession,
+    engine: RequestEngine,
     code: Annotated[
         str,
         Path(pattern=BAG_TEXT_PATTERN, description="A Data Matrix, or its first seven digits."),
     ],
 ) -> BagMatch:
-    match = find_bag_match(session, code[:BAG_CODE_LENGTH])
+    with begin_session(engine) as session:
+        match = find_bag_match(session, code[:BAG_CODE_LENGTH])
     if match is None:
         raise HTTPException(status.HTTP_404_NOT_FOUND, "No collectible has this bag code.")
     return match

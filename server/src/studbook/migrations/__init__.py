@@ -31,13 +31,13 @@ def create_table(name: str, *items: SchemaItem) -> None:
     op.create_table(name, *items, mysql_charset="utf8mb4", mysql_collate="utf8mb4_bin")
 
 
-def migrate_database(engine: Engine) -> None:
+def migrate_database(engine: Engine, revision: str = "heads") -> None:
     if _is_migrated(engine):
         return
     config = _create_config()
     with engine.begin() as connection:
         config.attributes["connection"] = connection
-        command.upgrade(config, "heads")
+        command.upgrade(config, revision)
 
 
 @contextmanager

@@ -18,6 +18,7 @@ from studbook.prices.schemas import PriceSource
 from studbook.reports import ImportReport
 
 MAX_PRICE = Decimal(1_000_000)
+FUTURE_DATE = "dated in the future"
 
 
 def store_price_observations(
@@ -29,8 +30,7 @@ def store_price_observations(
     """
     report = ImportReport()
     known_items = _find_known_items(session, observations)
-    # The extra day allows for a source whose time zone is ahead of UTC.
-    latest_date = datetime.datetime.now(datetime.UTC).date() + datetime.timedelta(days=1)
+    latest_date = _get_latest_valid_date()
     rows = []
     for observation in observations:
         new_price = _discard_invalid_price(observation.new_price)
@@ -40,7 +40,7 @@ def store_price_observations(
         elif observation.source == PriceSource.MODEL:
             report.skip_row(observation.ref_id, "model prices are computed, not imported")
         elif observation.date > latest_date:
-            report.skip_row(observation.ref_id, "dated in the future")
+            report.skip_row(observation.ref_id, FUTURE_DATE)
         elif new_price is None and used_price is None:
             report.skip_row(observation.ref_id, "no usable price")
         else:
@@ -51,8 +51,22 @@ def store_price_observations(
 
 
 def store_fx_rates(session: Session, rates: Sequence[FxRateRecord]) -> ImportReport:
-    upsert_rows(session, FxRateRow, [vars(rate) for rate in rates])
-    return ImportReport(loaded_count=len(rates))
+    report = ImportReport()
+    latest_date = _get_latest_valid_date()
+    rows = []
+    for rate in rates:
+        if rate.date > latest_date:
+            report.skip_row(f"{rate.currency} {rate.date}", FUTURE_DATE)
+        else:
+            rows.append(vars(rate))
+    upsert_rows(session, FxRateRow, rows)
+    report.loaded_count = len(rows)
+    return report
+
+
+def _get_latest_valid_date() -> datetime.date:
+    """Returns tomorrow, which allows for a source whose time zone is ahead of UTC."""
+    return datetime.datetime.now(datetime.UTC).date() + datetime.timedelta(days=1)
 
 
 def _find_known_items(

@@ -4,7 +4,7 @@ import typer
 
 from studbook.console import show_progress
 from studbook.migrations import open_migrated_engine
-from studbook.sync.publication import publish_catalog
+from studbook.sync.publication import begin_publication, write_version
 
 app = typer.Typer()
 
@@ -15,13 +15,13 @@ def run_publication(
         bool,
         typer.Option("--revalue-all", help="Republish every valuation now instead of weekly."),
     ] = False,
+    rebuild: Annotated[
+        bool, typer.Option("--rebuild", help="Make every phone replace its cached catalog.")
+    ] = False,
 ) -> None:
     """Value the stored catalog and make it the version that the API serves."""
-    with open_migrated_engine() as engine:
-        summary = publish_catalog(engine, revalue_all=revalue_all, track_step=show_progress)
-    typer.echo(
-        f"Published version {summary.published_at.isoformat()}: "
-        f"{summary.changed_row_count:,} of {summary.row_count:,} rows changed, "
-        f"{len(summary.new_set_numbers):,} new sets, "
-        f"{summary.page_count:,} pages, {summary.gzip_byte_count / 1e6:.2f} MB."
-    )
+    with open_migrated_engine() as engine, begin_publication(engine) as session:
+        summary = write_version(
+            session, revalue_all=revalue_all, rebuild=rebuild, track_step=show_progress
+        )
+    typer.echo(summary.format_line())

@@ -26,6 +26,10 @@ class CatalogVersionRow(Base):
     catalog_id: Mapped[str] = mapped_column(String(36))
     # When every valuation and price history was last recomputed.
     revalued_at: Mapped[datetime.datetime] = mapped_column(UtcDateTime)
+    # A hash of the field names in the version's pages.
+    page_format: Mapped[str | None] = mapped_column(String(64))
+    # MySQL's creation time of this table, which a restore from a dump changes.
+    table_created_at: Mapped[datetime.datetime | None]
 
 
 class CatalogPageRow(Base):

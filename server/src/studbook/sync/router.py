@@ -6,6 +6,7 @@ from typing import Annotated
 from fastapi import APIRouter, HTTPException, Query, Request, Response, status
 from fastapi.exceptions import RequestValidationError
 
+from studbook.database import RequestEngine
 from studbook.sync.cursor import CURSOR_PATTERN, format_cursor, parse_cursor
 from studbook.sync.schemas import CatalogPage
 from studbook.sync.service import StoredPage, find_next_page, find_pinned_page
@@ -25,6 +26,7 @@ router = APIRouter(tags=["catalog"])
 )
 def get_catalog_page(
     request: Request,
+    engine: RequestEngine,
     since: Annotated[
         str | None, Query(description="An ISO date or date-time; UTC unless it has an offset.")
     ] = None,
@@ -34,7 +36,6 @@ def get_catalog_page(
 ) -> Response:
     """Returns the next page that holds a row newer than `since`."""
     since_time = _parse_since(since) if since else None
-    engine = request.app.state.engine
     if cursor:
         page = find_pinned_page(engine, since_time, parse_cursor(cursor))
     else:

@@ -8,13 +8,16 @@ from enum import StrEnum
 from typing import TypeVar
 
 import polars as pl
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.orm import Session
 
 from studbook.database import upsert_rows
 from studbook.frames import read_frame
+from studbook.prices.schemas import PriceSource
 from studbook.schemas import ApiModel
 from studbook.sync.models import PublishedRow
+
+ROW_ID_COLUMNS = ("section", "row_key")
 
 ModelT = TypeVar("ModelT", bound=ApiModel)
 
@@ -62,7 +65,7 @@ def publish_section(
     outdated_rows = (
         section.rows.select(
             *fields,
-            row_key=pl.concat_str(section.key_columns, separator=":"),
+            row_key=_compute_row_key(section),
             input_hash=_hash_rows(section.rows.select(section.input_columns or fields)),
         )
         .join(stored_rows, on="row_key", how="left", suffix="_stored")
@@ -82,11 +85,41 @@ def publish_section(
     return pl.concat([stored_rows, updated_rows]).unique("row_key", keep="last")
 
 
+def find_obsolete_rows(sections: Sequence[Section], published_rows: pl.DataFrame) -> pl.DataFrame:
+    """Returns the ROW_ID_COLUMNS of the published rows that `sections` no longer hold."""
+    current_rows = pl.concat(
+        section.rows.select(row_key=_compute_row_key(section), section=pl.lit(section.name.value))
+        for section in sections
+    )
+    return published_rows.select(ROW_ID_COLUMNS).join(current_rows, on=ROW_ID_COLUMNS, how="anti")
+
+
+def has_observed_row(rows: pl.DataFrame) -> bool:
+    """Returns whether `rows` hold a rate or a market's price, as opposed to a derived value."""
+    section = pl.col("section")
+    is_model_price = pl.col("row_key").str.ends_with(f":{PriceSource.MODEL}")
+    is_market_price = (section == SectionName.PRICES) & ~is_model_price
+    return not rows.filter(is_market_price | (section == SectionName.FX_RATES)).is_empty()
+
+
+def delete_published_rows(session: Session, rows: pl.DataFrame) -> None:
+    for section, row_keys in rows.group_by("section").agg("row_key").iter_rows():
+        session.execute(
+            delete(PublishedRow).where(
+                PublishedRow.section == section, PublishedRow.row_key.in_(row_keys)
+            )
+        )
+
+
 def find_published_row(
     session: Session, section: SectionName, model: type[ModelT], row_key: str | None
 ) -> ModelT | None:
     row = session.get(PublishedRow, (section, row_key)) if row_key else None
     return model.model_validate_json(row.content) if row else None
+
+
+def _compute_row_key(section: Section) -> pl.Expr:
+    return pl.concat_str(section.key_columns, separator=":")
 
 
 def _hash_rows(rows: pl.DataFrame) -> pl.Series:

@@ -1,12 +1,12 @@
-"""Finds the catalog page to serve. This is the API's hot path, so it bypasses the ORM."""
+"""Finds the catalog page to serve."""
 
 import datetime
-from functools import cache, lru_cache
+from functools import lru_cache
 from typing import NamedTuple
 
-from sqlalchemy import Engine, Select, bindparam, func, or_, select
+from sqlalchemy import Engine, func, select
 
-from studbook.database import UtcDateTime
+from studbook.database import begin_session
 from studbook.sync.cursor import Cursor
 from studbook.sync.models import CatalogPageRow, CatalogVersionRow
 
@@ -26,11 +26,18 @@ def find_next_page(
 
     Returns None if nothing is published, or if the version of `cursor` has expired.
     """
-    version, first_index = cursor or (None, 0)
-    parameters = {"version": version, "first_index": first_index, "since": since}
-    with engine.connect() as connection:
-        row = connection.execute(_build_page_query(), parameters).first()
-    return StoredPage(Cursor(row.published_at, row.page_index), row.gzip_body) if row else None
+    page = CatalogPageRow
+    latest_version = select(func.max(CatalogVersionRow.published_at)).scalar_subquery()
+    query = select(page.published_at, page.page_index).where(
+        page.published_at == (cursor.published_at if cursor else latest_version),
+        page.page_index >= (cursor.page_index if cursor else 0),
+    )
+    if since:
+        query = query.where(page.newest_row_at.is_(None) | (page.newest_row_at > since))
+    with begin_session(engine) as session:
+        # Selecting the key first keeps MySQL from reading the body of every skipped page.
+        key = session.execute(query.order_by(page.page_index).limit(1)).first()
+        return StoredPage(Cursor(*key), session.get_one(page, key).gzip_body) if key else None
 
 
 @lru_cache(maxsize=CACHED_PAGE_COUNT)
@@ -39,25 +46,3 @@ def find_pinned_page(
 ) -> StoredPage | None:
     """`find_next_page`, cached. A version is immutable, so no entry needs invalidation."""
     return find_next_page(engine, since, cursor)
-
-
-@cache
-def _build_page_query() -> Select[datetime.datetime, int, bytes]:
-    page = CatalogPageRow
-    since = bindparam("since", type_=UtcDateTime)
-    latest_version = select(func.max(CatalogVersionRow.published_at)).scalar_subquery()
-    version = func.coalesce(bindparam("version", type_=UtcDateTime), latest_version)
-    # Selecting the index first keeps MySQL from reading the body of every skipped page.
-    next_index = (
-        select(func.min(page.page_index))
-        .where(
-            page.published_at == version,
-            page.page_index >= bindparam("first_index"),
-            or_(since.is_(None), page.newest_row_at.is_(None), page.newest_row_at > since),
-        )
-        .correlate(None)
-        .scalar_subquery()
-    )
-    return select(page.published_at, page.page_index, page.gzip_body).where(
-        page.published_at == version, page.page_index == next_index
-    )

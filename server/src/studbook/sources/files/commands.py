@@ -35,10 +35,13 @@ app = typer.Typer(
 
 InputFile = Annotated[Path, typer.Argument(exists=True, dir_okay=False)]
 InputDirectory = Annotated[Path, typer.Argument(exists=True, file_okay=False)]
+AllowDrop = Annotated[
+    bool, typer.Option("--allow-drop", help="Store a catalog that is over 5% smaller.")
+]
 
 
 @app.command("rebrickable")
-def import_rebrickable(directory: InputDirectory) -> None:
+def import_rebrickable(directory: InputDirectory, allow_drop: AllowDrop = False) -> None:
     """Load sets and minifigures from Rebrickable's .csv or .csv.gz downloads."""
     with _begin_import(directory) as session:
         files = {
@@ -47,7 +50,8 @@ def import_rebrickable(directory: InputDirectory) -> None:
             for path in (directory / f"{name}.csv.gz", directory / f"{name}.csv")
             if path.is_file()
         }
-        report = store_catalog(session, rebrickable.parse_rebrickable_catalog(files))
+        catalog = rebrickable.parse_rebrickable_catalog(files)
+        report = store_catalog(session, catalog, allow_drop=allow_drop)
         store_source_credit(session, credits.REBRICKABLE_CREDIT)
     typer.echo(report.format_summary())
 
