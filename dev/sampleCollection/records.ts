@@ -1,6 +1,6 @@
 import type { PriceType } from '@/domain/catalog/catalog';
 import type { Condition, ItemSource } from '@/domain/collection/ownedItem';
-import type { Cents } from '@/domain/money/money';
+import type { Cents, Money } from '@/domain/money/money';
 
 /** Amounts are in USD. An age is the number of days before today. */
 export interface SamplePurchase {
@@ -11,6 +11,8 @@ export interface SamplePurchase {
   condition?: Condition;
   source?: ItemSource;
   notes?: string;
+  location?: string;
+  ownValue?: Money;
   sale?: { priceCents: Cents; feesCents: Cents; ageDays: number };
 }
 
@@ -23,24 +25,49 @@ export interface SampleWish {
 
 /** Every id is in the dev server's sample catalog. */
 export const SAMPLE_PURCHASES: SamplePurchase[] = [
-  { refId: '21322', priceCents: 199_99, ageDays: 1900, notes: 'Top shelf in the loft' },
-  { refId: '10260', priceCents: 239_00, ageDays: 1750, condition: 'built' },
-  { refId: '70620', priceCents: 480_00, ageDays: 1620, condition: 'built' },
-  { refId: '75252', priceCents: 699_99, ageDays: 1540 },
-  { refId: '75280', priceCents: 23_99, ageDays: 1510, quantity: 4 },
-  { refId: '10255', priceCents: 249_99, ageDays: 1380 },
-  { refId: '10270', priceCents: 179_99, ageDays: 1310, condition: 'built' },
-  { refId: '10497', priceCents: 75_00, ageDays: 1220, quantity: 2 },
+  { refId: '21322', priceCents: 199_99, ageDays: 1900, location: 'Loft' },
+  {
+    refId: '10260',
+    priceCents: 239_00,
+    ageDays: 1750,
+    location: 'Living room',
+    condition: 'built',
+  },
+  {
+    refId: '70620',
+    priceCents: 480_00,
+    ageDays: 1620,
+    location: 'Living room',
+    condition: 'built',
+  },
+  { refId: '75252', priceCents: 699_99, ageDays: 1540, location: 'Loft' },
+  { refId: '75280', priceCents: 23_99, ageDays: 1510, location: 'Loft', quantity: 4 },
+  { refId: '10255', priceCents: 249_99, ageDays: 1380, location: 'Loft' },
+  {
+    refId: '10270',
+    priceCents: 179_99,
+    ageDays: 1310,
+    location: 'Living room',
+    condition: 'built',
+  },
+  { refId: '10497', priceCents: 75_00, ageDays: 1220, location: 'Garage', quantity: 2 },
   { refId: '21325', priceCents: 143_99, ageDays: 1160 },
-  { refId: '10278', priceCents: 199_99, ageDays: 1130 },
-  { refId: '21309', priceCents: null, ageDays: 1050, condition: 'built' },
-  { refId: '76210', priceCents: 439_99, ageDays: 930 },
-  { refId: '75313', priceCents: 799_99, ageDays: 840 },
+  { refId: '10278', priceCents: 199_99, ageDays: 1130, location: 'Loft' },
+  { refId: '21309', priceCents: null, ageDays: 1050, location: 'Living room', condition: 'built' },
+  { refId: '76210', priceCents: 439_99, ageDays: 930, location: 'Garage' },
+  { refId: '75313', priceCents: 799_99, ageDays: 840, location: 'Loft' },
   { refId: '31120', priceCents: 79_99, ageDays: 790 },
   { refId: '10281', priceCents: 0, ageDays: 700, condition: 'built', notes: 'Birthday present' },
   { refId: '42110', priceCents: 165_00, ageDays: 610, condition: 'opened' },
-  { refId: '75060', priceCents: 260_00, ageDays: 520, condition: 'incomplete', notes: 'No stand' },
-  { refId: '10316', priceCents: 424_99, ageDays: 440 },
+  {
+    refId: '75060',
+    priceCents: 260_00,
+    ageDays: 520,
+    condition: 'incomplete',
+    notes: 'No stand',
+    ownValue: { cents: 300_00, currency: 'USD' },
+  },
+  { refId: '10316', priceCents: 424_99, ageDays: 440, location: 'Garage' },
   { refId: '10305', priceCents: 339_99, ageDays: 385 },
   { refId: '21343', priceCents: 103_99, ageDays: 300 },
   { refId: '21103', priceCents: 140_00, ageDays: 215 },

@@ -35,17 +35,25 @@ test('empty collection', async ({ page }) => {
   await captureScreen(page, 'collection-empty');
 });
 
-test('collection list', async ({ page }) => {
+test('collection grid', async ({ page }) => {
   await openSampleCollection(page);
   await captureScreen(page, 'collection');
   await pressButton(page, /^Sort by/);
   await captureScreen(page, 'collection-sort');
-  await pressButton(page, 'Close');
+  await page.getByRole('radio', { name: /^Return/ }).click();
+  await pressButton(page, 'Search your sets');
   await page.getByRole('textbox').fill('submarine');
   await captureScreen(page, 'collection-no-results');
   await pressButton(page, 'Clear search and filter');
-  await pressButton(page, 'Unsold');
-  await page.getByRole('radio', { name: /^Sold/ }).click();
+  await pressButton(page, 'Filter');
+  await pressButton(page, 'Loft');
+  await captureScreen(page, 'collection-filter');
+  await pressButton(page, /^Show \d+ items/);
+  await captureScreen(page, 'collection-filtered');
+  await pressButton(page, 'Remove filter: Loft');
+  await pressButton(page, 'Filter');
+  await page.getByRole('tab', { name: 'Sold', exact: true }).click();
+  await pressButton(page, 'Show 3 items');
   await captureScreen(page, 'collection-sold');
   await pressButton(page, /Central Perk/);
   await captureScreen(page, 'sale-edit');
@@ -60,7 +68,7 @@ test('withdrawn, estimated and unlisted sets', async ({ page }) => {
     const json: ApiSchemas['CatalogPage'] = await response.json();
     // Another catalogId makes the app replace its cached catalog.
     json.catalogId = 'edited';
-    json.sets = json.sets.filter(({ setNumber }) => setNumber !== '75060');
+    json.sets = json.sets.filter(({ setNumber }) => setNumber !== '75301');
     for (const set of json.sets) set.isWithdrawn = set.setNumber === '75252';
     for (const valuation of json.valuations) {
       if (valuation.setNumber === '75313') valuation.newPriceBasis = 'model';
@@ -69,6 +77,7 @@ test('withdrawn, estimated and unlisted sets', async ({ page }) => {
   });
   await page.reload();
   await expect(page.getByText('No longer listed')).toBeVisible();
+  await pressButton(page, 'Search your sets');
   await page.getByRole('textbox').fill('75');
   await expect(page.getByText('Not in the catalogue')).toBeVisible();
   await captureScreen(page, 'collection-qualified', { fullPage: true });
@@ -76,15 +85,21 @@ test('withdrawn, estimated and unlisted sets', async ({ page }) => {
 
 test('selection and swipe actions, offline', async ({ page }) => {
   await openSampleCollection(page);
+  await pressButton(page, 'Show as list');
+  await captureScreen(page, 'collection-list');
   await disconnectApi(page);
   await page.reload();
   await expect(page.getByText(/^Prices as of/)).toBeVisible();
   await swipeLeft(page, 520);
   await captureScreen(page, 'collection-swipe');
+  await pressButton(page, 'Show as grid');
   await pressButton(page, 'Select');
   await page.getByRole('checkbox').nth(0).click();
   await page.getByRole('checkbox').nth(2).click();
   await captureScreen(page, 'collection-selection');
+  await pressButton(page, 'Location');
+  await captureScreen(page, 'collection-location');
+  await pressButton(page, 'Close');
   await pressButton(page, 'Delete');
   await captureScreen(page, 'collection-delete');
 });
@@ -131,11 +146,10 @@ test('prices paid', async ({ page }) => {
   await chooseFile(page, 'Choose file', 'dev/samples/brickset.csv');
   await pressButton(page, 'Import 12 items');
   await pressButton(page, /^Add prices paid/);
-  await pressButton(page, 'Skip');
+  await page.getByRole('textbox').first().fill('649.99');
   await captureScreen(page, 'prices-paid');
   await pressButton(page, /^Use retail for the remaining/);
-  await captureScreen(page, 'prices-paid-all');
-  await pressButton(page, 'Use retail prices');
-  await expect(page.getByText('That was the last one')).toBeVisible();
-  await captureScreen(page, 'prices-paid-done');
+  await page.getByRole('textbox').nth(1).fill('1.2.3');
+  await pressButton(page, /^Save \d+ prices/);
+  await captureScreen(page, 'prices-paid-retail');
 });

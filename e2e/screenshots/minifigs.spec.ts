@@ -25,6 +25,9 @@ test('owned minifigures', async ({ page }) => {
   await openMinifigList(page);
   await expect(page.getByText('In your sets')).toBeVisible();
   await captureScreen(page, 'minifigs');
+  await page.getByRole('button', { name: 'About this total' }).click();
+  await captureScreen(page, 'minifigs-totals');
+  await page.getByRole('button', { name: 'Close' }).click();
 
   await page
     .getByRole('button', { name: /In \d+.*Exclusive/ })
@@ -34,17 +37,21 @@ test('owned minifigures', async ({ page }) => {
   await captureScreen(page, 'minifig-detail', { fullPage: true });
   await page.getByRole('button', { name: 'Back' }).click();
 
+  await page.getByRole('button', { name: 'Search your minifigures' }).click();
   await page.getByRole('textbox').fill('purple zeppelin');
   await expect(page.getByText('No matches')).toBeVisible();
   await captureScreen(page, 'minifigs-no-results');
   await page.getByRole('button', { name: 'Clear search and filter' }).click();
 
-  await page.getByRole('button', { name: 'Any source' }).click();
+  await page.getByRole('button', { name: 'Filter', exact: true }).click();
   await captureScreen(page, 'minifigs-source-filter');
-  await page.getByRole('radio', { name: /^Standalone/ }).click();
+  await page.getByRole('tab', { name: 'Standalone' }).click();
   await captureScreen(page, 'minifigs-standalone', { fullPage: true });
 
-  await page.getByRole('button', { name: /Trade/ }).first().click();
+  await page
+    .getByRole('button', { name: /Opened/ })
+    .first()
+    .click();
   await expect(page.getByRole('button', { name: 'Mark sold' })).toBeVisible();
   await captureScreen(page, 'minifig-detail-standalone', { fullPage: true });
 });

@@ -40,8 +40,7 @@ test('check 4: a set bought at 50 and sold at 120 with fees of 10 realises 60, u
   await pressButton('Back');
   expect(screen.queryByText('Assembly Square')).not.toBeOnTheScreen();
 
-  await pressButton('Unsold');
-  await pressControl('radio', 'Sold');
+  await pressButton('See your sales');
   expect(screen.getByText('Realised profit')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Assembly Square' })).toHaveTextContent(/\+\$60\.00/);
 });

@@ -38,7 +38,7 @@ export function Chip({
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
         {icon && <Icon icon={icon} tone={tone} size={15} />}
-        <Typography variant="label" tone={tone} numberOfLines={1}>
+        <Typography variant="label" tone={tone} numberOfLines={1} style={styles.label}>
           {label}
         </Typography>
         {hasDropdown && <Icon icon={ChevronDown} tone={tone} size={15} />}
@@ -48,18 +48,19 @@ export function Chip({
 }
 
 const useStyles = createStyles(({ colors, spacing, radii, touchTarget }) => ({
-  target: { minHeight: touchTarget, justifyContent: 'center' },
+  target: { maxWidth: '100%', minHeight: touchTarget, justifyContent: 'center' },
   chip: {
     minHeight: 36,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },
+  label: { flexShrink: 1 },
   selected: { borderColor: colors.text, backgroundColor: colors.text },
 }));

@@ -22,7 +22,7 @@ type Props = SegmentPosition &
     valueTone?: Tone;
     change?: string;
     changeTone?: Tone;
-    /** Makes the figures a link of their own, for a `change` such as "Add price paid". */
+    /** Makes the amounts a link of their own, for a `change` such as "Add price paid". */
     onPressChange?: () => void;
     /** Sits after the value, such as a badge or a check mark. */
     trailing?: ReactNode;
@@ -50,13 +50,13 @@ export function ItemRow({
   const styles = useStyles();
   const isCompact = useIsCompact();
 
-  const figures = !!(value || change) && (
+  const amounts = !!(value || change) && (
     <OptionalTouchable
       onPress={onPressChange}
       accessibilityRole={onPressChange && 'link'}
       hitSlop={12}
       style={
-        isCompact ? styles.inlineFigures : [styles.figures, !!decoration && styles.alignedFigures]
+        isCompact ? styles.inlineAmounts : [styles.amounts, !!decoration && styles.alignedAmounts]
       }
     >
       {!!value && (
@@ -80,19 +80,19 @@ export function ItemRow({
     >
       {thumbnail}
       <View style={styles.text}>
-        <Typography variant="bodyStrong" numberOfLines={3}>
+        <Typography variant="bodyStrong" numberOfLines={2}>
           {title}
         </Typography>
         {!!subtitle && (
-          <Typography variant="caption" tone="secondary" numberOfLines={2}>
+          <Typography variant="caption" tone="secondary" numberOfLines={1}>
             {subtitle}
           </Typography>
         )}
-        {isCompact && figures}
+        {isCompact && amounts}
         {extra ? <View style={styles.extra}>{extra}</View> : null}
       </View>
       {!isCompact && decoration}
-      {!isCompact && figures}
+      {!isCompact && amounts}
       {trailing}
     </OptionalTouchable>
   );
@@ -121,10 +121,10 @@ const useStyles = createStyles(({ spacing }) => ({
   },
   text: { flex: 1, gap: 1 },
   extra: { top: 2, gap: 2 },
-  figures: { maxWidth: '45%', alignItems: 'flex-end', gap: 1 },
+  amounts: { maxWidth: '45%', alignItems: 'flex-end', gap: 1 },
   // Fits an amount of four digits, so that the decorations of adjacent rows line up.
-  alignedFigures: { minWidth: 76 },
-  inlineFigures: {
+  alignedAmounts: { minWidth: 76 },
+  inlineAmounts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',

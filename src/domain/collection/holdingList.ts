@@ -1,9 +1,14 @@
-import type { Condition } from './ownedItem';
+import { getPriceType } from './ownedItem';
+import type { CalendarDate } from '../calendar/dates';
+import type { Valuation } from '../catalog/catalog';
 import { sortByValue, type SortDirection, type SortValue } from '../catalog/sortByValue';
+import { getAnnualReturn } from '../portfolio/annualReturn';
 import type { ValuedHolding } from '../portfolio/portfolio';
 import { foldText, matchesSearchTerms } from '../search/searchText';
+import { isReliable } from '../valuation/confidence';
+import { getGrowth } from '../valuation/forecast';
 
-export const SORT_KEYS = ['value', 'gain', 'name', 'date'] as const;
+export const SORT_KEYS = ['value', 'gain', 'yearlyReturn', 'forecast', 'name', 'date'] as const;
 export type SortKey = (typeof SORT_KEYS)[number];
 
 export interface SortOrder {
@@ -11,17 +16,38 @@ export interface SortOrder {
   direction: SortDirection;
 }
 
+export interface SortContext {
+  today: CalendarDate;
+  /** Undefined outside analyst mode. */
+  valuationsBySetNumber?: Map<string, Valuation>;
+}
+
 export const SALE_STATUSES = ['unsold', 'sold'] as const;
 export type SaleStatus = (typeof SALE_STATUSES)[number];
 
-export interface HoldingFilter {
-  saleStatus: SaleStatus;
-  condition: Condition | null;
+function getYearlyReturnPercent(holding: ValuedHolding, { today }: SortContext): number | null {
+  const annualReturn = getAnnualReturn([holding], today);
+  return annualReturn.status === 'known' ? annualReturn.percent : null;
 }
 
-const SORT_VALUE_GETTERS: Record<SortKey, (holding: ValuedHolding) => SortValue> = {
+/** The expected change of the holding's price over 12 months; null without a reliable forecast. */
+export function getForecastPercent(
+  { ownedItem, unitPrice }: ValuedHolding,
+  { valuationsBySetNumber }: SortContext,
+): number | null {
+  const valuation = valuationsBySetNumber?.get(ownedItem.refId);
+  if (!valuation || !isReliable(valuation) || !unitPrice) return null;
+  return getGrowth(valuation.forecast, getPriceType(ownedItem.condition)) * 100;
+}
+
+const SORT_VALUE_GETTERS: Record<
+  SortKey,
+  (holding: ValuedHolding, context: SortContext) => SortValue
+> = {
   value: ({ valueCents }) => valueCents,
   gain: ({ profitCents }) => profitCents,
+  yearlyReturn: getYearlyReturnPercent,
+  forecast: getForecastPercent,
   name: ({ catalogItem }) => catalogItem && foldText(catalogItem.name),
   date: ({ ownedItem }) => ownedItem.sale?.date ?? ownedItem.purchaseDate,
 };
@@ -34,20 +60,9 @@ export function getDefaultSortOrder(key: SortKey): SortOrder {
 export function sortHoldings(
   holdings: ValuedHolding[],
   { key, direction }: SortOrder,
+  context: SortContext,
 ): ValuedHolding[] {
-  return sortByValue(holdings, SORT_VALUE_GETTERS[key], direction);
-}
-
-/** Unsold figures are left out: the Minifigures list holds them. */
-export function filterHoldings(
-  holdings: ValuedHolding[],
-  { saleStatus, condition }: HoldingFilter,
-): ValuedHolding[] {
-  return holdings.filter(({ ownedItem }) => {
-    if (condition !== null && ownedItem.condition !== condition) return false;
-    if (saleStatus === 'sold') return ownedItem.sale !== null;
-    return ownedItem.sale === null && ownedItem.kind === 'set';
-  });
+  return sortByValue(holdings, (holding) => SORT_VALUE_GETTERS[key](holding, context), direction);
 }
 
 export function searchHoldings(
@@ -56,7 +71,7 @@ export function searchHoldings(
   terms: string[],
 ): ValuedHolding[] {
   if (terms.length === 0) return holdings;
-  return holdings.filter(({ ownedItem }) =>
-    matchesSearchTerms(searchTextsById.get(ownedItem.id) ?? '', terms),
+  return holdings.filter(({ ownedItem: { id, location } }) =>
+    matchesSearchTerms(`${searchTextsById.get(id) ?? ''} ${foldText(location)}`, terms),
   );
 }

@@ -14,12 +14,14 @@ const IN_SEALED_SET: MinifigCopies = {
   condition: 'sealed',
   setNumber: '10255',
   source: 'set',
+  ownValue: null,
 };
 const TRADED: MinifigCopies = {
   quantity: 1,
   condition: 'opened',
   setNumber: null,
   source: 'trade',
+  ownValue: null,
 };
 
 /** Costs $8 new and $6 used unless `listing` overrides that. */
@@ -47,6 +49,15 @@ describe('sumMinifigs', () => {
     });
   });
 
+  it('takes the own value of a standalone copy in place of its market price', () => {
+    const copies = [
+      IN_SEALED_SET,
+      { ...TRADED, ownValue: { cents: 5000, currency: 'USD' } } as const,
+    ];
+
+    expect(sumMinifigs([buildOwnedMinifig({}, copies)], USD_EXCHANGE).valueCents).toBe(6600);
+  });
+
   it('sums only the included copies', () => {
     expect(sumMinifigs([buildOwnedMinifig()], USD_EXCHANGE, isStandalone).valueCents).toBe(600);
   });
@@ -64,7 +75,6 @@ describe('sumMinifigs', () => {
 describe('filterMinifigs', () => {
   it.each([
     { source: 'set', expectedCopies: [[IN_SEALED_SET]] },
-    { source: 'standalone', expectedCopies: [[TRADED]] },
     { source: 'trade', expectedCopies: [[TRADED]] },
     { source: 'purchase', expectedCopies: [] },
   ] as const)('keeps only the copies of source $source', ({ source, expectedCopies }) => {
@@ -76,7 +86,7 @@ describe('filterMinifigs', () => {
   it('keeps only exclusive figures', () => {
     const figures = [buildOwnedMinifig(), buildOwnedMinifig({ exclusive: true })];
 
-    expect(filterMinifigs(figures, { source: 'any', isExclusiveOnly: true })).toEqual([figures[1]]);
+    expect(filterMinifigs(figures, { source: null, isExclusiveOnly: true })).toEqual([figures[1]]);
   });
 });
 

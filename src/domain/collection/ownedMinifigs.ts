@@ -1,11 +1,11 @@
 import { sumQuantities } from './itemCounts';
-import { type Condition, getPriceType, ITEM_SOURCES, type ItemSource } from './ownedItem';
+import { type Condition, getPriceType, type ItemSource } from './ownedItem';
 import type { CalendarDate } from '../calendar/dates';
 import type { Minifig, PriceType } from '../catalog/catalog';
 import { getFirstLiveDate, getUnitPrice } from '../catalog/prices';
 import { sortByValue, type SortValue } from '../catalog/sortByValue';
-import type { Exchange } from '../money/exchange';
-import type { Cents } from '../money/money';
+import { convertMoney, type Exchange } from '../money/exchange';
+import type { Cents, Money } from '../money/money';
 import { foldText, matchesSearchTerms } from '../search/searchText';
 
 /** The copies of a figure that one unsold record holds. Those inside a set share its condition. */
@@ -16,6 +16,8 @@ export interface MinifigCopies {
   setNumber: string | null;
   /** Always `set` for copies inside an owned set. */
   source: ItemSource;
+  /** Always null for copies inside an owned set. */
+  ownValue: Money | null;
 }
 
 export interface OwnedMinifig {
@@ -36,11 +38,8 @@ export interface MinifigTotals {
   unpricedCount: number;
 }
 
-export const MINIFIG_SOURCE_FILTERS = ['any', 'standalone', ...ITEM_SOURCES] as const;
-export type MinifigSourceFilter = (typeof MINIFIG_SOURCE_FILTERS)[number];
-
 export interface MinifigFilter {
-  source: MinifigSourceFilter;
+  source: ItemSource | null;
   isExclusiveOnly: boolean;
 }
 
@@ -59,12 +58,13 @@ export function sumMinifigs(
 ): MinifigTotals {
   const totals = { valueCents: 0, copyCount: 0, estimatedCount: 0, unpricedCount: 0 };
   for (const { minifig, copies } of ownedMinifigs) {
-    for (const { quantity, condition } of copies.filter(isIncluded)) {
+    for (const { quantity, condition, ownValue } of copies.filter(isIncluded)) {
       const price = minifig && getUnitPrice(minifig, getPriceType(condition), exchange);
+      const unitCents = ownValue ? convertMoney(ownValue, exchange) : (price?.cents ?? null);
       totals.copyCount += quantity;
-      if (price) totals.valueCents += quantity * price.cents;
-      else totals.unpricedCount += quantity;
-      if (price?.isEstimated) totals.estimatedCount += quantity;
+      if (unitCents === null) totals.unpricedCount += quantity;
+      else totals.valueCents += quantity * unitCents;
+      if (!ownValue && price?.isEstimated) totals.estimatedCount += quantity;
     }
   }
   const isValueUnknown = totals.copyCount > 0 && totals.unpricedCount === totals.copyCount;
@@ -74,9 +74,9 @@ export function sumMinifigs(
 export function countOutdatedMinifigs(ownedMinifigs: OwnedMinifig[], today: CalendarDate): number {
   const firstLiveDate = getFirstLiveDate(today);
   const outdatedCopies = ownedMinifigs.flatMap(({ minifig, copies }) =>
-    copies.filter(({ condition }) => {
+    copies.filter(({ condition, ownValue }) => {
       const priceDate = minifig?.prices[getPriceType(condition)]?.date;
-      return priceDate && priceDate < firstLiveDate;
+      return !ownValue && priceDate && priceDate < firstLiveDate;
     }),
   );
   return sumQuantities(outdatedCopies);
@@ -96,9 +96,8 @@ export function filterMinifigs(
   { source, isExclusiveOnly }: MinifigFilter,
 ): OwnedMinifig[] {
   const figures = ownedMinifigs.filter(({ minifig }) => !isExclusiveOnly || minifig?.exclusive);
-  if (source === 'any') return figures;
-  const matchesSource = (copies: MinifigCopies): boolean =>
-    source === 'standalone' ? isStandalone(copies) : copies.source === source;
+  if (source === null) return figures;
+  const matchesSource = (copies: MinifigCopies): boolean => copies.source === source;
   return figures
     .map((figure) => ({ ...figure, copies: figure.copies.filter(matchesSource) }))
     .filter(({ copies }) => copies.length > 0);

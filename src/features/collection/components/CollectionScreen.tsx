@@ -1,73 +1,65 @@
-import ChartPie from 'lucide-react-native/icons/chart-pie';
-import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { TabHeader } from '@/components/ui/TabHeader';
 import type { ItemKind } from '@/domain/catalog/catalog';
-import type { ValuedHolding } from '@/domain/portfolio/portfolio';
+import { DEFAULT_HOLDING_FILTER, type HoldingFilter } from '@/domain/collection/holdingFilter';
 import { MinifigList } from '@/features/minifigs/components/MinifigList';
-import { usePortfolio } from '@/features/portfolio/hooks/usePortfolio';
-import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
+import { useSearchTerms } from '@/features/search/hooks/useSearchTerms';
 
+import { CollectionHeader } from './CollectionHeader';
 import { HoldingList } from './HoldingList';
 import { KindSegments } from './KindSegments';
 import { SelectionActions } from './SelectionActions';
 import { SelectionHeader } from './SelectionHeader';
+import { useCaveatLink } from '../hooks/useCaveatLink';
 import { useHoldingList } from '../hooks/useHoldingList';
 import { useHoldingSelection } from '../hooks/useHoldingSelection';
 
-const NO_HOLDINGS: ValuedHolding[] = [];
-
 export function CollectionScreen(): ReactElement {
-  const { t } = useTranslation();
-  const router = useGuardedRouter();
-  const [kind, setKind] = useState<ItemKind>('set');
-  const portfolioQuery = usePortfolio();
-  const list = useHoldingList(portfolioQuery.data?.holdings ?? NO_HOLDINGS);
+  const [segment, setSegment] = useState<ItemKind>('set');
+  const [query, setQuery] = useState<string | null>(null);
+  const terms = useSearchTerms(query ?? '');
+  const list = useHoldingList(terms);
   const selection = useHoldingSelection(list.rows);
+  const closeSearch = (): void => setQuery(null);
+  // The Minifigures segment lists every figure, until the user asks for standalone or sold records.
+  const isListingRecords = list.filter.kind === segment;
 
-  const tabHeader = (
-    <TabHeader
-      title={t('navigation.collection')}
-      actions={
-        <>
-          <IconButton
-            icon={ChartPie}
-            label={t('collection.insights')}
-            onPress={() => router.navigate('/insights')}
-          />
-          <IconButton
-            icon={Plus}
-            label={t(`collection.add.${kind}`)}
-            onPress={() => router.navigate({ pathname: '/search', params: { kind } })}
-          />
-        </>
-      }
-    />
-  );
+  function openSegment(kind: ItemKind, filter?: Partial<HoldingFilter>): void {
+    selection.endSelection();
+    setSegment(kind);
+    list.updateFilter({ ...DEFAULT_HOLDING_FILTER, ...filter });
+  }
+
+  useCaveatLink((caveat) => {
+    closeSearch();
+    openSegment('set', { caveat });
+  });
 
   return (
     <Screen
       scrollable={false}
       header={
-        selection.ids ? <SelectionHeader selection={selection} rows={list.rows} /> : tabHeader
+        selection.ids ? (
+          <SelectionHeader selection={selection} rows={list.rows} />
+        ) : (
+          <CollectionHeader kind={segment} query={query} onChangeQuery={setQuery} />
+        )
       }
     >
       <KindSegments
-        value={kind}
-        setCount={portfolioQuery.data?.totals.setCount}
-        onChange={(nextKind) => {
-          selection.endSelection();
-          setKind(nextKind);
-        }}
+        value={segment}
+        setCount={list.portfolioQuery.data?.totals.setCount}
+        onChange={openSegment}
       />
-      {kind === 'set' ? (
-        <HoldingList portfolioQuery={portfolioQuery} list={list} selection={selection} />
+      {isListingRecords ? (
+        <HoldingList list={list} selection={selection} onCloseSearch={closeSearch} />
       ) : (
-        <MinifigList />
+        <MinifigList
+          terms={terms}
+          onCloseSearch={closeSearch}
+          onShowRecords={(saleStatus) => openSegment('minifig', { kind: 'minifig', saleStatus })}
+        />
       )}
       {selection.ids && <SelectionActions selection={selection} />}
     </Screen>

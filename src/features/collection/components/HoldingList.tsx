@@ -1,60 +1,61 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 
-import { getSegmentPosition } from '@/components/ui/CardSegment';
-import { useScrollContentStyle } from '@/components/ui/useScrollContentStyle';
+import type { SegmentPosition } from '@/components/ui/CardSegment';
+import { ListHeader } from '@/components/ui/ListHeader';
 import { useTabScrollRef } from '@/components/ui/useTabScrollRef';
 import type { ValuedHolding } from '@/domain/portfolio/portfolio';
+import { ItemList } from '@/features/catalog/components/ItemList';
 import { DeleteItemsSheet } from '@/features/ownedItems/components/DeleteItemsSheet';
-import type { PortfolioQuery } from '@/features/portfolio/hooks/usePortfolio';
+import { SyncStatus } from '@/features/sync/components/SyncStatus';
 import { useManualRefresh } from '@/features/sync/hooks/useManualRefresh';
-import { useExchange } from '@/runtime/useExchange';
+import { useSetting } from '@/runtime/useSetting';
 
-import { HoldingListHeader } from './HoldingListHeader';
+import { HoldingListControls } from './HoldingListControls';
 import { HoldingListPlaceholder } from './HoldingListPlaceholder';
 import { HoldingRow } from './HoldingRow';
+import { HoldingTile } from './HoldingTile';
+import { HoldingTotalsLine } from './HoldingTotalsLine';
+import { StandaloneValueNote } from './StandaloneValueNote';
 import type { HoldingListState } from '../hooks/useHoldingList';
 import type { HoldingSelection } from '../hooks/useHoldingSelection';
 
-type Props = {
-  portfolioQuery: PortfolioQuery;
-  list: HoldingListState;
-  selection: HoldingSelection;
-};
+type Props = { list: HoldingListState; selection: HoldingSelection; onCloseSearch: () => void };
 
-export function HoldingList({ portfolioQuery, list, selection }: Props): ReactElement {
-  const contentStyle = useScrollContentStyle();
+export function HoldingList({ list, selection, onCloseSearch }: Props): ReactElement {
+  const layout = useSetting('collectionLayout');
   const listRef = useTabScrollRef<FlashListRef<ValuedHolding>>();
-  const { currency } = useExchange();
   const { isRefreshing, onRefresh } = useManualRefresh();
   const [holdingToDelete, setHoldingToDelete] = useState<ValuedHolding | null>(null);
-  const { rows } = list;
+  const { rows, context, hasAllUnsoldSets } = list;
+  const hasRows = rows.length > 0;
+
+  function renderHolding(holding: ValuedHolding, position: SegmentPosition): ReactElement {
+    const isSelected = selection.ids?.has(holding.ownedItem.id);
+    const viewProps = { holding, context, isSelected, onToggle: selection.toggleId };
+    if (layout === 'grid') return <HoldingTile {...viewProps} />;
+    return <HoldingRow {...viewProps} {...position} onDelete={setHoldingToDelete} />;
+  }
 
   return (
     <>
-      <FlashList
+      <ItemList
         ref={listRef}
-        data={rows}
+        layout={layout}
+        items={rows}
         keyExtractor={({ ownedItem }) => ownedItem.id}
-        renderItem={({ item, index }) => (
-          <HoldingRow
-            holding={item}
-            currency={currency}
-            {...getSegmentPosition(index, rows.length)}
-            isSelected={selection.ids?.has(item.ownedItem.id)}
-            onToggle={selection.toggleId}
-            onDelete={setHoldingToDelete}
-          />
-        )}
-        ListHeaderComponent={
-          <HoldingListHeader portfolio={portfolioQuery.data} list={list} selection={selection} />
+        renderItem={renderHolding}
+        header={
+          <ListHeader>
+            <SyncStatus />
+            {hasRows && <HoldingTotalsLine list={list} />}
+            {(hasRows || !hasAllUnsoldSets) && (
+              <HoldingListControls list={list} selection={selection} />
+            )}
+          </ListHeader>
         }
-        ListEmptyComponent={<HoldingListPlaceholder portfolioQuery={portfolioQuery} list={list} />}
-        // By default the list scrolls to follow its first visible row when the order changes.
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={contentStyle}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
+        footer={hasRows && hasAllUnsoldSets && <StandaloneValueNote holdings={list.holdings} />}
+        placeholder={<HoldingListPlaceholder list={list} onCloseSearch={onCloseSearch} />}
         refreshing={isRefreshing}
         onRefresh={onRefresh}
       />

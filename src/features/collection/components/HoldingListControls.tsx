@@ -3,70 +3,77 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/ui/Chip';
-import { ChipRow } from '@/components/ui/ChipRow';
-import { OptionSheet } from '@/components/ui/OptionSheet';
-import { SALE_STATUSES } from '@/domain/collection/holdingList';
-import { type Condition, CONDITIONS } from '@/domain/collection/ownedItem';
+import { IconButton } from '@/components/ui/IconButton';
+import { useIsCompact } from '@/components/ui/useIsCompact';
+import { DEFAULT_HOLDING_FILTER, FACETS } from '@/domain/collection/holdingFilter';
+import { type ActiveFilter, ListToolbar } from '@/features/catalog/components/ListToolbar';
+import { i18n } from '@/i18n';
 
+import { HoldingFilterSheet } from './HoldingFilterSheet';
 import { SortChip } from './SortChip';
+import { formatFacetValue } from '../facetLabels';
 import type { HoldingListState } from '../hooks/useHoldingList';
 import type { HoldingSelection } from '../hooks/useHoldingSelection';
+
+function listActiveFilters({ filter, updateFilter }: HoldingListState): ActiveFilter[] {
+  const { kind, saleStatus, caveat, facets } = filter;
+  const filters: ActiveFilter[] = [];
+  if (kind === 'minifig') {
+    filters.push({
+      label: i18n.t('minifigs.filter.standalone'),
+      onRemove: () => updateFilter(DEFAULT_HOLDING_FILTER),
+    });
+  }
+  if (saleStatus === 'sold') {
+    filters.push({
+      label: i18n.t('collection.saleStatus.sold'),
+      onRemove: () => updateFilter({ saleStatus: 'unsold' }),
+    });
+  }
+  if (caveat) {
+    filters.push({
+      label: i18n.t(`collection.filter.caveat.${caveat}`),
+      onRemove: () => updateFilter({ caveat: null }),
+    });
+  }
+  for (const facet of FACETS) {
+    const { [facet]: value, ...otherFacets } = facets;
+    if (value === undefined) continue;
+    filters.push({
+      label: formatFacetValue(facet, value),
+      onRemove: () => updateFilter({ facets: otherFacets }),
+    });
+  }
+  return filters;
+}
 
 type Props = { list: HoldingListState; selection: HoldingSelection };
 
 export function HoldingListControls({ list, selection }: Props): ReactElement {
   const { t } = useTranslation();
-  const [openSheet, setOpenSheet] = useState<'saleStatus' | 'condition' | null>(null);
-  const { filter, setFilter } = list;
-
-  function getConditionLabel(condition: Condition | null): string {
-    return condition ? t(`terms.condition.${condition}`) : t('collection.filter.anyCondition');
-  }
+  const isCompact = useIsCompact();
+  const [isFiltering, setIsFiltering] = useState(false);
+  const selectAction = {
+    label: t('collection.selection.start'),
+    onPress: () => selection.selectHoldings([]),
+  };
+  const selectButton = isCompact ? (
+    <IconButton {...selectAction} icon={ListChecks} variant="plain" />
+  ) : (
+    <Chip {...selectAction} />
+  );
 
   return (
     <>
-      <ChipRow>
-        <SortChip value={list.sortOrder} onChange={list.setSortOrder} />
-        <Chip
-          label={t(`collection.saleStatus.${filter.saleStatus}`)}
-          isSelected={filter.saleStatus === 'sold'}
-          hasDropdown
-          onPress={() => setOpenSheet('saleStatus')}
-        />
-        <Chip
-          label={getConditionLabel(filter.condition)}
-          isSelected={filter.condition !== null}
-          hasDropdown
-          onPress={() => setOpenSheet('condition')}
-        />
-        {!selection.ids && list.rows.length > 0 && (
-          <Chip
-            label={t('collection.selection.start')}
-            icon={ListChecks}
-            onPress={() => selection.selectHoldings([])}
-          />
-        )}
-      </ChipRow>
-      <OptionSheet
-        visible={openSheet === 'saleStatus'}
-        title={t('collection.filter.show')}
-        options={SALE_STATUSES.map((value) => ({
-          value,
-          label: t(`collection.saleStatus.${value}`),
-          description: t(`collection.filter.${value}`),
-        }))}
-        value={filter.saleStatus}
-        onSelect={(saleStatus) => setFilter({ ...filter, saleStatus })}
-        onClose={() => setOpenSheet(null)}
+      <ListToolbar
+        sortChip={
+          <SortChip keys={list.sortKeys} value={list.sortOrder} onChange={list.setSortOrder} />
+        }
+        activeFilters={listActiveFilters(list)}
+        onOpenFilters={() => setIsFiltering(true)}
+        trailing={!selection.ids && list.rows.length > 0 && selectButton}
       />
-      <OptionSheet
-        visible={openSheet === 'condition'}
-        title={t('forms.condition')}
-        options={[null, ...CONDITIONS].map((value) => ({ value, label: getConditionLabel(value) }))}
-        value={filter.condition}
-        onSelect={(condition) => setFilter({ ...filter, condition })}
-        onClose={() => setOpenSheet(null)}
-      />
+      {isFiltering && <HoldingFilterSheet list={list} onClose={() => setIsFiltering(false)} />}
     </>
   );
 }

@@ -7,38 +7,42 @@ import { BrickIllustration } from '@/components/artwork/BrickIllustration';
 import { BadgedIllustration } from '@/components/ui/BadgedIllustration';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
-import { ListSkeleton } from '@/components/ui/ListSkeleton';
-import type { PortfolioQuery } from '@/features/portfolio/hooks/usePortfolio';
+import { listSales } from '@/domain/collection/holdingFilter';
+import { ItemListSkeleton } from '@/features/catalog/components/ItemListSkeleton';
+import { AllSoldState } from '@/features/portfolio/components/AllSoldState';
+import { useSetting } from '@/runtime/useSetting';
 import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 
 import type { HoldingListState } from '../hooks/useHoldingList';
 
-type Props = { portfolioQuery: PortfolioQuery; list: HoldingListState };
+type Props = { list: HoldingListState; onCloseSearch: () => void };
 
-/** Says why the list has no rows, and what to do next. */
-export function HoldingListPlaceholder({ portfolioQuery, list }: Props): ReactElement {
+/** The loading, error and empty states of the list. */
+export function HoldingListPlaceholder({ list, onCloseSearch }: Props): ReactElement {
   const { t } = useTranslation();
   const router = useGuardedRouter();
-  const { filter, setFilter, setQuery } = list;
+  const layout = useSetting('collectionLayout');
+  const { portfolioQuery, updateFilter } = list;
+  const { kind, saleStatus } = list.filter;
 
-  function clearSearchAndCondition(): void {
-    setQuery('');
-    setFilter({ ...filter, condition: null });
+  function clearSearchAndFilter(): void {
+    onCloseSearch();
+    updateFilter({ caveat: null, facets: {} });
   }
 
   if (portfolioQuery.isError) return <ErrorState onRetry={portfolioQuery.refetch} />;
-  if (!portfolioQuery.data) return <ListSkeleton />;
+  if (!portfolioQuery.data) return <ItemListSkeleton layout={layout} />;
   if (list.isNarrowed) {
     return (
       <EmptyState
         title={t('collection.noResults.title')}
         message={t('collection.noResults.message')}
         artwork={<BrickIllustration scene="scattered" />}
-        action={{ label: t('collection.noResults.action'), onPress: clearSearchAndCondition }}
+        action={{ label: t('collection.noResults.action'), onPress: clearSearchAndFilter }}
       />
     );
   }
-  if (filter.saleStatus === 'sold') {
+  if (saleStatus === 'sold') {
     return (
       <EmptyState
         artwork={<BadgedIllustration icon={HandCoins} />}
@@ -46,20 +50,33 @@ export function HoldingListPlaceholder({ portfolioQuery, list }: Props): ReactEl
         message={t('collection.noSales.message')}
         action={{
           label: t('collection.noSales.action'),
-          onPress: () => setFilter({ ...filter, saleStatus: 'unsold' }),
+          onPress: () => updateFilter({ saleStatus: 'unsold' }),
         }}
+      />
+    );
+  }
+
+  const sales = listSales(list.holdings, kind);
+  const searchAction = {
+    label: t(`collection.empty.${kind}.search`),
+    icon: Search,
+    onPress: () => router.navigate({ pathname: '/search', params: { kind } }),
+  };
+  if (sales.length > 0) {
+    return (
+      <AllSoldState
+        kind={kind}
+        sales={sales}
+        onShowSales={() => updateFilter({ saleStatus: 'sold' })}
+        secondaryAction={searchAction}
       />
     );
   }
   return (
     <EmptyState
-      title={t('collection.empty.title')}
-      message={t('collection.empty.message')}
-      action={{
-        label: t('collection.empty.search'),
-        icon: Search,
-        onPress: () => router.navigate('/search?kind=set'),
-      }}
+      title={t(`collection.empty.${kind}.title`)}
+      message={t(`collection.empty.${kind}.message`)}
+      action={searchAction}
       secondaryAction={{
         label: t('collection.empty.import'),
         onPress: () => router.navigate('/import'),

@@ -1,49 +1,47 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
+import { Icon } from '@/components/ui/Icon';
 import { Typography } from '@/components/ui/Typography';
-import { getPriceType } from '@/domain/collection/ownedItem';
 import type { ValuedHolding } from '@/domain/portfolio/portfolio';
-import { OwnedAnalystLine } from '@/features/analyst/components/OwnedAnalystLine';
 import { formatDate } from '@/i18n/format';
 import { createStyles } from '@/theme';
 
-/** The lines under a row's caption: its sale date, or what qualifies its value. */
+import { findMarker } from '../holdingDisplay';
+
+/** The line under a row's caption: its sale date, or its marker and location. */
 export function HoldingRowDetails({ holding }: { holding: ValuedHolding }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { ownedItem, catalogItem, unitPrice } = holding;
-  if (ownedItem.sale) {
+  const { sale, location } = holding.ownedItem;
+  if (sale) {
     return (
       <Typography variant="caption" tone="secondary">
-        {t('collection.soldOn', { date: formatDate(ownedItem.sale.date) })}
+        {t('collection.soldOn', { date: formatDate(sale.date) })}
       </Typography>
     );
   }
 
-  const badgeLabels = [
-    !catalogItem && t('forms.notInCatalog'),
-    catalogItem?.isWithdrawn && t('collection.withdrawn'),
-    unitPrice?.isEstimated && t('terms.estimated'),
-  ].filter((label) => typeof label === 'string');
+  const marker = findMarker(holding);
   return (
-    <>
-      {badgeLabels.length > 0 && (
-        <View style={styles.badges}>
-          {badgeLabels.map((label) => (
-            <Badge key={label} label={label} size="small" />
-          ))}
-        </View>
+    <View style={styles.line}>
+      {marker !== undefined && <Badge label={marker} size="small" />}
+      {location !== '' && (
+        <>
+          <Icon icon={MapPin} tone="secondary" size={13} />
+          <Typography variant="footnote" tone="secondary" numberOfLines={1} style={styles.location}>
+            {location}
+          </Typography>
+        </>
       )}
-      {catalogItem?.kind === 'set' && (
-        <OwnedAnalystLine set={catalogItem} priceType={getPriceType(ownedItem.condition)} />
-      )}
-    </>
+    </View>
   );
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, paddingTop: 2 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  location: { flex: 1 },
 }));

@@ -6,14 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/Chip';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { getDefaultSortOrder, SORT_KEYS, type SortOrder } from '@/domain/collection/holdingList';
+import { getDefaultSortOrder, type SortKey, type SortOrder } from '@/domain/collection/holdingList';
 
 const DIRECTIONS = ['descending', 'ascending'] as const;
 const DIRECTION_ICONS = { descending: ArrowDownWideNarrow, ascending: ArrowUpNarrowWide };
 
-type Props = { value: SortOrder; onChange: (sortOrder: SortOrder) => void };
+type Props = { keys: SortKey[]; value: SortOrder; onChange: (sortOrder: SortOrder) => void };
 
-export function SortChip({ value: { key, direction }, onChange }: Props): ReactElement {
+export function SortChip({ keys, value: { key, direction }, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const label = t(`collection.sort.${key}.label`);
@@ -26,13 +26,16 @@ export function SortChip({ value: { key, direction }, onChange }: Props): ReactE
           direction: t(`collection.sort.${key}.${direction}`),
         })}
         icon={DIRECTION_ICONS[direction]}
-        isSelected
         onPress={() => setIsOpen(true)}
       />
       <OptionSheet
         visible={isOpen}
         title={t('collection.sort.title')}
-        options={SORT_KEYS.map((value) => ({ value, label: t(`collection.sort.${value}.label`) }))}
+        options={keys.map((value) => ({
+          value,
+          label: t(`collection.sort.${value}.label`),
+          description: t(`collection.sort.${value}.description`),
+        }))}
         value={key}
         onSelect={(nextKey) => onChange(getDefaultSortOrder(nextKey))}
         onClose={() => setIsOpen(false)}

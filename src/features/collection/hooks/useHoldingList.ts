@@ -2,69 +2,94 @@ import { useMemo, useState } from 'react';
 
 import { readOwnedSearchTexts } from '@/db/repositories/ownedSearchTexts';
 import {
+  DEFAULT_HOLDING_FILTER,
   filterHoldings,
-  getDefaultSortOrder,
   type HoldingFilter,
+  listActiveFacets,
+} from '@/domain/collection/holdingFilter';
+import {
+  getDefaultSortOrder,
   searchHoldings,
+  SORT_KEYS,
   sortHoldings,
+  type SortKey,
   type SortOrder,
 } from '@/domain/collection/holdingList';
-import {
-  countOutdatedCopies,
-  type HoldingTotals,
-  sumHoldings,
-  type ValuedHolding,
-} from '@/domain/portfolio/portfolio';
-import { useSearchTerms } from '@/features/search/hooks/useSearchTerms';
+import type { ValuedHolding } from '@/domain/portfolio/portfolio';
+import { useAnalystAccess } from '@/features/analyst/hooks/useAnalystAccess';
+import { useOwnedValuations } from '@/features/analyst/hooks/useOwnedValuations';
+import { type PortfolioQuery, usePortfolio } from '@/features/portfolio/hooks/usePortfolio';
+import { useExchange } from '@/runtime/useExchange';
 import { useSqlQuery } from '@/runtime/useSqlQuery';
 import { useToday } from '@/runtime/useToday';
 
+import type { DisplayContext } from '../holdingDisplay';
+
+const NO_HOLDINGS: ValuedHolding[] = [];
+const DEFAULT_SORT_ORDER = getDefaultSortOrder('value');
+
 export interface HoldingListState {
-  query: string;
-  setQuery: (query: string) => void;
+  portfolioQuery: PortfolioQuery;
+  /** Every record, before the search and the filter. Empty while loading. */
+  holdings: ValuedHolding[];
   filter: HoldingFilter;
-  setFilter: (filter: HoldingFilter) => void;
+  updateFilter: (changes: Partial<HoldingFilter>) => void;
+  /** Whether a search, a facet or a caveat hides holdings. */
+  isNarrowed: boolean;
+  /** Whether `rows` are all the unsold sets. */
+  hasAllUnsoldSets: boolean;
+  sortKeys: SortKey[];
   sortOrder: SortOrder;
   setSortOrder: (sortOrder: SortOrder) => void;
-  /** Whether a search or a condition hides holdings. */
-  isNarrowed: boolean;
+  context: DisplayContext;
   rows: ValuedHolding[];
-  /** Of `rows`. */
-  totals: HoldingTotals;
-  outdatedCount: number;
 }
 
-export function useHoldingList(holdings: ValuedHolding[]): HoldingListState {
-  const [query, setQuery] = useState('');
-  const [filter, setFilter] = useState<HoldingFilter>({ saleStatus: 'unsold', condition: null });
-  const [sortOrder, setSortOrder] = useState(getDefaultSortOrder('value'));
+export function useHoldingList(terms: string[]): HoldingListState {
   const today = useToday();
-  const terms = useSearchTerms(query);
+  const { currency } = useExchange();
+  const portfolioQuery = usePortfolio();
+  const holdings = portfolioQuery.data?.holdings ?? NO_HOLDINGS;
+  const [filter, setFilter] = useState(DEFAULT_HOLDING_FILTER);
+  const [chosenOrder, setSortOrder] = useState(DEFAULT_SORT_ORDER);
+  const { data: valuationsBySetNumber } = useOwnedValuations();
   const { data: searchTextsById } = useSqlQuery(
     ['collection', 'searchTexts'],
     readOwnedSearchTexts,
-    { enabled: query !== '' },
+    { enabled: terms.length > 0 },
   );
-  const matches = useMemo(() => {
-    const filteredHoldings = filterHoldings(holdings, filter);
-    return searchTextsById
-      ? searchHoldings(filteredHoldings, searchTextsById, terms)
-      : filteredHoldings;
-  }, [holdings, filter, searchTextsById, terms]);
-  const rows = useMemo(() => sortHoldings(matches, sortOrder), [matches, sortOrder]);
-  const totals = useMemo(() => sumHoldings(matches), [matches]);
-  const outdatedCount = useMemo(() => countOutdatedCopies(matches, today), [matches, today]);
-  const isNarrowed = terms.length > 0 || filter.condition !== null;
+
+  const isListingUnsoldSets = filter.kind === 'set' && filter.saleStatus === 'unsold';
+  const hasForecasts = useAnalystAccess() === 'enabled' && isListingUnsoldSets;
+  const sortKeys = SORT_KEYS.filter((key) => key !== 'forecast' || hasForecasts);
+  const sortOrder = sortKeys.includes(chosenOrder.key) ? chosenOrder : DEFAULT_SORT_ORDER;
+  const context = useMemo(
+    () => ({ today, currency, valuationsBySetNumber, sortKey: sortOrder.key }),
+    [today, currency, valuationsBySetNumber, sortOrder.key],
+  );
+  const sortedHoldings = useMemo(
+    () => sortHoldings(filterHoldings(holdings, filter, context.today), sortOrder, context),
+    [holdings, filter, sortOrder, context],
+  );
+  const rows = useMemo(
+    () =>
+      searchTextsById ? searchHoldings(sortedHoldings, searchTextsById, terms) : sortedHoldings,
+    [sortedHoldings, searchTextsById, terms],
+  );
+  const isNarrowed =
+    terms.length > 0 || filter.caveat !== null || listActiveFacets(filter).length > 0;
+
   return {
-    query,
-    setQuery,
+    portfolioQuery,
+    holdings,
     filter,
-    setFilter,
+    updateFilter: (changes) => setFilter((current) => ({ ...current, ...changes })),
+    isNarrowed,
+    hasAllUnsoldSets: isListingUnsoldSets && !isNarrowed,
+    sortKeys,
     sortOrder,
     setSortOrder,
-    isNarrowed,
+    context,
     rows,
-    totals,
-    outdatedCount,
   };
 }

@@ -1,50 +1,60 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 
-import { getSegmentPosition } from '@/components/ui/CardSegment';
 import { ListHeader } from '@/components/ui/ListHeader';
-import { useScrollContentStyle } from '@/components/ui/useScrollContentStyle';
 import { useTabScrollRef } from '@/components/ui/useTabScrollRef';
+import type { SaleStatus } from '@/domain/collection/holdingList';
 import type { OwnedMinifig } from '@/domain/collection/ownedMinifigs';
+import { ItemList } from '@/features/catalog/components/ItemList';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
 import { useManualRefresh } from '@/features/sync/hooks/useManualRefresh';
+import { useSetting } from '@/runtime/useSetting';
 
+import { MinifigEntry } from './MinifigEntry';
 import { MinifigListControls } from './MinifigListControls';
 import { MinifigListPlaceholder } from './MinifigListPlaceholder';
-import { MinifigRow } from './MinifigRow';
-import { MinifigTotalsCard } from './MinifigTotalsCard';
+import { MinifigTotalsLine } from './MinifigTotalsLine';
 import { useMinifigList } from '../hooks/useMinifigList';
 
-export function MinifigList(): ReactElement {
-  const contentStyle = useScrollContentStyle();
+type Props = {
+  terms: string[];
+  onCloseSearch: () => void;
+  /** Replaces this list by the records of standalone figures. */
+  onShowRecords: (saleStatus: SaleStatus) => void;
+};
+
+/** Every owned minifigure once, with its copies inside sets and its standalone ones. */
+export function MinifigList({ terms, onCloseSearch, onShowRecords }: Props): ReactElement {
+  const layout = useSetting('collectionLayout');
   const listRef = useTabScrollRef<FlashListRef<OwnedMinifig>>();
   const { isRefreshing, onRefresh } = useManualRefresh();
-  const list = useMinifigList();
+  const list = useMinifigList(terms);
   const { rows, minifigsQuery } = list;
   return (
-    <FlashList
+    <ItemList
       ref={listRef}
-      data={rows}
+      layout={layout}
+      items={rows}
       keyExtractor={({ figId }) => figId}
-      renderItem={({ item, index }) => (
-        <MinifigRow figure={item} {...getSegmentPosition(index, rows.length)} />
+      renderItem={(figure, position) => (
+        <MinifigEntry figure={figure} layout={layout} {...position} />
       )}
-      ListHeaderComponent={
+      header={
         <ListHeader>
           <SyncStatus />
+          {rows.length > 0 && <MinifigTotalsLine figures={rows} />}
           {!!minifigsQuery.data?.length && (
-            <>
-              <MinifigTotalsCard figures={rows} />
-              <MinifigListControls list={list} />
-            </>
+            <MinifigListControls list={list} onShowRecords={onShowRecords} />
           )}
         </ListHeader>
       }
-      ListEmptyComponent={<MinifigListPlaceholder list={list} />}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={contentStyle}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
+      placeholder={
+        <MinifigListPlaceholder
+          list={list}
+          onCloseSearch={onCloseSearch}
+          onShowSales={() => onShowRecords('sold')}
+        />
+      }
       refreshing={isRefreshing}
       onRefresh={onRefresh}
     />

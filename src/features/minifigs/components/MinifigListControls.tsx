@@ -4,58 +4,54 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/ui/Chip';
-import { ChipRow } from '@/components/ui/ChipRow';
 import { OptionSheet } from '@/components/ui/OptionSheet';
-import { SearchField } from '@/components/ui/SearchField';
-import { useIsCompact } from '@/components/ui/useIsCompact';
-import {
-  MINIFIG_SORT_KEYS,
-  MINIFIG_SOURCE_FILTERS,
-  type MinifigSourceFilter,
-} from '@/domain/collection/ownedMinifigs';
+import type { SaleStatus } from '@/domain/collection/holdingList';
+import { MINIFIG_SORT_KEYS } from '@/domain/collection/ownedMinifigs';
+import { type ActiveFilter, ListToolbar } from '@/features/catalog/components/ListToolbar';
+import { i18n } from '@/i18n';
 
+import { MinifigFilterSheet } from './MinifigFilterSheet';
 import type { MinifigListState } from '../hooks/useMinifigList';
 
-export function MinifigListControls({ list }: { list: MinifigListState }): ReactElement {
-  const { t } = useTranslation();
-  const isCompact = useIsCompact();
-  const [openSheet, setOpenSheet] = useState<'sort' | 'source' | null>(null);
-  const { filter, setFilter, sortKey } = list;
-  const sortLabel = t(`minifigs.sort.${sortKey}`);
-
-  function getSourceLabel(source: MinifigSourceFilter): string {
-    return source === 'any' || source === 'standalone'
-      ? t(`minifigs.filter.${source}`)
-      : t(`terms.source.${source}`);
+function listActiveFilters({ filter, updateFilter }: MinifigListState): ActiveFilter[] {
+  const filters: ActiveFilter[] = [];
+  if (filter.source) {
+    filters.push({
+      label: i18n.t(`terms.source.${filter.source}`),
+      onRemove: () => updateFilter({ source: null }),
+    });
   }
+  if (filter.isExclusiveOnly) {
+    filters.push({
+      label: i18n.t('minifigs.filter.exclusive'),
+      onRemove: () => updateFilter({ isExclusiveOnly: false }),
+    });
+  }
+  return filters;
+}
+
+type Props = { list: MinifigListState; onShowRecords: (saleStatus: SaleStatus) => void };
+
+export function MinifigListControls({ list, onShowRecords }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [openSheet, setOpenSheet] = useState<'sort' | 'filter' | null>(null);
+  const { sortKey } = list;
+  const sortLabel = t(`minifigs.sort.${sortKey}`);
 
   return (
     <>
-      <SearchField
-        value={list.query}
-        onChangeText={list.setQuery}
-        placeholder={t(isCompact ? 'minifigs.searchShort' : 'minifigs.search')}
+      <ListToolbar
+        sortChip={
+          <Chip
+            label={sortLabel}
+            accessibilityLabel={t('minifigs.sort.current', { key: sortLabel })}
+            icon={sortKey === 'name' ? ArrowUpNarrowWide : ArrowDownWideNarrow}
+            onPress={() => setOpenSheet('sort')}
+          />
+        }
+        activeFilters={listActiveFilters(list)}
+        onOpenFilters={() => setOpenSheet('filter')}
       />
-      <ChipRow>
-        <Chip
-          label={sortLabel}
-          accessibilityLabel={t('minifigs.sort.current', { key: sortLabel })}
-          icon={sortKey === 'name' ? ArrowUpNarrowWide : ArrowDownWideNarrow}
-          isSelected
-          onPress={() => setOpenSheet('sort')}
-        />
-        <Chip
-          label={getSourceLabel(filter.source)}
-          isSelected={filter.source !== 'any'}
-          hasDropdown
-          onPress={() => setOpenSheet('source')}
-        />
-        <Chip
-          label={t('minifigs.filter.exclusive')}
-          isSelected={filter.isExclusiveOnly}
-          onPress={() => setFilter({ ...filter, isExclusiveOnly: !filter.isExclusiveOnly })}
-        />
-      </ChipRow>
       <OptionSheet
         visible={openSheet === 'sort'}
         title={t('collection.sort.title')}
@@ -64,19 +60,13 @@ export function MinifigListControls({ list }: { list: MinifigListState }): React
         onSelect={list.setSortKey}
         onClose={() => setOpenSheet(null)}
       />
-      <OptionSheet
-        visible={openSheet === 'source'}
-        title={t('minifigs.filter.title')}
-        options={MINIFIG_SOURCE_FILTERS.map((value) => ({
-          value,
-          label: getSourceLabel(value),
-          description:
-            value === 'standalone' ? t('minifigs.filter.standaloneDescription') : undefined,
-        }))}
-        value={filter.source}
-        onSelect={(source) => setFilter({ ...filter, source })}
-        onClose={() => setOpenSheet(null)}
-      />
+      {openSheet === 'filter' && (
+        <MinifigFilterSheet
+          list={list}
+          onShowRecords={onShowRecords}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
     </>
   );
 }

@@ -6,25 +6,54 @@ import { BrickIllustration } from '@/components/artwork/BrickIllustration';
 import { MinifigIllustration } from '@/components/artwork/MinifigIllustration';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
-import { ListSkeleton } from '@/components/ui/ListSkeleton';
+import { listSales } from '@/domain/collection/holdingFilter';
+import { ItemListSkeleton } from '@/features/catalog/components/ItemListSkeleton';
+import { AllSoldState } from '@/features/portfolio/components/AllSoldState';
+import { useSetting } from '@/runtime/useSetting';
+import { usePortfolio } from '@/features/portfolio/hooks/usePortfolio';
 import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 
 import type { MinifigListState } from '../hooks/useMinifigList';
 
-/** Says why the list has no rows, and what to do next. */
-export function MinifigListPlaceholder({ list }: { list: MinifigListState }): ReactElement {
+type Props = { list: MinifigListState; onCloseSearch: () => void; onShowSales: () => void };
+
+/** The loading, error and empty states of the list. */
+export function MinifigListPlaceholder({ list, onCloseSearch, onShowSales }: Props): ReactElement {
   const { t } = useTranslation();
   const router = useGuardedRouter();
   const { data: ownedMinifigs, isError, refetch } = list.minifigsQuery;
+  const layout = useSetting('collectionLayout');
+  const sales = listSales(usePortfolio().data?.holdings ?? [], 'minifig');
+  const searchAction = {
+    label: t('collection.empty.minifig.search'),
+    icon: Search,
+    onPress: () => router.push('/search?kind=minifig'),
+  };
+
+  function clearSearchAndFilter(): void {
+    onCloseSearch();
+    list.clearFilter();
+  }
+
   if (isError) return <ErrorState onRetry={refetch} />;
-  if (!ownedMinifigs) return <ListSkeleton />;
+  if (!ownedMinifigs) return <ItemListSkeleton layout={layout} />;
   if (ownedMinifigs.length > 0) {
     return (
       <EmptyState
         title={t('collection.noResults.title')}
-        message={t('minifigs.noResults')}
+        message={t('collection.noResults.message')}
         artwork={<BrickIllustration scene="scattered" />}
-        action={{ label: t('collection.noResults.action'), onPress: list.clearSearchAndFilter }}
+        action={{ label: t('collection.noResults.action'), onPress: clearSearchAndFilter }}
+      />
+    );
+  }
+  if (sales.length > 0) {
+    return (
+      <AllSoldState
+        kind="minifig"
+        sales={sales}
+        onShowSales={onShowSales}
+        secondaryAction={searchAction}
       />
     );
   }
@@ -33,11 +62,7 @@ export function MinifigListPlaceholder({ list }: { list: MinifigListState }): Re
       title={t('minifigs.empty.title')}
       message={t('minifigs.empty.message')}
       artwork={<MinifigIllustration />}
-      action={{
-        label: t('minifigs.empty.search'),
-        icon: Search,
-        onPress: () => router.push('/search?kind=minifig'),
-      }}
+      action={searchAction}
       secondaryAction={{ label: t('minifigs.empty.scan'), onPress: () => router.push('/scan') }}
     />
   );

@@ -36,17 +36,19 @@ test("only the standalone figure adds to the collection's value", async () => {
 });
 
 describe('the Minifigures list', () => {
-  it("shows a figure's sources, quantity and value in one row", async () => {
+  it("shows a figure's sources, quantity and value in one tile", async () => {
     await renderMinifigList();
 
     expect(screen.getByRole('button', { name: /Film Noir Detective/ })).toHaveTextContent(
-      /In 10255 · Trade · ×3.*\$22\.00/,
+      /In 10255 · Trade\$22\.00.*×3/,
     );
   });
 
   it('offers to clear a filter that matches nothing', async () => {
     await renderMinifigList();
+    await pressButton('Filter');
     await pressButton('Exclusives');
+    await pressButton('Close');
 
     await pressButton('Clear search and filter');
 

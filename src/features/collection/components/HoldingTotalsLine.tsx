@@ -1,0 +1,45 @@
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TextLink } from '@/components/ui/TextLink';
+import { hasKnownProfit, sumHoldings } from '@/domain/portfolio/portfolio';
+import { TotalsInfoButton } from '@/features/portfolio/components/TotalsInfoButton';
+import { TotalsLine } from '@/components/ui/TotalsLine';
+import { formatValue, getProfitStat } from '@/features/portfolio/holdingLabels';
+import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
+
+import type { HoldingListState } from '../hooks/useHoldingList';
+
+/** The totals of the listed rows. Over all unsold sets, they are the whole collection's, as on Today. */
+export function HoldingTotalsLine({ list }: { list: HoldingListState }): ReactElement {
+  const { t } = useTranslation();
+  const router = useGuardedRouter();
+  const { rows, isNarrowed, hasAllUnsoldSets, portfolioQuery } = list;
+  const { saleStatus } = list.filter;
+  const { currency } = list.context;
+  const holdings = (hasAllUnsoldSets && portfolioQuery.data?.unsoldHoldings) || rows;
+  const totals = useMemo(() => sumHoldings(holdings), [holdings]);
+  const isProfitKnown = holdings.some(hasKnownProfit);
+  const valueStat = {
+    label: hasAllUnsoldSets
+      ? t('collection.totals.value')
+      : t(`collection.${isNarrowed ? 'matchingValue' : 'value'}.${saleStatus}`),
+    value: formatValue(
+      totals.unpricedCount < totals.copyCount ? totals.valueCents : null,
+      currency,
+    ),
+  };
+  const profitStat = getProfitStat(saleStatus, totals.profitCents, currency);
+
+  return (
+    <TotalsLine stats={isProfitKnown ? [valueStat, profitStat] : [valueStat]}>
+      {!isProfitKnown && totals.unknownCostCount > 0 && (
+        <TextLink
+          label={t('collection.totals.addPrices')}
+          onPress={() => router.navigate('/prices-paid')}
+        />
+      )}
+      <TotalsInfoButton holdings={holdings} />
+    </TotalsLine>
+  );
+}

@@ -1,0 +1,68 @@
+import Info from 'lucide-react-native/icons/info';
+import { memo, type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/ui/Banner';
+import { IconButton } from '@/components/ui/IconButton';
+import { Sheet } from '@/components/ui/Sheet';
+import { TotalsLine } from '@/components/ui/TotalsLine';
+import { Typography } from '@/components/ui/Typography';
+import {
+  countOutdatedMinifigs,
+  isStandalone,
+  type OwnedMinifig,
+  sumMinifigs,
+} from '@/domain/collection/ownedMinifigs';
+import { AmountRow } from '@/features/portfolio/components/AmountRow';
+import { formatPriceCounts, formatValue } from '@/features/portfolio/holdingLabels';
+import { joinFacts } from '@/i18n/format';
+import { useExchange } from '@/runtime/useExchange';
+import { useToday } from '@/runtime/useToday';
+
+export const MinifigTotalsLine = memo(function MinifigTotalsLine({
+  figures,
+}: {
+  figures: OwnedMinifig[];
+}): ReactElement {
+  const { t } = useTranslation();
+  const exchange = useExchange();
+  const [isOpen, setIsOpen] = useState(false);
+  const outdatedCount = countOutdatedMinifigs(figures, useToday());
+  const caveatsText = joinFacts([
+    formatPriceCounts(sumMinifigs(figures, exchange)),
+    outdatedCount > 0 && t('collection.totals.outdated', { count: outdatedCount }),
+  ]);
+  const stats = [
+    {
+      label: t('minifigs.totals.inSets'),
+      ...sumMinifigs(figures, exchange, (copies) => !isStandalone(copies)),
+    },
+    { label: t('minifigs.totals.standalone'), ...sumMinifigs(figures, exchange, isStandalone) },
+  ]
+    .filter(({ copyCount }) => copyCount > 0)
+    .map((totals) => ({ ...totals, value: formatValue(totals.valueCents, exchange.currency) }));
+  const title = t('portfolio.totals.title');
+
+  return (
+    <TotalsLine stats={stats}>
+      <IconButton
+        icon={Info}
+        label={title}
+        variant="plain"
+        tone="secondary"
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet visible={isOpen} title={title} onClose={() => setIsOpen(false)}>
+        {stats.map(({ label, copyCount, value }) => (
+          <AmountRow
+            key={label}
+            label={joinFacts([label, t('minifigs.figureCount', { count: copyCount })])}
+            amount={value}
+          />
+        ))}
+        <Typography tone="secondary">{t('minifigs.totals.note')}</Typography>
+        {caveatsText !== '' && <Banner message={caveatsText} />}
+      </Sheet>
+    </TotalsLine>
+  );
+});
