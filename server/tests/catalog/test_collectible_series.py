@@ -80,6 +80,14 @@ def test_a_series_barcode_moves_to_the_random_pack(session, set_number):
     assert barcodes == [[BARCODE], []]
 
 
+def test_a_single_keeps_its_barcode_if_the_series_has_no_random_pack(session):
+    store_sets(session, build_set("7100-2", category="collectible"))
+
+    store_details(session, "7100-2", barcodes=[BARCODE])
+
+    assert load_set(session, "7100-2")["barcodes"] == [BARCODE]
+
+
 def test_a_multipack_keeps_its_own_barcode(session):
     box = build_set("6600", category="collectible", inner_set_quantities={"7100-0": 6})
     store_sets(session, *build_series(), box)

@@ -3,11 +3,8 @@
 import re
 
 import polars as pl
-from sqlalchemy import select
-from sqlalchemy.orm import Session
 
-from studbook.catalog.identifiers import RANDOM_PACK_SUFFIX, get_base_number
-from studbook.catalog.models import SetRow
+from studbook.catalog.identifiers import RANDOM_PACK_SUFFIX
 from studbook.catalog.schemas import CollectibleKind, SetCategory
 
 RANDOM_PACK_NAME_SUFFIX = r"[ (-]+Random \w+\)?$"
@@ -23,12 +20,12 @@ RETAIL_COLUMNS = ("retail_usd", "retail_gbp", "retail_eur", "retail_cad")
 SALE_PERIOD_COLUMNS = ("launch_date", "exit_date")
 
 _kind = pl.col("collectible_kind")
+_base_number = pl.col("set_number").str.replace(r"-\d+$", "")
 _has_pack_number = pl.col("set_number").str.ends_with(RANDOM_PACK_SUFFIX)
 
 
 def add_series(sets: pl.DataFrame, inner_sets: pl.DataFrame) -> pl.DataFrame:
     """Adds `series_number`, `series_name`, `collectible_kind` and `is_collectible_figure`."""
-    sets = sets.with_columns(base_number=pl.col("set_number").str.replace(r"-\d+$", ""))
     series = _find_series(sets)
     is_figure = (pl.col("minifig_count") > 0) | (
         (pl.col("theme") == MINIFIGURE_THEME) & (pl.col("pieces") <= MAX_FIGURE_PIECE_COUNT)
@@ -38,7 +35,6 @@ def add_series(sets: pl.DataFrame, inner_sets: pl.DataFrame) -> pl.DataFrame:
         .join(series.select("series_number", "series_name"), on="series_number", how="left")
         .with_columns(collectible_kind=_compute_kind())
         .with_columns(is_collectible_figure=_kind.eq_missing(CollectibleKind.SINGLE) & is_figure)
-        .drop("base_number")
     )
 
 
@@ -49,7 +45,8 @@ def assign_pack_details(sets: pl.DataFrame) -> pl.DataFrame:
     pack only, the pack and its singles share one price and sale period, and several packs do not
     cost the price of one.
     """
-    has_pack_barcode = _kind != CollectibleKind.MULTIPACK
+    series_has_pack = _has_pack_number.any().over("series_number")
+    has_pack_barcode = series_has_pack & (_kind != CollectibleKind.MULTIPACK)
     packs = (
         sets.filter(has_pack_barcode)
         .sort(~_has_pack_number, "set_number")
@@ -82,19 +79,10 @@ def holds_several_packs() -> pl.Expr:
     return _kind.is_in(kinds).fill_null(False)
 
 
-def load_series_entry_names(session: Session) -> dict[str, str]:
-    """Returns, by set number, the name of each set whose base number has a random pack."""
-    rows = session.execute(select(SetRow.set_number, SetRow.name)).all()
-    series_numbers = {
-        get_base_number(set_number)
-        for set_number, _ in rows
-        if set_number.endswith(RANDOM_PACK_SUFFIX)
-    }
-    return {
-        set_number: name
-        for set_number, name in rows
-        if get_base_number(set_number) in series_numbers
-    }
+def list_series_entry_names(sets: pl.DataFrame) -> dict[str, str]:
+    """Returns, by set number, the name of each variant of a series' base number."""
+    entries = sets.filter(pl.col("series_number") == _base_number)
+    return dict(entries.select("set_number", "name").iter_rows())
 
 
 def _find_series(sets: pl.DataFrame) -> pl.DataFrame:
@@ -103,7 +91,7 @@ def _find_series(sets: pl.DataFrame) -> pl.DataFrame:
     pack_name = pl.col("name").filter(_has_pack_number).str.replace(RANDOM_PACK_NAME_SUFFIX, "")
     return (
         sets.filter(_has_pack_number | has_own_pieces, category=SetCategory.COLLECTIBLE)
-        .group_by(series_number="base_number")
+        .group_by(series_number=_base_number)
         .agg(pl.col("theme", "subtheme").first(), series_name=pack_name.first())
         .with_columns(pl.coalesce("series_name", "subtheme", "theme"))
     )
@@ -113,7 +101,7 @@ def _find_entries(
     sets: pl.DataFrame, inner_sets: pl.DataFrame, series: pl.DataFrame
 ) -> pl.DataFrame:
     """Returns `set_number` and `series_number`. Many boxes have a base number of their own."""
-    variants = sets.select("set_number", series_number="base_number").join(
+    variants = sets.select("set_number", series_number=_base_number).join(
         series, on="series_number", how="semi"
     )
     box_categories = [SetCategory.COLLECTIBLE, SetCategory.BUNDLE]
@@ -138,7 +126,7 @@ def _compute_kind() -> pl.Expr:
     return (
         pl.when(series_number.is_null())
         .then(None)
-        .when(pl.col("base_number") != series_number)
+        .when(_base_number != series_number)
         .then(pl.lit(CollectibleKind.MULTIPACK.value))
         .when(_has_pack_number)
         .then(pl.lit(CollectibleKind.RANDOM_PACK.value))

@@ -13,10 +13,10 @@ PRICE_HEADER = "set_number,date,source,new_price,used_price"
 
 @pytest.fixture
 def import_catalog(run_command, tmp_path):
-    def run(**lines_by_name):
+    def run(*options, **lines_by_name):
         for name, content in build_rebrickable_files(**lines_by_name).items():
             (tmp_path / f"{name}.csv").write_bytes(content)
-        return run_command("import", "rebrickable", tmp_path)
+        return run_command("import", "rebrickable", tmp_path, *options)
 
     return run
 
@@ -167,3 +167,10 @@ def test_the_dates_of_a_file_share_one_order(import_lines, session):
     )
 
     assert str(load_sold_observations(session)["date"].min()) == "2025-02-01"
+
+
+@pytest.mark.parametrize(("options", "expected_exit_code"), [([], 1), (["--allow-drop"], 0)])
+def test_a_halved_catalog_needs_allow_drop(import_catalog, options, expected_exit_code):
+    import_catalog(sets=["1000-1,Harbour,2018,1,500,", "2000-1,Airport,2018,1,500,"])
+
+    assert import_catalog(*options).exit_code == expected_exit_code

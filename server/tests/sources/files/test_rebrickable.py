@@ -66,6 +66,14 @@ def test_only_the_lowest_inventory_version_counts():
     assert record.minifig_quantities == {"fig-000001": 3}
 
 
+def test_only_the_mappings_of_known_systems_are_read():
+    lines = ["1000-1,BL,1000-1", "1000-1,BO,55", "1000-1,BS,1000-2", "1000-1,LD,7"]
+
+    catalog = parse_rebrickable_catalog(build_rebrickable_files(set_mappings=lines))
+
+    assert [record.external_system for record in catalog.external_ids] == ["BL", "BO", "BS"]
+
+
 def test_the_mappings_file_is_optional():
     files = build_rebrickable_files()
     del files["set_mappings"]

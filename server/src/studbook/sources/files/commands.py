@@ -1,5 +1,6 @@
 """The `studbook import` commands. Each parses its whole input, then writes in one transaction."""
 
+import datetime
 from collections import defaultdict
 from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
@@ -10,8 +11,8 @@ import typer
 from sqlalchemy.exc import DataError
 from sqlalchemy.orm import Session
 
-from studbook.catalog.frames import load_minifig_bricklink_ids
-from studbook.catalog.series import load_series_entry_names
+from studbook.catalog.frames import load_minifig_bricklink_ids, load_sets
+from studbook.catalog.series import list_series_entry_names
 from studbook.catalog.store import store_bag_codes, store_catalog, store_set_details
 from studbook.console import show_progress
 from studbook.credits.store import store_source_credit
@@ -70,7 +71,8 @@ def import_set_prices(file: InputFile) -> None:
     """Load sold prices of sets, in USD, from CSV."""
     with _begin_import(file) as session:
         observations = parse_set_prices(file.read_bytes(), file.name)
-        corrected = correct_series_prices(observations, load_series_entry_names(session))
+        sets = load_sets(session, datetime.datetime.now(datetime.UTC).date())
+        corrected = correct_series_prices(observations, list_series_entry_names(sets))
         report = _store_prices(session, corrected.observations)
     for set_number in corrected.skipped_ids:
         report.skip_row(set_number, "one collectible figure at the price of its series or a box")
