@@ -15,7 +15,7 @@ import { FakeBilling } from './fakes/billing';
 import { FakeFiles } from './fakes/files';
 import { FakeNotifier } from './fakes/notifier';
 import { type CatalogContent, FakeServer } from './fakes/server';
-import { openMemoryConnection } from './fakes/sqlConnection';
+import { MEMORY_CACHE_FILE, openMemoryConnection } from './fakes/sqlConnection';
 
 export interface TestAppOptions extends CatalogContent {
   ownedItems?: OwnedItem[];
@@ -44,6 +44,7 @@ export async function createTestApp(options: TestAppOptions = {}) {
   const services = {
     http: createHttpClient('https://api.test', server.adapter),
     openConnection: async () => connection,
+    cacheFile: MEMORY_CACHE_FILE,
     createId: createTestId,
     getLocales: jest.fn(() => [{ currencyCode: 'USD' }]),
     billing: new FakeBilling(),

@@ -1,7 +1,8 @@
 import type { ApiSchemas } from '@/api/types';
-import { decodeItemSummary, encodeMinifig, encodeSet } from '@/db/itemDocument';
-import { encodePrices } from '@/db/priceDocument';
-import { decodeValuation, encodeValuation } from '@/db/valuationDocument';
+import { toMinifig, toMinifigRow } from '@/db/rows/minifigRow';
+import { toCurrentPrices, toPricesRow } from '@/db/rows/pricesRow';
+import { toSetRow, toSetSummary } from '@/db/rows/setRow';
+import { toValuation, toValuationRow } from '@/db/rows/valuationRow';
 import type { CatalogSet, Minifig } from '@/domain/catalog/catalog';
 import type { OwnedItem, Sale } from '@/domain/collection/ownedItem';
 import type { Exchange } from '@/domain/money/exchange';
@@ -107,15 +108,15 @@ export function buildMinifigListing(overrides: Partial<MinifigListing> = {}): Mi
   };
 }
 
-export function buildCatalogSet(overrides: Partial<SetListing> = {}) {
+export function buildCatalogSet(overrides: Partial<SetListing> = {}): CatalogSet {
   const listing = buildSetListing(overrides);
-  const summary = decodeItemSummary(encodeSet(listing), encodePrices(listing));
-  return { ...summary, valuation: decodeValuation(encodeValuation(listing)) } as CatalogSet;
+  const summary = toSetSummary(toSetRow(listing), toCurrentPrices(toPricesRow(listing)));
+  return { ...summary, valuation: toValuation(toValuationRow(listing)) };
 }
 
-export function buildMinifig(overrides: Partial<MinifigListing> = {}) {
+export function buildMinifig(overrides: Partial<MinifigListing> = {}): Minifig {
   const listing = buildMinifigListing(overrides);
-  return decodeItemSummary(encodeMinifig(listing), encodePrices(listing)) as Minifig;
+  return toMinifig(toMinifigRow(listing), toCurrentPrices(toPricesRow(listing)));
 }
 
 export function buildOwnedItem(overrides: Partial<OwnedItem> = {}): OwnedItem {

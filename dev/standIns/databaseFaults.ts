@@ -4,7 +4,7 @@ import type { Services } from '@/services/types';
 import { readState } from './storage';
 
 /** The app runs these statements before it shows any screen, so read faults skip them. */
-const STARTUP_STATEMENT_PATTERN = /PRAGMA|stored_values|fx_rates/;
+const STARTUP_STATEMENT_PATTERN = /PRAGMA|stored_values|catalog_version|fx_rates/;
 
 type OpenConnection = Services['openConnection'];
 

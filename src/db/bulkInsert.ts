@@ -10,8 +10,8 @@ export interface BulkStatement {
 }
 
 /**
- * Builds one statement that inserts or updates all `rows`. Passing them through `json_each` takes
- * one native call, and runs off the JavaScript thread.
+ * Builds one statement that inserts or updates all `rows`, with the columns of the first. Passing
+ * them through `json_each` takes one native call, and runs off the JavaScript thread.
  */
 export function buildUpsert(tableName: string, rows: UpsertRow[]): BulkStatement[] {
   const [firstRow] = rows;
@@ -23,7 +23,8 @@ export function buildUpsert(tableName: string, rows: UpsertRow[]): BulkStatement
     INSERT INTO ${tableName} (${columnNames.join()})
     SELECT ${columnNames.map((_, index) => `cells ->> '$[${index}]'`).join()} FROM new_rows WHERE true
     ON CONFLICT DO UPDATE SET ${columnNames.map((name) => `${name} = excluded.${name}`).join()}`;
-  return [{ statement, json: JSON.stringify(rows.map(Object.values)) }];
+  const cellLists = rows.map((row) => columnNames.map((name) => row[name]));
+  return [{ statement, json: JSON.stringify(cellLists) }];
 }
 
 export async function runBulkStatements(

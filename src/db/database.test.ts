@@ -5,7 +5,7 @@ import { createDatabase } from './database';
 async function createNumberDatabase() {
   const connection = await openMemoryConnection();
   await connection.execAsync('CREATE TABLE numbers (value INTEGER)');
-  return createDatabase(connection);
+  return createDatabase(connection, async () => false);
 }
 
 const listNumbers = (sql) => sql.getAllAsync('SELECT value FROM numbers', []);

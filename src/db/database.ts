@@ -16,11 +16,23 @@ export interface Database {
   write<Result>(operation: SqlOperation<Result>): Promise<Result>;
 }
 
-async function runTransaction<Result>(
+export async function readSchemaVersion(
+  sql: SqlConnection,
+  schemaName: 'main' | 'catalog',
+): Promise<number> {
+  const [row] = await sql.getAllAsync<{ user_version: number }>(
+    `PRAGMA ${schemaName}.user_version`,
+    [],
+  );
+  return row?.user_version ?? 0;
+}
+
+export async function runTransaction<Result>(
   sql: SqlConnection,
   operation: SqlOperation<Result>,
 ): Promise<Result> {
-  await sql.execAsync('BEGIN IMMEDIATE');
+  // Unlike BEGIN IMMEDIATE, this locks only the files that `operation` touches.
+  await sql.execAsync('BEGIN');
   try {
     const result = await operation(sql);
     await sql.execAsync('COMMIT');
@@ -35,12 +47,20 @@ async function runTransaction<Result>(
 /**
  * Queues all operations on one connection. Otherwise an open transaction would absorb concurrent
  * statements, and a save made during a sync could roll back with it.
+ *
+ * `repairStorage` runs after an operation rejects. If it resolves to true, the operation is retried.
  */
-export function createDatabase(sql: SqlConnection): Database {
+export function createDatabase(
+  sql: SqlConnection,
+  repairStorage: () => Promise<boolean>,
+): Database {
   let queueTail: Promise<unknown> = Promise.resolve();
 
   function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = queueTail.then(task);
+    const result = queueTail.then(task).catch(async (error: unknown) => {
+      if (await repairStorage()) return task();
+      throw error;
+    });
     queueTail = result.catch(() => undefined);
     return result;
   }

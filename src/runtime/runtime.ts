@@ -1,8 +1,8 @@
 import { QueryClient } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createDatabase, type Database } from '@/db/database';
-import { migrateDatabase } from '@/db/migrations';
+import type { Database } from '@/db/database';
+import { openDatabase } from '@/db/openDatabase';
 import { storedCatalogVersion } from '@/db/repositories/catalogVersion';
 import { readFxTable } from '@/db/repositories/prices';
 import { storedSettings } from '@/db/repositories/settings';
@@ -23,6 +23,8 @@ export interface Runtime {
   syncStore: StoreApi<SyncState>;
 }
 
+const EMPTY_CACHE: Pick<SyncState, 'version' | 'fxTable'> = { version: null, fxTable: {} };
+
 function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
@@ -39,19 +41,23 @@ function createQueryClient(): QueryClient {
 }
 
 async function openRuntime(services: Services): Promise<Runtime> {
-  const database = createDatabase(await services.openConnection());
-  await migrateDatabase(database);
+  const queryClient = createQueryClient();
+  const syncStore = createStore<SyncState>(() => ({ ...NO_SYNC_ACTIVITY, ...EMPTY_CACHE }));
+  const database = await openDatabase(await services.openConnection(), services.cacheFile, () => {
+    syncStore.setState(EMPTY_CACHE);
+    void queryClient.invalidateQueries();
+  });
   const settings = await database.read(storedSettings.read);
   const subscription = await database.read(storedSubscription.read);
-  const version = await database.read(storedCatalogVersion.read);
-  const fxTable = await database.read(readFxTable);
+  syncStore.setState({ version: await database.read(storedCatalogVersion.read) });
+  syncStore.setState({ fxTable: await database.read(readFxTable) });
   return {
     services,
     database,
-    queryClient: createQueryClient(),
+    queryClient,
     settingsStore: createStore(() => settings),
     subscriptionStore: createStore(() => applyClockTime(subscription, Date.now())),
-    syncStore: createStore<SyncState>(() => ({ ...NO_SYNC_ACTIVITY, version, fxTable })),
+    syncStore,
   };
 }
 

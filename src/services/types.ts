@@ -2,6 +2,7 @@ import type { AxiosInstance } from 'axios';
 import type { ComponentType } from 'react';
 import type { View } from 'react-native';
 
+import type { CacheFile } from '@/db/cache/cacheFile';
 import type { SqlConnection } from '@/db/database';
 import type { CalendarDate } from '@/domain/calendar/dates';
 import type { Settings } from '@/domain/user/settings';
@@ -71,7 +72,9 @@ export interface DeviceLocale {
 /** Everything that the app takes from the device and the network. An entry point supplies it. */
 export interface Services {
   http: AxiosInstance;
+  /** Opens the file that holds the user's records. */
   openConnection(): Promise<SqlConnection>;
+  cacheFile: CacheFile;
   createId(): string;
   /** In the user's order of preference. */
   getLocales(): DeviceLocale[];

@@ -1,6 +1,10 @@
 import initSqlJs from 'sql.js';
 
+import type { CacheFile } from '@/db/cache/cacheFile';
 import type { SqlConnection } from '@/db/database';
+
+/** DETACH discards an in-memory database, so there is no file to delete. */
+export const MEMORY_CACHE_FILE: CacheFile = { path: ':memory:', deleteFile: async () => undefined };
 
 /** Real SQLite, in memory, behind the interface of expo-sqlite's connection. */
 export async function openMemoryConnection(): Promise<SqlConnection> {

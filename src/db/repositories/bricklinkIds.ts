@@ -1,10 +1,9 @@
 import type { SqlConnection } from '../database';
-import { BRICKLINK_ID_SQL } from '../itemDocument';
 
 /** The id of every cached figure that has a BrickLink id, keyed by that id in lower case. */
 export async function mapFigIdsByBricklinkId(sql: SqlConnection): Promise<Map<string, string>> {
   const rows = await sql.getAllAsync<{ bricklink_id: string; ref_id: string }>(
-    `SELECT lower(${BRICKLINK_ID_SQL}) AS bricklink_id, ref_id FROM catalog_items
+    `SELECT lower(bricklink_id) AS bricklink_id, ref_id FROM catalog_items
      WHERE kind = 'minifig' AND bricklink_id IS NOT NULL`,
     [],
   );

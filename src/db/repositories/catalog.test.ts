@@ -63,11 +63,20 @@ it.each([
 });
 
 it('reads back every field of a synced set', async () => {
+  const seriesFields = {
+    seriesNumber: '71045',
+    seriesName: 'Series 25',
+    collectibleKind: 'single',
+    isCollectibleFigure: true,
+    bricklinkNumber: 'col25-1',
+  } as const;
   const listing = buildSetListing({
     subtheme: 'Modular Buildings',
     imageUrl: 'https://images.test/10255.jpg',
     usedPriceBasis: 'model',
     usedPriceDate: null,
+    usedPriceSource: null,
+    ...seriesFields,
     changedOn: '2027-01-07',
     previousNewPrice: 240.15,
     usedPrediction24: 205,
@@ -90,9 +99,16 @@ it('reads back every field of a synced set', async () => {
     launchDate: '2017-01-01',
     exitDate: '2023-12-31',
     retailPrices: { USD: 29999, GBP: 25999 },
+    ...seriesFields,
     prices: {
-      new: { usdCents: 25000, basis: 'market', date: '2027-01-08', previousUsdCents: 24015 },
-      used: { usdCents: 20000, basis: 'model', date: null, previousUsdCents: null },
+      new: {
+        usdCents: 25000,
+        basis: 'market',
+        source: 'marketA',
+        date: '2027-01-08',
+        previousUsdCents: 24015,
+      },
+      used: { usdCents: 20000, basis: 'model', source: null, date: null, previousUsdCents: null },
       changedOn: '2027-01-07',
     },
     valuation: {
@@ -123,7 +139,13 @@ it('reads back every field of a synced minifigure', async () => {
     series: 'Series 25',
     exclusive: true,
     prices: {
-      new: { usdCents: 800, basis: 'market', date: '2027-01-08', previousUsdCents: null },
+      new: {
+        usdCents: 800,
+        basis: 'market',
+        source: 'marketA',
+        date: '2027-01-08',
+        previousUsdCents: null,
+      },
       used: null,
       changedOn: null,
     },

@@ -1,6 +1,6 @@
 import { buildUpsert, type BulkStatement, runBulkStatements } from '../bulkInsert';
 import type { SqlConnection } from '../database';
-import { CATALOG_TABLE_NAMES, type CatalogContent, toCatalogRows } from './catalogRows';
+import { CATALOG_TABLE_NAMES, type CatalogContent, toRowBatches } from './catalogRows';
 
 /**
  * A stage is a temporary, unindexed copy of each catalog table. It collects rows that no query sees
@@ -29,8 +29,9 @@ export async function createStage(sql: SqlConnection, stage: StageName): Promise
 }
 
 export function buildStageInserts(stage: StageName, content: CatalogContent): BulkStatement[] {
-  const rows = toCatalogRows(content);
-  return CATALOG_TABLE_NAMES.flatMap((name) => buildUpsert(`${stage}_${name}`, rows[name]));
+  return toRowBatches(content).flatMap(({ tableName, rows }) =>
+    buildUpsert(`${stage}_${tableName}`, rows),
+  );
 }
 
 /** Stores the staged rows. A staged set's barcodes and figures replace all its stored ones. */

@@ -1,13 +1,13 @@
 import type { Minifig } from '@/domain/catalog/catalog';
 import type { MinifigCopies, OwnedMinifig } from '@/domain/collection/ownedMinifigs';
+import { groupByKey } from '@/domain/groupByKey';
 
 import type { SqlConnection } from '../database';
-import { ITEM_NAME_SQL } from '../itemDocument';
 import {
-  CATALOG_ITEM_COLUMNS,
-  type CatalogItemRow,
-  joinCatalogItem,
-  toCatalogItem,
+  ITEM_SUMMARY_COLUMNS,
+  type ItemSummaryRow,
+  joinItemSummary,
+  toItemSummary,
 } from './catalogItemRow';
 
 /** One `MinifigCopies` row, with its `figId`, per unsold record and figure. */
@@ -20,35 +20,31 @@ const COPIES_QUERY = `
   SELECT ref_id, quantity, condition, NULL, source
   FROM owned_items WHERE kind = 'minifig' AND sale_cents IS NULL`;
 
-interface OwnedMinifigRow {
-  figId: string;
-  searchText: string;
-  copiesDocument: string;
-}
+type OwnedMinifigRow = { figId: string; itemText: string } & (ItemSummaryRow | { kind: null });
 
 /** The figures inside unsold sets, by the current catalog, and the unsold standalone figures. */
 export async function listOwnedMinifigs(sql: SqlConnection): Promise<OwnedMinifig[]> {
-  // A withdrawn figure has an empty search_text, and one that the catalog lacks has none.
-  const rows = await sql.getAllAsync<OwnedMinifigRow & (CatalogItemRow | { item_document: null })>(
-    `SELECT figId, copiesDocument, ${CATALOG_ITEM_COLUMNS},
-       lower(concat_ws(' ',
-         coalesce(nullif(search_text, ''), ${ITEM_NAME_SQL}, figId), setNumbers
-       )) AS searchText
-     FROM (
-       SELECT figId, group_concat(setNumber, ' ') AS setNumbers,
-         json_group_array(json_object(
-           'quantity', quantity, 'condition', condition, 'setNumber', setNumber, 'source', source
-         )) AS copiesDocument
-       FROM (${COPIES_QUERY}) GROUP BY figId
-     ) LEFT ${joinCatalogItem("'minifig'", 'figId')}`,
-    [],
+  const copiesByFigId = groupByKey(
+    await sql.getAllAsync<MinifigCopies & { figId: string }>(COPIES_QUERY, []),
+    ({ figId }) => figId,
   );
-  return rows.map((row) => ({
-    figId: row.figId,
-    minifig: row.item_document === null ? null : toCatalogItem<Minifig>(row),
-    searchText: row.searchText,
-    copies: JSON.parse(row.copiesDocument) as MinifigCopies[],
-  }));
+  // A withdrawn figure has an empty search_text, and one that the catalog lacks has none.
+  const rows = await sql.getAllAsync<OwnedMinifigRow>(
+    `SELECT value AS figId, coalesce(nullif(search_text, ''), name, value) AS itemText,
+       ${ITEM_SUMMARY_COLUMNS}
+     FROM json_each(?) LEFT ${joinItemSummary("'minifig'", 'value')}`,
+    [JSON.stringify([...copiesByFigId.keys()].sort())],
+  );
+  return rows.map((row) => {
+    const copies = copiesByFigId.get(row.figId) ?? [];
+    const setNumbers = copies.flatMap(({ setNumber }) => setNumber ?? []);
+    return {
+      figId: row.figId,
+      minifig: row.kind === null ? null : (toItemSummary(row) as Minifig),
+      searchText: [row.itemText, ...setNumbers].join(' ').toLowerCase(),
+      copies,
+    };
+  });
 }
 
 export function listMinifigCopies(sql: SqlConnection, figId: string): Promise<MinifigCopies[]> {

@@ -1,11 +1,12 @@
 import type { CalendarDate } from '@/domain/calendar/dates';
 import type { ItemRef, PriceHistory, PriceSnapshot, Valuation } from '@/domain/catalog/catalog';
 import type { FxTable } from '@/domain/money/exchange';
-import type { Currency } from '@/domain/money/money';
+import { CURRENCIES } from '@/domain/money/money';
 
-import type { SqlConnection, SqlParameter } from '../database';
-import { listDocuments } from '../listDocuments';
-import { decodeValuation, type ValuationDocument } from '../valuationDocument';
+import type { SqlConnection } from '../database';
+import { type HistoryRow, toPriceHistory } from '../rows/historyRow';
+import { type SnapshotRow, toPriceSnapshot } from '../rows/snapshotRow';
+import { toValuation, type ValuationRow } from '../rows/valuationRow';
 
 const OWNED_SET_NUMBERS = "SELECT ref_id FROM owned_items WHERE kind = 'set'";
 
@@ -13,26 +14,11 @@ export async function listPriceSnapshots(
   sql: SqlConnection,
   { kind, refId }: ItemRef,
 ): Promise<PriceSnapshot[]> {
-  const rows = await sql.getAllAsync<Omit<PriceSnapshot, 'isAsking'> & { isAsking: number }>(
-    `SELECT source, date, is_asking AS isAsking, new_usd_cents AS newUsdCents,
-       used_usd_cents AS usedUsdCents, sold_count AS soldCount
-     FROM price_snapshots WHERE kind = ? AND ref_id = ?`,
+  const rows = await sql.getAllAsync<SnapshotRow>(
+    'SELECT * FROM price_snapshots WHERE kind = ? AND ref_id = ?',
     [kind, refId],
   );
-  return rows.map((row) => ({ ...row, isAsking: row.isAsking === 1 }));
-}
-
-/** `query` selects `set_number` and the JSON column `document`. */
-function listSetDocuments<Document>(
-  sql: SqlConnection,
-  query: string,
-  parameters: SqlParameter[] = [],
-): Promise<[setNumber: string, document: Document][]> {
-  return listDocuments(
-    sql,
-    `SELECT concat('[', json_quote(set_number), ',', document, ']') AS document FROM (${query})`,
-    parameters,
-  );
+  return rows.map(toPriceSnapshot);
 }
 
 /** The histories of `setNumbers`, by set number. A set that was never traded has none. */
@@ -40,44 +26,42 @@ export async function readPriceHistories(
   sql: SqlConnection,
   setNumbers: string[],
 ): Promise<Map<string, PriceHistory>> {
-  const entries = await listSetDocuments<PriceHistory>(
-    sql,
+  const rows = await sql.getAllAsync<HistoryRow>(
     'SELECT * FROM price_histories WHERE set_number IN (SELECT value FROM json_each(?))',
     [JSON.stringify(setNumbers)],
   );
-  return new Map(entries);
+  return new Map(rows.map((row) => [row.set_number, toPriceHistory(row)]));
 }
 
 export async function readOwnedSetHistories(
   sql: SqlConnection,
 ): Promise<Map<string, PriceHistory>> {
-  const entries = await listSetDocuments<PriceHistory>(
-    sql,
+  const rows = await sql.getAllAsync<HistoryRow>(
     `SELECT * FROM price_histories WHERE set_number IN (${OWNED_SET_NUMBERS})`,
+    [],
   );
-  return new Map(entries);
+  return new Map(rows.map((row) => [row.set_number, toPriceHistory(row)]));
 }
 
 export async function readOwnedSetValuations(sql: SqlConnection): Promise<Map<string, Valuation>> {
-  const entries = await listSetDocuments<ValuationDocument>(
-    sql,
-    `SELECT ref_id AS set_number, valuation_document AS document FROM current_prices
-     WHERE kind = 'set' AND ref_id IN (${OWNED_SET_NUMBERS})`,
+  const rows = await sql.getAllAsync<ValuationRow & { ref_id: string }>(
+    `SELECT * FROM valuations WHERE ref_id IN (${OWNED_SET_NUMBERS})`,
+    [],
   );
-  return new Map(entries.map(([setNumber, document]) => [setNumber, decodeValuation(document)]));
+  return new Map(rows.map((row) => [row.ref_id, toValuation(row)]));
 }
 
 export async function readFxTable(sql: SqlConnection): Promise<FxTable> {
-  const rows = await sql.getAllAsync<{ currency: Currency; dates: string; rates: string }>(
-    `SELECT currency, json_group_array(date) AS dates, json_group_array(micros_per_usd) AS rates
-     FROM (SELECT * FROM fx_rates ORDER BY currency, date) GROUP BY currency`,
-    [],
-  );
   const fxTable: FxTable = {};
-  for (const { currency, dates, rates } of rows) {
+  for (const currency of CURRENCIES) {
+    const rows = await sql.getAllAsync<{ date: CalendarDate; micros_per_usd: number }>(
+      'SELECT date, micros_per_usd FROM fx_rates WHERE currency = ? ORDER BY date',
+      [currency],
+    );
+    if (rows.length === 0) continue;
     fxTable[currency] = {
-      dates: JSON.parse(dates) as CalendarDate[],
-      microsPerUsd: JSON.parse(rates) as number[],
+      dates: rows.map((row) => row.date),
+      microsPerUsd: rows.map((row) => row.micros_per_usd),
     };
   }
   return fxTable;

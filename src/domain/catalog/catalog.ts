@@ -7,8 +7,26 @@ export type ItemKind = (typeof ITEM_KINDS)[number];
 export const PRICE_TYPES = ['new', 'used'] as const;
 export type PriceType = (typeof PRICE_TYPES)[number];
 
-export type SetStatus = 'upcoming' | 'available' | 'retiring' | 'retired';
-export type SetCategory = 'set' | 'collectible' | 'bundle' | 'book' | 'gear' | 'placeholder';
+export const SET_STATUSES = ['upcoming', 'available', 'retiring', 'retired'] as const;
+export type SetStatus = (typeof SET_STATUSES)[number];
+
+export const SET_CATEGORIES = [
+  'set',
+  'collectible',
+  'bundle',
+  'book',
+  'gear',
+  'placeholder',
+] as const;
+export type SetCategory = (typeof SET_CATEGORIES)[number];
+
+/** `single` is the content of one bag of a blind-packed series. */
+export const COLLECTIBLE_KINDS = ['single', 'randomPack', 'completeSeries', 'multipack'] as const;
+export type CollectibleKind = (typeof COLLECTIBLE_KINDS)[number];
+
+/** `market` comes from sales; `retail` (still on sale) and `model` are estimates. */
+export const PRICE_BASES = ['market', 'retail', 'model'] as const;
+export type PriceBasis = (typeof PRICE_BASES)[number];
 
 export const MARKET_SOURCES = ['marketA', 'marketB', 'auctions'] as const;
 export const PRICE_SOURCES = [...MARKET_SOURCES, 'model'] as const;
@@ -35,8 +53,9 @@ export interface ItemRef {
 
 export interface CatalogPrice {
   usdCents: Cents;
-  /** `market` comes from sales; `retail` (still on sale) and `model` are estimates. */
-  basis: 'market' | 'retail' | 'model';
+  basis: PriceBasis;
+  /** The source of a market price; null for an estimate or an unknown source. */
+  source: PriceSource | null;
   /** The date of the newest observation; null for an estimate. */
   date: CalendarDate | null;
   /** Null unless this price changed on `CurrentPrices.changedOn`. */
@@ -52,6 +71,9 @@ export interface Forecast {
   /** Expected change of the new price over 12 months; 0.05 is +5%. */
   growth: number;
   usedGrowth: number;
+  /** After 1 to 12 months; empty if the server does not send them. */
+  lowRatios: number[];
+  highRatios: number[];
   lowRatio12: number;
   highRatio12: number;
   lowRatio24: number;
@@ -60,13 +82,15 @@ export interface Forecast {
 
 export interface Valuation {
   brickScore: number;
-  factors: Record<ScoreFactor, number>;
+  /** Null for a factor without data. */
+  factors: Record<ScoreFactor, number | null>;
   confidence: number;
   /** In percent. */
   trend90: number | null;
   /** Annualised, in percent. */
   volatility: number | null;
-  tier: Tier;
+  /** Null if the server's value is unknown to this release. */
+  tier: Tier | null;
   forecast: Forecast;
   prediction24UsdCents: Record<PriceType, Cents | null>;
   comparables: string[];
@@ -79,18 +103,29 @@ interface CatalogItemBase extends ItemRef {
   prices: CurrentPrices;
 }
 
-/** A set without its valuation, which is slow to parse for a large collection. */
+/**
+ * A set without its valuation, which doubles the columns read for a large collection.
+ * `category` and `status` are null if the server's value is unknown to this release.
+ */
 export interface SetSummary extends CatalogItemBase {
   kind: 'set';
   theme: string;
   subtheme: string | null;
-  category: SetCategory;
+  category: SetCategory | null;
   year: number;
   pieces: number;
-  status: SetStatus;
+  status: SetStatus | null;
   launchDate: CalendarDate | null;
   exitDate: CalendarDate | null;
   retailPrices: Partial<Record<Currency, Cents>>;
+  /** Such as `71045`. The series fields are null outside a blind-packed series. */
+  seriesNumber: string | null;
+  seriesName: string | null;
+  collectibleKind: CollectibleKind | null;
+  /** True for a `single` that is a minifigure, false for a vehicle. */
+  isCollectibleFigure: boolean;
+  /** BrickLink's number with its variant (`col25-1`), where it differs from `refId`. */
+  bricklinkNumber: string | null;
 }
 
 export interface CatalogSet extends SetSummary {
@@ -114,6 +149,8 @@ export interface PriceSnapshot {
   isAsking: boolean;
   newUsdCents: Cents | null;
   usedUsdCents: Cents | null;
+  /** True where other prices contradict this one, so that it enters no value. */
+  isSetAside: Record<PriceType, boolean>;
   soldCount: number | null;
 }
 

@@ -28,7 +28,8 @@ export function formatPriceNote(
 }
 
 /** "Retired Dec 2023", or the bare status if its date is unknown. */
-export function formatSetStatus({ status, launchDate, exitDate }: CatalogSet): string {
+export function formatSetStatus({ status, launchDate, exitDate }: CatalogSet): string | null {
+  if (status === null) return null;
   const date = status === 'upcoming' ? launchDate : exitDate;
   if (status === 'available' || !date) return i18n.t(`terms.status.${status}`);
   return i18n.t(`catalog.detail.datedStatus.${status}`, { date: formatDate(date, 'monthYear') });

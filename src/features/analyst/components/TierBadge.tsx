@@ -6,7 +6,10 @@ import type { Tier } from '@/domain/catalog/catalog';
 
 const TIER_TONES = { A: 'brand', B: 'accent', C: 'primary', D: 'loss' } as const;
 
-export function TierBadge({ tier, size }: { tier: Tier; size?: 'small' }): ReactElement {
+type Props = { tier: Tier | null; size?: 'small' };
+
+export function TierBadge({ tier, size }: Props): ReactElement | null {
   const { t } = useTranslation();
+  if (tier === null) return null;
   return <Badge label={t('investor.tier', { tier })} tone={TIER_TONES[tier]} size={size} />;
 }

@@ -68,7 +68,7 @@ export function BrickScoreCard({
                   {name}
                 </Typography>
                 <View aria-hidden style={styles.bar}>
-                  <ProgressBar progress={factors[factor] / 100} accessibilityLabel={name} />
+                  <ProgressBar progress={(factors[factor] ?? 0) / 100} accessibilityLabel={name} />
                 </View>
                 <Typography
                   variant="captionStrong"

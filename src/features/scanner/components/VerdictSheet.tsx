@@ -65,7 +65,7 @@ export function VerdictSheet({ matchedSet, children }: Props): ReactElement {
       <ItemHeader
         picture={<CatalogPicture item={set} size={60} />}
         name={set.name}
-        caption={joinFacts([getItemCaption(set), t(`terms.status.${set.status}`)])}
+        caption={joinFacts([getItemCaption(set), set.status && t(`terms.status.${set.status}`)])}
         onPress={() => router.push(getItemPath(set))}
       >
         <OwnershipBadges item={set} />

@@ -20,13 +20,22 @@ function handleConnectionChange(runtime: Runtime, isConnected: boolean | null): 
   }
 }
 
-/** Syncs at launch, on return to the foreground, on reconnection, and again after a failure. */
+/**
+ * Syncs at launch, on return to the foreground, on reconnection, after a failure, and after a
+ * damaged cache was emptied.
+ */
 export function useAutomaticSync(): void {
   const runtime = useRuntime();
   const failure = useSyncState((state) => state.failure);
   const failedAttemptCount = useSyncState((state) => state.failedAttemptCount);
+  const isIdleWithoutCatalog = useSyncState(
+    ({ version, activeSync, failure }) => !version && !activeSync && !failure,
+  );
 
   useForegroundTask(syncCatalog);
+  useEffect(() => {
+    if (isIdleWithoutCatalog) void syncCatalog(runtime);
+  }, [runtime, isIdleWithoutCatalog]);
   useEffect(
     () =>
       NetInfo.addEventListener(({ isConnected }) => handleConnectionChange(runtime, isConnected)),

@@ -178,7 +178,7 @@ it('changes nothing if staging a page fails', async () => {
   expect(await readNewPrice(app)).toBe(25000);
 });
 
-it.each(['catalog_items', 'current_prices', 'stored_values'])(
+it.each(['catalog_items', 'current_prices', 'catalog_version'])(
   'changes nothing if the write to %s fails',
   async (tableName) => {
     const app = await createStaleApp();
@@ -191,7 +191,7 @@ it.each(['catalog_items', 'current_prices', 'stored_values'])(
 
 it('applies the same changes at the next sync after a failed write', async () => {
   const app = await createStaleApp();
-  await failInserts(app, 'stored_values');
+  await failInserts(app, 'catalog_version');
   await syncCatalog(app.runtime);
   await allowInserts(app);
 
