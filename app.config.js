@@ -13,6 +13,7 @@ module.exports = ({ config }) => ({
     ...config.plugins,
     // Without a scene manifest, an app that is built with the iOS 27 SDK closes at launch.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    './plugins/withAndroidBackupRules',
     './plugins/withMlKitModels',
   ],
 });

@@ -8,7 +8,7 @@ import type { Settings } from '@/domain/user/settings';
 import { syncCatalog } from '@/features/sync/services/syncCatalog';
 import { getRuntime } from '@/runtime/runtime';
 import { saveSettings } from '@/runtime/saveSettings';
-import type { DatePickerProps } from '@/services/types';
+import type { DatePickerProps, Services } from '@/services/types';
 
 import { buildSetListing, createTestId, FX_RATES } from './factories';
 import { FakeBilling } from './fakes/billing';
@@ -22,6 +22,8 @@ export interface TestAppOptions extends CatalogContent {
   settings?: Partial<Settings>;
   /** Leaves the catalog on the server, and onboarding undone. */
   isFreshInstall?: boolean;
+  /** Replaces the in-memory databases. */
+  databaseFiles?: Pick<Services, 'openConnection' | 'cacheFile'>;
 }
 
 export type TestApp = Awaited<ReturnType<typeof createTestApp>>;
@@ -32,8 +34,14 @@ function FakeDatePicker({ value, onChange }: DatePickerProps) {
 
 /** An onboarded, synced app on real SQLite, at noon local time on 8 January 2027. */
 export async function createTestApp(options: TestAppOptions = {}) {
-  const { ownedItems = [], settings, isFreshInstall = false, ...catalogContent } = options;
-  const connection = await openMemoryConnection();
+  const {
+    ownedItems = [],
+    settings,
+    isFreshInstall = false,
+    databaseFiles,
+    ...catalogContent
+  } = options;
+  const connection = await (databaseFiles?.openConnection() ?? openMemoryConnection());
   jest.useFakeTimers({ now: new Date(2027, 0, 8, 12) });
 
   const server = new FakeServer();
@@ -44,7 +52,7 @@ export async function createTestApp(options: TestAppOptions = {}) {
   const services = {
     http: createHttpClient('https://api.test', server.adapter),
     openConnection: async () => connection,
-    cacheFile: MEMORY_CACHE_FILE,
+    cacheFile: databaseFiles?.cacheFile ?? MEMORY_CACHE_FILE,
     createId: createTestId,
     getLocales: jest.fn(() => [{ currencyCode: 'USD' }]),
     billing: new FakeBilling(),
@@ -56,6 +64,8 @@ export async function createTestApp(options: TestAppOptions = {}) {
     DatePicker: FakeDatePicker,
   };
   const runtime = await getRuntime(services);
+  // A relaunch on files opens its own connection, as a new process does.
+  if (databaseFiles) services.openConnection = databaseFiles.openConnection;
   if (!isFreshInstall) {
     await saveSettings(runtime, { isOnboarded: true, ...settings });
     await syncCatalog(runtime);

@@ -2,6 +2,7 @@ import type { CalendarDate } from '@/domain/calendar/dates';
 import type { UserData } from '@/domain/user/userData';
 
 import type { SqlConnection } from '../database';
+import { applyMigrations } from '../migrations';
 import { defineStoredValue } from '../storedValue';
 import { listBadges, saveBadges, storedStreak } from './achievements';
 import { addImportedCopies, listImportedCopies } from './importedCopies';
@@ -23,6 +24,20 @@ export async function readUserData(sql: SqlConnection): Promise<UserData> {
     badges: await listBadges(sql),
     streak: await storedStreak.read(sql),
   };
+}
+
+/**
+ * Reads the records on a connection of its own, without changing the file. Pending migrations run
+ * in a transaction that is rolled back, so an upgrade that failed for lack of space is no obstacle.
+ */
+export async function recoverUserData(sql: SqlConnection): Promise<UserData> {
+  await sql.execAsync('BEGIN');
+  try {
+    await applyMigrations(sql);
+    return await readUserData(sql);
+  } finally {
+    await sql.execAsync('ROLLBACK');
+  }
 }
 
 export async function writeUserData(sql: SqlConnection, userData: UserData): Promise<void> {

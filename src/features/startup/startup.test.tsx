@@ -23,6 +23,67 @@ async function renderAppWithNewerDatabase() {
   return connection;
 }
 
+/** Launches an app whose collection holds set 10255, with `overrides` among its services. */
+async function relaunchWithServices(overrides) {
+  const { services } = await createTestApp({ ownedItems: [buildOwnedItem()] });
+  await relaunchApp({ services: { ...services, ...overrides } });
+  return services;
+}
+
+function throwError() {
+  throw new Error('Injected failure.');
+}
+
+async function exportBackupFromScreen({ files }) {
+  const shareTextFile = jest.spyOn(files, 'shareTextFile');
+  fireEvent.press(screen.getByText('Export a backup'));
+  await flushPendingWork();
+  return shareTextFile.mock.lastCall[0].text;
+}
+
+it('offers a backup when the cache cannot be created', async () => {
+  const { services, connection } = await createTestApp({ ownedItems: [buildOwnedItem()] });
+  await connection.execAsync('DETACH catalog');
+
+  await relaunchApp({
+    services: { ...services, cacheFile: { path: ':memory:', deleteFile: throwError } },
+  });
+
+  expect(await exportBackupFromScreen(services)).toContain('"10255"');
+});
+
+describe('after a render failure', () => {
+  beforeEach(() => jest.spyOn(console, 'error').mockImplementation());
+  afterEach(() => jest.mocked(console.error).mockRestore());
+
+  it('offers a backup', async () => {
+    const services = await relaunchWithServices({ setNativeAppearance: throwError });
+
+    expect(await exportBackupFromScreen(services)).toContain('"10255"');
+  });
+
+  it('reports a backup that could not be exported', async () => {
+    const services = await relaunchWithServices({ setNativeAppearance: throwError });
+    jest.spyOn(services.files, 'shareTextFile').mockRejectedValue(new Error('disk full'));
+
+    await exportBackupFromScreen(services);
+
+    expect(screen.getByText(/The file couldn’t be exported/)).toBeOnTheScreen();
+  });
+});
+
+it('offers no backup when the records cannot be read', async () => {
+  await relaunchWithServices({ openConnection: async () => throwError() });
+
+  expect(screen.queryByText('Export a backup')).toBeNull();
+});
+
+it('offers a backup of a database from a newer release', async () => {
+  await renderAppWithNewerDatabase();
+
+  expect(screen.getByText('Export a backup')).toBeOnTheScreen();
+});
+
 it('explains a database that does not open', async () => {
   await renderAppWithFailingDatabase();
 

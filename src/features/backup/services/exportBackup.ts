@@ -2,17 +2,22 @@ import { readUserData, storedLastBackupDate } from '@/db/repositories/userData';
 import { getToday } from '@/domain/calendar/dates';
 import { commitChanges } from '@/runtime/commitChanges';
 import type { Runtime } from '@/runtime/runtime';
+import type { Files } from '@/services/types';
 
-import { serializeBackup } from '../backupFile';
+import { type Backup, serializeBackup } from '../backupFile';
+
+export function shareBackup(files: Files, backup: Backup): Promise<void> {
+  return files.shareTextFile({
+    name: `studbook-backup-${backup.createdOn}.json`,
+    mimeType: 'application/json',
+    text: serializeBackup(backup),
+  });
+}
 
 /** The share sheet does not report a cancellation, so the date is recorded whenever it closes. */
 export async function exportBackup(runtime: Runtime): Promise<void> {
   const createdOn = getToday();
   const data = await runtime.database.read(readUserData);
-  await runtime.services.files.shareTextFile({
-    name: `studbook-backup-${createdOn}.json`,
-    mimeType: 'application/json',
-    text: serializeBackup({ createdOn, data }),
-  });
+  await shareBackup(runtime.services.files, { createdOn, data });
   await commitChanges(runtime, ['device'], (sql) => storedLastBackupDate.write(sql, createdOn));
 }

@@ -35,11 +35,13 @@ export function SetSummary({ set }: { set: CatalogSet }): ReactElement {
     <>
       <View>
         <CatalogPicture item={set} size={SET_PICTURE_HEIGHT} radius={radii.valueCard} />
-        <View style={styles.status}>
-          <Typography variant="micro" tone={STATUS_TONES[set.status]}>
-            {formatSetStatus(set)}
-          </Typography>
-        </View>
+        {set.status && (
+          <View style={styles.status}>
+            <Typography variant="micro" tone={STATUS_TONES[set.status]}>
+              {formatSetStatus(set)}
+            </Typography>
+          </View>
+        )}
       </View>
       <View style={styles.text}>
         <View style={styles.titleRow}>

@@ -6,9 +6,11 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { ThemeProvider } from '@/theme';
 
+import { RecoveryBackup } from './RecoveryBackup';
+
 type Props = { failure: 'openFailed' | 'newerDatabase' | 'renderFailed'; onRetry: () => void };
 
-/** Needs no database, so it follows the system's appearance rather than the user's setting. */
+/** Needs no runtime, so it follows the system's appearance rather than the user's setting. */
 export function FailureScreen({ failure, onRetry }: Props): ReactElement {
   const { t } = useTranslation();
   return (
@@ -20,10 +22,11 @@ export function FailureScreen({ failure, onRetry }: Props): ReactElement {
             message={t(`startup.${failure}.message`)}
             onRetry={onRetry}
           />
+          <RecoveryBackup />
         </View>
       </Screen>
     </ThemeProvider>
   );
 }
 
-const styles = StyleSheet.create({ centered: { flex: 1, justifyContent: 'center' } });
+const styles = StyleSheet.create({ centered: { flex: 1, justifyContent: 'center', gap: 12 } });
