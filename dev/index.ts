@@ -1,3 +1,5 @@
+import './browser.css';
+
 import { registerApp } from '@/registerApp';
 
 import { createDevServices } from './createDevServices';

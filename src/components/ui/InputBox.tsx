@@ -79,8 +79,6 @@ const useStyles = createStyles(({ colors, spacing, radii, text }) => ({
     color: colors.text,
     fontFamily: text.body.fontFamily,
     fontSize: text.body.fontSize,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   multiline: { minHeight: 92, paddingVertical: spacing.md, textAlignVertical: 'top' },
 }));

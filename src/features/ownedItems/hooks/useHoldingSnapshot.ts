@@ -17,7 +17,7 @@ export interface HoldingSnapshot extends Holding {
  */
 export function useHoldingSnapshot(id: string): UseQueryResult<HoldingSnapshot | null> {
   return useSqlQuery(
-    ['catalog', 'holdingSnapshot', id],
+    ['snapshot', 'holdingSnapshot', id],
     async (sql): Promise<HoldingSnapshot | null> => {
       const ownedItems = await listOwnedItems(sql);
       const ownedItem = ownedItems.find((item) => item.id === id);

@@ -11,5 +11,7 @@ export function useWishlistContents(): UseQueryResult<WishlistContents[]> {
 
 /** The same data outside the `wishlists` scope, so that a form's own save does not redraw it. */
 export function useWishlistSnapshot(formKey: string): UseQueryResult<WishlistContents[]> {
-  return useSqlQuery(['catalog', 'wishlistSnapshot', formKey], listWishlistContents, { gcTime: 0 });
+  return useSqlQuery(['snapshot', 'wishlistSnapshot', formKey], listWishlistContents, {
+    gcTime: 0,
+  });
 }
