@@ -22,6 +22,18 @@ describe('import:parse', () => {
     });
   });
 
+  it('prints sold and wanted rows of a spreadsheet as not owned', () => {
+    const lines = runCommand('spreadsheet', 'spreadsheet.csv').stdout.trim().split('\n');
+
+    const unownedItems = lines.map((line) => JSON.parse(line)).filter((item) => !item.isOwned);
+
+    expect(unownedItems.map((item) => item.refId)).toEqual(['75252', '10246']);
+  });
+
+  it("prints the catalog's number of a BrickLink collectible", () => {
+    expect(runCommand('bricklink', 'bricklink.xml').stdout).toContain('"refId":"71045-3"');
+  });
+
   it("exits with status 1 and names the site of another site's export", () => {
     expect(runCommand('brickset', 'rebrickable.csv')).toMatchObject({
       status: 1,

@@ -1,46 +1,74 @@
 /**
- * Runs the app's reader on an export: `npm run -s import:parse -- SITE FILE`.
+ * Runs the app's reader on a file: `npm run -s import:parse -- SOURCE FILE`.
  *
- * Prints one JSON line per owned or wanted item. A condition or date that the preview would ask
- * about is null. Skipped rows and warnings go to standard error.
+ * Prints one JSON line per owned, wanted or sold item. A value that the app would ask about is
+ * null. Skipped rows, warnings, open questions and unread columns go to standard error.
  */
 import { readFileSync, statSync } from 'node:fs';
 
-import { IMPORT_SITES } from '@/domain/collection/importSite';
+import { IMPORT_SITES, type ImportSite } from '@/domain/collection/importSite';
 import { CONDITIONS } from '@/domain/collection/ownedItem';
-import { describeFileProblem, describeWarning, getSiteName } from '@/features/import/importLabels';
+import {
+  describeFileProblem,
+  describeWarning,
+  getColumnName,
+  getSiteName,
+} from '@/features/import/importLabels';
+import { listMappingQuestions, needsReview } from '@/features/import/mapping/mappingQuestions';
+import { findMappingProblem, mapSheets } from '@/features/import/mapping/mapSheets';
 import { isAmbiguousDate } from '@/features/import/readers/dates';
 import { assertFileSize, ImportFileError } from '@/features/import/readers/errors';
 import { readImportFile } from '@/features/import/readers/readImportFile';
-import type { FileEntry, ImportFile, RowLabel } from '@/features/import/readers/types';
+import { readSheets } from '@/features/import/readers/readSheets';
+import {
+  getFileLayout,
+  isReadable,
+  type SheetMapping,
+} from '@/features/import/readers/sheetMapping';
+import type { FileEntry, RowLabel, SkippedRow } from '@/features/import/readers/types';
 import { i18n } from '@/i18n';
 
-function readFileArgument([siteName, filePath]: string[]): ImportFile {
+import { translateBricklinkNumber } from './standIns/collectibleNumbers';
+
+async function mapFileArgument([siteName, filePath]: string[]): Promise<SheetMapping[]> {
   const site = IMPORT_SITES.find((name) => name === siteName);
   if (site === undefined || filePath === undefined) {
     throw new Error(`Usage: npm run -s import:parse -- ${IMPORT_SITES.join('|')} FILE`);
   }
   assertFileSize(statSync(filePath).size);
-  const file = readImportFile(readFileSync(filePath), site);
-  if (file.site !== site) {
-    throw new Error(i18n.t('importing.otherSite.title', { site: getSiteName(file.site) }));
+  const mappings = mapSheets(await readSheets(readFileSync(filePath)), site);
+  const problem = findMappingProblem(mappings, site);
+  if (problem) throw new ImportFileError(problem);
+  const detectedSite = getFileLayout(mappings).site;
+  if (site !== detectedSite && ![site, detectedSite].includes('spreadsheet')) {
+    throw new Error(i18n.t('importing.otherSite.title', { site: getSiteName(detectedSite) }));
   }
-  return file;
+  return mappings;
 }
 
-function printRowNotice({ rowNumber, number }: RowLabel, message: string): void {
-  console.error(`Row ${rowNumber} (${number}): ${message}`);
+function printRowNotice({ sheetName, rowNumber, number }: RowLabel, message: string): void {
+  console.error(`${sheetName} Row ${rowNumber} (${number}): ${message}`.trimStart());
 }
 
-function printEntry(entry: FileEntry): void {
-  const { label, purchaseDate } = entry;
+function printSkippedRow({ label, reason }: SkippedRow): void {
+  printRowNotice(label, `Skipped. ${i18n.t(`importing.skipReasons.${reason}`)}`);
+}
+
+function printEntry(entry: FileEntry, site: ImportSite): void {
+  const { label, kind, purchaseDate, sale } = entry;
+  const isBricklinkSet = site === 'bricklink' && kind === 'set';
+  const refId = isBricklinkSet ? translateBricklinkNumber(entry.refId) : entry.refId;
+  if (refId === null) return printSkippedRow({ label, reason: 'seriesMultipack' });
+  if (sale?.price === null && site !== 'spreadsheet')
+    return printSkippedRow({ label, reason: 'sold' });
+
   const hasAmbiguousDate = isAmbiguousDate(purchaseDate);
   console.log(
     JSON.stringify({
-      kind: entry.kind,
-      refId: entry.refId,
+      kind,
+      refId,
       quantity: entry.quantity,
-      isOwned: entry.destination === 'collection',
+      isOwned: entry.destination === 'collection' && sale === null,
       condition: CONDITIONS.find((condition) => condition === entry.condition) ?? null,
       purchasePriceCents: entry.pricePaid?.cents ?? null,
       purchaseDate: hasAmbiguousDate ? null : purchaseDate.dayFirst,
@@ -55,16 +83,26 @@ function printEntry(entry: FileEntry): void {
   }
 }
 
-try {
-  const { entries, skippedRows } = readFileArgument(process.argv.slice(2));
-  entries.forEach(printEntry);
-  for (const { label, reason } of skippedRows) {
-    printRowNotice(label, `Skipped. ${i18n.t(`importing.skipReasons.${reason}`)}`);
+function printFile(mappings: SheetMapping[]): void {
+  const { site, entries, skippedRows, unreadColumns } = readImportFile(mappings);
+  for (const entry of entries) printEntry(entry, site);
+  skippedRows.forEach(printSkippedRow);
+  for (const mapping of mappings.filter(isReadable).filter(needsReview)) {
+    for (const { heading, text } of listMappingQuestions(mapping).unknownWords) {
+      console.error(`Unknown word in column "${heading}": ${text}`);
+    }
   }
-} catch (error) {
-  if (!(error instanceof Error)) throw error;
+  if (unreadColumns.length > 0) {
+    console.error(`Columns not read: ${unreadColumns.map(getColumnName).join(', ')}`);
+  }
+  for (const { sheet } of mappings.filter((mapping) => !isReadable(mapping))) {
+    console.error(`Sheet not read: ${sheet.name}`);
+  }
+}
+
+mapFileArgument(process.argv.slice(2)).then(printFile, (error: Error) => {
   console.error(
     error instanceof ImportFileError ? describeFileProblem(error.problem) : error.message,
   );
   process.exitCode = 1;
-}
+});

@@ -1,12 +1,27 @@
 import type { ImportSite } from '@/domain/collection/importSite';
+import { mapSheets } from '@/features/import/mapping/mapSheets';
 import { readImportFile } from '@/features/import/readers/readImportFile';
+import { readSheets, readTextSheet } from '@/features/import/readers/readSheets';
 
 export function encodeLines(...lines: string[]) {
   return Uint8Array.from(Buffer.from(lines.join('\n')));
 }
 
+/** Reads a CSV, XML or XLSX file by its layout or its guessed mapping. */
+export async function readBytes(site: ImportSite, bytes: Uint8Array) {
+  return readImportFile(mapSheets(await readSheets(bytes), site));
+}
+
+export function mapLines(site: ImportSite, ...lines: string[]) {
+  return mapSheets([readTextSheet(encodeLines(...lines))], site)[0];
+}
+
 export function readLines(site: ImportSite, ...lines: string[]) {
-  return readImportFile(encodeLines(...lines), site);
+  return readImportFile([mapLines(site, ...lines)]);
+}
+
+export function readSpreadsheet(...lines: string[]) {
+  return readLines('spreadsheet', ...lines);
 }
 
 /** Each of `rows` is `Number,Paid,Condition,Date,Notes`, one copy per row. */

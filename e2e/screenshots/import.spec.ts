@@ -1,3 +1,5 @@
+import writeExcelFile from 'write-excel-file/node';
+
 import { disconnectApi } from '../support/api';
 import { completeOnboarding } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
@@ -68,6 +70,58 @@ test("refused file, then another site's export", async ({ page }) => {
   await page.getByRole('button', { name: 'Read it as BrickLink' }).click();
   await expect(page.getByText('4 wanted')).toBeVisible();
   await captureScreen(page, 'import-wanted', { fullPage: true });
+});
+
+test('own spreadsheet', async ({ page }) => {
+  await completeOnboarding(page);
+  await page.goto('/import');
+  await chooseFile(page, 'Choose file', 'dev/samples/spreadsheet.csv');
+  await expect(page.getByText('This file has its own columns')).toBeVisible();
+  await captureScreen(page, 'import-mapping-offer');
+
+  await page.getByRole('button', { name: 'Match the columns myself' }).click();
+  const continueButton = page.getByRole('button', { name: 'Continue · 6 matched' });
+  await expect(continueButton).toBeVisible();
+  await captureScreen(page, 'import-mapping', { fullPage: true });
+  await page.getByRole('button', { name: /^Price paid/ }).click();
+  await captureScreen(page, 'import-mapping-columns');
+  await page.getByRole('radio', { name: /Paid/ }).click();
+
+  await continueButton.click();
+  await expect(page.getByText('5 matched')).toBeVisible();
+  await captureScreen(page, 'import-spreadsheet-preview', { fullPage: true });
+});
+
+test('workbook with several sheets', async ({ page }) => {
+  const workbook = writeExcelFile([
+    {
+      sheet: 'Übersicht',
+      data: [
+        ['Jahr', 'Ausgaben'],
+        [2023, 80],
+      ],
+    },
+    {
+      sheet: 'Sammlung',
+      data: [
+        ['Set', 'Kaufpreis inklusive Versand und Zoll (EUR)', 'Status'],
+        ['10264 Eckgarage', '1.250', 'An meinen Bruder in Hamburg ausgeliehen'],
+        ['10278 Polizeistation', '180', 'OVP'],
+      ],
+    },
+    { sheet: 'Wunschliste', data: [[10246], [21310]] },
+  ]);
+  await completeOnboarding(page);
+  await page.goto('/import');
+  await page.getByRole('radio', { name: 'My own spreadsheet' }).click();
+  await chooseFile(page, 'Choose file', { name: 'Lego.xlsx', text: await workbook.toBuffer() });
+  await expect(page.getByText('Continue · 3 matched')).toBeVisible();
+  await captureScreen(page, 'import-mapping-workbook', { fullPage: true });
+
+  await page.getByText('Übersicht').click();
+  await page.getByText('Import this sheet').click();
+  await expect(page.getByText('Which column has the set numbers?')).toBeVisible();
+  await captureScreen(page, 'import-mapping-no-numbers');
 });
 
 test('backup chosen as an import', async ({ page }) => {

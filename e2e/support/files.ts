@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 export async function chooseFile(
   page: Page,
   buttonName: string,
-  file: string | { name: string; text: string },
+  file: string | { name: string; text: string | Buffer },
 ): Promise<void> {
   const pendingChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: buttonName }).click();

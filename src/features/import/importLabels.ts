@@ -1,11 +1,20 @@
 import type { ImportSite } from '@/domain/collection/importSite';
-import { MAX_QUANTITY } from '@/domain/collection/ownedItem';
 import { i18n } from '@/i18n';
 import { formatCount, formatDate } from '@/i18n/format';
 
-import type { Answers, QuestionName } from './plan/questions';
-import { type FileProblem, MAX_FILE_MEGABYTES, MAX_ROW_COUNT } from './readers/errors';
+import { type Answers, findAmbiguousDate, type QuestionName } from './plan/questions';
+import { WARNING_LIMITS } from './readers/cells';
+import {
+  type FileProblem,
+  MAX_COLUMN_COUNT,
+  MAX_FILE_MEGABYTES,
+  MAX_ROW_COUNT,
+} from './readers/errors';
+import type { Column } from './readers/sheetMapping';
 import type { FileEntry, RowWarning } from './readers/types';
+import type { WordMeaning } from './readers/words';
+
+const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
 export function getSiteName(site: ImportSite): string {
   return i18n.t(`importing.sites.${site}.name`);
@@ -13,8 +22,11 @@ export function getSiteName(site: ImportSite): string {
 
 export function describeFileProblem(problem: FileProblem): string {
   switch (problem.code) {
+    case 'tooManyColumns':
+      return i18n.t('importing.problems.tooManyColumns', { columnLimit: MAX_COLUMN_COUNT });
     case 'fileTooLarge':
-      return i18n.t('importing.problems.fileTooLarge', { megabytes: MAX_FILE_MEGABYTES });
+    case 'workbookTooLarge':
+      return i18n.t(`importing.problems.${problem.code}`, { megabytes: MAX_FILE_MEGABYTES });
     case 'tooManyRows':
       return i18n.t('importing.problems.tooManyRows', { rowLimit: formatCount(MAX_ROW_COUNT) });
     case 'unclosedQuote':
@@ -31,7 +43,25 @@ export function describeFileProblem(problem: FileProblem): string {
 }
 
 export function describeWarning({ code, cellText }: RowWarning): string {
-  return i18n.t(`importing.warnings.${code}`, { cellText, limit: MAX_QUANTITY });
+  return i18n.t(`importing.warnings.${code}`, { cellText, ...WARNING_LIMITS });
+}
+
+/** A column without a heading is named by its letters, as a spreadsheet does. */
+export function getColumnName({ heading, index }: Pick<Column, 'heading' | 'index'>): string {
+  const letters = [Math.floor(index / 26) - 1, index % 26].map((digit) => ALPHABET[digit]).join('');
+  return heading.replace(/\s+/g, ' ') || i18n.t('importing.mapping.unnamedColumn', { letters });
+}
+
+export function getMeaningLabel(meaning: WordMeaning): string {
+  switch (meaning) {
+    case 'owned':
+    case 'wanted':
+    case 'sold':
+    case 'skipped':
+      return i18n.t(`importing.mapping.meanings.${meaning}`);
+    default:
+      return i18n.t(`terms.condition.${meaning}`);
+  }
 }
 
 /** A date order is shown as the date that it gives for `example`, and a currency as its code. */
@@ -39,8 +69,8 @@ export function getAnswerLabel(answer: Answers[QuestionName], example: FileEntry
   switch (answer) {
     case 'dayFirst':
     case 'monthFirst': {
-      const date = example.purchaseDate[answer];
-      return date === null ? '' : formatDate(date);
+      const date = findAmbiguousDate(example)?.[answer];
+      return date ? formatDate(date) : '';
     }
     case 'sealed':
     case 'opened':
@@ -51,6 +81,8 @@ export function getAnswerLabel(answer: Answers[QuestionName], example: FileEntry
     case 'wishlist':
     case 'gift':
     case 'unknown':
+    case 'dateToday':
+    case 'leaveOut':
       return i18n.t(`importing.answers.${answer}`);
     default:
       return answer;

@@ -1,17 +1,20 @@
+import { columnMapping } from './columnMapping';
+
 export const importing = {
   title: 'Import a collection',
   sitePrompt: 'Where is your list now?',
-  siteIntro: 'Download your export from the site, then choose the file here.',
+  siteIntro: 'Choose a site’s export, or a list that you keep yourself.',
   chooseFile: 'Choose file',
   chooseAnotherFile: 'Choose another file',
-  chooseAnotherSite: 'Choose another site',
+  chooseAnotherSite: 'Choose another source',
   privacyNote: 'The file is read on this phone. Nothing is added until you confirm.',
   restorePrompt: 'Restore a Studbook backup',
   sites: {
     brickset: { name: 'Brickset', hint: 'My Sets › Sets I own › Download as CSV' },
-    bricklink: { name: 'BrickLink', hint: 'Wanted list or store inventory › Download' },
+    bricklink: { name: 'BrickLink', hint: 'Wanted list, orders or inventory › Download' },
     rebrickable: { name: 'Rebrickable', hint: 'My Set Lists › Export Sets › Rebrickable CSV' },
     brickeconomy: { name: 'BrickEconomy', hint: 'My Collection › Sets › Export' },
+    spreadsheet: { name: 'My own spreadsheet', hint: 'Any XLSX or CSV file with set numbers' },
   },
   otherSite: {
     title: 'This looks like a {{site}} export',
@@ -28,24 +31,38 @@ export const importing = {
     emptyFile: 'The file is empty. Download the export again.',
     fileTooLarge: 'The file is over {{megabytes}} MB. Split it and import the parts one by one.',
     tooManyRows: 'The file has over {{rowLimit}} rows. Split it and import the parts one by one.',
+    workbookTooLarge:
+      'The workbook unpacks to over {{megabytes}} MB. Save the sheet with your list as CSV and choose that file.',
+    tooManyColumns: 'The file has over {{columnLimit}} columns. Delete those you don’t need.',
+    noSetNumbers: 'No column seems to hold set numbers.',
+    linesInOneCell:
+      'A spreadsheet program has put each line of this file into one cell. Choose the original download, or split the lines with “Text to Columns” and save again.',
+    notList: 'This isn’t a CSV, XLSX or XML file. Save your list in one of those formats.',
     noRows: 'The file lists no items. Check that the list you exported has something in it.',
-    workbook:
-      'This is a spreadsheet workbook or a ZIP archive. Open it, save it as CSV and choose that file.',
+    unsupportedWorkbook:
+      'This workbook is in another format, damaged or protected by a password. Open it, save it as XLSX or CSV and choose that file.',
     webPage:
       'This is a saved web page, not an export. Sign in to the site and use its download link.',
     backupFile: 'This is a Studbook backup, so restore it instead.',
     partsList:
       'This is a parts list. Studbook tracks sets and minifigures, so export a list of those.',
-    unknownXml: 'This XML file isn’t a BrickLink wanted list or store inventory.',
+    unknownXml: 'This XML file isn’t a BrickLink wanted list, store inventory or order.',
     unclosedQuote:
       'A quotation mark in row {{lineNumber}} is never closed. Fix it or download the export again.',
     malformedXml:
       'The XML is cut short or damaged near line {{lineNumber}}. Download the export again.',
     unknownColumns: 'The file doesn’t have the columns of a {{site}} export, such as {{headings}}.',
   },
+  mapping: columnMapping,
   previewTitle: 'Check your import',
   fileSummary_one: '1 row from {{site}}',
   fileSummary_other: '{{count, number}} rows from {{site}}',
+  fileSummary_spreadsheet_one: '1 row',
+  fileSummary_spreadsheet_other: '{{count, number}} rows',
+  soldCount_one: '1 sold copy',
+  soldCount_other: '{{count, number}} sold copies',
+  unreadColumns_one: '1 column won’t be imported',
+  unreadColumns_other: '{{count, number}} columns won’t be imported',
   questions: {
     destination: {
       title: 'Do you own these or want them?',
@@ -79,9 +96,16 @@ export const importing = {
     },
     dateOrder: {
       title: 'When did you get {{item}}?',
+      title_sale: 'When did you sell {{item}}?',
       detail_one: 'Its date can be read day first or month first.',
       detail_other:
         '{{count, number}} dates can be read day first or month first. This settles them all.',
+    },
+    undatedSale: {
+      title: 'What about sales without a date?',
+      detail_one: '1 sale has none. The date decides its tax year, and you can change it later.',
+      detail_other:
+        '{{count, number}} sales have none. The date decides their tax year, and you can change it later.',
     },
   },
   answers: {
@@ -89,6 +113,8 @@ export const importing = {
     wishlist: 'I want them',
     gift: 'It was a gift',
     unknown: 'Price unknown',
+    dateToday: 'Date them today',
+    leaveOut: 'Leave them out',
   },
   skipOwned: 'Skip sets I already own',
   skipOwnedDetail: 'Otherwise they count as extra copies',
@@ -103,6 +129,9 @@ export const importing = {
   totals: { sets: 'Sets', minifigs: 'Figures', wishes: 'Wanted' },
   row: {
     position: 'Row {{rowNumber}}',
+    ownValue: 'Your value {{value}}',
+    sale: 'Sold for {{price}} on {{date}}',
+    fees: '{{fees}} fees',
     merge: '{{from}} → {{to}} copies',
     mergeAtPrice: '{{from}} → {{to}} copies, at the {{price}} you paid',
     target: 'Target',
@@ -113,7 +142,12 @@ export const importing = {
   skipReasons: {
     notOwned: 'The row counts no owned or wanted copies',
     insideSets: 'No loose copy; figures in your sets appear by themselves',
-    sold: 'Marked as sold',
+    sold: 'Sold, with no readable sale price to record',
+    undatedSale: 'Sold, with no sale date',
+    cancelledOrder: 'The order was cancelled',
+    alreadyFilled: 'Every wanted copy is marked as bought',
+    unknownStatus: 'Its status isn’t a known word for owned, wanted or sold',
+    skippedStatus: 'You chose to leave out rows with this word',
     deleted: 'Marked as deleted',
     part: 'A part, not a set',
     instructions: 'Instructions only',
@@ -135,9 +169,16 @@ export const importing = {
   warningCount_other:
     'Check the first {{count, number}} matched rows: not all of their details can be kept.',
   warnings: {
-    quantityLimit: 'The file has {{cellText}} copies; {{limit}} is the limit',
+    shortNumber: 'Check the set: a spreadsheet may have dropped zeros before “{{cellText}}”',
+    quantityLimit: 'The file has {{cellText}} copies; {{quantityLimit}} is the limit',
     invalidPrice: 'Price “{{cellText}}” can’t be read and is left blank',
     unsupportedCurrency: 'Price “{{cellText}}” is in no supported currency and is left blank',
+    ambiguousPrice: 'Price “{{cellText}}” may have decimals or thousands, and is left blank',
+    feesCurrency: 'Fees “{{cellText}}” aren’t in the sale’s currency and are left out',
+    unusedSalePrice: 'Nothing marks the row as sold, so sale price “{{cellText}}” is left out',
+    saleDatedToday: 'The sale has no past date, so it is dated today',
+    longNote: 'The note is cut to its first {{longNote, number}} characters',
+    longLocation: 'The location is cut to its first {{longLocation}} characters',
     invalidDate: 'Date “{{cellText}}” can’t be read and is left blank',
     futureDate: 'Date {{cellText}} is in the future and is left blank',
   },
@@ -148,6 +189,7 @@ export const importing = {
   result: {
     title: 'Import complete',
     message: 'Your {{site}} list is now in Studbook.',
+    message_spreadsheet: 'Your spreadsheet is now in Studbook.',
     added: 'Added',
     skipped_zero: 'No rows were skipped',
     skipped_one: '1 row was skipped',
@@ -163,4 +205,5 @@ export const importing = {
     done: 'Import undone',
   },
   wishlistName: '{{site}} wanted',
+  wishlistName_spreadsheet: 'From my spreadsheet',
 } as const;

@@ -9,26 +9,42 @@ import { StackHeader } from '@/components/ui/StackHeader';
 import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 
 import { describeFileProblem } from '../importLabels';
-import { ImportFileError } from '../readers/errors';
+import type { FileProblem } from '../readers/errors';
 
-type Props = { error: Error; onPickFile: () => void; onBack: () => void };
+type Props = {
+  /** Null for a file that could not be opened. */
+  problem: FileProblem | null;
+  /** Given if the file has rows whose columns the user can map. */
+  onMapColumns?: () => void;
+  onPickFile: () => void;
+  onBack: () => void;
+};
 
-export function FileProblemStep({ error, onPickFile, onBack }: Props): ReactElement {
+export function FileProblemStep({
+  problem,
+  onMapColumns,
+  onPickFile,
+  onBack,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const router = useGuardedRouter();
-  const problem = error instanceof ImportFileError ? error.problem : null;
   const isBackupFile = problem?.code === 'backupFile';
   const restoreAction = { label: t('backup.restoreTitle'), onPress: () => router.push('/restore') };
+  const mappingAction = onMapColumns && {
+    label: t('importing.mapping.offer'),
+    onPress: onMapColumns,
+  };
+  const recoveryAction = isBackupFile ? restoreAction : mappingAction;
   const fileAction = { label: t('importing.chooseAnotherFile'), icon: FileUp, onPress: onPickFile };
   const siteAction = { label: t('importing.chooseAnotherSite'), onPress: onBack };
   return (
     <Screen header={<StackHeader title={t('importing.title')} onBack={onBack} />}>
       <EmptyState
         artwork={<BrickIllustration scene="scattered" />}
-        title={t('importing.problemTitle')}
+        title={t(mappingAction ? 'importing.mapping.offerTitle' : 'importing.problemTitle')}
         message={problem ? describeFileProblem(problem) : t('importing.problems.unreadable')}
-        action={isBackupFile ? restoreAction : fileAction}
-        secondaryAction={isBackupFile ? fileAction : siteAction}
+        action={recoveryAction ?? fileAction}
+        secondaryAction={recoveryAction ? fileAction : siteAction}
       />
     </Screen>
   );

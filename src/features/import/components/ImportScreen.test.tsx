@@ -70,7 +70,8 @@ it('stops asking for prices paid once every imported item has one', async () => 
   await pressText('Import 1 item');
   await pressText('Add prices paid');
 
-  await pressText(/^Paid retail/);
+  await pressText(/^Retail /);
+  await pressText('Save 1 price');
   await pressText('Done');
 
   expect(screen.getByText('Import complete')).toBeOnTheScreen();
@@ -110,4 +111,70 @@ it('opens the preview once the first catalog download completes', async () => {
   await flushPendingWork();
 
   expect(screen.getByText('1 matched')).toBeOnTheScreen();
+});
+
+describe('column mapping', () => {
+  async function openSpreadsheet(app, text) {
+    app.services.files.setPickedFile('list.csv', text);
+    await renderApp(app, '/import');
+    await pressText('My own spreadsheet');
+    await pressText('Choose file');
+  }
+
+  async function finishImport(app) {
+    await pressText('Continue · 1 matched');
+    await pressText(/^Import \d items?$/);
+    return app.runtime.database.read(listOwnedItems);
+  }
+
+  it('imports the column that the user assigns to a field', async () => {
+    const app = await createTestApp();
+    await openSpreadsheet(app, 'Set,Outlay\n10255,180');
+
+    await pressText('Price paid');
+    fireEvent.press(screen.getByRole('radio', { name: /Outlay/ }));
+
+    expect(await finishImport(app)).toMatchObject([{ purchasePrice: { cents: 18000 } }]);
+  });
+
+  it('applies the meaning that the user gives an unknown word', async () => {
+    const app = await createTestApp();
+    await openSpreadsheet(app, 'Set,Condition\n10255,Pristine');
+
+    await pressText('“Pristine”');
+    await pressText('Sealed');
+
+    expect(await finishImport(app)).toMatchObject([{ condition: 'sealed' }]);
+  });
+
+  it('divides a price that the user declares a total', async () => {
+    const app = await createTestApp();
+    await openSpreadsheet(app, 'Set,Qty,Paid\n10255,2,400');
+
+    await pressText('All 2 together');
+
+    expect(await finishImport(app)).toMatchObject([{ purchasePrice: { cents: 20000 } }]);
+  });
+
+  it('asks for the set number column when none is found', async () => {
+    await openSpreadsheet(await createTestApp(), 'Title,Author\nDune,Herbert');
+
+    expect(screen.getByText('Which column has the set numbers?')).toBeOnTheScreen();
+  });
+
+  it("is offered for a file without the site's columns", async () => {
+    await openImportFile(await createTestApp(), 'Setnummer;Anzahl\n10255;1');
+
+    await pressText('Match the columns myself');
+
+    expect(screen.getByText('Continue · 1 matched')).toBeOnTheScreen();
+  });
+
+  it('is offered by the preview for a column that is not read', async () => {
+    await openImportFile(await createTestApp(), 'Number,QtyOwned,Outlay\n10255-1,1,180');
+
+    await pressText('1 column won’t be imported');
+
+    expect(screen.getByText('Match your columns')).toBeOnTheScreen();
+  });
 });

@@ -14,7 +14,7 @@ type Props = {
   pickedSite: ImportSite;
   detectedSite: ImportSite;
   onAccept: () => void;
-  onPickFile: () => void;
+  onMapColumns: () => void;
   onBack: () => void;
 };
 
@@ -22,7 +22,7 @@ export function OtherSiteStep({
   pickedSite,
   detectedSite,
   onAccept,
-  onPickFile,
+  onMapColumns,
   onBack,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -34,7 +34,7 @@ export function OtherSiteStep({
         title={t('importing.otherSite.title', siteNames)}
         message={t('importing.otherSite.message', siteNames)}
         action={{ label: t('importing.otherSite.action', siteNames), onPress: onAccept }}
-        secondaryAction={{ label: t('importing.chooseAnotherFile'), onPress: onPickFile }}
+        secondaryAction={{ label: t('importing.mapping.offer'), onPress: onMapColumns }}
       />
     </Screen>
   );

@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { useFormCommand } from '@/features/forms/hooks/useFormCommand';
 import { ItemCountCard } from '@/features/portfolio/components/ItemCountCard';
+import { joinFacts } from '@/i18n/format';
 import { useSetting } from '@/runtime/useSetting';
 import { useToday } from '@/runtime/useToday';
 
@@ -15,7 +16,13 @@ import { getSiteName } from '../importLabels';
 import { DuplicateOptions } from './DuplicateOptions';
 import { PlanList } from './PlanList';
 import { QuestionCard } from './QuestionCard';
-import { buildImportPlan, countPlannedItems, type ImportChoices } from '../plan/importPlan';
+import { UnreadColumnsBanner } from './UnreadColumnsBanner';
+import {
+  buildImportPlan,
+  countPlannedItems,
+  countSoldCopies,
+  type ImportChoices,
+} from '../plan/importPlan';
 import { getDefaultAnswers } from '../plan/questions';
 import { commitImport, type ImportReceipt } from '../services/commitImport';
 
@@ -24,6 +31,7 @@ type Props = PlanInputs & {
   fileName: string;
   onImported: (receipt: ImportReceipt) => void;
   onPickFile: () => void;
+  onEditMapping: () => void;
 };
 
 export function PlanReview({
@@ -33,6 +41,7 @@ export function PlanReview({
   collection,
   onImported,
   onPickFile,
+  onEditMapping,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
@@ -45,7 +54,8 @@ export function PlanReview({
   const importCommand = useFormCommand(commitImport, { isSingleUse: true, onSuccess: onImported });
 
   const counts = countPlannedItems(plan);
-  const itemCount = counts.setCount + counts.minifigCount + counts.wishCount;
+  const soldCount = countSoldCopies(plan);
+  const itemCount = counts.setCount + counts.minifigCount + counts.wishCount + soldCount;
   const mainAction =
     itemCount > 0 ? (
       <Button
@@ -74,12 +84,17 @@ export function PlanReview({
         <ItemCountCard
           icon={FileText}
           title={fileName}
-          subtitle={t('importing.fileSummary', {
-            site: getSiteName(file.site),
-            count: file.rowCount,
-          })}
+          subtitle={joinFacts([
+            t('importing.fileSummary', {
+              site: getSiteName(file.site),
+              context: file.site,
+              count: file.rowCount,
+            }),
+            soldCount > 0 && t('importing.soldCount', { count: soldCount }),
+          ])}
           counts={counts}
         />
+        <UnreadColumnsBanner columns={file.unreadColumns} onPress={onEditMapping} />
         {itemCount === 0 && (
           <Banner
             title={t('importing.nothingToImport')}

@@ -6,7 +6,7 @@ import { ItemRow } from '@/components/ui/ItemRow';
 import { TintedIcon } from '@/components/ui/TintedIcon';
 import { Typography } from '@/components/ui/Typography';
 import { type CatalogItem, getDisplayNumber } from '@/domain/catalog/catalog';
-import type { OwnedItem } from '@/domain/collection/ownedItem';
+import type { OwnedItem, Sale } from '@/domain/collection/ownedItem';
 import type { Money } from '@/domain/money/money';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
 import { i18n } from '@/i18n';
@@ -55,10 +55,17 @@ function getCatalogItemProps(item: CatalogItem, ...details: (string | null)[]): 
 function getAddedRowProps({
   catalogItem,
   purchase,
+  sale,
   mergeTarget,
   warnings,
 }: AddedRow): ItemRowProps {
-  const { quantity, condition, purchasePrice, purchaseDate } = purchase;
+  const { quantity, condition, purchasePrice, purchaseDate, location, ownValue, notes } = purchase;
+  const details = joinFacts([
+    location,
+    ownValue &&
+      i18n.t('importing.row.ownValue', { value: formatMoney(ownValue.cents, ownValue.currency) }),
+    notes,
+  ]);
 
   return {
     ...getCatalogItemProps(
@@ -70,6 +77,16 @@ function getAddedRowProps({
     change: purchaseDate ? formatDate(purchaseDate) : undefined,
     extra: (
       <>
+        {details !== '' && (
+          <Typography variant="caption" tone="secondary" numberOfLines={2}>
+            {details}
+          </Typography>
+        )}
+        {sale && (
+          <Typography variant="label" tone="accent">
+            {describeSale(sale)}
+          </Typography>
+        )}
         {mergeTarget && (
           <Typography variant="label" tone="accent">
             {describeMerge(mergeTarget, quantity)}
@@ -87,7 +104,12 @@ function getAddedRowProps({
 
 function getSkippedRowProps({ label, reason }: SkippedRow): ItemRowProps {
   const position = i18n.t('importing.row.position', { rowNumber: label.rowNumber });
-  const [title = position, ...details] = [label.name, label.number, position].filter(Boolean);
+  const [title = position, ...details] = [
+    label.name,
+    label.number,
+    position,
+    label.sheetName,
+  ].filter(Boolean);
   return {
     thumbnail: <TintedIcon icon={CircleSlash} tone="neutral" size={44} />,
     title,
@@ -98,6 +120,14 @@ function getSkippedRowProps({ label, reason }: SkippedRow): ItemRowProps {
       </Typography>
     ),
   };
+}
+
+function describeSale({ priceCents, feesCents, currency, date }: Sale): string {
+  const price = formatMoney(priceCents, currency);
+  return joinFacts([
+    i18n.t('importing.row.sale', { price, date: formatDate(date) }),
+    feesCents > 0 && i18n.t('importing.row.fees', { fees: formatMoney(feesCents, currency) }),
+  ]);
 }
 
 function describeMerge(record: OwnedItem, addedQuantity: number): string {

@@ -21,6 +21,7 @@ type Props = {
   pickedImport: PickedImport;
   onImported: (receipt: ImportReceipt) => void;
   onPickFile: () => void;
+  onEditMapping: () => void;
   onBack: () => void;
 };
 
@@ -28,7 +29,7 @@ type Props = {
 export function PreviewStep({ pickedImport, onBack, ...handlers }: Props): ReactElement {
   const { t } = useTranslation();
   const hasCatalog = useCatalogDate() !== null;
-  const { data: inputs, isError, refetch } = usePlanInputs(pickedImport, hasCatalog);
+  const { data: inputs, isError, refetch } = usePlanInputs(pickedImport);
   const header = <StackHeader title={t('importing.previewTitle')} onBack={onBack} />;
 
   if (inputs)

@@ -20,10 +20,11 @@ import { DoubleTapGuard } from '@/features/forms/components/DoubleTapGuard';
 import { useFormCommand } from '@/features/forms/hooks/useFormCommand';
 import { ItemCountCard } from '@/features/portfolio/components/ItemCountCard';
 import { usePortfolio } from '@/features/portfolio/hooks/usePortfolio';
+import { joinFacts } from '@/i18n/format';
 import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 
 import { getSiteName } from '../importLabels';
-import { countPlannedItems } from '../plan/importPlan';
+import { countPlannedItems, countSoldCopies } from '../plan/importPlan';
 import type { ImportReceipt } from '../services/commitImport';
 import { undoImport } from '../services/undoImport';
 
@@ -33,6 +34,7 @@ export function ResultStep({ receipt, onUndone }: Props): ReactElement {
   const { t } = useTranslation();
   const router = useGuardedRouter();
   const { site, plan, quantityChangeById, wishes } = receipt;
+  const soldCount = countSoldCopies(plan);
   const hasMissingPrices = usePortfolio().data?.holdings.some(
     (holding) => quantityChangeById.has(holding.ownedItem.id) && lacksPricePaid(holding),
   );
@@ -65,12 +67,15 @@ export function ResultStep({ receipt, onUndone }: Props): ReactElement {
       <StepHeading
         artwork={<TintedIcon icon={Check} tone="gain" size={72} />}
         title={t('importing.result.title')}
-        message={t('importing.result.message', { site: getSiteName(site) })}
+        message={t('importing.result.message', { site: getSiteName(site), context: site })}
       />
       <ItemCountCard
         icon={Layers}
         title={t('importing.result.added')}
-        subtitle={t('importing.result.skipped', { count: plan.skippedRows.length })}
+        subtitle={joinFacts([
+          soldCount > 0 && t('importing.soldCount', { count: soldCount }),
+          t('importing.result.skipped', { count: plan.skippedRows.length }),
+        ])}
         counts={countPlannedItems(plan)}
       />
       {hasMissingPrices && (

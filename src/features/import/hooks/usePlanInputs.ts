@@ -1,9 +1,11 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 
 import { useSqlQuery } from '@/runtime/useSqlQuery';
+import { useCatalogDate } from '@/runtime/useSyncState';
 
 import type { CollectionState } from '../plan/importPlan';
 import type { MatchedFile } from '../plan/matching';
+import { readImportFile } from '../readers/readImportFile';
 import type { PickedImport } from '../services/pickImportFile';
 import { matchImportFile, readCollectionState } from '../services/readPlanInputs';
 
@@ -12,17 +14,22 @@ export interface PlanInputs {
   collection: CollectionState;
 }
 
-/** Outside the `collection` scope, so that the import's own commit does not redraw its preview. */
-export function usePlanInputs(
-  { id, file }: PickedImport,
-  isEnabled: boolean,
-): UseQueryResult<PlanInputs> {
+/**
+ * Disabled until the catalog is cached. The query is outside the `collection` scope, so that the
+ * import's own commit does not refetch its preview.
+ */
+export function usePlanInputs({
+  id,
+  revision,
+  mappings,
+}: PickedImport): UseQueryResult<PlanInputs> {
+  const hasCatalog = useCatalogDate() !== null;
   return useSqlQuery(
-    ['catalog', 'importPlanInputs', id],
-    async (sql) => ({
-      file: await matchImportFile(sql, file),
-      collection: await readCollectionState(sql, file.site),
-    }),
-    { enabled: isEnabled, gcTime: 0 },
+    ['catalog', 'importPlanInputs', id, revision],
+    async (sql) => {
+      const file = await matchImportFile(sql, readImportFile(mappings));
+      return { file, collection: await readCollectionState(sql, file.site) };
+    },
+    { enabled: hasCatalog, gcTime: 0, placeholderData: keepPreviousData },
   );
 }

@@ -6,8 +6,8 @@ import {
   type PriceType,
 } from '@/domain/catalog/catalog';
 import type { ImportedCopies } from '@/domain/collection/importSite';
-import { countItems, type ItemCounts } from '@/domain/collection/itemCounts';
-import type { NewOwnedItem, OwnedItem } from '@/domain/collection/ownedItem';
+import { countItems, type ItemCounts, sumQuantities } from '@/domain/collection/itemCounts';
+import type { NewOwnedItem, OwnedItem, Sale } from '@/domain/collection/ownedItem';
 import { groupByKey } from '@/domain/groupByKey';
 import type { Money } from '@/domain/money/money';
 
@@ -19,6 +19,7 @@ import {
   resolvePrice,
   resolvePriceType,
   resolvePurchase,
+  resolveSale,
 } from './questions';
 import type { RowLabel, RowWarning, SkippedRow } from '../readers/types';
 
@@ -42,6 +43,9 @@ interface PlannedRow {
 
 interface PlannedPurchase extends PlannedRow {
   purchase: NewOwnedItem;
+  /** Rows of one item with the same key become records with the same `purchaseId`. */
+  purchaseKey: string | null;
+  sale: Sale | null;
   warnings: RowWarning[];
 }
 
@@ -75,13 +79,11 @@ export function buildImportPlan(
   today: CalendarDate,
 ): ImportPlan {
   const wishEntries = file.entries.filter((entry) => isWishEntry(entry, file, choices));
-  const plannedPurchases = file.entries
+  const outcomes = file.entries
     .filter((entry) => !isWishEntry(entry, file, choices))
-    .map((entry) => ({
-      label: entry.label,
-      catalogItem: entry.catalogItem,
-      ...resolvePurchase(entry, choices, today),
-    }));
+    .map((entry) => resolveEntry(entry, choices, today));
+  const plannedPurchases = outcomes.filter((outcome) => 'purchase' in outcome);
+  const skippedSales = outcomes.filter((outcome) => 'reason' in outcome);
 
   const purchases = planPurchases(plannedPurchases, choices, collection);
   const wishes = planWishes(wishEntries, choices, collection.wishItems);
@@ -89,13 +91,37 @@ export function buildImportPlan(
     addedRows: sortByRowNumber(purchases.addedRows),
     repeatedRows: sortByRowNumber([...purchases.repeatedRows, ...wishes.repeatedRows]),
     wishRows: wishes.wishRows,
-    skippedRows: sortByRowNumber([...file.skippedRows, ...purchases.skippedRows]),
+    skippedRows: sortByRowNumber([...file.skippedRows, ...skippedSales, ...purchases.skippedRows]),
   };
 }
 
+/** Excludes sold copies. */
 export function countPlannedItems({ addedRows, wishRows }: ImportPlan): ItemCounts {
-  const purchases = addedRows.map((row) => row.purchase);
+  const purchases = addedRows.filter((row) => row.sale === null).map((row) => row.purchase);
   return countItems(purchases, wishRows.length);
+}
+
+export function countSoldCopies({ addedRows }: ImportPlan): number {
+  return sumQuantities(addedRows.filter((row) => row.sale !== null).map((row) => row.purchase));
+}
+
+/** A sold row, or a part of a split purchase, never joins another record. */
+export function needsOwnRecord({ sale, purchaseKey }: PlannedPurchase): boolean {
+  return sale !== null || purchaseKey !== null;
+}
+
+function resolveEntry(
+  entry: MatchedEntry,
+  answers: Answers,
+  today: CalendarDate,
+): PlannedPurchase | SkippedRow {
+  const { label, catalogItem, purchaseKey } = entry;
+  const { purchase, warnings } = resolvePurchase(entry, answers, today);
+  const row = { label, catalogItem, purchase, purchaseKey, sale: null, warnings };
+  if (entry.sale === null) return row;
+  const outcome = resolveSale(entry.sale, answers, today);
+  if (typeof outcome === 'string') return { label, reason: outcome };
+  return { ...row, sale: outcome.sale, warnings: [...warnings, ...outcome.warnings] };
 }
 
 function planPurchases(
@@ -122,8 +148,12 @@ function planPurchases(
       const purchase = { ...row.purchase, quantity: row.purchase.quantity - copyCount };
       if (copyCount > 0) plan.repeatedRows.push({ label, catalogItem, copyCount });
       if (purchase.quantity === 0) return;
-      if (isSkipped) plan.skippedRows.push({ label, reason: 'alreadyOwned' });
-      else plan.addedRows.push({ ...row, purchase, mergeTarget: mergePurchase(purchase, records) });
+      if (isSkipped) {
+        plan.skippedRows.push({ label, reason: 'alreadyOwned' });
+        return;
+      }
+      const mergeTarget = needsOwnRecord(row) ? null : mergePurchase(purchase, records);
+      plan.addedRows.push({ ...row, purchase, mergeTarget });
     });
   }
   return plan;
@@ -161,5 +191,6 @@ function planWishes(
 }
 
 function sortByRowNumber<Row extends { label: RowLabel }>(rows: Row[]): Row[] {
-  return rows.sort((first, second) => first.label.rowNumber - second.label.rowNumber);
+  const sortedRows = rows.sort((first, second) => first.label.rowNumber - second.label.rowNumber);
+  return [...groupByKey(sortedRows, (row) => row.label.sheetName).values()].flat();
 }

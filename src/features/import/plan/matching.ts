@@ -1,7 +1,11 @@
-import { type CatalogItem, getItemKey } from '@/domain/catalog/catalog';
+import {
+  type CatalogItem,
+  type CatalogSet,
+  getItemKey,
+  normalizeSetNumber,
+} from '@/domain/catalog/catalog';
 
-import { getUnpaddedId } from '../readers/references';
-import type { FileEntry, ImportFile } from '../readers/types';
+import type { FileEntry, ImportFile, RowLabel, SkipReason } from '../readers/types';
 
 export interface MatchedEntry extends FileEntry {
   catalogItem: CatalogItem;
@@ -12,8 +16,13 @@ export interface MatchedFile extends ImportFile {
   entries: MatchedEntry[];
 }
 
+/** BrickLink has padded its ids over time: `sw453` and `sw0453` have the same key. */
+export function getUnpaddedId(bricklinkId: string): string {
+  return bricklinkId.toLowerCase().replace(/^([a-z]+)0+(?=\d)/, '$1');
+}
+
 /**
- * Replaces each figure's BrickLink id with its catalog id. An exact id wins; zero padding is
+ * Replaces each minifigure's BrickLink id with its catalog id. An exact id wins; zero padding is
  * ignored only where that leaves one candidate, since `pln010` and `pln0010` both exist.
  */
 export function translateMinifigIds(
@@ -33,19 +42,60 @@ export function translateMinifigIds(
   });
 }
 
+/**
+ * Replaces BrickLink's set numbers with the catalog's. In a file from another source `71039-2` is
+ * already the catalog's, so there only numbers such as `col19-13` are replaced.
+ */
+export function translateSetNumbers(
+  { site, entries }: ImportFile,
+  setNumberByBricklinkNumber: Map<string, string>,
+): FileEntry[] {
+  const setNumberByKey = new Map(
+    [...setNumberByBricklinkNumber].map(([number, setNumber]) => [getNumberKey(number), setNumber]),
+  );
+  return entries.map((entry) => {
+    const isBricklinkNumber =
+      entry.kind === 'set' && (site === 'bricklink' || /^col/i.test(entry.refId));
+    const setNumber = isBricklinkNumber && setNumberByKey.get(getNumberKey(entry.label.number));
+    return setNumber ? { ...entry, refId: setNumber } : entry;
+  });
+}
+
 export function matchCatalogItems(file: ImportFile, catalogItems: CatalogItem[]): MatchedFile {
   const itemByKey = new Map(catalogItems.map((item) => [getItemKey(item).toLowerCase(), item]));
   const entries: MatchedEntry[] = [];
-  // A row with several entries is still one skipped row.
-  const skippedRowByNumber = new Map(file.skippedRows.map((row) => [row.label.rowNumber, row]));
+  // The entries of one row share their label, so that row is skipped once.
+  const reasonByLabel = new Map<RowLabel, SkipReason>();
   for (const entry of file.entries) {
-    const catalogItem = itemByKey.get(getItemKey(entry).toLowerCase());
-    if (catalogItem) {
-      entries.push({ ...entry, refId: catalogItem.refId, catalogItem });
-    } else {
-      const reason = entry.kind === 'set' ? 'unknownSet' : 'unknownMinifig';
-      skippedRowByNumber.set(entry.label.rowNumber, { label: entry.label, reason });
-    }
+    const outcome = matchEntry(entry, file, itemByKey);
+    if (typeof outcome === 'string') reasonByLabel.set(entry.label, outcome);
+    else entries.push({ ...entry, kind: outcome.kind, refId: outcome.refId, catalogItem: outcome });
   }
-  return { ...file, entries, skippedRows: [...skippedRowByNumber.values()] };
+  const unmatchedRows = [...reasonByLabel].map(([label, reason]) => ({ label, reason }));
+  return { ...file, entries, skippedRows: [...file.skippedRows, ...unmatchedRows] };
+}
+
+function matchEntry(
+  { kind, refId, isKindInferred, label }: FileEntry,
+  { site }: ImportFile,
+  itemByKey: Map<string, CatalogItem>,
+): CatalogItem | SkipReason {
+  const findItem = (itemKind: typeof kind): CatalogItem | undefined =>
+    itemByKey.get(getItemKey({ kind: itemKind, refId }).toLowerCase());
+  const item = findItem(kind) ?? (isKindInferred ? findItem('set') : undefined);
+  if (!item) return kind === 'set' ? 'unknownSet' : 'unknownMinifig';
+  if (site === 'bricklink' && item.kind === 'set' && !hasBricklinkNumber(item, label.number)) {
+    return item.seriesNumber === null ? 'unknownSet' : 'seriesMultipack';
+  }
+  return item;
+}
+
+/** On BrickLink, the catalog's number of a series entry names another product. */
+function hasBricklinkNumber(set: CatalogSet, number: string): boolean {
+  if (set.bricklinkNumber === null) return set.seriesNumber === null;
+  return getNumberKey(set.bricklinkNumber) === getNumberKey(number);
+}
+
+function getNumberKey(bricklinkNumber: string): string {
+  return getUnpaddedId(normalizeSetNumber(bricklinkNumber));
 }

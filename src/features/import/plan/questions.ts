@@ -5,11 +5,20 @@ import {
   CONDITIONS,
   getPriceType,
   type NewOwnedItem,
+  type Sale,
 } from '@/domain/collection/ownedItem';
 import { CURRENCIES, type Currency, type Money } from '@/domain/money/money';
 
-import { isAmbiguousDate } from '../readers/dates';
-import type { FileCondition, FileEntry, FilePrice, ImportFile, RowWarning } from '../readers/types';
+import { type DateReadings, isAmbiguousDate } from '../readers/dates';
+import type {
+  FileCondition,
+  FileEntry,
+  FilePrice,
+  FileSale,
+  ImportFile,
+  RowWarning,
+  SkipReason,
+} from '../readers/types';
 
 /** What a file can leave open, with the possible answers. Each is asked once per file. */
 export const QUESTION_OPTIONS = {
@@ -20,6 +29,7 @@ export const QUESTION_OPTIONS = {
   missingCurrency: CURRENCIES,
   zeroPrice: ['gift', 'unknown'],
   dateOrder: ['dayFirst', 'monthFirst'],
+  undatedSale: ['dateToday', 'leaveOut'],
 } as const;
 
 export type QuestionName = keyof typeof QUESTION_OPTIONS;
@@ -46,6 +56,7 @@ export function getDefaultAnswers(file: ImportFile, userCurrency: Currency): Ans
     // BrickLink writes 0 for a cost that the seller never entered.
     zeroPrice: file.site === 'bricklink' ? 'unknown' : 'gift',
     dateOrder: currency === 'USD' ? 'monthFirst' : 'dayFirst',
+    undatedSale: 'dateToday',
   };
 }
 
@@ -58,8 +69,10 @@ export function listQuestions(file: ImportFile, answers: Answers): Question[] {
   const purchases = file.entries.filter((entry) => !isWishEntry(entry, file, answers));
   const listEntriesWithMark = (mark: FilePrice['currencyMark']): FileEntry[] =>
     file.entries.filter((entry) => {
-      const price = isWishEntry(entry, file, answers) ? entry.targetPrice : entry.pricePaid;
-      return price?.currencyMark === mark && price.cents > 0;
+      const prices = isWishEntry(entry, file, answers)
+        ? [entry.targetPrice]
+        : [entry.pricePaid, entry.ownValue, entry.sale?.price];
+      return prices.some((price) => price?.currencyMark === mark && price.cents > 0);
     });
 
   const entriesByQuestion: [QuestionName, FileEntry[]][] = [
@@ -69,16 +82,24 @@ export function listQuestions(file: ImportFile, answers: Answers): Question[] {
     ['dollarCurrency', listEntriesWithMark('dollar')],
     ['missingCurrency', listEntriesWithMark('missing')],
     ['zeroPrice', purchases.filter((entry) => entry.pricePaid?.cents === 0)],
-    ['dateOrder', purchases.filter((entry) => isAmbiguousDate(entry.purchaseDate))],
+    ['dateOrder', purchases.filter(findAmbiguousDate)],
+    ['undatedSale', purchases.filter(({ sale }) => sale?.price && sale.date.dayFirst === null)],
   ];
   return entriesByQuestion.flatMap(([name, entries]) =>
     entries[0] ? { name, entryCount: entries.length, example: entries[0] } : [],
   );
 }
 
+export function findAmbiguousDate({ purchaseDate, sale }: FileEntry): DateReadings | undefined {
+  return [purchaseDate, sale?.date].find((date) => date && isAmbiguousDate(date));
+}
+
 export function resolvePrice(price: FilePrice | null, answers: Answers): Money | null {
   if (price === null || (price.cents === 0 && answers.zeroPrice === 'unknown')) return null;
-  const { cents, currencyMark } = price;
+  return resolveCurrency(price, answers);
+}
+
+function resolveCurrency({ cents, currencyMark }: FilePrice, answers: Answers): Money {
   if (currencyMark === 'dollar') return { cents, currency: answers.dollarCurrency };
   return { cents, currency: currencyMark === 'missing' ? answers.missingCurrency : currencyMark };
 }
@@ -108,13 +129,31 @@ export function resolvePurchase(
       purchasePrice: resolvePrice(entry.pricePaid, answers),
       purchaseDate: isFutureDate ? null : date,
       condition: resolveCondition(entry, answers),
-      source: 'purchase',
+      source: entry.source,
       notes: entry.notes,
-      location: '',
-      ownValue: null,
+      location: entry.location,
+      ownValue: entry.ownValue && resolveCurrency(entry.ownValue, answers),
     },
     warnings: isFutureDate
       ? [...entry.warnings, { code: 'futureDate', cellText: date }]
       : entry.warnings,
+  };
+}
+
+/** Returns the reason for skipping a sold row whose sale cannot be recorded. */
+export function resolveSale(
+  { price, feesCents, date: dateReadings }: FileSale,
+  answers: Answers,
+  today: CalendarDate,
+): { sale: Sale; warnings: RowWarning[] } | SkipReason {
+  if (price === null) return 'sold';
+  const statedDate = dateReadings[answers.dateOrder];
+  if (statedDate === null && answers.undatedSale === 'leaveOut') return 'undatedSale';
+
+  const { cents: priceCents, currency } = resolveCurrency(price, answers);
+  const date = statedDate !== null && statedDate <= today ? statedDate : today;
+  return {
+    sale: { priceCents, feesCents, currency, date },
+    warnings: date === statedDate ? [] : [{ code: 'saleDatedToday', cellText: '' }],
   };
 }

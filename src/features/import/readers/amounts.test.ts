@@ -12,6 +12,8 @@ describe('parseFileAmount', () => {
     ['1\uFFFD234,50\uFFFD\uFFFD', 123450, 'missing'],
     ['1.0050', 101, 'missing'],
     ['1.25050E+03', 125050, 'missing'],
+    ['439,- €', 43900, 'EUR'],
+    ['1 899:-', 189900, 'unsupported'],
     ['NZ$12.00', 1200, 'unsupported'],
   ])('reads %s', (text, cents, currencyMark) => {
     expect(parseFileAmount(text, null)).toEqual({ cents, currencyMark });

@@ -16,7 +16,7 @@ describe('BrickEconomy, one row per set', () => {
     expect(entries).toMatchObject([{ destination: 'wishlist' }]);
   });
 
-  it('tells a figure id from a set number that starts with letters', () => {
+  it('tells a minifigure id from a set number that starts with letters', () => {
     const { entries } = readSetRows('sw0453,,,,Trooper,1,0,0', 'COMCON001-1,,,,Exclusive,1,0,0');
 
     expect(entries.map((entry) => entry.kind)).toEqual(['minifig', 'set']);

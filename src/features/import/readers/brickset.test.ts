@@ -101,7 +101,7 @@ describe('Brickset sets', () => {
 
 describe('Brickset minifigures', () => {
   it.each(['MinifigNumber,OwnedInSets,OwnedLoose', 'MinifigNumber,QtyOwned,QtyOwnedLoose'])(
-    'counts only loose figures under %s',
+    'counts only loose minifigures under %s',
     (header) => {
       const file = readBrickset(header, 'sw453,5,2', 'sw518,3,0');
 
@@ -125,10 +125,15 @@ describe('Brickset advanced collection manager', () => {
     ]);
   });
 
-  it.each([
-    ['deleted', '7,10255-1,,,249.99,,Yes,'],
-    ['sold', '7,10255-1,,,249.99,,No,2021-06-01'],
-  ])('skips a %s copy', (reason, row) => {
-    expect(readBrickset(HEADER, row)).toMatchObject({ entries: [], skippedRows: [{ reason }] });
+  it('skips a deleted copy', () => {
+    const file = readBrickset(HEADER, '7,10255-1,,,249.99,,Yes,');
+
+    expect(file).toMatchObject({ entries: [], skippedRows: [{ reason: 'deleted' }] });
+  });
+
+  it('reads a copy with a sale date as sold', () => {
+    const { entries } = readBrickset(HEADER, '7,10255-1,,,249.99,,No,2021-06-01');
+
+    expect(entries[0].sale).toMatchObject({ price: null, date: { dayFirst: '2021-06-01' } });
   });
 });

@@ -1,8 +1,7 @@
-import type { Condition } from '@/domain/collection/ownedItem';
-
 import { parseQuantity } from './amounts';
+import type { RowFields } from './fields';
 import type { Layout } from './layouts';
-import type { TableRow } from './table';
+import { isFlagSet } from './rowStatus';
 import type { FileCondition } from './types';
 
 export interface CopyGroup {
@@ -10,30 +9,14 @@ export interface CopyGroup {
   condition: FileCondition;
 }
 
-/** Tried in order on the condition and sub-condition joined: `UsedAsNew` is used, not new. */
-const CONDITION_PATTERNS: [RegExp, Condition][] = [
-  [/incomplete|^[nu][ib]$/, 'incomplete'],
-  [/^(n[sm]?|(brand)?new|(new|factory)?sealed|unopened|misb|nisb|mintinsealedbox)$/, 'sealed'],
-  [/^(nc|newcomplete|(used)?(as|like)new|(new)?open(ed|box)?)$/, 'opened'],
-  [/^(u[csm]?|used(complete|sealed)?|built|assembled)$/, 'built'],
-];
-
-function parseCondition({ condition = '', subCondition = '' }: TableRow['fields']): FileCondition {
-  const text = (condition + subCondition)
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/[^a-z]/g, '');
-  return CONDITION_PATTERNS.find(([pattern]) => pattern.test(text))?.[1] ?? 'unstated';
-}
-
-export function isFlagSet(text = ''): boolean {
-  return /^(x|y|yes|true|1)$/i.test(text);
-}
-
 /** The row's copies by condition, which is empty if it has none; null if a count is unreadable. */
-export function parseCopyGroups(fields: TableRow['fields'], layout: Layout): CopyGroup[] | null {
-  const newCount = parseQuantity(fields.newQuantity ?? '0');
-  const usedCount = parseQuantity(fields.usedQuantity ?? '0');
+export function parseCopyGroups(
+  fields: RowFields,
+  layout: Layout,
+  condition: FileCondition,
+): CopyGroup[] | null {
+  const newCount = parseCount(fields.newQuantity);
+  const usedCount = parseCount(fields.usedQuantity);
   if (newCount === null || usedCount === null) return null;
 
   const defaultCount = isFlagSet(fields.ownedFlag) ? 1 : layout.defaultQuantity;
@@ -41,17 +24,23 @@ export function parseCopyGroups(fields: TableRow['fields'], layout: Layout): Cop
   const isUnstated =
     fields.quantity === undefined ||
     (layout.suggestedDestination === 'wishlist' && ['-1', '0'].includes(fields.quantity));
-  const totalCount = isUnstated
+  const listedCount = isUnstated
     ? Math.max(newCount + usedCount, defaultCount)
-    : parseQuantity(fields.quantity ?? '');
-  if (totalCount === null) return null;
+    : parseCount(fields.quantity);
+  if (listedCount === null) return null;
 
+  const totalCount = Math.max(listedCount - (parseCount(fields.filledQuantity) ?? 0), 0);
   const builtCount = Math.min(usedCount, totalCount);
   const markedNewCount = Math.min(newCount, totalCount - builtCount);
   const groups: CopyGroup[] = [
     { quantity: markedNewCount, condition: 'markedNew' },
     { quantity: builtCount, condition: 'built' },
-    { quantity: totalCount - markedNewCount - builtCount, condition: parseCondition(fields) },
+    { quantity: totalCount - markedNewCount - builtCount, condition },
   ];
   return groups.filter(({ quantity }) => quantity > 0);
+}
+
+/** Accepts `2`, `2x` and `x2`. A blank cell is 0, and other text null. */
+export function parseCount(text?: string): number | null {
+  return text === undefined ? 0 : parseQuantity(text.replace(/^[x×] ?| ?[x×]$/i, ''));
 }

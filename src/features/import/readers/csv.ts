@@ -1,93 +1,49 @@
 import Papa from 'papaparse';
 
 import { assertRowCount, ImportFileError } from './errors';
-import { CSV_LAYOUTS, PARTS_LIST_HEADINGS } from './layouts';
-import {
-  type ColumnMapping,
-  extractFields,
-  findColumnMapping,
-  normalizeLabel,
-  type Table,
-  type TableRow,
-} from './table';
+import { findHighest } from './findHighest';
+import { createSheetRow, HEADER_SEARCH_ROW_COUNT, type Sheet, type SheetRow } from './sheet';
 
-const DELIMITERS = [',', ';', '\t', '|'];
-/** Title rows and export details may precede the header. */
-const MAX_HEADER_LINE_NUMBER = 30;
-const MAX_HEADER_LENGTH = 10_000;
-/** A spreadsheet's total row also sums the set numbers, which gives another valid number. */
-const TOTAL_LABEL_PATTERN = /^\s*(grand |sub)?totals?:?\s*$/i;
+/** The comma is last because it loses a tie: `21309;99,90` has two cells, with a decimal comma. */
+export const DELIMITERS = ['\t', ';', '|', ','];
+const SAMPLE_LENGTH = 20_000;
 
-interface Header {
-  lineIndex: number;
-  delimiter: string;
-  headings: string[];
-}
-
-interface CsvRecord {
-  rowNumber: number;
-  cells: string[];
-}
-
-/** Returns null when no line near the top is the header of a known layout. */
-export function readCsvTable(text: string): Table | null {
-  const leadingLines = text.split('\n', MAX_HEADER_LINE_NUMBER);
-  const candidates = leadingLines.flatMap((line, lineIndex) =>
-    DELIMITERS.map((delimiter) => ({ lineIndex, delimiter, headings: splitLine(line, delimiter) })),
-  );
-  for (const header of candidates) {
-    const mapping = findColumnMapping(header.headings, CSV_LAYOUTS);
-    if (mapping === null) continue;
-    // A parts list that names each part's set has the columns of Rebrickable's set list.
-    if (mapping.layout.site === 'rebrickable' && isPartsListHeader(header)) break;
-    const bodyOffset = leadingLines.slice(0, header.lineIndex + 1).join('\n').length + 1;
-    return readBody(text.slice(bodyOffset), header, mapping);
-  }
-  if (candidates.some(isPartsListHeader)) throw new ImportFileError({ code: 'partsList' });
-  return null;
-}
-
-function splitLine(line: string, delimiter: string): string[] {
-  return Papa.parse<string[]>(line.slice(0, MAX_HEADER_LENGTH), { delimiter }).data[0] ?? [];
-}
-
-function isPartsListHeader({ headings }: Header): boolean {
-  const partsLabels = PARTS_LIST_HEADINGS.map(normalizeLabel);
-  return headings.some((heading) => partsLabels.includes(normalizeLabel(heading)));
-}
-
-function readBody(body: string, header: Header, mapping: ColumnMapping): Table {
-  const { delimiter, headings } = header;
+export function readCsvSheet(text: string): Sheet {
+  const delimiter =
+    findHighest(DELIMITERS, (candidate) => scoreGrid(parseSample(text, candidate))) ?? ',';
   // Papa Parse sees a quote only directly after the delimiter.
-  const hasPaddedDelimiter = headings.slice(1).every((heading) => heading.startsWith(' '));
-  const records = parseRecords(
-    hasPaddedDelimiter ? body.replaceAll(`${delimiter} "`, `${delimiter}"`) : body,
-    header,
-  );
-  // Some exports write more cells than headings in every row.
-  const columnCount = Math.max(headings.length, getMedianCellCount(records));
-  return {
-    layout: mapping.layout,
-    impliesDecimalPoint: delimiter === ',',
-    rows: records.map(({ rowNumber, cells }) => ({
-      rowNumber,
-      fields: extractFields(cells, mapping),
-      skipReason: getSkipReason(cells, columnCount),
-    })),
-  };
+  const unpaddedText = hasPaddedDelimiter(parseSample(text, delimiter))
+    ? text.replaceAll(`${delimiter} "`, `${delimiter}"`)
+    : text;
+  const rows = parseRows(unpaddedText, delimiter);
+  return { name: '', isXml: false, impliesDecimalPoint: delimiter === ',', rows };
 }
 
-function getSkipReason(cells: string[], columnCount: number): TableRow['skipReason'] {
-  if (TOTAL_LABEL_PATTERN.test(cells[0] ?? '')) return 'totalRow';
-  return hasText(cells.slice(columnCount)) ? 'extraCells' : undefined;
+/** The leading records that `delimiter` splits into two or more cells. */
+function parseSample(text: string, delimiter: string): string[][] {
+  const { data } = Papa.parse<string[]>(text.slice(0, SAMPLE_LENGTH), { delimiter, newline: '\n' });
+  return data.filter((cells) => cells.length > 1);
 }
 
-function parseRecords(body: string, header: Header, quoteChar = '"'): CsvRecord[] {
-  const records: CsvRecord[] = [];
-  let rowNumber = header.lineIndex + 1;
+/** Many wide records of equal width score highest. Papa Parse's own guess fails on title rows. */
+function scoreGrid(records: string[][]): number {
+  const delimiterCountByWidth = new Map<number, number>();
+  for (const { length } of records) {
+    delimiterCountByWidth.set(length, (delimiterCountByWidth.get(length) ?? 0) + length - 1);
+  }
+  return records.length + Math.max(0, ...delimiterCountByWidth.values());
+}
+
+function hasPaddedDelimiter(records: string[][]): boolean {
+  return records.filter((cells) => cells[1]?.startsWith(' ')).length > records.length / 2;
+}
+
+function parseRows(text: string, delimiter: string, quoteChar = '"'): SheetRow[] {
+  const rows: SheetRow[] = [];
+  let rowNumber = 0;
   let hasUnclosedQuote = false;
-  Papa.parse<string[]>(body, {
-    delimiter: header.delimiter,
+  Papa.parse<string[]>(text, {
+    delimiter,
     newline: '\n',
     quoteChar,
     step: ({ data: cells, errors }, parser) => {
@@ -96,24 +52,19 @@ function parseRecords(body: string, header: Header, quoteChar = '"'): CsvRecord[
       hasUnclosedQuote = errors.some(
         ({ code }) => code === 'MissingQuotes' || cells.some((cell) => /[\n\t]/.test(cell)),
       );
-      if (hasUnclosedQuote) parser.abort();
-      else if (hasText(cells)) records.push({ rowNumber, cells });
-      assertRowCount(records.length);
+      if (hasUnclosedQuote) return parser.abort();
+      const row = createSheetRow(rowNumber, cells);
+      if (row) rows.push({ rowNumber, cells: row.cells.map(unescapeFormula) });
+      assertRowCount(rows.length - HEADER_SEARCH_ROW_COUNT);
     },
   });
-  if (!hasUnclosedQuote) return records;
+  if (!hasUnclosedQuote) return rows;
   // BrickLink's tab-separated export quotes nothing, so a quote in it is text.
-  if (header.delimiter === '\t' && quoteChar === '"') return parseRecords(body, header, '\0');
+  if (delimiter === '\t' && quoteChar === '"') return parseRows(text, delimiter, '\0');
   throw new ImportFileError({ code: 'unclosedQuote', lineNumber: rowNumber });
 }
 
-function hasText(cells: string[]): boolean {
-  return cells.some((cell) => cell.trim() !== '');
-}
-
-function getMedianCellCount(records: CsvRecord[]): number {
-  const cellCounts = records
-    .map(({ cells }) => cells.length)
-    .sort((first, second) => first - second);
-  return cellCounts[Math.floor((cellCounts.length - 1) / 2)] ?? 0;
+/** CSV writers put an apostrophe before text that a spreadsheet would run as a formula. */
+function unescapeFormula(cell: string): string {
+  return cell.replace(/^'(?=\s*[=+\-@])/, '');
 }

@@ -11,6 +11,10 @@ describe('parseDateReadings', () => {
     '5 Jun 2025',
     '05-Jun-25',
     'June 5th, 2025',
+    '5. Juni 2025',
+    '5 juin 2025',
+    '5 de junio de 2025',
+    '5 giu 2025',
     '45813',
   ])('reads %s as 5 June 2025 in either order', (text) => {
     expect(parseDateReadings(text)).toEqual({ dayFirst: '2025-06-05', monthFirst: '2025-06-05' });

@@ -1,11 +1,27 @@
 import { addCalendarDays, type CalendarDate } from '@/domain/calendar/dates';
 
+import { foldText } from './text';
+
 export type DateOrder = 'dayFirst' | 'monthFirst';
 
 /** The date that a cell means in each order; null where that date does not exist. */
 export type DateReadings = Record<DateOrder, CalendarDate | null>;
 
-const MONTH_PREFIXES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
+/** How each month's name starts in the languages of `words.ts`. */
+const MONTH_PATTERNS = [
+  /^(jan|ene|gen)/,
+  /^f.[bv]/,
+  /^(m[a\uFFFD]r|mr[tz])/,
+  /^a[pvb]r/,
+  /^(ma[yijg]|mei)/,
+  /^(jun|juin|giu)/,
+  /^(jul|juil|lug)/,
+  /^(aug|ao.t|ago)/,
+  /^se(p|tt)/,
+  /^o[cktu]t/,
+  /^nov/,
+  /^d[ei\uFFFD][czs]/,
+];
 /** Earlier years are placeholders for "no date", such as 0001-01-01 and 1900-01-01. */
 const MIN_YEAR = 1932;
 const MAX_DATE_LENGTH = 60;
@@ -24,7 +40,7 @@ export function parseDateReadings(cellText: string): DateReadings {
     return createSingleReading(date >= `${MIN_YEAR}-01-01` ? date : null);
   }
 
-  const parts = COMPACT_PATTERN.exec(text)?.slice(1) ?? text.split(/[\s,./-]+/);
+  const parts = COMPACT_PATTERN.exec(text)?.slice(1) ?? text.split(/ de | of |[\s,./-]+/);
   const [first = '', second = '', third = ''] = parts;
   if (parts.length !== 3) return createSingleReading(null);
   if (/^\d{4}$/.test(first)) return createSingleReading(buildDate(first, second, third));
@@ -35,6 +51,14 @@ export function parseDateReadings(cellText: string): DateReadings {
   return /[a-z.]/i.test(text)
     ? createSingleReading(dayFirst ?? monthFirst)
     : { dayFirst, monthFirst };
+}
+
+/** The number, from 1, of a month given as digits or by name. */
+export function parseMonth(text: string): number | null {
+  if (/^\d{1,2}$/.test(text)) return Number(text);
+  const name = foldText(text);
+  const monthIndex = MONTH_PATTERNS.findIndex((pattern) => pattern.test(name));
+  return monthIndex < 0 ? null : monthIndex + 1;
 }
 
 export function isAmbiguousDate({ dayFirst, monthFirst }: DateReadings): boolean {
@@ -62,13 +86,13 @@ function createSingleReading(date: CalendarDate | null): DateReadings {
 }
 
 function buildDate(yearText: string, monthText: string, dayText: string): CalendarDate | null {
-  if (!/^(\d{2}|\d{4})$/.test(yearText) || !/^\d{1,2}(st|nd|rd|th)?$/i.test(dayText)) return null;
+  if (!/^(\d{2}|\d{4})$/.test(yearText) || !/^\d{1,2}(st|nd|rd|th|er)?$/i.test(dayText))
+    return null;
   const year = expandYear(yearText);
-  const monthIndex = /^\d{1,2}$/.test(monthText)
-    ? Number(monthText) - 1
-    : MONTH_PREFIXES.indexOf(monthText.slice(0, 3).toLowerCase());
-  const date = new Date(Date.UTC(year, monthIndex, Number.parseInt(dayText, 10)));
-  const exists = year >= MIN_YEAR && date.getUTCMonth() === monthIndex;
+  const month = parseMonth(monthText);
+  if (month === null) return null;
+  const date = new Date(Date.UTC(year, month - 1, Number.parseInt(dayText, 10)));
+  const exists = year >= MIN_YEAR && date.getUTCMonth() === month - 1;
   return exists ? date.toISOString().slice(0, 10) : null;
 }
 

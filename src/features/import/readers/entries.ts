@@ -1,151 +1,131 @@
+import { sumQuantities } from '@/domain/collection/itemCounts';
 import { MAX_QUANTITY } from '@/domain/collection/ownedItem';
-import { MAX_AMOUNT_CENTS } from '@/domain/money/money';
 
-import {
-  type CurrencyMark,
-  type DecimalSeparator,
-  detectDecimalSeparator,
-  parseCurrencyMark,
-  parseFileAmount,
-  parseQuantity,
-} from './amounts';
-import { isFlagSet, parseCopyGroups } from './copies';
-import { type DateOrder, detectDateOrder, narrowDateReadings, parseDateReadings } from './dates';
-import type { Layout } from './layouts';
-import { joinNumber, resolveReference } from './references';
+import { createWarning, limitText, readDate, readPrice } from './cells';
+import { type CopyGroup, parseCopyGroups, parseCount } from './copies';
+import type { RowFields } from './fields';
+import { readOwnValue, readPricePaid, readSale } from './prices';
+import { resolveReference } from './references';
+import { hasWishFlag, readRowState } from './rowStatus';
 import type { Table, TableRow } from './table';
-import type { FileEntry, FilePrice, ImportFile, RowLabel, RowWarning, SkipReason } from './types';
+import { detectTableFormat, hasValue, type TableFormat } from './tableFormat';
+import { truncateLabel } from './text';
+import type { FileEntry, FileReference, ImportFile, RowLabel, SkipReason } from './types';
+import { isYesWord, parseItemSource } from './words';
 
-/** What is decided once for a whole file. */
-interface FileFormat {
-  layout: Layout;
-  separator: DecimalSeparator | null;
-  dateOrder: DateOrder | null;
-}
+type TableEntries = Pick<ImportFile, 'entries' | 'skippedRows'>;
+type RowDetails = Omit<FileEntry, keyof FileReference | 'label' | 'condition'>;
 
-interface ParsedCell<Value> {
-  value: Value;
-  warning?: RowWarning;
-}
-
-export function readEntries(table: Table): Pick<ImportFile, 'entries' | 'skippedRows'> {
-  const format = detectFormat(table);
-  const result: Pick<ImportFile, 'entries' | 'skippedRows'> = { entries: [], skippedRows: [] };
+export function readEntries(table: Table, sheetName: string): TableEntries {
+  const format = detectTableFormat(table);
+  const result: TableEntries = { entries: [], skippedRows: [] };
   for (const row of table.rows) {
-    const outcome = readRow(row, format);
-    if (Array.isArray(outcome)) result.entries.push(...outcome);
-    else result.skippedRows.push({ label: getLabel(row), reason: outcome });
+    const { number = '', name = '' } = row.fields;
+    const label = { sheetName, rowNumber: row.rowNumber, number, name: truncateLabel(name) };
+    const outcome = readRow(row, label, format);
+    if (Array.isArray(outcome)) result.entries.push(...outcome.map(limitEntryQuantity));
+    else result.skippedRows.push({ label, reason: outcome });
   }
   return result;
 }
 
-function detectFormat({ layout, rows, impliesDecimalPoint }: Table): FileFormat {
-  const amountTexts = rows
-    .flatMap(({ fields }) => [fields.pricePaid, fields.additionalCost, fields.listPrice])
-    .filter((text) => text !== undefined);
-  const dateTexts = new Set(rows.map(({ fields }) => fields.purchaseDate ?? ''));
-  return {
-    layout,
-    separator: detectDecimalSeparator(amountTexts, impliesDecimalPoint ? '.' : null),
-    dateOrder: detectDateOrder([...dateTexts].map(parseDateReadings)),
-  };
-}
-
-function getLabel({ rowNumber, fields }: TableRow): RowLabel {
-  return { rowNumber, number: joinNumber(fields), name: fields.name ?? '' };
-}
-
-function readRow(row: TableRow, format: FileFormat): FileEntry[] | SkipReason {
+function readRow(row: TableRow, label: RowLabel, format: TableFormat): FileEntry[] | SkipReason {
   const { fields } = row;
-  const { layout, separator } = format;
+  const { layout } = format.mapping;
   if (row.skipReason) return row.skipReason;
   const reference = resolveReference(fields, layout);
   if (typeof reference === 'string') return reference;
-  if (isFlagSet(fields.deletedFlag)) return 'deleted';
-  if (readDate(fields.saleDate, 'dayFirst').value.dayFirst !== null) return 'sold';
-  const copyGroups = parseCopyGroups(fields, layout);
+  if (isYesWord(fields.deletedFlag)) return 'deleted';
+  if (/^cancel/i.test(fields.orderStatus ?? '')) return 'cancelledOrder';
+  const { status, condition } = readRowState(row, format);
+  if (status !== 'owned' && status !== 'wanted' && status !== 'sold') return status;
+  const copyGroups = parseCopyGroups(fields, layout, condition);
   if (copyGroups === null) return 'invalidQuantity';
 
-  const pricePaid = readPrice([fields.pricePaid, fields.additionalCost], row, separator);
+  const statedSoldCount = parseCount(fields.soldQuantity) ?? 0;
+  const copyCount = Math.max(sumQuantities(copyGroups), statedSoldCount, 1);
+  const entry = { ...reference, ...readDetails(fields, format, copyCount), label, condition };
+  // A spreadsheet saves set `001` as `1`, which is another set.
+  if (reference.isKindInferred && /^[1-9]\d?$/.test(label.number)) {
+    entry.warnings.push(createWarning('shortNumber', label.number));
+  }
+  if (status === 'wanted') return [{ ...entry, destination: 'wishlist' }];
+  if (status === 'sold' || statedSoldCount > 0) {
+    return splitSoldCopies(entry, statedSoldCount || copyCount, fields, format);
+  }
+
+  const entries = listUnsoldEntries(entry, copyGroups, fields);
+  if (entries.length > 0) return entries;
+  if (fields.filledQuantity !== undefined) return 'alreadyFilled';
+  return layout.itemKind === 'minifig' ? 'insideSets' : 'notOwned';
+}
+
+function readDetails(fields: RowFields, format: TableFormat, quantity: number): RowDetails {
+  const pricePaid = readPricePaid(fields, format, quantity);
+  const ownValue = readOwnValue(fields, format, quantity);
+  const targetPrice = readPrice('targetPrice', fields, format).value;
   const purchaseDate = readDate(fields.purchaseDate, format.dateOrder);
-  const targetPrice = readPrice([fields.targetPrice], row, separator).value;
-  const details = {
-    ...reference,
-    label: getLabel(row),
+  const location = limitText('longLocation', fields.location);
+  const notes = limitText('longNote', fields.notes);
+  return {
+    destination: format.mapping.layout.suggestedDestination ?? 'collection',
+    quantity,
     pricePaid: pricePaid.value,
     // BrickLink writes -1 or 0 for "no maximum price".
     targetPrice: targetPrice?.cents ? targetPrice : null,
     purchaseDate: purchaseDate.value,
-    notes: fields.notes ?? '',
+    purchaseKey: fields.purchaseId ?? null,
+    source: (fields.source && parseItemSource(fields.source)) || 'purchase',
+    location: location.value,
+    ownValue: ownValue.value,
+    sale: null,
+    notes: notes.value,
+    warnings: [pricePaid, ownValue, purchaseDate, location, notes].flatMap((cell) => cell.warnings),
   };
+}
 
-  const entries = copyGroups.map((group): FileEntry => {
-    const quantity = limitQuantity(group.quantity);
-    return {
-      ...details,
-      destination: layout.suggestedDestination ?? 'collection',
-      quantity: quantity.value,
-      condition: group.condition,
-      warnings: [quantity, pricePaid, purchaseDate].flatMap(({ warning }) => warning ?? []),
-    };
-  });
-  if (isWishRow(row)) {
+function splitSoldCopies(
+  entry: FileEntry,
+  soldCount: number,
+  fields: RowFields,
+  format: TableFormat,
+): FileEntry[] {
+  const sale = readSale(fields, format, soldCount);
+  const warnings = [...entry.warnings, ...sale.warnings];
+  const soldEntry = { ...entry, quantity: soldCount, sale: sale.value, warnings };
+  if (soldCount === entry.quantity) return [soldEntry];
+
+  const purchaseKey = `${entry.label.sheetName}!${entry.label.rowNumber}`;
+  return [
+    { ...entry, purchaseKey, quantity: entry.quantity - soldCount },
+    { ...soldEntry, purchaseKey },
+  ];
+}
+
+/** A row of a site's export can count new, used and wanted copies at once. */
+function listUnsoldEntries(
+  entry: FileEntry,
+  copyGroups: CopyGroup[],
+  fields: RowFields,
+): FileEntry[] {
+  const warnings = hasValue(fields.salePrice)
+    ? [...entry.warnings, createWarning('unusedSalePrice', fields.salePrice)]
+    : entry.warnings;
+  const entries = copyGroups.map((group): FileEntry => ({ ...entry, ...group, warnings }));
+  if (hasWishFlag(fields)) {
     entries.push({
-      ...details,
+      ...entry,
       destination: 'wishlist',
       quantity: 1,
       condition: 'unstated',
       warnings: [],
     });
   }
-  if (entries.length > 0) return entries;
-  return layout.itemKind === 'minifig' ? 'insideSets' : 'notOwned';
+  return entries;
 }
 
-function isWishRow({ fields }: TableRow): boolean {
-  return [fields.wishFlag, fields.wishQuantity].some(
-    (text) => text !== undefined && (isFlagSet(text) || (parseQuantity(text) ?? 0) > 0),
-  );
-}
-
-function limitQuantity(quantity: number): ParsedCell<number> {
-  if (quantity <= MAX_QUANTITY) return { value: quantity };
-  return { value: MAX_QUANTITY, warning: { code: 'quantityLimit', cellText: String(quantity) } };
-}
-
-/** An additional cost is added to the price; on its own it leaves the price unknown. */
-function readPrice(
-  [priceText, additionalText = '0']: (string | undefined)[],
-  { fields }: TableRow,
-  separator: DecimalSeparator | null,
-): ParsedCell<FilePrice | null> {
-  if (priceText === undefined) return { value: null };
-  const price = parseFileAmount(priceText, separator);
-  const additionalCost = parseFileAmount(additionalText, separator);
-  if (!price || !additionalCost || price.cents + additionalCost.cents > MAX_AMOUNT_CENTS) {
-    const cellText = additionalCost ? priceText : additionalText;
-    return { value: null, warning: { code: 'invalidPrice', cellText } };
-  }
-
-  const currencyMark = resolveCurrencyMark(price.currencyMark, fields.currency);
-  if (currencyMark === 'unsupported') {
-    const cellText = `${priceText} ${fields.currency ?? ''}`.trim();
-    return { value: null, warning: { code: 'unsupportedCurrency', cellText } };
-  }
-  return { value: { cents: price.cents + additionalCost.cents, currencyMark } };
-}
-
-/** A currency column settles an amount that has a bare `$` or no symbol. */
-function resolveCurrencyMark(symbolMark: CurrencyMark, currencyText?: string): CurrencyMark {
-  const isUndetermined = symbolMark === 'missing' || symbolMark === 'dollar';
-  return isUndetermined && currencyText ? parseCurrencyMark(currencyText) : symbolMark;
-}
-
-function readDate(
-  cellText: string | undefined,
-  dateOrder: DateOrder | null,
-): ParsedCell<FileEntry['purchaseDate']> {
-  if (cellText === undefined) return { value: { dayFirst: null, monthFirst: null } };
-  const value = narrowDateReadings(parseDateReadings(cellText), dateOrder);
-  return value.dayFirst ? { value } : { value, warning: { code: 'invalidDate', cellText } };
+function limitEntryQuantity(entry: FileEntry): FileEntry {
+  if (entry.quantity <= MAX_QUANTITY) return entry;
+  const warning = createWarning('quantityLimit', String(entry.quantity));
+  return { ...entry, quantity: MAX_QUANTITY, warnings: [warning, ...entry.warnings] };
 }

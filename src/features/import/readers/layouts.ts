@@ -1,30 +1,7 @@
-import type { ImportSite } from '@/domain/collection/importSite';
+import type { ExportSite, ImportSite } from '@/domain/collection/importSite';
 
-export const FIELDS = [
-  'number',
-  'variant',
-  'itemType',
-  'name',
-  'quantity',
-  'newQuantity',
-  'usedQuantity',
-  'ownedFlag',
-  'wishFlag',
-  'wishQuantity',
-  'condition',
-  'subCondition',
-  'pricePaid',
-  'additionalCost',
-  'targetPrice',
-  /** A retail or asking price. Never imported; it only shows the file's decimal separator. */
-  'listPrice',
-  'currency',
-  'purchaseDate',
-  'saleDate',
-  'deletedFlag',
-  'notes',
-] as const;
-export type Field = (typeof FIELDS)[number];
+import type { DateOrder } from './dates';
+import type { Field } from './fields';
 
 export type Destination = 'collection' | 'wishlist';
 
@@ -34,13 +11,52 @@ export interface Layout {
   columns: Partial<Record<Field, string[]>>;
   /** A file has this layout when it has a column for each of these fields. */
   requiredFields: Field[];
-  /** `inferred` tells a figure from a set by the form of its id. */
+  /** `inferred` tells a minifigure from a set by the form of its id. */
   itemKind: 'set' | 'minifig' | 'inferred' | 'itemTypeColumn';
   /** Copies in a row that states no quantity. */
   defaultQuantity: 0 | 1;
   /** Set where the file does not say whether its items are owned, so that the user is asked. */
   suggestedDestination?: Destination;
+  /** Applies when no date in the file settles the order. */
+  dateOrder?: DateOrder;
+  /** True if `requiredFields` alone tell the layout from a collector's own list. */
+  hasUniqueHeadings?: boolean;
 }
+
+/** A collector's own list, whose columns are guessed. */
+export const SPREADSHEET_LAYOUT: Layout = {
+  site: 'spreadsheet',
+  columns: {},
+  requiredFields: ['number'],
+  itemKind: 'inferred',
+  defaultQuantity: 1,
+};
+
+const STUDBOOK_EXPORT_LAYOUT: Layout = {
+  ...SPREADSHEET_LAYOUT,
+  columns: {
+    itemType: ['Type'],
+    number: ['Catalogue number'],
+    name: ['Name'],
+    quantity: ['Quantity'],
+    condition: ['Condition'],
+    source: ['Source'],
+    pricePaid: ['Price paid each'],
+    currency: ['Purchase currency'],
+    purchaseDate: ['Purchase date'],
+    purchaseId: ['Purchase ID'],
+    location: ['Location'],
+    ownValue: ['Own value each'],
+    ownValueCurrency: ['Own value currency'],
+    salePrice: ['Sale price'],
+    saleFees: ['Sale fees'],
+    saleCurrency: ['Sale currency'],
+    saleDate: ['Sale date'],
+    notes: ['Notes'],
+  },
+  requiredFields: ['number', 'itemType', 'pricePaid'],
+  hasUniqueHeadings: true,
+};
 
 const PURCHASE_COLUMNS = {
   pricePaid: ['Paid', 'Price paid', 'Purchase price'],
@@ -87,10 +103,35 @@ const BRICKSET_COPY_COLUMNS = {
 const BRICKLINK_COLUMNS = {
   number: ['Item No', 'ITEMID', 'Item number'],
   itemType: ['ITEMTYPE', 'ItemTypeID', 'Category'],
-  name: ['Item name', 'Description'],
+  name: ['Item name', 'Item Description', 'Description'],
   condition: ['Condition'],
   subCondition: ['Sub-Condition', 'Completeness'],
+  currency: ['Currency', 'Base Currency', 'BASECURRENCYCODE'],
   notes: ['Remarks'],
+};
+
+const BRICKLINK_ORDER_LAYOUT: Layout = {
+  site: 'bricklink',
+  columns: {
+    ...BRICKLINK_COLUMNS,
+    orderId: ['Order ID'],
+    orderStatus: ['Order Status'],
+    quantity: ['Qty', 'Quantity'],
+    pricePaid: ['Each', 'Price'],
+    purchaseDate: ['Order Date', 'Batch Date'],
+  },
+  requiredFields: ['orderId', 'number', 'itemType', 'quantity'],
+  itemKind: 'itemTypeColumn',
+  defaultQuantity: 0,
+  dateOrder: 'monthFirst',
+  hasUniqueHeadings: true,
+};
+
+const REBRICKABLE_COLUMNS = {
+  ...PURCHASE_COLUMNS,
+  number: ['Set Number', 'set_num', 'Fig Number', 'fig_num', 'Minifig Number', 'minifig_num'],
+  name: ['Set name', 'Name'],
+  quantity: ['Quantity', 'Qty'],
 };
 
 const BRICKECONOMY_COLUMNS = {
@@ -104,6 +145,8 @@ const BRICKECONOMY_COLUMNS = {
 
 /** The first layout that fits is used: Brickset's headings include some of BrickEconomy's. */
 export const CSV_LAYOUTS: Layout[] = [
+  STUDBOOK_EXPORT_LAYOUT,
+  BRICKLINK_ORDER_LAYOUT,
   {
     site: 'brickset',
     columns: {
@@ -117,6 +160,7 @@ export const CSV_LAYOUTS: Layout[] = [
     requiredFields: ['number', 'quantity'],
     itemKind: 'minifig',
     defaultQuantity: 0,
+    hasUniqueHeadings: true,
   },
   { ...BRICKSET_SET_LAYOUT, requiredFields: ['number', 'quantity'] },
   { ...BRICKSET_SET_LAYOUT, requiredFields: ['number', 'wishQuantity'] },
@@ -133,9 +177,8 @@ export const CSV_LAYOUTS: Layout[] = [
     columns: {
       ...BRICKLINK_COLUMNS,
       quantity: ['Quantity', 'QTY'],
-      pricePaid: ['My Cost'],
+      pricePaid: ['My Cost', 'Cost'],
       listPrice: ['Price'],
-      currency: ['Currency', 'BASECURRENCYCODE'],
     },
     requiredFields: ['number', 'itemType', 'quantity'],
     itemKind: 'itemTypeColumn',
@@ -143,12 +186,7 @@ export const CSV_LAYOUTS: Layout[] = [
   },
   {
     site: 'rebrickable',
-    columns: {
-      ...PURCHASE_COLUMNS,
-      number: ['Set Number', 'set_num', 'Fig Number', 'fig_num', 'Minifig Number', 'minifig_num'],
-      name: ['Set name', 'Name'],
-      quantity: ['Quantity', 'Qty'],
-    },
+    columns: REBRICKABLE_COLUMNS,
     requiredFields: ['number', 'quantity'],
     itemKind: 'inferred',
     defaultQuantity: 0,
@@ -175,7 +213,12 @@ export const XML_LAYOUTS: Layout[] = [
   ...CSV_LAYOUTS.filter((layout) => layout.site === 'bricklink'),
   {
     site: 'bricklink',
-    columns: { ...BRICKLINK_COLUMNS, quantity: ['MINQTY'], targetPrice: ['MAXPRICE'] },
+    columns: {
+      ...BRICKLINK_COLUMNS,
+      quantity: ['MINQTY'],
+      filledQuantity: ['QTYFILLED'],
+      targetPrice: ['MAXPRICE'],
+    },
     requiredFields: ['number'],
     itemKind: 'itemTypeColumn',
     defaultQuantity: 1,
@@ -184,7 +227,7 @@ export const XML_LAYOUTS: Layout[] = [
 ];
 
 /** What the error for an unrecognised file tells the user to look for. */
-export const EXPECTED_HEADINGS: Record<ImportSite, string[]> = {
+export const EXPECTED_HEADINGS: Record<ExportSite, string[]> = {
   brickset: ['Number', 'Qty owned'],
   bricklink: ['Item No', 'Category', 'Quantity'],
   rebrickable: ['Set Number', 'Quantity'],

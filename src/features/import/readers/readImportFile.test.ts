@@ -1,15 +1,4 @@
-import { encodeLines, readLines, readPurchaseRows } from '@test/importFiles';
-
-import { readImportFile } from './readImportFile';
-
-function getProblem(bytes) {
-  try {
-    readImportFile(bytes, 'rebrickable');
-  } catch (error) {
-    return error.problem;
-  }
-  return null;
-}
+import { encodeLines, readBytes, readLines, readPurchaseRows } from '@test/importFiles';
 
 describe('a re-saved file', () => {
   const TEXT = 'Number,Paid,Condition,Date\n75192-1,"£1,250.50",New,2025-06-05\n';
@@ -31,8 +20,8 @@ describe('a re-saved file', () => {
     ['title rows', encodeLines('sep=,', 'My "sets', '', TEXT)],
     ['blank rows', encodeLines(TEXT.replaceAll('\n', '\n\n,,,\n  \n'))],
     ['mixed line ends', encodeLines(TEXT.replace('\n', '\r').replace('\n', '\r\n'))],
-  ])('gives the same item with %s', (_, bytes) => {
-    expect(readImportFile(bytes, 'brickeconomy')).toMatchObject({
+  ])('gives the same item with %s', async (_, bytes) => {
+    expect(await readBytes('brickeconomy', bytes)).toMatchObject({
       entries: [
         {
           refId: '75192',
@@ -45,10 +34,10 @@ describe('a re-saved file', () => {
     });
   });
 
-  it('leaves the currency open when Windows-1252 has made its symbol unreadable', () => {
-    const { entries } = readImportFile(
-      Uint8Array.from(Buffer.from(TEXT, 'latin1')),
+  it('leaves the currency open when Windows-1252 has made its symbol unreadable', async () => {
+    const { entries } = await readBytes(
       'brickeconomy',
+      Uint8Array.from(Buffer.from(TEXT, 'latin1')),
     );
 
     expect(entries[0].pricePaid.currencyMark).toBe('missing');
@@ -100,6 +89,39 @@ describe("another site's export", () => {
   });
 });
 
+describe("columns added to a site's export", () => {
+  it('are read where their headings are known', () => {
+    const { entries } = readLines(
+      'brickset',
+      'Number,Qty owned,Cost,Date bought',
+      '10255-1,1,199,2020-05-17',
+    );
+
+    expect(entries).toMatchObject([
+      { pricePaid: { cents: 19900 }, purchaseDate: { dayFirst: '2020-05-17' } },
+    ]);
+  });
+
+  it("are named as unread, unlike the site's own and empty ones", () => {
+    const file = readLines(
+      'brickset',
+      'Number,Theme,Qty owned,Lent to,Spare',
+      '10255-1,Icons,1,Ann,',
+    );
+
+    expect(file.unreadColumns.map((column) => column.heading)).toEqual(['Lent to']);
+  });
+
+  it('settle whether a Rebrickable list is owned', () => {
+    const file = readLines('rebrickable', 'Set Number,Quantity,Status', '10255-1,1,Wanted');
+
+    expect(file).toMatchObject({
+      suggestedDestination: null,
+      entries: [{ destination: 'wishlist' }],
+    });
+  });
+});
+
 describe('a file that is refused', () => {
   it.each(
     [
@@ -107,8 +129,8 @@ describe('a file that is refused', () => {
       ['noRows', encodeLines('Set Number,Quantity', '')],
       ['noRows', encodeLines('<INVENTORY></INVENTORY>')],
       ['webPage', encodeLines('<!DOCTYPE html>', '<title>Sign in</title>')],
-      ['workbook', encodeLines('PK\x03\x04\x14\x00[Content_Types].xml')],
-      ['workbook', Uint8Array.of(0xd0, 0xcf, 0x11, 0xe0, 0xa1, 0xb1, 0x1a, 0xe1, 0, 0)],
+      ['unsupportedWorkbook', encodeLines('PK\x03\x04\x14\x00[Content_Types].xml')],
+      ['unsupportedWorkbook', Uint8Array.of(0xd0, 0xcf, 0x11, 0xe0, 0xa1, 0xb1, 0x1a, 0xe1, 0, 0)],
       ['partsList', encodeLines('Part,Color,Quantity', '3001,4,12')],
       ['partsList', encodeLines('Part,Color,Quantity,Set Num', '3001,4,12,75192-1')],
       [
@@ -124,11 +146,13 @@ describe('a file that is refused', () => {
         encodeLines('<INVENTORY><ITEM><ITEMTYPE>S</ITEMTYPE><ITEMID>10255-1</ITEMID></ITEM><ITEM>'),
       ],
       ['unclosedQuote', encodeLines('Set Number,Quantity', '"75192-1,1', '10255-1,1')],
-      ['unknownColumns', encodeLines('Title,Author', 'Dune,Herbert')],
+      ['notList', encodeLines('%PDF-1.7', '10255 0 obj')],
+      ['linesInOneCell', encodeLines('"Set Number,Quantity";;', '"75192-1,1";;')],
+      ['tooManyColumns', encodeLines('Set Number,Quantity', `75192-1,1${',x'.repeat(300)}`)],
       ['fileTooLarge', new Uint8Array(20 * 1024 * 1024 + 1)],
       ['tooManyRows', encodeLines('Set Number,Quantity', '75192-1,1\n'.repeat(50_001))],
     ].map(([code, bytes]) => ({ code, bytes })),
-  )('names the cause $code', ({ code, bytes }) => {
-    expect(getProblem(bytes)).toMatchObject({ code });
+  )('names the cause $code', async ({ code, bytes }) => {
+    await expect(readBytes('rebrickable', bytes)).rejects.toMatchObject({ problem: { code } });
   });
 });

@@ -30,7 +30,7 @@ describe('Rebrickable', () => {
     expect(skippedRows).toMatchObject([{ reason: 'invalidQuantity' }]);
   });
 
-  it.each(['Jan-69', '01/01/3569'])(
+  it.each(['Jan-69', '01/01/69'])(
     'names the cause when a spreadsheet has saved 3569-1 as %s',
     (number) => {
       const { skippedRows } = readLines('rebrickable', 'Set Number,Quantity', `${number},1`);

@@ -1,55 +1,90 @@
-import { type Field, FIELDS, type Layout } from './layouts';
+import { type Field, FIELDS, type RowFields } from './fields';
+import { parseNumberCell } from './setNumbers';
+import { getMedianCount, type SheetRow } from './sheet';
+import { getBodyRows, getHeadings, type SheetMapping } from './sheetMapping';
+import { getSubheadingStatus, isTotalRow } from './specialRows';
+import type { RowStatus } from './words';
 
 export interface TableRow {
-  /** The row as a spreadsheet numbers it, or the position of an XML item, from 1. */
   rowNumber: number;
-  /** Trimmed cell text. A blank cell and a missing column are both absent. */
-  fields: Partial<Record<Field, string>>;
+  fields: RowFields;
+  /** The status of the nearest subheading above, such as "Sold", or else the sheet's. */
+  defaultStatus: RowStatus;
   /** `extraCells` is a value past the last column, so cells may be under the wrong headings. */
   skipReason?: 'extraCells' | 'totalRow';
 }
 
-/** A CSV or XML export, reduced to the fields that its layout names. */
+/** A sheet reduced to the fields of its mapping. */
 export interface Table {
-  layout: Layout;
+  mapping: SheetMapping;
+  headings: RowFields;
   rows: TableRow[];
-  /** False for a file that a spreadsheet may have saved with decimal commas. */
-  impliesDecimalPoint: boolean;
 }
 
-export interface ColumnMapping {
-  layout: Layout;
-  columnIndexes: [Field, number][];
+const FREE_TEXT_FIELDS: Field[] = ['name', 'location', 'notes'];
+/** What people and accounting formats put in a cell without a value. */
+const PLACEHOLDER_PATTERN = /^[$£€]?\s*[-–—?]+\s*€?$/;
+
+export function buildTable(mapping: SheetMapping): Table {
+  const headings = getHeadings(mapping);
+  const bodyRows = getBodyRows(mapping);
+  const columns = FIELDS.flatMap((field) => {
+    const index = mapping.columnIndexes[field];
+    return index === undefined ? [] : { field, index };
+  });
+  // Some exports write more cells than headings in every row.
+  const columnCount =
+    mapping.headerIndex === null
+      ? Infinity
+      : Math.max(headings.length, getMedianCount(bodyRows.map(({ cells }) => cells.length)));
+
+  let { defaultStatus } = mapping;
+  const rows = bodyRows.map((row): TableRow => {
+    defaultStatus = getSubheadingStatus(row) ?? defaultStatus;
+    const cells = mapping.layout.site === 'bricklink' ? row.cells.map(decodeEntities) : row.cells;
+    return {
+      rowNumber: row.rowNumber,
+      fields: splitNumberCell(extractFields(cells, columns)),
+      defaultStatus,
+      skipReason: getSkipReason(row, columnCount),
+    };
+  });
+  return { mapping, headings: extractFields(headings, columns), rows: inheritOrderFields(rows) };
 }
 
-/** Drops case, spaces, punctuation and a bracketed unit: `Price paid (GBP)` is `pricepaid`. */
-export function normalizeLabel(label: string): string {
-  return label.toLowerCase().replace(/\([^()]*\)|[^a-z0-9]/g, '');
+function getSkipReason(row: SheetRow, columnCount: number): TableRow['skipReason'] {
+  if (isTotalRow(row)) return 'totalRow';
+  return row.cells.slice(columnCount).some((cell) => cell !== '') ? 'extraCells' : undefined;
 }
 
-export function findColumnMapping(headings: string[], layouts: Layout[]): ColumnMapping | null {
-  const labels = headings.map(normalizeLabel);
-  for (const layout of layouts) {
-    const indexByField = new Map<Field, number>();
-    for (const field of FIELDS) {
-      const aliases = layout.columns[field] ?? [];
-      const label = aliases.map(normalizeLabel).find((alias) => labels.includes(alias));
-      if (label !== undefined) indexByField.set(field, labels.indexOf(label));
+function extractFields(cells: string[], columns: { field: Field; index: number }[]): RowFields {
+  const fields: RowFields = {};
+  for (const { field, index } of columns) {
+    const text = cells[index];
+    if (text && (FREE_TEXT_FIELDS.includes(field) || !PLACEHOLDER_PATTERN.test(text))) {
+      fields[field] = text;
     }
-    if (layout.requiredFields.every((field) => indexByField.has(field))) {
-      return { layout, columnIndexes: [...indexByField] };
-    }
-  }
-  return null;
-}
-
-export function extractFields(cells: string[], mapping: ColumnMapping): TableRow['fields'] {
-  const fields: TableRow['fields'] = {};
-  for (const [field, columnIndex] of mapping.columnIndexes) {
-    const text = cells[columnIndex]?.replaceAll('\0', '').trim();
-    if (text) fields[field] = mapping.layout.site === 'bricklink' ? decodeEntities(text) : text;
   }
   return fields;
+}
+
+/** Leaves the bare number, joined with its variant, in `number`. */
+function splitNumberCell(fields: RowFields): RowFields {
+  if (fields.number === undefined) return fields;
+  const { number, name, quantity } = parseNumberCell(fields.number);
+  const variant = fields.variant && !/-\d+$/.test(number) && parseNumberCell(fields.variant).number;
+  return { name, quantity, ...fields, number: variant ? `${number}-${variant}` : number };
+}
+
+/** BrickLink's order download has a row for each order, followed by the rows of its items. */
+function inheritOrderFields(rows: TableRow[]): TableRow[] {
+  let orderFields: RowFields = {};
+  return rows.flatMap((row) => {
+    const { orderId, number, purchaseDate, currency, orderStatus } = row.fields;
+    if (orderId === undefined) return { ...row, fields: { ...orderFields, ...row.fields } };
+    orderFields = { purchaseDate, currency, orderStatus };
+    return number === undefined ? [] : row;
+  });
 }
 
 const NAMED_ENTITIES: Record<string, string> = { amp: '&', lt: '<', gt: '>', quot: '"', apos: "'" };

@@ -1,14 +1,17 @@
 import type { ItemRef } from '@/domain/catalog/catalog';
 import type { ImportSite } from '@/domain/collection/importSite';
-import type { Condition } from '@/domain/collection/ownedItem';
+import type { Condition, ItemSource } from '@/domain/collection/ownedItem';
 import type { Cents } from '@/domain/money/money';
 
 import type { CurrencyMark } from './amounts';
 import type { DateReadings } from './dates';
 import type { Destination } from './layouts';
+import type { Column } from './sheetMapping';
 
 /** Identifies a row to the user, in the file's own terms. */
 export interface RowLabel {
+  /** Empty unless several sheets of a workbook are imported. */
+  sheetName: string;
   rowNumber: number;
   number: string;
   name: string;
@@ -18,7 +21,12 @@ export type SkipReason =
   | 'notOwned'
   | 'insideSets'
   | 'sold'
+  | 'undatedSale'
   | 'deleted'
+  | 'cancelledOrder'
+  | 'alreadyFilled'
+  | 'unknownStatus'
+  | 'skippedStatus'
   | 'part'
   | 'instructions'
   | 'box'
@@ -42,7 +50,19 @@ export interface SkippedRow {
 
 /** A cell that could not be kept as the file has it. The rest of the row is imported. */
 export interface RowWarning {
-  code: 'quantityLimit' | 'invalidPrice' | 'unsupportedCurrency' | 'invalidDate' | 'futureDate';
+  code:
+    | 'shortNumber'
+    | 'quantityLimit'
+    | 'invalidPrice'
+    | 'ambiguousPrice'
+    | 'unsupportedCurrency'
+    | 'feesCurrency'
+    | 'unusedSalePrice'
+    | 'invalidDate'
+    | 'futureDate'
+    | 'saleDatedToday'
+    | 'longNote'
+    | 'longLocation';
   cellText: string;
 }
 
@@ -54,11 +74,21 @@ export interface FilePrice {
   currencyMark: Exclude<CurrencyMark, 'unsupported'>;
 }
 
-/**
- * What one row says about copies of one item, with whatever it leaves open. `refId` is the
- * catalog's set number, or the site's own id of a figure.
- */
-export interface FileEntry extends ItemRef {
+/** The price and fees are totals for the entry's whole quantity. */
+export interface FileSale {
+  price: FilePrice | null;
+  feesCents: Cents;
+  date: DateReadings;
+}
+
+/** `refId` is the number in the file, which for BrickLink and minifigures is not the catalog's. */
+export interface FileReference extends ItemRef {
+  /** True if only the form of the number suggests `kind`, so that the catalog may correct it. */
+  isKindInferred: boolean;
+}
+
+/** The copies of one item that a row describes. Ambiguous values are left for the preview to ask. */
+export interface FileEntry extends FileReference {
   label: RowLabel;
   destination: Destination;
   quantity: number;
@@ -66,6 +96,13 @@ export interface FileEntry extends ItemRef {
   pricePaid: FilePrice | null;
   targetPrice: FilePrice | null;
   purchaseDate: DateReadings;
+  /** Entries of one item with the same key are the parts of one purchase. */
+  purchaseKey: string | null;
+  source: ItemSource;
+  location: string;
+  ownValue: FilePrice | null;
+  /** Null for copies that are still owned. */
+  sale: FileSale | null;
   notes: string;
   warnings: RowWarning[];
 }
@@ -79,4 +116,6 @@ export interface ImportFile {
   rowCount: number;
   entries: FileEntry[];
   skippedRows: SkippedRow[];
+  /** The non-empty columns that no field reads, other than those that the site always writes. */
+  unreadColumns: Column[];
 }

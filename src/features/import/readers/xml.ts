@@ -1,75 +1,74 @@
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
 
-import { assertRowCount, ImportFileError } from './errors';
-import { XML_LAYOUTS } from './layouts';
-import { extractFields, findColumnMapping, normalizeLabel, type Table } from './table';
+import { assertColumnCount, assertRowCount, ImportFileError } from './errors';
+import { createSheetRow, type Sheet } from './sheet';
 
 type XmlElement = Record<string, unknown>;
+type TextByName = Record<string, string>;
 
 const parser = new XMLParser({
   // `0012` is an id, not the number 12.
   parseTagValue: false,
-  // `extractFields` decodes entities, and leaves a bare `&` as it is.
+  // `buildTable` decodes entities, and leaves a bare `&` as it is.
   processEntities: false,
+  // BrickStore writes `<Inventory Currency="EUR">`.
+  ignoreAttributes: (name) => name.toLowerCase() !== 'currency',
+  attributeNamePrefix: '',
+  // The parser otherwise builds text by the character, at 40 bytes each for a very long remark.
+  stopNodes: ['*.REMARKS', '*.DESCRIPTION', '*.EXTENDED', '*.COMMENTS'],
   transformTagName: (tagName) => tagName.toUpperCase(),
 });
 
 /** Free text such as `buy if < 200`, which no tag starts like. */
 const BARE_LESS_THAN_PATTERN = /<(?![a-z/?!])/gi;
-const USED_TAG_NAMES = XML_LAYOUTS.flatMap((layout) => Object.values(layout.columns).flat()).map(
-  normalizeLabel,
-);
-/** Over half of a store inventory's elements. Each match is within one line, so line numbers stay. */
-const UNUSED_ELEMENT_PATTERN = new RegExp(
-  `<(?!(?:${USED_TAG_NAMES.join('|')})>)([a-z0-9]+)>[^<\\n]*</\\1>`,
-  'gi',
-);
+/** The text of a stop node keeps these markers. */
+const CDATA_MARKER_PATTERN = /<!\[CDATA\[|\]\]>/g;
 
-/** Reads BrickLink's `<INVENTORY>` of `<ITEM>` elements: a wanted list or a store inventory. */
-export function readXmlTable(text: string): Table {
-  if (!/<INVENTORY\b/i.test(text)) throw new ImportFileError({ code: 'unknownXml' });
-  const itemCount = text.match(/<ITEM[\s>]/gi)?.length ?? 0;
-  if (itemCount === 0) throw new ImportFileError({ code: 'noRows' });
-  assertRowCount(itemCount);
-  const reducedText = text
-    .replace(BARE_LESS_THAN_PATTERN, '&lt;')
-    .replace(UNUSED_ELEMENT_PATTERN, '');
-  assertWellFormed(reducedText);
+/** Reads the `<ITEM>` elements of a BrickLink list, inventory or order, or of a BrickStore file. */
+export function readXmlSheet(text: string): Sheet {
+  if (!/<(INVENTORY|ORDERS?)\b/i.test(text)) throw new ImportFileError({ code: 'unknownXml' });
+  const items = listItems(parseXml(text.replace(BARE_LESS_THAN_PATTERN, '&lt;')), {});
+  if (items.length === 0) throw new ImportFileError({ code: 'noRows' });
+  assertRowCount(items.length);
 
-  const items = findItems(parser.parse(reducedText));
-  const tagNames = [
-    ...new Set(items.flatMap((item) => Object.keys(item).filter((name) => item[name] !== ''))),
-  ];
-  const mapping = findColumnMapping(tagNames, XML_LAYOUTS);
-  if (mapping === null) throw new ImportFileError({ code: 'unknownXml' });
-
-  return {
-    layout: mapping.layout,
-    impliesDecimalPoint: true,
-    rows: items.map((item, itemIndex) => {
-      const cells = tagNames.map((name) => (typeof item[name] === 'string' ? item[name] : ''));
-      return {
-        rowNumber: itemIndex + 1,
-        fields: extractFields(cells, mapping),
-      };
-    }),
-  };
+  const names = [...new Set(items.flatMap(Object.keys))];
+  assertColumnCount(names.length);
+  const records = [names, ...items.map((item) => names.map((name) => item[name] ?? ''))];
+  const rows = records.flatMap((cells, rowNumber) => createSheetRow(rowNumber, cells) ?? []);
+  return { name: '', isXml: true, impliesDecimalPoint: true, rows };
 }
 
-/** The parser accepts a truncated file, which would import as a shorter list. */
-function assertWellFormed(text: string): void {
-  // BrickLink leaves `&` unescaped in free text, and the validator refuses that.
+function parseXml(text: string): XmlElement {
+  // The parser accepts a truncated file, which would import as a shorter list. The validator
+  // refuses the `&` that BrickLink leaves unescaped in free text.
   const result = XMLValidator.validate(text.replaceAll('&', ' '));
   if (result !== true) {
     throw new ImportFileError({ code: 'malformedXml', lineNumber: result.err.line });
   }
+  return parser.parse(text);
 }
 
-function findItems(node: unknown): XmlElement[] {
-  if (!isElement(node)) return [];
-  return 'ITEM' in node
-    ? [node.ITEM].flat().filter(isElement)
-    : Object.values(node).flatMap(findItems);
+/** An item inherits the values of its ancestors, such as an order's date and currency. */
+function listItems(element: XmlElement, inheritedTexts: TextByName): TextByName[] {
+  const texts = { ...inheritedTexts, ...getTexts(element) };
+  assertColumnCount(Object.keys(texts).length);
+  return Object.entries(element).flatMap(([name, value]) =>
+    [value]
+      .flat()
+      .filter(isElement)
+      .flatMap((child) =>
+        name === 'ITEM' ? { ...texts, ...getTexts(child) } : listItems(child, texts),
+      ),
+  );
+}
+
+function getTexts(element: XmlElement): TextByName {
+  const texts: TextByName = {};
+  for (const [name, value] of Object.entries(element)) {
+    if (typeof value === 'string' && value !== '')
+      texts[name] = value.replace(CDATA_MARKER_PATTERN, '');
+  }
+  return texts;
 }
 
 function isElement(node: unknown): node is XmlElement {

@@ -20,6 +20,7 @@ import {
   buildImportPlan,
   type ImportChoices,
   type ImportPlan,
+  needsOwnRecord,
   type WishRow,
 } from '../plan/importPlan';
 import type { MatchedFile } from '../plan/matching';
@@ -39,6 +40,8 @@ interface SavedWishes {
 export interface QuantityChange {
   previousQuantity: number;
   addedQuantity: number;
+  /** True for a record that the import created as sold. */
+  isSold: boolean;
 }
 
 /** What an import wrote: enough to report it and to undo it. */
@@ -86,7 +89,7 @@ export function commitImport(
 /** A record that several rows raise appears once for each, and last with its final quantity. */
 function buildChangedItems(runtime: Runtime, addedRows: AddedRow[]): OwnedItem[] {
   const newPurchases = addedRows
-    .filter((row) => row.mergeTarget === null)
+    .filter((row) => row.mergeTarget === null && !needsOwnRecord(row))
     .map((row) => row.purchase);
   const createdItems = combinePurchases(newPurchases).map((purchase) =>
     createOwnedItem(runtime, purchase),
@@ -94,7 +97,27 @@ function buildChangedItems(runtime: Runtime, addedRows: AddedRow[]): OwnedItem[]
   const raisedItems = addedRows.flatMap(({ mergeTarget, purchase }) =>
     mergeTarget ? { ...mergeTarget, quantity: mergeTarget.quantity + purchase.quantity } : [],
   );
-  return [...raisedItems, ...createdItems];
+  const separateItems = createSeparateItems(runtime, addedRows.filter(needsOwnRecord));
+  return [...raisedItems, ...createdItems, ...separateItems];
+}
+
+function createSeparateItems(runtime: Runtime, rows: AddedRow[]): OwnedItem[] {
+  const purchaseIdByKey = new Map<string, string>();
+  return rows.map(({ purchase, purchaseKey, sale }) => {
+    const item = createOwnedItem(runtime, purchase);
+    // Parts whose price or date was edited in the file are no longer one purchase.
+    const { refId, purchasePrice, purchaseDate, source } = purchase;
+    const key = JSON.stringify([
+      purchaseKey ?? item.id,
+      refId,
+      purchasePrice,
+      purchaseDate,
+      source,
+    ]);
+    const purchaseId = purchaseIdByKey.get(key) ?? item.purchaseId;
+    purchaseIdByKey.set(key, purchaseId);
+    return { ...item, purchaseId, sale };
+  });
 }
 
 function mapQuantityChanges(
@@ -103,9 +126,10 @@ function mapQuantityChanges(
 ): Map<string, QuantityChange> {
   const previousQuantityById = new Map(previousItems.map(({ id, quantity }) => [id, quantity]));
   return new Map(
-    changedItems.map(({ id, quantity }) => {
+    changedItems.map(({ id, quantity, sale }) => {
       const previousQuantity = previousQuantityById.get(id) ?? 0;
-      return [id, { previousQuantity, addedQuantity: quantity - previousQuantity }];
+      const addedQuantity = quantity - previousQuantity;
+      return [id, { previousQuantity, addedQuantity, isSold: sale !== null }];
     }),
   );
 }
@@ -116,7 +140,7 @@ async function saveWishes(
   site: ImportSite,
   wishRows: WishRow[],
 ): Promise<SavedWishes> {
-  const name = i18n.t('importing.wishlistName', { site: getSiteName(site) });
+  const name = i18n.t('importing.wishlistName', { site: getSiteName(site), context: site });
   const wishlists = await listWishlists(sql);
   const existingWishlist = wishlists.find(
     (list) => getWishlistNameKey(list.name) === getWishlistNameKey(name),

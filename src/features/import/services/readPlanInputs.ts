@@ -1,27 +1,36 @@
 import type { SqlConnection } from '@/db/database';
-import { mapFigIdsByBricklinkId } from '@/db/repositories/bricklinkIds';
+import {
+  mapFigIdsByBricklinkId,
+  mapSetNumbersByBricklinkNumber,
+} from '@/db/repositories/bricklinkIds';
 import { listCatalogItems } from '@/db/repositories/catalog';
 import { listImportedCopies } from '@/db/repositories/importedCopies';
 import { listOwnedItems } from '@/db/repositories/ownedItems';
 import { listWishItems } from '@/db/repositories/wishlists';
-import type { ItemKind } from '@/domain/catalog/catalog';
 import type { ImportSite } from '@/domain/collection/importSite';
 
 import type { CollectionState } from '../plan/importPlan';
-import { matchCatalogItems, type MatchedFile, translateMinifigIds } from '../plan/matching';
+import {
+  matchCatalogItems,
+  type MatchedFile,
+  translateMinifigIds,
+  translateSetNumbers,
+} from '../plan/matching';
 import type { FileEntry, ImportFile } from '../readers/types';
 
-function listRefIds(entries: FileEntry[], kind: ItemKind): string[] {
-  return [...new Set(entries.filter((entry) => entry.kind === kind).map((entry) => entry.refId))];
+function listRefIds(entries: FileEntry[]): string[] {
+  return [...new Set(entries.map((entry) => entry.refId))];
 }
 
 export async function matchImportFile(sql: SqlConnection, file: ImportFile): Promise<MatchedFile> {
-  // Mapping the ids scans every cached figure, so a file of sets does without it.
-  const entries = file.entries.some((entry) => entry.kind === 'minifig')
-    ? translateMinifigIds(file.entries, await mapFigIdsByBricklinkId(sql))
-    : file.entries;
-  const sets = await listCatalogItems(sql, 'set', listRefIds(entries, 'set'));
-  const minifigs = await listCatalogItems(sql, 'minifig', listRefIds(entries, 'minifig'));
+  const entries = translateMinifigIds(
+    translateSetNumbers(file, await mapSetNumbersByBricklinkNumber(sql)),
+    await mapFigIdsByBricklinkId(sql),
+  );
+  const setEntries = entries.filter((entry) => entry.kind === 'set' || entry.isKindInferred);
+  const minifigEntries = entries.filter((entry) => entry.kind === 'minifig');
+  const sets = await listCatalogItems(sql, 'set', listRefIds(setEntries));
+  const minifigs = await listCatalogItems(sql, 'minifig', listRefIds(minifigEntries));
   return matchCatalogItems({ ...file, entries }, [...sets, ...minifigs]);
 }
 

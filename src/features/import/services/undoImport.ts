@@ -18,7 +18,7 @@ export function undoImport(runtime: Runtime, receipt: ImportReceipt): Promise<vo
   return commitChanges(runtime, ['collection', 'wishlists', 'achievements'], async (sql) => {
     const revertedItems = (await listOwnedItems(sql)).flatMap((item) => {
       const change = quantityChangeById.get(item.id);
-      if (!change || item.sale) return [];
+      if (!change || (item.sale && !change.isSold)) return [];
       return { ...item, quantity: revertQuantity(item.quantity, change) };
     });
     const remainingItems = revertedItems.filter((item) => item.quantity > 0);

@@ -1,0 +1,119 @@
+import { readSpreadsheet } from '@test/importFiles';
+
+const readEntries = (...lines) => readSpreadsheet(...lines).entries;
+
+function listStatuses(...lines) {
+  return readEntries(...lines).map(({ sale, destination }) => (sale ? 'sold' : destination));
+}
+
+describe('amounts', () => {
+  it('divides a total by the quantity', () => {
+    expect(readEntries('Set,Qty,Total paid', '10255,3,600')[0].pricePaid.cents).toBe(20000);
+  });
+
+  it.each([
+    ['Paid', '£200', 'GBP'],
+    ['Paid (EUR)', '200', 'EUR'],
+    ['Preis in €', '200', 'EUR'],
+    ['Paid (CAD)', '$200', 'CAD'],
+    ['Paid (EUR)', '£200', 'GBP'],
+    ['Paid (EUR)', '$200', 'dollar'],
+  ])('under "%s", reads %s as %s', (heading, cellText, expected) => {
+    expect(readEntries(`Set,${heading}`, `10255,${cellText}`)[0].pricePaid.currencyMark).toBe(
+      expected,
+    );
+  });
+
+  it('leaves a price blank when its heading names an unsupported currency', () => {
+    expect(readEntries('Set,Pris NOK', '10255,2799')).toMatchObject([
+      { pricePaid: null, warnings: [{ code: 'unsupportedCurrency' }] },
+    ]);
+  });
+
+  it('reads "Gift" as a price of 0', () => {
+    expect(readEntries('Set,Paid', '10255,Gift')[0].pricePaid.cents).toBe(0);
+  });
+});
+
+describe('ownership', () => {
+  it('follows a status column', () => {
+    const statuses = listStatuses('Set,Status', '10255,Own', '21318,Wunschliste', '75192,Vendu');
+
+    expect(statuses).toEqual(['collection', 'wishlist', 'sold']);
+  });
+
+  it('follows "Sold" in a condition column', () => {
+    expect(listStatuses('Set,Condition', '10255,Sealed', '21318,Sold')).toEqual([
+      'collection',
+      'sold',
+    ]);
+  });
+
+  it('follows subheadings', () => {
+    const statuses = listStatuses('Set no', '10255', 'SOLD', '21318', 'My wishlist', '75192');
+
+    expect(statuses).toEqual(['collection', 'sold', 'wishlist']);
+  });
+
+  it('follows a wanted flag despite a quantity', () => {
+    expect(listStatuses('Set,Qty,Wanted', '10255,1,x')).toEqual(['wishlist']);
+  });
+
+  it('keeps the owned copies of a row that also counts wanted ones', () => {
+    expect(listStatuses('Set,Owned,Wanted', '10255,2,1')).toEqual(['collection', 'wishlist']);
+  });
+
+  it('is not assumed for an unknown status', () => {
+    const { skippedRows } = readSpreadsheet('Set,Status', '10255,Owned', '21318,Given away');
+
+    expect(skippedRows).toMatchObject([{ label: { number: '21318' }, reason: 'unknownStatus' }]);
+  });
+});
+
+describe('sales', () => {
+  it('reads the price, fees and date', () => {
+    const [entry] = readEntries('Set,Sold for,eBay fees,Date sold', '10255,410,-53.30,2024-06-01');
+
+    expect(entry.sale).toMatchObject({
+      price: { cents: 41000 },
+      feesCents: 5330,
+      date: { dayFirst: '2024-06-01' },
+    });
+  });
+
+  it('takes a sale date over the status "Owned"', () => {
+    expect(listStatuses('Set,Status,Date sold', '10255,Owned,2024-06-01')).toEqual(['sold']);
+  });
+
+  it('splits a partly sold row', () => {
+    expect(readEntries('Set,Qty,Qty sold,Sale price each', '40567,5,2,42')).toMatchObject([
+      { quantity: 3, sale: null },
+      { quantity: 2, sale: { price: { cents: 8400 } } },
+    ]);
+  });
+
+  it('does not take a sale price of 0 for a sale', () => {
+    expect(listStatuses('Set,Sold for', '10255,0.00', '21318,200')).toEqual(['collection', 'sold']);
+  });
+
+  it('keeps a row owned, with a warning, when every row has a selling price', () => {
+    expect(readEntries('Set,Selling price', '10255,400')).toMatchObject([
+      { sale: null, warnings: [{ code: 'unusedSalePrice' }] },
+    ]);
+  });
+
+  it('omits fees in another currency with a warning', () => {
+    expect(readEntries('Set,Sold for,Fees', '10255,€410,£50')).toMatchObject([
+      { sale: { feesCents: 0 }, warnings: [{ code: 'feesCurrency' }] },
+    ]);
+  });
+});
+
+it.each(['Total', 'Summe', 'Totaal', 'I alt'])(
+  'skips the sum of the set numbers beside "%s"',
+  (label) => {
+    expect(
+      readEntries('Set,Name', '10255,Square', '21318,Tree House', `31573,${label}`),
+    ).toHaveLength(2);
+  },
+);
