@@ -6,11 +6,10 @@ test('a verified purchase unlocks the analyst panels, also after a reload', asyn
   const forecastChart = page.getByRole('img', { name: /^Forecast of \$/ });
   await completeOnboarding(page);
   await page.goto('/set/10255');
-  const unlockButtons = page.getByRole('button', { name: 'Unlock with Investor' });
-  await expect(unlockButtons).toHaveCount(2);
+  await expect(page.getByText('Price by source')).toBeVisible();
   await expect(forecastChart).toHaveCount(0);
 
-  await unlockButtons.first().click();
+  await page.getByRole('button', { name: 'Unlock with Investor' }).click();
   await completeUpgrade(page);
   await page.reload();
 

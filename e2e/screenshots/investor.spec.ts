@@ -54,7 +54,7 @@ for (const role of ['collector', 'investor']) {
       await page.goto('/set/10255');
       await captureWithText(page, `${role}-set`, 'Price by source', FULL_PAGE);
       await page.goto('/set/21360');
-      await captureWithText(page, `${role}-set-never-traded`, 'Price by source', FULL_PAGE);
+      await captureWithText(page, `${role}-set-never-traded`, 'No prediction yet', FULL_PAGE);
       await page.goto('/minifig/fig-014655');
       await captureWithText(page, `${role}-minifig`, 'Price by source', FULL_PAGE);
     });

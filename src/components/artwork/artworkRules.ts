@@ -144,7 +144,7 @@ export const MINIFIG_NAME_RULES: ArtworkRule<OutfitName>[] = [
   createRule('costume, bear, ewok, wookiee, chewbacca', 'bear'),
   createRule('jedi, skywalker, kenobi, robe', 'monk'),
   createRule(
-    'woman, girl, female, lady, princess, queen, skirt, dress, hermione',
+    'woman, girl, female, lady, princess, queen, skirt, dress, ballerina, hermione, leia',
     'greenJacket',
     'pinkStripes',
     'purpleOveralls',

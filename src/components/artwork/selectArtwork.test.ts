@@ -1,4 +1,4 @@
-import { selectArtwork, selectModel, selectOutfit } from './selectArtwork';
+import { getArtworkBackground, selectModel, selectOutfit } from './selectArtwork';
 
 const createSubject = (name, theme) => ({ kind: 'set', refId: '10000', name, theme });
 
@@ -32,9 +32,8 @@ it('selects an outfit by a word in the name of a minifigure', () => {
 });
 
 it('varies the tint between consecutive set numbers', () => {
-  const tints = Array.from(
-    { length: 20 },
-    (_, index) => selectArtwork({ kind: 'set', refId: `${75300 + index}` }).tint,
+  const tints = Array.from({ length: 20 }, (_, index) =>
+    getArtworkBackground({ kind: 'set', refId: `${75300 + index}` }, '#FFFFFF'),
   );
 
   expect(new Set(tints).size).toBeGreaterThan(4);

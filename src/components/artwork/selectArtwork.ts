@@ -13,18 +13,14 @@ import {
   type ModelName,
   type OutfitName,
 } from './artworkRules';
+import { mixColors } from './mixColors';
 
 const { blue, green, orange, pink, purple, teal, yellow } = BRICK_COLORS;
 const TINTS: Choices<string> = [orange, blue, green, purple, yellow, teal, pink];
+const TINT_RATIO = 0.15;
 
 /** `name` and `theme` decide the drawing, and `refId` its colours. */
 export type ArtworkSubject = ItemRef & { name?: string; theme?: string };
-
-export type Artwork = {
-  image: number;
-  /** The colour that tints the background. */
-  tint: string;
-};
 
 /** Picks the same choice for the same `key` on every device. */
 function pickByHash<Choice>(choices: Choices<Choice>, key: string): Choice {
@@ -52,13 +48,13 @@ export function selectOutfit({ refId, name }: ArtworkSubject): OutfitName {
   return pickByHash(findChoices(MINIFIG_NAME_RULES, name) ?? EVERYDAY_OUTFITS, `${refId} outfit`);
 }
 
-export function selectArtwork(subject: ArtworkSubject): Artwork {
-  const { kind, refId, theme } = subject;
-  const isMinifig = kind === 'minifig' || theme === 'Collectible Minifigures';
-  return {
-    image: isMinifig
-      ? MINIFIG_IMAGES[selectOutfit(subject)]
-      : pickByHash(MODEL_IMAGES[selectModel(subject)], `${refId} colors`),
-    tint: pickByHash(TINTS, `${refId} tint`),
-  };
+export function selectArtwork(subject: ArtworkSubject): number {
+  return subject.kind === 'minifig' || subject.theme === 'Collectible Minifigures'
+    ? MINIFIG_IMAGES[selectOutfit(subject)]
+    : pickByHash(MODEL_IMAGES[selectModel(subject)], `${subject.refId} colors`);
+}
+
+/** A pastel on a light `surfaceColor`, and a deep shade on a dark one. */
+export function getArtworkBackground({ refId }: ItemRef, surfaceColor: string): string {
+  return mixColors(surfaceColor, pickByHash(TINTS, `${refId} tint`), TINT_RATIO);
 }

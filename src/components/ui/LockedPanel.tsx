@@ -8,19 +8,16 @@ import { createStyles, useTheme } from '@/theme';
 import { Button, type Action } from './Button';
 import { Card } from './Card';
 import { SectionHeader } from './SectionHeader';
-import { Skeleton } from './Skeleton';
 import { TintedIcon } from './TintedIcon';
 import { Typography } from './Typography';
 
 type Props = {
   title: string;
   message: string;
-  /** Draws a table with these rows behind the lock, instead of a chart. Neither has real figures. */
-  rowLabels?: string[];
   action: Action;
 };
 
-export function LockedPanel({ title, message, rowLabels, action }: Props): ReactElement {
+export function LockedPanel({ title, message, action }: Props): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
 
@@ -28,24 +25,7 @@ export function LockedPanel({ title, message, rowLabels, action }: Props): React
     <Card>
       <SectionHeader title={title} variant="card" />
       <View aria-hidden style={styles.preview}>
-        {rowLabels === undefined ? (
-          <ForecastIllustration lineColor={colors.accent} opacity={0.45} />
-        ) : (
-          rowLabels.map((label) => (
-            <View key={label} style={styles.tableRow}>
-              <Typography
-                variant="label"
-                tone="secondary"
-                allowFontScaling={false}
-                style={styles.tableLabel}
-              >
-                {label}
-              </Typography>
-              <Skeleton width="15%" />
-              <Skeleton width="15%" />
-            </View>
-          ))
-        )}
+        <ForecastIllustration lineColor={colors.accent} opacity={0.45} />
         <View style={[StyleSheet.absoluteFill, styles.lock]}>
           <TintedIcon icon={Lock} tone="brand" size={42} />
         </View>
@@ -58,9 +38,7 @@ export function LockedPanel({ title, message, rowLabels, action }: Props): React
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
-  preview: { height: 96, justifyContent: 'space-between' },
-  tableRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  tableLabel: { flex: 1 },
+const useStyles = createStyles(() => ({
+  preview: { height: 96 },
   lock: { alignItems: 'center', justifyContent: 'center' },
 }));

@@ -15,6 +15,8 @@ type Props = {
   footer?: ReactNode;
   /** `false` for a screen that holds its own list; pad that with `useScrollContentStyle`. */
   scrollable?: boolean;
+  /** Lets the content start under the status bar. `header` then has to position itself. */
+  isEdgeToEdge?: boolean;
   refreshing?: boolean;
   onRefresh?: () => void;
   onScroll?: ScrollViewProps['onScroll'];
@@ -26,6 +28,7 @@ export function Screen({
   header,
   footer,
   scrollable = true,
+  isEdgeToEdge = false,
   refreshing = false,
   onRefresh,
   onScroll,
@@ -39,7 +42,10 @@ export function Screen({
   const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
 
   return (
-    <SafeAreaView edges={['top', 'left', 'right']} style={styles.screen}>
+    <SafeAreaView
+      edges={isEdgeToEdge ? ['left', 'right'] : ['top', 'left', 'right']}
+      style={styles.screen}
+    >
       {header}
       {scrollable ? (
         <ScrollView

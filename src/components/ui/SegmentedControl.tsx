@@ -67,7 +67,7 @@ export function SegmentedControl<Value extends string>({
               isSplit && splitStyle,
             ]}
           >
-            <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
+            <View style={[styles.thumb, isSelected && styles[`${variant}Thumb`]]}>
               <Typography
                 variant={isSelected ? 'captionStrong' : 'label'}
                 tone={isSelected ? 'primary' : 'secondary'}
@@ -86,7 +86,7 @@ export function SegmentedControl<Value extends string>({
 
 const THUMB_INSET = 3;
 
-const useStyles = createStyles(({ colors, spacing, radii, touchTarget }) => ({
+const useStyles = createStyles(({ colors, spacing, radii, touchTarget, isDark }) => ({
   track: { flexDirection: 'row', borderRadius: radii.input },
   wrappingTrack: { flexWrap: 'wrap' },
   filledTrack: { backgroundColor: colors.surfaceMuted },
@@ -106,5 +106,6 @@ const useStyles = createStyles(({ colors, spacing, radii, touchTarget }) => ({
     padding: spacing.xs,
     borderRadius: radii.input - THUMB_INSET,
   },
-  selectedThumb: { backgroundColor: colors.surfaceRaised },
+  filledThumb: { backgroundColor: colors.surfaceRaised },
+  plainThumb: { backgroundColor: isDark ? colors.surfaceRaised : colors.surfaceMuted },
 }));

@@ -21,7 +21,7 @@ export function formatVerdictReason(
   const reason = i18n.t(`verdictReasons.${subject}.${verdict.rule}`, {
     score: verdict.brickScore,
     comparison: formatRetailComparison(verdict),
-    prediction: formatMoney(verdict.predictionCents ?? 0, currency),
+    prediction: formatMoney(verdict.predictionCents ?? 0, currency, { isRounded: true }),
   });
   if (verdict.cheaperMarketCents === null) return reason;
   const price = formatMoney(verdict.cheaperMarketCents, currency);

@@ -6,14 +6,12 @@ import type { ForecastRange } from '@/domain/valuation/forecast';
 import { i18n } from '@/i18n';
 import { formatDate, formatMoney, joinFacts } from '@/i18n/format';
 
-const MIN_ROUNDED_CENTS = 10_000;
-
-/** Cents would overstate a forecast's precision, so only a mid value under 100 keeps them. */
+/** Cents would overstate a forecast's precision, so each amount is rounded. */
 export function formatRange(
   { lowCents, midCents, highCents }: ForecastRange,
   currency: Currency,
 ): Record<'low' | 'mid' | 'high', string> {
-  const options = { isRounded: midCents >= MIN_ROUNDED_CENTS };
+  const options = { isRounded: true };
   return {
     low: formatMoney(lowCents, currency, options),
     mid: formatMoney(midCents, currency, options),

@@ -29,15 +29,15 @@ export const minifigs = {
   noResults: 'Try other words, or another filter.',
   detail: {
     kind: 'Minifigure',
-    owned: 'You own',
     ownedInSets: '{{count, number}} in your sets',
     exclusiveNote: 'Found in one set only',
     sets_one: 'Appears in 1 set',
     sets_other: 'Appears in {{count, number}} sets',
     noSets: 'No set in the catalogue holds this figure.',
-    bundle: 'Bundle',
+    bundles_one: 'Also in 1 bundle',
+    bundles_other: 'Also in {{count, number}} bundles',
     withdrawn: 'This figure has left the catalogue, so its prices are no longer updated.',
     unknownTitle: 'Minifigure not found',
-    unknownMessage: 'The catalogue on this phone has no minifigure {{figId}}.',
+    unknownMessage: 'The catalogue on this phone doesn’t have this minifigure.',
   },
 } as const;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type Stat, StatRow } from '@/components/ui/StatRow';
+import { StatRow } from '@/components/ui/StatRow';
 import { type CatalogItem, PRICE_TYPES } from '@/domain/catalog/catalog';
 import { getUnitPrice } from '@/domain/catalog/prices';
 import { formatMoney } from '@/i18n/format';
@@ -10,10 +10,10 @@ import { useToday } from '@/runtime/useToday';
 
 import { formatPriceStatus } from '../marketLabels';
 
-type Props = { item: CatalogItem; size?: 'large'; trailingStats?: Stat[] };
+type Props = { item: CatalogItem; size?: 'large' };
 
 /** An item's new and used price, each with its status. */
-export function MarketPriceStats({ item, size, trailingStats = [] }: Props): ReactElement {
+export function MarketPriceStats({ item, size }: Props): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const exchange = useExchange();
@@ -25,5 +25,5 @@ export function MarketPriceStats({ item, size, trailingStats = [] }: Props): Rea
       caption: formatPriceStatus(price, today),
     };
   });
-  return <StatRow size={size} stats={[...priceStats, ...trailingStats]} />;
+  return <StatRow size={size} stats={priceStats} />;
 }

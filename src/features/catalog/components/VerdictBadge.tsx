@@ -1,3 +1,7 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import CircleX from 'lucide-react-native/icons/circle-x';
+import Eye from 'lucide-react-native/icons/eye';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,9 +16,23 @@ export const VERDICT_TONES: Record<VerdictCode, Tone> = {
   LOW_DATA: 'neutral',
 };
 
+export const VERDICT_ICONS = {
+  BUY: CircleCheck,
+  WATCH: Eye,
+  PASS: CircleX,
+  LOW_DATA: CircleDashed,
+};
+
 type Props = { code: VerdictCode; size?: 'regular' | 'small' };
 
 export function VerdictBadge({ code, size }: Props): ReactElement {
   const { t } = useTranslation();
-  return <Badge label={t(`terms.verdict.${code}`)} tone={VERDICT_TONES[code]} size={size} />;
+  return (
+    <Badge
+      label={t(`terms.verdict.${code}`)}
+      tone={VERDICT_TONES[code]}
+      icon={size === 'small' ? undefined : VERDICT_ICONS[code]}
+      size={size}
+    />
+  );
 }

@@ -1,7 +1,3 @@
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CircleDashed from 'lucide-react-native/icons/circle-dashed';
-import CircleX from 'lucide-react-native/icons/circle-x';
-import Eye from 'lucide-react-native/icons/eye';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,9 +8,7 @@ import { useIsCompact } from '@/components/ui/useIsCompact';
 import type { VerdictCode } from '@/domain/valuation/verdict';
 import { createStyles, getToneColors, useTheme } from '@/theme';
 
-import { VERDICT_TONES } from './VerdictBadge';
-
-const VERDICT_ICONS = { BUY: CircleCheck, WATCH: Eye, PASS: CircleX, LOW_DATA: CircleDashed };
+import { VERDICT_ICONS, VERDICT_TONES } from './VerdictBadge';
 
 type Props = { code: VerdictCode; reason: string };
 

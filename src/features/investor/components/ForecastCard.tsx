@@ -4,15 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { TextLink } from '@/components/ui/TextLink';
 import { Typography } from '@/components/ui/Typography';
-import {
-  type CatalogSet,
-  PRICE_TYPES,
-  type PriceType,
-  type Valuation,
-} from '@/domain/catalog/catalog';
+import { type CatalogSet, type PriceType, type Valuation } from '@/domain/catalog/catalog';
 import { filterPointsByRange, listChartPoints } from '@/domain/catalog/priceChart';
 import { getUnitPrice } from '@/domain/catalog/prices';
 import { buildYearForecast, projectPrice } from '@/domain/valuation/forecast';
@@ -27,14 +21,13 @@ import { ForecastChart } from './ForecastChart';
 import { ForecastExplanationSheet } from './ForecastExplanationSheet';
 import { ForecastStats } from './ForecastStats';
 
-type Props = { set: CatalogSet; valuation: Valuation };
+type Props = { set: CatalogSet; valuation: Valuation; priceType: PriceType };
 
-export function ForecastCard({ set, valuation }: Props): ReactElement | null {
+export function ForecastCard({ set, valuation, priceType }: Props): ReactElement | null {
   const { t } = useTranslation();
   const today = useToday();
   const exchange = useExchange();
   const history = usePriceHistories([set.refId]).data?.get(set.refId);
-  const [priceType, setPriceType] = useState<PriceType>(set.prices.new ? 'new' : 'used');
   const [isExplaining, setIsExplaining] = useState(false);
   const price = getUnitPrice(set, priceType, exchange);
   if (!price) return null;
@@ -61,14 +54,6 @@ export function ForecastCard({ set, valuation }: Props): ReactElement | null {
           </Typography>
         }
       />
-      {set.prices.new && set.prices.used && (
-        <SegmentedControl
-          options={PRICE_TYPES.map((value) => ({ value, label: t(`terms.priceType.${value}`) }))}
-          value={priceType}
-          onChange={setPriceType}
-          accessibilityLabel={t('investor.forecast.condition')}
-        />
-      )}
       <ForecastStats valuation={valuation} priceType={priceType} price={price} />
       <CoverageNote set={set} priceType={priceType} />
       <View style={styles.link}>

@@ -25,7 +25,7 @@ export function ForecastStats({ valuation, priceType, price }: Props): ReactElem
     <StatRow
       stats={[
         {
-          label: t('investor.forecast.startPrice'),
+          label: t(`investor.forecast.startPrice.${priceType}`),
           value: formatMoney(price.cents, currency),
           caption:
             price.date && !isLivePrice(price, today)

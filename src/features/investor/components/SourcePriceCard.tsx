@@ -6,28 +6,19 @@ import { CardSkeleton } from '@/components/ui/CardSkeleton';
 import { DividedRows } from '@/components/ui/DividedRows';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Typography } from '@/components/ui/Typography';
-import {
-  type CatalogItem,
-  type CatalogSet,
-  MARKET_SOURCES,
-  PRICE_SOURCES,
-} from '@/domain/catalog/catalog';
+import { MARKET_SOURCES, PRICE_SOURCES } from '@/domain/catalog/catalog';
 
 import { PriceColumns } from './PriceColumns';
 import { SourcePriceRow } from './SourcePriceRow';
+import type { InvestorSubject } from '../hooks/useInvestorContent';
 import { usePriceSnapshots } from '../hooks/usePriceSnapshots';
 
-type Props = {
-  item: CatalogItem;
-  /** The set whose prices a minifigure took. */
-  pricingSet?: CatalogSet;
-};
-
-export function SourcePriceCard({ item, pricingSet }: Props): ReactElement {
+export function SourcePriceCard({ item, pricingSet }: InvestorSubject): ReactElement | null {
   const { t } = useTranslation();
   const pricedItem = pricingSet ?? item;
   const { data: snapshots, isError, refetch } = usePriceSnapshots(pricedItem);
   if (!snapshots) return isError ? <ErrorState onRetry={refetch} /> : <CardSkeleton height={240} />;
+  if (snapshots.length === 0) return null;
 
   // The model prices only sets.
   const sources = pricedItem.kind === 'set' ? PRICE_SOURCES : MARKET_SOURCES;

@@ -1,9 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Typography } from '@/components/ui/Typography';
-import type { CatalogItem, PriceSnapshot, PriceSource, PriceType } from '@/domain/catalog/catalog';
+import {
+  PRICE_TYPES,
+  type CatalogItem,
+  type PriceSnapshot,
+  type PriceSource,
+  type PriceType,
+} from '@/domain/catalog/catalog';
 import { getSnapshotPrice } from '@/domain/catalog/prices';
 import { formatMoney } from '@/i18n/format';
 import { useExchange } from '@/runtime/useExchange';
@@ -22,10 +28,12 @@ export function SourcePriceRow({ item, source, snapshot }: Props): ReactElement 
   function renderPrice(priceType: PriceType): ReactElement {
     const cents = snapshot ? getSnapshotPrice(item, snapshot, priceType, exchange) : null;
     const amount = cents === null ? null : formatMoney(cents, exchange.currency);
+    const isSetAside = snapshot?.isSetAside[priceType];
     return (
       <Typography
         variant="captionStrong"
-        tone={amount ? 'primary' : 'secondary'}
+        tone={amount && !isSetAside ? 'primary' : 'secondary'}
+        style={isSetAside && styles.setAside}
         tabular
         accessibilityLabel={`${t(`terms.priceType.${priceType}`)} ${amount ?? t('common.unknown')}`}
       >
@@ -42,6 +50,13 @@ export function SourcePriceRow({ item, source, snapshot }: Props): ReactElement 
       <Typography variant="footnote" tone="secondary">
         {snapshot ? formatSnapshotCaption(snapshot, today) : t('investor.sources.noData')}
       </Typography>
+      {PRICE_TYPES.filter((priceType) => snapshot?.isSetAside[priceType]).map((priceType) => (
+        <Typography key={priceType} variant="footnote" tone="watch">
+          {t(`investor.sources.setAside.${priceType}`)}
+        </Typography>
+      ))}
     </View>
   );
 }
+
+const styles = StyleSheet.create({ setAside: { textDecorationLine: 'line-through' } });

@@ -44,8 +44,47 @@ describe('Set Detail', () => {
 
     await renderApp(app, '/set/10255');
 
-    expect(screen.getByText(/Too few copies have sold/)).toBeOnTheScreen();
+    expect(screen.getByText(/too few copies have sold/)).toBeOnTheScreen();
     expect(screen.queryByText(/Tier B|likely \$|\$275/)).toBeNull();
+  });
+
+  it('shows the tier of a comparable set', async () => {
+    const sets = [
+      buildSetListing({ comparables: ['10243'] }),
+      buildSetListing({ setNumber: '10243', tier: 'A' }),
+    ];
+
+    await renderApp(await createInvestorApp({ sets }), '/set/10255');
+
+    expect(screen.getByText('Tier A')).toBeOnTheScreen();
+  });
+
+  it('marks a price that was set aside', async () => {
+    const prices = [{ ...EBAY_PRICE, isAsking: false, isNewPriceSetAside: true }];
+
+    await renderApp(await createInvestorApp({ prices }), '/set/10255');
+
+    expect(screen.getByText(/^New price set aside/)).toBeOnTheScreen();
+  });
+
+  it('offers a collector only the panels that have data', async () => {
+    const sets = [buildSetListing({ confidence: 10 })];
+
+    await renderApp(await createTestApp({ sets, prices: [EBAY_PRICE] }), '/set/10255');
+
+    expect(screen.getByText('1 source')).toBeOnTheScreen();
+    expect(screen.queryByText('12-month forecast')).toBeNull();
+  });
+
+  it('offers no upgrade for a set that only the model prices', async () => {
+    const app = await createTestApp({
+      sets: [buildSetListing({ confidence: 10 })],
+      prices: [{ ...EBAY_PRICE, source: 'model' }],
+    });
+
+    await renderApp(app, '/set/10255');
+
+    expect(screen.queryByText('Unlock with Investor')).toBeNull();
   });
 
   it('labels asking prices', async () => {

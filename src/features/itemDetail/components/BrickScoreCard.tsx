@@ -1,111 +1,102 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { ScoreRing } from '@/components/charts/ScoreRing';
 import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { SectionHeader } from '@/components/ui/SectionHeader';
-import { StatRow } from '@/components/ui/StatRow';
 import { Typography } from '@/components/ui/Typography';
 import { useIsCompact } from '@/components/ui/useIsCompact';
-import { SCORE_FACTORS, type CatalogSet, type Valuation } from '@/domain/catalog/catalog';
-import { getVerdict } from '@/domain/valuation/verdict';
-import { VerdictBanner } from '@/features/catalog/components/VerdictBanner';
-import { formatVerdictReason } from '@/features/catalog/verdictReason';
-import { formatPercentChange } from '@/i18n/format';
-import { useExchange } from '@/runtime/useExchange';
-import { createStyles, getChangeTone, MAX_FONT_SCALE } from '@/theme';
+import { SCORE_FACTORS, type Valuation } from '@/domain/catalog/catalog';
+import { createStyles, MAX_FONT_SCALE } from '@/theme';
 
-import { ScoreExplanationSheet } from './ScoreExplanationSheet';
+import { InfoButton } from './InfoButton';
+import { ScoreExplanation } from './ScoreExplanation';
 
-const FACTOR_NAME_WIDTH = 76;
-const FACTOR_SCORE_WIDTH = 26;
+const FACTOR_NAME_WIDTH = 80;
+const FACTOR_SCORE_WIDTH = 28;
 
-export function BrickScoreCard({
-  set,
-  valuation,
-}: {
-  set: CatalogSet;
-  valuation: Valuation;
-}): ReactElement {
+export function BrickScoreCard({ valuation }: { valuation: Valuation }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const isCompact = useIsCompact();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
-  const [isExplaining, setIsExplaining] = useState(false);
-  const exchange = useExchange();
-  const verdict = getVerdict(set, exchange);
-  const { brickScore, factors, confidence, trend90 } = valuation;
+  const { brickScore, factors } = valuation;
 
   return (
-    <Card>
-      <SectionHeader
-        variant="card"
-        title={t('catalog.score.title')}
-        action={{ label: t('catalog.score.howItWorks'), onPress: () => setIsExplaining(true) }}
-      />
-      <View style={[styles.body, !isCompact && styles.sideBySide]}>
+    <Card style={!isCompact && styles.columns}>
+      <View style={[styles.score, isCompact && styles.compactScore]}>
+        <View style={styles.title}>
+          <Typography variant="heading" accessibilityRole="header">
+            {t('catalog.score.title')}
+          </Typography>
+          <InfoButton title={t('catalog.score.sheetTitle')}>
+            <ScoreExplanation />
+          </InfoButton>
+        </View>
         <ScoreRing
           score={brickScore}
           accessibilityLabel={t('catalog.score.label', { score: brickScore })}
         />
-        <View style={styles.factors}>
-          {SCORE_FACTORS.map((factor) => {
-            const name = t(`catalog.score.factors.${factor}`);
-            return (
-              <View
-                key={factor}
-                accessible
-                accessibilityLabel={`${name} ${factors[factor]}`}
-                style={styles.factor}
-              >
-                <Typography
-                  variant="caption"
-                  tone="secondary"
-                  style={{ width: FACTOR_NAME_WIDTH * fontScale }}
-                >
-                  {name}
-                </Typography>
-                <View aria-hidden style={styles.bar}>
-                  <ProgressBar progress={(factors[factor] ?? 0) / 100} accessibilityLabel={name} />
-                </View>
-                <Typography
-                  variant="captionStrong"
-                  align="right"
-                  tabular
-                  style={{ width: FACTOR_SCORE_WIDTH * fontScale }}
-                >
-                  {factors[factor]}
-                </Typography>
-              </View>
-            );
-          })}
-        </View>
       </View>
-      <VerdictBanner code={verdict.code} reason={formatVerdictReason(verdict, exchange.currency)} />
-      <StatRow
-        stats={[
-          {
-            label: t('catalog.score.confidence'),
-            value: t('catalog.score.outOf100', { score: confidence }),
-          },
-          {
-            label: t('catalog.score.trend'),
-            value: trend90 === null ? null : formatPercentChange(trend90),
-            tone: getChangeTone(trend90),
-          },
-        ]}
-      />
-      <ScoreExplanationSheet visible={isExplaining} onClose={() => setIsExplaining(false)} />
+      <View style={styles.factors}>
+        {SCORE_FACTORS.map((factor) => (
+          <FactorRow
+            key={factor}
+            name={t(`catalog.score.factors.${factor}`)}
+            score={factors[factor]}
+          />
+        ))}
+      </View>
     </Card>
   );
 }
 
+function FactorRow({ name, score }: { name: string; score: number | null }): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  return (
+    <View
+      accessible
+      accessibilityLabel={`${name} ${score ?? t('common.unknown')}`}
+      style={styles.factor}
+    >
+      <Typography
+        variant="caption"
+        tone="secondary"
+        style={{ width: FACTOR_NAME_WIDTH * fontScale }}
+      >
+        {name}
+      </Typography>
+      {score === null ? (
+        <Typography variant="footnote" tone="secondary" align="right" style={styles.bar}>
+          {t('common.unknown')}
+        </Typography>
+      ) : (
+        <>
+          <View aria-hidden style={styles.bar}>
+            <ProgressBar progress={score / 100} accessibilityLabel={name} />
+          </View>
+          <Typography
+            variant="captionStrong"
+            align="right"
+            tabular
+            style={{ width: FACTOR_SCORE_WIDTH * fontScale }}
+          >
+            {score}
+          </Typography>
+        </>
+      )}
+    </View>
+  );
+}
+
 const useStyles = createStyles(({ spacing }) => ({
-  body: { alignItems: 'center', gap: spacing.lg },
-  sideBySide: { flexDirection: 'row' },
-  factors: { flexGrow: 1, alignSelf: 'stretch', gap: spacing.xs },
-  factor: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  columns: { flexDirection: 'row', gap: spacing.lg },
+  score: { justifyContent: 'space-between', gap: spacing.md },
+  compactScore: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  title: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  factors: { flexGrow: 1, gap: spacing.xs, paddingTop: 2 },
+  factor: { flexDirection: 'row', alignItems: 'center' },
   bar: { flex: 1 },
 }));

@@ -26,7 +26,7 @@ export function MinifigDetailScreen(): ReactElement {
   if (detail) return <MinifigDetail {...detail} />;
 
   return (
-    <Screen header={<StackHeader title={figId} />}>
+    <Screen header={<StackHeader title={t('minifigs.detail.kind')} />}>
       <SyncStatus />
       {status === 'pending' && <DetailSkeleton />}
       {status === 'error' && <ErrorState onRetry={refetch} />}
@@ -35,7 +35,7 @@ export function MinifigDetailScreen(): ReactElement {
           <EmptyState
             artwork={<BrickIllustration scene="scattered" />}
             title={t('minifigs.detail.unknownTitle')}
-            message={t('minifigs.detail.unknownMessage', { figId })}
+            message={t('minifigs.detail.unknownMessage')}
             action={{
               label: t('catalog.detail.searchCatalog'),
               icon: Search,

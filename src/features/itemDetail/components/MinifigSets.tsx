@@ -15,11 +15,35 @@ const COLLAPSED_SET_COUNT = 5;
 
 type Props = { sets: CatalogSet[]; copies: MinifigCopies[] };
 
-/** The sets that hold a figure: the owned ones first, then the newest. */
+function isBundle({ category, collectibleKind }: CatalogSet): boolean {
+  return (
+    category === 'bundle' || collectibleKind === 'completeSeries' || collectibleKind === 'multipack'
+  );
+}
+
+/** The sets that hold a figure, counted as the server counts them for `Minifig.exclusive`. */
 export function MinifigSets({ sets, copies }: Props): ReactElement {
   const { t } = useTranslation();
+  const listedSets = sets.filter((set) => !set.isWithdrawn && set.category !== 'placeholder');
+  if (listedSets.length === 0) return <Banner message={t('minifigs.detail.noSets')} />;
+
+  return (
+    <>
+      <SetGroup kind="sets" sets={listedSets.filter((set) => !isBundle(set))} copies={copies} />
+      <SetGroup kind="bundles" sets={listedSets.filter(isBundle)} copies={copies} />
+    </>
+  );
+}
+
+/** Lists the owned sets first, then the newest. */
+function SetGroup({
+  kind,
+  sets,
+  copies,
+}: Props & { kind: 'sets' | 'bundles' }): ReactElement | null {
+  const { t } = useTranslation();
   const [maxRowCount, setMaxRowCount] = useState(COLLAPSED_SET_COUNT);
-  if (sets.length === 0) return <Banner message={t('minifigs.detail.noSets')} />;
+  if (sets.length === 0) return null;
 
   const ownedSetNumbers = new Set(copies.map(({ setNumber }) => setNumber));
   const isOwned = (set: CatalogSet): boolean => ownedSetNumbers.has(set.refId);
@@ -34,7 +58,7 @@ export function MinifigSets({ sets, copies }: Props): ReactElement {
   return (
     <>
       <SectionHeader
-        title={t('minifigs.detail.sets', { count: sets.length })}
+        title={t(`minifigs.detail.${kind}`, { count: sets.length })}
         action={rows.length < sets.length ? expandAction : undefined}
       />
       <View>
@@ -42,11 +66,7 @@ export function MinifigSets({ sets, copies }: Props): ReactElement {
           <CatalogItemRow
             key={set.refId}
             item={set}
-            subtitle={joinFacts([
-              set.refId,
-              set.category === 'bundle' ? t('minifigs.detail.bundle') : set.theme,
-              String(set.year),
-            ])}
+            subtitle={joinFacts([set.refId, String(set.year)])}
             extra={
               isOwned(set) && <Badge label={t('catalog.search.owned')} tone="accent" size="small" />
             }

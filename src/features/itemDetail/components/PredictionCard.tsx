@@ -2,85 +2,87 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CardSegment } from '@/components/ui/CardSegment';
+import { Card } from '@/components/ui/Card';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { StatRow } from '@/components/ui/StatRow';
 import { Typography } from '@/components/ui/Typography';
-import { PRICE_TYPES, type CatalogSet } from '@/domain/catalog/catalog';
+import type { CatalogSet, PriceType } from '@/domain/catalog/catalog';
 import { getPrediction24, getUnitPrice } from '@/domain/catalog/prices';
 import { getPercentChange } from '@/domain/money/money';
-import { getReliableValuation } from '@/domain/valuation/confidence';
-import { useCatalogSets } from '@/features/catalog/hooks/useCatalogSets';
+import { InvestorOffer } from '@/features/investor/components/InvestorOffer';
 import { formatMoney, formatPercentChange } from '@/i18n/format';
 import { useExchange } from '@/runtime/useExchange';
 import { createStyles, getChangeTone } from '@/theme';
 
-import { ComparableRow } from './ComparableRow';
+import { ComparableSets } from './ComparableSets';
+import { InfoButton } from './InfoButton';
 
-export function PredictionCard({
-  set,
-  comparableNumbers,
-}: {
-  set: CatalogSet;
-  comparableNumbers: string[];
-}): ReactElement | null {
+type Props = { set: CatalogSet; priceType: PriceType };
+
+/** The 2-year prediction and the comparable sets, over what the investor tier would add. */
+export function PredictionCard({ set, priceType }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <View>
+        <SectionHeader
+          variant="card"
+          title={t('catalog.prediction.title')}
+          trailing={
+            <InfoButton title={t('catalog.prediction.sheetTitle')}>
+              {t('catalog.prediction.explanation', { returnObjects: true }).map((paragraph) => (
+                <Typography key={paragraph} tone="secondary">
+                  {paragraph}
+                </Typography>
+              ))}
+            </InfoButton>
+          }
+        />
+        <PredictedPrice set={set} priceType={priceType} />
+      </View>
+      {set.valuation && (
+        <ComparableSets setNumbers={set.valuation.comparables} priceType={priceType} />
+      )}
+      <InvestorOffer item={set} variant="section" />
+    </Card>
+  );
+}
+
+function PredictedPrice({ set, priceType }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const exchange = useExchange();
-  const { data: comparables = [] } = useCatalogSets(comparableNumbers);
+  const price = getUnitPrice(set, priceType, exchange);
+  const predictedCents = getPrediction24(set, priceType, exchange);
+  if (!price || predictedCents === null) {
+    return (
+      <Typography variant="caption" tone="secondary" style={styles.message}>
+        {t('catalog.prediction.tooFewSales')}
+      </Typography>
+    );
+  }
 
-  const formatChange = (percent: number): string =>
-    percent === 0 ? t('catalog.prediction.unchanged') : formatPercentChange(percent);
-
-  const stats = PRICE_TYPES.flatMap((priceType) => {
-    const predictedCents = getPrediction24(set, priceType, exchange);
-    if (predictedCents === null) return [];
-    const price = getUnitPrice(set, priceType, exchange);
-    const percent = price && getPercentChange(price.cents, predictedCents);
-    return {
-      label: t(`catalog.prediction.price.${priceType}`),
-      value: formatMoney(predictedCents, exchange.currency),
-      caption: percent === null ? undefined : formatChange(percent),
-      captionTone: getChangeTone(percent),
-    };
-  });
-  const hasPrediction = stats.length > 0;
-  if (!hasPrediction && getReliableValuation(set)) return null;
-
+  const percent = Math.round(getPercentChange(price.cents, predictedCents) ?? 0);
   return (
-    <View>
-      <CardSegment isFirst isLast={comparables.length === 0}>
-        <View style={styles.summary}>
-          <SectionHeader variant="card" title={t('catalog.prediction.title')} />
-          {hasPrediction ? (
-            <StatRow stats={stats} size="large" />
-          ) : (
-            <Typography variant="sectionTitle" tone="secondary">
-              {t('terms.tooFewSales')}
-            </Typography>
-          )}
-          <Typography variant="footnote" tone="secondary">
-            {t(hasPrediction ? 'catalog.prediction.note' : 'catalog.prediction.tooFewSales')}
-          </Typography>
-        </View>
-        {comparables.length > 0 && (
-          <Typography variant="captionStrong" accessibilityRole="header" style={styles.listTitle}>
-            {t('catalog.prediction.comparables')}
-          </Typography>
-        )}
-      </CardSegment>
-      {comparables.map((comparable, index) => (
-        <ComparableRow
-          key={comparable.refId}
-          set={comparable}
-          isLast={index === comparables.length - 1}
-        />
-      ))}
+    <View accessible style={styles.headline}>
+      <Typography variant="screenTitle">
+        {formatMoney(predictedCents, exchange.currency, { isRounded: true })}
+      </Typography>
+      <Typography variant="heading" tone={getChangeTone(percent)}>
+        {percent === 0 ? t('catalog.prediction.unchanged') : formatPercentChange(percent, 0)}
+      </Typography>
+      <Typography variant="caption" tone="secondary">
+        {t(`catalog.prediction.caption.${priceType}`)}
+      </Typography>
     </View>
   );
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  summary: { gap: spacing.md, padding: spacing.lg },
-  listTitle: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  message: { marginTop: spacing.xs },
+  headline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
 }));

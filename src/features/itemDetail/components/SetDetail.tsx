@@ -1,49 +1,58 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View, type ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { Screen } from '@/components/ui/Screen';
-import { StackHeader } from '@/components/ui/StackHeader';
 import type { CatalogSet } from '@/domain/catalog/catalog';
-import { SimulatedPricesNote } from '@/features/catalog/components/SimulatedPricesNote';
-import { SetAnalystPanels } from '@/features/investor/components/SetAnalystPanels';
+import { isUnsold } from '@/domain/portfolio/portfolio';
+import { getVerdict } from '@/domain/valuation/verdict';
+import { VerdictBadge } from '@/features/catalog/components/VerdictBadge';
+import { VerdictBanner } from '@/features/catalog/components/VerdictBanner';
+import { formatVerdictReason } from '@/features/catalog/verdictReason';
+import { AnalystPanels } from '@/features/investor/components/AnalystPanels';
 import { OwnedCopies } from '@/features/ownedItems/components/OwnedCopies';
+import { useItemHoldings } from '@/features/portfolio/hooks/useItemHoldings';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
-import { useManualRefresh } from '@/features/sync/hooks/useManualRefresh';
-import { WishButton } from '@/features/wishlists/components/WishButton';
+import { joinFacts } from '@/i18n/format';
 import { getAddItemHref, getProfitCheckHref } from '@/runtime/navigation/routes';
 import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
+import { useExchange } from '@/runtime/useExchange';
+import { createStyles } from '@/theme';
 
+import { getInitialPriceType } from '../getInitialPriceType';
 import { BrickScoreCard } from './BrickScoreCard';
+import { DetailLayout, HEADER_HEIGHT } from './DetailLayout';
+import { DetailTitle } from './DetailTitle';
 import { PredictionCard } from './PredictionCard';
-import { PriceCard } from './PriceCard';
+import { PriceHeadline } from './PriceHeadline';
+import { PriceHistoryCard } from './PriceHistoryCard';
+import { SetFacts } from './SetFacts';
 import { SetMinifigs } from './SetMinifigs';
-import { SET_PICTURE_HEIGHT, SetSummary } from './SetSummary';
-
-/** The scroll offset at which the set's name has passed under the header. */
-const NAME_SCROLL_OFFSET = SET_PICTURE_HEIGHT + 40;
+import { SetOwnership } from './SetOwnership';
 
 export function SetDetail({ set }: { set: CatalogSet }): ReactElement {
+  const styles = useStyles();
   const { t } = useTranslation();
   const router = useGuardedRouter();
-  const { isRefreshing, onRefresh } = useManualRefresh();
-  const [isNameHidden, setIsNameHidden] = useState(false);
+  const exchange = useExchange();
+  const holdings = useItemHoldings(set);
+  const [priceType, setPriceType] = useState(getInitialPriceType(set));
+  const headerBottom = useSafeAreaInsets().top + HEADER_HEIGHT;
+  const scrollRef = useRef<ScrollView>(null);
+  const copiesRef = useRef<View>(null);
+  const verdict = getVerdict(set, exchange);
+
+  function scrollToCopies(): void {
+    copiesRef.current?.measure((_, y) => scrollRef.current?.scrollTo({ y: y - headerBottom }));
+  }
 
   return (
-    <Screen
-      refreshing={isRefreshing}
-      onRefresh={onRefresh}
-      onScroll={({ nativeEvent }) =>
-        setIsNameHidden(nativeEvent.contentOffset.y > NAME_SCROLL_OFFSET)
-      }
-      header={
-        <StackHeader
-          title={isNameHidden ? set.name : set.refId}
-          actions={<WishButton item={set} />}
-        />
-      }
+    <DetailLayout
+      item={set}
+      scrollRef={scrollRef}
       footer={
         <ButtonRow>
           <Button
@@ -52,22 +61,47 @@ export function SetDetail({ set }: { set: CatalogSet }): ReactElement {
             onPress={() => router.push(getProfitCheckHref(set.refId))}
           />
           <Button
-            label={t('catalog.detail.addToCollection')}
+            label={t(
+              `catalog.detail.${holdings.some(isUnsold) ? 'addAnother' : 'addToCollection'}`,
+            )}
             onPress={() => router.push(getAddItemHref(set))}
           />
         </ButtonRow>
       }
     >
-      <SetSummary set={set} />
+      <DetailTitle
+        name={set.name}
+        badge={<VerdictBadge code={verdict.code} />}
+        caption={joinFacts([
+          set.refId,
+          set.theme,
+          String(set.year),
+          set.status && t(`terms.status.${set.status}`),
+        ])}
+      />
+      <PriceHeadline item={set} priceType={priceType} onPriceTypeChange={setPriceType} />
       <SyncStatus />
       {set.isWithdrawn && <Banner variant="warning" message={t('catalog.detail.withdrawn')} />}
-      <PriceCard set={set} />
-      <OwnedCopies item={set} />
-      {set.valuation && <BrickScoreCard set={set} valuation={set.valuation} />}
-      {set.valuation && <PredictionCard set={set} comparableNumbers={set.valuation.comparables} />}
-      <SetAnalystPanels set={set} />
-      <SetMinifigs setNumber={set.refId} />
-      <SimulatedPricesNote />
-    </Screen>
+      {holdings.length > 0 && <SetOwnership holdings={holdings} onPress={scrollToCopies} />}
+      <PriceHistoryCard set={set} priceType={priceType} />
+      <SetFacts set={set} />
+      {verdict.code !== 'LOW_DATA' && (
+        <VerdictBanner
+          code={verdict.code}
+          reason={formatVerdictReason(verdict, exchange.currency)}
+        />
+      )}
+      <SetMinifigs setNumber={set.refId} priceType={priceType} />
+      {set.valuation && <BrickScoreCard valuation={set.valuation} />}
+      <PredictionCard set={set} priceType={priceType} />
+      <AnalystPanels item={set} priceType={priceType} />
+      {holdings.length > 0 && (
+        <View ref={copiesRef} collapsable={false} style={styles.copies}>
+          <OwnedCopies item={set} />
+        </View>
+      )}
+    </DetailLayout>
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({ copies: { gap: spacing.md } }));

@@ -5,17 +5,14 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { ItemRef } from '@/domain/catalog/catalog';
 import { SALE_STATUSES } from '@/domain/collection/holdingList';
 import { isUnsold } from '@/domain/portfolio/portfolio';
-import { usePortfolio } from '@/features/portfolio/hooks/usePortfolio';
+import { useItemHoldings } from '@/features/portfolio/hooks/useItemHoldings';
 
 import { OwnedCopyCard } from './OwnedCopyCard';
 
 /** The user's copies of `item`, then its sales. Nothing if there are neither. */
 export function OwnedCopies({ item }: { item: ItemRef }): ReactElement {
   const { t } = useTranslation();
-  const { data: portfolio } = usePortfolio();
-  const holdings = (portfolio?.holdings ?? []).filter(
-    ({ ownedItem }) => ownedItem.kind === item.kind && ownedItem.refId === item.refId,
-  );
+  const holdings = useItemHoldings(item);
   const holdingsByStatus = {
     unsold: holdings.filter(isUnsold),
     sold: holdings.filter((holding) => !isUnsold(holding)),

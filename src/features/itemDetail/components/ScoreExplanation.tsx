@@ -9,9 +9,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { ListRow } from '@/components/ui/ListRow';
-import { Sheet } from '@/components/ui/Sheet';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { StatRow } from '@/components/ui/StatRow';
 import { Typography } from '@/components/ui/Typography';
 import { SCORE_FACTORS } from '@/domain/catalog/catalog';
 
@@ -24,14 +26,30 @@ const FACTOR_ICONS = {
   pieceValue: ToyBrick,
 };
 
-export function ScoreExplanationSheet(sheetProps: {
-  visible: boolean;
-  onClose: () => void;
-}): ReactElement {
+const SCORE_BANDS = [
+  { band: 'high', tone: 'gain' },
+  { band: 'middle', tone: 'primary' },
+  { band: 'low', tone: 'loss' },
+] as const;
+
+export function ScoreExplanation(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Sheet {...sheetProps} title={t('catalog.score.sheetTitle')}>
+    <>
       <Typography tone="secondary">{t('catalog.score.introduction')}</Typography>
+      <Card variant="outlined">
+        <SectionHeader variant="card" title={t('catalog.score.record.title')} />
+        <StatRow
+          stats={SCORE_BANDS.map(({ band, tone }) => ({
+            label: t(`catalog.score.record.${band}.score`),
+            value: t(`catalog.score.record.${band}.change`),
+            tone,
+          }))}
+        />
+        <Typography variant="footnote" tone="secondary">
+          {t('catalog.score.record.note')}
+        </Typography>
+      </Card>
       <View>
         {SCORE_FACTORS.map((factor) => (
           <ListRow
@@ -51,6 +69,6 @@ export function ScoreExplanationSheet(sheetProps: {
       <Typography variant="footnote" tone="secondary">
         {t('catalog.score.disclaimer')}
       </Typography>
-    </Sheet>
+    </>
   );
 }

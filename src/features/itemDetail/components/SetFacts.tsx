@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/ui/Card';
+import { StatRow, type Stat } from '@/components/ui/StatRow';
+import type { CatalogSet } from '@/domain/catalog/catalog';
+import { formatCount, formatDate } from '@/i18n/format';
+
+/** The known ones of a set's piece count, launch or exit date, and confidence. */
+export function SetFacts({ set }: { set: CatalogSet }): ReactElement | null {
+  const { t } = useTranslation();
+  const { pieces, status, valuation } = set;
+  const date = status === 'upcoming' ? set.launchDate : set.exitDate;
+
+  const stats: Stat[] = [];
+  if (pieces > 0) stats.push({ label: t('catalog.detail.pieces'), value: formatCount(pieces) });
+  if (date && status && status !== 'available') {
+    stats.push({ label: t(`terms.status.${status}`), value: formatDate(date, 'monthYear') });
+  }
+  if (valuation) {
+    stats.push({
+      label: t('catalog.score.confidence'),
+      value: t('catalog.score.outOf100', { score: valuation.confidence }),
+    });
+  }
+  if (stats.length === 0) return null;
+
+  return (
+    <Card>
+      <StatRow stats={stats} />
+    </Card>
+  );
+}

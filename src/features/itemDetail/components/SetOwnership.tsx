@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  hasKnownProfit,
+  isUnsold,
+  sumHoldings,
+  type ValuedHolding,
+} from '@/domain/portfolio/portfolio';
+import { formatMoney } from '@/i18n/format';
+import { useExchange } from '@/runtime/useExchange';
+import { getChangeTone } from '@/theme';
+
+import { OwnershipRow, type OwnershipNote } from './OwnershipRow';
+
+type Props = { holdings: ValuedHolding[]; onPress: () => void };
+
+/** Sums the unsold copies of a set or, if none is left, the sold ones. */
+export function SetOwnership({ holdings, onPress }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { currency } = useExchange();
+  const isOwned = holdings.some(isUnsold);
+  const summedHoldings = isOwned ? holdings.filter(isUnsold) : holdings;
+  const { copyCount, valueCents, profitCents, unpricedCount } = sumHoldings(summedHoldings);
+
+  /** An amount shows only if it covers every counted copy. */
+  function getNote(): OwnershipNote | null {
+    if (summedHoldings.every(hasKnownProfit)) {
+      return {
+        text: formatMoney(profitCents, currency, { isSigned: true }),
+        tone: getChangeTone(profitCents),
+      };
+    }
+    if (!isOwned || unpricedCount > 0) return null;
+    return {
+      text: t('catalog.detail.worth', { amount: formatMoney(valueCents, currency) }),
+      tone: 'secondary',
+    };
+  }
+
+  const label = t(isOwned ? 'terms.ownedCount' : 'catalog.detail.soldCount', { count: copyCount });
+  return <OwnershipRow label={label} note={getNote()} onPress={onPress} />;
+}
