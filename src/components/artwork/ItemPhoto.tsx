@@ -1,7 +1,7 @@
 import { Image, type ImageLoadEventData } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View, type ImageStyle } from 'react-native';
-import Animated, { useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { createStyles } from '@/theme';
 import { TIMINGS } from '@/theme/motion';
@@ -15,6 +15,7 @@ export function ItemPhoto({ imageUrl, size, imageStyle, onLoad }: Props): ReactE
   const styles = useStyles();
   const [url, setUrl] = useState(getThumbnailUrl(imageUrl, size));
   const opacity = useSharedValue(0);
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   // A cached photo skips the fade, which would otherwise repeat on every scroll of a list.
   const showPhoto = ({ cacheType }: ImageLoadEventData): void => {
     opacity.set(cacheType === 'none' ? withTiming(1, TIMINGS.movement) : 1);
@@ -22,7 +23,7 @@ export function ItemPhoto({ imageUrl, size, imageStyle, onLoad }: Props): ReactE
   };
 
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, styles.ground, { opacity }]}>
+    <Animated.View style={[StyleSheet.absoluteFill, styles.ground, fadeStyle]}>
       <Image
         testID="item-photo"
         source={url}
@@ -38,6 +39,10 @@ export function ItemPhoto({ imageUrl, size, imageStyle, onLoad }: Props): ReactE
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  ground: { backgroundColor: colors.photoBackground },
+  ground: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.photoBackground,
+  },
   tint: { backgroundColor: colors.photoTint },
 }));
