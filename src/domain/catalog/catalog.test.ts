@@ -13,7 +13,7 @@ test.each([
 
 test.each([
   ['col424', 'col424'],
-  [null, 'fig-014655'],
+  [null, null],
 ])('a figure with the BrickLink id %p displays as %s', (bricklinkId, expected) => {
   expect(getDisplayNumber(buildMinifig({ figId: 'fig-014655', bricklinkId }))).toBe(expected);
 });

@@ -186,7 +186,7 @@ export function getItemKey({ kind, refId }: ItemRef): string {
   return `${kind}:${refId}`;
 }
 
-/** The number that collectors know an item by. */
-export function getDisplayNumber(item: ItemSummary): string {
-  return item.kind === 'minifig' ? (item.bricklinkId ?? item.refId) : item.refId;
+/** The number that collectors know an item by; null for a figure without a BrickLink id. */
+export function getDisplayNumber(item: ItemSummary): string | null {
+  return item.kind === 'minifig' ? item.bricklinkId : item.refId;
 }

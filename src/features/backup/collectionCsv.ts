@@ -22,7 +22,7 @@ function toAmount(cents: Cents | null | undefined): number | null {
 const COLUMNS: Record<ColumnName, (holding: ValuedHolding) => Cell> = {
   kind: ({ ownedItem }) => i18n.t(`backup.csv.kinds.${ownedItem.kind}`),
   number: ({ ownedItem, catalogItem }) =>
-    catalogItem ? getDisplayNumber(catalogItem) : ownedItem.refId,
+    (catalogItem && getDisplayNumber(catalogItem)) ?? ownedItem.refId,
   name: ({ catalogItem }) => catalogItem?.name,
   theme: ({ catalogItem }) =>
     catalogItem?.kind === 'set' ? catalogItem.theme : catalogItem?.series,

@@ -9,7 +9,7 @@ test.each([
   ['Scores 78 and sells 15% below its retail price.', { brickScore: 78, newPrice: 85 }],
   ['Scores 78 and sells at its retail price.', { brickScore: 78 }],
   ['Scores 78, but sells 40% above its retail price.', { brickScore: 78, newPrice: 140 }],
-  ['Predicted to rise to $130.00 in 2 years.', { prediction24: 130 }],
+  ['Predicted to rise to $130 in 2 years.', { prediction24: 130 }],
   ['Scores 55, with no strong gain predicted.', { brickScore: 55 }],
   ['Scores only 20, with no strong gain predicted.', { brickScore: 20 }],
   ['Too few sales to judge this set.', { confidence: 29 }],

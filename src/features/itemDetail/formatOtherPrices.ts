@@ -8,13 +8,11 @@ import { formatDate, formatMoney, joinFacts } from '@/i18n/format';
 function formatRetailPrice(set: SetSummary, exchange: Exchange): string | null {
   const cents = getRetailPrice(set, exchange);
   if (cents === null) return null;
-  return i18n.t(
-    `catalog.price.other.${exchange.currency in set.retailPrices ? 'plain' : 'converted'}`,
-    {
-      label: i18n.t('terms.retail'),
-      amount: formatMoney(cents, exchange.currency),
-    },
-  );
+  const isConverted = set.retailPrices[exchange.currency] === undefined;
+  return i18n.t(`catalog.price.other.${isConverted ? 'converted' : 'plain'}`, {
+    label: i18n.t('terms.retail'),
+    amount: formatMoney(cents, exchange.currency),
+  });
 }
 
 function formatOtherCondition(

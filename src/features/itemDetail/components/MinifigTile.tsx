@@ -26,7 +26,8 @@ export function MinifigTile({ minifig, quantity, price }: Props): ReactElement {
   const { currency } = useExchange();
   const width = TILE_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const amount = price && formatMoney(price.cents, currency);
-  const priceLabel = price?.isEstimated ? t('catalog.minifigs.estimate', { amount }) : amount;
+  const priceLabel =
+    amount !== null && price?.isEstimated ? t('catalog.minifigs.estimate', { amount }) : amount;
   const quantityLabel = formatQuantity(quantity);
 
   return (

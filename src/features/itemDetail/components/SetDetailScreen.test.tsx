@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import * as Linking from 'expo-linking';
+import { Linking } from 'react-native';
 
 import { createTestApp } from '@test/createTestApp';
 import { buildMinifigListing, buildOwnedItem, buildSale, buildSetListing } from '@test/factories';
