@@ -83,8 +83,23 @@ export const userDataArbitrary = fc
       getWishlistNameKey(wishlist.name),
     ),
     portfolioPoints: buildKeyedArray(
-      fc.record({ date, valueUsdCents: cents, investedUsdCents: cents, copyCount: fc.nat() }),
+      fc.record({
+        date,
+        valueUsdCents: cents,
+        investedUsdCents: cents,
+        copyCount: fc.nat(),
+        checksum: fc.option(fc.maxSafeNat()),
+      }),
       (point) => point.date,
+    ),
+    ownValueChanges: buildKeyedArray(
+      fc.record({
+        purchaseId: id,
+        condition: fc.constantFrom(...CONDITIONS),
+        date,
+        previousValue: optionalMoney,
+      }),
+      (change) => change.date,
     ),
     badges: buildKeyedArray(
       fc.record({ code: fc.constantFrom(...BADGE_CODES), earnedAt: instant }),

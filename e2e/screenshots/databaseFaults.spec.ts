@@ -6,7 +6,7 @@ import { expect, test } from '../support/test';
 const FAULTS_BY_STATE = { skeleton: 'pendingRead', 'read-error': 'readFailure' } as const;
 const PATHS_BY_SCREEN = {
   achievements: '/achievements',
-  movers: '/movers',
+  'what-changed': '/what-changed',
   'set-detail': '/set/10255',
   'minifig-detail': '/minifig/fig-014655',
   'item-add': '/item/add?kind=set&refId=10255',

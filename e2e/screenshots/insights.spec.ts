@@ -21,6 +21,6 @@ test('Insights for a new collector', async ({ page }) => {
   await page.getByRole('button', { name: 'Save' }).click();
   await openTab(page, 'Collection');
   await page.getByRole('button', { name: 'Insights' }).click();
-  await expect(page.getByText('Too early to tell')).toBeVisible();
+  await expect(page.getByText('A yearly return appears')).toBeVisible();
   await captureScreen(page, 'insights-first-set', { fullPage: true });
 });

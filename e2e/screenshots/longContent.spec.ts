@@ -18,7 +18,7 @@ test('very long names and amounts', async ({ page }) => {
   await page.getByLabel('Price paid').fill('99,999.99');
   await page.getByLabel('Quantity').fill('999');
   await page.getByRole('button', { name: 'Save' }).click();
-  await expect(page.getByText('Your chart starts today')).toBeVisible();
+  await expect(page.getByText('Most valuable')).toBeVisible();
   await expect(page.getByText('is in your collection')).toBeHidden();
   await captureScreen(page, 'today-long', { fullPage: true });
 

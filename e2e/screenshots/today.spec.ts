@@ -3,7 +3,7 @@ import { loadSampleCollection } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/test';
 
-test('Today and its movers', async ({ page }) => {
+test('Today and What changed', async ({ page }) => {
   await loadSampleCollection(page);
   await expect(page.getByText('Top movers')).toBeVisible();
   await captureScreen(page, 'today', { fullPage: true });
@@ -13,9 +13,15 @@ test('Today and its movers', async ({ page }) => {
   await captureScreen(page, 'today-scrubbing');
   await page.mouse.up();
 
-  await page.getByText('See all').click();
-  await expect(page.getByText('of your sets changed in price')).toBeVisible();
-  await captureScreen(page, 'movers');
+  await page.getByRole('button', { name: 'About this total' }).click();
+  await captureScreen(page, 'today-totals');
+  await page.getByRole('button', { name: 'Close' }).click();
+
+  await page.getByRole('button', { name: /% today$/ }).click();
+  await expect(page.getByText('Change in value')).toBeVisible();
+  await captureScreen(page, 'what-changed');
+  await page.getByRole('button', { name: 'About this change' }).click();
+  await captureScreen(page, 'what-changed-info');
 });
 
 test('Today offline', async ({ page }) => {

@@ -11,6 +11,7 @@ const DATE_PATTERNS = {
   dayMonth: 'd MMM',
   dayMonthLong: 'd MMMM',
   weekday: 'EEEE, d MMMM',
+  weekdayName: 'EEEE',
   weekdayInitial: 'EEEEE',
   monthYear: 'MMM yyyy',
   month: 'MMM',

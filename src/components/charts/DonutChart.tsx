@@ -13,7 +13,7 @@ type Props = {
   children?: ReactNode;
 };
 
-/** Shares of a whole. The caller lists the slices' names and figures beside it. */
+/** Shares of a whole. The caller lists the slices' names and amounts beside it. */
 export function DonutChart({ slices, size = 150, ...ringProps }: Props): ReactElement {
   const gap = slices.length > 1 ? SLICE_GAP : 0;
   const arcs = partitionLength(slices, 1).map((arc) => ({ ...arc, length: arc.length - gap }));

@@ -38,7 +38,7 @@ const AXIS_GAP = 6;
 /** Leaves room for the labels of the highest and the lowest point. */
 export const EXTREME_LABEL_INSET = 24;
 /** The scale spans at least this share of the highest value, so a tiny change draws a low slope. */
-const MIN_SPAN_RATIO = 0.01;
+const MIN_SPAN_RATIO = 0.03;
 
 export function listChartDays({ series }: ChartData): EpochDay[] {
   return [...new Set(series.flatMap(({ points }) => points.map(({ day }) => day)))];

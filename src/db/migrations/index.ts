@@ -2,9 +2,15 @@ import { readSchemaVersion, type SqlConnection } from '../database';
 import { initialMigration } from './001_initial';
 import { separateCacheMigration } from './002_separate_cache';
 import { recordDetailsMigration } from './003_record_details';
+import { portfolioBaselinesMigration } from './004_portfolio_baselines';
 
 /** Append only: the script at index N upgrades a database from `user_version` N to N + 1. */
-const MIGRATIONS = [initialMigration, separateCacheMigration, recordDetailsMigration];
+const MIGRATIONS = [
+  initialMigration,
+  separateCacheMigration,
+  recordDetailsMigration,
+  portfolioBaselinesMigration,
+];
 
 export class NewerDatabaseError extends Error {
   constructor(version: number) {

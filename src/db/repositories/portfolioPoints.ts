@@ -1,4 +1,4 @@
-import type { PortfolioPoint } from '@/domain/portfolio/portfolioHistory';
+import type { PortfolioPoint } from '@/domain/portfolio/portfolioPoint';
 
 import { upsertRows } from '../bulkInsert';
 import type { SqlConnection } from '../database';
@@ -6,7 +6,7 @@ import type { SqlConnection } from '../database';
 export function listPortfolioPoints(sql: SqlConnection): Promise<PortfolioPoint[]> {
   return sql.getAllAsync(
     `SELECT date, value_usd_cents AS valueUsdCents, invested_usd_cents AS investedUsdCents,
-       copy_count AS copyCount
+       copy_count AS copyCount, checksum
      FROM portfolio_points ORDER BY date`,
     [],
   );
@@ -18,6 +18,7 @@ export function savePortfolioPoints(sql: SqlConnection, points: PortfolioPoint[]
     value_usd_cents: point.valueUsdCents,
     invested_usd_cents: point.investedUsdCents,
     copy_count: point.copyCount,
+    checksum: point.checksum,
   }));
   return upsertRows(sql, 'portfolio_points', rows);
 }

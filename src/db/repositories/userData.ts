@@ -7,6 +7,7 @@ import { defineStoredValue } from '../storedValue';
 import { listBadges, saveBadges, storedStreak } from './achievements';
 import { addImportedCopies, listImportedCopies } from './importedCopies';
 import { listOwnedItems, saveOwnedItems } from './ownedItems';
+import { listOwnValueChanges, saveOwnValueChanges } from './ownValueChanges';
 import { listPortfolioPoints, savePortfolioPoints } from './portfolioPoints';
 import { storedSettings } from './settings';
 import { listWishItems, listWishlists, saveWishItems, saveWishlists } from './wishlists';
@@ -21,6 +22,7 @@ export async function readUserData(sql: SqlConnection): Promise<UserData> {
     wishlists: await listWishlists(sql),
     wishItems: await listWishItems(sql),
     portfolioPoints: await listPortfolioPoints(sql),
+    ownValueChanges: await listOwnValueChanges(sql),
     badges: await listBadges(sql),
     streak: await storedStreak.read(sql),
   };
@@ -47,6 +49,8 @@ export async function writeUserData(sql: SqlConnection, userData: UserData): Pro
     DELETE FROM wish_items;
     DELETE FROM wishlists;
     DELETE FROM portfolio_points;
+    DELETE FROM baselines;
+    DELETE FROM own_value_changes;
     DELETE FROM badges;`);
   await storedSettings.write(sql, userData.settings);
   await saveOwnedItems(sql, userData.ownedItems);
@@ -54,6 +58,7 @@ export async function writeUserData(sql: SqlConnection, userData: UserData): Pro
   await saveWishlists(sql, userData.wishlists);
   await saveWishItems(sql, userData.wishItems);
   await savePortfolioPoints(sql, userData.portfolioPoints);
+  await saveOwnValueChanges(sql, userData.ownValueChanges);
   await saveBadges(sql, userData.badges);
   await storedStreak.write(sql, userData.streak);
 }

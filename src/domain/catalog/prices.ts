@@ -1,4 +1,5 @@
 import {
+  type CatalogPrice,
   type CatalogSet,
   type ItemSummary,
   type Minifig,
@@ -14,7 +15,6 @@ import type { Cents } from '../money/money';
 import { getReliableValuation } from '../valuation/confidence';
 
 const MAX_LIVE_PRICE_AGE_DAYS = 30;
-const NO_HISTORY: PriceHistory = { days: [], new: [], used: [] };
 
 /** The price of one copy, in the exchange's currency. */
 export interface UnitPrice {
@@ -29,15 +29,20 @@ export interface PricePoint {
   usdCents: Cents;
 }
 
-/** Parallel arrays, oldest first. A price is null on a day that has only the other price type. */
-export interface PriceSeries {
-  days: EpochDay[];
-  usdCents: (Cents | null)[];
-}
-
 /** The native retail price where one exists, otherwise the converted USD one. */
 export function getRetailPrice(set: SetSummary, exchange: Exchange): Cents | null {
   return set.retailPrices[exchange.currency] ?? convertUsd(set.retailPrices.USD ?? null, exchange);
+}
+
+/** An estimate that is the retail price takes the native retail price where one exists. */
+export function convertPrice(
+  item: ItemSummary,
+  price: Pick<CatalogPrice, 'usdCents' | 'basis'>,
+  exchange: Exchange,
+): Cents | null {
+  const retailCents =
+    item.kind === 'set' && price.basis === 'retail' ? getRetailPrice(item, exchange) : null;
+  return retailCents ?? convertUsd(price.usdCents, exchange);
 }
 
 export function getUnitPrice(
@@ -47,9 +52,7 @@ export function getUnitPrice(
 ): UnitPrice | null {
   const price = item.prices[priceType];
   if (!price) return null;
-  const retailCents =
-    item.kind === 'set' && price.basis === 'retail' ? getRetailPrice(item, exchange) : null;
-  const cents = retailCents ?? convertUsd(price.usdCents, exchange);
+  const cents = convertPrice(item, price, exchange);
   return cents === null ? null : { cents, isEstimated: price.basis !== 'market', date: price.date };
 }
 
@@ -95,31 +98,18 @@ export function getPrediction24(
 }
 
 /** An item's market prices. History is published weekly, so the current price ends them. */
-export function getPriceSeries(
-  item: ItemSummary,
-  history: PriceHistory | undefined,
-  priceType: PriceType,
-): PriceSeries {
-  const current = item.prices[priceType];
-  if (!current?.date) return { days: [], usdCents: [] };
-  const currentDay = toEpochDay(current.date);
-  const { days, [priceType]: usdCents } = history ?? NO_HISTORY;
-  const pastCount = days.findLastIndex((day) => day < currentDay) + 1;
-  return {
-    days: days.slice(0, pastCount).concat([currentDay]),
-    usdCents: usdCents.slice(0, pastCount).concat([current.usdCents]),
-  };
-}
-
-/** The known prices of `getPriceSeries`. */
 export function listPricePoints(
   item: ItemSummary,
   history: PriceHistory | undefined,
   priceType: PriceType,
 ): PricePoint[] {
-  const series = getPriceSeries(item, history, priceType);
-  return series.days.flatMap((day, index) => {
-    const usdCents = series.usdCents[index];
-    return typeof usdCents === 'number' ? { day, usdCents } : [];
+  const current = item.prices[priceType];
+  if (!current?.date) return [];
+  const currentDay = toEpochDay(current.date);
+  const points: PricePoint[] = [];
+  history?.days.forEach((day, index) => {
+    const usdCents = history[priceType][index];
+    if (day < currentDay && typeof usdCents === 'number') points.push({ day, usdCents });
   });
+  return [...points, { day: currentDay, usdCents: current.usdCents }];
 }

@@ -56,6 +56,10 @@ describe('rankPerformances', () => {
     expect(rankPercents(buildHoldings([75, 45]))).toEqual([[50], [-10]]);
   });
 
+  it('never lists a gain among the weakest', () => {
+    expect(rankPercents(buildHoldings([60, 75, 100]))).toEqual([[100, 50], []]);
+  });
+
   it('merges the records of one item and condition', () => {
     const costlierCopy = buildHoldings([150], {
       purchasePrice: { cents: 15_000, currency: 'USD' },

@@ -81,14 +81,15 @@ function listPerformances(unsoldHoldings: ValuedHolding[]): HoldingPerformance[]
   });
 }
 
-/** Ranks by profit over cost, so a gift has no rank. `best` holds gains only, and none is in both. */
+/** Ranks by profit over cost, so a gift has no rank. `best` holds only gains, `worst` only losses. */
 export function rankPerformances(
   unsoldHoldings: ValuedHolding[],
   maxCount: number,
 ): Record<'best' | 'worst', HoldingPerformance[]> {
   const ranked = listPerformances(unsoldHoldings).sort((a, b) => b.profitPercent - a.profitPercent);
   const best = ranked.slice(0, maxCount).filter(({ profitCents }) => profitCents > 0);
-  return { best, worst: ranked.slice(best.length).slice(-maxCount).reverse() };
+  const worst = ranked.slice(-maxCount).filter(({ profitCents }) => profitCents < 0);
+  return { best, worst: worst.reverse() };
 }
 
 export function getRealisedProfit(holdings: ValuedHolding[]): RealisedProfit {

@@ -1,6 +1,5 @@
-import type { CalendarDate } from '../calendar/dates';
 import type { ItemSummary } from '../catalog/catalog';
-import { getFirstLiveDate, getUnitPrice, type UnitPrice } from '../catalog/prices';
+import { getUnitPrice, type UnitPrice } from '../catalog/prices';
 import { sumQuantities } from '../collection/itemCounts';
 import { getPriceType, type OwnedItem, type Sale } from '../collection/ownedItem';
 import { convertMoney, type Exchange } from '../money/exchange';
@@ -91,12 +90,12 @@ export function countCopies(holdings: Holding[]): number {
   return sumQuantities(holdings.map(({ ownedItem }) => ownedItem));
 }
 
-export function countOutdatedCopies(holdings: ValuedHolding[], today: CalendarDate): number {
-  const firstLiveDate = getFirstLiveDate(today);
-  const outdatedHoldings = holdings.filter(
-    ({ unitPrice }) => unitPrice?.date && unitPrice.date < firstLiveDate,
+export function countPieces(holdings: Holding[]): number {
+  return holdings.reduce(
+    (sum, { ownedItem, catalogItem }) =>
+      sum + (catalogItem?.kind === 'set' ? catalogItem.pieces * ownedItem.quantity : 0),
+    0,
   );
-  return countCopies(outdatedHoldings.filter(isUnsold));
 }
 
 /** `holdings` must be all unsold or all sold: the two kinds of profit are never added. */

@@ -1,180 +1,167 @@
 import type { Portfolio, ValuedHolding } from './portfolio';
-import {
-  addCalendarDays,
-  type CalendarDate,
-  type EpochDay,
-  fromEpochDay,
-  toEpochDay,
-} from '../calendar/dates';
-import type { PriceHistory } from '../catalog/catalog';
-import { getPriceSeries, type PriceSeries } from '../catalog/prices';
+import { getChecksum, isHeldOn, type PortfolioPoint } from './portfolioPoint';
+import { type RebuildInputs, rebuildValues, type RebuiltValue } from './rebuiltValues';
+import type { ValueChange } from './valueChange';
+import { type ChartRange, getRangeStart } from '../calendar/chartRange';
+import { type CalendarDate, type EpochDay, fromEpochDay, toEpochDay } from '../calendar/dates';
 import { getPriceType } from '../collection/ownedItem';
-import { convertUsd, type Exchange } from '../money/exchange';
+import { convertUsd } from '../money/exchange';
 import { type Cents, roundCents } from '../money/money';
-
-/** The collection as recorded on one day. */
-export interface PortfolioPoint {
-  date: CalendarDate;
-  valueUsdCents: Cents;
-  investedUsdCents: Cents;
-  copyCount: number;
-}
 
 /** One point of the portfolio chart, in the exchange's currency. */
 export interface PortfolioSample {
   date: CalendarDate;
   valueCents: Cents;
   investedCents: Cents;
+  /** The value is rebuilt from price history. */
+  isApproximate: boolean;
 }
 
-export interface PortfolioHistoryInputs {
+export interface PortfolioHistory {
+  /** Oldest first, ending today. */
+  samples: PortfolioSample[];
+  /** The change in value over the samples, less purchases and sales. */
+  profitCents: Cents;
+}
+
+export interface PortfolioHistoryInputs extends RebuildInputs {
   portfolio: Portfolio;
-  historiesBySetNumber: Map<string, PriceHistory>;
+  change: ValueChange;
+  /** Oldest first. */
   savedPoints: PortfolioPoint[];
-  exchange: Exchange;
-  startDate: CalendarDate;
-  today: CalendarDate;
+  range: ChartRange;
 }
 
-/** The collection on one day or, in a `Timeline`, its change on that day. */
-interface Totals {
-  copyCount: number;
+interface RecordedDay {
+  date: CalendarDate;
   investedCents: Cents;
-  /** Estimated prices have no history, so they count at today's amount. */
-  estimatedCents: Cents;
-  marketUsdCents: number;
-  /** The slope of `marketUsdCents`, which is linear between two prices. */
-  marketUsdCentsPerDay: number;
+  /** Null without a saved point, and if the records of that day were since corrected. */
+  savedUsdCents: Cents | null;
 }
 
-/** One change per day. Summing changes costs a step per price, instead of one per item and day. */
-interface Timeline {
-  startDay: EpochDay;
-  changes: Totals[];
+/** A known value over the rebuilt value of the same day. */
+interface Scale {
+  day: EpochDay;
+  factor: number;
 }
 
-const MAX_PAST_SAMPLE_COUNT = 52;
+const MAX_INTERVAL_COUNT = 52;
+/** The published price history can lag a saved value by this many days. */
+const HISTORY_LAG_DAYS = 7;
 
-/** Evenly spaced days from `startDay` up to, but not including, `endDay`. */
-function listSampleDays(startDay: EpochDay, endDay: EpochDay): EpochDay[] {
-  const dayCount = Math.max(endDay - startDay, 0);
-  const sampleCount = Math.min(dayCount, MAX_PAST_SAMPLE_COUNT);
-  return Array.from(
-    { length: sampleCount },
-    (_, index) => startDay + Math.round((index * dayCount) / sampleCount),
-  );
-}
-
-function createTotals(): Totals {
-  return {
-    copyCount: 0,
-    investedCents: 0,
-    estimatedCents: 0,
-    marketUsdCents: 0,
-    marketUsdCentsPerDay: 0,
-  };
-}
-
-/** Adds `quantity` copies from `firstDay` on: linear between prices, constant outside them. */
-function addMarketValue(
-  { startDay, changes }: Timeline,
-  { days, usdCents }: PriceSeries,
-  firstDay: EpochDay,
-  quantity: number,
-): void {
-  const firstChange = changes[firstDay - startDay];
-  if (!firstChange) return;
-  // Starting infinitely late makes the slope 0 after the last price.
-  let nextDay = Infinity;
-  let nextValue = 0;
-  let nextSlope = 0;
-  for (let index = days.length - 1; index >= 0 && nextDay > firstDay; index -= 1) {
-    const day = days[index];
-    const price = usdCents[index];
-    if (day === undefined || typeof price !== 'number') continue;
-    const value = quantity * price;
-    const slope = (nextValue - value) / (nextDay - day);
-    const segmentStart = day > firstDay ? changes[day - startDay] : firstChange;
-    const segmentEnd = slope === 0 ? undefined : changes[nextDay - startDay];
-    if (segmentStart) segmentStart.marketUsdCentsPerDay += slope;
-    if (segmentEnd) segmentEnd.marketUsdCentsPerDay -= slope;
-    nextDay = day;
-    nextValue = value;
-    nextSlope = slope;
+/** The first purchase or, for a record without a date, its first price or saved point. */
+function getCollectionStart(inputs: PortfolioHistoryInputs): CalendarDate {
+  const { portfolio, historiesBySetNumber, savedPoints, change, today } = inputs;
+  const firstSavedDay = toEpochDay(savedPoints[0]?.date ?? change.startDate);
+  const baselineDay = toEpochDay(change.startDate);
+  let startDay = Infinity;
+  for (const { ownedItem } of portfolio.holdings) {
+    const history = historiesBySetNumber.get(ownedItem.refId);
+    const prices = history?.[getPriceType(ownedItem.condition)];
+    const firstPriceDay = history?.days.find((_, index) => prices?.[index]) ?? baselineDay;
+    startDay = ownedItem.purchaseDate
+      ? Math.min(startDay, toEpochDay(ownedItem.purchaseDate))
+      : Math.min(startDay, firstPriceDay, firstSavedDay, baselineDay);
   }
-  firstChange.marketUsdCents += nextValue + nextSlope * Math.max(firstDay - nextDay, 0);
-}
-
-function addHolding(timeline: Timeline, holding: ValuedHolding, history?: PriceHistory): void {
-  const { ownedItem, catalogItem, unitPrice, costCents } = holding;
-  const { purchaseDate, sale, quantity, condition } = ownedItem;
-  const { startDay, changes } = timeline;
-  const series = catalogItem && getPriceSeries(catalogItem, history, getPriceType(condition));
-  const purchaseDay = purchaseDate ? Math.max(toEpochDay(purchaseDate), startDay) : startDay;
-  const transfers = [{ day: purchaseDay, sign: 1 }];
-  if (sale) transfers.push({ day: Math.max(toEpochDay(sale.date), purchaseDay), sign: -1 });
-
-  for (const { day, sign } of transfers) {
-    const change = changes[day - startDay];
-    if (!change) return;
-    change.copyCount += sign * quantity;
-    change.investedCents += sign * (costCents ?? 0);
-    if (unitPrice?.isEstimated) change.estimatedCents += sign * quantity * unitPrice.cents;
-    if (series) addMarketValue(timeline, series, day, sign * quantity);
-  }
-}
-
-/** The totals of each day of `changes`. */
-function accumulateChanges(changes: Totals[]): Totals[] {
-  let totals = createTotals();
-  return changes.map((change) => {
-    totals = {
-      copyCount: totals.copyCount + change.copyCount,
-      investedCents: totals.investedCents + change.investedCents,
-      estimatedCents: totals.estimatedCents + change.estimatedCents,
-      marketUsdCents: totals.marketUsdCents + totals.marketUsdCentsPerDay + change.marketUsdCents,
-      marketUsdCentsPerDay: totals.marketUsdCentsPerDay + change.marketUsdCentsPerDay,
-    };
-    return totals;
-  });
+  return startDay < toEpochDay(today) ? fromEpochDay(Math.min(startDay, baselineDay)) : today;
 }
 
 /**
- * The collection's value and cost from `startDate` to `today`. A past day takes its saved point.
- * Without one, or if copies were since backdated or deleted, it is rebuilt from price history.
+ * The range's first day, a day of each interval (a saved one if possible), the baseline's day and
+ * today. No day lies between the last two, so the last step is `change`.
  */
-export function buildPortfolioHistory(inputs: PortfolioHistoryInputs): PortfolioSample[] {
-  const { portfolio, historiesBySetNumber, savedPoints, exchange, startDate, today } = inputs;
+function listSampleDates(inputs: PortfolioHistoryInputs): CalendarDate[] {
+  const { change, savedPoints, range, today } = inputs;
+  const startDate = getRangeStart(range, today, getCollectionStart(inputs));
+  const endDate = change.startDate >= startDate ? change.startDate : today;
   const startDay = toEpochDay(startDate);
-  const endDay = toEpochDay(today);
-  const timeline = { startDay, changes: Array.from({ length: endDay - startDay }, createTotals) };
-  for (const holding of portfolio.holdings) {
-    addHolding(timeline, holding, historiesBySetNumber.get(holding.ownedItem.refId));
+  const dayCount = toEpochDay(endDate) - startDay;
+  const getIntervalStart = (index: number): CalendarDate =>
+    fromEpochDay(startDay + Math.round((index * dayCount) / MAX_INTERVAL_COUNT));
+
+  const dates = [startDate];
+  for (let index = 1; index < MAX_INTERVAL_COUNT; index += 1) {
+    const [from, until] = [getIntervalStart(index), getIntervalStart(index + 1)];
+    dates.push(savedPoints.find(({ date }) => date >= from && date < until)?.date ?? from);
   }
-
-  const dailyTotals = accumulateChanges(timeline.changes);
-  const savedPointsByDate = new Map(savedPoints.map((point) => [point.date, point]));
-  const pastSamples = listSampleDays(startDay, endDay).map((day) => {
-    const date = fromEpochDay(day);
-    const totals = dailyTotals[day - startDay] ?? createTotals();
-    const convert = (usdCents: number): Cents =>
-      convertUsd(roundCents(usdCents), exchange, date) ?? 0;
-    const savedPoint = savedPointsByDate.get(date);
-    const valueCents =
-      savedPoint?.copyCount === totals.copyCount
-        ? convert(savedPoint.valueUsdCents)
-        : convert(totals.marketUsdCents) + totals.estimatedCents;
-    return { date, valueCents, investedCents: totals.investedCents };
-  });
-
-  const { valueCents, costCents } = portfolio.totals;
-  return [...pastSamples, { date: today, valueCents, investedCents: costCents }];
+  return [...new Set([...dates, endDate, today])];
 }
 
-/** The earliest purchase date, or `today` if there is none. An undated item counts as a year old. */
-export function getCollectionStart(portfolio: Portfolio, today: CalendarDate): CalendarDate {
-  const yearAgo = addCalendarDays(today, -365);
-  return portfolio.holdings
-    .map(({ ownedItem }) => ownedItem.purchaseDate ?? yearAgo)
-    .reduce((earliest, date) => (date < earliest ? date : earliest), today);
+function listRecordedDays(
+  holdings: ValuedHolding[],
+  dates: CalendarDate[],
+  savedPoints: PortfolioPoint[],
+): RecordedDay[] {
+  const totals = dates.map((date) => ({ date, investedCents: 0, copyCount: 0, checksum: 0 }));
+  for (const { ownedItem, costCents } of holdings) {
+    const checksum = getChecksum(ownedItem);
+    for (const total of totals) {
+      if (!isHeldOn(ownedItem, total.date)) continue;
+      total.investedCents += costCents ?? 0;
+      total.copyCount += ownedItem.quantity;
+      total.checksum += checksum;
+    }
+  }
+  return totals.map(({ date, investedCents, copyCount, checksum }) => {
+    const point = savedPoints.find((savedPoint) => savedPoint.date === date);
+    const isValid = point?.checksum === checksum && point.copyCount === copyCount;
+    return { date, investedCents, savedUsdCents: isValid ? point.valueUsdCents : null };
+  });
+}
+
+/** Converts at the effective rate of `rebuilt`, in which own values keep their currency. */
+function convertSavedValue(savedUsdCents: Cents, rebuilt: RebuiltValue): Cents | null {
+  if (rebuilt.valueUsdCents === 0) return convertUsd(savedUsdCents, rebuilt.exchange);
+  return roundCents((savedUsdCents * rebuilt.valueCents) / rebuilt.valueUsdCents);
+}
+
+/** Interpolates `scales`, so that the rebuilt line passes through the known values without a step. */
+function getScaleFactor(scales: Scale[], day: EpochDay): number {
+  const end = scales.find((scale) => scale.day >= day);
+  if (!end) return 1;
+  const firstScale = { day: end.day - HISTORY_LAG_DAYS, factor: 1 };
+  const start = scales.findLast((scale) => scale.day < day) ?? firstScale;
+  const ratio = Math.max(0, (day - start.day) / (end.day - start.day));
+  return start.factor + ratio * (end.factor - start.factor);
+}
+
+/** The collection's value and cost over `range`: saved values where they apply, else rebuilt. */
+export function buildPortfolioHistory(inputs: PortfolioHistoryInputs): PortfolioHistory {
+  const { portfolio, change, savedPoints, today } = inputs;
+  const days = listRecordedDays(portfolio.holdings, listSampleDates(inputs), savedPoints);
+  const exactCentsByDate = new Map([
+    [change.startDate, change.startCents],
+    [today, change.endCents],
+  ]);
+  const knownDays = days.filter(
+    ({ date, savedUsdCents }) => savedUsdCents !== null || exactCentsByDate.has(date),
+  );
+  const sampleDates = days.map((day) => ({
+    ...day,
+    lastPriceDate: knownDays.find(({ date }) => date >= day.date)?.date ?? today,
+  }));
+
+  const values = rebuildValues(portfolio.holdings, sampleDates, inputs).map((value) => {
+    const savedCents = value.savedUsdCents && convertSavedValue(value.savedUsdCents, value);
+    return { ...value, knownCents: exactCentsByDate.get(value.date) ?? savedCents };
+  });
+  const scales = values.flatMap(({ day, knownCents, valueCents }) =>
+    knownCents === null ? [] : { day, factor: valueCents === 0 ? 1 : knownCents / valueCents },
+  );
+  const samples = values.map(({ date, day, investedCents, knownCents, valueCents }) => ({
+    date,
+    valueCents: knownCents ?? roundCents(valueCents * getScaleFactor(scales, day)),
+    investedCents,
+    isApproximate: knownCents === null,
+  }));
+
+  const inflowCents = values.reduce(
+    (sum, value) => sum + value.inflowCents * getScaleFactor(scales, value.day),
+    0,
+  );
+  return { samples, profitCents: roundCents(change.endCents - inflowCents) };
+}
+
+export function isFlat({ samples }: PortfolioHistory): boolean {
+  return samples.every(({ valueCents }) => valueCents === samples[0]?.valueCents);
 }

@@ -4,7 +4,8 @@ import { INITIAL_STREAK, type Streak } from '../achievements/streak';
 import type { ImportedCopies } from '../collection/importSite';
 import { countItems, type ItemCounts } from '../collection/itemCounts';
 import type { OwnedItem } from '../collection/ownedItem';
-import type { PortfolioPoint } from '../portfolio/portfolioHistory';
+import type { OwnValueChange } from '../portfolio/ownValueChanges';
+import type { PortfolioPoint } from '../portfolio/portfolioPoint';
 import type { WishItem, Wishlist } from '../wishlists/wishlist';
 
 /** Everything of which the device holds the only copy. The subscription belongs to the store. */
@@ -15,6 +16,7 @@ export interface UserData {
   wishlists: Wishlist[];
   wishItems: WishItem[];
   portfolioPoints: PortfolioPoint[];
+  ownValueChanges: OwnValueChange[];
   badges: EarnedBadge[];
   streak: Streak;
 }
@@ -26,6 +28,7 @@ export const EMPTY_USER_DATA: UserData = {
   wishlists: [],
   wishItems: [],
   portfolioPoints: [],
+  ownValueChanges: [],
   badges: [],
   streak: INITIAL_STREAK,
 };

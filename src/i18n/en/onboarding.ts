@@ -6,7 +6,6 @@ export const onboarding = {
     scan: { title: 'Scan before you buy', text: 'Buy, watch or pass, right in the shop' },
     privacy: { title: 'No account, works offline', text: 'Your collection stays on this phone' },
   },
-  currencyLabel: 'Currency',
   chosenCurrency: 'Currency · {{name}}',
   startEmpty: 'Start empty',
   import: 'Import',

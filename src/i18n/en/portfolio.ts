@@ -1,5 +1,19 @@
 export const portfolio = {
   ownValue: 'Your value',
+  flatRange: 'No change in this period',
+  soldCount_one: '{{count, number}} item sold',
+  soldCount_other: '{{count, number}} items sold',
+  groups: {
+    minifigs: 'Standalone minifigures',
+    otherThemes: 'Other themes',
+    noTheme: 'Not in the catalogue',
+    noLocation: 'No location',
+  },
+  pricesPaid: {
+    title: 'Add prices paid',
+    message_one: '{{count, number}} item is left out of your profit',
+    message_other: '{{count, number}} items are left out of your profit',
+  },
   totals: {
     title: 'About this total',
     unsold: { value: 'Value', cost: 'Invested', profit: 'Profit' },

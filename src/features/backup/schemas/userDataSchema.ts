@@ -109,8 +109,19 @@ export const userDataSchema: z.ZodType<UserData> = z
         valueUsdCents: countSchema,
         investedUsdCents: countSchema,
         copyCount: countSchema,
+        checksum: countSchema.nullable().default(null),
       }),
     ),
+    ownValueChanges: z
+      .array(
+        z.object({
+          purchaseId: idSchema,
+          condition: z.enum(CONDITIONS),
+          date: z.iso.date(),
+          previousValue: moneySchema.nullable(),
+        }),
+      )
+      .default([]),
     badges: z.array(z.object({ code: z.enum(BADGE_CODES), earnedAt: z.iso.datetime() })),
     streak: z.object({
       current: countSchema,

@@ -7,39 +7,17 @@ import { Card } from '@/components/ui/Card';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Typography } from '@/components/ui/Typography';
-import { allocateValue, type AllocationSlice } from '@/domain/portfolio/insights';
-import type { Holding, Portfolio, ValuedHolding } from '@/domain/portfolio/portfolio';
-import { i18n } from '@/i18n';
+import type { Portfolio } from '@/domain/portfolio/portfolio';
+import { allocateByGrouping, type Grouping } from '@/features/portfolio/allocation';
+import { AmountRow } from '@/features/portfolio/components/AmountRow';
+import { SliceRow } from '@/features/portfolio/components/SliceRow';
 import { formatMoney, formatPercent } from '@/i18n/format';
 import { useExchange } from '@/runtime/useExchange';
-import { BRICK_COLORS, createStyles } from '@/theme';
+import { createStyles } from '@/theme';
 
-import { TotalRow } from './TotalRow';
-
-const GROUPINGS = ['theme', 'condition'] as const;
-type Grouping = (typeof GROUPINGS)[number];
-
-const SLICE_COLORS = [
-  BRICK_COLORS.blue,
-  BRICK_COLORS.yellow,
-  BRICK_COLORS.red,
-  BRICK_COLORS.green,
-  BRICK_COLORS.purple,
-];
-const LAST_SLICE_COLOR = BRICK_COLORS.slate;
-const MAX_SLICE_COUNT = SLICE_COLORS.length + 1;
-
-/** The key of each slice is its display name. */
-function allocateByGrouping(holdings: ValuedHolding[], grouping: Grouping): AllocationSlice[] {
-  // Translated once, because a lookup per holding would cost more than the allocation.
-  const conditionNames = i18n.t('terms.condition', { returnObjects: true });
-  const minifigGroupName = i18n.t('insights.allocation.minifigs');
-
-  function getGroupName({ ownedItem, catalogItem }: Holding): string {
-    if (grouping === 'condition') return conditionNames[ownedItem.condition];
-    return catalogItem?.kind === 'set' ? catalogItem.theme : minifigGroupName;
-  }
-  return allocateValue(holdings, getGroupName, MAX_SLICE_COUNT);
+function listGroupings({ unsoldHoldings }: Portfolio): Grouping[] {
+  const hasLocations = unsoldHoldings.some(({ ownedItem }) => ownedItem.location !== '');
+  return hasLocations ? ['theme', 'condition', 'location'] : ['theme', 'condition'];
 }
 
 export function AllocationCard({ portfolio }: { portfolio: Portfolio }): ReactElement {
@@ -47,23 +25,17 @@ export function AllocationCard({ portfolio }: { portfolio: Portfolio }): ReactEl
   const { t } = useTranslation();
   const { currency } = useExchange();
   const [grouping, setGrouping] = useState<Grouping>('theme');
-  const allocation = useMemo(
+  const slices = useMemo(
     () => allocateByGrouping(portfolio.unsoldHoldings, grouping),
     [portfolio, grouping],
   );
-  const slices = allocation.map(({ key, valueCents, percent }, index) => ({
-    name: key ?? t('insights.allocation.other'),
-    value: valueCents,
-    share: formatPercent(percent),
-    color: SLICE_COLORS[index] ?? LAST_SLICE_COLOR,
-  }));
   const [largestSlice] = slices;
 
   return (
     <Card>
       <SectionHeader variant="card" title={t('insights.allocation.title')} />
       <SegmentedControl
-        options={GROUPINGS.map((value) => ({
+        options={listGroupings(portfolio).map((value) => ({
           value,
           label: t(`insights.allocation.grouping.${value}`),
         }))}
@@ -72,12 +44,14 @@ export function AllocationCard({ portfolio }: { portfolio: Portfolio }): ReactEl
       />
       <View style={styles.chart}>
         <DonutChart
-          slices={slices}
+          slices={slices.map(({ valueCents, color }) => ({ value: valueCents, color }))}
           size={168}
-          accessibilityLabel={slices.map(({ name, share }) => `${name} ${share}`).join(', ')}
+          accessibilityLabel={slices
+            .map(({ name, percent }) => `${name} ${formatPercent(percent)}`)
+            .join(', ')}
         >
           <Typography variant="title" allowFontScaling={false}>
-            {largestSlice?.share}
+            {largestSlice && formatPercent(largestSlice.percent)}
           </Typography>
           <Typography
             variant="footnote"
@@ -91,19 +65,11 @@ export function AllocationCard({ portfolio }: { portfolio: Portfolio }): ReactEl
           </Typography>
         </DonutChart>
       </View>
-      {slices.map(({ name, value, share, color }) => (
-        <View key={color} accessible style={styles.row}>
-          <View style={[styles.swatch, { backgroundColor: color }]} />
-          <Typography variant="label" style={styles.name}>
-            {name}
-            <Typography variant="caption" tone="secondary">{`  ${share}`}</Typography>
-          </Typography>
-          <Typography variant="captionStrong" tabular>
-            {formatMoney(value, currency)}
-          </Typography>
-        </View>
+      {slices.map((slice) => (
+        <SliceRow key={slice.name} slice={slice} />
       ))}
-      <TotalRow
+      <AmountRow
+        isTotal
         label={t('insights.allocation.total')}
         amount={formatMoney(portfolio.totals.valueCents, currency)}
       />
@@ -114,7 +80,4 @@ export function AllocationCard({ portfolio }: { portfolio: Portfolio }): ReactEl
 const useStyles = createStyles(({ spacing }) => ({
   chart: { alignItems: 'center', paddingVertical: spacing.xs },
   centerLabel: { paddingHorizontal: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  swatch: { width: 12, height: 12, borderRadius: 4 },
-  name: { flex: 1 },
 }));

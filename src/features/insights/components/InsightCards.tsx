@@ -2,20 +2,22 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getRealisedProfit, rankPerformances } from '@/domain/portfolio/insights';
-import type { Portfolio } from '@/domain/portfolio/portfolio';
 import { SimulatedPricesNote } from '@/features/catalog/components/SimulatedPricesNote';
 import { PortfolioOutlook } from '@/features/investor/components/PortfolioOutlook';
+import { PricesPaidBanner } from '@/features/portfolio/components/PricesPaidBanner';
+import type { ChangedPortfolio } from '@/features/portfolio/hooks/useValueChange';
 
 import { AllocationCard } from './AllocationCard';
-import { AnnualReturnCard } from './AnnualReturnCard';
 import { PerformanceList } from './PerformanceList';
 import { RealisedProfitCard } from './RealisedProfitCard';
+import { ReturnCard } from './ReturnCard';
 import { ValueHistoryCard } from './ValueHistoryCard';
 
 const PERFORMANCE_ROW_COUNT = 3;
 
-export function InsightCards({ portfolio }: { portfolio: Portfolio }): ReactElement {
+export function InsightCards({ data }: { data: ChangedPortfolio }): ReactElement {
   const { t } = useTranslation();
+  const { portfolio } = data;
   const { holdings, unsoldHoldings, totals } = portfolio;
   const realisedProfit = useMemo(() => getRealisedProfit(holdings), [holdings]);
   const { best, worst } = useMemo(
@@ -25,12 +27,13 @@ export function InsightCards({ portfolio }: { portfolio: Portfolio }): ReactElem
 
   return (
     <>
-      <AnnualReturnCard portfolio={portfolio} realisedProfit={realisedProfit} />
-      <ValueHistoryCard totals={totals} />
+      <ReturnCard portfolio={portfolio} realisedProfit={realisedProfit} />
       {totals.valueCents > 0 && <AllocationCard portfolio={portfolio} />}
+      <ValueHistoryCard data={data} />
+      <PricesPaidBanner unknownCostCount={totals.unknownCostCount} />
       <PerformanceList title={t('insights.performance.best')} performances={best} />
       <PerformanceList title={t('insights.performance.worst')} performances={worst} />
-      <RealisedProfitCard {...realisedProfit} />
+      {realisedProfit.totals.copyCount > 0 && <RealisedProfitCard {...realisedProfit} />}
       {totals.copyCount > 0 && <PortfolioOutlook />}
       <SimulatedPricesNote />
     </>

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import type { OwnedItem } from '@/domain/collection/ownedItem';
 import { createTestApp } from '@test/createTestApp';
-import { buildOwnedItem, buildSetListing } from '@test/factories';
+import { buildOwnedItem, buildSale, buildSetListing } from '@test/factories';
 import { renderApp } from '@test/renderApp';
 import { pressControl } from '@test/userActions';
 
@@ -32,14 +32,15 @@ describe('Insights', () => {
   it('withholds the annualised return of a recent purchase', async () => {
     await renderInsights([{ purchaseDate: '2027-01-01' }]);
 
-    expect(screen.getByText('Too early to tell')).toBeOnTheScreen();
+    expect(screen.getByText(/^A yearly return appears once/)).toBeOnTheScreen();
   });
 
   it.each([
-    ['By theme', 'Star Wars 75.0%, Icons 25.0%'],
-    ['By condition', 'Built 75.0%, Sealed 25.0%'],
+    ['Theme', 'Star Wars 75.0%, Icons 25.0%'],
+    ['Condition', 'Built 75.0%, Sealed 25.0%'],
+    ['Location', 'Loft 75.0%, No location 25.0%'],
   ])('splits the value under "%s"', async (grouping, expectedShares) => {
-    await renderInsights([{}, { refId: '75192', condition: 'built' }]);
+    await renderInsights([{}, { refId: '75192', condition: 'built', location: 'Loft' }]);
 
     await pressControl('tab', grouping);
 
@@ -53,6 +54,18 @@ describe('Insights', () => {
     ]);
 
     expect(screen.getByLabelText('All years +$60.00')).toBeOnTheScreen();
+  });
+
+  it('mentions a sale whose profit is unknown', async () => {
+    await renderInsights([{ purchasePrice: null, sale: buildSale() }]);
+
+    expect(screen.getByText('1 item sold · $110.00 after fees')).toBeOnTheScreen();
+  });
+
+  it('shows no return or profit without prices paid', async () => {
+    await renderInsights([{ purchasePrice: null }]);
+
+    expect(screen.queryByText(/Annualised return|realised profit/i)).not.toBeOnTheScreen();
   });
 
   it('explains an empty collection', async () => {

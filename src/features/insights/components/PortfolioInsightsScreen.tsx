@@ -9,7 +9,7 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { ValueCardSkeleton } from '@/components/ui/ValueCardSkeleton';
-import { usePortfolio } from '@/features/portfolio/hooks/usePortfolio';
+import { useValueChange } from '@/features/portfolio/hooks/useValueChange';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
 import { useManualRefresh } from '@/features/sync/hooks/useManualRefresh';
 import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
@@ -19,12 +19,12 @@ import { InsightCards } from './InsightCards';
 export function PortfolioInsightsScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useGuardedRouter();
-  const { data: portfolio, isError, refetch } = usePortfolio();
+  const { data, isError, refetch } = useValueChange();
   const { isRefreshing, onRefresh } = useManualRefresh();
 
   function renderContent(): ReactElement {
-    if (!portfolio && isError) return <ErrorState onRetry={refetch} />;
-    if (!portfolio) {
+    if (!data && isError) return <ErrorState onRetry={refetch} />;
+    if (!data) {
       return (
         <>
           <ValueCardSkeleton />
@@ -32,7 +32,7 @@ export function PortfolioInsightsScreen(): ReactElement {
         </>
       );
     }
-    if (portfolio.holdings.length > 0) return <InsightCards portfolio={portfolio} />;
+    if (data.portfolio.holdings.length > 0) return <InsightCards data={data} />;
     return (
       <EmptyState
         artwork={<BrickIllustration scene="growth" />}

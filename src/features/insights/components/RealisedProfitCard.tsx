@@ -7,11 +7,10 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Typography } from '@/components/ui/Typography';
 import type { Cents } from '@/domain/money/money';
 import type { RealisedProfit } from '@/domain/portfolio/insights';
-import { formatMoney } from '@/i18n/format';
+import { AmountRow } from '@/features/portfolio/components/AmountRow';
+import { formatMoney, joinFacts } from '@/i18n/format';
 import { useExchange } from '@/runtime/useExchange';
 import { getChangeTone } from '@/theme';
-
-import { TotalRow } from './TotalRow';
 
 export function RealisedProfitCard({ years, totals }: RealisedProfit): ReactElement {
   const { t } = useTranslation();
@@ -27,15 +26,17 @@ export function RealisedProfitCard({ years, totals }: RealisedProfit): ReactElem
   return (
     <Card>
       <SectionHeader variant="card" title={t('insights.realised.title')} />
-      {totals.copyCount === 0 && (
-        <Typography variant="caption" tone="secondary">
-          {t('insights.realised.none')}
-        </Typography>
-      )}
+      <Typography variant="caption" tone="secondary">
+        {joinFacts([
+          t('portfolio.soldCount', { count: totals.copyCount }),
+          t('insights.realised.proceeds', { amount: formatMoney(totals.valueCents, currency) }),
+        ])}
+      </Typography>
       {bars.length > 0 && (
         <>
           <BarChart bars={bars} />
-          <TotalRow
+          <AmountRow
+            isTotal
             label={t('insights.realised.total')}
             amount={formatProfit(totals.profitCents)}
             tone={getChangeTone(totals.profitCents)}

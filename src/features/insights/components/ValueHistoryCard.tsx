@@ -1,56 +1,67 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { LegendKey } from '@/components/charts/LegendKey';
+import { LineChart } from '@/components/charts/LineChart';
+import { RangeControl } from '@/components/charts/RangeControl';
 import { Card } from '@/components/ui/Card';
+import { CardSkeleton } from '@/components/ui/CardSkeleton';
+import { ReadFailureBanner } from '@/components/ui/ReadFailureBanner';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StatRow } from '@/components/ui/StatRow';
-import { Typography } from '@/components/ui/Typography';
-import type { Cents } from '@/domain/money/money';
-import type { HoldingTotals } from '@/domain/portfolio/portfolio';
-import { INVESTED_LINE, PortfolioChart } from '@/features/portfolio/components/PortfolioChart';
-import { formatPriceCounts } from '@/features/portfolio/holdingLabels';
+import type { ChartRange } from '@/domain/calendar/chartRange';
+import { isFlat } from '@/domain/portfolio/portfolioHistory';
+import {
+  getInvestedSeries,
+  getValueSeries,
+  PORTFOLIO_RANGES,
+} from '@/features/portfolio/chartSeries';
+import { TotalsInfoButton } from '@/features/portfolio/components/TotalsInfoButton';
+import { usePortfolioHistory } from '@/features/portfolio/hooks/usePortfolioHistory';
+import type { ChangedPortfolio } from '@/features/portfolio/hooks/useValueChange';
 import { formatMoney } from '@/i18n/format';
-import { useExchange } from '@/runtime/useExchange';
 
-export function ValueHistoryCard({ totals }: { totals: HoldingTotals }): ReactElement {
+/** Value against cost. It shows nothing if the value has never changed. */
+export function ValueHistoryCard({ data }: { data: ChangedPortfolio }): ReactElement | null {
   const { t } = useTranslation();
-  const { currency } = useExchange();
-  const { valueCents, costCents, copyCount, unpricedCount, unknownCostCount } = totals;
+  const { currency } = data.exchange;
+  const [range, setRange] = useState<ChartRange>('All');
+  const { data: history, isError, refetch } = usePortfolioHistory(data, range);
+  if (isError) return <ReadFailureBanner onRetry={refetch} />;
+  if (!history) return <CardSkeleton height={340} />;
+  if (range === 'All' && isFlat(history)) return null;
 
-  const formatTotal = (cents: Cents, unknownCount: number): string | null =>
-    copyCount > 0 && unknownCount === copyCount ? null : formatMoney(cents, currency);
+  const series = [getValueSeries(history), getInvestedSeries(history)];
+  const stats = series.flatMap(({ label, points, tone, isDashed }) =>
+    points.slice(-1).map(({ cents }) => ({
+      label,
+      value: formatMoney(cents, currency),
+      marker: <LegendKey tone={tone} isDashed={isDashed} />,
+    })),
+  );
 
   return (
     <Card>
-      <SectionHeader variant="card" title={t('insights.history.title')} />
-      <StatRow
-        stats={[
-          {
-            label: t('today.value.series'),
-            value: formatTotal(valueCents, unpricedCount),
-            marker: <LegendKey tone="accent" />,
-            caption: formatPriceCounts(totals),
-          },
-          {
-            label: t('today.value.invested'),
-            value: formatTotal(costCents, unknownCostCount),
-            marker: <LegendKey {...INVESTED_LINE} />,
-          },
-        ]}
+      <SectionHeader
+        variant="card"
+        title={t('insights.history')}
+        trailing={
+          <View style={styles.infoButton}>
+            <TotalsInfoButton holdings={data.portfolio.unsoldHoldings} />
+          </View>
+        }
       />
-      <PortfolioChart
+      <StatRow stats={stats} />
+      <LineChart
+        series={series}
         currency={currency}
         height={180}
-        initialRange="All"
-        valueTone="accent"
-        rangeVariant="filled"
+        endLabel={t('navigation.today')}
       />
-      {unknownCostCount > 0 && (
-        <Typography variant="footnote" tone="secondary">
-          {t('insights.history.unknownCost', { count: unknownCostCount })}
-        </Typography>
-      )}
+      <RangeControl ranges={PORTFOLIO_RANGES} value={range} onChange={setRange} />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ infoButton: { margin: -12 } });

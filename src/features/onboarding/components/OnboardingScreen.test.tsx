@@ -21,7 +21,8 @@ test('the currency of the device is the default', async () => {
 test('a chosen currency replaces the default', async () => {
   await renderInLocale('GBP');
 
-  fireEvent.press(screen.getByRole('tab', { name: 'USD' }));
+  await pressButton('Currency · British pound');
+  fireEvent.press(screen.getByRole('radio', { name: /US dollar/ }));
   await pressButton('Start empty');
 
   expect(screen.getByText('$0.00')).toBeOnTheScreen();

@@ -4,10 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { LabeledField } from '@/components/ui/LabeledField';
 import { Screen } from '@/components/ui/Screen';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { CURRENCIES } from '@/domain/money/money';
 import { useCommand } from '@/features/forms/hooks/useCommand';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
 import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
@@ -17,9 +14,8 @@ import { useServices } from '@/services/context';
 
 import { getDefaultCurrency } from '../getDefaultCurrency';
 import { BenefitList } from './BenefitList';
+import { CurrencyChip } from './CurrencyChip';
 import { WelcomeCard } from './WelcomeCard';
-
-const CURRENCY_OPTIONS = CURRENCIES.map((code) => ({ value: code, label: code }));
 
 export function OnboardingScreen(): ReactElement {
   const { t } = useTranslation();
@@ -46,16 +42,7 @@ export function OnboardingScreen(): ReactElement {
     <Screen
       footer={
         <>
-          <LabeledField
-            label={t('onboarding.chosenCurrency', { name: t(`terms.currency.${currency}`) })}
-          >
-            <SegmentedControl
-              options={CURRENCY_OPTIONS}
-              value={currency}
-              onChange={setCurrency}
-              accessibilityLabel={t('onboarding.currencyLabel')}
-            />
-          </LabeledField>
+          <CurrencyChip currency={currency} onChange={setCurrency} />
           <ButtonRow>
             <Button
               label={t('onboarding.import')}

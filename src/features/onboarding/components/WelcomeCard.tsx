@@ -33,7 +33,6 @@ export function WelcomeCard(): ReactElement {
 const useStyles = createStyles(({ colors, spacing }) => ({
   card: {
     flexGrow: 1,
-
     gap: 0,
     marginTop: spacing.lg,
     padding: spacing.xl,

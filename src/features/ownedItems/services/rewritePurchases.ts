@@ -1,6 +1,9 @@
 import { deleteOwnedItems, listOwnedItems, saveOwnedItems } from '@/db/repositories/ownedItems';
+import { saveOwnValueChanges } from '@/db/repositories/ownValueChanges';
+import { getToday } from '@/domain/calendar/dates';
 import type { OwnedItem } from '@/domain/collection/ownedItem';
 import { groupByKey } from '@/domain/groupByKey';
+import { findOwnValueChanges } from '@/domain/portfolio/ownValueChanges';
 import { commitChanges } from '@/runtime/commitChanges';
 import type { Runtime } from '@/runtime/runtime';
 
@@ -23,6 +26,7 @@ export function rewritePurchases(
     const newParts = purchases.flatMap(rewriteParts);
     const newIds = new Set(newParts.map(({ id }) => id));
     await saveOwnedItems(sql, newParts);
+    await saveOwnValueChanges(sql, findOwnValueChanges(oldParts, newParts, getToday()));
     await deleteOwnedItems(
       sql,
       oldParts.map(({ id }) => id).filter((id) => !newIds.has(id)),

@@ -7,6 +7,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
 import type { ValuedHolding } from '@/domain/portfolio/portfolio';
 import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
+import { useSetting } from '@/runtime/useSetting';
+import { ThemeProvider } from '@/theme';
 
 import { CaveatList } from './CaveatList';
 import { ProfitSum } from './ProfitSum';
@@ -15,6 +17,7 @@ import { ProfitSum } from './ProfitSum';
 export function TotalsInfoButton({ holdings }: { holdings: ValuedHolding[] }): ReactElement {
   const { t } = useTranslation();
   const router = useGuardedRouter();
+  const appearance = useSetting('appearance');
   const [isOpen, setIsOpen] = useState(false);
   const title = t('portfolio.totals.title');
 
@@ -32,10 +35,13 @@ export function TotalsInfoButton({ holdings }: { holdings: ValuedHolding[] }): R
         tone="secondary"
         onPress={() => setIsOpen(true)}
       />
-      <Sheet visible={isOpen} title={title} onClose={() => setIsOpen(false)}>
-        <ProfitSum holdings={holdings} />
-        <CaveatList holdings={holdings} onNavigate={openItems} />
-      </Sheet>
+      {/* Inside the value card, the sheet would inherit the card's theme. */}
+      <ThemeProvider appearance={appearance}>
+        <Sheet visible={isOpen} title={title} onClose={() => setIsOpen(false)}>
+          <ProfitSum holdings={holdings} />
+          <CaveatList holdings={holdings} onNavigate={openItems} />
+        </Sheet>
+      </ThemeProvider>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Typography } from '@/components/ui/Typography';
 import { useSyncState } from '@/runtime/useSyncState';
@@ -14,11 +14,16 @@ export function DownloadProgress(): ReactElement {
       ? t('sync.downloading', { percent: Math.round(progress * 100) })
       : t('sync.saving');
   return (
-    <Card>
-      <Typography variant="label" tone="secondary" tabular>
+    <View style={styles.container}>
+      <ProgressBar progress={progress} accessibilityLabel={label} style={styles.bar} />
+      <Typography variant="footnote" tone="secondary" tabular>
         {label}
       </Typography>
-      <ProgressBar progress={progress} accessibilityLabel={label} />
-    </Card>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  container: { gap: 6, paddingHorizontal: 4 },
+  bar: { height: 4 },
+});

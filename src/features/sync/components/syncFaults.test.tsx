@@ -110,7 +110,13 @@ describe('after 40 days offline', () => {
 
 it("keeps a past day's portfolio point if the device clock is set back to that day", async () => {
   const app = await createStaleApp();
-  const point = { date: '2026-12-01', valueUsdCents: 21000, investedUsdCents: 5000, copyCount: 1 };
+  const point = {
+    date: '2026-12-01',
+    valueUsdCents: 21000,
+    investedUsdCents: 5000,
+    copyCount: 1,
+    checksum: 1,
+  };
   await savePortfolioPoints(app.connection, [point]);
   jest.setSystemTime(new Date(2026, 11, 1, 12));
 

@@ -1,43 +1,60 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
-import { getSegmentPosition } from '@/components/ui/CardSegment';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { getItemKey } from '@/domain/catalog/catalog';
 import { rankItemsByValue } from '@/domain/catalog/itemValues';
 import type { ValuedHolding } from '@/domain/portfolio/portfolio';
-import { CatalogItemRow } from '@/features/catalog/components/CatalogItemRow';
+import { CatalogTile } from '@/features/catalog/components/CatalogTile';
 import { formatMoney } from '@/i18n/format';
 import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 import { useExchange } from '@/runtime/useExchange';
+import { createStyles } from '@/theme';
 
-const ROW_COUNT = 3;
+const TILE_COUNT = 6;
 
 export function MostValuable({ holdings }: { holdings: ValuedHolding[] }): ReactElement | null {
+  const styles = useStyles();
   const { t } = useTranslation();
   const router = useGuardedRouter();
   const { currency } = useExchange();
-  const topItems = useMemo(() => rankItemsByValue(holdings).slice(0, ROW_COUNT), [holdings]);
+  const topItems = useMemo(() => rankItemsByValue(holdings).slice(0, TILE_COUNT), [holdings]);
   if (topItems.length === 0) return null;
 
   return (
     <>
       <SectionHeader
         title={t('today.mostValuable')}
-        action={{ label: t('common.seeAll'), onPress: () => router.navigate('/collection') }}
+        action={{
+          label: t('navigation.collection'),
+          onPress: () => router.navigate('/collection'),
+        }}
       />
-      <View>
-        {topItems.map(({ item, quantity, valueCents, isEstimated }, index) => (
-          <CatalogItemRow
-            key={item.refId}
-            item={item}
-            quantity={quantity}
-            value={formatMoney(valueCents, currency)}
-            change={isEstimated ? t('terms.estimated') : undefined}
-            {...getSegmentPosition(index, topItems.length)}
-          />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.scrollView}
+        contentContainerStyle={styles.tiles}
+      >
+        {topItems.map(({ item, quantity, valueCents, isEstimated }) => (
+          <View key={getItemKey(item)} style={styles.cell}>
+            <CatalogTile
+              item={item}
+              quantity={quantity}
+              value={formatMoney(valueCents, currency)}
+              change={isEstimated ? t('terms.estimated') : undefined}
+            />
+          </View>
         ))}
-      </View>
+      </ScrollView>
     </>
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({
+  // The vertical margin and padding leave room for the tiles' shadows.
+  scrollView: { flexGrow: 0, marginHorizontal: -spacing.gutter, marginVertical: -spacing.md },
+  tiles: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
+  cell: { width: 156 },
+}));

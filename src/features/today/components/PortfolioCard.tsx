@@ -1,47 +1,40 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { LargeAmount } from '@/components/ui/LargeAmount';
-import { Typography } from '@/components/ui/Typography';
+import { Divider } from '@/components/ui/Divider';
 import { ValueCard } from '@/components/ui/ValueCard';
-import type { DailyChange } from '@/domain/portfolio/dailyChange';
-import type { Portfolio } from '@/domain/portfolio/portfolio';
-import { PortfolioChart } from '@/features/portfolio/components/PortfolioChart';
+import type { ChangedPortfolio } from '@/features/portfolio/hooks/useValueChange';
 import { formatMoney } from '@/i18n/format';
-import { useExchange } from '@/runtime/useExchange';
+import { useCatalogDate } from '@/runtime/useSyncState';
+import { createStyles } from '@/theme';
 
-import { DailyChangeBadge } from './DailyChangeBadge';
 import { PortfolioStats } from './PortfolioStats';
+import { ValueHeadline } from './ValueHeadline';
+import { ValueTrend } from './ValueTrend';
 
-export function PortfolioCard({
-  portfolio,
-  change,
-}: {
-  portfolio: Portfolio;
-  change: DailyChange;
-}): ReactElement {
+export function PortfolioCard({ data }: { data: ChangedPortfolio }): ReactElement {
+  const styles = useStyles();
   const { t } = useTranslation();
-  const { currency } = useExchange();
-  const { totals } = portfolio;
-  const value = formatMoney(totals.valueCents, currency);
-  const hasItems = totals.copyCount > 0;
+  const hasCatalog = useCatalogDate() !== null;
+  const { portfolio, change, exchange } = data;
+  const { valueCents, copyCount, unpricedCount } = portfolio.totals;
 
   return (
-    <ValueCard>
-      <View style={styles.headline}>
-        <View accessible accessibilityLabel={`${t('today.value.title')} ${value}`}>
-          <Typography variant="label" tone="secondary">
-            {t('today.value.title')}
-          </Typography>
-          <LargeAmount amount={value} />
-        </View>
-        {hasItems && <DailyChangeBadge change={change} currency={currency} />}
-      </View>
-      {hasItems && <PortfolioChart currency={currency} />}
-      {hasItems && <PortfolioStats portfolio={portfolio} currency={currency} />}
+    <ValueCard style={styles.card}>
+      {hasCatalog && unpricedCount < copyCount ? (
+        <>
+          <ValueHeadline value={formatMoney(valueCents, exchange.currency)} change={change} />
+          <ValueTrend data={data} />
+        </>
+      ) : (
+        <ValueHeadline value={t(hasCatalog ? 'terms.noPrice' : 'today.value.awaitingPrices')} />
+      )}
+      <Divider />
+      <PortfolioStats portfolio={portfolio} />
     </ValueCard>
   );
 }
 
-const styles = StyleSheet.create({ headline: { gap: 4 } });
+const useStyles = createStyles(({ spacing }) => ({
+  card: { padding: spacing.lg, paddingBottom: spacing.md },
+}));

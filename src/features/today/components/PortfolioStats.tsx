@@ -1,65 +1,64 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { LegendKey } from '@/components/charts/LegendKey';
-import { StatRow } from '@/components/ui/StatRow';
-import { Typography } from '@/components/ui/Typography';
-import type { Currency } from '@/domain/money/money';
-import { countOutdatedCopies, hasKnownProfit, type Portfolio } from '@/domain/portfolio/portfolio';
-import { INVESTED_LINE } from '@/features/portfolio/components/PortfolioChart';
-import { formatCount, formatMoney, joinFacts } from '@/i18n/format';
-import { useToday } from '@/runtime/useToday';
-import { getChangeTone } from '@/theme';
+import { type Stat, StatRow } from '@/components/ui/StatRow';
+import { countPieces, hasKnownProfit, type Portfolio } from '@/domain/portfolio/portfolio';
+import { useOwnedMinifigCount } from '@/features/minifigs/hooks/useOwnedMinifigCount';
+import { TotalsInfoButton } from '@/features/portfolio/components/TotalsInfoButton';
+import { formatCount, formatMoney } from '@/i18n/format';
+import { useExchange } from '@/runtime/useExchange';
+import { createStyles, getChangeTone } from '@/theme';
 
 /** From here on, amounts drop their cents to fit a third of the card. */
 const MIN_ROUNDED_CENTS = 100_000;
 
-export function PortfolioStats({
-  portfolio: { totals, unsoldHoldings },
-  currency,
-}: {
-  portfolio: Portfolio;
-  currency: Currency;
-}): ReactElement {
+/** Cost and profit where a profit is known, otherwise the counts that are. */
+export function PortfolioStats({ portfolio }: { portfolio: Portfolio }): ReactElement {
+  const styles = useStyles();
   const { t } = useTranslation();
-  const today = useToday();
-  const { costCents, profitCents, estimatedCount, unpricedCount } = totals;
-  const isRounded = Math.max(costCents, Math.abs(profitCents)) >= MIN_ROUNDED_CENTS;
-  const hasKnownCost = totals.unknownCostCount < totals.copyCount;
-  const outdatedCount = useMemo(
-    () => countOutdatedCopies(unsoldHoldings, today),
-    [unsoldHoldings, today],
-  );
-  const counts = joinFacts([
-    estimatedCount > 0 && t('today.value.estimated', { count: estimatedCount }),
-    unpricedCount > 0 && t('today.value.unpriced', { count: unpricedCount }),
-    outdatedCount > 0 && t('today.value.outdated', { count: outdatedCount }),
-  ]);
+  const { currency } = useExchange();
+  const minifigCount = useOwnedMinifigCount() ?? 0;
+  const { unsoldHoldings, totals } = portfolio;
+  const { costCents, profitCents, setCount } = totals;
+
+  function listProfitStats(): Stat[] {
+    const isRounded = Math.max(costCents, Math.abs(profitCents)) >= MIN_ROUNDED_CENTS;
+    return [
+      {
+        label: t('portfolio.totals.unsold.cost'),
+        value: formatMoney(costCents, currency, { isRounded }),
+      },
+      {
+        label: t('portfolio.totals.unsold.profit'),
+        value: formatMoney(profitCents, currency, { isRounded, isSigned: true }),
+        tone: getChangeTone(profitCents),
+      },
+      { label: t('today.value.sets'), value: formatCount(setCount) },
+    ];
+  }
+
+  function listCountStats(): Stat[] {
+    return [
+      { label: t('today.value.sets'), count: setCount },
+      { label: t('today.value.minifigs'), count: minifigCount },
+      { label: t('today.value.pieces'), count: countPieces(unsoldHoldings) },
+    ].flatMap(({ label, count }) => (count > 0 ? { label, value: formatCount(count) } : []));
+  }
 
   return (
-    <>
-      <StatRow
-        stats={[
-          {
-            label: t('today.value.invested'),
-            value: hasKnownCost ? formatMoney(costCents, currency, { isRounded }) : null,
-            marker: <LegendKey {...INVESTED_LINE} />,
-          },
-          {
-            label: t('today.value.profit'),
-            value: unsoldHoldings.some(hasKnownProfit)
-              ? formatMoney(profitCents, currency, { isRounded, isSigned: true })
-              : null,
-            tone: getChangeTone(profitCents),
-          },
-          { label: t('today.value.sets'), value: formatCount(totals.setCount) },
-        ]}
-      />
-      {counts !== '' && (
-        <Typography variant="footnote" tone="secondary">
-          {t('today.value.priceNote', { counts })}
-        </Typography>
-      )}
-    </>
+    <View style={styles.row}>
+      <View style={styles.stats}>
+        <StatRow
+          stats={unsoldHoldings.some(hasKnownProfit) ? listProfitStats() : listCountStats()}
+        />
+      </View>
+      <TotalsInfoButton holdings={unsoldHoldings} />
+    </View>
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
+  stats: { flex: 1, marginRight: -spacing.md },
+}));

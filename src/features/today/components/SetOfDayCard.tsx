@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Typography } from '@/components/ui/Typography';
 import { useIsCompact } from '@/components/ui/useIsCompact';
@@ -9,10 +10,12 @@ import { getUnitPrice } from '@/domain/catalog/prices';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
 import { useHighlightedSets } from '@/features/catalog/hooks/useHighlightedSets';
 import { formatGain, formatSetStatus } from '@/features/catalog/marketLabels';
+import { useManualRefresh } from '@/features/sync/hooks/useManualRefresh';
 import { formatMoney, joinFacts } from '@/i18n/format';
 import { getItemPath } from '@/runtime/navigation/routes';
 import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 import { useExchange } from '@/runtime/useExchange';
+import { useSyncState } from '@/runtime/useSyncState';
 import { useToday } from '@/runtime/useToday';
 import { getChangeTone } from '@/theme';
 
@@ -23,6 +26,12 @@ export function SetOfDayCard(): ReactElement | null {
   const exchange = useExchange();
   const isCompact = useIsCompact();
   const highlight = useHighlightedSets('setOfDay').data?.[0];
+  const hasFailed = useSyncState((state) => state.failedListNames.includes('setOfDay'));
+  const { onRefresh } = useManualRefresh();
+  if (!highlight && hasFailed) {
+    const retryAction = { label: t('common.tryAgain'), onPress: onRefresh };
+    return <Banner variant="warning" message={t('today.setOfDayFailed')} action={retryAction} />;
+  }
   if (!highlight) return null;
 
   const { set, gain } = highlight;
@@ -30,7 +39,7 @@ export function SetOfDayCard(): ReactElement | null {
 
   return (
     <Card onPress={() => router.push(getItemPath(set))} style={styles.card}>
-      <CatalogPicture item={set} size={isCompact ? 56 : 80} />
+      <CatalogPicture item={set} size={isCompact ? 72 : 96} />
       <View style={styles.text}>
         <Typography variant="captionStrong" tone="accent">
           {t('today.setOfDay')}
@@ -41,7 +50,7 @@ export function SetOfDayCard(): ReactElement | null {
         <Typography variant="caption" tone="secondary">
           {joinFacts([set.refId, formatSetStatus(set)])}
         </Typography>
-        <View style={styles.figures}>
+        <View style={styles.amounts}>
           {price && (
             <Typography variant="heading">{formatMoney(price.cents, exchange.currency)}</Typography>
           )}
@@ -59,7 +68,7 @@ export function SetOfDayCard(): ReactElement | null {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center' },
   text: { flex: 1 },
-  figures: {
+  amounts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',

@@ -1,67 +1,41 @@
-import ScanLine from 'lucide-react-native/icons/scan-line';
-import Tag from 'lucide-react-native/icons/tag';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/ui/Banner';
-import { EmptyState } from '@/components/ui/EmptyState';
-import type { Portfolio } from '@/domain/portfolio/portfolio';
 import { PortfolioOutlook } from '@/features/investor/components/PortfolioOutlook';
+import { PricesPaidBanner } from '@/features/portfolio/components/PricesPaidBanner';
+import type { ChangedPortfolio } from '@/features/portfolio/hooks/useValueChange';
 import { TriggeredAlerts } from '@/features/wishlists/components/TriggeredAlerts';
-import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 import { useServices } from '@/services/context';
 
+import { InvitationCard } from './InvitationCard';
 import { MostValuable } from './MostValuable';
 import { PortfolioCard } from './PortfolioCard';
+import { SalesBanner } from './SalesBanner';
 import { SetOfDayCard } from './SetOfDayCard';
 import { TopMovers } from './TopMovers';
-import { useDailyMoves } from '../hooks/useDailyMoves';
 
-export function TodayContent({ portfolio }: { portfolio: Portfolio }): ReactElement {
-  const { t } = useTranslation();
-  const router = useGuardedRouter();
+export function TodayContent({ data }: { data: ChangedPortfolio }): ReactElement {
   const { CollectionStarter } = useServices();
-  const { change, moves } = useDailyMoves(portfolio);
-  const { totals } = portfolio;
+  const { holdings, unsoldHoldings, totals } = data.portfolio;
 
-  if (totals.copyCount === 0) {
+  if (unsoldHoldings.length === 0) {
     return (
       <>
-        <PortfolioCard portfolio={portfolio} change={change} />
+        <InvitationCard hasSales={holdings.length > 0} />
+        {holdings.length > 0 && <SalesBanner soldHoldings={holdings} />}
         <TriggeredAlerts />
-        <EmptyState
-          title={t('today.empty.title')}
-          message={t('today.empty.message')}
-          action={{
-            label: t('today.empty.scan'),
-            icon: ScanLine,
-            onPress: () => router.push('/scan'),
-          }}
-          secondaryAction={{
-            label: t('today.empty.import'),
-            onPress: () => router.push('/import'),
-          }}
-        />
-        {CollectionStarter && <CollectionStarter />}
         <SetOfDayCard />
+        {CollectionStarter && <CollectionStarter />}
       </>
     );
   }
 
   return (
     <>
-      <PortfolioCard portfolio={portfolio} change={change} />
+      <PortfolioCard data={data} />
       <TriggeredAlerts />
-      <TopMovers moves={moves} />
-      {moves.length === 0 && <MostValuable holdings={portfolio.unsoldHoldings} />}
-      {totals.unknownCostCount > 0 && (
-        <Banner
-          icon={Tag}
-          title={t('today.unknownCost.title')}
-          message={t('today.unknownCost.message', { count: totals.unknownCostCount })}
-          onPress={() => router.push('/prices-paid')}
-        />
-      )}
+      <TopMovers moves={data.change.moves} />
+      <MostValuable holdings={unsoldHoldings} />
+      <PricesPaidBanner unknownCostCount={totals.unknownCostCount} />
       <SetOfDayCard />
       <PortfolioOutlook />
     </>

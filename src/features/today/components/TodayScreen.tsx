@@ -14,7 +14,7 @@ import { useTabScrollRef } from '@/components/ui/useTabScrollRef';
 import { ValueCardSkeleton } from '@/components/ui/ValueCardSkeleton';
 import { StreakPill } from '@/features/achievements/components/StreakPill';
 import { SimulatedPricesNote } from '@/features/catalog/components/SimulatedPricesNote';
-import { usePortfolio } from '@/features/portfolio/hooks/usePortfolio';
+import { useValueChange } from '@/features/portfolio/hooks/useValueChange';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
 import { useManualRefresh } from '@/features/sync/hooks/useManualRefresh';
 import { formatDate } from '@/i18n/format';
@@ -28,13 +28,13 @@ export function TodayScreen(): ReactElement {
   const router = useGuardedRouter();
   const today = useToday();
   const isCompact = useIsCompact();
-  const portfolio = usePortfolio();
+  const { data, isError, refetch } = useValueChange();
   const { isRefreshing, onRefresh } = useManualRefresh();
   const scrollRef = useTabScrollRef<ScrollView>();
 
   function renderContent(): ReactElement {
-    if (portfolio.data) return <TodayContent portfolio={portfolio.data} />;
-    if (portfolio.isError) return <ErrorState onRetry={portfolio.refetch} />;
+    if (data) return <TodayContent data={data} />;
+    if (isError) return <ErrorState onRetry={refetch} />;
     return (
       <>
         <ValueCardSkeleton height={258} />

@@ -1,53 +1,51 @@
-import Activity from 'lucide-react-native/icons/activity';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getSegmentPosition } from '@/components/ui/CardSegment';
-import { ListRow } from '@/components/ui/ListRow';
-import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import type { PriceMove } from '@/domain/portfolio/dailyChange';
-import { usePriceHistories } from '@/features/catalog/hooks/usePriceHistories';
+import { getPriceType } from '@/domain/collection/ownedItem';
+import { type PriceMove, rankMovers } from '@/domain/portfolio/valueChange';
+import { OwnedAnalystLine } from '@/features/analyst/components/OwnedAnalystLine';
+import { CatalogItemRow } from '@/features/catalog/components/CatalogItemRow';
+import { formatMoney, formatPercentChange, formatQuantity, joinFacts } from '@/i18n/format';
 import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
-
-import { MoverRow } from './MoverRow';
-import { useChangeDayLabel } from '../hooks/useChangeDayLabel';
+import { useExchange } from '@/runtime/useExchange';
+import { getChangeTone } from '@/theme';
 
 const TOP_MOVER_COUNT = 5;
 
-export function TopMovers({ moves }: { moves: PriceMove[] }): ReactElement {
+export function TopMovers({ moves }: { moves: PriceMove[] }): ReactElement | null {
   const { t } = useTranslation();
   const router = useGuardedRouter();
-  const day = useChangeDayLabel();
-  const topMoves = moves.slice(0, TOP_MOVER_COUNT);
-  const { data: histories } = usePriceHistories(topMoves.map(({ item }) => item.refId));
+  const { currency } = useExchange();
+  const topMoves = useMemo(() => rankMovers(moves).slice(0, TOP_MOVER_COUNT), [moves]);
+  if (topMoves.length === 0) return null;
 
-  if (moves.length === 0) {
-    return (
-      <RowGroup>
-        <ListRow
-          icon={Activity}
-          title={t('today.movers.noneTitle')}
-          subtitle={t('today.movers.none', { day })}
-        />
-      </RowGroup>
-    );
-  }
-
-  const seeAllAction = { label: t('common.seeAll'), onPress: () => router.push('/movers') };
   return (
     <>
       <SectionHeader
-        title={t('today.movers.title')}
-        action={moves.length > TOP_MOVER_COUNT ? seeAllAction : undefined}
+        title={t('today.topMovers')}
+        action={{ label: t('common.seeAll'), onPress: () => router.push('/what-changed') }}
       />
       <View>
-        {topMoves.map((move, index) => (
-          <MoverRow
-            key={move.item.refId}
-            move={move}
-            history={histories?.get(move.item.refId)}
+        {topMoves.map(({ item, condition, quantity, valueCents, percent }, index) => (
+          <CatalogItemRow
+            key={item.refId}
+            item={item}
+            subtitle={joinFacts([
+              item.refId,
+              t(`terms.condition.${condition}`),
+              formatQuantity(quantity),
+            ])}
+            extra={
+              item.kind === 'set' && (
+                <OwnedAnalystLine set={item} priceType={getPriceType(condition)} />
+              )
+            }
+            value={formatMoney(valueCents, currency)}
+            change={formatPercentChange(percent)}
+            changeTone={getChangeTone(percent)}
             {...getSegmentPosition(index, topMoves.length)}
           />
         ))}

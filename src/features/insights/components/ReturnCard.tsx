@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Divider } from '@/components/ui/Divider';
 import { getSignedAmount } from '@/components/ui/getSignedAmount';
 import { LargeAmount } from '@/components/ui/LargeAmount';
-import { StatRow } from '@/components/ui/StatRow';
+import { type Stat, StatRow } from '@/components/ui/StatRow';
 import { Typography } from '@/components/ui/Typography';
 import { ValueCard } from '@/components/ui/ValueCard';
 import { getAnnualReturn } from '@/domain/portfolio/annualReturn';
@@ -17,7 +17,8 @@ import { useToday } from '@/runtime/useToday';
 
 type Props = { portfolio: Portfolio; realisedProfit: RealisedProfit };
 
-export function AnnualReturnCard({ portfolio, realisedProfit }: Props): ReactElement {
+/** The known ones of the annualised return and the two profits, the first as the headline. */
+export function ReturnCard({ portfolio, realisedProfit }: Props): ReactElement | null {
   const { t } = useTranslation();
   const today = useToday();
   const { currency } = useExchange();
@@ -26,40 +27,37 @@ export function AnnualReturnCard({ portfolio, realisedProfit }: Props): ReactEle
 
   const unrealisedCents = unsoldHoldings.some(hasKnownProfit) ? totals.profitCents : null;
   const realisedCents = realisedProfit.years.length > 0 ? realisedProfit.totals.profitCents : null;
+  const stats: Stat[] = [
+    {
+      label: t('insights.annualReturn.title'),
+      value: annualReturn.status === 'known' ? formatPercentChange(annualReturn.percent) : null,
+    },
+    { label: t('insights.unrealisedProfit'), ...getSignedAmount(unrealisedCents, currency) },
+    { label: t('insights.realisedProfit'), ...getSignedAmount(realisedCents, currency) },
+  ];
+  const [headline, ...otherStats] = stats.filter(({ value }) => value !== null);
+  if (!headline?.value) return null;
 
   return (
     <ValueCard>
       <View accessible style={styles.headline}>
         <Typography variant="label" tone="secondary">
-          {t('insights.annualReturn.title')}
+          {headline.label}
         </Typography>
-        {annualReturn.status === 'known' ? (
-          <>
-            <LargeAmount amount={formatPercentChange(annualReturn.percent)} />
-            <Typography variant="footnote" tone="secondary">
-              {t('insights.annualReturn.method')}{' '}
-              {annualReturn.excludedCopyCount > 0 &&
-                t('insights.annualReturn.excluded', { count: annualReturn.excludedCopyCount })}
-            </Typography>
-          </>
-        ) : (
-          <>
-            <Typography variant="title">
-              {t(`insights.annualReturn.${annualReturn.status}.title`)}
-            </Typography>
-            <Typography variant="footnote" tone="secondary">
-              {t(`insights.annualReturn.${annualReturn.status}.message`)}
-            </Typography>
-          </>
-        )}
+        <LargeAmount amount={headline.value} />
+        <Typography variant="footnote" tone="secondary">
+          {t(`insights.annualReturn.${annualReturn.status}`)}
+          {annualReturn.status === 'known' &&
+            annualReturn.excludedCopyCount > 0 &&
+            ` ${t('insights.annualReturn.excluded', { count: annualReturn.excludedCopyCount })}`}
+        </Typography>
       </View>
-      <Divider />
-      <StatRow
-        stats={[
-          { label: t('insights.unrealisedProfit'), ...getSignedAmount(unrealisedCents, currency) },
-          { label: t('insights.realisedProfit'), ...getSignedAmount(realisedCents, currency) },
-        ]}
-      />
+      {otherStats.length > 0 && (
+        <>
+          <Divider />
+          <StatRow stats={otherStats} />
+        </>
+      )}
     </ValueCard>
   );
 }

@@ -1,1 +1,0 @@
-export { MoversScreen as default } from '@/features/today/components/MoversScreen';

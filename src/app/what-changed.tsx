@@ -1,0 +1,1 @@
+export { WhatChangedScreen as default } from '@/features/today/components/WhatChangedScreen';
