@@ -4,8 +4,10 @@ import pytest
 from polars.testing import assert_frame_equal
 
 from studbook.catalog.schemas import ItemKind
-from studbook.prices.frames import load_sold_observations, load_thinned_observations
+from studbook.prices import thinning
+from studbook.prices.frames import load_sold_observations
 from studbook.prices.store import store_price_observations
+from studbook.prices.thinning import load_thinned_observations
 from tests.factories import (
     TODAY,
     build_observation,
@@ -69,3 +71,26 @@ def test_thinning_keeps_the_last_day_of_each_earlier_half_year(session):
         datetime.date(2023, 12, 31),
         datetime.date(2024, 6, 14),
     ]
+
+
+@pytest.mark.parametrize(("kind", "ref_id"), [(ItemKind.SET, "1000"), (ItemKind.MINIFIG, "fig-1")])
+def test_thinning_keeps_the_last_price_of_each_condition(session, kind, ref_id):
+    store_sets(session, build_set(minifig_quantities={"fig-1": 1}))
+    store_new_prices(session, {-700: 100}, ref_id, used_price=60)
+    store_new_prices(session, {-699: 100, 0: 100}, ref_id)
+
+    used_prices = load_thinned_observations(session, kind, TODAY)["used_price"]
+
+    assert used_prices.drop_nulls().to_list() == [60]
+
+
+def test_thinning_reads_every_batch_of_items(session, monkeypatch):
+    monkeypatch.setattr(thinning, "BATCH_ITEM_COUNT", 2)
+    set_numbers = ["10", "10-2", "9", "COMCON1", "tru1"]
+    store_sets(session, *map(build_set, set_numbers))
+    for set_number in set_numbers:
+        store_new_prices(session, {0: 100}, set_number)
+
+    observations = load_thinned_observations(session, ItemKind.SET, TODAY)
+
+    assert sorted(observations["set_number"]) == set_numbers
