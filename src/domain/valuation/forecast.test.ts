@@ -13,6 +13,8 @@ const FORECAST = {
   ...buildSetListing().forecast,
   growth: 0.4641,
   usedGrowth: -0.1,
+  lowRatios: [0.85, 0.82, 0.8, 0.78, 0.76, 0.74, 0.72, 0.7, 0.68, 0.66, 0.65, 0.64],
+  highRatios: [1.15, 1.18, 1.2, 1.23, 1.26, 1.29, 1.32, 1.35, 1.38, 1.4, 1.42, 1.44],
   lowRatio12: 0.64,
   highRatio12: 1.44,
 };
@@ -25,6 +27,17 @@ describe('projectPrice', () => {
     [12, 9370, 14_641, 21_083],
   ])('projects $100 to month %i', (month, lowCents, midCents, highCents) => {
     expect(projectPrice(10_000, FORECAST, 'new', month)).toEqual({ lowCents, midCents, highCents });
+  });
+
+  it('takes the band of month 1 from the server', () => {
+    const range = projectPrice(10_000, { ...FORECAST, growth: 0 }, 'new', 1);
+    expect(range).toEqual({ lowCents: 8500, midCents: 10_000, highCents: 11_500 });
+  });
+
+  it('uses the band of month 12 when the catalog has no monthly ratios', () => {
+    const forecast = { ...FORECAST, growth: 0, lowRatios: [], highRatios: [] };
+    const range = projectPrice(10_000, forecast, 'new', 1);
+    expect(range).toEqual({ lowCents: 6400, midCents: 10_000, highCents: 14_400 });
   });
 
   it('applies the used growth to a used price', () => {

@@ -49,18 +49,22 @@ function buildRange(midCents: number, lowRatio: number, highRatio: number): Fore
   };
 }
 
-/** The range after `month` months. The mid value compounds, and the band widens with √time. */
+/**
+ * The range after `month` months, from 0 to 12. The mid value compounds, and the band is the
+ * server's. A catalog without monthly ratios gives every month the band of month 12.
+ */
 export function projectPrice(
   priceCents: Cents,
   forecast: Forecast,
   priceType: PriceType,
   month: number,
 ): ForecastRange {
+  if (month === 0) return buildRange(priceCents, 1, 1);
   const years = month / FORECAST_MONTH_COUNT;
   return buildRange(
     priceCents * (1 + getGrowth(forecast, priceType)) ** years,
-    forecast.lowRatio12 ** Math.sqrt(years),
-    forecast.highRatio12 ** Math.sqrt(years),
+    forecast.lowRatios[month - 1] ?? forecast.lowRatio12,
+    forecast.highRatios[month - 1] ?? forecast.highRatio12,
   );
 }
 
