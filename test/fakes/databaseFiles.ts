@@ -9,14 +9,13 @@ import type { SqlConnection } from '@/db/database';
 const rootDirectory = mkdtempSync(path.join(tmpdir(), 'studbook-test-'));
 afterAll(() => rmSync(rootDirectory, { recursive: true }));
 
-export function openFileConnection(filePath: string): SqlConnection & { close(): void } {
+export function openFileConnection(filePath: string): SqlConnection {
   // As in expo-sqlite, SQLITE_DBCONFIG_DEFENSIVE is off.
   const database = new DatabaseSync(filePath, { defensive: false });
   return {
     execAsync: async (script) => database.exec(script),
     runAsync: async (statement, parameters) => database.prepare(statement).run(...parameters),
     getAllAsync: async (statement, parameters) => database.prepare(statement).all(...parameters),
-    close: () => database.close(),
   };
 }
 

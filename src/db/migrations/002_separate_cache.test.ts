@@ -55,7 +55,7 @@ async function createVersion1Files() {
   await connection.execAsync(`${initialMigration} ${VERSION_1_RECORDS} PRAGMA user_version = 1`);
   const rows = await listUserRows(connection);
   await connection.execAsync(VERSION_1_CACHE);
-  connection.close();
+  await connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)');
   const expectedRows = expect.arrayContaining(rows.map((row) => expect.objectContaining(row)));
   return { ...files, expectedRows };
 }

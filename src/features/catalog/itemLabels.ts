@@ -9,7 +9,6 @@ export function getItemName(item: ItemSummary | ItemRef): string {
 }
 
 /** The item's number, and its theme or series. */
-export function getItemCaption(item: ItemSummary | ItemRef): string {
-  if (!('name' in item)) return i18n.t('forms.notInCatalog');
+export function getItemCaption(item: ItemSummary): string {
   return joinFacts([getDisplayNumber(item), item.kind === 'set' ? item.theme : item.series]);
 }

@@ -7,6 +7,7 @@ export const forms = {
   feeInvalid: 'Enter a fee under 100%, like 12.9.',
   clearDate: 'Clear date',
   notInCatalog: 'Not in the catalogue',
+  awaitingCatalog: 'Awaiting catalogue',
   missing: {
     catalogTitle: 'Not in the catalogue',
     catalogMessage: 'Check the number, or try again once the catalogue has updated.',

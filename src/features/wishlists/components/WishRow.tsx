@@ -16,7 +16,8 @@ import type { Wish } from '@/domain/wishlists/wishlist';
 import { valueWish } from '@/domain/wishlists/wishValues';
 import { AnalystLine } from '@/features/analyst/components/AnalystLine';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
-import { getItemCaption, getItemName } from '@/features/catalog/itemLabels';
+import { useItemCaption } from '@/features/catalog/hooks/useItemCaption';
+import { getItemName } from '@/features/catalog/itemLabels';
 import { formatPriceStatus } from '@/features/catalog/marketLabels';
 import { formatMoney, joinFacts } from '@/i18n/format';
 import { useExchange } from '@/runtime/useExchange';
@@ -38,6 +39,7 @@ export function WishRow({ wish, onAction, ...rowProps }: Props): ReactElement {
   const { wishItem, catalogItem } = wish;
   const { priceType, targetPrice } = wishItem;
   const item = catalogItem ?? wishItem;
+  const itemCaption = useItemCaption(item);
   const set = catalogItem?.kind === 'set' ? catalogItem : null;
   const { price, gapCents, isReached } = valueWish(wish, exchange);
 
@@ -84,7 +86,7 @@ export function WishRow({ wish, onAction, ...rowProps }: Props): ReactElement {
       subtitle={joinFacts([
         set?.status === 'retiring'
           ? joinFacts([set.refId, t('terms.status.retiring')])
-          : getItemCaption(item),
+          : itemCaption,
         priceType === 'used' && t('terms.priceType.used'),
       ])}
       extra={

@@ -8,7 +8,8 @@ import { ItemHeader } from '@/components/ui/ItemHeader';
 import { Sheet } from '@/components/ui/Sheet';
 import type { Wish } from '@/domain/wishlists/wishlist';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
-import { getItemCaption, getItemName } from '@/features/catalog/itemLabels';
+import { useItemCaption } from '@/features/catalog/hooks/useItemCaption';
+import { getItemName } from '@/features/catalog/itemLabels';
 import { formatSetStatus } from '@/features/catalog/marketLabels';
 import { joinFacts } from '@/i18n/format';
 
@@ -22,6 +23,7 @@ export function WishSheet({ wish, onAction, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { wishItem, catalogItem } = wish;
   const item = catalogItem ?? wishItem;
+  const itemCaption = useItemCaption(item);
   const name = getItemName(item);
 
   const actions = (
@@ -57,7 +59,7 @@ export function WishSheet({ wish, onAction, onClose }: Props): ReactElement {
         picture={<CatalogPicture item={item} size={60} />}
         name={name}
         caption={joinFacts([
-          getItemCaption(item),
+          itemCaption,
           catalogItem?.kind === 'set' && formatSetStatus(catalogItem),
         ])}
         accessibilityLabel={t('wishlists.item.open', { name })}
