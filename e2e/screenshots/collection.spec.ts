@@ -90,7 +90,7 @@ test('selection and swipe actions, offline', async ({ page }) => {
   await disconnectApi(page);
   await page.reload();
   await expect(page.getByText(/^Prices as of/)).toBeVisible();
-  await swipeLeft(page, 520);
+  await swipeLeft(page, 490);
   await captureScreen(page, 'collection-swipe');
   await pressButton(page, 'Show as grid');
   await pressButton(page, 'Select');

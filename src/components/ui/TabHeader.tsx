@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { createStyles, MAX_HEADER_FONT_SCALE } from '@/theme';
 
 import { Typography } from './Typography';
+import { useIsCompact } from './useIsCompact';
 
 type Props = {
   title: string;
@@ -14,6 +15,7 @@ type Props = {
 
 export function TabHeader({ title, overline, actions }: Props): ReactElement {
   const styles = useStyles();
+  const isCompact = useIsCompact();
   return (
     <View style={styles.header}>
       <View style={styles.text}>
@@ -29,7 +31,7 @@ export function TabHeader({ title, overline, actions }: Props): ReactElement {
           </Typography>
         )}
         <Typography
-          variant="screenTitle"
+          variant={isCompact ? 'title' : 'screenTitle'}
           maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           accessibilityRole="header"
           numberOfLines={1}

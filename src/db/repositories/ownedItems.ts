@@ -17,19 +17,6 @@ export async function listOwnedItems(sql: SqlConnection): Promise<OwnedItem[]> {
   return rows.map(toOwnedItem);
 }
 
-export async function listOwnedItemsByIds(sql: SqlConnection, ids: string[]): Promise<OwnedItem[]> {
-  const rows = await sql.getAllAsync<OwnedItemRow>(
-    'SELECT * FROM owned_items WHERE id IN (SELECT value FROM json_each(?))',
-    [JSON.stringify(ids)],
-  );
-  return rows.map(toOwnedItem);
-}
-
-export async function findOwnedItem(sql: SqlConnection, id: string): Promise<OwnedItem | null> {
-  const [ownedItem] = await listOwnedItemsByIds(sql, [id]);
-  return ownedItem ?? null;
-}
-
 /** Every owned item, sold ones included, with its catalog entry. Oldest record first. */
 export async function listHoldings(sql: SqlConnection): Promise<Holding[]> {
   const rows = await sql.getAllAsync<ItemSummaryRow & { owned_item_id: string }>(

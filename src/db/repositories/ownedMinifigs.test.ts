@@ -64,6 +64,15 @@ describe('listOwnedMinifigs', () => {
     ]);
   });
 
+  it('reads the own value of a standalone figure, and not that of a set', async () => {
+    const ownValue = { cents: 5000, currency: 'EUR' } as const;
+    const { runtime } = await createAppOwning([{ ownValue }, { ...STANDALONE_FIGURE, ownValue }]);
+
+    expect(await runtime.database.read(listOwnedMinifigs)).toMatchObject([
+      { copies: [{ ownValue: null }, { ownValue }] },
+    ]);
+  });
+
   it('keeps a standalone figure that the catalog lacks', async () => {
     const { runtime } = await createAppOwning([{ kind: 'minifig', refId: 'fig-999999' }]);
 
@@ -72,11 +81,17 @@ describe('listOwnedMinifigs', () => {
     ]);
   });
 
-  it.each(['Noir', 'COL424', '10255-1'])('makes a figure searchable by "%s"', async (query) => {
-    const { runtime } = await createAppOwning([{}, { kind: 'minifig', refId: 'fig-999999' }]);
+  it.each(['Noir', 'COL424', '10255-1', 'loft'])(
+    'makes a figure searchable by "%s"',
+    async (query) => {
+      const { runtime } = await createAppOwning([
+        { location: 'Loft' },
+        { kind: 'minifig', refId: 'fig-999999' },
+      ]);
 
-    const figures = await runtime.database.read(listOwnedMinifigs);
+      const figures = await runtime.database.read(listOwnedMinifigs);
 
-    expect(searchMinifigs(figures, getSearchTerms(query))).toMatchObject([{ figId: FIG_ID }]);
-  });
+      expect(searchMinifigs(figures, getSearchTerms(query))).toMatchObject([{ figId: FIG_ID }]);
+    },
+  );
 });

@@ -1,6 +1,7 @@
 import type { Minifig } from '@/domain/catalog/catalog';
 import type { MinifigCopies, OwnedMinifig } from '@/domain/collection/ownedMinifigs';
 import { groupByKey } from '@/domain/groupByKey';
+import { foldText } from '@/domain/search/searchText';
 
 import type { SqlConnection } from '../database';
 import {
@@ -9,24 +10,40 @@ import {
   joinItemSummary,
   toItemSummary,
 } from './catalogItemRow';
+import { type OwnedItemRow, toMoney } from '../rows/ownedItemRow';
 
-/** One `MinifigCopies` row, with its `figId`, per unsold record and figure. */
+/** One `CopiesRow` per unsold record and figure. A set's own value does not apply to its figures. */
 const COPIES_QUERY = `
-  SELECT fig_id AS figId, owned_items.quantity * set_minifigs.quantity AS quantity, condition,
-    set_number AS setNumber, 'set' AS source
+  SELECT fig_id, owned_items.quantity * set_minifigs.quantity AS quantity, condition, location,
+    set_number, 'set' AS source, NULL AS own_value_cents, NULL AS own_value_currency
   FROM owned_items CROSS JOIN set_minifigs ON set_number = ref_id
   WHERE kind = 'set' AND sale_cents IS NULL
   UNION ALL
-  SELECT ref_id, quantity, condition, NULL, source
+  SELECT ref_id, quantity, condition, location, NULL, source, own_value_cents, own_value_currency
   FROM owned_items WHERE kind = 'minifig' AND sale_cents IS NULL`;
+
+type CopiesRow = { fig_id: string; set_number: string | null } & Pick<
+  OwnedItemRow,
+  'quantity' | 'condition' | 'location' | 'source' | 'own_value_cents' | 'own_value_currency'
+>;
+
+function toMinifigCopies(row: CopiesRow): MinifigCopies {
+  return {
+    quantity: row.quantity,
+    condition: row.condition,
+    setNumber: row.set_number,
+    source: row.source,
+    ownValue: toMoney(row.own_value_cents, row.own_value_currency),
+  };
+}
 
 type OwnedMinifigRow = { figId: string; itemText: string } & (ItemSummaryRow | { kind: null });
 
 /** The figures inside unsold sets, by the current catalog, and the unsold standalone figures. */
 export async function listOwnedMinifigs(sql: SqlConnection): Promise<OwnedMinifig[]> {
   const copiesByFigId = groupByKey(
-    await sql.getAllAsync<MinifigCopies & { figId: string }>(COPIES_QUERY, []),
-    ({ figId }) => figId,
+    await sql.getAllAsync<CopiesRow>(COPIES_QUERY, []),
+    (row) => row.fig_id,
   );
   // A withdrawn figure has an empty search_text, and one that the catalog lacks has none.
   const rows = await sql.getAllAsync<OwnedMinifigRow>(
@@ -37,21 +54,25 @@ export async function listOwnedMinifigs(sql: SqlConnection): Promise<OwnedMinifi
   );
   return rows.map((row) => {
     const copies = copiesByFigId.get(row.figId) ?? [];
-    const setNumbers = copies.flatMap(({ setNumber }) => setNumber ?? []);
+    const recordTexts = copies.flatMap((copy) => [copy.set_number, foldText(copy.location)]);
     return {
       figId: row.figId,
       minifig: row.kind === null ? null : (toItemSummary(row) as Minifig),
-      searchText: [row.itemText, ...setNumbers].join(' ').toLowerCase(),
-      copies,
+      searchText: [row.itemText, ...recordTexts.filter(Boolean)].join(' ').toLowerCase(),
+      copies: copies.map(toMinifigCopies),
     };
   });
 }
 
-export function listMinifigCopies(sql: SqlConnection, figId: string): Promise<MinifigCopies[]> {
-  return sql.getAllAsync(
-    `SELECT quantity, condition, setNumber, source FROM (${COPIES_QUERY}) WHERE figId = ?`,
+export async function listMinifigCopies(
+  sql: SqlConnection,
+  figId: string,
+): Promise<MinifigCopies[]> {
+  const rows = await sql.getAllAsync<CopiesRow>(
+    `SELECT * FROM (${COPIES_QUERY}) WHERE fig_id = ?`,
     [figId],
   );
+  return rows.map(toMinifigCopies);
 }
 
 export async function countOwnedMinifigs(sql: SqlConnection): Promise<number> {

@@ -25,7 +25,7 @@ export type OwnedItemRow = {
   created_at: string;
 };
 
-function toMoney(cents: Cents | null, currency: Currency | null): Money | null {
+export function toMoney(cents: Cents | null, currency: Currency | null): Money | null {
   return cents === null || currency === null ? null : { cents, currency };
 }
 

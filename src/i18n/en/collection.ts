@@ -5,6 +5,7 @@ export const collection = {
   search: { set: 'Search your sets', minifig: 'Search your minifigures' },
   showAs: { grid: 'Show as grid', list: 'Show as list' },
   withdrawn: 'No longer listed',
+  awaitingCatalog: 'Awaiting the catalogue',
   soldOn: 'Sold {{date}}',
   addPricePaid: 'Add price paid',
   profitUnknown: 'Profit unknown',
@@ -140,6 +141,7 @@ export const collection = {
     message_one: 'This removes your copy, with its prices, dates and notes. This can’t be undone.',
     message_other:
       'This removes {{count, number}} copies, with their prices, dates and notes. This can’t be undone.',
+    sales: '{{message}} To get sold copies back, undo the sale instead.',
     confirm: 'Delete from collection',
     done: 'Deleted from your collection',
   },
@@ -244,8 +246,8 @@ export const collection = {
   },
   pricesPaid: {
     title: 'Prices paid',
-    intro_one: '1 to go. Enter the price of one copy, or 0 for a gift.',
-    intro_other: '{{count, number}} to go. Enter the price of one copy, or 0 for a gift.',
+    intro_one: '1 to go · per copy, 0 for a gift',
+    intro_other: '{{count, number}} to go · per copy, 0 for a gift',
     retail: 'Retail {{amount}}',
     retailForAll: 'Use retail for the remaining {{count, number}}',
     retailFilled_one: 'Retail filled in for 1 set',

@@ -1,6 +1,4 @@
 export const minifigs = {
-  search: 'Search by name, number or set',
-  searchShort: 'Search your figures',
   figureCount_one: '{{count, number}} figure',
   figureCount_other: '{{count, number}} figures',
   inSet: 'In {{setNumber}}',
@@ -10,20 +8,16 @@ export const minifigs = {
   totals: {
     inSets: 'In your sets',
     standalone: 'Standalone',
-    note: 'Only standalone figures add to your collection’s value.',
+    note: 'A set’s price includes its figures, so only standalone ones add to your collection’s value.',
   },
   sort: { current: 'Sort by {{key}}', value: 'Value', quantity: 'Quantity', name: 'Name' },
   filter: {
-    title: 'Source',
-    any: 'Any source',
     exclusive: 'Exclusives',
     standalone: 'Standalone',
-    standaloneDescription: 'Every figure you added on its own',
   },
   empty: {
     title: 'No minifigures yet',
     message: 'The figures in your sets show up here by themselves. You can add loose ones too.',
-    search: 'Find a minifigure',
     scan: 'Scan a set or blind bag',
   },
   noResults: 'Try other words, or another filter.',

@@ -46,7 +46,11 @@ export function CatalogTile({
   const router = useGuardedRouter();
   const quantityText = formatQuantity(quantity);
   return (
-    <Card onPress={() => router.push(getItemPath(item))} {...touchableProps} style={styles.tile}>
+    <Card
+      onPress={() => router.push(getItemPath(item))}
+      {...touchableProps}
+      style={[styles.tile, touchableProps['aria-checked'] && styles.checked]}
+    >
       <View style={styles.picture}>
         <CatalogPicture item={item} size="tile" />
       </View>
@@ -81,8 +85,9 @@ export function CatalogTile({
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({
+const useStyles = createStyles(({ colors, spacing }) => ({
   tile: { flexGrow: 1, gap: 0, padding: 6 },
+  checked: { boxShadow: `0 0 0 2px ${colors.accent}` },
   picture: { aspectRatio: 5 / 4 },
   badges: {
     position: 'absolute',

@@ -1,18 +1,20 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getSegmentPosition, type SegmentPosition } from '@/components/ui/CardSegment';
 import { useScrollContentStyle } from '@/components/ui/useScrollContentStyle';
 import type { ListLayout } from '@/domain/user/settings';
-import { useTheme } from '@/theme';
 
 import { TILE_GAP, useTileColumnCount } from '../hooks/useTileColumnCount';
 
-type Props<Item> = Pick<FlashListProps<Item>, 'keyExtractor' | 'refreshing' | 'onRefresh'> & {
-  ref?: Ref<FlashListRef<Item>>;
+export type ItemListRef<Item> = FlashListRef<Item[]>;
+
+type Props<Item> = Pick<FlashListProps<Item[]>, 'refreshing' | 'onRefresh'> & {
+  ref?: Ref<ItemListRef<Item>>;
   layout: ListLayout;
   items: readonly Item[];
+  keyExtractor: (item: Item) => string;
   /** A `CatalogTile` in the grid, and an `ItemRow` at `position` in the list. */
   renderItem: (item: Item, position: SegmentPosition) => ReactElement;
   header?: ReactNode;
@@ -21,36 +23,53 @@ type Props<Item> = Pick<FlashListProps<Item>, 'keyExtractor' | 'refreshing' | 'o
   placeholder?: ReactNode;
 };
 
+function splitIntoRows<Item>(items: readonly Item[], columnCount: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / columnCount) }, (_, rowIndex) =>
+    items.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
+  );
+}
+
 /** A full-screen virtualised grid or list of items. */
 export function ItemList<Item>({
   layout,
   items,
+  keyExtractor,
   renderItem,
   header,
   footer,
   placeholder,
   ...listProps
 }: Props<Item>): ReactElement {
+  const contentStyle = useScrollContentStyle();
   const tileColumnCount = useTileColumnCount();
   const columnCount = layout === 'grid' ? tileColumnCount : 1;
-  // FlashList has no column gap, so each cell is inset by half of one, which the gutter gives up.
-  const paddingHorizontal = useTheme().spacing.gutter - TILE_GAP / 2;
-  const contentStyle = { ...useScrollContentStyle(), paddingHorizontal };
+  // With FlashList's `numColumns`, a row keeps a stale height after its tiles are recycled.
+  const rows = useMemo(() => splitIntoRows(items, columnCount), [items, columnCount]);
+
+  function renderRow(row: Item[], rowIndex: number): ReactElement {
+    const cells = Array.from({ length: columnCount }, (_, columnIndex) => row[columnIndex]);
+    return (
+      <View style={[styles.row, layout === 'grid' && styles.tileRow]}>
+        {cells.map((item, columnIndex) => (
+          <View key={columnIndex} style={styles.cell}>
+            {item !== undefined && renderItem(item, getSegmentPosition(rowIndex, rows.length))}
+          </View>
+        ))}
+      </View>
+    );
+  }
+
   return (
     <FlashList
-      // Cell heights that were measured in one layout do not apply to another.
-      key={`${layout} ${columnCount}`}
+      // Row heights that were measured in one layout do not apply to the other.
+      key={layout}
       {...listProps}
-      data={items}
-      numColumns={columnCount}
-      renderItem={({ item, index }) => (
-        <View style={[styles.inset, layout === 'grid' && styles.tileCell]}>
-          {renderItem(item, getSegmentPosition(index, items.length))}
-        </View>
-      )}
-      ListHeaderComponent={<View style={styles.inset}>{header}</View>}
-      ListFooterComponent={<View style={styles.inset}>{footer}</View>}
-      ListEmptyComponent={<View style={styles.inset}>{placeholder}</View>}
+      data={rows}
+      keyExtractor={(row) => row.map((item) => keyExtractor(item)).join()}
+      renderItem={({ item: row, index }) => renderRow(row, index)}
+      ListHeaderComponent={<>{header}</>}
+      ListFooterComponent={<>{footer}</>}
+      ListEmptyComponent={<>{placeholder}</>}
       // By default the list scrolls to follow its first visible row when the order changes.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={contentStyle}
@@ -61,6 +80,7 @@ export function ItemList<Item>({
 }
 
 const styles = StyleSheet.create({
-  inset: { paddingHorizontal: TILE_GAP / 2 },
-  tileCell: { flexGrow: 1, paddingBottom: TILE_GAP },
+  row: { flexDirection: 'row' },
+  tileRow: { gap: TILE_GAP, paddingBottom: TILE_GAP },
+  cell: { flex: 1 },
 });

@@ -12,6 +12,6 @@ export function HoldingAnalystLine({
 }: Pick<HoldingViewProps, 'holding' | 'context'>): ReactElement | null {
   const { ownedItem, catalogItem } = holding;
   if (ownedItem.sale || catalogItem?.kind !== 'set') return null;
-  if (findMarker(holding) || context.sortKey === 'forecast') return null;
+  if (findMarker(holding, context) || context.sortKey === 'forecast') return null;
   return <OwnedAnalystLine set={catalogItem} priceType={getPriceType(ownedItem.condition)} />;
 }

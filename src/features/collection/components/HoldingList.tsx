@@ -1,11 +1,10 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 
 import type { SegmentPosition } from '@/components/ui/CardSegment';
 import { ListHeader } from '@/components/ui/ListHeader';
 import { useTabScrollRef } from '@/components/ui/useTabScrollRef';
 import type { ValuedHolding } from '@/domain/portfolio/portfolio';
-import { ItemList } from '@/features/catalog/components/ItemList';
+import { ItemList, type ItemListRef } from '@/features/catalog/components/ItemList';
 import { DeleteItemsSheet } from '@/features/ownedItems/components/DeleteItemsSheet';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
 import { useManualRefresh } from '@/features/sync/hooks/useManualRefresh';
@@ -24,7 +23,7 @@ type Props = { list: HoldingListState; selection: HoldingSelection; onCloseSearc
 
 export function HoldingList({ list, selection, onCloseSearch }: Props): ReactElement {
   const layout = useSetting('collectionLayout');
-  const listRef = useTabScrollRef<FlashListRef<ValuedHolding>>();
+  const listRef = useTabScrollRef<ItemListRef<ValuedHolding>>();
   const { isRefreshing, onRefresh } = useManualRefresh();
   const [holdingToDelete, setHoldingToDelete] = useState<ValuedHolding | null>(null);
   const { rows, context, hasAllUnsoldSets } = list;

@@ -58,7 +58,7 @@ export function HoldingListControls({ list, selection }: Props): ReactElement {
     onPress: () => selection.selectHoldings([]),
   };
   const selectButton = isCompact ? (
-    <IconButton {...selectAction} icon={ListChecks} variant="plain" />
+    <IconButton {...selectAction} icon={ListChecks} />
   ) : (
     <Chip {...selectAction} />
   );

@@ -41,7 +41,7 @@ export const HoldingRow = memo(function HoldingRow({
     subtitle: getHoldingCaption(holding),
     extra: (
       <>
-        <HoldingRowDetails holding={holding} />
+        <HoldingRowDetails holding={holding} context={context} />
         <HoldingAnalystLine holding={holding} context={context} />
       </>
     ),

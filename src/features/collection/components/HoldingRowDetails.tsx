@@ -6,14 +6,16 @@ import { View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Typography } from '@/components/ui/Typography';
-import type { ValuedHolding } from '@/domain/portfolio/portfolio';
 import { formatDate } from '@/i18n/format';
 import { createStyles } from '@/theme';
 
-import { findMarker } from '../holdingDisplay';
+import { findMarker, type HoldingViewProps } from '../holdingDisplay';
 
 /** The line under a row's caption: its sale date, or its marker and location. */
-export function HoldingRowDetails({ holding }: { holding: ValuedHolding }): ReactElement {
+export function HoldingRowDetails({
+  holding,
+  context,
+}: Pick<HoldingViewProps, 'holding' | 'context'>): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const { sale, location } = holding.ownedItem;
@@ -25,7 +27,7 @@ export function HoldingRowDetails({ holding }: { holding: ValuedHolding }): Reac
     );
   }
 
-  const marker = findMarker(holding);
+  const marker = findMarker(holding, context);
   return (
     <View style={styles.line}>
       {marker !== undefined && <Badge label={marker} size="small" />}

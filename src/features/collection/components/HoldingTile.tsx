@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/Badge';
 import { CheckMark } from '@/components/ui/CheckMark';
+import { useIsCompact } from '@/components/ui/useIsCompact';
 import { getDisplayNumber } from '@/domain/catalog/catalog';
 import { CatalogTile } from '@/features/catalog/components/CatalogTile';
 import { formatDate, joinFacts } from '@/i18n/format';
@@ -24,9 +25,10 @@ export const HoldingTile = memo(function HoldingTile({
 }: HoldingViewProps): ReactElement {
   const { t } = useTranslation();
   const router = useGuardedRouter();
+  const isCompact = useIsCompact();
   const { ownedItem, catalogItem } = holding;
   const { id, condition, location, quantity, sale } = ownedItem;
-  const marker = findMarker(holding);
+  const marker = findMarker(holding, context);
   const tileProps = {
     ...getAmountProps(holding, context),
     item: catalogItem ?? ownedItem,
@@ -36,7 +38,7 @@ export const HoldingTile = memo(function HoldingTile({
       : joinFacts([
           catalogItem && getDisplayNumber(catalogItem),
           t(`terms.condition.${condition}`),
-          location,
+          !isCompact && location,
         ]),
     extra: <HoldingAnalystLine holding={holding} context={context} />,
   };

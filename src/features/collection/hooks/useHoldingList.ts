@@ -21,6 +21,7 @@ import { useOwnedValuations } from '@/features/analyst/hooks/useOwnedValuations'
 import { type PortfolioQuery, usePortfolio } from '@/features/portfolio/hooks/usePortfolio';
 import { useExchange } from '@/runtime/useExchange';
 import { useSqlQuery } from '@/runtime/useSqlQuery';
+import { useSyncState } from '@/runtime/useSyncState';
 import { useToday } from '@/runtime/useToday';
 
 import type { DisplayContext } from '../holdingDisplay';
@@ -48,6 +49,7 @@ export interface HoldingListState {
 export function useHoldingList(terms: string[]): HoldingListState {
   const today = useToday();
   const { currency } = useExchange();
+  const hasCatalog = useSyncState(({ version }) => version !== null);
   const portfolioQuery = usePortfolio();
   const holdings = portfolioQuery.data?.holdings ?? NO_HOLDINGS;
   const [filter, setFilter] = useState(DEFAULT_HOLDING_FILTER);
@@ -64,8 +66,8 @@ export function useHoldingList(terms: string[]): HoldingListState {
   const sortKeys = SORT_KEYS.filter((key) => key !== 'forecast' || hasForecasts);
   const sortOrder = sortKeys.includes(chosenOrder.key) ? chosenOrder : DEFAULT_SORT_ORDER;
   const context = useMemo(
-    () => ({ today, currency, valuationsBySetNumber, sortKey: sortOrder.key }),
-    [today, currency, valuationsBySetNumber, sortOrder.key],
+    () => ({ today, currency, hasCatalog, valuationsBySetNumber, sortKey: sortOrder.key }),
+    [today, currency, hasCatalog, valuationsBySetNumber, sortOrder.key],
   );
   const sortedHoldings = useMemo(
     () => sortHoldings(filterHoldings(holdings, filter, context.today), sortOrder, context),

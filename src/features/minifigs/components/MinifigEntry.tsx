@@ -53,16 +53,9 @@ function formatPriceBasis(
   return i18n.t('minifigs.unitPrice', { amount: formatMoney(valueCents / copyCount, currency) });
 }
 
-function renderMarker(
-  figure: OwnedMinifig,
-  { estimatedCount }: MinifigTotals,
-): ReactElement | null {
-  if (hasOwnValue(figure))
-    return <Badge label={i18n.t('portfolio.ownValue')} tone="primary" size="small" />;
-  if (estimatedCount > 0)
-    return <Badge label={i18n.t('terms.estimated')} tone="primary" size="small" />;
-  if (!figure.minifig?.exclusive) return null;
-  return <Badge label={i18n.t('catalog.detail.exclusive')} tone="watch" size="small" />;
+function findValueMarker(figure: OwnedMinifig, { estimatedCount }: MinifigTotals): string | null {
+  if (hasOwnValue(figure)) return i18n.t('portfolio.ownValue');
+  return estimatedCount > 0 ? i18n.t('terms.estimated') : null;
 }
 
 type Props = SegmentPosition & { figure: OwnedMinifig; layout: ListLayout };
@@ -78,7 +71,8 @@ export const MinifigEntry = memo(function MinifigEntry({
   const item: ItemRef = minifig ?? { kind: 'minifig', refId: figId };
   const totals = sumMinifigs([figure], exchange);
   const caption = joinFacts([minifig?.bricklinkId, formatSources(copies)]);
-  const marker = renderMarker(figure, totals);
+  const marker = findValueMarker(figure, totals);
+  const exclusiveLabel = minifig?.exclusive ? i18n.t('catalog.detail.exclusive') : null;
   const amountProps = {
     value: formatValue(totals.valueCents, exchange.currency),
     valueTone: totals.valueCents === null ? 'secondary' : 'primary',
@@ -92,10 +86,13 @@ export const MinifigEntry = memo(function MinifigEntry({
         item={item}
         subtitle={caption}
         quantity={totals.copyCount}
-        marker={marker}
+        marker={marker !== null && <Badge label={marker} tone="primary" size="small" />}
+        // Most figures are exclusive, and a badge on each picture would hide the ones that qualify a value.
+        {...(exclusiveLabel && { change: exclusiveLabel, changeTone: 'watch' })}
       />
     );
   }
+  const badgeLabel = marker ?? exclusiveLabel;
   return (
     <ItemRow
       {...position}
@@ -103,7 +100,11 @@ export const MinifigEntry = memo(function MinifigEntry({
       thumbnail={<CatalogPicture item={item} />}
       title={getItemName(item)}
       subtitle={joinFacts([caption, formatQuantity(totals.copyCount)])}
-      extra={marker}
+      extra={
+        badgeLabel !== null && (
+          <Badge label={badgeLabel} tone={marker ? 'neutral' : 'watch'} size="small" />
+        )
+      }
       onPress={() => router.push(getItemPath(item))}
     />
   );

@@ -1,11 +1,10 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 
 import { ListHeader } from '@/components/ui/ListHeader';
 import { useTabScrollRef } from '@/components/ui/useTabScrollRef';
 import type { SaleStatus } from '@/domain/collection/holdingList';
 import type { OwnedMinifig } from '@/domain/collection/ownedMinifigs';
-import { ItemList } from '@/features/catalog/components/ItemList';
+import { ItemList, type ItemListRef } from '@/features/catalog/components/ItemList';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
 import { useManualRefresh } from '@/features/sync/hooks/useManualRefresh';
 import { useSetting } from '@/runtime/useSetting';
@@ -26,7 +25,7 @@ type Props = {
 /** Every owned minifigure once, with its copies inside sets and its standalone ones. */
 export function MinifigList({ terms, onCloseSearch, onShowRecords }: Props): ReactElement {
   const layout = useSetting('collectionLayout');
-  const listRef = useTabScrollRef<FlashListRef<OwnedMinifig>>();
+  const listRef = useTabScrollRef<ItemListRef<OwnedMinifig>>();
   const { isRefreshing, onRefresh } = useManualRefresh();
   const list = useMinifigList(terms);
   const { rows, minifigsQuery } = list;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { showToast } from '@/components/ui/Toast';
-import { countCopies, type Holding } from '@/domain/portfolio/portfolio';
+import { countCopies, type Holding, isUnsold } from '@/domain/portfolio/portfolio';
 import { getItemName } from '@/features/catalog/itemLabels';
 import { useFormCommand } from '@/features/forms/hooks/useFormCommand';
 
@@ -24,7 +24,7 @@ export function DeleteItemsSheet({ holdings, onClose, onDeleted }: Props): React
   });
   const onlyHolding = holdings.length === 1 ? holdings[0] : undefined;
   const name = onlyHolding && getItemName(onlyHolding.catalogItem ?? onlyHolding.ownedItem);
-  const copyCount = countCopies(holdings);
+  const message = t('collection.deletion.message', { count: countCopies(holdings) });
   return (
     <ConfirmSheet
       visible
@@ -33,7 +33,7 @@ export function DeleteItemsSheet({ holdings, onClose, onDeleted }: Props): React
           ? t('collection.deletion.titleNamed', { name })
           : t('collection.deletion.titleCounted', { count: holdings.length })
       }
-      message={t('collection.deletion.message', { count: copyCount })}
+      message={holdings.every(isUnsold) ? message : t('collection.deletion.sales', { message })}
       confirmLabel={t('collection.deletion.confirm')}
       isDestructive
       loading={deleteCommand.isPending}
