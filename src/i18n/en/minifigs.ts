@@ -7,6 +7,7 @@ export const minifigs = {
   mixedPrices: 'New and used',
   totals: {
     inSets: 'In your sets',
+    coverage: '{{pricedCount, number}} of {{copyCount, number}} priced',
     standalone: 'Standalone',
     note: 'A set’s price includes its figures, so only standalone ones add to your collection’s value.',
   },

@@ -19,6 +19,7 @@ type Props = Omit<OptionalTouchableProps, 'style' | 'children'> & {
   item: ItemSummary | ItemRef;
   subtitle?: string;
   value?: string;
+  /** `secondary` is for a text in place of an amount, and is set smaller. */
   valueTone?: Tone;
   change?: string;
   changeTone?: Tone;
@@ -65,7 +66,10 @@ export function CatalogTile({
         )}
         <View style={styles.amounts}>
           {!!value && (
-            <Typography variant="bodyStrong" tone={valueTone}>
+            <Typography
+              variant={valueTone === 'secondary' ? 'caption' : 'bodyStrong'}
+              tone={valueTone}
+            >
               {value}
             </Typography>
           )}

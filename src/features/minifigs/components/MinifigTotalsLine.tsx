@@ -10,14 +10,23 @@ import { Typography } from '@/components/ui/Typography';
 import {
   countOutdatedMinifigs,
   isStandalone,
+  type MinifigTotals,
   type OwnedMinifig,
   sumMinifigs,
 } from '@/domain/collection/ownedMinifigs';
 import { AmountRow } from '@/features/portfolio/components/AmountRow';
 import { formatPriceCounts, formatValue } from '@/features/portfolio/holdingLabels';
+import { i18n } from '@/i18n';
 import { joinFacts } from '@/i18n/format';
 import { useExchange } from '@/runtime/useExchange';
 import { useToday } from '@/runtime/useToday';
+
+/** A total that covers under half of its copies would pass for the value of all of them. */
+function formatCoverage({ copyCount, unpricedCount }: MinifigTotals): string | undefined {
+  const pricedCount = copyCount - unpricedCount;
+  if (pricedCount === 0 || pricedCount >= unpricedCount) return undefined;
+  return i18n.t('minifigs.totals.coverage', { pricedCount, copyCount });
+}
 
 export const MinifigTotalsLine = memo(function MinifigTotalsLine({
   figures,
@@ -40,7 +49,11 @@ export const MinifigTotalsLine = memo(function MinifigTotalsLine({
     { label: t('minifigs.totals.standalone'), ...sumMinifigs(figures, exchange, isStandalone) },
   ]
     .filter(({ copyCount }) => copyCount > 0)
-    .map((totals) => ({ ...totals, value: formatValue(totals.valueCents, exchange.currency) }));
+    .map((totals) => ({
+      ...totals,
+      value: formatValue(totals.valueCents, exchange.currency),
+      caption: formatCoverage(totals),
+    }));
   const title = t('portfolio.totals.title');
 
   return (

@@ -1,28 +1,35 @@
-import type { ReactElement, Ref } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
 
 import type { Action } from '@/components/ui/Button';
 import type { SegmentPosition } from '@/components/ui/CardSegment';
 import { getDisplayNumber } from '@/domain/catalog/catalog';
 import { type Currency, toAmountText } from '@/domain/money/money';
 import { PriceEntryRow } from '@/features/catalog/components/PriceEntryRow';
+import type { FocusOrder } from '@/features/forms/hooks/useFocusOrder';
 import { formatDate, formatMoney, formatQuantity, joinFacts } from '@/i18n/format';
 
 import type { PriceDraft } from '../hooks/usePriceDrafts';
 
-type Props = SegmentPosition & {
-  ref: Ref<TextInput>;
-  draft: PriceDraft;
-  currency: Currency;
-  error: string | undefined;
-  onChangeText: (text: string) => void;
-  onSubmitEditing: () => void;
-};
+type Props = SegmentPosition &
+  Pick<PriceDraft, 'purchase' | 'retailCents' | 'text' | 'error'> & {
+    index: number;
+    currency: Currency;
+    focusOrder: FocusOrder;
+    onChangeText: (id: string, text: string) => void;
+  };
 
-export function PriceDraftRow({ draft, ...rowProps }: Props): ReactElement {
+/** Memoised, so that a keystroke renders only its own row. */
+export const PriceDraftRow = memo(function PriceDraftRow({
+  purchase,
+  retailCents,
+  text,
+  index,
+  focusOrder,
+  onChangeText,
+  ...rowProps
+}: Props): ReactElement {
   const { t } = useTranslation();
-  const { purchase, retailCents, text } = draft;
   const { ownedItem, catalogItem, copyCount, isRepeated } = purchase;
   const { condition, purchaseDate } = ownedItem;
   const distinction = purchaseDate ? formatDate(purchaseDate) : t(`terms.condition.${condition}`);
@@ -33,7 +40,7 @@ export function PriceDraftRow({ draft, ...rowProps }: Props): ReactElement {
       label: t('collection.pricesPaid.retail', {
         amount: formatMoney(retailCents, rowProps.currency),
       }),
-      onPress: () => rowProps.onChangeText(toAmountText(retailCents)),
+      onPress: () => onChangeText(ownedItem.id, toAmountText(retailCents)),
     };
   }
 
@@ -48,8 +55,11 @@ export function PriceDraftRow({ draft, ...rowProps }: Props): ReactElement {
       ])}
       shortcut={getRetailShortcut()}
       value={text}
+      onChangeText={(nextText) => onChangeText(ownedItem.id, nextText)}
+      ref={(input) => focusOrder.setInput(index, input)}
+      onSubmitEditing={() => focusOrder.focusInput(index + 1)}
       enterKeyHint={rowProps.isLast ? 'done' : 'next'}
       submitBehavior={rowProps.isLast ? 'blurAndSubmit' : 'submit'}
     />
   );
-}
+});

@@ -1,7 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -16,6 +15,7 @@ import type { UnpricedPurchase } from '@/domain/collection/pricePaid';
 import { CurrencySheet } from '@/features/forms/components/CurrencySheet';
 import { DiscardSheet } from '@/features/forms/components/DiscardSheet';
 import { useDiscardGuard } from '@/features/forms/hooks/useDiscardGuard';
+import { useFocusOrder } from '@/features/forms/hooks/useFocusOrder';
 import { useFormCommand } from '@/features/forms/hooks/useFormCommand';
 import { useExchange } from '@/runtime/useExchange';
 
@@ -29,7 +29,7 @@ export function PricesPaidForm({ purchases }: { purchases: UnpricedPurchase[] })
   const { t } = useTranslation();
   const contentStyle = useScrollContentStyle();
   const listRef = useRef<FlashListRef<PriceDraft>>(null);
-  const inputsByIndex = useRef(new Map<number, TextInput | null>());
+  const focusOrder = useFocusOrder();
   const [currency, setCurrency] = useState(useExchange().currency);
   const [isChoosingCurrency, setIsChoosingCurrency] = useState(false);
   const [areErrorsShown, setAreErrorsShown] = useState(false);
@@ -96,13 +96,15 @@ export function PricesPaidForm({ purchases }: { purchases: UnpricedPurchase[] })
             <PriceDraftRow
               // A recycled input would keep the focus, and send the typing to another item.
               key={draft.id}
-              ref={(input) => void inputsByIndex.current.set(index, input)}
               {...getSegmentPosition(index, drafts.length)}
-              draft={draft}
-              currency={currency}
+              index={index}
+              purchase={draft.purchase}
+              retailCents={draft.retailCents}
+              text={draft.text}
               error={areErrorsShown ? draft.error : undefined}
-              onChangeText={(text) => setText(draft.id, text)}
-              onSubmitEditing={() => inputsByIndex.current.get(index + 1)?.focus()}
+              currency={currency}
+              focusOrder={focusOrder}
+              onChangeText={setText}
             />
           )}
           ListHeaderComponent={<PricesPaidHeader priceDrafts={priceDrafts} />}

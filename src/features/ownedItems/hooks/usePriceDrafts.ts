@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import { getRetailAmount, type UnpricedPurchase } from '@/domain/collection/pricePaid';
 import { type Cents, type Currency, toAmountText } from '@/domain/money/money';
@@ -59,13 +59,16 @@ export function usePriceDrafts(purchases: UnpricedPurchase[], currency: Currency
     [purchases, currency, fxTable, isRetailUsed],
   );
 
+  const setText = useCallback((id: string, text: string) => {
+    setTypedById((current) => new Map(current).set(id, parsePriceText(text)));
+  }, []);
+
   return {
     drafts: untypedDrafts.map((draft) => {
       const typed = typedById.get(draft.id);
       return typed ? { ...draft, ...typed, isFilled: false } : draft;
     }),
-    setText: (id, text) =>
-      setTypedById((current) => new Map(current).set(id, parsePriceText(text))),
+    setText,
     fillRetail: () => {
       setTypedById((current) => new Map([...current].filter(([, { text }]) => text.trim() !== '')));
       setIsRetailUsed(true);
