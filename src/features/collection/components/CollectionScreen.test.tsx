@@ -282,6 +282,22 @@ describe('owned copies on Set Detail', () => {
     expect(screen.getByText('Paid £80.00 ($100.00) each · 1 Jun 2026')).toBeOnTheScreen();
   });
 
+  it('show an own value beside the market value', async () => {
+    await openCollection([{ quantity: 2, ownValue }], '/set/10255');
+
+    expect(screen.root).toHaveTextContent(/Your value\$360\.00Market\$500\.00/);
+  });
+
+  it('show their proceeds after the selling fee', async () => {
+    await openCollection([{ quantity: 2 }], '/set/10255');
+
+    await pressButton('Set fee');
+    await fillField('Fee in percent', '12,9');
+    await pressButton('Save');
+
+    expect(screen.getByText('$435.50 after a 12.9% selling fee')).toBeOnTheScreen();
+  });
+
   it('show a sale with its fees', async () => {
     await openCollection([{ sale }], '/set/10255');
 

@@ -10,8 +10,8 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { listSales } from '@/domain/collection/holdingFilter';
 import { ItemListSkeleton } from '@/features/catalog/components/ItemListSkeleton';
 import { AllSoldState } from '@/features/portfolio/components/AllSoldState';
-import { useSetting } from '@/runtime/useSetting';
 import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
+import { useSetting } from '@/runtime/useSetting';
 
 import type { HoldingListState } from '../hooks/useHoldingList';
 

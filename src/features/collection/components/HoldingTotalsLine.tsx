@@ -2,9 +2,9 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TextLink } from '@/components/ui/TextLink';
+import { TotalsLine } from '@/components/ui/TotalsLine';
 import { hasKnownProfit, sumHoldings } from '@/domain/portfolio/portfolio';
 import { TotalsInfoButton } from '@/features/portfolio/components/TotalsInfoButton';
-import { TotalsLine } from '@/components/ui/TotalsLine';
 import { formatValue, getProfitStat } from '@/features/portfolio/holdingLabels';
 import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 

@@ -5,16 +5,16 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
+import { IconButton } from '@/components/ui/IconButton';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import { showToast } from '@/components/ui/Toast';
 import { CONDITIONS } from '@/domain/collection/ownedItem';
-import { IconButton } from '@/components/ui/IconButton';
 import type { OwnedItemDetails, OwnedItemEdit } from '@/domain/collection/purchaseParts';
 import { countCopies } from '@/domain/portfolio/portfolio';
-import { EditedCountSheet } from '@/features/ownedItems/components/EditedCountSheet';
-import { findSplitQuestion } from '@/features/ownedItems/findSplitQuestion';
 import { useCommand } from '@/features/forms/hooks/useCommand';
 import { DeleteItemsSheet } from '@/features/ownedItems/components/DeleteItemsSheet';
+import { EditedCountSheet } from '@/features/ownedItems/components/EditedCountSheet';
+import { findSplitQuestion } from '@/features/ownedItems/findSplitQuestion';
 import { editOwnedItems } from '@/features/ownedItems/services/editOwnedItems';
 import { createStyles } from '@/theme';
 

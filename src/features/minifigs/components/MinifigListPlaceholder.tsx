@@ -9,9 +9,9 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { listSales } from '@/domain/collection/holdingFilter';
 import { ItemListSkeleton } from '@/features/catalog/components/ItemListSkeleton';
 import { AllSoldState } from '@/features/portfolio/components/AllSoldState';
-import { useSetting } from '@/runtime/useSetting';
 import { usePortfolio } from '@/features/portfolio/hooks/usePortfolio';
 import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
+import { useSetting } from '@/runtime/useSetting';
 
 import type { MinifigListState } from '../hooks/useMinifigList';
 
