@@ -17,7 +17,12 @@ export function injectDatabaseFaults(openConnection: OpenConnection): OpenConnec
     const connection = await openConnection();
     return {
       execAsync: (script) => connection.execAsync(script),
-      runAsync: (statement, parameters) => connection.runAsync(statement, parameters),
+      async runAsync(statement, parameters) {
+        if (statement.startsWith('ATTACH') && readState('databaseFault') === 'attachFailure') {
+          throw new Error('databaseFault is "attachFailure".');
+        }
+        return connection.runAsync(statement, parameters);
+      },
       async getAllAsync<Row>(statement: string, parameters: SqlParameter[]): Promise<Row[]> {
         const fault = STARTUP_STATEMENT_PATTERN.test(statement) ? null : readState('databaseFault');
         if (fault === 'readFailure') throw new Error('databaseFault is "readFailure".');

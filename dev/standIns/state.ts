@@ -9,7 +9,7 @@ export interface StandInState {
   notificationPermission: PermissionState;
   /** The lines that every photo yields. Null selects the sample box. */
   recognizedLines: string[] | null;
-  databaseFault: 'openFailure' | 'readFailure' | 'pendingRead' | null;
+  databaseFault: 'openFailure' | 'attachFailure' | 'readFailure' | 'pendingRead' | null;
 }
 
 /** Each field is a JSON value under its own key in `localStorage`. */

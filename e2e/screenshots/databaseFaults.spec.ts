@@ -1,5 +1,6 @@
 import { completeOnboarding, getVisibleText, openTab } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
+import { downloadFile } from '../support/files';
 import { setStandInState } from '../support/standIns';
 import { expect, test } from '../support/test';
 
@@ -57,4 +58,12 @@ test('a database that fails to open', async ({ page }) => {
   await page.reload();
   await expect(page.getByText('Your collection couldn’t be opened')).toBeVisible();
   await captureScreen(page, 'startup-error');
+});
+
+test('a failed start with readable records', async ({ page }) => {
+  await completeOnboarding(page);
+  await setStandInState(page, { databaseFault: 'attachFailure' });
+  await page.reload();
+  await downloadFile(page, 'Export a backup');
+  await captureScreen(page, 'startup-error-backup');
 });

@@ -12,5 +12,5 @@ export const startup = {
     title: 'Something went wrong',
     message: 'This screen couldn’t be shown. Your collection is safe on your phone.',
   },
-  backupOffer: 'Your records can still be read. Keep a copy of them somewhere safe.',
+  backupOffer: 'You can still save a copy of your records.',
 } as const;

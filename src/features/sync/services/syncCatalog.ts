@@ -36,11 +36,14 @@ async function applyDownload(
 }
 
 async function runSync(runtime: Runtime): Promise<SyncFailure | null> {
+  const baseVersion = runtime.syncStore.getState().version;
   try {
     const download = await downloadCatalog(runtime);
     await applyDownload(runtime, download, await downloadHighlights(runtime.services.http));
     return null;
   } catch (error) {
+    const wasCacheRecreated = baseVersion !== null && runtime.syncStore.getState().version === null;
+    if (wasCacheRecreated) return runSync(runtime);
     if (!isRequestError(error)) console.warn('The catalog sync failed.', error);
     return classifySyncError(error);
   }
