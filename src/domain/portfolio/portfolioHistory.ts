@@ -1,5 +1,5 @@
 import type { Portfolio, ValuedHolding } from './portfolio';
-import { getChecksum, isHeldOn, type PortfolioPoint } from './portfolioPoint';
+import { getChecksum, type PortfolioPoint, sliceHeldDays } from './portfolioPoint';
 import { type RebuildInputs, rebuildValues, type RebuiltValue } from './rebuiltValues';
 import type { ValueChange } from './valueChange';
 import { type ChartRange, getRangeStart } from '../calendar/chartRange';
@@ -95,8 +95,7 @@ function listRecordedDays(
   const totals = dates.map((date) => ({ date, investedCents: 0, copyCount: 0, checksum: 0 }));
   for (const { ownedItem, costCents } of holdings) {
     const checksum = getChecksum(ownedItem);
-    for (const total of totals) {
-      if (!isHeldOn(ownedItem, total.date)) continue;
+    for (const total of sliceHeldDays(ownedItem, totals)) {
       total.investedCents += costCents ?? 0;
       total.copyCount += ownedItem.quantity;
       total.checksum += checksum;

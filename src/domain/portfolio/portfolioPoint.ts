@@ -22,6 +22,15 @@ export function isHeldOn({ purchaseDate, sale }: OwnedItem, date: CalendarDate):
   return (purchaseDate === null || purchaseDate <= date) && (sale === null || sale.date > date);
 }
 
+/** The entries of `days`, which ascend, on which the record is held. They are adjacent. */
+export function sliceHeldDays<Day extends { date: CalendarDate }>(
+  ownedItem: OwnedItem,
+  days: Day[],
+): Day[] {
+  const isHeld = ({ date }: Day): boolean => isHeldOn(ownedItem, date);
+  return days.slice(days.findIndex(isHeld), days.findLastIndex(isHeld) + 1);
+}
+
 /** 32-bit FNV-1a. Saved points depend on its results. */
 function hashText(text: string): number {
   let hash = 0x811c9dc5;

@@ -1,12 +1,18 @@
 import { type Baseline, getBaselinePrice } from './baseline';
 import { getOwnValueOn, type OwnValueLog } from './ownValueChanges';
 import type { Holding } from './portfolio';
-import { isHeldOn } from './portfolioPoint';
+import { sliceHeldDays } from './portfolioPoint';
 import { type CalendarDate, type EpochDay, toEpochDay } from '../calendar/dates';
 import type { ItemSummary, PriceHistory, PriceType } from '../catalog/catalog';
 import { convertPrice, listPricePoints, type PricePoint } from '../catalog/prices';
 import { getPriceType } from '../collection/ownedItem';
-import { convertMoney, convertUsd, type Exchange, getExchangeOn } from '../money/exchange';
+import {
+  convertMoney,
+  convertUsd,
+  type Exchange,
+  getExchangeOn,
+  MICROS_PER_UNIT,
+} from '../money/exchange';
 import type { Cents } from '../money/money';
 
 /** The collection on a past day, from price history and at that day's exchange rate. */
@@ -34,7 +40,7 @@ export interface SampleDate {
   lastPriceDate: CalendarDate;
 }
 
-type Accumulator = RebuiltValue & { lastPriceDay: EpochDay };
+type Accumulator = RebuiltValue & { lastPriceDay: EpochDay; microsPerUsd: number };
 
 /**
  * The item's history, the baseline's price on its day and the current price today, with 0 for no
@@ -74,37 +80,28 @@ function samplePrices(points: PricePoint[], samples: Accumulator[]): (Cents | un
 
 function addHolding(samples: Accumulator[], holding: Holding, inputs: RebuildInputs): void {
   const { ownedItem, catalogItem: item } = holding;
-  const priceType = getPriceType(ownedItem.condition);
+  const { quantity, condition, purchaseId } = ownedItem;
+  const priceType = getPriceType(condition);
   const price = item?.prices[priceType];
-  const prices = samplePrices(item ? listKnownPrices(item, priceType, inputs) : [], samples);
-  let previousCents: Cents | null = null;
+  const hasOwnValues = ownedItem.ownValue !== null || inputs.ownValueLog.has(purchaseId);
+  const heldSamples = sliceHeldDays(ownedItem, samples);
+  const prices = samplePrices(item ? listKnownPrices(item, priceType, inputs) : [], heldSamples);
 
-  samples.forEach((sample, index) => {
-    const { date, exchange } = sample;
-    if (!isHeldOn(ownedItem, date)) {
-      const previousSample = samples[index - 1];
-      if (previousSample) previousSample.inflowCents -= previousCents ?? 0;
-      previousCents = null;
-      return;
-    }
-    let unitCents = 0;
-    let usdCents = 0;
-    const ownValue = getOwnValueOn(ownedItem, inputs.ownValueLog, date);
+  heldSamples.forEach((sample, index) => {
+    let usdCents = prices[index] ?? 0;
+    let unitCents = Math.round((usdCents * sample.microsPerUsd) / MICROS_PER_UNIT);
+    const ownValue = hasOwnValues && getOwnValueOn(ownedItem, inputs.ownValueLog, sample.date);
     if (ownValue) {
-      usdCents = convertMoney(ownValue, { ...exchange, currency: 'USD' }) ?? 0;
-      unitCents = convertMoney(ownValue, exchange) ?? 0;
-    } else if (item) {
-      usdCents = prices[index] ?? 0;
-      const isCurrentPrice = usdCents === price?.usdCents;
-      unitCents =
-        (isCurrentPrice ? convertPrice(item, price, exchange) : convertUsd(usdCents, exchange)) ??
-        0;
+      usdCents = convertMoney(ownValue, { ...sample.exchange, currency: 'USD' }) ?? 0;
+      unitCents = convertMoney(ownValue, sample.exchange) ?? 0;
+    } else if (item && price?.basis === 'retail' && usdCents === price.usdCents) {
+      unitCents = convertPrice(item, price, sample.exchange) ?? 0;
     }
-    const valueCents = unitCents * ownedItem.quantity;
-    sample.valueCents += valueCents;
-    sample.valueUsdCents += usdCents * ownedItem.quantity;
-    if (previousCents === null) sample.inflowCents += valueCents;
-    previousCents = valueCents;
+    sample.valueCents += unitCents * quantity;
+    sample.valueUsdCents += usdCents * quantity;
+    if (index === 0) sample.inflowCents += unitCents * quantity;
+    if (ownedItem.sale && index === heldSamples.length - 1)
+      sample.inflowCents -= unitCents * quantity;
   });
 }
 
@@ -119,6 +116,7 @@ export function rebuildValues<Sample extends SampleDate>(
     day: toEpochDay(sample.date),
     lastPriceDay: toEpochDay(sample.lastPriceDate),
     exchange: getExchangeOn(inputs.exchange, sample.date),
+    microsPerUsd: convertUsd(MICROS_PER_UNIT, inputs.exchange, sample.date) ?? 0,
     valueCents: 0,
     valueUsdCents: 0,
     inflowCents: 0,
