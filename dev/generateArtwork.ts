@@ -18,7 +18,7 @@ const PIXEL_SIZE = 640;
 /** Writes one image and returns the expression that requires it from `MODULE_PATH`. */
 async function writeImage(name: string, svg: string): Promise<string> {
   await sharp(Buffer.from(svg))
-    .webp({ quality: 78, alphaQuality: 70, smartSubsample: true })
+    .webp({ quality: 78, alphaQuality: 80, smartSubsample: true })
     .toFile(path.join(OUTPUT_DIRECTORY, `${name}.webp`));
   return `require('../../../assets/artwork/${name}.webp')`;
 }

@@ -60,5 +60,7 @@ export function drawMinifig(
       <stop offset="0.6" stop-opacity="0"/>
       <stop offset="1" stop-opacity="0.12"/>
     </linearGradient>
-    ${layers.join('')}</svg>`;
+    <!-- The shadow keeps the edge of white clothes visible on a white card. -->
+    <filter id="edge"><feDropShadow dx="0" dy="0" stdDeviation="0.5" flood-opacity="0.4"/></filter>
+    <g filter="url(#edge)">${layers.join('')}</g></svg>`;
 }

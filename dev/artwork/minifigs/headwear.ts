@@ -169,3 +169,23 @@ export const ROBOT_HEAD: Headwear = {
       strokePath('M5.5 8v.01', COLORS.glass, 4) + strokePath('M1.5 16v3M4.5 16v3', ink, 1.3),
     ),
 };
+
+export function drawPigtails(color: string): Headwear {
+  return {
+    back: mirrorShape(
+      fillPath('M13 2Q25 0 24 14Q23 20 19 23Q20 12 13 9Z', darkenColor(color, 0.12)),
+    ),
+    front:
+      fillPath(PARTED_HAIR, color) +
+      drawHighlight(color) +
+      mirrorShape(strokePath('M16 2.5v5', COLORS.red, 2.4)),
+  };
+}
+
+export function drawHeadphones(hairColor: string): Headwear {
+  const band = strokePath('M-15 8Q-17-8 0-8T15 8', COLORS.lime, 2.6);
+  return {
+    front:
+      fillPath(PARTED_HAIR, hairColor) + band + mirrorShape(strokePath('M15 8v5', COLORS.lime, 6)),
+  };
+}

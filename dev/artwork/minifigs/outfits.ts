@@ -20,8 +20,13 @@ function createOutfit(
 
 export const OUTFITS = {
   astronaut: createOutfit(headwear.drawVisorHelmet(blue), prints.CONTROL_PANEL, [blue, blue]),
+  athlete: createOutfit(headwear.drawCurlyHair(BLACK), prints.drawStripes(yellow), [teal, navy]),
   bear: createOutfit(headwear.drawAnimalHood(brown), prints.drawJacket(cream), [brown, brown]),
   blueJacket: createOutfit(headwear.drawShortHair(brown), prints.drawJacket(white), [blue, tan]),
+  blueOveralls: createOutfit(headwear.drawPigtails(GINGER), prints.drawOveralls(blue), [
+    pink,
+    blue,
+  ]),
   builder: createOutfit(headwear.drawHardHat(white), prints.drawSafetyBands(silver), [
     orange,
     blue,
@@ -37,6 +42,10 @@ export const OUTFITS = {
     BLACK,
     BLACK,
   ]),
+  gamer: createOutfit(headwear.drawHeadphones(purple), prints.drawJacket(COLORS.lime), [
+    slate,
+    BLACK,
+  ]),
   greenCreature: createOutfit(headwear.drawAnimalHood(green), prints.drawStripes(cream), [
     green,
     green,
@@ -46,21 +55,31 @@ export const OUTFITS = {
     slate,
   ]),
   greenNinja: createOutfit(headwear.drawHood(green), prints.drawRobe(yellow), [green, darkGreen]),
+  greenStripes: createOutfit(headwear.drawShortHair(GINGER), prints.drawStripes(white), [
+    darkGreen,
+    tan,
+  ]),
   hero: createOutfit(headwear.drawMask(red), prints.drawStar(yellow), [teal, navy]),
   kid: createOutfit(headwear.drawCap(teal), prints.drawStripes(white), [orange, blue]),
   knight: createOutfit(headwear.drawKnightHelmet(red), prints.drawShield(red), [blue, stone, grey]),
   monk: createOutfit(headwear.drawShortHair(BLOND), prints.drawRobe(brown), [cream, brown]),
   officer: createOutfit(headwear.drawPeakedCap(blue), prints.drawTie(navy), [blue, navy]),
+  orangeRobe: createOutfit(headwear.drawHairBun(BLACK), prints.drawRobe(cream), [orange, teal]),
   pilot: createOutfit(headwear.drawVisorHelmet(red), prints.drawSafetyBands(white), [red, red]),
   pinkStripes: createOutfit(headwear.drawHairBun(darkBrown), prints.drawStripes(white), [
     pink,
     purple,
   ]),
   pirate: createOutfit(headwear.PIRATE_HAT, prints.drawStripes(red), [white, brown, navy]),
+  purpleJacket: createOutfit(headwear.drawCurlyHair(BLOND), prints.drawJacket(white), [
+    purple,
+    stone,
+  ]),
   purpleOveralls: createOutfit(headwear.drawLongHair(BLOND), prints.drawOveralls(purple), [
     white,
     purple,
   ]),
+  redCap: createOutfit(headwear.drawCap(red), prints.drawJacket(red), [navy, tan, grey]),
   redNinja: createOutfit(headwear.drawHood(red), prints.drawRobe(BLACK), [red, BLACK]),
   redStar: createOutfit(headwear.drawCurlyHair(darkBrown), prints.drawStar(white), [red, slate]),
   robot: createOutfit(headwear.ROBOT_HEAD, prints.CONTROL_PANEL, [grey, stone]),

@@ -1,5 +1,5 @@
 import { COLORS, type ModelColors } from '../colors';
-import { createStripe, GRILLE, PANE, PORTHOLE } from '../decals';
+import { createStripe, GRILLE, LAMP, PANE, PORTHOLE } from '../decals';
 import type { Point } from '../geometry';
 import {
   createBrick,
@@ -13,7 +13,7 @@ import {
   type Part,
 } from '../parts';
 
-const { charcoal, glass, grey, navy, silver, slate, stone, water, white } = COLORS;
+const { charcoal, grey, navy, silver, slate, stone, water, white } = COLORS;
 
 /** Creates a plate with `outline` and its mirror image across y = 0. */
 function createWings(outline: Point[], z: number, color: string): Part[] {
@@ -144,17 +144,26 @@ export function buildCruiser({ primary, accent }: ModelColors): Part[] {
 
 export function buildSaucer({ primary, accent }: ModelColors): Part[] {
   return [
-    createWedge(listCirclePoints([0, 0], 5, 12), 2.4, 0.7, slate),
-    createWedge(listCirclePoints([0, 0], 6.4, 12), 3.1, 0.5, primary),
-    createWedge(listCirclePoints([0, 0], 6.2, 12), 3.6, 0.4, grey),
-    createRoundBrick([0, 0, 4], [3.2, 0.8, 2.8], primary),
-    createRoundBrick([0, 0, 4.8], [2.6, 0.3], white),
-    createDome([0, 0, 5.1], [2.3, 2.5], glass),
-    createRoundBrick([0, 0, 7.6], [0.09, 1.3], stone),
-    createDome([0, 0, 8.9], [0.34, 0.5], accent),
-    ...listCirclePoints([0, 0], 4.95, 4).map(([x, y]) =>
-      createRoundBrick([x, y, 4], [0.5, 0.5], accent),
-    ),
+    createWedge(listCirclePoints([0, 0], 5.4, 8), 1.6, 0.8, slate),
+    createWedge(listCirclePoints([0, 0], 5.4, 8), 2.4, 0.6, stone),
+    createWedge(listCirclePoints([0, 0], 3.3, 8), 3, 0.5, primary),
+    createWedge(listCirclePoints([0, 0], 3.3, 8), 3.5, 0.5, grey),
+    createRoundBrick([0, 0, 4], [1.5, 0.4], slate),
+    createDome([0, 0, 4.4], [1.3, 1.4], water),
+    createBrick([5, -1.5, 1.6], [3.6, 3, 0.9], primary, { right: [LAMP, LAMP] }),
+    createTile([5, -1.3, 2.5], [3.3, 2.6, 1], navy, {
+      inset: [0, 1.3, 0.3, 0.3],
+      front: [PANE],
+      right: [PANE],
+    }),
+    createBrick([3.1, -1, 3], [1.9, 2, 0.5], slate),
+    createBrick([3.1, -1, 3.5], [3.9, 2, 0.3], white),
+    ...[-6, 6].flatMap((y) => [
+      createCylinder('x', [-5.2, y, 2.5], [0.1, 2, 0.8], water),
+      createCylinder('x', [-3.2, y, 2.5], [1, 4.4], white),
+      createCylinder('x', [1.2, y, 2.5], [1, 0.9], primary),
+      createCylinder('x', [2.1, y, 2.5], [0.7, 0.6, 0.3], accent),
+    ]),
   ];
 }
 

@@ -2,18 +2,20 @@ import { buildCruiser, buildPlane, buildRocket, buildSaucer, buildSpaceship } fr
 import { buildDinosaur, buildDog, buildRobot } from './creatures';
 import { buildCastle, buildMonument, buildTemple } from './landmarks';
 import { buildFlowers, buildTree } from './nature';
-import { buildBooks, buildBricks, buildGift } from './objects';
+import { buildArcade, buildBooks, buildBricks, buildGift, buildMosaic } from './objects';
 import { buildCafe, buildHall, buildHouse, buildStreet, buildTower } from './town';
-import { buildCar, buildRacer, buildShip, buildTrain, buildTruck } from './vehicles';
+import { buildCar, buildDigger, buildRacer, buildShip, buildTrain, buildTruck } from './vehicles';
 
 /** Each model is generic: none may follow the design of a real set. */
 export const MODEL_BUILDERS = {
+  arcade: buildArcade,
   books: buildBooks,
   bricks: buildBricks,
   cafe: buildCafe,
   car: buildCar,
   castle: buildCastle,
   cruiser: buildCruiser,
+  digger: buildDigger,
   dinosaur: buildDinosaur,
   dog: buildDog,
   flowers: buildFlowers,
@@ -21,6 +23,7 @@ export const MODEL_BUILDERS = {
   hall: buildHall,
   house: buildHouse,
   monument: buildMonument,
+  mosaic: buildMosaic,
   plane: buildPlane,
   racer: buildRacer,
   robot: buildRobot,

@@ -75,6 +75,28 @@ export function buildTruck({ primary, secondary, accent }: ModelColors): Part[] 
   ];
 }
 
+export function buildDigger({ primary, accent }: ModelColors): Part[] {
+  return [
+    ...[1.2, 4.6].flatMap((x) => createAxle(x, 5, 1.4, accent)),
+    createTile([0, 0, 1.1], [6, 5, 1.5], charcoal),
+    createBrick([-1, 0, 2.6], [7, 5, 1.5], primary, {
+      front: [createStripe(white)],
+      right: [LAMP, GRILLE, LAMP],
+    }),
+    createTile([2.6, 2, 4.1], [3.4, 3, 2.2], navy, {
+      inset: [0, 0.5, 0, 0],
+      front: [PANE],
+      right: [PANE],
+    }),
+    createBrick([2.5, 2, 6.3], [3, 3, 0.4], white),
+    createRoundBrick([0.5, 1.5, 4.1], [0.28, 1.8], stone),
+    createBrick([4, 0.5, 4.1], [1.8, 1.2, 5.4], primary, { inset: [4.6, -4.2, 0, 0] }),
+    createTile([11.2, 0.6, 3.6], [0.9, 1, 5.9], primary, { inset: [-2, 1.6, 0, 0] }),
+    createCylinder('y', [9.3, 1.7, 8.8], [0.45, 0.15], silver),
+    createTile([10.8, -0.4, 1.9], [1, 3, 1.7], stone, { inset: [-1.2, -0.9, 0, 0] }),
+  ];
+}
+
 export function buildTrain({ primary, secondary }: ModelColors): Part[] {
   return [
     ...[-0.5, 1.5, 3.5, 5.5, 7.5, 9.5, 11.5].map((x) =>

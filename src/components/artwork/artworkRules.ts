@@ -18,6 +18,7 @@ function createRule<const Choice>(
 export const FIXED_THEME_RULES: ArtworkRule<ModelName>[] = [
   createRule('book', 'books'),
   createRule('gear', 'gift'),
+  createRule('art, dots', 'mosaic'),
   createRule('modular building', 'street', 'cafe', 'hall'),
   createRule('speed champion', 'racer', 'car'),
   createRule('service pack, bulk brick', 'bricks'),
@@ -26,6 +27,12 @@ export const FIXED_THEME_RULES: ArtworkRule<ModelName>[] = [
 export const SET_NAME_RULES: ArtworkRule<ModelName>[] = [
   createRule('advent calendar, gift, birthday, present', 'gift'),
   createRule('train, locomotive, railway, express, monorail, tram', 'train'),
+  createRule('crane, excavator, digger, loader, backhoe, bulldozer, dozer, tractor', 'digger'),
+  createRule(
+    'arcade, game boy, nintendo, atari, vending machine, typewriter, radio, camera',
+    'arcade',
+  ),
+  createRule('mosaic, painting, portrait, postcard, picture, starry night', 'mosaic'),
   createRule(
     'mech, robot, droid, walker, at-at, at-st, at-te, hulkbuster, voltron, wall-e, optimus',
     'robot',
@@ -49,7 +56,7 @@ export const SET_NAME_RULES: ArtworkRule<ModelName>[] = [
     'ship',
   ),
   createRule(
-    'truck, lorry, van, bus, crane, excavator, loader, bulldozer, tractor, transporter, tanker, ambulance, fire engine, camper',
+    'truck, lorry, van, bus, transporter, tanker, ambulance, fire engine, camper',
     'truck',
   ),
   createRule(
@@ -62,7 +69,7 @@ export const SET_NAME_RULES: ArtworkRule<ModelName>[] = [
   ),
   createRule('temple, pagoda, dojo, monastery, shrine, himeji, ninjago city', 'temple'),
   createRule('castle, fortress, fort, hogwarts, citadel, stronghold, dungeon, barad-dûr', 'castle'),
-  createRule('tree, treehouse, bonsai, forest, jungle, shire, rivendell', 'tree'),
+  createRule('tree, treehouse, bonsai, forest, rainforest, jungle, shire, rivendell', 'tree'),
   createRule(
     'flower, bouquet, rose, orchid, tulip, sunflower, blossom, plant, succulent, garden',
     'flowers',
@@ -77,8 +84,11 @@ export const SET_NAME_RULES: ArtworkRule<ModelName>[] = [
     'station, school, hall, hospital, bank, library, factory, mansion, manor, asylum',
     'hall',
   ),
-  createRule('cafe, restaurant, diner, bakery, shop, store, hotel, salon, pizzeria', 'cafe'),
   createRule('street, alley, square, downtown, market, apartment, mall, sanctum', 'street'),
+  createRule(
+    'cafe, restaurant, diner, bakery, shop, store, hotel, salon, pizzeria, central perk',
+    'cafe',
+  ),
   createRule('house, home, cottage, cabin, hut, village, villa, farm, stable, blacksmith', 'house'),
   createRule(
     'dog, puppy, pet, cat, kitten, animal, zoo, bunny, rabbit, bear, panda, horse, pony, tiger',
@@ -109,18 +119,29 @@ export const THEME_RULES: ArtworkRule<ModelName>[] = [
   createRule('friends, belville, scala, fabuland', 'house', 'cafe', 'dog', 'flowers'),
   createRule('city, town, legoland, junior', 'street', 'truck', 'car', 'cafe'),
   createRule('duplo, primo', 'bricks', 'dog', 'house'),
-  createRule('seasonal, promotional, brand store', 'gift', 'bricks'),
+  createRule('seasonal, promotional, brand store', 'gift', 'bricks', 'flowers', 'house'),
   createRule('icons, ideas, creator, designer program', 'house', 'cafe', 'tree', 'bricks'),
 ];
 
-export const EVERYDAY_OUTFITS: Choices<OutfitName> = [
-  'blueJacket',
+const WOMEN_OUTFITS = [
+  'blueOveralls',
   'greenJacket',
-  'redStar',
+  'orangeRobe',
   'pinkStripes',
-  'suit',
+  'purpleOveralls',
+  'tealJacket',
+] as const;
+const MEN_OUTFITS = ['blueJacket', 'greenStripes', 'redCap', 'redStar', 'suit'] as const;
+
+export const EVERYDAY_OUTFITS: Choices<OutfitName> = [
+  ...WOMEN_OUTFITS,
+  ...MEN_OUTFITS,
+  'athlete',
+  'explorer',
+  'gamer',
   'kid',
   'monk',
+  'purpleJacket',
 ];
 
 export const MINIFIG_NAME_RULES: ArtworkRule<OutfitName>[] = [
@@ -138,6 +159,8 @@ export const MINIFIG_NAME_RULES: ArtworkRule<OutfitName>[] = [
   createRule('batman, superman, spider-man, iron man, hero, cape', 'hero'),
   createRule('pilot, driver, racer', 'pilot'),
   createRule('construction, worker, miner, mechanic, hard hat', 'builder'),
+  createRule('gamer, dj, musician', 'gamer'),
+  createRule('player, sprinter, runner, surfer', 'athlete', 'greenStripes'),
   createRule('detective, fedora, top hat', 'detective'),
   createRule('explorer, farmer, cowboy, ranger, goatherd, gardener', 'explorer'),
   createRule('alien, dragon, dinosaur, triceratops, monster, goblin, yoda', 'greenCreature'),
@@ -145,11 +168,8 @@ export const MINIFIG_NAME_RULES: ArtworkRule<OutfitName>[] = [
   createRule('jedi, skywalker, kenobi, robe', 'monk'),
   createRule(
     'woman, girl, female, lady, princess, queen, skirt, dress, ballerina, hermione, leia',
-    'greenJacket',
-    'pinkStripes',
-    'purpleOveralls',
-    'tealJacket',
+    ...WOMEN_OUTFITS,
   ),
-  createRule('kid, boy, child, cap', 'kid'),
-  createRule('man, male, guy, harry, ron, solo', 'blueJacket', 'redStar', 'suit'),
+  createRule('kid, boy, child, cap', 'kid', 'redCap'),
+  createRule('man, male, guy, harry, ron, solo', ...MEN_OUTFITS),
 ];

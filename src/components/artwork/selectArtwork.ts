@@ -44,8 +44,12 @@ export function selectModel({ refId, name, theme }: ArtworkSubject): ModelName {
   return choices ? pickByHash(choices, `${refId} model`) : 'bricks';
 }
 
+/** Hashes the name, so that a collectible figure and its one-bag set look the same. */
 export function selectOutfit({ refId, name }: ArtworkSubject): OutfitName {
-  return pickByHash(findChoices(MINIFIG_NAME_RULES, name) ?? EVERYDAY_OUTFITS, `${refId} outfit`);
+  return pickByHash(
+    findChoices(MINIFIG_NAME_RULES, name) ?? EVERYDAY_OUTFITS,
+    `${name ?? refId} outfit`,
+  );
 }
 
 export function selectArtwork(subject: ArtworkSubject): number {

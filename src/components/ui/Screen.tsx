@@ -59,6 +59,7 @@ export function Screen({
               <RefreshControl
                 refreshing={refreshing}
                 onRefresh={onRefresh}
+                progressViewOffset={isEdgeToEdge ? insets.top : 0}
                 tintColor={colors.textSecondary}
                 colors={[colors.accent]}
                 progressBackgroundColor={colors.surface}

@@ -38,8 +38,6 @@ export const catalog = {
     owned: 'Owned',
   },
   detail: {
-    pieceCount_one: '{{count, number}} piece',
-    pieceCount_other: '{{count, number}} pieces',
     datedStatus: {
       upcoming: 'Coming {{date}}',
       retiring: 'Retiring {{date}}',
@@ -86,7 +84,6 @@ export const catalog = {
     title: 'Brick Score',
     label: 'Brick Score {{score}} of 100',
     confidence: 'Confidence',
-    trend: '90-day trend',
     outOf100: '{{score}} of 100',
     factors: {
       retirement: 'Retirement',

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
-import { StatRow, type Stat } from '@/components/ui/StatRow';
+import { StatRow } from '@/components/ui/StatRow';
 import type { CatalogSet } from '@/domain/catalog/catalog';
 import { formatCount, formatDate } from '@/i18n/format';
 
@@ -12,7 +12,7 @@ export function SetFacts({ set }: { set: CatalogSet }): ReactElement | null {
   const { pieces, status, valuation } = set;
   const date = status === 'upcoming' ? set.launchDate : set.exitDate;
 
-  const stats: Stat[] = [];
+  const stats: { label: string; value: string }[] = [];
   if (pieces > 0) stats.push({ label: t('catalog.detail.pieces'), value: formatCount(pieces) });
   if (date && status && status !== 'available') {
     stats.push({ label: t(`terms.status.${status}`), value: formatDate(date, 'monthYear') });
@@ -27,7 +27,10 @@ export function SetFacts({ set }: { set: CatalogSet }): ReactElement | null {
 
   return (
     <Card>
-      <StatRow stats={stats} />
+      {/* With no-break spaces, a narrow row stacks instead of wrapping each value. */}
+      <StatRow
+        stats={stats.map(({ label, value }) => ({ label, value: value.replaceAll(' ', '\u00A0') }))}
+      />
     </Card>
   );
 }
