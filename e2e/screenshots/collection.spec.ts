@@ -130,6 +130,11 @@ test('owned copies, edit and sale forms', async ({ page }) => {
   await page.getByLabel('Price paid').fill('9,999,999.99');
   await page.getByLabel('Quantity').fill('999');
   await captureScreen(page, 'item-edit-long-amounts');
+  await page.getByRole('tab', { name: 'Built' }).click();
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'item-split');
+  await page.keyboard.press('Escape');
+  await expect(page.getByText('How many are built?')).toBeHidden();
   await pressButton(page, 'Close');
   await pressButton(page, 'Discard');
   await pressButton(page, 'Mark sold');
@@ -139,6 +144,21 @@ test('owned copies, edit and sale forms', async ({ page }) => {
   await pressButton(page, 'Mark as sold');
   await page.getByRole('button', { name: 'Edit sale' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'owned-copies');
+});
+
+test('every set sold', async ({ page }) => {
+  await completeOnboarding(page);
+  await page.goto('/set/10255');
+  await pressButton(page, 'Add to collection');
+  await page.getByLabel('Price paid').fill('50');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Mark sold');
+  await page.getByLabel('Sale price').fill('120');
+  await pressButton(page, 'Mark as sold');
+  await expect(page.getByText(/^Moved to Sold/)).toBeVisible();
+  await page.goto('/collection');
+  await expect(page.getByText('You’ve sold your set')).toBeVisible();
+  await captureScreen(page, 'collection-all-sold');
 });
 
 test('prices paid', async ({ page }) => {

@@ -17,6 +17,17 @@ export async function listOwnedItems(sql: SqlConnection): Promise<OwnedItem[]> {
   return rows.map(toOwnedItem);
 }
 
+/** The records `ids` and the other parts of their purchases. Oldest record first. */
+export async function listPurchaseParts(sql: SqlConnection, ids: string[]): Promise<OwnedItem[]> {
+  const rows = await sql.getAllAsync<OwnedItemRow>(
+    `SELECT * FROM owned_items WHERE purchase_id IN (
+       SELECT purchase_id FROM owned_items WHERE id IN (SELECT value FROM json_each(?))
+     ) ORDER BY rowid`,
+    [JSON.stringify(ids)],
+  );
+  return rows.map(toOwnedItem);
+}
+
 /** Every owned item, sold ones included, with its catalog entry. Oldest record first. */
 export async function listHoldings(sql: SqlConnection): Promise<Holding[]> {
   const rows = await sql.getAllAsync<ItemSummaryRow & { owned_item_id: string }>(

@@ -26,7 +26,8 @@ test.each([
   [{ facets: { location: 'Loft' } }, ['castle']],
   [{ facets: { location: '' } }, ['built']],
   [{ facets: { location: 'Loft', condition: 'built' } }, []],
-  [{ caveat: 'ownValue' }, ['castle', 'minifig']],
+  [{ caveat: 'ownValue' }, ['castle']],
+  [{ caveat: 'ownValue', hasBothKinds: true }, ['castle', 'minifig']],
 ] as const)('filterHoldings with %j lists %j', (changes, expectedIds) => {
   const matches = filterHoldings(holdings, { ...DEFAULT_HOLDING_FILTER, ...changes }, '2027-01-08');
 

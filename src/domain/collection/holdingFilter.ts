@@ -21,8 +21,9 @@ export const FACETS: Facet[] = ['condition', 'status', 'location', 'theme'];
 
 export interface HoldingFilter {
   kind: ItemKind;
+  /** Overrides `kind`, to list the items that a caveat of the whole collection's total counts. */
+  hasBothKinds: boolean;
   saleStatus: SaleStatus;
-  /** Overrides `kind`, since the total that counts a caveat covers both kinds. */
   caveat: ValueCaveat | null;
   /** An undefined facet matches every holding. */
   facets: Partial<FacetValues>;
@@ -30,10 +31,13 @@ export interface HoldingFilter {
 
 export const DEFAULT_HOLDING_FILTER: HoldingFilter = {
   kind: 'set',
+  hasBothKinds: false,
   saleStatus: 'unsold',
   caveat: null,
   facets: {},
 };
+
+export const NO_CAVEAT = { caveat: null, hasBothKinds: false } satisfies Partial<HoldingFilter>;
 
 const FACET_GETTERS: { [Name in Facet]: (holding: Holding) => FacetValues[Name] | null } = {
   condition: ({ ownedItem }) => ownedItem.condition,
@@ -51,13 +55,12 @@ export function filterHoldings(
   filter: HoldingFilter,
   today: CalendarDate,
 ): ValuedHolding[] {
-  const { kind, saleStatus, caveat, facets } = filter;
+  const { kind, hasBothKinds, saleStatus, caveat, facets } = filter;
   const activeFacets = listActiveFacets(filter);
-  const candidates = caveat
-    ? filterByCaveat(holdings, caveat, today)
-    : holdings.filter(({ ownedItem }) => ownedItem.kind === kind);
+  const candidates = caveat ? filterByCaveat(holdings, caveat, today) : holdings;
   return candidates.filter(
     (holding) =>
+      (hasBothKinds || holding.ownedItem.kind === kind) &&
       isUnsold(holding) === (saleStatus === 'unsold') &&
       activeFacets.every((facet) => FACET_GETTERS[facet](holding) === facets[facet]),
   );

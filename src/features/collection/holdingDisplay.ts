@@ -17,8 +17,8 @@ import { getChangeTone, type Tone } from '@/theme';
 export interface DisplayContext extends SortContext {
   sortKey: SortKey;
   currency: Currency;
-  /** False until the catalog has been downloaded. */
-  hasCatalog: boolean;
+  /** The marker of a record without a catalog entry. */
+  missingItemLabel: string;
 }
 
 /** The props that `HoldingRow` and `HoldingTile` share. */
@@ -99,12 +99,12 @@ export function getAmountProps(
 /** The single most important qualification of the holding's value. */
 export function findMarker(
   holding: ValuedHolding,
-  { hasCatalog }: DisplayContext,
+  { missingItemLabel }: DisplayContext,
 ): string | undefined {
   const { ownedItem, catalogItem } = holding;
   const valueMarker = getValueMarker(holding);
   if (valueMarker || ownedItem.sale) return valueMarker;
-  if (!catalogItem) return i18n.t(hasCatalog ? 'forms.notInCatalog' : 'collection.awaitingCatalog');
+  if (!catalogItem) return missingItemLabel;
   return catalogItem.isWithdrawn ? i18n.t('collection.withdrawn') : undefined;
 }
 

@@ -5,7 +5,6 @@ export const collection = {
   search: { set: 'Search your sets', minifig: 'Search your minifigures' },
   showAs: { grid: 'Show as grid', list: 'Show as list' },
   withdrawn: 'No longer listed',
-  awaitingCatalog: 'Awaiting the catalogue',
   soldOn: 'Sold {{date}}',
   addPricePaid: 'Add price paid',
   profitUnknown: 'Profit unknown',

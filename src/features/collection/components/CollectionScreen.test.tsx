@@ -76,6 +76,16 @@ describe('totals', () => {
     expect(listRowNames()).toEqual(['Rare Promo']);
   });
 
+  it('keep the filter when they lead from a caveat to its items', async () => {
+    await openCollection([{ refId: '1' }, { refId: '1', location: 'Loft' }]);
+    await chooseFilter('Loft');
+
+    await pressButton('About this total');
+    await pressButton(/^1 estimated price/);
+
+    expect(listRowNames()).toEqual(['Rare Promo']);
+  });
+
   it('invite prices paid in place of an unknown profit', async () => {
     await openCollection([{ purchasePrice: null }]);
 

@@ -33,7 +33,7 @@ export function CollectionScreen(): ReactElement {
 
   useCaveatLink((caveat) => {
     closeSearch();
-    openSegment('set', { caveat });
+    openSegment('set', { caveat, hasBothKinds: true });
   });
 
   return (

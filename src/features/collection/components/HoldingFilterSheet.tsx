@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
-import { type Facet, FACETS, listFacetValues } from '@/domain/collection/holdingFilter';
+import { type Facet, FACETS, listFacetValues, NO_CAVEAT } from '@/domain/collection/holdingFilter';
 import { SALE_STATUSES } from '@/domain/collection/holdingList';
 import { countCopies } from '@/domain/portfolio/portfolio';
 
@@ -56,7 +56,7 @@ export function HoldingFilterSheet({ list, onClose }: Props): ReactElement {
           label: t(`collection.saleStatus.${value}`),
         }))}
         value={saleStatus}
-        onChange={(value) => list.updateFilter({ saleStatus: value, caveat: null })}
+        onChange={(value) => list.updateFilter({ saleStatus: value, ...NO_CAVEAT })}
       />
       {FACETS.map(renderFacet)}
     </Sheet>

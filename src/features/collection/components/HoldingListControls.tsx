@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { useIsCompact } from '@/components/ui/useIsCompact';
-import { DEFAULT_HOLDING_FILTER, FACETS } from '@/domain/collection/holdingFilter';
+import { DEFAULT_HOLDING_FILTER, FACETS, NO_CAVEAT } from '@/domain/collection/holdingFilter';
 import { type ActiveFilter, ListToolbar } from '@/features/catalog/components/ListToolbar';
 import { i18n } from '@/i18n';
 
@@ -33,7 +33,7 @@ function listActiveFilters({ filter, updateFilter }: HoldingListState): ActiveFi
   if (caveat) {
     filters.push({
       label: i18n.t(`collection.filter.caveat.${caveat}`),
-      onRemove: () => updateFilter({ caveat: null }),
+      onRemove: () => updateFilter(NO_CAVEAT),
     });
   }
   for (const facet of FACETS) {

@@ -7,7 +7,7 @@ import { BrickIllustration } from '@/components/artwork/BrickIllustration';
 import { BadgedIllustration } from '@/components/ui/BadgedIllustration';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
-import { listSales } from '@/domain/collection/holdingFilter';
+import { listSales, NO_CAVEAT } from '@/domain/collection/holdingFilter';
 import { ItemListSkeleton } from '@/features/catalog/components/ItemListSkeleton';
 import { AllSoldState } from '@/features/portfolio/components/AllSoldState';
 import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
@@ -27,7 +27,7 @@ export function HoldingListPlaceholder({ list, onCloseSearch }: Props): ReactEle
 
   function clearSearchAndFilter(): void {
     onCloseSearch();
-    updateFilter({ caveat: null, facets: {} });
+    updateFilter({ ...NO_CAVEAT, facets: {} });
   }
 
   if (portfolioQuery.isError) return <ErrorState onRetry={portfolioQuery.refetch} />;

@@ -39,7 +39,12 @@ export function HoldingTotalsLine({ list }: { list: HoldingListState }): ReactEl
           onPress={() => router.navigate('/prices-paid')}
         />
       )}
-      <TotalsInfoButton holdings={holdings} />
+      <TotalsInfoButton
+        holdings={holdings}
+        onSelectCaveat={(caveat) =>
+          list.updateFilter({ caveat, hasBothKinds: hasAllUnsoldSets || list.filter.hasBothKinds })
+        }
+      />
     </TotalsLine>
   );
 }

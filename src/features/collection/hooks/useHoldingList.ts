@@ -18,10 +18,10 @@ import {
 import type { ValuedHolding } from '@/domain/portfolio/portfolio';
 import { useAnalystAccess } from '@/features/analyst/hooks/useAnalystAccess';
 import { useOwnedValuations } from '@/features/analyst/hooks/useOwnedValuations';
+import { useMissingItemLabel } from '@/features/catalog/hooks/useItemCaption';
 import { type PortfolioQuery, usePortfolio } from '@/features/portfolio/hooks/usePortfolio';
 import { useExchange } from '@/runtime/useExchange';
 import { useSqlQuery } from '@/runtime/useSqlQuery';
-import { useSyncState } from '@/runtime/useSyncState';
 import { useToday } from '@/runtime/useToday';
 
 import type { DisplayContext } from '../holdingDisplay';
@@ -49,7 +49,7 @@ export interface HoldingListState {
 export function useHoldingList(terms: string[]): HoldingListState {
   const today = useToday();
   const { currency } = useExchange();
-  const hasCatalog = useSyncState(({ version }) => version !== null);
+  const missingItemLabel = useMissingItemLabel();
   const portfolioQuery = usePortfolio();
   const holdings = portfolioQuery.data?.holdings ?? NO_HOLDINGS;
   const [filter, setFilter] = useState(DEFAULT_HOLDING_FILTER);
@@ -66,8 +66,8 @@ export function useHoldingList(terms: string[]): HoldingListState {
   const sortKeys = SORT_KEYS.filter((key) => key !== 'forecast' || hasForecasts);
   const sortOrder = sortKeys.includes(chosenOrder.key) ? chosenOrder : DEFAULT_SORT_ORDER;
   const context = useMemo(
-    () => ({ today, currency, hasCatalog, valuationsBySetNumber, sortKey: sortOrder.key }),
-    [today, currency, hasCatalog, valuationsBySetNumber, sortOrder.key],
+    () => ({ today, currency, missingItemLabel, valuationsBySetNumber, sortKey: sortOrder.key }),
+    [today, currency, missingItemLabel, valuationsBySetNumber, sortOrder.key],
   );
   const sortedHoldings = useMemo(
     () => sortHoldings(filterHoldings(holdings, filter, context.today), sortOrder, context),

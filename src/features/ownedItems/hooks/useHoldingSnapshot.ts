@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { findCatalogItem } from '@/db/repositories/catalog';
-import { listOwnedItems } from '@/db/repositories/ownedItems';
+import { listPurchaseParts } from '@/db/repositories/ownedItems';
 import type { OwnedItem } from '@/domain/collection/ownedItem';
 import type { Holding } from '@/domain/portfolio/portfolio';
 import { useSqlQuery } from '@/runtime/useSqlQuery';
@@ -19,11 +19,10 @@ export function useHoldingSnapshot(id: string): UseQueryResult<HoldingSnapshot |
   return useSqlQuery(
     ['snapshot', 'holdingSnapshot', id],
     async (sql): Promise<HoldingSnapshot | null> => {
-      const ownedItems = await listOwnedItems(sql);
-      const ownedItem = ownedItems.find((item) => item.id === id);
+      const parts = await listPurchaseParts(sql, [id]);
+      const ownedItem = parts.find((part) => part.id === id);
       if (!ownedItem) return null;
       const catalogItem = await findCatalogItem(sql, ownedItem.kind, ownedItem.refId);
-      const parts = ownedItems.filter(({ purchaseId }) => purchaseId === ownedItem.purchaseId);
       return { ownedItem, catalogItem, parts };
     },
     { gcTime: 0 },

@@ -1,4 +1,4 @@
-import { deleteOwnedItems, listOwnedItems, saveOwnedItems } from '@/db/repositories/ownedItems';
+import { deleteOwnedItems, listPurchaseParts, saveOwnedItems } from '@/db/repositories/ownedItems';
 import { saveOwnValueChanges } from '@/db/repositories/ownValueChanges';
 import { getToday } from '@/domain/calendar/dates';
 import type { OwnedItem } from '@/domain/collection/ownedItem';
@@ -15,15 +15,12 @@ export function rewritePurchases(
 ): Promise<void> {
   const idSet = new Set(ids);
   return commitChanges(runtime, ['collection'], async (sql) => {
-    const partsByPurchaseId = groupByKey(await listOwnedItems(sql), (item) => item.purchaseId);
-    const purchases = [...partsByPurchaseId.values()].filter((parts) =>
-      parts.some(({ id }) => idSet.has(id)),
-    );
-    const oldParts = purchases.flat();
+    const oldParts = await listPurchaseParts(sql, ids);
     const foundCount = oldParts.filter(({ id }) => idSet.has(id)).length;
     if (foundCount < idSet.size) throw new Error(`Only ${foundCount} of ${idSet.size} ids exist.`);
 
-    const newParts = purchases.flatMap(rewriteParts);
+    const partsByPurchaseId = groupByKey(oldParts, ({ purchaseId }) => purchaseId);
+    const newParts = [...partsByPurchaseId.values()].flatMap(rewriteParts);
     const newIds = new Set(newParts.map(({ id }) => id));
     await saveOwnedItems(sql, newParts);
     await saveOwnValueChanges(sql, findOwnValueChanges(oldParts, newParts, getToday()));

@@ -1,4 +1,3 @@
-import type { Href } from 'expo-router';
 import Calculator from 'lucide-react-native/icons/calculator';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Clock from 'lucide-react-native/icons/clock';
@@ -11,7 +10,7 @@ import { View } from 'react-native';
 import { DividedRows } from '@/components/ui/DividedRows';
 import { ListRow } from '@/components/ui/ListRow';
 import { Typography } from '@/components/ui/Typography';
-import { sumCaveats } from '@/domain/portfolio/caveats';
+import { sumCaveats, type ValueCaveat } from '@/domain/portfolio/caveats';
 import { isUnsold, sumHoldings, type ValuedHolding } from '@/domain/portfolio/portfolio';
 import { formatMoney } from '@/i18n/format';
 import { useExchange } from '@/runtime/useExchange';
@@ -24,10 +23,14 @@ const CAVEAT_ICONS = {
   ownValue: Pencil,
 };
 
-type Props = { holdings: ValuedHolding[]; onNavigate: (href: Href) => void };
+type Props = {
+  holdings: ValuedHolding[];
+  onSelectCaveat: (caveat: ValueCaveat) => void;
+  onAddPrices: () => void;
+};
 
 /** What the totals of `holdings` estimate or leave out. Each row leads to its items. */
-export function CaveatList({ holdings, onNavigate }: Props): ReactElement {
+export function CaveatList({ holdings, onSelectCaveat, onAddPrices }: Props): ReactElement {
   const { t } = useTranslation();
   const { currency } = useExchange();
   const caveatTotals = sumCaveats(holdings, useToday());
@@ -49,7 +52,7 @@ export function CaveatList({ holdings, onNavigate }: Props): ReactElement {
             subtitle={t(`portfolio.caveats.${caveat}.effect`, {
               amount: formatMoney(valueCents, currency),
             })}
-            onPress={() => onNavigate({ pathname: '/collection', params: { caveat } })}
+            onPress={() => onSelectCaveat(caveat)}
           />
         ))}
         {unknownCostCount > 0 && (
@@ -57,7 +60,7 @@ export function CaveatList({ holdings, onNavigate }: Props): ReactElement {
             icon={Tag}
             title={t('portfolio.totals.unknownCost', { count: unknownCostCount })}
             subtitle={t('portfolio.totals.unknownCostEffect')}
-            onPress={() => onNavigate('/prices-paid')}
+            onPress={onAddPrices}
           />
         )}
       </DividedRows>

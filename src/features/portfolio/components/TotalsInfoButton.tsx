@@ -1,10 +1,10 @@
-import type { Href } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
+import type { ValueCaveat } from '@/domain/portfolio/caveats';
 import type { ValuedHolding } from '@/domain/portfolio/portfolio';
 import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 import { useSetting } from '@/runtime/useSetting';
@@ -13,17 +13,29 @@ import { ThemeProvider } from '@/theme';
 import { CaveatList } from './CaveatList';
 import { ProfitSum } from './ProfitSum';
 
+type Props = {
+  holdings: ValuedHolding[];
+  /** Replaces the default, which lists the caveat's items in the whole collection. */
+  onSelectCaveat?: (caveat: ValueCaveat) => void;
+};
+
 /** Opens the sheet that explains the totals of `holdings`, which are all unsold or all sold. */
-export function TotalsInfoButton({ holdings }: { holdings: ValuedHolding[] }): ReactElement {
+export function TotalsInfoButton({ holdings, onSelectCaveat }: Props): ReactElement {
   const { t } = useTranslation();
   const router = useGuardedRouter();
   const appearance = useSetting('appearance');
   const [isOpen, setIsOpen] = useState(false);
   const title = t('portfolio.totals.title');
 
-  function openItems(href: Href): void {
+  function selectCaveat(caveat: ValueCaveat): void {
     setIsOpen(false);
-    router.navigate(href);
+    if (onSelectCaveat) onSelectCaveat(caveat);
+    else router.navigate({ pathname: '/collection', params: { caveat } });
+  }
+
+  function openPricesPaid(): void {
+    setIsOpen(false);
+    router.navigate('/prices-paid');
   }
 
   return (
@@ -39,7 +51,11 @@ export function TotalsInfoButton({ holdings }: { holdings: ValuedHolding[] }): R
       <ThemeProvider appearance={appearance}>
         <Sheet visible={isOpen} title={title} onClose={() => setIsOpen(false)}>
           <ProfitSum holdings={holdings} />
-          <CaveatList holdings={holdings} onNavigate={openItems} />
+          <CaveatList
+            holdings={holdings}
+            onSelectCaveat={selectCaveat}
+            onAddPrices={openPricesPaid}
+          />
         </Sheet>
       </ThemeProvider>
     </>
