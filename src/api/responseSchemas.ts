@@ -81,7 +81,9 @@ export const leaderboardBandsSchema: ResponseSchema<'LeaderboardBands'> = z.obje
   bandCounts: z.array(countSchema),
 });
 
+export const SUBSCRIPTION_STATUSES = ['active', 'pending', 'expired', 'refused'] as const;
+
 export const subscriptionVerificationSchema: ResponseSchema<'SubscriptionVerification'> = z.object({
-  status: z.enum(['active', 'pending', 'expired', 'refused']),
+  status: z.enum(SUBSCRIPTION_STATUSES),
   expiresAt: instantSchema.nullable(),
 });
