@@ -12,6 +12,7 @@ export async function getStandInPushToken(): Promise<string> {
 
 /** Shows each notification as a toast, whose action stands in for the tap. */
 export const toastNotifier: Notifier = {
+  isPushConfigured: true,
   getPushToken: getStandInPushToken,
 
   async getPermission() {

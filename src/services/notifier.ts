@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import { i18n } from '@/i18n';
 
+import { isPushConfigured } from './buildConfig';
 import type { LocalNotification, Notifier, PermissionState } from './types';
 
 const PRICE_ALERTS_CHANNEL_ID = 'price-alerts';
@@ -85,5 +86,12 @@ export function createNotifier(): Notifier {
       shouldSetBadge: false,
     }),
   });
-  return { getPermission, requestPermission, showNotification, getPushToken, subscribeToTaps };
+  return {
+    getPermission,
+    requestPermission,
+    showNotification,
+    isPushConfigured: isPushConfigured(),
+    getPushToken,
+    subscribeToTaps,
+  };
 }

@@ -22,7 +22,9 @@ export interface Notifier {
   getPermission(): Promise<PermissionState>;
   requestPermission(): Promise<PermissionState>;
   showNotification(notification: LocalNotification): Promise<void>;
-  /** Rejects if the push service is unreachable or this build cannot receive pushes. */
+  /** False for a build without the credentials that `getPushToken` needs. */
+  isPushConfigured: boolean;
+  /** Rejects if the push service is unreachable. */
   getPushToken(): Promise<string>;
   /** Reports the `url` of each tap, including the one that launched the app. Returns the unsubscriber. */
   subscribeToTaps(listener: (url: string) => void): () => void;

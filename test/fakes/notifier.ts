@@ -1,6 +1,7 @@
 import type { LocalNotification, Notifier, PermissionState } from '@/services/types';
 
 export class FakeNotifier implements Notifier {
+  isPushConfigured = true;
   permission: PermissionState = 'undetermined';
   /** The user's answer to the system prompt. */
   promptAnswer: PermissionState = 'granted';

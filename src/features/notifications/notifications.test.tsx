@@ -77,3 +77,13 @@ describe('Settings', () => {
     expect(openSettings).toHaveBeenCalledTimes(1);
   });
 });
+
+it('hides the new-set switch in a build without push credentials', async () => {
+  const app = await createTestApp();
+  app.services.notifier.isPushConfigured = false;
+
+  await renderApp(app, '/settings');
+
+  expect(screen.getByText('Price alerts')).toBeOnTheScreen();
+  expect(screen.queryByText('New sets')).toBeNull();
+});

@@ -45,13 +45,15 @@ export function NotificationSettings(): ReactElement {
           value={state && t(`notifications.permission.${state}.label`)}
           onPress={requestChange}
         />
-        <SwitchRow
-          icon={Sparkles}
-          title={t('notifications.newSets.title')}
-          subtitle={t('notifications.newSets.description')}
-          value={notifyNewSets && state === 'granted'}
-          onValueChange={noticesCommand.run}
-        />
+        {runtime.services.notifier.isPushConfigured && (
+          <SwitchRow
+            icon={Sparkles}
+            title={t('notifications.newSets.title')}
+            subtitle={t('notifications.newSets.description')}
+            value={notifyNewSets && state === 'granted'}
+            onValueChange={noticesCommand.run}
+          />
+        )}
       </RowGroup>
     </>
   );
