@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { useCommand } from '@/features/forms/hooks/useCommand';
-import { useCatalogDate } from '@/runtime/useSyncState';
+import { useHasCatalog } from '@/runtime/useSyncState';
 
 import { loadSampleCollection } from './loadSampleCollection';
 
 /** Hidden until the catalog, which the sample refers to, has been downloaded. */
 export function SampleCollectionButton(): ReactElement | null {
-  const hasCatalog = useCatalogDate() !== null;
+  const hasCatalog = useHasCatalog();
   const { run, isPending } = useCommand(loadSampleCollection, { isSingleUse: true });
   if (!hasCatalog) return null;
   return (

@@ -14,6 +14,10 @@ export function useCatalogDate(): CalendarDate | null {
   return useSyncState((state) => state.version?.publishedAt.slice(0, 10) ?? null);
 }
 
+export function useHasCatalog(): boolean {
+  return useSyncState((state) => state.version !== null);
+}
+
 /** Whether the first catalog download is running or about to start. */
 export function useIsFirstDownload(): boolean {
   return useSyncState(

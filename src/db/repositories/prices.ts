@@ -66,3 +66,15 @@ export async function readFxTable(sql: SqlConnection): Promise<FxTable> {
   }
   return fxTable;
 }
+
+/** Minifigures are priced on their own schedule, so their dates say nothing about those of sets. */
+export async function findNewestSetPriceDate(sql: SqlConnection): Promise<CalendarDate | null> {
+  const [row] = await sql.getAllAsync<{ date: CalendarDate | null }>(
+    `SELECT max(date) AS date FROM (
+       SELECT new_date AS date FROM current_prices WHERE kind = 'set'
+       UNION ALL SELECT used_date FROM current_prices WHERE kind = 'set'
+     )`,
+    [],
+  );
+  return row?.date ?? null;
+}

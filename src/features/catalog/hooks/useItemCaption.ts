@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ItemRef, ItemSummary } from '@/domain/catalog/catalog';
-import { useCatalogDate } from '@/runtime/useSyncState';
+import { useHasCatalog } from '@/runtime/useSyncState';
 
 import { getItemCaption } from '../itemLabels';
 
 /** Why a record has no catalog entry: the catalog lacks it, or is still to be downloaded. */
 export function useMissingItemLabel(): string {
   const { t } = useTranslation();
-  const hasCatalog = useCatalogDate() !== null;
+  const hasCatalog = useHasCatalog();
   return t(hasCatalog ? 'forms.notInCatalog' : 'forms.awaitingCatalog');
 }
 

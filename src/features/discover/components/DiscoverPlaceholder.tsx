@@ -10,7 +10,7 @@ import type { DiscoverListName } from '@/domain/catalog/highlights';
 import { useHighlightedSets } from '@/features/catalog/hooks/useHighlightedSets';
 import { DownloadErrorState } from '@/features/sync/components/DownloadErrorState';
 import { useManualRefresh } from '@/features/sync/hooks/useManualRefresh';
-import { useCatalogDate, useIsFirstDownload, useSyncState } from '@/runtime/useSyncState';
+import { useHasCatalog, useIsFirstDownload, useSyncState } from '@/runtime/useSyncState';
 
 import { TileGridSkeleton } from './TileGridSkeleton';
 
@@ -19,7 +19,7 @@ export function DiscoverPlaceholder({ listName }: { listName: DiscoverListName }
   const { t } = useTranslation();
   const { isPending, isError, refetch } = useHighlightedSets(listName);
   const { onRefresh } = useManualRefresh();
-  const hasCatalog = useCatalogDate() !== null;
+  const hasCatalog = useHasCatalog();
   const isFirstDownload = useIsFirstDownload();
   const isSyncing = useSyncState((state) => state.activeSync !== null);
   const hasFailed = useSyncState(

@@ -10,7 +10,7 @@ import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
-import { useCatalogDate } from '@/runtime/useSyncState';
+import { useHasCatalog } from '@/runtime/useSyncState';
 
 import { PlanReview } from './PlanReview';
 import { usePlanInputs } from '../hooks/usePlanInputs';
@@ -28,7 +28,7 @@ type Props = {
 /** Waits for the catalog and the matching. Without a catalog every row would be skipped. */
 export function PreviewStep({ pickedImport, onBack, ...handlers }: Props): ReactElement {
   const { t } = useTranslation();
-  const hasCatalog = useCatalogDate() !== null;
+  const hasCatalog = useHasCatalog();
   const { data: inputs, isError, refetch } = usePlanInputs(pickedImport);
   const header = <StackHeader title={t('importing.previewTitle')} onBack={onBack} />;
 

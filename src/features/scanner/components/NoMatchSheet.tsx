@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { CenteredMessage } from '@/components/ui/CenteredMessage';
 import { SheetPanel } from '@/components/ui/SheetPanel';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
-import { useCatalogDate } from '@/runtime/useSyncState';
+import { useHasCatalog } from '@/runtime/useSyncState';
 import { createStyles, useTheme } from '@/theme';
 
 import { dismissResult } from '../scannerStore';
@@ -22,7 +22,7 @@ export function NoMatchSheet({ title, message, isPending, onSearch }: Props): Re
   const styles = useStyles();
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const hasCatalog = useCatalogDate() !== null;
+  const hasCatalog = useHasCatalog();
   useAnnouncement(title);
 
   return (

@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { DownloadErrorState } from '@/features/sync/components/DownloadErrorState';
-import { useIsFirstDownload, useSyncState } from '@/runtime/useSyncState';
+import { useHasCatalog, useIsFirstDownload } from '@/runtime/useSyncState';
 
 type Props = { search: UseQueryResult; query: string; action?: Action };
 
@@ -16,7 +16,7 @@ type Props = { search: UseQueryResult; query: string; action?: Action };
 export function SearchPlaceholder({ search, query, action }: Props): ReactElement {
   const { t } = useTranslation();
   const isFirstDownload = useIsFirstDownload();
-  const hasCatalog = useSyncState((state) => state.version !== null);
+  const hasCatalog = useHasCatalog();
   if (search.isError) return <ErrorState onRetry={search.refetch} />;
   if (search.isPending || isFirstDownload) return <ListSkeleton />;
   if (!hasCatalog) return <DownloadErrorState subject="catalog" />;

@@ -1,21 +1,32 @@
+import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
+import { type CalendarDate, countDaysBetween } from '@/domain/calendar/dates';
 import { formatRecentDate } from '@/i18n/format';
 import { useExchange } from '@/runtime/useExchange';
 import { useSetting } from '@/runtime/useSetting';
-import { useCatalogDate, useIsFirstDownload, useSyncState } from '@/runtime/useSyncState';
+import { useHasCatalog, useIsFirstDownload, useSyncState } from '@/runtime/useSyncState';
 import { useToday } from '@/runtime/useToday';
 
 import { DownloadProgress } from './DownloadProgress';
 import { useManualRefresh } from '../hooks/useManualRefresh';
+import { useNewestPriceDate } from '../hooks/useNewestPriceDate';
+
+const MAX_CURRENT_PRICE_AGE_DAYS = 2;
+
+function isOutOfDate(priceDate: CalendarDate): boolean {
+  const utcToday = new Date().toISOString().slice(0, 10);
+  return countDaysBetween(priceDate, utcToday) > MAX_CURRENT_PRICE_AGE_DAYS;
+}
 
 /** The first download, the "Prices as of" banner or a missing rate. Nothing if all is current. */
 export function SyncStatus(): ReactElement | null {
   const { t } = useTranslation();
   const today = useToday();
-  const catalogDate = useCatalogDate();
+  const hasCatalog = useHasCatalog();
+  const priceDate = useNewestPriceDate();
   const failure = useSyncState((state) => state.failure);
   const isFirstDownload = useIsFirstDownload();
   const chosenCurrency = useSetting('currency');
@@ -25,7 +36,7 @@ export function SyncStatus(): ReactElement | null {
   const retryAction = { label: t('sync.retry'), onPress: onRefresh, loading: isSyncing };
 
   if (isFirstDownload) return <DownloadProgress />;
-  if (catalogDate === null) {
+  if (!hasCatalog) {
     if (failure === 'serverError' || failure === 'storage' || failure === 'unexpected') {
       return (
         <Banner variant="warning" message={t(`sync.failure.${failure}`)} action={retryAction} />
@@ -33,8 +44,10 @@ export function SyncStatus(): ReactElement | null {
     }
     return <Banner variant="offline" message={t('sync.catalogMissing')} action={retryAction} />;
   }
+  const priceNotice =
+    priceDate && t('sync.pricesAsOf', { date: formatRecentDate(priceDate, today) });
   if (failure) {
-    const message = t('sync.pricesAsOf', { date: formatRecentDate(catalogDate, today) });
+    const message = priceNotice ?? t(`sync.failure.${failure}`);
     return <Banner variant="offline" message={message} action={retryAction} />;
   }
   if (currency !== chosenCurrency) {
@@ -42,5 +55,7 @@ export function SyncStatus(): ReactElement | null {
       <Banner variant="warning" message={t('sync.missingRate', { currency: chosenCurrency })} />
     );
   }
+  if (priceNotice && isOutOfDate(priceDate))
+    return <Banner variant="offline" icon={Clock} message={priceNotice} />;
   return null;
 }

@@ -145,3 +145,15 @@ it('values the collection in US dollars, and says so, if the chosen currency has
   expect(screen.getByText(/no ILS exchange rate yet/)).toBeOnTheScreen();
   expectCollectionValue('$250.00');
 });
+
+it.each([
+  ['2025-02-22', ['Prices as of 22 February 2025']],
+  ['2027-01-07', []],
+])('dates a catalog published today by its newest market price, %s', async (date, expected) => {
+  const sets = [buildSetListing({ newPriceDate: date, usedPriceDate: '2024-05-01' })];
+
+  await renderApp(await createTestApp({ sets }));
+
+  const banners = screen.queryAllByText(/^Prices as of/);
+  expect(banners.map((banner) => banner.props.children)).toEqual(expected);
+});

@@ -5,7 +5,7 @@ import { Divider } from '@/components/ui/Divider';
 import { ValueCard } from '@/components/ui/ValueCard';
 import type { ChangedPortfolio } from '@/features/portfolio/hooks/useValueChange';
 import { formatMoney } from '@/i18n/format';
-import { useCatalogDate } from '@/runtime/useSyncState';
+import { useHasCatalog } from '@/runtime/useSyncState';
 import { createStyles } from '@/theme';
 
 import { PortfolioStats } from './PortfolioStats';
@@ -15,7 +15,7 @@ import { ValueTrend } from './ValueTrend';
 export function PortfolioCard({ data }: { data: ChangedPortfolio }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
-  const hasCatalog = useCatalogDate() !== null;
+  const hasCatalog = useHasCatalog();
   const { portfolio, change, exchange } = data;
   const { valueCents, copyCount, unpricedCount } = portfolio.totals;
 
