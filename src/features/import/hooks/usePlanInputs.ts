@@ -14,10 +14,7 @@ export interface PlanInputs {
   collection: CollectionState;
 }
 
-/**
- * Disabled until the catalog is cached. The query is outside the `collection` scope, so that the
- * import's own commit does not refetch its preview.
- */
+/** Disabled until the catalog is cached. The import's own commit does not refetch it. */
 export function usePlanInputs({
   id,
   revision,
@@ -25,7 +22,7 @@ export function usePlanInputs({
 }: PickedImport): UseQueryResult<PlanInputs> {
   const hasCatalog = useCatalogDate() !== null;
   return useSqlQuery(
-    ['catalog', 'importPlanInputs', id, revision],
+    ['snapshot', 'importPlanInputs', id, revision],
     async (sql) => {
       const file = await matchImportFile(sql, readImportFile(mappings));
       return { file, collection: await readCollectionState(sql, file.site) };

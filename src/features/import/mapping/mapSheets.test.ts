@@ -109,6 +109,10 @@ describe('the set number column', () => {
     ]);
   });
 
+  it('may be headed "Part number"', () => {
+    expect(listRefIds('Part number,Qty', '10255,1')).toEqual(['10255']);
+  });
+
   it('is not a row counter', () => {
     expect(listRefIds('No.,Model', '1001,6080', '1002,6285', '1003,8880')).toEqual([
       '6080',

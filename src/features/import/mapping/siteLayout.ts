@@ -1,5 +1,5 @@
 import { FIELDS } from '../readers/fields';
-import { CSV_LAYOUTS, type Layout, PARTS_LIST_HEADINGS, XML_LAYOUTS } from '../readers/layouts';
+import { CSV_LAYOUTS, type Layout, XML_LAYOUTS } from '../readers/layouts';
 import { parseItemType } from '../readers/references';
 import { HEADER_SEARCH_ROW_COUNT, type Sheet } from '../readers/sheet';
 import {
@@ -15,6 +15,7 @@ export type LayoutMatch = Pick<SheetMapping, 'sheet' | 'layout' | 'headerIndex' 
 
 /** More than the "Theme", "Year", "Pieces" and the like of a collector's own list. */
 const MIN_STANDARD_HEADING_COUNT = 8;
+const PART_LABELS = ['part', 'partnum', 'partnumber', 'blitemno'];
 
 /** Returns null when no row near the top is the header of a known layout. */
 export function findLayoutMatch(sheet: Sheet): LayoutMatch | null {
@@ -52,7 +53,12 @@ export function isPartsList(match: LayoutMatch): boolean {
     );
   }
   const labels = getHeadings(match).map(normalizeLabel);
-  return PARTS_LIST_HEADINGS.some((heading) => labels.includes(normalizeLabel(heading)));
+  // Without a colour, "Part number" is a collector's name for the set number.
+  const hasColor = labels.some((label) => /colou?r/.test(label));
+  return (
+    labels.includes('elementid') ||
+    (hasColor && labels.some((label) => PART_LABELS.includes(label)))
+  );
 }
 
 function findColumnIndexes(labels: string[], layout: Layout): ColumnIndexes {

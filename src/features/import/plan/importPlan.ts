@@ -71,7 +71,7 @@ export interface ImportPlan {
   skippedRows: SkippedRow[];
 }
 
-/** Decides what becomes of every row. The preview shows this plan and the commit writes it. */
+/** Assigns each entry an outcome. The preview shows this plan and the commit writes it. */
 export function buildImportPlan(
   file: MatchedFile,
   choices: ImportChoices,

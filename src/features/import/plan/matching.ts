@@ -84,16 +84,14 @@ function matchEntry(
     itemByKey.get(getItemKey({ kind: itemKind, refId }).toLowerCase());
   const item = findItem(kind) ?? (isKindInferred ? findItem('set') : undefined);
   if (!item) return kind === 'set' ? 'unknownSet' : 'unknownMinifig';
-  if (site === 'bricklink' && item.kind === 'set' && !hasBricklinkNumber(item, label.number)) {
-    return item.seriesNumber === null ? 'unknownSet' : 'seriesMultipack';
-  }
-  return item;
+  const isBricklinkSet = site === 'bricklink' && item.kind === 'set';
+  return isBricklinkSet && namesOtherProduct(label.number, item) ? 'seriesMultipack' : item;
 }
 
-/** On BrickLink, the catalog's number of a series entry names another product. */
-function hasBricklinkNumber(set: CatalogSet, number: string): boolean {
-  if (set.bricklinkNumber === null) return set.seriesNumber === null;
-  return getNumberKey(set.bricklinkNumber) === getNumberKey(number);
+/** On BrickLink, the catalog's number of a series entry names a pack of that series. */
+function namesOtherProduct(bricklinkNumber: string, set: CatalogSet): boolean {
+  if (set.seriesNumber === null) return false;
+  return getNumberKey(set.bricklinkNumber ?? '') !== getNumberKey(bricklinkNumber);
 }
 
 function getNumberKey(bricklinkNumber: string): string {

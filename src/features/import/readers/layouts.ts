@@ -115,6 +115,7 @@ const BRICKLINK_ORDER_LAYOUT: Layout = {
   columns: {
     ...BRICKLINK_COLUMNS,
     orderId: ['Order ID'],
+    itemType: ['Item Type'],
     orderStatus: ['Order Status'],
     quantity: ['Qty', 'Quantity'],
     pricePaid: ['Each', 'Price'],
@@ -233,5 +234,3 @@ export const EXPECTED_HEADINGS: Record<ExportSite, string[]> = {
   rebrickable: ['Set Number', 'Quantity'],
   brickeconomy: ['Number', 'Paid'],
 };
-
-export const PARTS_LIST_HEADINGS = ['Part', 'part_num', 'Part number', 'Element ID', 'BLItemNo'];
