@@ -119,7 +119,7 @@ test('workbook with several sheets', async ({ page }) => {
   await captureScreen(page, 'import-mapping-workbook', { fullPage: true });
 
   await page.getByText('Übersicht').click();
-  await page.getByText('Import this sheet').click();
+  await page.getByRole('switch', { name: 'Import this sheet' }).click();
   await expect(page.getByText('Which column has the set numbers?')).toBeVisible();
   await captureScreen(page, 'import-mapping-no-numbers');
 });

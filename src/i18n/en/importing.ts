@@ -195,7 +195,7 @@ export const importing = {
     skipped_one: '1 row was skipped',
     skipped_other: '{{count, number}} rows were skipped',
     addPricesTitle: 'Add prices paid',
-    addPrices: 'Profit needs what you paid. Type it, or tap “Paid retail”.',
+    addPrices: 'Profit needs what you paid. Type it, or use the retail price.',
     wishlist: 'The items you want are in this wishlist.',
   },
   undo: {

@@ -51,9 +51,9 @@ export const holdsConditions = requireShare(
   0.5,
   (cell) => cell.length > 2 && hasMeaning(cell, CONDITIONS),
 );
-export const holdsStatuses = requireShare(0.5, (cell) =>
-  hasMeaning(cell, ['owned', 'wanted', 'sold']),
-);
+const holdsKnownWords = requireShare(0.5, (cell) => parseWordMeaning(cell) !== undefined);
+export const holdsStatuses: ColumnTest = (column) =>
+  holdsKnownWords(column) && column.samples.some((cell) => hasMeaning(cell, ['wanted', 'sold']));
 export const holdsText = requireShare(0.8, (cell) => /[a-z]{3}/i.test(cell));
 export const holdsPrices: ColumnTest = (column) => holdsAmounts(column) && !holdsYears(column);
 export const holdsFlagsOrCounts: ColumnTest = (column) =>

@@ -3,6 +3,7 @@ import { CONDITIONS } from '@/domain/collection/ownedItem';
 import { parseQuantity } from './amounts';
 import { readDate } from './cells';
 import type { RowFields } from './fields';
+import { SPREADSHEET_LAYOUT } from './layouts';
 import type { TableRow } from './table';
 import { hasValue, type TableFormat } from './tableFormat';
 import { truncateLabel } from './text';
@@ -92,6 +93,7 @@ function inferStatus({ fields, defaultStatus }: TableRow, format: TableFormat): 
   const hasSalePrice = format.salePriceImpliesSale && hasValue(fields.salePrice);
   if (hasSaleRecord(fields) || (hasSalePrice && fields.soldQuantity === undefined)) return 'sold';
   const { layout, columnIndexes } = format.mapping;
+  if (layout === SPREADSHEET_LAYOUT && hasSoldRemark(fields)) return 'sold';
   // A layout that counts the owned copies needs no flag to say that there are none.
   if (layout.defaultQuantity === 0 || isFlagSet(fields.ownedFlag)) return defaultStatus;
   if (hasWishFlag(fields)) return 'wanted';
@@ -108,4 +110,9 @@ function hasSaleRecord({ soldQuantity, saleDate }: RowFields): boolean {
   return (
     readDate(saleDate, 'dayFirst').value.dayFirst !== null || PARTIAL_DATE_PATTERN.test(saleDate)
   );
+}
+
+/** A list without a status column has "Sold" or "Sold to Ann" as the note or location. */
+function hasSoldRemark({ location, notes }: RowFields): boolean {
+  return [location, notes].some((text) => text !== undefined && parseWordMeaning(text) === 'sold');
 }

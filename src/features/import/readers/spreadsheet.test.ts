@@ -49,6 +49,20 @@ describe('ownership', () => {
     ]);
   });
 
+  it('follows a note that reports a sale', () => {
+    expect(listStatuses('Set,Notes', '10255,Sold out everywhere', '21318,Sold to Ann')).toEqual([
+      'collection',
+      'sold',
+    ]);
+  });
+
+  it('is not read from a column that says how a set was acquired', () => {
+    expect(listStatuses('Set,How', '10255,Bought', '21318,Gift')).toEqual([
+      'collection',
+      'collection',
+    ]);
+  });
+
   it('follows subheadings', () => {
     const statuses = listStatuses('Set no', '10255', 'SOLD', '21318', 'My wishlist', '75192');
 
