@@ -1,4 +1,4 @@
-import { buildUpsert, type BulkStatement, runBulkStatements } from '../bulkInsert';
+import { upsertRows } from '../bulkInsert';
 import type { SqlConnection } from '../database';
 import { CATALOG_TABLE_NAMES, type CatalogContent, toRowBatches } from './catalogRows';
 
@@ -28,10 +28,14 @@ export async function createStage(sql: SqlConnection, stage: StageName): Promise
   );
 }
 
-export function buildStageInserts(stage: StageName, content: CatalogContent): BulkStatement[] {
-  return toRowBatches(content).flatMap(({ tableName, rows }) =>
-    buildUpsert(`${stage}_${tableName}`, rows),
-  );
+export async function stageContent(
+  sql: SqlConnection,
+  stage: StageName,
+  content: CatalogContent,
+): Promise<void> {
+  for (const { tableName, rows } of toRowBatches(content)) {
+    await upsertRows(sql, `${stage}_${tableName}`, rows);
+  }
 }
 
 /** Stores the staged rows. A staged set's barcodes and figures replace all its stored ones. */
@@ -48,7 +52,7 @@ export async function storeLookupResult(
   content: CatalogContent,
 ): Promise<void> {
   await createStage(sql, 'lookup');
-  await runBulkStatements(sql, buildStageInserts('lookup', content));
+  await stageContent(sql, 'lookup', content);
   await applyStage(sql, 'lookup');
 }
 

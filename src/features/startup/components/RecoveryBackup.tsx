@@ -1,28 +1,23 @@
 import Download from 'lucide-react-native/icons/download';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Typography } from '@/components/ui/Typography';
-import { recoverUserData } from '@/db/repositories/userData';
 import { getToday } from '@/domain/calendar/dates';
 import type { UserData } from '@/domain/user/userData';
 import { shareBackup } from '@/features/backup/services/exportBackup';
 import { useServices } from '@/services/context';
 
-/** Offers a backup without the runtime or the cache. Renders nothing if the records are unreadable. */
+import { useRecoveredUserData } from '../hooks/useRecoveredUserData';
+
+/** Offers a backup on a failure screen, if there are readable records. */
 export function RecoveryBackup(): ReactElement | null {
   const { t } = useTranslation();
-  const { openConnection, files } = useServices();
-  const [userData, setUserData] = useState<UserData | null>(null);
+  const { files } = useServices();
+  const userData = useRecoveredUserData();
   const [exportState, setExportState] = useState<'idle' | 'pending' | 'failed'>('idle');
-
-  useEffect(() => {
-    openConnection()
-      .then(recoverUserData)
-      .then(setUserData, () => setUserData(null));
-  }, [openConnection]);
 
   function exportUserData(data: UserData): void {
     setExportState('pending');

@@ -1,8 +1,7 @@
 import { fetchCatalogPage } from '@/api/catalog';
 import { getErrorStatus } from '@/api/httpClient';
 import type { ApiSchemas } from '@/api/types';
-import { runBulkStatements } from '@/db/bulkInsert';
-import { buildStageInserts, createStage } from '@/db/repositories/catalogUpdate';
+import { createStage, stageContent } from '@/db/repositories/catalogUpdate';
 import type { CatalogVersion } from '@/db/repositories/catalogVersion';
 import { getToday } from '@/domain/calendar/dates';
 import type { Runtime } from '@/runtime/runtime';
@@ -28,8 +27,7 @@ function isSuccessor(page: CatalogPage, version: CatalogVersion): boolean {
 }
 
 async function stagePage(runtime: Runtime, since: string | null, page: CatalogPage): Promise<void> {
-  const inserts = buildStageInserts('sync', page);
-  await runtime.database.write((sql) => runBulkStatements(sql, inserts));
+  await runtime.database.write((sql) => stageContent(sql, 'sync', page));
   const { catalogId, nextCursor, pageIndex, pageCount } = page;
   runtime.syncStore.setState({
     checkpoint: nextCursor === null ? null : { catalogId, since, cursor: nextCursor },
