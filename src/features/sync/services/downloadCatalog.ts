@@ -44,10 +44,12 @@ async function stageRemainingPages(
   let page = firstPage;
   while (page.nextCursor !== null) {
     // SQLite stages this page on its own thread while the next one downloads.
-    [page] = await Promise.all([
-      fetchCatalogPage(runtime.services.http, { since, cursor: page.nextCursor }),
-      stagePage(runtime, since, page),
-    ]);
+    const nextPage = fetchCatalogPage(runtime.services.http, { since, cursor: page.nextCursor });
+    const staging = stagePage(runtime, since, page);
+    // A failed request must not end the sync before `staging` has saved its checkpoint.
+    await Promise.allSettled([nextPage, staging]);
+    await staging;
+    page = await nextPage;
   }
   await stagePage(runtime, since, page);
   const { catalogId, publishedAt, credits } = page;
