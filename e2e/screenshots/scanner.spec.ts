@@ -25,6 +25,12 @@ test('barcode', async ({ page, setCameraCodes }) => {
   await setCameraCodes([{ symbology: 'ean13', text: '5702015869935' }]);
   await pressButton(page, 'Scan');
   await captureWithText(page, 'verdict', 'Confidence');
+  await pressButton(page, 'Retail');
+  await captureWithText(page, 'verdict-retail', 'predicted,');
+  await pressButton(page, '30% off retail');
+  await captureWithText(page, 'verdict-discount', 'predicted,');
+  await page.getByLabel('Shelf price').fill('12.3.4');
+  await captureWithText(page, 'verdict-invalid', 'Shelf price');
 });
 
 test('set box', async ({ page }) => {
@@ -72,8 +78,9 @@ test('shelf', async ({ page }) => {
   await page.getByRole('checkbox', { name: 'Select Bonsai Tree' }).click();
   await captureWithText(page, 'shelf', 'Add 2 sets');
   await pressButton(page, 'Add 2 sets');
-  await captureWithText(page, 'shelf-form', 'Price and condition');
+  await captureWithText(page, 'shelf-form', 'What you paid');
   await page.goto('/scan/shelf');
+  await pressButton(page, 'Clear the list');
   await captureWithText(page, 'shelf-empty', 'No sets on the list');
 });
 

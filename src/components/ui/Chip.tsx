@@ -53,6 +53,7 @@ const useStyles = createStyles(({ colors, spacing, radii, touchTarget }) => ({
     minHeight: 36,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 6,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,

@@ -32,6 +32,10 @@ export function getPercentChange(base: Cents, current: Cents): number | null {
   return base === 0 ? null : ((current - base) / base) * 100;
 }
 
+export function applyDiscount(cents: Cents, percent: number): Cents {
+  return roundCents((cents * (100 - percent)) / 100);
+}
+
 /** Each captures the integer digits, with any group separators, and then the decimals. */
 const AMOUNT_PATTERNS = [
   /^(\d*)(?:[.,](\d{0,2}))?$/,

@@ -15,6 +15,8 @@ const SETS = [
   buildSet('4502-2', 'X-wing Fighter', 'Star Wars', 564, 2004),
   buildSet('10001', 'Metroliner', 'Trains', 782),
   buildSet('10307', 'Eiffel Tower', 'Icons', 10_001),
+  buildSet('60198', 'Cargo Train', 'City', 1226),
+  buildSet('71043', 'Hogwarts Castle', 'Harry Potter', 6020),
   buildSet('75257', 'Millennium Falcon', 'Star Wars', 1351, 2019),
   buildSet('75192', 'Millennium Falcon', 'Star Wars', 7541),
   buildSet('75407', 'Star Wars Logo', 'Star Wars', 700),
@@ -59,6 +61,8 @@ describe('selectBoxMatch', () => {
   test.each([
     ['a five-digit number', ['10307']],
     ['a short number with its theme', ['7541', 'STAR WARS']],
+    ['a number with its theme among small print', ['71043', 'Harry Potter', 'Building toy']],
+    ['a number with its name and a misread piece count', ['71043', 'Hogwarts Castle', '602 pcs']],
     ['a name with the exact piece count', ['Eiffel Tower', '10001 pcs']],
   ])('is certain of %s', (_evidence, lines) => {
     expect(selectBoxMatch(rankLines(lines)).isCertain).toBe(true);
@@ -66,6 +70,14 @@ describe('selectBoxMatch', () => {
 
   test.each([
     ['a short number alone', ['7541'], ['7541']],
+    [
+      'a number with another piece count',
+      ['PLAYMOBIL', 'City Action', '71043', '68 pcs'],
+      ['71043'],
+    ],
+    ['a number among unrelated words', ['PLAYMOBIL', 'City Action', '71043'], ['71043']],
+    ['a number with one word of its name', ['PLAYMOBIL', 'Knights Castle', '71043'], ['71043']],
+    ['a number with its theme but another piece count', ['CITY', '60198', '68 pcs'], ['60198']],
     ['a name alone', ['Eiffel Tower'], ['10307']],
     ['variants that print the same text', ['4502', 'X-wing Fighter'], ['4502-2', '4502']],
     ['two set numbers', ['75192', '75257'], ['75257', '75192']],
@@ -79,10 +91,17 @@ describe('selectBoxMatch', () => {
 
 describe('selectShelfSets', () => {
   test.each([
-    ['a name without its number', ['10307', 'Millennium Falcon', '7541 pcs'], ['10307']],
+    ['a name without its number', ['10307 Eiffel Tower', 'Millennium Falcon 7541 pcs'], ['10307']],
     ['a number that is the piece count of a collected set', ['10307', '10001'], ['10307']],
     ['a second variant of one number', ['4502', 'X-wing Fighter'], ['4502-2']],
   ])('leaves out %s', (_description, lines, expectedSetNumbers) => {
-    expect(listSetNumbers(selectShelfSets(rankLines(lines)))).toEqual(expectedSetNumbers);
+    expect(listSetNumbers(selectShelfSets(rankLines(lines)).sets)).toEqual(expectedSetNumbers);
+  });
+
+  test('sets apart a number that no other text supports', () => {
+    const match = selectShelfSets(rankLines(['10307', 'Eiffel Tower', 'PLAYMOBIL', '71043']));
+
+    expect(listSetNumbers(match.sets)).toEqual(['10307']);
+    expect(listSetNumbers(match.uncertainSets)).toEqual(['71043']);
   });
 });

@@ -7,6 +7,8 @@ export interface BoxCandidate {
   points: Record<'number' | 'name' | 'theme' | 'pieces', number>;
   score: number;
   matchedNameWordCount: number;
+  /** Whether the rest of the text supports the printed number, and does not contradict it. */
+  isNumberConfirmed: boolean;
 }
 
 export interface BoxMatch {
@@ -14,6 +16,12 @@ export interface BoxMatch {
   sets: CatalogSet[];
   /** Whether the first set can be shown without offering the others. */
   isCertain: boolean;
+}
+
+export interface ShelfMatch {
+  sets: CatalogSet[];
+  /** Sets whose long number is printed but not confirmed. */
+  uncertainSets: CatalogSet[];
 }
 
 /** A short number is more often something else, such as a piece count or a postcode. */
@@ -28,6 +36,8 @@ const PIECE_COUNT_TOLERANCE = 0.02;
 const MIN_CHOICE_SCORE = 3;
 const MIN_CERTAIN_SCORE = 5;
 const MIN_CERTAIN_MARGIN = 2;
+/** One word of a name or theme, such as "City" or "Castle", is on other brands' boxes too. */
+const MIN_SUPPORTING_WORD_COUNT = 2;
 const MAX_CHOICE_COUNT = 5;
 
 /** The number printed on the box, which variants share: `620` for `620-3`. */
@@ -42,11 +52,13 @@ function scoreNumber(set: CatalogSet, { numbers }: BoxText): number {
   return printedNumber.length >= MIN_LONG_NUMBER_LENGTH ? NUMBER_POINTS.long : NUMBER_POINTS.short;
 }
 
+function isClosePieceCount(count: number, pieces: number): boolean {
+  return Math.abs(count - pieces) <= pieces * PIECE_COUNT_TOLERANCE;
+}
+
 function scorePieces({ pieces, refId }: CatalogSet, { pieceCounts, numbers }: BoxText): number {
   if (pieceCounts.includes(pieces)) return PIECE_POINTS.exact;
-  const isClose = pieceCounts.some(
-    (count) => Math.abs(count - pieces) <= pieces * PIECE_COUNT_TOLERANCE,
-  );
+  const isClose = pieceCounts.some((count) => isClosePieceCount(count, pieces));
   const isUnlabelled = String(pieces) !== refId && numbers.includes(String(pieces));
   return isClose || isUnlabelled ? PIECE_POINTS.close : 0;
 }
@@ -60,9 +72,27 @@ function compareCandidates(left: BoxCandidate, right: BoxCandidate): number {
   );
 }
 
+/** What `text` holds beyond the names, themes and piece counts of the sets whose number it has. */
+function findUnexplainedText(
+  text: BoxText,
+  sets: CatalogSet[],
+): { hasWords: boolean; hasPieceCount: boolean } {
+  const numberedSets = sets.filter((set) => scoreNumber(set, text) > 0);
+  const knownWords = new Set(
+    numberedSets.flatMap(({ name, theme }) => listKeywords(`${name} ${theme}`)),
+  );
+  return {
+    hasWords: text.words.some((word) => !/\d/.test(word) && !knownWords.has(word)),
+    hasPieceCount: text.pieceCounts.some(
+      (count) => !numberedSets.some(({ pieces }) => isClosePieceCount(count, pieces)),
+    ),
+  };
+}
+
 /** Scores each of `sets` against `text`, best first. */
 export function rankBoxCandidates(text: BoxText, sets: CatalogSet[]): BoxCandidate[] {
   const printedWords = new Set(text.words.map(replaceLookalikeLetters));
+  const unexplained = findUnexplainedText(text, sets);
 
   function countPrintedWords(words: string[]): number {
     return words.filter((word) => printedWords.has(replaceLookalikeLetters(word))).length;
@@ -84,7 +114,14 @@ export function rankBoxCandidates(text: BoxText, sets: CatalogSet[]): BoxCandida
       pieces: scorePieces(set, text),
     };
     const score = points.number + points.name + points.theme + points.pieces;
-    return { set, points, score, matchedNameWordCount: countPrintedWords(nameWords) };
+    const matchedNameWordCount = countPrintedWords(nameWords);
+    const matchedWordCount = matchedNameWordCount + countPrintedWords(themeWords);
+    const isSupported = matchedWordCount >= MIN_SUPPORTING_WORD_COUNT || !unexplained.hasWords;
+    const isNumberConfirmed =
+      points.name === namePoints ||
+      points.pieces > 0 ||
+      (isSupported && !unexplained.hasPieceCount);
+    return { set, points, score, matchedNameWordCount, isNumberConfirmed };
   }
 
   return sets
@@ -101,10 +138,11 @@ export function isFullMatch({ points }: BoxCandidate): boolean {
 }
 
 /** Many sets share a name, so a match without the number needs the exact piece count too. */
-function isConvincing({ points, score }: BoxCandidate): boolean {
+function isConvincing({ points, score, isNumberConfirmed }: BoxCandidate): boolean {
   const hasNameAndPieces =
     points.name >= NAME_POINTS.oneWord && points.pieces === PIECE_POINTS.exact;
-  return hasNameAndPieces || (points.number >= NUMBER_POINTS.short && score >= MIN_CERTAIN_SCORE);
+  const hasNumber = points.number >= NUMBER_POINTS.short && isNumberConfirmed;
+  return hasNameAndPieces || (hasNumber && score >= MIN_CERTAIN_SCORE);
 }
 
 /** Interprets ranked `candidates` as a photo of one box. */
@@ -121,7 +159,7 @@ export function selectBoxMatch(candidates: BoxCandidate[]): BoxMatch {
  * Interprets ranked `candidates` as a photo of several boxes. Words from different boxes can spell
  * the name of an absent set, so each set needs its own number, and a number counts only once.
  */
-export function selectShelfSets(candidates: BoxCandidate[]): CatalogSet[] {
+export function selectShelfSets(candidates: BoxCandidate[]): ShelfMatch {
   const usedNumbers = new Set<string>();
   const sets: CatalogSet[] = [];
   for (const { set, points } of candidates.filter(isConvincing)) {
@@ -130,5 +168,9 @@ export function selectShelfSets(candidates: BoxCandidate[]): CatalogSet[] {
     usedNumbers.add(printedNumber).add(String(set.pieces));
     sets.push(set);
   }
-  return sets;
+  const uncertainSets = candidates
+    .filter(({ points }) => points.number === NUMBER_POINTS.long)
+    .map(({ set }) => set)
+    .filter((set) => !usedNumbers.has(getPrintedNumber(set.refId)));
+  return { sets, uncertainSets };
 }

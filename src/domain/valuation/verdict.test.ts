@@ -1,6 +1,6 @@
 import { buildCatalogSet, GBP_EXCHANGE, USD_EXCHANGE } from '@test/factories';
 
-import { getVerdict } from './verdict';
+import { getBuyLimit, getOfferVerdict, getVerdict } from './verdict';
 
 function buildSet(overrides = {}) {
   return buildCatalogSet({
@@ -36,14 +36,48 @@ it('compares with the native retail price of the currency', () => {
   expect(getVerdict(set, GBP_EXCHANGE).code).toBe('BUY');
 });
 
-it('compares an offer for a used copy with the used prediction', () => {
-  const set = buildSet({ prediction24: 200, usedPrediction24: 60 });
+describe('an offer', () => {
+  const HIGH_SCORE_SET = buildSet({ brickScore: 80, prediction24: 105, usedPrediction24: 60 });
 
-  expect(getVerdict(set, USD_EXCHANGE, { priceCents: 5000, priceType: 'used' }).code).toBe('WATCH');
+  it.each([
+    ['BUY', 'sealed at retail with a predicted gain', 10_000, 'new', 0],
+    ['BUY', 'sealed with a margin of zero', 10_500, 'new', 0],
+    ['PASS', 'sealed with a loss of one cent', 10_501, 'new', 0],
+    ['PASS', 'sealed at retail with a loss after the fee', 10_000, 'new', 10],
+    ['PASS', 'far above every price', 500_000, 'new', 0],
+    ['BUY', 'used at 80% of the used prediction', 4800, 'used', 0],
+    ['WATCH', 'used below retail without a clear gain', 5000, 'used', 0],
+    ['PASS', 'used below retail with a loss', 9000, 'used', 0],
+  ] as const)(
+    'is %s if it is %s',
+    (expectedCode, _description, costCents, priceType, feePercent) => {
+      const offer = { costCents, priceType, feePercent };
+
+      expect(getOfferVerdict(HIGH_SCORE_SET, USD_EXCHANGE, offer).code).toBe(expectedCode);
+    },
+  );
+
+  it('is LOW_DATA before it is PASS', () => {
+    const offer = { costCents: 500_000, priceType: 'new', feePercent: 0 } as const;
+
+    expect(getOfferVerdict(buildSet({ confidence: 29 }), USD_EXCHANGE, offer).code).toBe(
+      'LOW_DATA',
+    );
+  });
 });
 
-it('reports a market price that is lower than the offer', () => {
-  const verdict = getVerdict(buildSet(), USD_EXCHANGE, { priceCents: 10500, priceType: 'new' });
-
-  expect(verdict.cheaperMarketCents).toBe(10000);
+it.each([
+  ['the prediction ÷ 1.25', { prediction24: 130 }, 0, 10_400],
+  ['1.1 × retail for a high score', { brickScore: 70, prediction24: 130 }, 0, 11_000],
+  [
+    'the prediction less the fee, if that is lower',
+    { brickScore: 70, prediction24: 120 },
+    15,
+    10_200,
+  ],
+  ['absent with low confidence', { brickScore: 70, confidence: 29 }, 0, null],
+])('the buy limit is %s', (_description, overrides, feePercent, expected) => {
+  expect(getBuyLimit(buildSet(overrides), USD_EXCHANGE, { priceType: 'new', feePercent })).toBe(
+    expected,
+  );
 });

@@ -1,4 +1,5 @@
 import { MIN_CONFIDENCE } from './confidence';
+import { type Deal, getSellingFee } from './profitCheck';
 import type { CatalogSet, PriceType } from '../catalog/catalog';
 import { getPrediction24, getRetailPrice, getUnitPrice } from '../catalog/prices';
 import type { Exchange } from '../money/exchange';
@@ -6,26 +7,30 @@ import type { Cents } from '../money/money';
 
 export type VerdictCode = 'BUY' | 'WATCH' | 'PASS' | 'LOW_DATA';
 
-/** The clause that decided a verdict. */
-export type VerdictRule =
-  | 'lowConfidence'
-  | 'highScoreNearRetail'
-  | 'predictedGain'
-  | 'lowScore'
-  | 'highScoreAboveRetail'
-  | 'noClearGain';
+const CODES_BY_RULE = {
+  lowConfidence: 'LOW_DATA',
+  predictedLoss: 'PASS',
+  highScoreNearRetail: 'BUY',
+  predictedGain: 'BUY',
+  lowScore: 'PASS',
+  highScoreAboveRetail: 'WATCH',
+  noClearGain: 'WATCH',
+} as const satisfies Record<string, VerdictCode>;
 
-/** A price that the user is offered, extra costs included, in the exchange's currency. */
-export interface Offer {
-  priceCents: Cents;
+/** The clause that decided a verdict. `predictedLoss` applies to offers only. */
+export type VerdictRule = keyof typeof CODES_BY_RULE;
+
+/** A shelf or asking price plus extra costs, in the exchange's currency. */
+export interface Offer extends Deal {
   priceType: PriceType;
 }
 
-/** The figures that the rules read. Amounts are in the exchange's currency. */
-export interface VerdictInputs {
+export type OfferTerms = Omit<Offer, 'costCents'>;
+
+/** The values that the rules read. Amounts are in the exchange's currency. */
+interface VerdictInputs {
   brickScore: number;
   confidence: number;
-  priceCents: Cents | null;
   retailCents: Cents | null;
   predictionCents: Cents | null;
 }
@@ -33,60 +38,76 @@ export interface VerdictInputs {
 export interface Verdict extends VerdictInputs {
   code: VerdictCode;
   rule: VerdictRule;
-  /** The market price, if it is lower than the offer. */
-  cheaperMarketCents: Cents | null;
+  /** The price that was judged. */
+  priceCents: Cents | null;
 }
 
 const MIN_BUY_SCORE = 70;
-const MIN_WATCH_SCORE = 40;
-// Percentages, so that the comparisons stay in integers: 1.1 × 10000 is not 11000 in a double.
+export const MIN_WATCH_SCORE = 40;
+// Percentages, so that the products stay integers: 1.1 × 10000 is not 11000 in a double.
 const MAX_BUY_PERCENT_OF_RETAIL = 110;
 const MIN_BUY_PREDICTION_PERCENT = 125;
 
-const CODES_BY_RULE: Record<VerdictRule, VerdictCode> = {
-  lowConfidence: 'LOW_DATA',
-  highScoreNearRetail: 'BUY',
-  predictedGain: 'BUY',
-  lowScore: 'PASS',
-  highScoreAboveRetail: 'WATCH',
-  noClearGain: 'WATCH',
-};
-
-function findRule(inputs: VerdictInputs): VerdictRule {
-  const { brickScore, confidence, priceCents, retailCents, predictionCents } = inputs;
-  if (confidence < MIN_CONFIDENCE || priceCents === null) return 'lowConfidence';
-  const hasHighScoreAndRetail = brickScore >= MIN_BUY_SCORE && retailCents !== null;
-  if (hasHighScoreAndRetail && priceCents * 100 <= retailCents * MAX_BUY_PERCENT_OF_RETAIL) {
-    return 'highScoreNearRetail';
-  }
-  if (
-    predictionCents !== null &&
-    predictionCents * 100 >= priceCents * MIN_BUY_PREDICTION_PERCENT
-  ) {
-    return 'predictedGain';
-  }
-  if (brickScore < MIN_WATCH_SCORE) return 'lowScore';
-  return hasHighScoreAndRetail ? 'highScoreAboveRetail' : 'noClearGain';
-}
-
-/** Judges `offer`, or the set's current new price if there is none. */
-export function getVerdict(set: CatalogSet, exchange: Exchange, offer?: Offer): Verdict {
-  const priceType = offer?.priceType ?? 'new';
-  const unitPrice = getUnitPrice(set, priceType, exchange);
-  const inputs: VerdictInputs = {
+function getInputs(set: CatalogSet, exchange: Exchange, priceType: PriceType): VerdictInputs {
+  return {
     brickScore: set.valuation?.brickScore ?? 0,
     confidence: set.valuation?.confidence ?? 0,
-    priceCents: offer?.priceCents ?? unitPrice?.cents ?? null,
-    retailCents: getRetailPrice(set, exchange),
+    // The retail price is that of a sealed copy, so it is no reference for a used one.
+    retailCents: priceType === 'new' ? getRetailPrice(set, exchange) : null,
     predictionCents: getPrediction24(set, priceType, exchange),
   };
-  const rule = findRule(inputs);
-  const isMarketCheaper =
-    offer && unitPrice && !unitPrice.isEstimated && unitPrice.cents < offer.priceCents;
-  return {
-    ...inputs,
-    code: CODES_BY_RULE[rule],
-    rule,
-    cheaperMarketCents: isMarketCheaper ? unitPrice.cents : null,
-  };
+}
+
+/** The highest price that is BUY for a high score; null if that clause does not apply. */
+function getRetailLimit({ brickScore, retailCents }: VerdictInputs): Cents | null {
+  if (brickScore < MIN_BUY_SCORE || retailCents === null) return null;
+  return Math.floor((retailCents * MAX_BUY_PERCENT_OF_RETAIL) / 100);
+}
+
+/** The highest price that is BUY for its predicted gain; null without a prediction. */
+function getGainLimit({ predictionCents }: VerdictInputs): Cents | null {
+  if (predictionCents === null) return null;
+  return Math.floor((predictionCents * 100) / MIN_BUY_PREDICTION_PERCENT);
+}
+
+/** The highest cost without a predicted loss after the fee; unbounded without a prediction. */
+function getLossLimit({ predictionCents }: VerdictInputs, feePercent: number): Cents {
+  if (predictionCents === null) return Infinity;
+  return predictionCents - getSellingFee(predictionCents, feePercent);
+}
+
+function findRule(inputs: VerdictInputs, priceCents: Cents | null): VerdictRule {
+  if (inputs.confidence < MIN_CONFIDENCE || priceCents === null) return 'lowConfidence';
+  const retailLimit = getRetailLimit(inputs);
+  const gainLimit = getGainLimit(inputs);
+  if (retailLimit !== null && priceCents <= retailLimit) return 'highScoreNearRetail';
+  if (gainLimit !== null && priceCents <= gainLimit) return 'predictedGain';
+  if (inputs.brickScore < MIN_WATCH_SCORE) return 'lowScore';
+  return retailLimit === null ? 'noClearGain' : 'highScoreAboveRetail';
+}
+
+/** Judges the set's current new price. */
+export function getVerdict(set: CatalogSet, exchange: Exchange): Verdict {
+  const inputs = getInputs(set, exchange, 'new');
+  const priceCents = getUnitPrice(set, 'new', exchange)?.cents ?? null;
+  const rule = findRule(inputs, priceCents);
+  return { ...inputs, priceCents, rule, code: CODES_BY_RULE[rule] };
+}
+
+/** As `getVerdict`, but an offer that is predicted to lose money in two years is PASS. */
+export function getOfferVerdict(set: CatalogSet, exchange: Exchange, offer: Offer): Verdict {
+  const inputs = getInputs(set, exchange, offer.priceType);
+  const priceCents = offer.costCents;
+  const isLoss = priceCents > getLossLimit(inputs, offer.feePercent);
+  const rule = isLoss ? 'predictedLoss' : findRule(inputs, priceCents);
+  return { ...inputs, priceCents, rule, code: CODES_BY_RULE[rule] };
+}
+
+/** The highest offer that is BUY; null if no positive offer is. */
+export function getBuyLimit(set: CatalogSet, exchange: Exchange, terms: OfferTerms): Cents | null {
+  const inputs = getInputs(set, exchange, terms.priceType);
+  if (inputs.confidence < MIN_CONFIDENCE) return null;
+  const ruleLimit = Math.max(getRetailLimit(inputs) ?? 0, getGainLimit(inputs) ?? 0);
+  const limitCents = Math.min(ruleLimit, getLossLimit(inputs, terms.feePercent));
+  return limitCents > 0 ? limitCents : null;
 }

@@ -9,11 +9,18 @@ export type NotFoundCause =
   | 'serverUnreachable';
 
 export type ScanResult =
-  /** `isBlindBag` marks the barcode of a series whose bags have their own codes. */
-  | { type: 'set'; set: CatalogSet; isBlindBag?: boolean }
+  | { type: 'set'; set: CatalogSet }
+  /** `pack` is the unopened product, or null if the barcode is filed under another entry. */
+  | {
+      type: 'series';
+      seriesNumber: string;
+      name: string;
+      pack: CatalogSet | null;
+      hasBagCodes: boolean;
+    }
   | { type: 'choice'; cause: 'sharedBarcode' | 'uncertainBox'; sets: CatalogSet[] }
-  /** `item` is a set if the bag holds a vehicle, and null if the catalog lacks the content. */
-  | { type: 'bag'; bagCode: BagCode; item: CatalogItem | null }
+  /** `item` is the bag's only figure, otherwise its set; null if the catalog lacks both. */
+  | { type: 'bag'; bagCode: BagCode; item: CatalogItem | null; seriesNumber: string | null }
   /** The cache lacks the code, and the server has yet to answer. */
   | { type: 'pending' }
   | { type: 'notFound'; cause: NotFoundCause; digits?: string }

@@ -11,12 +11,14 @@ const REPEAT_TIMEOUT_MS = 2500;
 export interface ScannerState {
   mode: ScanMode;
   isShelfEnabled: boolean;
-  /** Newest first. */
-  shelfSetNumbers: string[];
   /** What the sheet shows. */
   result: ScanResult | null;
+  /** The Verdict sheet's price field; null until it is edited. The sheet unmounts under a form. */
+  shelfPriceText: string | null;
   /** True while a code is matched on the device. */
   isMatchingCode: boolean;
+  /** The codes of a shelf scan that the server has yet to answer. */
+  pendingLookupCount: number;
   /** Identifies the photo that is being taken or read. */
   pendingPhotoId: string | null;
   /** Blind bag mode shows its hint from the first ordinary barcode until the next result. */
@@ -26,13 +28,14 @@ export interface ScannerState {
   seenTimesByCode: Map<string, number>;
 }
 
-/** Outlives the screen, so that closing the scanner does not lose a shelf. */
+/** Outlives the screen, so that the scanner reopens in the mode used last. */
 export const useScannerStore = create<ScannerState>(() => ({
   mode: 'barcode',
   isShelfEnabled: false,
-  shelfSetNumbers: [],
   result: null,
+  shelfPriceText: null,
   isMatchingCode: false,
+  pendingLookupCount: 0,
   pendingPhotoId: null,
   bagHint: 'unseen',
   lastCode: null,
@@ -56,11 +59,6 @@ export function resetScan(): void {
   setState({ result: null, bagHint: 'unseen', lastCode: null, seenTimesByCode: new Map() });
 }
 
-/** Also empties the shelf. */
-export function resetScannerStore(): void {
-  setState(useScannerStore.getInitialState());
-}
-
 export function selectMode(mode: ScanMode): void {
   resetScan();
   setState({ mode });
@@ -71,26 +69,12 @@ export function toggleShelf(): void {
   setState({ isShelfEnabled: !getState().isShelfEnabled });
 }
 
-/** Returns how many of `setNumbers` were not on the shelf yet. */
-export function addToShelf(setNumbers: string[]): number {
-  const { shelfSetNumbers } = getState();
-  const newSetNumbers = setNumbers.filter((setNumber) => !shelfSetNumbers.includes(setNumber));
-  if (newSetNumbers.length > 0) {
-    setState({ shelfSetNumbers: [...newSetNumbers, ...shelfSetNumbers] });
-  }
-  return newSetNumbers.length;
-}
-
-export function removeFromShelf(setNumbers: string[]): void {
-  setState(({ shelfSetNumbers }) => ({
-    shelfSetNumbers: shelfSetNumbers.filter((setNumber) => !setNumbers.includes(setNumber)),
-  }));
-}
-
-/** During a shelf scan, a set that the user chose or searched for joins the shelf too. */
 export function showResult(result: ScanResult): void {
-  if (result.type === 'set' && isShelfActive(getState())) addToShelf([result.set.refId]);
-  setState(({ bagHint }) => ({ result, bagHint: bagHint === 'visible' ? 'dismissed' : bagHint }));
+  setState(({ bagHint }) => ({
+    result,
+    shelfPriceText: null,
+    bagHint: bagHint === 'visible' ? 'dismissed' : bagHint,
+  }));
 }
 
 export function dismissResult(): void {

@@ -13,6 +13,7 @@ import { minifigs } from './minifigs';
 import { navigation } from './navigation';
 import { notificationChannels } from './notificationChannels';
 import { notifications } from './notifications';
+import { offers } from './offers';
 import { onboarding } from './onboarding';
 import { portfolio } from './portfolio';
 import { profitCheck } from './profitCheck';
@@ -22,7 +23,6 @@ import { startup } from './startup';
 import { sync } from './sync';
 import { terms } from './terms';
 import { today } from './today';
-import { verdictReasons } from './verdictReasons';
 import { wishlists } from './wishlists';
 
 export const en = {
@@ -41,6 +41,7 @@ export const en = {
   navigation,
   notificationChannels,
   notifications,
+  offers,
   onboarding,
   portfolio,
   profitCheck,
@@ -50,6 +51,5 @@ export const en = {
   sync,
   terms,
   today,
-  verdictReasons,
   wishlists,
 };

@@ -11,6 +11,7 @@ export const profitCheck = {
   sellingFee: 'Selling fee',
   sellingFeeHint: 'Kept for next time.',
   awaitingPrice: 'Enter the asking price to see your margin and the verdict.',
+  awaitingPriceWithLimit: 'Enter the asking price to see your margin. It’s a BUY up to {{limit}}.',
   awaitingCorrection: 'Correct the marked field to see your margin and the verdict.',
   marginNow: 'Margin now',
   marginLater: 'In 2 years',

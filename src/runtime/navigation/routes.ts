@@ -30,13 +30,25 @@ export function getSellItemHref(id: string): Href {
   return { pathname: '/item/[id]/sell', params: { id } };
 }
 
-export function getProfitCheckHref(setNumber: string): Href {
-  return { pathname: '/profit-check', params: { setNumber } };
+/** `priceCents` is the initial asking price, in the display currency. */
+export function getProfitCheckHref(setNumber: string, priceCents?: Cents): Href {
+  return { pathname: '/profit-check', params: { setNumber, priceCents } };
 }
 
-/** Without `wishlistId`, the form starts on the first list that lacks the item. */
-export function getAddWishHref({ kind, refId }: ItemRef, wishlistId?: string): Href {
-  return { pathname: '/wish/add', params: { kind, refId, ...(wishlistId && { wishlistId }) } };
+export function getSeriesHref(seriesNumber: string): Href {
+  return { pathname: '/series/[seriesNumber]', params: { seriesNumber } };
+}
+
+/** Initial values of the wish form. */
+export interface AddWishDefaults {
+  /** Without it, the form starts on the first list that lacks the item. */
+  wishlistId?: string;
+  /** The target, in the display currency. */
+  priceCents?: Cents;
+}
+
+export function getAddWishHref({ kind, refId }: ItemRef, defaults: AddWishDefaults = {}): Href {
+  return { pathname: '/wish/add', params: { kind, refId, ...defaults } };
 }
 
 export function getEditWishHref(id: string): Href {

@@ -1,3 +1,4 @@
+import { storedShelf } from '@/db/repositories/shelf';
 import { storedLastBackupDate, writeUserData } from '@/db/repositories/userData';
 import type { CalendarDate } from '@/domain/calendar/dates';
 import { EMPTY_USER_DATA, type UserData } from '@/domain/user/userData';
@@ -19,6 +20,7 @@ async function replaceUserData(
     async (sql) => {
       await writeUserData(sql, userData);
       await storedLastBackupDate.write(sql, lastBackupDate);
+      await storedShelf.write(sql, []);
     },
   );
   runtime.settingsStore.setState(userData.settings);

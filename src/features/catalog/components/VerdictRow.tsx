@@ -9,8 +9,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { useIsCompact } from '@/components/ui/useIsCompact';
 import type { CatalogSet } from '@/domain/catalog/catalog';
-import { getUnitPrice } from '@/domain/catalog/prices';
-import { getVerdict } from '@/domain/valuation/verdict';
+import type { Cents } from '@/domain/money/money';
 import { AnalystLine } from '@/features/analyst/components/AnalystLine';
 import { useOwnedSetCounts } from '@/features/portfolio/hooks/useOwnedCounts';
 import { formatMoney, joinFacts } from '@/i18n/format';
@@ -18,6 +17,8 @@ import { useExchange } from '@/runtime/useExchange';
 import { useToday } from '@/runtime/useToday';
 import { createStyles } from '@/theme';
 
+import { formatBuyLimit } from '../buyLimitLabels';
+import { useBuyAdvice } from '../hooks/useBuyAdvice';
 import { getItemCaption } from '../itemLabels';
 import { formatPriceNote } from '../marketLabels';
 import { CatalogPicture } from './CatalogPicture';
@@ -25,70 +26,91 @@ import { VerdictBadge } from './VerdictBadge';
 
 type Props = SegmentPosition & {
   set: CatalogSet;
+  /** Judged in place of the market price. */
+  shelfCents?: Cents | null;
   /** A control of its own before the row, such as a checkbox. */
   leading?: ReactNode;
+  /** A control of its own in place of the chevron. */
+  trailing?: ReactNode;
   onPress: () => void;
 };
 
-/** A set in a list, with its verdict and its new price. */
-export function VerdictRow({ set, leading, onPress, ...position }: Props): ReactElement {
+/** A set in a list, with its verdict, the price that was judged and the buy limit. */
+export function VerdictRow({
+  set,
+  shelfCents,
+  leading,
+  trailing,
+  onPress,
+  ...position
+}: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const today = useToday();
-  const exchange = useExchange();
+  const { currency } = useExchange();
   const isCompact = useIsCompact();
   const ownedCount = useOwnedSetCounts()?.get(set.refId) ?? 0;
-  const price = getUnitPrice(set, 'new', exchange);
+  const advice = useBuyAdvice(set, shelfCents);
+  const priceNote = advice.isOffer
+    ? t('offers.shelfPrice')
+    : formatPriceNote(set, advice.outlook.currentPrice, today);
   const notes = joinFacts([
-    formatPriceNote(set, price, today),
+    formatBuyLimit(advice, currency),
     ownedCount > 0 && t('terms.ownedCount', { count: ownedCount }),
   ]);
 
   return (
     <CardSegment {...position}>
-      <View style={[styles.row, !!leading && styles.rowWithControl]}>
+      <View style={[styles.row, !leading && styles.leftInset, !trailing && styles.rightInset]}>
         {leading}
         <Touchable onPress={onPress} style={styles.target}>
-          <CatalogPicture item={set} />
+          {!(isCompact && leading) && <CatalogPicture item={set} />}
           <View style={styles.text}>
-            <Typography variant="bodyStrong" numberOfLines={3}>
+            <Typography variant="bodyStrong" numberOfLines={2}>
               {set.name}
             </Typography>
-            <Typography variant="caption" tone="secondary">
+            <Typography variant="caption" tone="secondary" numberOfLines={1}>
               {joinFacts([getItemCaption(set), String(set.year)])}
             </Typography>
-            <View style={styles.figures}>
-              <VerdictBadge code={getVerdict(set, exchange).code} size="small" />
-              {price && (
+            <View style={styles.verdict}>
+              <VerdictBadge code={advice.code} size="small" />
+              {advice.priceCents !== null && (
                 <Typography variant="captionStrong">
-                  {formatMoney(price.cents, exchange.currency)}
+                  {formatMoney(advice.priceCents, currency)}
                 </Typography>
               )}
-              {notes !== '' && (
+              {priceNote !== null && (
                 <Typography variant="caption" tone="secondary">
-                  {notes}
+                  {priceNote}
                 </Typography>
               )}
             </View>
+            {notes !== '' && (
+              <Typography variant="caption" tone="secondary">
+                {notes}
+              </Typography>
+            )}
             <AnalystLine set={set} />
           </View>
-          {!isCompact && <Icon icon={ChevronRight} tone="secondary" size={18} />}
+          {!isCompact && !trailing && <Icon icon={ChevronRight} tone="secondary" size={18} />}
         </Touchable>
+        {trailing}
       </View>
     </CardSegment>
   );
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  row: { flexDirection: 'row', paddingLeft: 14, paddingRight: spacing.md },
-  rowWithControl: { paddingLeft: spacing.xs },
+  row: { flexDirection: 'row', paddingLeft: spacing.xs },
+  leftInset: { paddingLeft: 14 },
+  rightInset: { paddingRight: spacing.md },
   target: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 11 },
   text: { flex: 1, gap: 1 },
-  figures: {
+  verdict: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.sm,
-    marginTop: 3,
+    columnGap: 6,
+    marginVertical: 2,
   },
 }));

@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StatRow } from '@/components/ui/StatRow';
 import type { CatalogSet } from '@/domain/catalog/catalog';
+import { MIN_ROUNDED_CENTS } from '@/domain/valuation/buyAdvice';
 import { FORECAST_CASES, getPredictionRange } from '@/domain/valuation/forecast';
 import { TierBadge } from '@/features/analyst/components/TierBadge';
 import { useAnalystAccess } from '@/features/analyst/hooks/useAnalystAccess';
@@ -25,6 +26,7 @@ export function VerdictCases({ set }: { set: CatalogSet }): ReactElement | null 
   const unlockAction = useUnlockAction();
   const range = getPredictionRange(set, 'new', exchange);
   if (!range || !set.valuation || access === 'disabled') return null;
+  const isRounded = range.midCents >= MIN_ROUNDED_CENTS;
   if (access === 'locked') {
     return (
       <Banner
@@ -45,7 +47,7 @@ export function VerdictCases({ set }: { set: CatalogSet }): ReactElement | null 
       <StatRow
         stats={FORECAST_CASES.map((forecastCase) => ({
           label: t(`investor.cases.${forecastCase}`),
-          value: formatMoney(range[`${forecastCase}Cents`], exchange.currency),
+          value: formatMoney(range[`${forecastCase}Cents`], exchange.currency, { isRounded }),
         }))}
       />
       <CoverageNote set={set} priceType="new" />

@@ -8,18 +8,16 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import type { CatalogSet } from '@/domain/catalog/catalog';
 import { isUnsold } from '@/domain/portfolio/portfolio';
-import { getVerdict } from '@/domain/valuation/verdict';
 import { VerdictBadge } from '@/features/catalog/components/VerdictBadge';
-import { VerdictBanner } from '@/features/catalog/components/VerdictBanner';
-import { formatVerdictReason } from '@/features/catalog/verdictReason';
+import { useBuyAdvice } from '@/features/catalog/hooks/useBuyAdvice';
 import { AnalystPanels } from '@/features/investor/components/AnalystPanels';
+import { VerdictBanner } from '@/features/offers/components/VerdictBanner';
 import { OwnedCopies } from '@/features/ownedItems/components/OwnedCopies';
 import { useItemHoldings } from '@/features/portfolio/hooks/useItemHoldings';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
 import { joinFacts } from '@/i18n/format';
 import { getAddItemHref, getProfitCheckHref } from '@/runtime/navigation/routes';
 import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
-import { useExchange } from '@/runtime/useExchange';
 import { createStyles } from '@/theme';
 
 import { getInitialPriceType } from '../getInitialPriceType';
@@ -37,13 +35,12 @@ export function SetDetail({ set }: { set: CatalogSet }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const router = useGuardedRouter();
-  const exchange = useExchange();
   const holdings = useItemHoldings(set);
   const [priceType, setPriceType] = useState(getInitialPriceType(set));
   const headerBottom = useSafeAreaInsets().top + HEADER_HEIGHT;
   const scrollRef = useRef<ScrollView>(null);
   const copiesRef = useRef<View>(null);
-  const verdict = getVerdict(set, exchange);
+  const advice = useBuyAdvice(set);
 
   function scrollToCopies(): void {
     copiesRef.current?.measure((_, y) => scrollRef.current?.scrollTo({ y: y - headerBottom }));
@@ -71,7 +68,7 @@ export function SetDetail({ set }: { set: CatalogSet }): ReactElement {
     >
       <DetailTitle
         name={set.name}
-        badge={<VerdictBadge code={verdict.code} />}
+        badge={<VerdictBadge code={advice.code} />}
         caption={joinFacts([
           set.refId,
           set.theme,
@@ -85,12 +82,7 @@ export function SetDetail({ set }: { set: CatalogSet }): ReactElement {
       {holdings.length > 0 && <SetOwnership holdings={holdings} onPress={scrollToCopies} />}
       <PriceHistoryCard set={set} priceType={priceType} />
       <SetFacts set={set} />
-      {verdict.code !== 'LOW_DATA' && (
-        <VerdictBanner
-          code={verdict.code}
-          reason={formatVerdictReason(verdict, exchange.currency)}
-        />
-      )}
+      {advice.code !== 'LOW_DATA' && <VerdictBanner advice={advice} />}
       <SetMinifigs setNumber={set.refId} priceType={priceType} />
       {set.valuation && <BrickScoreCard valuation={set.valuation} />}
       <PredictionCard set={set} priceType={priceType} />

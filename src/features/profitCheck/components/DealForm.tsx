@@ -2,9 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import { AmountField } from '@/components/ui/AmountField';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -12,26 +10,26 @@ import { KeyboardSafeView } from '@/components/ui/KeyboardSafeView';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import type { CatalogSet } from '@/domain/catalog/catalog';
-import { getRetailPrice } from '@/domain/catalog/prices';
 import { getPriceType } from '@/domain/collection/ownedItem';
+import { getBuyAdvice } from '@/domain/valuation/buyAdvice';
 import { getDealOutlook, getResale } from '@/domain/valuation/profitCheck';
-import { getVerdict } from '@/domain/valuation/verdict';
 import { AnalystLine } from '@/features/analyst/components/AnalystLine';
+import { formatLimitAmount } from '@/features/catalog/buyLimitLabels';
 import { FormItemCard } from '@/features/catalog/components/FormItemCard';
 import { SimulatedPricesNote } from '@/features/catalog/components/SimulatedPricesNote';
-import { VerdictBanner } from '@/features/catalog/components/VerdictBanner';
 import { getItemCaption } from '@/features/catalog/itemLabels';
-import { formatVerdictReason } from '@/features/catalog/verdictReason';
-import { AmountShortcut } from '@/features/forms/components/AmountShortcut';
 import { FormConditionField } from '@/features/forms/components/FormConditionField';
 import { useTextBinding } from '@/features/forms/hooks/useTextBinding';
 import { ForecastCases } from '@/features/investor/components/ForecastCases';
+import { OfferPriceField } from '@/features/offers/components/OfferPriceField';
+import { VerdictBanner } from '@/features/offers/components/VerdictBanner';
 import { useOwnedCount } from '@/features/portfolio/hooks/useOwnedCounts';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
 import { joinFacts } from '@/i18n/format';
 import { getAddItemHref } from '@/runtime/navigation/routes';
 import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 import { useExchange } from '@/runtime/useExchange';
+import { useSetting } from '@/runtime/useSetting';
 
 import { BreakEvenCard } from './BreakEvenCard';
 import { CostFields } from './CostFields';
@@ -55,10 +53,18 @@ export function DealForm({ set, form, onChangeSet }: Props): ReactElement {
   const priceType = getPriceType(useWatch({ control, name: 'condition' }));
   const askingPriceProps = useTextBinding({ control, name: 'askingPrice' });
   const ownedCount = useOwnedCount(set);
-  const retailCents = getRetailPrice(set, exchange);
+  const storedFeePercent = useSetting('sellingFeePercent');
   const deal = dealSchema.safeParse(fields).data ?? null;
-  const verdict = deal && getVerdict(set, exchange, { priceCents: deal.costCents, priceType });
+  const feePercent = deal?.feePercent ?? storedFeePercent;
+  const advice = getBuyAdvice(set, exchange, { priceType, feePercent }, deal?.costCents);
   const outlook = getDealOutlook(set, priceType, exchange, deal);
+
+  function formatPrompt(): string {
+    if (fields.askingPrice) return t('profitCheck.awaitingCorrection');
+    if (advice.buyLimitCents === null) return t('profitCheck.awaitingPrice');
+    const limit = formatLimitAmount(advice.buyLimitCents, exchange.currency);
+    return t('profitCheck.awaitingPriceWithLimit', { limit });
+  }
 
   function recordPurchase({ costCents, condition }: ParsedDeal): void {
     router.push(getAddItemHref(set, { priceCents: costCents, condition }));
@@ -83,32 +89,8 @@ export function DealForm({ set, form, onChangeSet }: Props): ReactElement {
           <DealMargins outlook={outlook} />
           <AnalystLine set={set} priceType={priceType} />
         </FormItemCard>
-        <View>
-          <AmountField
-            label={t('profitCheck.askingPrice')}
-            currency={exchange.currency}
-            {...askingPriceProps}
-          />
-          {!fields.askingPrice && retailCents !== null && (
-            <AmountShortcut
-              label={t('terms.retail')}
-              amount={{ cents: retailCents, currency: exchange.currency }}
-              onSelect={askingPriceProps.onChangeText}
-            />
-          )}
-        </View>
-        {verdict ? (
-          <VerdictBanner
-            code={verdict.code}
-            reason={formatVerdictReason(verdict, exchange.currency, 'offer')}
-          />
-        ) : (
-          <Banner
-            message={t(
-              fields.askingPrice ? 'profitCheck.awaitingCorrection' : 'profitCheck.awaitingPrice',
-            )}
-          />
-        )}
+        <OfferPriceField set={set} label={t('profitCheck.askingPrice')} {...askingPriceProps} />
+        {deal ? <VerdictBanner advice={advice} showsCents /> : <Banner message={formatPrompt()} />}
         <FormConditionField control={control} name="condition" />
         <CostFields control={control} />
         {deal && (

@@ -39,6 +39,24 @@ test.each([
   expect(screen.getByText(expectedVerdict)).toBeOnTheScreen();
 });
 
+test('the selling fee turns a predicted gain into a PASS', async () => {
+  await openProfitChecker();
+
+  await fillField('Asking price', '220');
+  await fillField('Selling fee', '25');
+
+  expect(screen.getByText('PASS')).toBeOnTheScreen();
+  expect(screen.getByText(/lose \$13\.75 in 2 years, after fees/)).toBeOnTheScreen();
+});
+
+test('before a price is typed, the buy limit is that of the condition', async () => {
+  await openProfitChecker();
+
+  await pressControl('tab', 'Built');
+
+  expect(screen.getByText(/It’s a BUY up to \$160\./)).toBeOnTheScreen();
+});
+
 test('a built copy is compared with the used market price', async () => {
   await openProfitChecker();
 

@@ -9,7 +9,9 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import type { CatalogSet } from '@/domain/catalog/catalog';
+import { toAmountText } from '@/domain/money/money';
 import { useCatalogItem } from '@/features/catalog/hooks/useCatalogItem';
+import { addItemParamsSchema } from '@/features/forms/schemas/addItemParamsSchema';
 import { useSetting } from '@/runtime/useSetting';
 
 import { DealForm } from './DealForm';
@@ -28,7 +30,7 @@ export function ProfitCheckScreen(): ReactElement {
     mode: 'onChange',
     resolver: zodResolver(dealSchema),
     defaultValues: {
-      askingPrice: '',
+      askingPrice: toAmountText(addItemParamsSchema.parse(params).priceCents),
       extraCosts: '',
       feePercent: feePercent === 0 ? '' : String(feePercent),
       condition: 'sealed' as const,

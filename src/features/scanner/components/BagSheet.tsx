@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '@/components/ui/announcements';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ItemHeader } from '@/components/ui/ItemHeader';
 import { SheetPanel } from '@/components/ui/SheetPanel';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
@@ -15,20 +16,22 @@ import { useScannerNavigation } from '../hooks/useScannerNavigation';
 import { dismissResult } from '../scannerStore';
 import type { ScanResultOf } from '../scanResult';
 import { BagPrices } from './BagPrices';
+import { ChecklistButton } from './ChecklistButton';
 import { OwnershipBadges } from './OwnershipBadges';
 
 const PICTURE_SIZE = 96;
 
 /** What a blind bag holds. */
 export function BagSheet({
-  result: { bagCode, item },
+  result: { bagCode, item, seriesNumber },
 }: {
   result: ScanResultOf<'bag'>;
 }): ReactElement {
   const { t } = useTranslation();
   const router = useGuardedRouter();
   const { openAddForm } = useScannerNavigation();
-  useAnnouncement(bagCode.name);
+  const name = item?.name ?? bagCode.name;
+  useAnnouncement(name);
 
   if (!item) {
     return (
@@ -39,11 +42,11 @@ export function BagSheet({
         <ItemHeader
           picture={
             <CatalogPicture
-              item={{ kind: 'minifig', refId: bagCode.code, name: bagCode.name }}
+              item={{ kind: 'minifig', refId: bagCode.code, name }}
               size={PICTURE_SIZE}
             />
           }
-          name={bagCode.name}
+          name={name}
           caption={bagCode.series}
         />
         <Banner message={t('scanner.bag.unlisted')} />
@@ -60,13 +63,16 @@ export function BagSheet({
             label={t('scanner.bag.add')}
             onPress={() => openAddForm(item, { source: 'collectiblePull' })}
           />
-          <Button label={t('scanner.bag.next')} variant="secondary" onPress={dismissResult} />
+          <ButtonRow>
+            {seriesNumber !== null && <ChecklistButton seriesNumber={seriesNumber} />}
+            <Button label={t('scanner.bag.next')} variant="secondary" onPress={dismissResult} />
+          </ButtonRow>
         </>
       }
     >
       <ItemHeader
         picture={<CatalogPicture item={item} size={PICTURE_SIZE} />}
-        name={bagCode.name}
+        name={name}
         caption={bagCode.series}
         onPress={() => router.push(getItemPath(item))}
       >

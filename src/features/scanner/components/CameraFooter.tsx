@@ -9,7 +9,7 @@ import { useCatalogDate } from '@/runtime/useSyncState';
 import { createStyles, useTheme } from '@/theme';
 
 import { useScannerNavigation } from '../hooks/useScannerNavigation';
-import { isShelfActive, useScannerStore } from '../scannerStore';
+import { useScannerStore } from '../scannerStore';
 import { CameraButton } from './CameraButton';
 import { ShelfSummary } from './ShelfSummary';
 
@@ -24,7 +24,6 @@ export function CameraFooter({ isCameraReady, onTakePhoto }: Props): ReactElemen
   const hasCatalog = useCatalogDate() !== null;
   const hasShutter = useScannerStore((state) => state.mode === 'box');
   const isReadingPhoto = useScannerStore((state) => state.pendingPhotoId !== null);
-  const isShelf = useScannerStore(isShelfActive);
 
   return (
     <View style={styles.footer}>
@@ -53,7 +52,7 @@ export function CameraFooter({ isCameraReady, onTakePhoto }: Props): ReactElemen
           </>
         )}
       </View>
-      {isShelf && <ShelfSummary />}
+      <ShelfSummary />
     </View>
   );
 }

@@ -3,10 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { emitScannedCode, openScanner, setCameraPermission } from '@test/camera';
 import { createTestApp } from '@test/createTestApp';
 import { flushPendingWork, renderApp } from '@test/renderApp';
-import { FALCON_BARCODE } from '@test/scannerFixtures';
+import { FALCON_BARCODE, resetScannerStore } from '@test/scannerFixtures';
 import { pressButton, pressControl } from '@test/userActions';
-
-import { resetScannerStore } from '../scannerStore';
 
 beforeEach(() => {
   resetScannerStore();

@@ -10,20 +10,24 @@ import { SheetPanel } from '@/components/ui/SheetPanel';
 import { Typography } from '@/components/ui/Typography';
 import { VerdictRow } from '@/features/catalog/components/VerdictRow';
 import { useCatalogSets } from '@/features/catalog/hooks/useCatalogSets';
+import { useRuntime } from '@/runtime/context';
 
-import { dismissResult, showResult } from '../scannerStore';
+import { dismissResult } from '../scannerStore';
 import type { ScanResultOf } from '../scanResult';
+import { chooseSet } from '../services/feedback';
 
 type Props = { result: ScanResultOf<'choice'>; onSearch?: () => void };
 
 export function ChoiceSheet({ result, onSearch }: Props): ReactElement {
   const { t } = useTranslation();
+  const runtime = useRuntime();
   const sets = useCatalogSets(result.sets.map((set) => set.refId)).data ?? result.sets;
-  useAnnouncement(t('scanner.choice.title'));
+  const title = t('scanner.choice.title', { count: sets.length });
+  useAnnouncement(title);
 
   return (
     <SheetPanel
-      title={t('scanner.choice.title')}
+      title={title}
       onClose={dismissResult}
       footer={
         onSearch && (
@@ -42,7 +46,7 @@ export function ChoiceSheet({ result, onSearch }: Props): ReactElement {
           <VerdictRow
             key={set.refId}
             set={set}
-            onPress={() => showResult({ type: 'set', set })}
+            onPress={() => chooseSet(runtime, set)}
             {...getSegmentPosition(index, sets.length)}
           />
         ))}

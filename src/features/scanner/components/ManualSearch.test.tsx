@@ -1,10 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { openScanner, setCameraPermission } from '@test/camera';
-import { FALCON } from '@test/scannerFixtures';
+import { FALCON, resetScannerStore } from '@test/scannerFixtures';
 import { fillField, pressButton } from '@test/userActions';
-
-import { resetScannerStore } from '../scannerStore';
 
 const SEARCH_LABEL = 'Name, number or barcode';
 

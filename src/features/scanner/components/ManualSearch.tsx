@@ -12,8 +12,8 @@ import { parseProductCode } from '@/domain/scanning/productCode';
 import { SetSearch } from '@/features/search/components/SetSearch';
 import { useRuntime } from '@/runtime/context';
 
-import { showResult } from '../scannerStore';
 import { ResultSheetHost } from './ResultSheetHost';
+import { chooseSet } from '../services/feedback';
 import { lookUpCode } from '../services/scanCode';
 
 type Props = {
@@ -63,7 +63,7 @@ export function ManualSearch({ title, label, autoFocus, children }: Props): Reac
         query={query}
         field={label ? <LabeledField label={label}>{field}</LabeledField> : field}
         firstRow={codeRow}
-        onSelect={(set) => showResult({ type: 'set', set })}
+        onSelect={(set) => chooseSet(runtime, set)}
       >
         {children}
       </SetSearch>

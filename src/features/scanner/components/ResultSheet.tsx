@@ -1,8 +1,5 @@
-import QrCode from 'lucide-react-native/icons/qr-code';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-
-import { Banner } from '@/components/ui/Banner';
 
 import { useScannerNavigation } from '../hooks/useScannerNavigation';
 import { selectMode } from '../scannerStore';
@@ -10,6 +7,7 @@ import type { ScanResult } from '../scanResult';
 import { BagSheet } from './BagSheet';
 import { ChoiceSheet } from './ChoiceSheet';
 import { NoMatchSheet } from './NoMatchSheet';
+import { SeriesSheet } from './SeriesSheet';
 import { VerdictSheet } from './VerdictSheet';
 
 type Props = { result: ScanResult; isOverCamera: boolean };
@@ -21,17 +19,13 @@ export function ResultSheet({ result, isOverCamera }: Props): ReactElement {
 
   switch (result.type) {
     case 'set':
+      return <VerdictSheet matchedSet={result.set} />;
+    case 'series':
       return (
-        <VerdictSheet matchedSet={result.set}>
-          {result.isBlindBag && (
-            <Banner
-              icon={QrCode}
-              title={t('scanner.bag.seriesTitle')}
-              message={t('scanner.bag.seriesMessage')}
-              onPress={isOverCamera ? () => selectMode('bag') : undefined}
-            />
-          )}
-        </VerdictSheet>
+        <SeriesSheet
+          result={result}
+          onScanBag={isOverCamera ? () => selectMode('bag') : undefined}
+        />
       );
     case 'bag':
       return <BagSheet result={result} />;

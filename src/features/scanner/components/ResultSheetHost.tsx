@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { KeyboardSafeView } from '@/components/ui/KeyboardSafeView';
 import { useAndroidBack } from '@/components/ui/useAndroidBack';
 import { createStyles } from '@/theme';
 
@@ -44,14 +45,18 @@ export function ResultSheetHost({ isOverCamera = false, children }: Props): Reac
         {children}
       </View>
       {result && (
-        <View style={[styles.overlay, !isOverCamera && styles.scrim, { paddingTop }]}>
-          <Pressable
-            accessibilityRole="button"
-            accessibilityLabel={t('scanner.dismissResult')}
-            onPress={dismissResult}
-            style={styles.fill}
-          />
-          <ResultSheet result={result} isOverCamera={isOverCamera} />
+        <View style={[styles.overlay, !isOverCamera && styles.scrim]}>
+          <KeyboardSafeView>
+            <View style={[styles.fill, { paddingTop }]}>
+              <Pressable
+                accessibilityRole="button"
+                accessibilityLabel={t('scanner.dismissResult')}
+                onPress={dismissResult}
+                style={styles.fill}
+              />
+              <ResultSheet result={result} isOverCamera={isOverCamera} />
+            </View>
+          </KeyboardSafeView>
         </View>
       )}
     </View>

@@ -1,77 +1,122 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Fragment, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { type ReactElement, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Divider } from '@/components/ui/Divider';
+import { getSegmentPosition } from '@/components/ui/CardSegment';
+import { Chip } from '@/components/ui/Chip';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { showToast } from '@/components/ui/Toast';
 import { Typography } from '@/components/ui/Typography';
-import type { CatalogSet } from '@/domain/catalog/catalog';
-import { FormItemCard } from '@/features/catalog/components/FormItemCard';
+import { type Currency, parseAmount } from '@/domain/money/money';
+import type { ShelfSet } from '@/domain/scanning/shelf';
+import { CurrencySheet } from '@/features/forms/components/CurrencySheet';
 import { DiscardSheet } from '@/features/forms/components/DiscardSheet';
-import { FormAmountField } from '@/features/forms/components/FormAmountField';
 import { FormConditionField } from '@/features/forms/components/FormConditionField';
 import { FormDateField } from '@/features/forms/components/FormDateField';
 import { useDiscardGuard } from '@/features/forms/hooks/useDiscardGuard';
 import { useFormCommand } from '@/features/forms/hooks/useFormCommand';
+import { AmountRow } from '@/features/portfolio/components/AmountRow';
+import { formatMoney } from '@/i18n/format';
 import { useExchange } from '@/runtime/useExchange';
 import { useToday } from '@/runtime/useToday';
+import { createStyles } from '@/theme';
 
-import { getShelfPurchaseDefaults, shelfPurchaseSchema } from '../schemas/shelfPurchaseSchema';
-import { addShelfSets } from '../services/addShelfSets';
+import { ShelfPurchaseRow } from './ShelfPurchaseRow';
+import { getProposedPrice, shelfPurchaseSchema } from '../schemas/shelfPurchaseSchema';
+import { addShelfSets } from '../services/editShelf';
 
-/** Confirms the price and condition of each of `sets`, and adds them all at once. */
-export function ShelfPurchaseForm({ sets }: { sets: CatalogSet[] }): ReactElement {
+/** Takes a price for each of `shelfSets`, and one currency, condition and date for them all. */
+export function ShelfPurchaseForm({ shelfSets }: { shelfSets: ShelfSet[] }): ReactElement {
+  const styles = useStyles();
   const { t } = useTranslation();
   const today = useToday();
   const exchange = useExchange();
-  const { control, formState, handleSubmit } = useForm({
+  const [isChoosingCurrency, setIsChoosingCurrency] = useState(false);
+  const { control, formState, handleSubmit, setFocus, setValue } = useForm({
     resolver: zodResolver(shelfPurchaseSchema),
-    defaultValues: getShelfPurchaseDefaults(sets, exchange, today),
+    defaultValues: {
+      currency: exchange.currency,
+      condition: 'sealed' as const,
+      purchaseDate: today,
+      rows: shelfSets.map((shelfSet) => ({
+        refId: shelfSet.setNumber,
+        price: getProposedPrice(shelfSet, exchange),
+      })),
+    },
   });
+  const [currency, rows] = useWatch({ control, name: ['currency', 'rows'] });
+  const totalCents = rows.reduce((sum, { price }) => sum + (parseAmount(price) ?? 0), 0);
   const guard = useDiscardGuard(formState.isDirty);
   const addCommand = useFormCommand(addShelfSets, {
     isSingleUse: true,
     onSuccess: () => {
       guard.closeForm();
-      showToast({ message: t('scanner.shelf.added', { count: sets.length }) });
+      showToast({ message: t('scanner.shelf.added', { count: shelfSets.length }) });
     },
   });
+
+  /** A proposed price is proposed again in `nextCurrency`. A typed price stays as typed. */
+  function changeCurrency(nextCurrency: Currency): void {
+    shelfSets.forEach((shelfSet, index) => {
+      if (rows[index]?.price !== getProposedPrice(shelfSet, { ...exchange, currency })) return;
+      const nextPrice = getProposedPrice(shelfSet, { ...exchange, currency: nextCurrency });
+      setValue(`rows.${index}.price`, nextPrice);
+    });
+    setValue('currency', nextCurrency);
+  }
 
   return (
     <FormScreen
       title={t('scanner.shelf.formTitle')}
+      headerActions={
+        <Chip
+          label={currency}
+          accessibilityLabel={t('common.changeCurrency', { currency })}
+          hasDropdown
+          onPress={() => setIsChoosingCurrency(true)}
+        />
+      }
       submitLabel={t('scanner.verdict.addToCollection')}
       onSubmit={handleSubmit(addCommand.run)}
       isSubmitting={addCommand.isPending}
       error={addCommand.errorMessage}
     >
-      <Typography variant="caption" tone="secondary">
-        {t('scanner.shelf.formHint')}
-      </Typography>
-      {sets.map((set, index) => (
-        <Fragment key={set.refId}>
-          <FormItemCard item={set} />
-          <FormAmountField
+      <View>
+        {shelfSets.map(({ set }, index) => (
+          <ShelfPurchaseRow
+            key={set.refId}
             control={control}
-            name={`rows.${index}.price`}
-            currencyName="currency"
-            label={t('collection.itemForm.price')}
-            accessibilityLabel={t('scanner.shelf.priceOf', { name: set.name })}
-            placeholder={t('common.unknown')}
+            index={index}
+            set={set}
+            onNext={() => setFocus(`rows.${index + 1}.price`)}
+            {...getSegmentPosition(index, shelfSets.length)}
           />
-          <FormConditionField control={control} name={`rows.${index}.condition`} />
-          <Divider />
-        </Fragment>
-      ))}
+        ))}
+      </View>
+      <View style={styles.total}>
+        <AmountRow label={t('scanner.shelf.total')} amount={formatMoney(totalCents, currency)} />
+        <Typography variant="caption" tone="secondary">
+          {t('scanner.shelf.formHint')}
+        </Typography>
+      </View>
+      <FormConditionField control={control} name="condition" />
       <FormDateField
         control={control}
         name="purchaseDate"
-        label={t('scanner.shelf.purchaseDate', { count: sets.length })}
+        label={t('scanner.shelf.purchaseDate')}
         maximumDate={today}
+      />
+      <CurrencySheet
+        visible={isChoosingCurrency}
+        value={currency}
+        onSelect={changeCurrency}
+        onClose={() => setIsChoosingCurrency(false)}
       />
       <DiscardSheet guard={guard} />
     </FormScreen>
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({ total: { gap: spacing.xs } }));

@@ -1,18 +1,17 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCatalogSets } from '@/features/catalog/hooks/useCatalogSets';
 import { FormFallback } from '@/features/forms/components/FormFallback';
 
 import { ShelfPurchaseForm } from './ShelfPurchaseForm';
+import { useShelfSnapshot } from '../hooks/useShelfSets';
 
 export function ShelfPurchaseScreen(): ReactElement {
   const { t } = useTranslation();
-  const { setNumbers = '' } = useLocalSearchParams();
-  const query = useCatalogSets([...new Set(String(setNumbers).split(','))]);
+  const query = useShelfSnapshot();
+  const selectedSets = query.data?.filter((shelfSet) => shelfSet.isSelected);
 
-  if (query.data?.length) return <ShelfPurchaseForm sets={query.data} />;
+  if (selectedSets?.length) return <ShelfPurchaseForm shelfSets={selectedSets} />;
   return (
     <FormFallback
       title={t('scanner.shelf.formTitle')}

@@ -8,26 +8,26 @@ import { Card } from '@/components/ui/Card';
 import { TintedIcon } from '@/components/ui/TintedIcon';
 import { Typography } from '@/components/ui/Typography';
 import { useIsCompact } from '@/components/ui/useIsCompact';
-import { getVerdict } from '@/domain/valuation/verdict';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
-import { VerdictBadge } from '@/features/catalog/components/VerdictBadge';
 import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
-import { useExchange } from '@/runtime/useExchange';
 import { createStyles } from '@/theme';
 
 import { useShelfSets } from '../hooks/useShelfSets';
+import { isShelfActive, useScannerStore } from '../scannerStore';
+import { ShelfLatestSet } from './ShelfLatestSet';
 
-/** The count of a shelf scan and the verdict of its latest set, shown over the camera. */
-export function ShelfSummary(): ReactElement {
+/** The shelf list's count and latest set, over the camera. It stays after the scan is stopped. */
+export function ShelfSummary(): ReactElement | null {
   const styles = useStyles();
   const { t } = useTranslation();
   const router = useGuardedRouter();
-  const exchange = useExchange();
+  const isScanningShelf = useScannerStore(isShelfActive);
   const isCompact = useIsCompact();
   const { data: sets = [] } = useShelfSets();
   const [latestSet] = sets;
 
   if (!latestSet) {
+    if (!isScanningShelf) return null;
     return (
       <Card style={styles.card}>
         <TintedIcon icon={Library} size={44} />
@@ -39,17 +39,12 @@ export function ShelfSummary(): ReactElement {
   }
   return (
     <Card style={styles.card}>
-      {!isCompact && <CatalogPicture item={latestSet} size={44} />}
+      {!isCompact && <CatalogPicture item={latestSet.set} size={56} />}
       <View style={styles.text}>
         <Typography variant="bodyStrong">
           {t('scanner.shelf.found', { count: sets.length })}
         </Typography>
-        <View style={styles.latestSet}>
-          <VerdictBadge code={getVerdict(latestSet, exchange).code} size="small" />
-          <Typography variant="caption" tone="secondary" numberOfLines={1} style={styles.name}>
-            {latestSet.name}
-          </Typography>
-        </View>
+        <ShelfLatestSet shelfSet={latestSet} />
       </View>
       <Button
         label={t('scanner.shelf.review')}
@@ -63,7 +58,5 @@ export function ShelfSummary(): ReactElement {
 
 const useStyles = createStyles(({ spacing }) => ({
   card: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
-  text: { flex: 1, gap: 3 },
-  latestSet: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-  name: { flex: 1, minWidth: 72 },
+  text: { flex: 1, gap: 2 },
 }));

@@ -12,9 +12,10 @@ import { isShelfActive, type ScannerState, toggleShelf, useScannerStore } from '
 import { CameraButton } from './CameraButton';
 
 function getInstructionKey(state: ScannerState): keyof typeof scanner.instruction {
-  const { mode, pendingPhotoId, bagHint } = state;
+  const { mode, pendingPhotoId, pendingLookupCount, bagHint } = state;
   if (mode === 'bag') return bagHint === 'visible' ? 'bagHint' : 'bag';
   if (mode === 'box' && pendingPhotoId !== null) return 'reading';
+  if (pendingLookupCount > 0) return 'checking';
   return isShelfActive(state) ? `${mode}Shelf` : mode;
 }
 
@@ -26,7 +27,7 @@ export function Viewfinder(): ReactElement {
   const isShelf = useScannerStore(isShelfActive);
   const instructionKey = useScannerStore(getInstructionKey);
   const hasResult = useScannerStore((state) => state.result !== null);
-  const isHint = instructionKey === 'bagHint';
+  const isHint = instructionKey === 'bagHint' || instructionKey === 'checking';
 
   return (
     <View style={styles.area}>

@@ -1,17 +1,15 @@
-import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
-import { listCatalogItems } from '@/db/repositories/catalog';
-import type { CatalogSet } from '@/domain/catalog/catalog';
+import { listShelfSets } from '@/db/repositories/shelf';
+import type { ShelfSet } from '@/domain/scanning/shelf';
 import { useSqlQuery } from '@/runtime/useSqlQuery';
 
-import { useScannerStore } from '../scannerStore';
+/** The scanned sets, newest first. */
+export function useShelfSets(): UseQueryResult<ShelfSet[]> {
+  return useSqlQuery(['device', 'shelf'], listShelfSets);
+}
 
-/** The scanned sets, newest first. The list stays on screen while a new set loads. */
-export function useShelfSets(): UseQueryResult<CatalogSet[]> {
-  const setNumbers = useScannerStore((state) => state.shelfSetNumbers);
-  return useSqlQuery(
-    ['catalog', 'shelf', setNumbers],
-    (sql) => listCatalogItems(sql, 'set', setNumbers),
-    { placeholderData: keepPreviousData },
-  );
+/** The shelf as it was on mount, so that the purchase form keeps its rows while it closes. */
+export function useShelfSnapshot(): UseQueryResult<ShelfSet[]> {
+  return useSqlQuery(['snapshot', 'shelf'], listShelfSets, { gcTime: 0 });
 }

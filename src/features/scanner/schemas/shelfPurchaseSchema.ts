@@ -1,24 +1,24 @@
+import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
-import type { CalendarDate } from '@/domain/calendar/dates';
-import type { CatalogSet } from '@/domain/catalog/catalog';
 import { getRetailPrice } from '@/domain/catalog/prices';
 import { CONDITIONS, type NewOwnedItem } from '@/domain/collection/ownedItem';
-import type { Exchange } from '@/domain/money/exchange';
+import { convertMoney, type Exchange } from '@/domain/money/exchange';
 import { CURRENCIES, toAmountText } from '@/domain/money/money';
+import type { ShelfSet } from '@/domain/scanning/shelf';
+import { isSoldAtRetail } from '@/domain/valuation/buyAdvice';
 import { optionalAmountSchema } from '@/features/forms/schemas/fieldSchemas';
 import { pastDateSchema } from '@/features/forms/schemas/pastDateSchema';
 
 export const shelfPurchaseSchema = z
   .object({
     currency: z.enum(CURRENCIES),
+    condition: z.enum(CONDITIONS),
     purchaseDate: pastDateSchema.nullable(),
-    rows: z.array(
-      z.object({ refId: z.string(), price: optionalAmountSchema, condition: z.enum(CONDITIONS) }),
-    ),
+    rows: z.array(z.object({ refId: z.string(), price: optionalAmountSchema })),
   })
-  .transform(({ currency, purchaseDate, rows }): NewOwnedItem[] =>
-    rows.map(({ refId, price, condition }) => ({
+  .transform(({ currency, condition, purchaseDate, rows }): NewOwnedItem[] =>
+    rows.map(({ refId, price }) => ({
       kind: 'set',
       refId,
       quantity: 1,
@@ -32,19 +32,14 @@ export const shelfPurchaseSchema = z
     })),
   );
 
-/** A retired set rarely costs its retail price, so its price starts blank. */
-export function getShelfPurchaseDefaults(
-  sets: CatalogSet[],
-  exchange: Exchange,
-  today: CalendarDate,
-): z.input<typeof shelfPurchaseSchema> {
-  return {
-    currency: exchange.currency,
-    purchaseDate: today,
-    rows: sets.map((set) => ({
-      refId: set.refId,
-      price: set.status === 'retired' ? '' : toAmountText(getRetailPrice(set, exchange)),
-      condition: 'sealed',
-    })),
-  };
+export type ShelfPurchaseControl = Control<
+  z.input<typeof shelfPurchaseSchema>,
+  unknown,
+  NewOwnedItem[]
+>;
+
+/** The text that a row starts with. A retired set rarely costs its retail price, so it is blank. */
+export function getProposedPrice({ set, price }: ShelfSet, exchange: Exchange): string {
+  if (price) return toAmountText(convertMoney(price, exchange));
+  return isSoldAtRetail(set) ? toAmountText(getRetailPrice(set, exchange)) : '';
 }

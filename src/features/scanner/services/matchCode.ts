@@ -2,24 +2,37 @@ import { isRequestError } from '@/api/httpClient';
 import { fetchBagMatch, fetchBarcodeMatch } from '@/api/productCodes';
 import type { ApiSchemas } from '@/api/types';
 import type { SqlConnection } from '@/db/database';
-import { findCatalogItem, listCatalogItems } from '@/db/repositories/catalog';
+import { findCatalogItem, listCatalogItems, listSetMinifigs } from '@/db/repositories/catalog';
 import { storeLookupResult } from '@/db/repositories/catalogUpdate';
 import { findBagCode, hasBagCodes, listSetsByBarcode } from '@/db/repositories/productCodes';
 import type { CatalogSet } from '@/domain/catalog/catalog';
-import { getPrintedNumber } from '@/domain/scanning/boxMatch';
 import { hasValidCheckDigit, type ProductCode } from '@/domain/scanning/productCode';
 import { commitChanges } from '@/runtime/commitChanges';
 import type { Runtime } from '@/runtime/runtime';
 
 import type { ScanResult } from '../scanResult';
 
+/** Null unless `set` belongs to a blind-packed series. */
+async function findSeriesResult(sql: SqlConnection, set: CatalogSet): Promise<ScanResult | null> {
+  const { seriesNumber, seriesName, collectibleKind } = set;
+  if (seriesNumber === null || seriesName === null) return null;
+  const isPack = collectibleKind === 'randomPack' || collectibleKind === 'multipack';
+  return {
+    type: 'series',
+    seriesNumber,
+    name: seriesName,
+    pack: isPack ? set : null,
+    hasBagCodes: await hasBagCodes(sql, seriesNumber),
+  };
+}
+
 async function toBarcodeResult(sql: SqlConnection, sets: CatalogSet[]): Promise<ScanResult | null> {
   const [set] = sets;
   if (!set) return null;
-  if (sets.length > 1) return { type: 'choice', cause: 'sharedBarcode', sets };
-  const isBlindBag =
-    set.category === 'collectible' && (await hasBagCodes(sql, getPrintedNumber(set.refId)));
-  return { type: 'set', set, isBlindBag };
+  const isOneSeries = sets.every(({ seriesNumber }) => seriesNumber === set.seriesNumber);
+  const seriesResult = isOneSeries ? await findSeriesResult(sql, set) : null;
+  if (seriesResult) return seriesResult;
+  return sets.length > 1 ? { type: 'choice', cause: 'sharedBarcode', sets } : { type: 'set', set };
 }
 
 async function findBagResult(sql: SqlConnection, digits: string): Promise<ScanResult | null> {
@@ -28,7 +41,10 @@ async function findBagResult(sql: SqlConnection, digits: string): Promise<ScanRe
   const { figId, setNumber } = bagCode;
   const minifig = figId === null ? null : await findCatalogItem(sql, 'minifig', figId);
   const set = setNumber === null ? null : await findCatalogItem(sql, 'set', setNumber);
-  return { type: 'bag', bagCode, item: minifig ?? set };
+  // `figId` names only the first figure of a bag, and the price of a pair is that of its set.
+  const hasSeveralFigures = set !== null && (await listSetMinifigs(sql, set.refId)).length > 1;
+  const item = hasSeveralFigures ? set : (minifig ?? set);
+  return { type: 'bag', bagCode, item, seriesNumber: set?.seriesNumber ?? null };
 }
 
 async function findCachedResult(

@@ -10,12 +10,16 @@ import {
   buildBagCode,
   FALCON,
   FALCON_BARCODE,
+  buildSeriesListing,
+  listShelfNumbers,
+  resetScannerStore,
+  SERIES_BARCODE,
+  SERIES_PACK,
 } from '@test/scannerFixtures';
 
 import {
   dismissResult,
   resetScan,
-  resetScannerStore,
   selectMode,
   toggleShelf,
   useScannerStore,
@@ -106,6 +110,23 @@ describe('a cached barcode', () => {
   });
 });
 
+describe('a barcode of a blind-packed series', () => {
+  const barcodes = [SERIES_BARCODE];
+
+  test.each([
+    ['its random pack', [SERIES_PACK]],
+    ['one figure', [buildSeriesListing({ barcodes })]],
+    ['the complete series', [buildSeriesListing({ collectibleKind: 'completeSeries', barcodes })]],
+    ['several entries', [buildSeriesListing({ barcodes }), SERIES_PACK]],
+  ])('names the series if it is on %s', async (_entry, sets) => {
+    const { runtime } = await createTestApp({ sets });
+
+    await scanCode(runtime, SERIES_BARCODE);
+
+    expect(getState().result).toMatchObject({ type: 'series', name: 'Series 25' });
+  });
+});
+
 describe('a barcode that the cache lacks', () => {
   test('matches offline once the server has supplied it', async () => {
     const { runtime, server } = await createTestApp();
@@ -187,6 +208,38 @@ describe('in Blind bag mode', () => {
     });
   });
 
+  test('a bag with two figures matches its set', async () => {
+    const { runtime } = await createTestApp({
+      sets: [
+        buildSeriesListing({ minifigIds: ['fig-014655', 'fig-000002'], minifigQuantities: [1, 1] }),
+      ],
+      minifigs: [buildMinifigListing(), buildMinifigListing({ figId: 'fig-000002' })],
+      bagCodes: [buildBagCode()],
+    });
+
+    await scanCode(runtime, BAG_TEXT);
+
+    expect(getState().result).toMatchObject({ item: { kind: 'set', refId: '71045' } });
+  });
+
+  test('a second box with the same figure is read at once', async () => {
+    const { runtime } = await createTestApp({ bagCodes: [buildBagCode()] });
+    await scanCode(runtime, '6472866 249S3 13960369 025303');
+    dismissResult();
+
+    await scanCode(runtime, '6472866 249S3 13960777 025999');
+
+    expect(getState().result).toMatchObject({ type: 'bag' });
+  });
+
+  test('the barcode of a series without square codes opens the series', async () => {
+    const { runtime } = await createTestApp({ sets: [SERIES_PACK] });
+
+    await scanCode(runtime, SERIES_BARCODE);
+
+    expect(getState().result).toMatchObject({ type: 'series', hasBagCodes: false });
+  });
+
   test('a code that the cache lacks is fetched by its first seven digits', async () => {
     const { runtime, server } = await createTestApp();
     const minifig = buildMinifigListing();
@@ -225,8 +278,21 @@ describe('in a shelf scan', () => {
 
     await Promise.all(frames.map((text) => scanCode(runtime, text)));
 
-    expect(getState().shelfSetNumbers).toEqual(['10255', '75192']);
+    expect(await listShelfNumbers(runtime)).toEqual(['10255', '75192']);
     expect(notificationAsync).toHaveBeenCalledTimes(2);
+  });
+
+  test('an online lookup is pending until the server answers', async () => {
+    const { runtime, server } = await createTestApp();
+    const pendingCounts = [];
+    server.addHandler(() => {
+      pendingCounts.push(getState().pendingLookupCount);
+      return FALCON_RESPONSE;
+    });
+
+    await scanCode(runtime, FALCON_BARCODE);
+
+    expect([...pendingCounts, getState().pendingLookupCount]).toEqual([1, 0]);
   });
 
   test('an unknown barcode does not stop the scan', async () => {
@@ -235,6 +301,6 @@ describe('in a shelf scan', () => {
     await scanCode(runtime, ASSEMBLY_SQUARE_BARCODE);
     await scanCode(runtime, FALCON_BARCODE);
 
-    expect(getState().shelfSetNumbers).toEqual(['75192']);
+    expect(await listShelfNumbers(runtime)).toEqual(['75192']);
   });
 });

@@ -1,14 +1,13 @@
 import { createTestApp } from '@test/createTestApp';
 import { buildSetListing } from '@test/factories';
-import { ASSEMBLY_SQUARE, FALCON } from '@test/scannerFixtures';
-
 import {
-  cancelPhotoScan,
+  ASSEMBLY_SQUARE,
+  FALCON,
+  listShelfNumbers,
   resetScannerStore,
-  selectMode,
-  toggleShelf,
-  useScannerStore,
-} from '../scannerStore';
+} from '@test/scannerFixtures';
+
+import { cancelPhotoScan, selectMode, toggleShelf, useScannerStore } from '../scannerStore';
 import { scanPhoto } from './scanPhoto';
 
 const SETS = [
@@ -37,7 +36,7 @@ async function scanLines(lines: string[]) {
   const { runtime, services } = await createTestApp({ sets: SETS });
   services.textRecognizer.recognizeText.mockResolvedValue(lines);
   await scanPhoto(runtime, takePhoto);
-  return useScannerStore.getState();
+  return { ...useScannerStore.getState(), shelfSetNumbers: await listShelfNumbers(runtime) };
 }
 
 beforeEach(resetScannerStore);

@@ -1,9 +1,7 @@
-import { showToast } from '@/components/ui/Toast';
 import { type BoxCandidate, selectBoxMatch, selectShelfSets } from '@/domain/scanning/boxMatch';
-import { i18n } from '@/i18n';
 import type { Runtime } from '@/runtime/runtime';
 
-import { isShelfActive, useScannerStore } from '../scannerStore';
+import { isShelfActive, showResult, useScannerStore } from '../scannerStore';
 import type { ScanResult } from '../scanResult';
 import { announceResult, collectSets } from './feedback';
 import { matchBoxText } from './matchBoxText';
@@ -17,11 +15,14 @@ function toBoxResult(candidates: BoxCandidate[]): ScanResult {
   return isCertain ? { type: 'set', set } : { type: 'choice', cause: 'uncertainBox', sets };
 }
 
-function announceCandidates(candidates: BoxCandidate[]): void {
-  const shelfSets = isShelfActive(getState()) ? selectShelfSets(candidates) : [];
-  if (shelfSets.length === 0) return announceResult(toBoxResult(candidates));
-  const addedCount = collectSets(shelfSets);
-  if (addedCount === 0) showToast({ message: i18n.t('scanner.shelf.nothingNew') });
+async function announceCandidates(runtime: Runtime, candidates: BoxCandidate[]): Promise<void> {
+  const { sets, uncertainSets } = selectShelfSets(candidates);
+  if (!isShelfActive(getState()) || sets.length === 0)
+    return announceResult(toBoxResult(candidates));
+  await collectSets(runtime, sets);
+  if (uncertainSets.length > 0) {
+    showResult({ type: 'choice', cause: 'uncertainBox', sets: uncertainSets });
+  }
 }
 
 async function recognizeAndDeletePhoto({ services }: Runtime, photoUri: string): Promise<string[]> {
@@ -46,6 +47,6 @@ export async function scanPhoto(runtime: Runtime, takePhoto: () => Promise<strin
   if (isCancelled) return;
 
   setState({ pendingPhotoId: null });
-  if (candidates) announceCandidates(candidates);
+  if (candidates) await announceCandidates(runtime, candidates);
   else announceResult({ type: 'failure', cause: 'photo' });
 }

@@ -1,8 +1,5 @@
-import { useEffect } from 'react';
-
 import { useLeaderboardSync } from '@/features/leaderboard/hooks/useLeaderboardSync';
 import { syncPushToken } from '@/features/notifications/services/syncPushToken';
-import { resetScannerStore } from '@/features/scanner/scannerStore';
 import { useForegroundTask } from '@/runtime/useForegroundTask';
 
 /**
@@ -12,6 +9,5 @@ import { useForegroundTask } from '@/runtime/useForegroundTask';
 export function RegistrationCleanup(): null {
   useLeaderboardSync();
   useForegroundTask(syncPushToken);
-  useEffect(resetScannerStore, []);
   return null;
 }

@@ -11,6 +11,7 @@ import { FormFallback } from '@/features/forms/components/FormFallback';
 import { addItemParamsSchema } from '@/features/forms/schemas/addItemParamsSchema';
 import { getEditWishHref } from '@/runtime/navigation/routes';
 import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
+import { useExchange } from '@/runtime/useExchange';
 
 import { WishForm } from './WishForm';
 import { useWishlistSnapshot } from '../hooks/useWishlistContents';
@@ -18,13 +19,14 @@ import { addWishItem } from '../services/editWishItems';
 
 /** The query of `getAddWishHref`. An invalid value counts as absent. */
 const paramsSchema = addItemParamsSchema
-  .pick({ kind: true, refId: true })
+  .pick({ kind: true, refId: true, priceCents: true })
   .extend({ wishlistId: z.string().nullable().catch(null) });
 
 export function AddWishScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useGuardedRouter();
-  const { kind, refId, wishlistId } = paramsSchema.parse(useLocalSearchParams());
+  const { currency } = useExchange();
+  const { kind, refId, wishlistId, priceCents } = paramsSchema.parse(useLocalSearchParams());
   const itemQuery = useCatalogItem(kind, refId);
   const listsQuery = useWishlistSnapshot(refId);
   const title = t('wishlists.add');
@@ -35,13 +37,14 @@ export function AddWishScreen(): ReactElement {
 
   const selectableLists = wishlists.filter((wishlist) => !containsItem(wishlist, catalogItem));
   const initialList = selectableLists.find(({ id }) => id === wishlistId) ?? selectableLists[0];
+  const targetPrice = priceCents ? { cents: priceCents, currency } : null;
   return (
     <WishForm
       title={title}
       item={catalogItem}
       wishlists={wishlists}
       selectableLists={selectableLists}
-      initialValues={{ priceType: 'new', targetPrice: null, wishlistId: initialList?.id ?? null }}
+      initialValues={{ priceType: 'new', targetPrice, wishlistId: initialList?.id ?? null }}
       saveDetails={(runtime, details) => addWishItem(runtime, catalogItem, details)}
       notices={listMemberships(wishlists, catalogItem).map(({ wishlist, wishItem }) => (
         <Banner

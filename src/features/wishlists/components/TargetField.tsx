@@ -7,16 +7,21 @@ import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import type { CatalogItem } from '@/domain/catalog/catalog';
 import { getRetailPrice, getUnitPrice } from '@/domain/catalog/prices';
-import { parseAmount, roundCents, toAmountText } from '@/domain/money/money';
+import { applyDiscount, type Cents, parseAmount, toAmountText } from '@/domain/money/money';
+import { getBuyAdvice } from '@/domain/valuation/buyAdvice';
 import { compareWithTarget } from '@/domain/wishlists/wishTargets';
+import { formatLimitAmount } from '@/features/catalog/buyLimitLabels';
 import { FormAmountField } from '@/features/forms/components/FormAmountField';
 import { formatMoney } from '@/i18n/format';
 import { useExchange } from '@/runtime/useExchange';
+import { useSetting } from '@/runtime/useSetting';
 import { createStyles } from '@/theme';
 
 import type { WishControl } from '../schemas/wishSchema';
 
 const DISCOUNT_PERCENTS = [10, 20, 30];
+
+type Shortcut = { label: string; cents: Cents };
 
 type Props = { control: WishControl; catalogItem: CatalogItem | null };
 
@@ -25,6 +30,7 @@ export function TargetField({ control, catalogItem }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const { fxTable } = useExchange();
+  const feePercent = useSetting('sellingFeePercent');
   const { field } = useController({ control, name: 'target' });
   const [priceType, currency] = useWatch({ control, name: ['priceType', 'currency'] });
   const exchange = { currency, fxTable };
@@ -42,10 +48,19 @@ export function TargetField({ control, catalogItem }: Props): ReactElement {
     });
   }
 
-  function listShortcuts(priceCents: number): { label: string; cents: number }[] {
+  function listLimitShortcuts(): Shortcut[] {
+    if (catalogItem?.kind !== 'set') return [];
+    const cents = getBuyAdvice(catalogItem, exchange, { priceType, feePercent }).buyLimitCents;
+    if (cents === null) return [];
+    return [
+      { label: t('offers.limit.shortcut', { limit: formatLimitAmount(cents, currency) }), cents },
+    ];
+  }
+
+  function listDiscountShortcuts(priceCents: Cents): Shortcut[] {
     const discounts = DISCOUNT_PERCENTS.map((percent) => ({
       label: t('wishlists.form.discount', { percent }),
-      cents: roundCents((priceCents * (100 - percent)) / 100),
+      cents: applyDiscount(priceCents, percent),
     }));
     const retailCents = catalogItem?.kind === 'set' ? getRetailPrice(catalogItem, exchange) : null;
     if (!retailCents || retailCents >= priceCents) return discounts;
@@ -64,14 +79,16 @@ export function TargetField({ control, catalogItem }: Props): ReactElement {
       />
       {price && (
         <ChipRow>
-          {listShortcuts(price.cents).map(({ label, cents }) => (
-            <Chip
-              key={label}
-              label={label}
-              isSelected={cents === targetCents}
-              onPress={() => field.onChange(toAmountText(cents))}
-            />
-          ))}
+          {[...listLimitShortcuts(), ...listDiscountShortcuts(price.cents)].map(
+            ({ label, cents }) => (
+              <Chip
+                key={label}
+                label={label}
+                isSelected={cents === targetCents}
+                onPress={() => field.onChange(toAmountText(cents))}
+              />
+            ),
+          )}
         </ChipRow>
       )}
     </View>

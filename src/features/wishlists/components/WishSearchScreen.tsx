@@ -31,7 +31,7 @@ export function WishSearchScreen(): ReactElement {
       return {
         subtitle,
         trailing: <Heart size={20} color={colors.textSecondary} />,
-        onPress: () => router.push(getAddWishHref(item, wishlistId)),
+        onPress: () => router.push(getAddWishHref(item, { wishlistId })),
       };
     }
     return {

@@ -1,0 +1,35 @@
+export const offers = {
+  shelfPrice: 'Shelf price',
+  limit: {
+    sentence: { within: 'Buy up to {{limit}}', exceeded: 'Buy only up to {{limit}}' },
+    afterBuy: { within: 'up to {{limit}}', exceeded: 'only up to {{limit}}' },
+    shortcut: 'Buy limit · {{limit}}',
+  },
+  price: {
+    market: 'the market price of {{amount}}',
+    estimate: 'the estimated price of {{amount}}',
+  },
+  outcome: {
+    gain: 'At {{price}}, it’s predicted to gain {{amount}} {{period}}.',
+    loss: 'At {{price}}, it’s predicted to lose {{amount}} {{period}}.',
+    neutral: 'At {{price}}, it’s predicted to break even {{period}}.',
+    unknown: 'At {{price}}, there are too few sales to predict a gain.',
+  },
+  period: { withFee: 'in 2 years, after fees', withoutFee: 'in 2 years' },
+  cause: {
+    lowConfidence: 'Too few recent sales to judge this set.',
+    predictedLoss: 'The problem is the price, not the set.',
+    predictedLossAndLowScore: 'The price is too high, and the set scores only {{score}}.',
+    highScoreNearRetail: 'It scores {{score}} and is {{comparison}} retail.',
+    predictedGain: '',
+    aboveLimit: 'It scores {{score}}, so look for a lower price.',
+    lowScore: 'The set scores only {{score}}.',
+    highScoreAboveRetail: 'It scores {{score}}, but is {{comparison}} retail.',
+    noClearGain: 'That falls short of a BUY.',
+  },
+  comparison: { below: '{{amount}} below', equal: 'at', above: '{{amount}} above' },
+  lossToday: 'It pays only if you hold it: selling today would lose {{amount}}.',
+  cheaperMarket: 'The market sells it for less: {{amount}}.',
+  discount: '−{{percent}}%',
+  discountLabel: '{{percent}}% off retail',
+} as const;
