@@ -43,7 +43,7 @@ export const SET_NAME_RULES: ArtworkRule<ModelName>[] = [
     'cruiser',
   ),
   createRule(
-    'spaceship, starfighter, [abuvxy]-wing, tie, speeder, snowspeeder, galaxy',
+    'spaceship, starfighter, [abuvxy]-wing, tie, speeder, snowspeeder, jedi interceptor, galaxy',
     'spaceship',
   ),
   createRule('rocket, nasa, apollo, space shuttle, lunar', 'rocket'),
@@ -56,7 +56,7 @@ export const SET_NAME_RULES: ArtworkRule<ModelName>[] = [
     'ship',
   ),
   createRule(
-    'truck, lorry, van, bus, transporter, tanker, ambulance, fire engine, camper',
+    'truck, firetruck, lorry, van, bus, transporter, tanker, ambulance, fire engine, camper',
     'truck',
   ),
   createRule(
@@ -167,9 +167,9 @@ export const MINIFIG_NAME_RULES: ArtworkRule<OutfitName>[] = [
   createRule('costume, bear, ewok, wookiee, chewbacca', 'bear'),
   createRule('jedi, skywalker, kenobi, robe', 'monk'),
   createRule(
-    'woman, girl, female, lady, princess, queen, skirt, dress, ballerina, hermione, leia',
+    'woman, girl, female, lady, mrs, mum, mom, princess, queen, skirt, dress, ballerina, hermione, leia',
     ...WOMEN_OUTFITS,
   ),
   createRule('kid, boy, child, cap', 'kid', 'redCap'),
-  createRule('man, male, guy, harry, ron, solo', ...MEN_OUTFITS),
+  createRule('man, male, guy, mr, dad, harry, ron, solo', ...MEN_OUTFITS),
 ];

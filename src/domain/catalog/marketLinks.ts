@@ -1,4 +1,5 @@
 import type { ItemSummary } from './catalog';
+import { splitName } from './splitName';
 import type { Currency } from '../money/money';
 
 const BRICKLINK_URL = 'https://www.bricklink.com';
@@ -7,11 +8,6 @@ const EBAY_DOMAINS: Partial<Record<Currency, string>> = {
   CAD: 'ebay.ca',
   AUD: 'ebay.com.au',
 };
-
-/** Omits the parts that a minifigure's name lists after a comma, which sellers word differently. */
-function getShortName({ name }: ItemSummary): string {
-  return name.replace(/,.*/, '');
-}
 
 function getBricklinkNumber(item: ItemSummary): string | null {
   if (item.kind === 'minifig') return item.bricklinkId;
@@ -24,16 +20,17 @@ function getBricklinkNumber(item: ItemSummary): string | null {
 export function getPriceGuideUrl(item: ItemSummary): string {
   const number = getBricklinkNumber(item);
   return number === null
-    ? `${BRICKLINK_URL}/v2/search.page?q=${encodeURIComponent(getShortName(item))}`
+    ? `${BRICKLINK_URL}/v2/search.page?q=${encodeURIComponent(splitName(item.name).shortName)}`
     : `${BRICKLINK_URL}/catalogPG.asp?${item.kind === 'set' ? 'S' : 'M'}=${encodeURIComponent(number)}`;
 }
 
 function getListingKeywords(item: ItemSummary): string {
-  if (item.kind === 'minifig') return item.bricklinkId ?? `minifigure ${getShortName(item)}`;
+  if (item.kind === 'minifig')
+    return item.bricklinkId ?? `minifigure ${splitName(item.name).shortName}`;
   // Sellers omit the variant, so the name has to distinguish the sets that share a box number.
   const boxNumber = item.refId.replace(/-\d+$/, '');
   const isShared = boxNumber !== item.refId || item.seriesNumber !== null;
-  return isShared ? `${boxNumber} ${getShortName(item)}` : boxNumber;
+  return isShared ? `${boxNumber} ${splitName(item.name).shortName}` : boxNumber;
 }
 
 /** eBay's sold listings of `item`, on the site of the country that uses `currency`. */

@@ -6,10 +6,10 @@ import { createStyles } from '@/theme';
 
 const MAX_LARGE_NAME_LENGTH = 36;
 
-type Props = { name: string; badge: ReactNode; caption: ReactNode };
+type Props = { name: string; description?: string; badge: ReactNode; caption: ReactNode };
 
 /** The only view that never truncates a name, so a long one takes smaller type. */
-export function DetailTitle({ name, badge, caption }: Props): ReactElement {
+export function DetailTitle({ name, description, badge, caption }: Props): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.block}>
@@ -23,6 +23,7 @@ export function DetailTitle({ name, badge, caption }: Props): ReactElement {
         </Typography>
         {badge}
       </View>
+      {!!description && <Typography variant="label">{description}</Typography>}
       <Typography variant="caption" tone="secondary">
         {caption}
       </Typography>

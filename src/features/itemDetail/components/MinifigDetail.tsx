@@ -6,6 +6,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { findPricingSet } from '@/domain/catalog/prices';
+import { splitName } from '@/domain/catalog/splitName';
 import { sumQuantities } from '@/domain/collection/itemCounts';
 import { isStandalone } from '@/domain/collection/ownedMinifigs';
 import { AnalystPanels } from '@/features/investor/components/AnalystPanels';
@@ -28,6 +29,7 @@ export function MinifigDetail({ minifig, sets, copies }: MinifigDetailData): Rea
   const { t } = useTranslation();
   const router = useGuardedRouter();
   const [priceType, setPriceType] = useState(getInitialPriceType(minifig));
+  const { shortName, description } = splitName(minifig.name);
   const pricingSet = findPricingSet(minifig, sets);
   const ownedCount = sumQuantities(copies);
   const inSetsCount = sumQuantities(copies.filter((entry) => !isStandalone(entry)));
@@ -44,7 +46,8 @@ export function MinifigDetail({ minifig, sets, copies }: MinifigDetailData): Rea
       }
     >
       <DetailTitle
-        name={minifig.name}
+        name={shortName}
+        description={description}
         badge={
           minifig.exclusive && (
             <Badge label={t('catalog.detail.exclusive')} tone="watch" icon={Star} />

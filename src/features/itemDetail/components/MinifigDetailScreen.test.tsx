@@ -26,6 +26,13 @@ test.each([{ collectibleKind: 'completeSeries' }, { category: 'bundle' }, { isWi
   },
 );
 
+test('the title omits the parts that the name lists', async () => {
+  await renderMinifig({ name: 'Fireman, White Helmet, Radio' });
+
+  expect(screen.getByRole('header', { name: 'Fireman' })).toBeOnTheScreen();
+  expect(screen.getByText('White Helmet, Radio')).toBeOnTheScreen();
+});
+
 test('bundles are listed apart', async () => {
   await renderMinifig({}, { category: 'bundle' });
 

@@ -66,7 +66,7 @@ function SetGroup({
           <CatalogItemRow
             key={set.refId}
             item={set}
-            subtitle={joinFacts([set.refId, set.theme, String(set.year)])}
+            subtitle={joinFacts([set.refId, String(set.year), set.seriesName ?? set.theme])}
             extra={
               isOwned(set) && <Badge label={t('catalog.search.owned')} tone="accent" size="small" />
             }

@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Typography } from '@/components/ui/Typography';
 import type { Minifig } from '@/domain/catalog/catalog';
 import type { UnitPrice } from '@/domain/catalog/prices';
+import { splitName } from '@/domain/catalog/splitName';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
 import { formatMoney, formatQuantity, joinFacts } from '@/i18n/format';
 import { getItemPath } from '@/runtime/navigation/routes';
@@ -43,7 +44,7 @@ export function MinifigTile({ minifig, quantity, price }: Props): ReactElement {
     >
       <CatalogPicture item={minifig} size={64} radius={radii.small} isFrameless />
       <Typography variant="micro" tone="secondary" align="center" numberOfLines={price ? 1 : 2}>
-        {minifig.name}
+        {splitName(minifig.name).shortName}
       </Typography>
       {priceLabel !== null && (
         <Typography variant="captionStrong" align="center">

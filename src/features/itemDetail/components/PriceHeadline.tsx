@@ -34,6 +34,7 @@ export function PriceHeadline({ item, priceType, onPriceTypeChange }: Props): Re
   const exchange = useExchange();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_HEADER_FONT_SCALE);
   const price = getUnitPrice(item, priceType, exchange);
+  const otherPrices = formatOtherPrices(item, priceType, exchange, today);
   // The server measures the trend of a set's new price only.
   const valuation = item.kind === 'set' && priceType === 'new' ? item.valuation : null;
 
@@ -65,9 +66,11 @@ export function PriceHeadline({ item, priceType, onPriceTypeChange }: Props): Re
       </View>
       <View style={styles.notes}>
         {price && <PriceNote price={price} trend={valuation?.trend90 ?? null} />}
-        <Typography variant="caption" tone="secondary">
-          {formatOtherPrices(item, priceType, exchange, today)}
-        </Typography>
+        {!!otherPrices && (
+          <Typography variant="caption" tone="secondary">
+            {otherPrices}
+          </Typography>
+        )}
       </View>
     </View>
   );
