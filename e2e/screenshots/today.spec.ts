@@ -1,5 +1,5 @@
 import { disconnectApi } from '../support/api';
-import { loadSampleCollection } from '../support/app';
+import { completeOnboarding, loadSampleCollection } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/test';
 
@@ -34,4 +34,22 @@ test('Today offline', async ({ page }) => {
   await page.getByText('Set of the Day').click();
   await expect(page.getByRole('img', { name: /^New went from/ })).toBeVisible();
   await captureScreen(page, 'set-detail-offline');
+});
+
+test('Today from the first set to its sale', async ({ page }) => {
+  await completeOnboarding(page);
+  await page.goto('/item/add?kind=set&refId=75192');
+  await page.getByLabel('Price paid').fill('500');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('Most valuable')).toBeVisible();
+  await captureScreen(page, 'today-first-set');
+
+  await page.goto('/set/75192');
+  await page.getByRole('button', { name: 'Mark sold' }).click();
+  await page.getByLabel('Sale price').fill('720');
+  await page.getByRole('button', { name: 'Mark as sold' }).click();
+  await expect(page.getByLabel('Sale price')).toBeHidden();
+  await page.goto('/');
+  await expect(page.getByText('1 item sold')).toBeVisible();
+  await captureScreen(page, 'today-all-sold');
 });

@@ -4,7 +4,7 @@ export const today = {
   value: {
     title: 'Collection value',
     awaitingPrices: 'Awaiting prices',
-    noChange: 'No change',
+    noChange: 'Prices flat',
     sets: 'Sets',
     minifigs: 'Minifigures',
     pieces: 'Pieces',

@@ -14,7 +14,7 @@ import { createStyles } from '@/theme';
 
 type Props = { icon: LucideIcon; title: string; subtitle: string; counts: ItemCounts };
 
-/** The contents of a file, an import or the phone, in three figures. */
+/** The contents of a file, an import or the phone, as three counts. */
 export function ItemCountCard({ icon, title, subtitle, counts }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();

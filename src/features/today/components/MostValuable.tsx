@@ -6,6 +6,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { getItemKey } from '@/domain/catalog/catalog';
 import { rankItemsByValue } from '@/domain/catalog/itemValues';
 import type { ValuedHolding } from '@/domain/portfolio/portfolio';
+import { CatalogItemRow } from '@/features/catalog/components/CatalogItemRow';
 import { CatalogTile } from '@/features/catalog/components/CatalogTile';
 import { formatMoney } from '@/i18n/format';
 import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
@@ -20,7 +21,14 @@ export function MostValuable({ holdings }: { holdings: ValuedHolding[] }): React
   const router = useGuardedRouter();
   const { currency } = useExchange();
   const topItems = useMemo(() => rankItemsByValue(holdings).slice(0, TILE_COUNT), [holdings]);
-  if (topItems.length === 0) return null;
+  const tiles = topItems.map(({ item, quantity, valueCents, isEstimated }) => ({
+    item,
+    quantity,
+    value: formatMoney(valueCents, currency),
+    change: isEstimated ? t('terms.estimated') : undefined,
+  }));
+  const [firstTile] = tiles;
+  if (!firstTile) return null;
 
   return (
     <>
@@ -31,23 +39,22 @@ export function MostValuable({ holdings }: { holdings: ValuedHolding[] }): React
           onPress: () => router.navigate('/collection'),
         }}
       />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.scrollView}
-        contentContainerStyle={styles.tiles}
-      >
-        {topItems.map(({ item, quantity, valueCents, isEstimated }) => (
-          <View key={getItemKey(item)} style={styles.cell}>
-            <CatalogTile
-              item={item}
-              quantity={quantity}
-              value={formatMoney(valueCents, currency)}
-              change={isEstimated ? t('terms.estimated') : undefined}
-            />
-          </View>
-        ))}
-      </ScrollView>
+      {tiles.length === 1 ? (
+        <CatalogItemRow {...firstTile} isFirst isLast />
+      ) : (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.scrollView}
+          contentContainerStyle={styles.tiles}
+        >
+          {tiles.map((tile) => (
+            <View key={getItemKey(tile.item)} style={styles.cell}>
+              <CatalogTile {...tile} />
+            </View>
+          ))}
+        </ScrollView>
+      )}
     </>
   );
 }
