@@ -113,6 +113,7 @@ it('saves the portfolio point of the day', async () => {
   const app = await createTestApp({ ownedItems: [buildOwnedItem({ quantity: 2 })] });
 
   await renderApp(app);
+  await flushPendingWork();
 
   expect(await listPortfolioPoints(app.connection)).toMatchObject([
     { date: '2027-01-08', valueUsdCents: 50000, investedUsdCents: 10000, copyCount: 2 },
