@@ -109,10 +109,10 @@ export const catalog = {
       'How far the price can be trusted, from 0 to 100. It rises with more sales, newer sales and markets that agree.',
     record: {
       title: 'What such scores went on to do',
-      high: { score: '70 or more', change: '+6 to 7%' },
-      middle: { score: '40 to 69', change: '+1 to 3%' },
-      low: { score: 'Under 40', change: '−3 to −9%' },
-      note: 'The yearly change of the typical sealed set worth $20 or more, from 2022 to 2025, before fees. Single sets varied widely, and the gap is smaller while we have little price history.',
+      high: { score: '70 or more', change: '+6 to +7% a year' },
+      middle: { score: '40 to 69', change: '+1 to +3% a year' },
+      low: { score: 'Under 40', change: '−3 to −9% a year' },
+      note: 'For the typical sealed set worth $20 or more, from 2022 to 2025, before fees. Single sets varied widely, and the gap is smaller while we have little price history.',
     },
     disclaimer:
       'A factor without data shows as unknown. The score is a guide drawn from past prices, not financial advice.',

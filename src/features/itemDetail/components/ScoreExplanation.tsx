@@ -13,9 +13,9 @@ import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { StatRow } from '@/components/ui/StatRow';
 import { Typography } from '@/components/ui/Typography';
 import { SCORE_FACTORS } from '@/domain/catalog/catalog';
+import { AmountRow } from '@/features/portfolio/components/AmountRow';
 
 const FACTOR_ICONS = {
   retirement: CalendarClock,
@@ -39,13 +39,14 @@ export function ScoreExplanation(): ReactElement {
       <Typography tone="secondary">{t('catalog.score.introduction')}</Typography>
       <Card variant="outlined">
         <SectionHeader variant="card" title={t('catalog.score.record.title')} />
-        <StatRow
-          stats={SCORE_BANDS.map(({ band, tone }) => ({
-            label: t(`catalog.score.record.${band}.score`),
-            value: t(`catalog.score.record.${band}.change`),
-            tone,
-          }))}
-        />
+        {SCORE_BANDS.map(({ band, tone }) => (
+          <AmountRow
+            key={band}
+            label={t(`catalog.score.record.${band}.score`)}
+            amount={t(`catalog.score.record.${band}.change`)}
+            tone={tone}
+          />
+        ))}
         <Typography variant="footnote" tone="secondary">
           {t('catalog.score.record.note')}
         </Typography>
