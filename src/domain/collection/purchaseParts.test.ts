@@ -50,8 +50,8 @@ describe('sellCopies', () => {
 describe('editParts', () => {
   it('returns the copy that a lower quantity takes off a sale', () => {
     expect(editParts([soldPart], [{ id: 'sold', quantity: 1 }], createId)).toMatchObject([
-      { id: 'new', quantity: 1, sale: null },
       { id: 'sold', quantity: 1, sale },
+      { id: 'new', quantity: 1, sale: null },
     ]);
   });
 
@@ -71,6 +71,14 @@ describe('editParts', () => {
       changes,
       changes,
     ]);
+  });
+
+  it('keeps a returned copy apart if the unsold part is at the quantity limit', () => {
+    const parts = [{ ...keptPart, quantity: 999 }, soldPart];
+
+    const editedParts = editParts(parts, [{ id: 'sold', quantity: 1 }], createId);
+
+    expect(editedParts.map(({ quantity }) => quantity)).toEqual([999, 1, 1]);
   });
 
   it('leaves the location of the other parts', () => {

@@ -52,7 +52,7 @@ function mergeParts(parts: OwnedItem[]): OwnedItem[] {
   return mergedParts;
 }
 
-/** The unsold part that the sale of `part` takes copies from, and returns copies to. */
+/** The unsold part that the sale of `part` takes further copies from. */
 function findUnsoldRemainder(parts: OwnedItem[], part: OwnedItem): OwnedItem | undefined {
   return parts.find(
     (candidate) => candidate.id !== part.id && holdsUnsoldCopiesOf(candidate, part),
@@ -80,17 +80,20 @@ function replaceSoldPart(
 ): OwnedItem[] {
   const part = getPart(parts, editedPart.id);
   assertSoldQuantity(parts, part, editedPart.quantity);
-  const remainder = findUnsoldRemainder(parts, part) ?? {
-    ...part,
-    id: createId(),
-    quantity: 0,
-    sale: null,
-  };
-  return [
-    ...parts.filter((other) => other !== part && other !== remainder),
-    { ...remainder, quantity: remainder.quantity + part.quantity - editedPart.quantity },
-    editedPart,
-  ].filter(({ quantity }) => quantity > 0);
+  const returnedCount = part.quantity - editedPart.quantity;
+  const editedParts = parts.map((other) => (other === part ? editedPart : other));
+  if (returnedCount > 0) {
+    return mergeParts([
+      ...editedParts,
+      { ...part, id: createId(), quantity: returnedCount, sale: null },
+    ]);
+  }
+  const remainder = findUnsoldRemainder(parts, part);
+  return editedParts
+    .map((other) =>
+      other === remainder ? { ...other, quantity: other.quantity + returnedCount } : other,
+    )
+    .filter(({ quantity }) => quantity > 0);
 }
 
 /** Replaces an unsold part by `editedPart`, except for `keptCount` copies, which keep its id. */

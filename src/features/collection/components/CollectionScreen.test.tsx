@@ -86,7 +86,7 @@ describe('totals', () => {
     expect(listRowNames()).toEqual(['Rare Promo']);
   });
 
-  it('invite prices paid in place of an unknown profit', async () => {
+  it('link to Prices paid if no profit is known', async () => {
     await openCollection([{ purchasePrice: null }]);
 
     await pressButton('Add prices paid');
@@ -208,7 +208,7 @@ describe('search, sort and filters', () => {
     expect(listRowNames()).toHaveLength(2);
   });
 
-  it('offer a way back from a search without results', async () => {
+  it('offer to clear a search without results', async () => {
     await openCollection(TWO_SETS);
 
     await pressButton('Search your sets');

@@ -127,7 +127,7 @@ export function OwnedItemForm({
         placeholder={t('collection.itemForm.notesPlaceholder')}
         multiline
       />
-      <MoreDetailsFields control={control} initialItem={ownedItem} />
+      {!ownedItem.sale && <MoreDetailsFields control={control} initialItem={ownedItem} />}
       {pendingSplit && (
         <EditedCountSheet
           question={pendingSplit.question}
