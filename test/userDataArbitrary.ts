@@ -6,6 +6,7 @@ import { ITEM_KINDS, PRICE_TYPES } from '@/domain/catalog/catalog';
 import { IMPORT_SITES } from '@/domain/collection/importSite';
 import { CONDITIONS, ITEM_SOURCES, MAX_QUANTITY } from '@/domain/collection/ownedItem';
 import { CURRENCIES, MAX_AMOUNT_CENTS } from '@/domain/money/money';
+import { TAX_YEAR_STARTS } from '@/domain/reports/taxYear';
 import { APPEARANCES, LIST_LAYOUTS, DEFAULT_SETTINGS } from '@/domain/user/settings';
 import { getWishlistNameKey } from '@/domain/wishlists/wishlist';
 
@@ -55,6 +56,7 @@ export const userDataArbitrary = fc
       notifyNewSets: fc.boolean(),
       anonId: fc.option(fc.uuid()),
       sellingFeePercent: fc.nat(10_000).map((basisPoints) => basisPoints / 100),
+      taxYearStart: fc.constantFrom(...TAX_YEAR_STARTS),
       collectionLayout: fc.constantFrom(...LIST_LAYOUTS),
     }),
     ownedItems: fc.array(

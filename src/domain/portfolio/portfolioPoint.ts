@@ -2,6 +2,7 @@ import type { Portfolio } from './portfolio';
 import type { CalendarDate } from '../calendar/dates';
 import { getItemKey } from '../catalog/catalog';
 import { getPriceType, type OwnedItem } from '../collection/ownedItem';
+import { hashText } from '../hashText';
 import type { Cents } from '../money/money';
 
 /** The collection as recorded on one local day. */
@@ -29,15 +30,6 @@ export function sliceHeldDays<Day extends { date: CalendarDate }>(
 ): Day[] {
   const isHeld = ({ date }: Day): boolean => isHeldOn(ownedItem, date);
   return days.slice(days.findIndex(isHeld), days.findLastIndex(isHeld) + 1);
-}
-
-/** 32-bit FNV-1a. Saved points depend on its results. */
-function hashText(text: string): number {
-  let hash = 0x811c9dc5;
-  for (let index = 0; index < text.length; index += 1) {
-    hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
-  }
-  return hash >>> 0;
 }
 
 /** Proportional to the quantity, so that splitting a record leaves a sum of checksums unchanged. */

@@ -1,4 +1,5 @@
 import type { Currency } from '../money/money';
+import type { TaxYearStart } from '../reports/taxYear';
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 export type Appearance = (typeof APPEARANCES)[number];
@@ -16,6 +17,7 @@ export interface Settings {
   /** The leaderboard identity; null unless the user has joined. */
   anonId: string | null;
   sellingFeePercent: number;
+  taxYearStart: TaxYearStart;
   collectionLayout: ListLayout;
 }
 
@@ -27,5 +29,6 @@ export const DEFAULT_SETTINGS: Settings = {
   notifyNewSets: false,
   anonId: null,
   sellingFeePercent: 0,
+  taxYearStart: '01-01',
   collectionLayout: 'grid',
 };

@@ -2,8 +2,10 @@ import { encodeLines } from '@test/importFiles';
 
 import { parseBackup } from './backupFile';
 import VERSION_1_BACKUP from './fixtures/backupVersion1.json';
+import VERSION_2_BACKUP from './fixtures/backupVersion2.json';
 
 const TEXT = JSON.stringify(VERSION_1_BACKUP);
+const VERSION_2_TEXT = JSON.stringify(VERSION_2_BACKUP);
 
 describe('parseBackup', () => {
   // Users keep such files for years: add a fixture for a new version, and never edit this one.
@@ -12,6 +14,25 @@ describe('parseBackup', () => {
       createdOn: '2026-12-30',
       data: VERSION_1_BACKUP.data,
     });
+  });
+
+  it('opens a version 2 backup', () => {
+    expect(parseBackup(encodeLines(VERSION_2_TEXT)).data).toMatchObject(VERSION_2_BACKUP.data);
+  });
+
+  it('opens a backup that an editor only indented', () => {
+    const text = JSON.stringify(VERSION_2_BACKUP, null, 4);
+
+    expect(parseBackup(encodeLines(text)).data.ownedItems).toHaveLength(3);
+  });
+
+  it.each([
+    ['a changed quantity', VERSION_2_TEXT.replace('"quantity":2', '"quantity":3')],
+    ['a changed date', VERSION_2_TEXT.replace('2026-12-30', '2026-12-29')],
+    ['a changed version', VERSION_2_TEXT.replace('"version":2', '"version":1')],
+    ['no checksum', JSON.stringify({ ...VERSION_2_BACKUP, checksum: undefined })],
+  ])('refuses a version 2 backup with %s', (_, text) => {
+    expect(() => parseBackup(encodeLines(text))).toThrow('altered');
   });
 
   it('joins the parts of a record that version 1 split into one purchase', () => {
@@ -39,7 +60,7 @@ describe('parseBackup', () => {
   it.each([
     ['an empty file', 'notBackup', ''],
     ['a CSV export', 'notBackup', 'Set Number,Quantity\n75192-1,1'],
-    ['a later version', 'newerVersion', '{"format":"studbook-backup","version":2}'],
+    ['a later version', 'newerVersion', '{"format":"studbook-backup","version":3}'],
     ['a truncated file', 'damaged', TEXT.slice(0, -40)],
     ['a quantity of 0', 'damaged', TEXT.replace('"quantity":2', '"quantity":0')],
     ['a date that does not exist', 'damaged', TEXT.replace('2020-11-27', '2020-11-31')],

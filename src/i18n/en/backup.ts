@@ -34,6 +34,8 @@ export const backup = {
       notBackup:
         'It isn’t a Studbook backup. Look for a file whose name starts with “studbook-backup”.',
       damaged: 'The backup is damaged or incomplete. Nothing on this phone was changed.',
+      altered:
+        'This backup was edited or damaged after Studbook saved it, so its amounts can’t be trusted. Choose the original file. Nothing on this phone was changed.',
       newerVersion: 'A newer version of Studbook made this backup. Update the app, then try again.',
     },
     readyTitle: 'Welcome back',

@@ -11,6 +11,7 @@ import {
   type OwnedItem,
 } from '@/domain/collection/ownedItem';
 import { CURRENCIES, MAX_AMOUNT_CENTS } from '@/domain/money/money';
+import { TAX_YEAR_STARTS } from '@/domain/reports/taxYear';
 import { APPEARANCES, DEFAULT_SETTINGS, LIST_LAYOUTS } from '@/domain/user/settings';
 import type { UserData } from '@/domain/user/userData';
 import { getWishlistNameKey } from '@/domain/wishlists/wishlist';
@@ -29,6 +30,7 @@ const settingsSchema = z.object({
   notifyNewSets: z.boolean(),
   anonId: z.guid().nullable(),
   sellingFeePercent: z.number().min(0).max(100),
+  taxYearStart: z.enum(TAX_YEAR_STARTS).default(DEFAULT_SETTINGS.taxYearStart),
   collectionLayout: z.enum(LIST_LAYOUTS).default(DEFAULT_SETTINGS.collectionLayout),
 });
 
@@ -93,7 +95,10 @@ function hasConsistentKeys({ ownedItems, wishlists, wishItems }: UserData): bool
   );
 }
 
-/** Drops unknown keys. A field added later needs a default, so that older backups still open. */
+/**
+ * Drops unknown keys. The annotation makes a missing field of `UserData` a type error. A field that
+ * an older format version lacks needs a default.
+ */
 export const userDataSchema: z.ZodType<UserData> = z
   .object({
     settings: settingsSchema,
