@@ -60,7 +60,7 @@ describe('addWishItem', () => {
     const app = await createTestApp();
     await failInserts(app, 'wish_items');
 
-    await expect(addWishItem(app.runtime, SET, DETAILS)).rejects.toThrow('disk full');
+    await expect(addWishItem(app.runtime, SET, DETAILS)).rejects.toThrow('disk is full');
 
     expect(await app.runtime.database.read(listWishlists)).toEqual([]);
   });
