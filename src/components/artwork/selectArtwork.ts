@@ -46,10 +46,7 @@ export function selectModel({ refId, name, theme }: ArtworkSubject): ModelName {
 
 /** Hashes the name, so that a collectible figure and its one-bag set look the same. */
 export function selectOutfit({ refId, name }: ArtworkSubject): OutfitName {
-  return pickByHash(
-    findChoices(MINIFIG_NAME_RULES, name) ?? EVERYDAY_OUTFITS,
-    `${name ?? refId} outfit`,
-  );
+  return pickByHash(findChoices(MINIFIG_NAME_RULES, name) ?? EVERYDAY_OUTFITS, name ?? refId);
 }
 
 export function selectArtwork(subject: ArtworkSubject): number {
