@@ -4,13 +4,13 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { ScoreRing } from '@/components/charts/ScoreRing';
 import { Card } from '@/components/ui/Card';
+import { InfoButton } from '@/components/ui/InfoButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Typography } from '@/components/ui/Typography';
 import { useIsCompact } from '@/components/ui/useIsCompact';
 import { SCORE_FACTORS, type Valuation } from '@/domain/catalog/catalog';
 import { createStyles, MAX_FONT_SCALE } from '@/theme';
 
-import { InfoButton } from './InfoButton';
 import { ScoreExplanation } from './ScoreExplanation';
 
 const FACTOR_NAME_WIDTH = 80;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { InfoButton } from '@/components/ui/InfoButton';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Typography } from '@/components/ui/Typography';
 import type { CatalogSet, PriceType } from '@/domain/catalog/catalog';
@@ -14,7 +15,6 @@ import { useExchange } from '@/runtime/useExchange';
 import { createStyles, getChangeTone } from '@/theme';
 
 import { ComparableSets } from './ComparableSets';
-import { InfoButton } from './InfoButton';
 
 type Props = { set: CatalogSet; priceType: PriceType };
 

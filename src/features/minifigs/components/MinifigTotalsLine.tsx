@@ -1,10 +1,8 @@
-import Info from 'lucide-react-native/icons/info';
-import { memo, type ReactElement, useState } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
-import { IconButton } from '@/components/ui/IconButton';
-import { Sheet } from '@/components/ui/Sheet';
+import { InfoButton } from '@/components/ui/InfoButton';
 import { TotalsLine } from '@/components/ui/TotalsLine';
 import { Typography } from '@/components/ui/Typography';
 import {
@@ -35,7 +33,6 @@ export const MinifigTotalsLine = memo(function MinifigTotalsLine({
 }): ReactElement {
   const { t } = useTranslation();
   const exchange = useExchange();
-  const [isOpen, setIsOpen] = useState(false);
   const outdatedCount = countOutdatedMinifigs(figures, useToday());
   const caveatsText = joinFacts([
     formatPriceCounts(sumMinifigs(figures, exchange)),
@@ -54,18 +51,10 @@ export const MinifigTotalsLine = memo(function MinifigTotalsLine({
       value: formatValue(totals.valueCents, exchange.currency),
       caption: formatCoverage(totals),
     }));
-  const title = t('portfolio.totals.title');
 
   return (
     <TotalsLine stats={stats}>
-      <IconButton
-        icon={Info}
-        label={title}
-        variant="plain"
-        tone="secondary"
-        onPress={() => setIsOpen(true)}
-      />
-      <Sheet visible={isOpen} title={title} onClose={() => setIsOpen(false)}>
+      <InfoButton title={t('portfolio.totals.title')} isInline={false}>
         {stats.map(({ label, copyCount, value }) => (
           <AmountRow
             key={label}
@@ -75,7 +64,7 @@ export const MinifigTotalsLine = memo(function MinifigTotalsLine({
         ))}
         <Typography tone="secondary">{t('minifigs.totals.note')}</Typography>
         {caveatsText !== '' && <Banner message={caveatsText} />}
-      </Sheet>
+      </InfoButton>
     </TotalsLine>
   );
 });

@@ -44,6 +44,14 @@ describe('the Minifigures list', () => {
     );
   });
 
+  it('gives the count behind each total', async () => {
+    await renderMinifigList();
+
+    await pressButton('About this total');
+
+    expect(screen.getByLabelText('In your sets · 2 figures $16.00')).toBeOnTheScreen();
+  });
+
   it('offers to clear a filter that matches nothing', async () => {
     await renderMinifigList();
     await pressButton('Filter');

@@ -2,20 +2,21 @@ import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/ui/IconButton';
-import { Sheet } from '@/components/ui/Sheet';
+import { IconButton } from './IconButton';
+import { Sheet } from './Sheet';
 
-/** Opens a sheet of `children`. Its touch target overflows the heading that it sits beside. */
-export function InfoButton({
-  title,
-  children,
-}: {
+type Props = {
   title: string;
+  /** Lets the touch target overflow the heading that the button sits beside. */
+  isInline?: boolean;
   children: ReactNode;
-}): ReactElement {
+};
+
+/** Opens a sheet of `children`. */
+export function InfoButton({ title, isInline = true, children }: Props): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   return (
-    <View style={styles.button}>
+    <View style={isInline && styles.inline}>
       <IconButton
         icon={Info}
         label={title}
@@ -30,4 +31,4 @@ export function InfoButton({
   );
 }
 
-const styles = StyleSheet.create({ button: { margin: -11 } });
+const styles = StyleSheet.create({ inline: { margin: -11 } });
