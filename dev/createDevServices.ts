@@ -30,7 +30,11 @@ export function createDevServices(): Services {
     services.textRecognizer = fixedTextRecognizer;
   }
   if (isRunningInExpoGo()) {
-    services.notifier = { ...services.notifier, getPushToken: getStandInPushToken };
+    services.notifier = {
+      ...services.notifier,
+      isPushConfigured: true,
+      getPushToken: getStandInPushToken,
+    };
     services.registerBackgroundTask = skipBackgroundTask;
   }
   if (isRunningInExpoGo() && Platform.OS === 'android') {
