@@ -1,4 +1,4 @@
-import { type CatalogItem, getItemKey, ITEM_KINDS } from '@/domain/catalog/catalog';
+import { type CatalogItem, getItemKey, ITEM_KINDS, type ItemRef } from '@/domain/catalog/catalog';
 import type { Cents, Currency } from '@/domain/money/money';
 import {
   getWishlistNameKey,
@@ -101,4 +101,21 @@ export async function deleteWishItems(sql: SqlConnection, ids: string[]): Promis
   await sql.runAsync('DELETE FROM wish_items WHERE id IN (SELECT value FROM json_each(?))', [
     JSON.stringify(ids),
   ]);
+}
+
+/**
+ * Deletes the wish items of `acquiredItems` from every list, whatever their price type. Resolves
+ * to the deleted items, which `saveWishItems` restores.
+ */
+export async function fulfilWishes(
+  sql: SqlConnection,
+  acquiredItems: ItemRef[],
+): Promise<WishItem[]> {
+  const itemKeys = new Set(acquiredItems.map(getItemKey));
+  const wishItems = (await listWishItems(sql)).filter((item) => itemKeys.has(getItemKey(item)));
+  await deleteWishItems(
+    sql,
+    wishItems.map(({ id }) => id),
+  );
+  return wishItems;
 }

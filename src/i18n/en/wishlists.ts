@@ -66,6 +66,11 @@ export const wishlists = {
     remove: 'Remove',
     removed: 'Removed {{name}}',
   },
+  fulfilled: {
+    removed_one: 'Wish fulfilled and taken off your lists',
+    removed_other: '{{count, number}} wishes fulfilled and taken off your lists',
+    restored: 'Back on your lists, and still in your collection',
+  },
   heart: {
     wished: 'On your wishlist',
     addToAnother: 'Add to another list',

@@ -17,5 +17,4 @@ export const addItemParamsSchema = z.object({
     .catch(null),
   condition: z.enum(CONDITIONS).nullable().catch(null),
   source: z.enum(ITEM_SOURCES).catch('purchase'),
-  wishItemId: z.string().nullable().catch(null),
 });

@@ -110,26 +110,39 @@ it('explains a link to a set that the catalog lacks', async () => {
   expect(screen.getByText('Not in the catalogue')).toBeOnTheScreen();
 });
 
-describe('buying a wish item', () => {
+describe('adding a set that is on two wishlists', () => {
   let app: TestApp;
+  let wishItems;
 
   beforeEach(async () => {
-    app = await openAddForm(`${ADD_URL}&wishItemId=wish`);
-    await seedWishlists(app, { Birthday: [{ id: 'wish' }] });
+    app = await openAddForm();
+    wishItems = await seedWishlists(app, {
+      A: [{ refId: '75192' }, {}],
+      B: [{ priceType: 'used' }],
+    });
   });
 
-  it('removes it from its list', async () => {
+  it('removes that set, and no other, from both', async () => {
     await pressButton('Save');
 
-    expect(await listWishItems(app.connection)).toEqual([]);
+    expect(await listWishItems(app.connection)).toMatchObject([{ refId: '75192' }]);
   });
 
-  it('keeps it if the save fails', async () => {
+  it('restores the wishes on Undo, and keeps the set', async () => {
+    await pressButton('Save');
+
+    await pressButton('Undo');
+
+    expect(await listWishItems(app.connection)).toEqual(wishItems);
+    expect(await listOwnedItems(app.connection)).toHaveLength(1);
+  });
+
+  it('keeps the wishes if the save fails', async () => {
     await failInserts(app, 'owned_items');
 
     await pressButton('Save');
 
-    expect(await listWishItems(app.connection)).toHaveLength(1);
+    expect(await listWishItems(app.connection)).toEqual(wishItems);
   });
 });
 

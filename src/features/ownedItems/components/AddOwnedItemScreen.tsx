@@ -10,17 +10,19 @@ import { useExchange } from '@/runtime/useExchange';
 import { useToday } from '@/runtime/useToday';
 
 import { OwnedItemForm } from './OwnedItemForm';
-import { addOwnedItem } from '../services/addOwnedItems';
+import { useAddedToast } from '../hooks/useAddedToast';
+import { addOwnedItems } from '../services/addOwnedItems';
 
 const DEFAULT_CONDITIONS = { set: 'sealed', minifig: 'opened' } as const;
 
 export function AddOwnedItemScreen(): ReactElement {
   const { t } = useTranslation();
-  const { kind, refId, priceCents, condition, source, wishItemId } =
+  const { kind, refId, priceCents, condition, source } =
     addItemParamsSchema.parse(useLocalSearchParams());
   const query = useCatalogItem(kind, refId);
   const { currency } = useExchange();
   const today = useToday();
+  const showAddedToast = useAddedToast();
   const title = t('collection.itemForm.addTitle');
   const catalogItem = query.data;
   if (!catalogItem) return <FormFallback title={title} query={query} subject="catalog" />;
@@ -46,10 +48,10 @@ export function AddOwnedItemScreen(): ReactElement {
         parts: [],
       }}
       isNew
-      saveDetails={(runtime, details) =>
-        addOwnedItem(runtime, { ...initialItem, ...details }, wishItemId)
+      saveDetails={(runtime, details) => addOwnedItems(runtime, [{ ...initialItem, ...details }])}
+      onSaved={(fulfilledItems) =>
+        showAddedToast(t('collection.itemForm.added', { name: catalogItem.name }), fulfilledItems)
       }
-      savedMessage={t('collection.itemForm.added', { name: catalogItem.name })}
     />
   );
 }

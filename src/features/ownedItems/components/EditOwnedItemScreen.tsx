@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { showToast } from '@/components/ui/Toast';
 import { FormFallback } from '@/features/forms/components/FormFallback';
 
 import { OwnedItemForm } from './OwnedItemForm';
@@ -19,7 +20,7 @@ export function EditOwnedItemScreen(): ReactElement {
       title={title}
       holding={query.data}
       saveDetails={(runtime, details) => editOwnedItems(runtime, [{ id, ...details }])}
-      savedMessage={t('collection.itemForm.saved')}
+      onSaved={() => showToast({ message: t('collection.itemForm.saved') })}
     />
   );
 }

@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { IconButton } from '@/components/ui/IconButton';
-import { showToast } from '@/components/ui/Toast';
 import {
   findFirstSaleDate,
   type OwnedItemDetails,
@@ -40,22 +39,22 @@ type SubmittedDetails = OwnedItemDetails & Pick<OwnedItemEdit, 'editedCount'>;
 
 type PendingSplit = { details: OwnedItemDetails; question: string };
 
-type Props = {
+type Props<Result> = {
   title: string;
   /** The initial values, and the item that they are about. */
   holding: HoldingSnapshot;
-  saveDetails: (runtime: Runtime, details: SubmittedDetails) => Promise<void>;
-  savedMessage: string;
+  saveDetails: (runtime: Runtime, details: SubmittedDetails) => Promise<Result>;
+  onSaved: (result: Result) => void;
   isNew?: boolean;
 };
 
-export function OwnedItemForm({
+export function OwnedItemForm<Result>({
   title,
   holding,
   saveDetails,
-  savedMessage,
+  onSaved,
   isNew = false,
-}: Props): ReactElement {
+}: Props<Result>): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const { currency } = useExchange();
@@ -75,9 +74,9 @@ export function OwnedItemForm({
   const guard = useDiscardGuard(formState.isDirty);
   const saveCommand = useFormCommand(saveDetails, {
     isSingleUse: true,
-    onSuccess: () => {
+    onSuccess: (result) => {
       guard.closeForm();
-      showToast({ message: savedMessage });
+      onSaved(result);
     },
   });
 

@@ -7,7 +7,6 @@ import { View } from 'react-native';
 import { getSegmentPosition } from '@/components/ui/CardSegment';
 import { Chip } from '@/components/ui/Chip';
 import { FormScreen } from '@/components/ui/FormScreen';
-import { showToast } from '@/components/ui/Toast';
 import { Typography } from '@/components/ui/Typography';
 import { type Currency, parseAmount } from '@/domain/money/money';
 import type { ShelfSet } from '@/domain/scanning/shelf';
@@ -17,6 +16,7 @@ import { FormConditionField } from '@/features/forms/components/FormConditionFie
 import { FormDateField } from '@/features/forms/components/FormDateField';
 import { useDiscardGuard } from '@/features/forms/hooks/useDiscardGuard';
 import { useFormCommand } from '@/features/forms/hooks/useFormCommand';
+import { useAddedToast } from '@/features/ownedItems/hooks/useAddedToast';
 import { AmountRow } from '@/features/portfolio/components/AmountRow';
 import { formatMoney } from '@/i18n/format';
 import { useExchange } from '@/runtime/useExchange';
@@ -49,11 +49,12 @@ export function ShelfPurchaseForm({ shelfSets }: { shelfSets: ShelfSet[] }): Rea
   const [currency, rows] = useWatch({ control, name: ['currency', 'rows'] });
   const totalCents = rows.reduce((sum, { price }) => sum + (parseAmount(price) ?? 0), 0);
   const guard = useDiscardGuard(formState.isDirty);
+  const showAddedToast = useAddedToast();
   const addCommand = useFormCommand(addShelfSets, {
     isSingleUse: true,
-    onSuccess: () => {
+    onSuccess: (fulfilledItems) => {
       guard.closeForm();
-      showToast({ message: t('scanner.shelf.added', { count: shelfSets.length }) });
+      showAddedToast(t('scanner.shelf.added', { count: shelfSets.length }), fulfilledItems);
     },
   });
 

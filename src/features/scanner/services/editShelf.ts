@@ -1,6 +1,7 @@
 import { storedShelf } from '@/db/repositories/shelf';
 import type { NewOwnedItem } from '@/domain/collection/ownedItem';
 import type { ShelfEntry } from '@/domain/scanning/shelf';
+import type { WishItem } from '@/domain/wishlists/wishlist';
 import { addOwnedItems } from '@/features/ownedItems/services/addOwnedItems';
 import { commitChanges } from '@/runtime/commitChanges';
 import type { Runtime } from '@/runtime/runtime';
@@ -56,9 +57,13 @@ export async function removeFromShelf(
 }
 
 /** Adds `newItems` in one transaction. They leave the shelf only once it has committed. */
-export async function addShelfSets(runtime: Runtime, newItems: NewOwnedItem[]): Promise<void> {
-  await addOwnedItems(runtime, newItems);
+export async function addShelfSets(
+  runtime: Runtime,
+  newItems: NewOwnedItem[],
+): Promise<WishItem[]> {
+  const fulfilledItems = await addOwnedItems(runtime, newItems);
   const setNumbers = newItems.map((item) => item.refId);
   // A rejection here would make the form offer a retry, which would add the sets twice.
   await removeFromShelf(runtime, setNumbers).catch(console.warn);
+  return fulfilledItems;
 }

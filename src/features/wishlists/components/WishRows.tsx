@@ -50,10 +50,7 @@ export function WishRows({ wishes, wishlists, header, placeholder }: Props): Rea
         return router.push(getEditWishHref(id));
       case 'buy':
         return router.push(
-          getAddItemHref(wishItem, {
-            wishItemId: id,
-            condition: CONDITION_BY_PRICE_TYPE[priceType],
-          }),
+          getAddItemHref(wishItem, { condition: CONDITION_BY_PRICE_TYPE[priceType] }),
         );
       case 'move':
         return setSheet({ name: 'move', id });

@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/ui/Toast';
 import type { WishItem } from '@/domain/wishlists/wishlist';
+import { restoreWishItems } from '@/features/catalog/services/restoreWishItems';
 import { useCommand } from '@/features/forms/hooks/useCommand';
 
-import { removeWishItems, restoreWishItems } from '../services/editWishItems';
+import { removeWishItems } from '../services/editWishItems';
 
 interface WishRemoval {
   /** The item's name, for the confirmation. */

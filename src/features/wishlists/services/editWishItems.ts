@@ -79,8 +79,3 @@ export function removeWishItems(runtime: Runtime, wishItems: WishItem[]): Promis
   const ids = wishItems.map((wishItem) => wishItem.id);
   return commitChanges(runtime, ['wishlists'], (sql) => deleteWishItems(sql, ids));
 }
-
-/** Reverts `removeWishItems`. */
-export function restoreWishItems(runtime: Runtime, wishItems: WishItem[]): Promise<void> {
-  return commitChanges(runtime, ['wishlists'], (sql) => saveWishItems(sql, wishItems));
-}
