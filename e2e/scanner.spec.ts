@@ -14,8 +14,9 @@ test('a scanned EAN leads through its verdict into the collection', async ({
 
   await page.getByRole('button', { name: 'Scan', exact: true }).click();
   await expect(page.getByRole('button', { name: /Millennium Falcon 75192/ })).toBeVisible();
+  await page.getByRole('button', { name: '20% off retail' }).click();
   await page.getByRole('button', { name: 'Add to collection' }).click();
-  await page.getByRole('textbox', { name: 'Price paid' }).fill('50');
+  await expect(page.getByRole('textbox', { name: 'Price paid' })).toHaveValue('679.99');
   await setCameraCodes([]);
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByRole('tab', { name: 'Barcode' })).toBeVisible();

@@ -29,6 +29,8 @@ test('barcode', async ({ page, setCameraCodes }) => {
   await captureWithText(page, 'verdict-retail', 'predicted,');
   await pressButton(page, '30% off retail');
   await captureWithText(page, 'verdict-discount', 'predicted,');
+  await page.getByLabel('Shelf price').fill('399.99');
+  await captureWithText(page, 'verdict-typed', 'predicted,');
   await page.getByLabel('Shelf price').fill('12.3.4');
   await captureWithText(page, 'verdict-invalid', 'Shelf price');
 });
@@ -42,6 +44,10 @@ test('set box', async ({ page }) => {
   await setStandInState(page, { recognizedLines: ['STAR WARS', 'Millennium Falcon'] });
   await pressButton(page, 'Take a photo');
   await captureWithText(page, 'choice', 'Which set is it?');
+  await pressButton(page, 'Close');
+  await setStandInState(page, { recognizedLines: ['PLAYMOBIL', '75192', '68 pcs'] });
+  await pressButton(page, 'Take a photo');
+  await captureWithText(page, 'choice-single', 'Is it this set?');
   await pressButton(page, 'Close');
   await setStandInState(page, { recognizedLines: [] });
   await pressButton(page, 'Take a photo');

@@ -12,12 +12,15 @@ function getReason({ costCents = null, feePercent = 0, ...overrides }) {
 }
 
 test.each([
-  ['At the market price of $100.00, it’s predicted to gain $30 in 2 years.', { prediction24: 130 }],
+  [
+    'At the market price of $100.00, it’s predicted to gain $30 in two years.',
+    { prediction24: 130 },
+  ],
   ['It scores 78 and is $15.00 below retail.', { brickScore: 78, newPrice: 85 }],
   ['It scores 78 and is at retail.', { brickScore: 78 }],
   ['It scores 78, but is $40.00 above retail.', { brickScore: 78, newPrice: 140 }],
-  ['gain $10 in 2 years. That falls short of a BUY.', { brickScore: 55 }],
-  ['The set scores only 20.', { brickScore: 20 }],
+  ['gain $10 in two years. That falls short of a BUY.', { brickScore: 55 }],
+  ['Its low score of 20 needs a strong gain.', { brickScore: 20 }],
   ['Too few recent sales to judge this set.', { confidence: 29 }],
 ])('the reason for a market verdict can say "%s"', (expected, overrides) => {
   expect(getReason(overrides)).toContain(expected);
@@ -25,13 +28,13 @@ test.each([
 
 test('a market BUY that loses money after the fee asks for a lower price', () => {
   expect(getReason({ brickScore: 78, feePercent: 20 })).toContain(
-    'lose $12 in 2 years, after fees. It scores 78, so look for a lower price.',
+    'lose $12 in two years, after fees. It scores 78, so look for a lower price.',
   );
 });
 
 test('a PASS about the price says so', () => {
   expect(getReason({ brickScore: 78, costCents: 15_000 })).toContain(
-    'At $150.00, it’s predicted to lose $40 in 2 years. The problem is the price, not the set.',
+    'At a cost of $150.00, it’s predicted to lose $40 in two years. The problem is the price, not the set.',
   );
 });
 

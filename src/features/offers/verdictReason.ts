@@ -21,7 +21,7 @@ function formatJudgedPrice(
   currency: Currency,
 ): string {
   const amount = formatMoney(priceCents, currency);
-  if (isOffer) return amount;
+  if (isOffer) return i18n.t('offers.price.offer', { amount });
   return i18n.t(`offers.price.${outlook.currentPrice?.isEstimated ? 'estimate' : 'market'}`, {
     amount,
   });

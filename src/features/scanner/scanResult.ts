@@ -20,7 +20,13 @@ export type ScanResult =
     }
   | { type: 'choice'; cause: 'sharedBarcode' | 'uncertainBox'; sets: CatalogSet[] }
   /** `item` is the bag's only figure, otherwise its set; null if the catalog lacks both. */
-  | { type: 'bag'; bagCode: BagCode; item: CatalogItem | null; seriesNumber: string | null }
+  | {
+      type: 'bag';
+      bagCode: BagCode;
+      name: string;
+      item: CatalogItem | null;
+      seriesNumber: string | null;
+    }
   /** The cache lacks the code, and the server has yet to answer. */
   | { type: 'pending' }
   | { type: 'notFound'; cause: NotFoundCause; digits?: string }

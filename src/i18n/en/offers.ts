@@ -1,11 +1,13 @@
 export const offers = {
   shelfPrice: 'Shelf price',
+  marketPrice: 'Market',
   limit: {
     sentence: { within: 'Buy up to {{limit}}', exceeded: 'Buy only up to {{limit}}' },
     afterBuy: { within: 'up to {{limit}}', exceeded: 'only up to {{limit}}' },
     shortcut: 'Buy limit · {{limit}}',
   },
   price: {
+    offer: 'a cost of {{amount}}',
     market: 'the market price of {{amount}}',
     estimate: 'the estimated price of {{amount}}',
   },
@@ -15,7 +17,7 @@ export const offers = {
     neutral: 'At {{price}}, it’s predicted to break even {{period}}.',
     unknown: 'At {{price}}, there are too few sales to predict a gain.',
   },
-  period: { withFee: 'in 2 years, after fees', withoutFee: 'in 2 years' },
+  period: { withFee: 'in two years, after fees', withoutFee: 'in two years' },
   cause: {
     lowConfidence: 'Too few recent sales to judge this set.',
     predictedLoss: 'The problem is the price, not the set.',
@@ -23,7 +25,7 @@ export const offers = {
     highScoreNearRetail: 'It scores {{score}} and is {{comparison}} retail.',
     predictedGain: '',
     aboveLimit: 'It scores {{score}}, so look for a lower price.',
-    lowScore: 'The set scores only {{score}}.',
+    lowScore: 'Its low score of {{score}} needs a strong gain.',
     highScoreAboveRetail: 'It scores {{score}}, but is {{comparison}} retail.',
     noClearGain: 'That falls short of a BUY.',
   },

@@ -55,9 +55,8 @@ export const scanner = {
     wished: 'On your wishlist',
   },
   outcome: {
-    atShelfPrice: '{{amount}} in 2 years',
-    atRetail: 'At retail: {{amount}} in 2 years',
-    predicted: '{{amount}} predicted,',
+    atShelfPrice: { margin: '{{amount}} in 2 years', prediction: '{{amount}} predicted,' },
+    atRetail: { margin: '{{amount}} at retail', prediction: '{{amount}} in 2 years,' },
     fees: '{{amount}} fees',
     noFees: 'no fees',
   },

@@ -19,7 +19,6 @@ import { createStyles } from '@/theme';
 
 import { formatBuyLimit } from '../buyLimitLabels';
 import { useBuyAdvice } from '../hooks/useBuyAdvice';
-import { getItemCaption } from '../itemLabels';
 import { formatPriceNote } from '../marketLabels';
 import { CatalogPicture } from './CatalogPicture';
 import { VerdictBadge } from './VerdictBadge';
@@ -53,7 +52,7 @@ export function VerdictRow({
   const advice = useBuyAdvice(set, shelfCents);
   const priceNote = advice.isOffer
     ? t('offers.shelfPrice')
-    : formatPriceNote(set, advice.outlook.currentPrice, today);
+    : (formatPriceNote(set, advice.outlook.currentPrice, today) ?? t('offers.marketPrice'));
   const notes = joinFacts([
     formatBuyLimit(advice, currency),
     ownedCount > 0 && t('terms.ownedCount', { count: ownedCount }),
@@ -70,7 +69,7 @@ export function VerdictRow({
               {set.name}
             </Typography>
             <Typography variant="caption" tone="secondary" numberOfLines={1}>
-              {joinFacts([getItemCaption(set), String(set.year)])}
+              {joinFacts([set.refId, String(set.year), set.theme])}
             </Typography>
             <View style={styles.verdict}>
               <VerdictBadge code={advice.code} size="small" />
@@ -79,11 +78,9 @@ export function VerdictRow({
                   {formatMoney(advice.priceCents, currency)}
                 </Typography>
               )}
-              {priceNote !== null && (
-                <Typography variant="caption" tone="secondary">
-                  {priceNote}
-                </Typography>
-              )}
+              <Typography variant="caption" tone="secondary">
+                {priceNote}
+              </Typography>
             </View>
             {notes !== '' && (
               <Typography variant="caption" tone="secondary">
@@ -101,7 +98,7 @@ export function VerdictRow({
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  row: { flexDirection: 'row', paddingLeft: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.xs },
   leftInset: { paddingLeft: 14 },
   rightInset: { paddingRight: spacing.md },
   target: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 11 },

@@ -46,7 +46,7 @@ test('the selling fee turns a predicted gain into a PASS', async () => {
   await fillField('Selling fee', '25');
 
   expect(screen.getByText('PASS')).toBeOnTheScreen();
-  expect(screen.getByText(/lose \$13\.75 in 2 years, after fees/)).toBeOnTheScreen();
+  expect(screen.getByText(/lose \$13\.75 in two years, after fees/)).toBeOnTheScreen();
 });
 
 test('before a price is typed, the buy limit is that of the condition', async () => {

@@ -23,14 +23,13 @@ const PICTURE_SIZE = 96;
 
 /** What a blind bag holds. */
 export function BagSheet({
-  result: { bagCode, item, seriesNumber },
+  result: { bagCode, name, item, seriesNumber },
 }: {
   result: ScanResultOf<'bag'>;
 }): ReactElement {
   const { t } = useTranslation();
   const router = useGuardedRouter();
   const { openAddForm } = useScannerNavigation();
-  const name = item?.name ?? bagCode.name;
   useAnnouncement(name);
 
   if (!item) {

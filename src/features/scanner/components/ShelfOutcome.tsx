@@ -32,6 +32,7 @@ export function ShelfOutcome({ set, shelfCents }: Props): ReactElement | null {
   if (!isOffer || predictionCents === null || !resale) return null;
 
   const { marginCents, feeCents } = resale;
+  const subject = shelfCents === null ? 'atRetail' : 'atShelfPrice';
   const tone = getChangeTone(marginCents);
   const format = getPredictionFormat(predictionCents, resale);
   const shownFeeCents = format.isRounded ? roundFee(predictionCents, feeCents) : feeCents;
@@ -41,14 +42,14 @@ export function ShelfOutcome({ set, shelfCents }: Props): ReactElement | null {
       <View style={styles.group}>
         <Icon icon={marginCents < 0 ? TrendingDown : TrendingUp} tone={tone} size={18} />
         <Typography variant="bodyStrong" tone={tone} style={styles.margin}>
-          {t(`scanner.outcome.${shelfCents === null ? 'atRetail' : 'atShelfPrice'}`, {
+          {t(`scanner.outcome.${subject}.margin`, {
             amount: formatMoney(marginCents, exchange.currency, { ...format, isSigned: true }),
           })}
         </Typography>
       </View>
       <View style={styles.group}>
         <Typography variant="caption" tone="secondary">
-          {t('scanner.outcome.predicted', {
+          {t(`scanner.outcome.${subject}.prediction`, {
             amount: formatMoney(predictionCents, exchange.currency, format),
           })}
         </Typography>

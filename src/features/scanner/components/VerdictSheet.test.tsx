@@ -27,13 +27,13 @@ test('the verdict starts at the market price, with the buy limit rounded down', 
 test('a set on sale shows what paying retail would lose', async () => {
   await openSheet();
 
-  expect(screen.getByText('At retail: −$34 in 2 years')).toBeOnTheScreen();
+  expect(screen.getByText('−$34 at retail')).toBeOnTheScreen();
 });
 
 test('a retired set shows no outcome at retail', async () => {
   await openSheet({ status: 'retired' });
 
-  expect(screen.queryByText(/At retail/)).toBeNull();
+  expect(screen.queryByText(/at retail/)).toBeNull();
 });
 
 test('the verdict judges the chosen shelf price', async () => {

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ItemHeader } from '@/components/ui/ItemHeader';
 import { SheetPanel } from '@/components/ui/SheetPanel';
+import { useIsCompact } from '@/components/ui/useIsCompact';
 import { useIsKeyboardVisible } from '@/components/ui/useIsKeyboardVisible';
 import type { CatalogSet } from '@/domain/catalog/catalog';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
@@ -32,6 +33,7 @@ export function VerdictSheet({ matchedSet }: { matchedSet: CatalogSet }): ReactE
   const { t } = useTranslation();
   const router = useGuardedRouter();
   const { openAddForm } = useScannerNavigation();
+  const isCompact = useIsCompact();
   const set = useCatalogItem('set', matchedSet.refId).data ?? matchedSet;
   const { shelfCents, fieldProps } = useShelfPrice(set.refId);
   const advice = useBuyAdvice(set, shelfCents);
@@ -66,7 +68,7 @@ export function VerdictSheet({ matchedSet }: { matchedSet: CatalogSet }): ReactE
     <SheetPanel onClose={dismissResult} footer={isExpanded && actions}>
       {isExpanded && (
         <ItemHeader
-          picture={<CatalogPicture item={set} size={60} />}
+          picture={<CatalogPicture item={set} size={isCompact ? 44 : 60} />}
           name={set.name}
           caption={joinFacts([getItemCaption(set), set.status && t(`terms.status.${set.status}`)])}
           onPress={() => router.push(getItemPath(set))}

@@ -43,7 +43,7 @@ export function Viewfinder(): ReactElement {
           </Typography>
         </View>
       </View>
-      <View style={[styles.frame, styles[mode]]} />
+      <View style={[styles.frame, styles[mode], hasResult && styles.dimmed]} />
       {mode !== 'bag' && (
         <View style={hasResult && styles.hidden}>
           <CameraButton
@@ -63,7 +63,6 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
   area: { flex: 1, alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.gutter },
   // Above the frame's mask, which would dim the instruction.
   spaceAbove: { zIndex: 1, flexGrow: 1, justifyContent: 'flex-end', paddingTop: spacing.sm },
-  // The frame sits high enough to stay in view above the sheet.
   spaceBelow: { flexGrow: 7 },
   frame: {
     flexShrink: 1,
@@ -73,6 +72,7 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
     borderRadius: radii.valueCard,
     boxShadow: `0 0 0 1000px ${CAMERA_COLORS.mask}`,
   },
+  dimmed: { borderWidth: 0, backgroundColor: CAMERA_COLORS.mask },
   barcode: { width: 264, height: 152 },
   box: { width: '100%', height: 290 },
   bag: { width: 176, height: 176 },

@@ -44,7 +44,9 @@ async function findBagResult(sql: SqlConnection, digits: string): Promise<ScanRe
   // `figId` names only the first figure of a bag, and the price of a pair is that of its set.
   const hasSeveralFigures = set !== null && (await listSetMinifigs(sql, set.refId)).length > 1;
   const item = hasSeveralFigures ? set : (minifig ?? set);
-  return { type: 'bag', bagCode, item, seriesNumber: set?.seriesNumber ?? null };
+  // A figure's own name can describe its parts, as in "Puss in Boots, Short Legs".
+  const { name } = set ?? minifig ?? bagCode;
+  return { type: 'bag', bagCode, name, item, seriesNumber: set?.seriesNumber ?? null };
 }
 
 async function findCachedResult(
