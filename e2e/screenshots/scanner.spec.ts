@@ -90,6 +90,16 @@ test('shelf', async ({ page }) => {
   await captureWithText(page, 'shelf-empty', 'No sets on the list');
 });
 
+test('shelf with a slow server', async ({ page, setCameraCodes }) => {
+  await completeOnboarding(page);
+  await page.route(`${API_URL}/catalog/barcode/*`, () => {});
+  await setCameraCodes([{ symbology: 'ean13', text: '4006381333931' }]);
+  await page.goto('/scan?mode=box');
+  await pressButton(page, 'Scan a whole shelf');
+  await page.getByRole('tab', { name: 'Barcode' }).click();
+  await captureWithText(page, 'shelf-pending', 'Checking that barcode online');
+});
+
 test('manual search', async ({ page }) => {
   await loadSampleCollection(page);
   await page.goto('/scan/search');
