@@ -13,6 +13,7 @@ import { BrowserDatePicker } from './standIns/BrowserDatePicker';
 import { browserFiles } from './standIns/browserFiles';
 import { getBrowserLocales } from './standIns/browserLocales';
 import { injectDatabaseFaults } from './standIns/databaseFaults';
+import { installFontScale } from './standIns/fontScale';
 import { getStandInPushToken, toastNotifier } from './standIns/notifier';
 import { fixedTextRecognizer } from './standIns/textRecognizer';
 
@@ -53,6 +54,7 @@ export function createDevServices(): Services {
     services.openConnection = injectDatabaseFaults(services.openConnection);
     services.DatePicker = BrowserDatePicker;
     void installBarcodeDecoder();
+    installFontScale();
   }
   return services;
 }

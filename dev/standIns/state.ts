@@ -10,6 +10,8 @@ export interface StandInState {
   /** The lines that every photo yields. Null selects the sample box. */
   recognizedLines: string[] | null;
   databaseFault: 'openFailure' | 'attachFailure' | 'readFailure' | 'pendingRead' | null;
+  /** The system text size that layouts see in the browser. */
+  fontScale: number;
 }
 
 /** Each field is a JSON value under its own key in `localStorage`. */

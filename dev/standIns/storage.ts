@@ -10,6 +10,7 @@ const INITIAL_STATE: StandInState = {
   notificationPermission: 'undetermined',
   recognizedLines: null,
   databaseFault: null,
+  fontScale: 1,
 };
 
 export function readState<Key extends keyof StandInState>(key: Key): StandInState[Key] {

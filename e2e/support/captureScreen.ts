@@ -1,16 +1,12 @@
 import type { Page, ViewportSize } from '@playwright/test';
 import path from 'node:path';
 
+import { enableLargeText } from './largeText';
+
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../screenshots');
 const DEFAULT_VIEWPORT = { width: 390, height: 844 };
 const SMALL_VIEWPORT = { width: 320, height: 568 };
-/** Each variant changes one setting. The app can miss a change of scheme during a resize. */
-const VARIANTS = [
-  { viewport: DEFAULT_VIEWPORT, colorScheme: 'light' },
-  { viewport: DEFAULT_VIEWPORT, colorScheme: 'dark' },
-  { viewport: SMALL_VIEWPORT, colorScheme: 'dark' },
-  { viewport: SMALL_VIEWPORT, colorScheme: 'light' },
-] as const;
+const LARGE_TEXT_VIEWPORT = { width: 375, height: 812 };
 const MAX_PAGE_HEIGHT = 4000;
 const MAX_RESIZE_COUNT = 2;
 /** Covers a search's debounce and the database reads of a screen that has just opened. */
@@ -61,25 +57,36 @@ async function growViewportToContent(page: Page, viewport: ViewportSize): Promis
 }
 
 /**
- * Writes the current state to screenshots/<name>-<width>-<scheme>.png, for both widths and colour
- * schemes. `fullPage` makes the viewport as tall as the scrolling content.
+ * Writes the current state to screenshots/<name>-<width>-<variant>.png: light and dark at both
+ * widths, and light with large text. `fullPage` makes the viewport as tall as the scrolling content.
  */
 export async function captureScreen(
   page: Page,
   name: string,
   { fullPage = false } = {},
 ): Promise<void> {
-  await waitForIdleDocument(page, LOAD_IDLE_MS);
-  for (const { viewport, colorScheme } of VARIANTS) {
-    await page.emulateMedia({ colorScheme });
+  async function captureVariant(viewport: ViewportSize, variantName: string): Promise<void> {
     if (page.viewportSize()?.width !== viewport.width) await page.setViewportSize(viewport);
     await waitForIdleDocument(page, LAYOUT_IDLE_MS);
     if (fullPage) await growViewportToContent(page, page.viewportSize() ?? viewport);
     await page.screenshot({
-      path: path.join(OUTPUT_DIRECTORY, `${name}-${viewport.width}-${colorScheme}.png`),
+      path: path.join(OUTPUT_DIRECTORY, `${name}-${viewport.width}-${variantName}.png`),
       animations: 'disabled',
       style: HIDE_CELEBRATION_CSS,
     });
   }
+
+  await waitForIdleDocument(page, LOAD_IDLE_MS);
+  // The scheme and the width never change together: the app can miss a scheme during a resize.
+  await captureVariant(DEFAULT_VIEWPORT, 'light');
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await captureVariant(DEFAULT_VIEWPORT, 'dark');
+  await captureVariant(SMALL_VIEWPORT, 'dark');
+  await page.emulateMedia({ colorScheme: 'light' });
+  await captureVariant(SMALL_VIEWPORT, 'light');
+
+  const disableLargeText = await enableLargeText(page);
+  await captureVariant(LARGE_TEXT_VIEWPORT, 'large');
+  await disableLargeText();
   await page.setViewportSize(DEFAULT_VIEWPORT);
 }
