@@ -48,7 +48,6 @@ export default defineConfig({
   ],
   webServer: USES_EXTERNAL_API ? [appServer] : [apiServer, appServer],
   forbidOnly: Boolean(process.env.CI),
-  retries: process.env.CI ? 2 : 0,
   reporter: 'list',
   workers: 1,
   // The first test of a run waits for Metro to compile the app.
