@@ -13,13 +13,28 @@ import { SearchLayout } from './SearchLayout';
 import { SearchResults, type RowPropsGetter } from './SearchResults';
 import { SearchSuggestions } from './SearchSuggestions';
 
-type Props = { title?: string; getRowProps?: RowPropsGetter };
+type Props = {
+  title?: string;
+  initialQuery?: string;
+  /** The default is the route's `kind` parameter. */
+  initialKind?: ItemKind;
+  getRowProps?: RowPropsGetter;
+  onBack?: () => void;
+};
 
-export function SearchScreen({ title, getRowProps }: Props): ReactElement {
+export function SearchScreen({
+  title,
+  initialQuery = '',
+  initialKind,
+  getRowProps,
+  onBack,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const params = useLocalSearchParams<{ kind?: string }>();
-  const [kind, setKind] = useState<ItemKind>(params.kind === 'minifig' ? 'minifig' : 'set');
-  const [query, setQuery] = useState('');
+  const [kind, setKind] = useState<ItemKind>(
+    initialKind ?? (params.kind === 'minifig' ? 'minifig' : 'set'),
+  );
+  const [query, setQuery] = useState(initialQuery);
   const kindOptions = ITEM_KINDS.map((value) => ({
     value,
     label: t(`catalog.search.kind.${value}`),
@@ -45,7 +60,7 @@ export function SearchScreen({ title, getRowProps }: Props): ReactElement {
 
   return (
     <SearchLayout
-      header={<StackHeader title={title ?? t('catalog.search.title')} />}
+      header={<StackHeader title={title ?? t('catalog.search.title')} onBack={onBack} />}
       controls={controls}
     >
       {getSearchTerms(query).length > 0 ? (
