@@ -25,7 +25,7 @@ const layerZones = Object.entries(FORBIDDEN_IMPORTS_BY_LAYER).map(([layer, forbi
 const FEATURE_TIERS = {
   foundation: ['analyst', 'forms', 'portfolio', 'sync'],
   catalog: ['catalog', 'leaderboard', 'notifications'],
-  panels: ['investor', 'offers', 'search'],
+  panels: ['completion', 'investor', 'offers', 'search'],
   records: ['achievements', 'minifigs', 'ownedItems', 'reports', 'wishlists'],
   workflows: ['backup', 'import', 'profitCheck', 'scanner', 'series', 'themes'],
   screens: [

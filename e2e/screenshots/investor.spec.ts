@@ -33,7 +33,7 @@ test('tabs and Settings in analyst mode', async ({ page }) => {
   await captureWithText(page, 'investor-settings', 'Analyst mode');
   await page.getByRole('button', { name: 'Back', exact: true }).click();
   await openTab(page, 'Discover');
-  await page.getByRole('button', { name: 'Retiring soon', exact: true }).click();
+  await page.getByRole('tab', { name: 'Retiring soon', exact: true }).click();
   await captureWithText(page, 'investor-discover', 'Retires');
   await openTab(page, 'Wishlists');
   await captureWithText(page, 'investor-wishlists', 'Targets hit');

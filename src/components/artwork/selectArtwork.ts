@@ -20,7 +20,11 @@ const TINTS: Choices<string> = [orange, blue, green, purple, yellow, teal, pink]
 const TINT_RATIO = 0.15;
 
 /** `name` and `theme` decide the drawing, and `refId` its colours. */
-export type ArtworkSubject = ItemRef & { name?: string; theme?: string };
+export type ArtworkSubject = ItemRef & {
+  name?: string;
+  theme?: string;
+  isCollectibleFigure?: boolean;
+};
 
 /** Picks the same choice for the same `key` on every device. */
 function pickByHash<Choice>(choices: Choices<Choice>, key: string): Choice {
@@ -50,7 +54,7 @@ export function selectOutfit({ refId, name }: ArtworkSubject): OutfitName {
 }
 
 export function selectArtwork(subject: ArtworkSubject): number {
-  return subject.kind === 'minifig' || subject.theme === 'Collectible Minifigures'
+  return subject.kind === 'minifig' || subject.isCollectibleFigure
     ? MINIFIG_IMAGES[selectOutfit(subject)]
     : pickByHash(MODEL_IMAGES[selectModel(subject)], `${subject.refId} colors`);
 }

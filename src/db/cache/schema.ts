@@ -56,6 +56,9 @@ CREATE TABLE catalog.catalog_items (
 CREATE INDEX catalog.catalog_items_search
 ON catalog_items (kind, search_rank DESC, search_text, ref_id);
 
+CREATE INDEX catalog.catalog_items_by_series
+ON catalog_items (series_number) WHERE series_number IS NOT NULL;
+
 CREATE TABLE catalog.current_prices (
   kind TEXT NOT NULL,
   ref_id TEXT NOT NULL,

@@ -1,21 +1,34 @@
 import type { SqlConnection } from '../database';
+import { COLLECTIBLE_PAIRS_QUERY } from './collectibles';
 
-/** Unsold copies by set number. A standalone collectible figure counts as its one-bag set. */
+/**
+ * The unsold `copy_count` of each `set_number`. A standalone collectible figure counts as its one-bag
+ * set, and a complete series also as one of each of its bags.
+ */
+export const OWNED_SETS_QUERY = `
+  SELECT set_number, sum(quantity) AS copy_count FROM (
+    SELECT ref_id AS set_number, quantity FROM owned_items WHERE kind = 'set' AND sale_cents IS NULL
+    UNION ALL
+    SELECT set_number, quantity
+    FROM owned_items CROSS JOIN (${COLLECTIBLE_PAIRS_QUERY}) ON fig_id = ref_id
+    WHERE kind = 'minifig' AND sale_cents IS NULL
+    UNION ALL
+    SELECT singles.ref_id, quantity
+    FROM owned_items
+    CROSS JOIN catalog_items AS bundles
+    ON bundles.kind = owned_items.kind AND bundles.ref_id = owned_items.ref_id
+    CROSS JOIN catalog_items AS singles ON singles.series_number = bundles.series_number
+    WHERE bundles.collectible_kind = 'completeSeries' AND singles.collectible_kind = 'single'
+      AND sale_cents IS NULL
+  ) GROUP BY set_number`;
+
+/** Unsold copies by set number. */
 export async function readOwnedSetCounts(sql: SqlConnection): Promise<Map<string, number>> {
-  const rows = await sql.getAllAsync<{ ref_id: string; copy_count: number }>(
-    `SELECT ref_id, sum(quantity) AS copy_count FROM (
-       SELECT ref_id, quantity FROM owned_items WHERE kind = 'set' AND sale_cents IS NULL
-       UNION ALL
-       SELECT singles.ref_id, owned_items.quantity
-       FROM owned_items
-       CROSS JOIN set_minifigs ON fig_id = owned_items.ref_id
-       CROSS JOIN catalog_items AS singles ON singles.kind = 'set' AND singles.ref_id = set_number
-       WHERE owned_items.kind = 'minifig' AND sale_cents IS NULL AND is_collectible_figure
-         AND (SELECT count(*) FROM set_minifigs WHERE set_number = singles.ref_id) = 1
-     ) GROUP BY ref_id`,
+  const rows = await sql.getAllAsync<{ set_number: string; copy_count: number }>(
+    OWNED_SETS_QUERY,
     [],
   );
-  return new Map(rows.map((row) => [row.ref_id, row.copy_count]));
+  return new Map(rows.map((row) => [row.set_number, row.copy_count]));
 }
 
 /** Unsold copies of a figure, standalone or inside a set. */

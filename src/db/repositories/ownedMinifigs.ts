@@ -1,4 +1,3 @@
-import type { Minifig } from '@/domain/catalog/catalog';
 import type { MinifigCopies, OwnedMinifig } from '@/domain/collection/ownedMinifigs';
 import { groupByKey } from '@/domain/groupByKey';
 import { foldText } from '@/domain/search/searchText';
@@ -10,21 +9,37 @@ import {
   joinItemSummary,
   toItemSummary,
 } from './catalogItemRow';
+import { FIGURELESS_BAGS_QUERY } from './collectibles';
 import { type OwnedItemRow, toMoney } from '../rows/ownedItemRow';
 
-/** One `CopiesRow` per unsold record and figure. A set's own value does not apply to its figures. */
+/**
+ * One `CopiesRow` per unsold record and figure. A set's own value does not apply to its figures. A
+ * collectible's one-bag set stands in for a figure that the catalog does not list yet.
+ */
 const COPIES_QUERY = `
-  SELECT fig_id, owned_items.quantity * set_minifigs.quantity AS quantity, condition, location,
-    set_number, 'set' AS source, NULL AS own_value_cents, NULL AS own_value_currency
+  SELECT 'minifig' AS kind, fig_id, owned_items.quantity * set_minifigs.quantity AS quantity,
+    condition, location, set_number, 'set' AS source,
+    NULL AS own_value_cents, NULL AS own_value_currency
   FROM owned_items CROSS JOIN set_minifigs ON set_number = ref_id
-  WHERE kind = 'set' AND sale_cents IS NULL
+  WHERE owned_items.kind = 'set' AND sale_cents IS NULL
   UNION ALL
-  SELECT ref_id, quantity, condition, location, NULL, source, own_value_cents, own_value_currency
-  FROM owned_items WHERE kind = 'minifig' AND sale_cents IS NULL`;
+  SELECT kind, ref_id, quantity, condition, location, NULL, source,
+    own_value_cents, own_value_currency
+  FROM owned_items WHERE kind = 'minifig' AND sale_cents IS NULL
+  UNION ALL
+  SELECT kind, ref_id, quantity, condition, location, ref_id, 'set', NULL, NULL
+  FROM owned_items
+  WHERE kind = 'set' AND sale_cents IS NULL AND ref_id IN (${FIGURELESS_BAGS_QUERY})`;
 
 type CopiesRow = { fig_id: string; set_number: string | null } & Pick<
   OwnedItemRow,
-  'quantity' | 'condition' | 'location' | 'source' | 'own_value_cents' | 'own_value_currency'
+  | 'kind'
+  | 'quantity'
+  | 'condition'
+  | 'location'
+  | 'source'
+  | 'own_value_cents'
+  | 'own_value_currency'
 >;
 
 function toMinifigCopies(row: CopiesRow): MinifigCopies {
@@ -41,23 +56,22 @@ type OwnedMinifigRow = { figId: string; itemText: string } & (ItemSummaryRow | {
 
 /** The figures inside unsold sets, by the current catalog, and the unsold standalone figures. */
 export async function listOwnedMinifigs(sql: SqlConnection): Promise<OwnedMinifig[]> {
-  const copiesByFigId = groupByKey(
-    await sql.getAllAsync<CopiesRow>(COPIES_QUERY, []),
-    (row) => row.fig_id,
-  );
+  const copiesRows = await sql.getAllAsync<CopiesRow>(COPIES_QUERY, []);
+  const copiesByFigId = groupByKey(copiesRows, (row) => row.fig_id);
+  const kindsByFigId = Object.fromEntries(copiesRows.map((row) => [row.fig_id, row.kind]));
   // A withdrawn figure has an empty search_text, and one that the catalog lacks has none.
   const rows = await sql.getAllAsync<OwnedMinifigRow>(
-    `SELECT value AS figId, coalesce(nullif(search_text, ''), name, value) AS itemText,
+    `SELECT key AS figId, coalesce(nullif(search_text, ''), name, key) AS itemText,
        ${ITEM_SUMMARY_COLUMNS}
-     FROM json_each(?) LEFT ${joinItemSummary("'minifig'", 'value')}`,
-    [JSON.stringify([...copiesByFigId.keys()].sort())],
+     FROM json_each(?) LEFT ${joinItemSummary('value', 'key')} ORDER BY key`,
+    [JSON.stringify(kindsByFigId)],
   );
   return rows.map((row) => {
     const copies = copiesByFigId.get(row.figId) ?? [];
     const recordTexts = copies.flatMap((copy) => [copy.set_number, foldText(copy.location)]);
     return {
       figId: row.figId,
-      minifig: row.kind === null ? null : (toItemSummary(row) as Minifig),
+      minifig: row.kind === null ? null : toItemSummary(row),
       searchText: [row.itemText, ...recordTexts.filter(Boolean)].join(' ').toLowerCase(),
       copies: copies.map(toMinifigCopies),
     };

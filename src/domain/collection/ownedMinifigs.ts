@@ -1,7 +1,7 @@
 import { sumQuantities } from './itemCounts';
 import { type Condition, getPriceType, type ItemSource } from './ownedItem';
 import type { CalendarDate } from '../calendar/dates';
-import type { Minifig, PriceType } from '../catalog/catalog';
+import type { ItemSummary, PriceType } from '../catalog/catalog';
 import { getFirstLiveDate, getUnitPrice } from '../catalog/prices';
 import { sortByValue, type SortValue } from '../catalog/sortByValue';
 import { convertMoney, type Exchange } from '../money/exchange';
@@ -22,8 +22,11 @@ export interface MinifigCopies {
 
 export interface OwnedMinifig {
   figId: string;
-  /** Null if the cached catalog lacks the figure. */
-  minifig: Minifig | null;
+  /**
+   * If the cached catalog lacks the figure, this is its one-bag set, whose number is then `figId`,
+   * or else null.
+   */
+  minifig: ItemSummary | null;
   /** The figure's catalog search text and the numbers of the owned sets that hold it. */
   searchText: string;
   copies: MinifigCopies[];
@@ -48,6 +51,10 @@ export type MinifigSortKey = (typeof MINIFIG_SORT_KEYS)[number];
 
 export function isStandalone({ setNumber }: MinifigCopies): boolean {
   return setNumber === null;
+}
+
+export function isExclusive({ minifig }: OwnedMinifig): boolean {
+  return minifig?.kind === 'minifig' && minifig.exclusive;
 }
 
 /** Sums the copies that pass `isIncluded`. */
@@ -95,7 +102,7 @@ export function filterMinifigs(
   ownedMinifigs: OwnedMinifig[],
   { source, isExclusiveOnly }: MinifigFilter,
 ): OwnedMinifig[] {
-  const figures = ownedMinifigs.filter(({ minifig }) => !isExclusiveOnly || minifig?.exclusive);
+  const figures = ownedMinifigs.filter((figure) => !isExclusiveOnly || isExclusive(figure));
   if (source === null) return figures;
   const matchesSource = (copies: MinifigCopies): boolean => copies.source === source;
   return figures

@@ -4,7 +4,12 @@ import { i18n } from '@/i18n';
 import { BRICK_COLORS } from '@/theme';
 
 export type Grouping = 'theme' | 'condition' | 'location';
-export type NamedSlice = AllocationSlice & { name: string; color: string };
+export type NamedSlice = AllocationSlice & {
+  name: string;
+  color: string;
+  /** The catalog theme that the slice stands for, if any. */
+  theme: string | null;
+};
 
 const SLICE_COLORS = [
   BRICK_COLORS.yellow,
@@ -30,10 +35,13 @@ export function allocateByGrouping(holdings: ValuedHolding[], grouping: Grouping
     if (ownedItem.kind === 'minifig') return groupNames.minifigs;
     return catalogItem?.kind === 'set' ? catalogItem.theme : groupNames.noTheme;
   }
+  const isTheme = (key: string | null): boolean =>
+    grouping === 'theme' && key !== groupNames.minifigs && key !== groupNames.noTheme;
   const maxSliceCount = grouping === 'theme' ? MAX_THEME_SLICE_COUNT : Infinity;
   return allocateValue(holdings, getGroupName, maxSliceCount).map((slice, index) => ({
     ...slice,
     name: slice.key ?? groupNames.otherThemes,
+    theme: isTheme(slice.key) ? slice.key : null,
     color: (slice.key && SLICE_COLORS[index]) || BRICK_COLORS.slate,
   }));
 }

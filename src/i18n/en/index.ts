@@ -3,6 +3,7 @@ import { backup } from './backup';
 import { catalog } from './catalog';
 import { collection } from './collection';
 import { common } from './common';
+import { completion } from './completion';
 import { discover } from './discover';
 import { forms } from './forms';
 import { importing } from './importing';
@@ -18,10 +19,12 @@ import { onboarding } from './onboarding';
 import { portfolio } from './portfolio';
 import { profitCheck } from './profitCheck';
 import { scanner } from './scanner';
+import { series } from './series';
 import { settings } from './settings';
 import { startup } from './startup';
 import { sync } from './sync';
 import { terms } from './terms';
+import { themes } from './themes';
 import { today } from './today';
 import { wishlists } from './wishlists';
 
@@ -31,6 +34,7 @@ export const en = {
   catalog,
   collection,
   common,
+  completion,
   discover,
   forms,
   importing,
@@ -46,10 +50,12 @@ export const en = {
   portfolio,
   profitCheck,
   scanner,
+  series,
   settings,
   startup,
   sync,
   terms,
+  themes,
   today,
   wishlists,
 };

@@ -35,6 +35,11 @@ export function getProfitCheckHref(setNumber: string, priceCents?: Cents): Href 
   return { pathname: '/profit-check', params: { setNumber, priceCents } };
 }
 
+/** The names are query parameters, because a name can hold a slash. */
+export function getThemeHref(theme: string, subtheme?: string): Href {
+  return { pathname: '/theme', params: { theme, ...(subtheme && { subtheme }) } };
+}
+
 export function getSeriesHref(seriesNumber: string): Href {
   return { pathname: '/series/[seriesNumber]', params: { seriesNumber } };
 }

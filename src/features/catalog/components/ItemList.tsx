@@ -1,12 +1,12 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, type Ref, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { getSegmentPosition, type SegmentPosition } from '@/components/ui/CardSegment';
 import { useScrollContentStyle } from '@/components/ui/useScrollContentStyle';
 import type { ListLayout } from '@/domain/user/settings';
 
-import { TILE_GAP, useTileColumnCount } from '../hooks/useTileColumnCount';
+import { splitIntoRows, TileRow } from './TileRow';
+import { useTileColumnCount } from '../hooks/useTileColumnCount';
 
 export type ItemListRef<Item> = FlashListRef<Item[]>;
 
@@ -22,12 +22,6 @@ type Props<Item> = Pick<FlashListProps<Item[]>, 'refreshing' | 'onRefresh'> & {
   /** Shown when `items` is empty. */
   placeholder?: ReactNode;
 };
-
-function splitIntoRows<Item>(items: readonly Item[], columnCount: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / columnCount) }, (_, rowIndex) =>
-    items.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
-  );
-}
 
 /** A full-screen virtualised grid or list of items. */
 export function ItemList<Item>({
@@ -46,17 +40,11 @@ export function ItemList<Item>({
   // With FlashList's `numColumns`, a row keeps a stale height after its tiles are recycled.
   const rows = useMemo(() => splitIntoRows(items, columnCount), [items, columnCount]);
 
-  function renderRow(row: Item[], rowIndex: number): ReactElement {
-    const cells = Array.from({ length: columnCount }, (_, columnIndex) => row[columnIndex]);
-    return (
-      <View style={[styles.row, layout === 'grid' && styles.tileRow]}>
-        {cells.map((item, columnIndex) => (
-          <View key={columnIndex} style={styles.cell}>
-            {item !== undefined && renderItem(item, getSegmentPosition(rowIndex, rows.length))}
-          </View>
-        ))}
-      </View>
-    );
+  function renderRow(row: Item[], rowIndex: number): ReactElement | null {
+    const position = getSegmentPosition(rowIndex, rows.length);
+    const renderCell = (item: Item): ReactElement => renderItem(item, position);
+    if (layout === 'list') return row[0] === undefined ? null : renderCell(row[0]);
+    return <TileRow items={row} columnCount={columnCount} renderItem={renderCell} />;
   }
 
   return (
@@ -78,9 +66,3 @@ export function ItemList<Item>({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
-  tileRow: { gap: TILE_GAP, paddingBottom: TILE_GAP },
-  cell: { flex: 1 },
-});

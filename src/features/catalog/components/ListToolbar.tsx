@@ -1,5 +1,4 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,9 +6,8 @@ import { View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { createStyles } from '@/theme';
 
+import { type ActiveFilter, ActiveFilterChips } from './ActiveFilterChips';
 import { LayoutToggle } from './LayoutToggle';
-
-export type ActiveFilter = { label: string; onRemove: () => void };
 
 type Props = {
   sortChip: ReactNode;
@@ -41,18 +39,7 @@ export function ListToolbar({
         <LayoutToggle />
         {trailing}
       </View>
-      <View style={styles.row}>
-        {activeFilters.map(({ label, onRemove }, index) => (
-          <Chip
-            key={index}
-            label={label}
-            accessibilityLabel={t('collection.filter.remove', { label })}
-            icon={X}
-            isSelected
-            onPress={onRemove}
-          />
-        ))}
-      </View>
+      <ActiveFilterChips filters={activeFilters} />
     </View>
   );
 }

@@ -6,7 +6,8 @@ import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { useIsCompact } from '@/components/ui/useIsCompact';
 import { DEFAULT_HOLDING_FILTER, FACETS, NO_CAVEAT } from '@/domain/collection/holdingFilter';
-import { type ActiveFilter, ListToolbar } from '@/features/catalog/components/ListToolbar';
+import type { ActiveFilter } from '@/features/catalog/components/ActiveFilterChips';
+import { ListToolbar } from '@/features/catalog/components/ListToolbar';
 import { i18n } from '@/i18n';
 
 import { HoldingFilterSheet } from './HoldingFilterSheet';

@@ -2,22 +2,22 @@ import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChipTabs } from '@/components/ui/ChipTabs';
 import { Icon } from '@/components/ui/Icon';
 import { useInputBoxStyle } from '@/components/ui/InputBox';
 import { ListHeader } from '@/components/ui/ListHeader';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
-import { DISCOVER_LIST_NAMES, type DiscoverListName } from '@/domain/catalog/highlights';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
 import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 import { createStyles } from '@/theme';
 
+import { DiscoverToolbar } from './DiscoverToolbar';
+import { GroupRail } from './GroupRail';
+import { ListTabs } from './ListTabs';
 import { useCatalogSetCount } from '../hooks/useCatalogSetCount';
+import type { DiscoverList } from '../hooks/useDiscoverList';
 
-type Props = { listName: DiscoverListName; onChangeList: (listName: DiscoverListName) => void };
-
-export function DiscoverControls({ listName, onChangeList }: Props): ReactElement {
+export function DiscoverControls({ list }: { list: DiscoverList }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const router = useGuardedRouter();
@@ -33,14 +33,9 @@ export function DiscoverControls({ listName, onChangeList }: Props): ReactElemen
           {setCount ? t('discover.searchCount', { count: setCount }) : t('discover.search')}
         </Typography>
       </Touchable>
-      <ChipTabs
-        options={DISCOVER_LIST_NAMES.map((value) => ({
-          value,
-          label: t(`discover.list.${value}`),
-        }))}
-        value={listName}
-        onChange={onChangeList}
-      />
+      <GroupRail />
+      <ListTabs value={list.name} onChange={list.selectList} />
+      {list.highlights.length > 0 && <DiscoverToolbar list={list} />}
     </ListHeader>
   );
 }

@@ -1,45 +1,34 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Calculator from 'lucide-react-native/icons/calculator';
 import Trophy from 'lucide-react-native/icons/trophy';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { TabHeader } from '@/components/ui/TabHeader';
-import { useScrollContentStyle } from '@/components/ui/useScrollContentStyle';
 import { useTabScrollRef } from '@/components/ui/useTabScrollRef';
 import { getItemKey } from '@/domain/catalog/catalog';
-import type { DiscoverListName, HighlightedSet } from '@/domain/catalog/highlights';
+import type { HighlightedSet } from '@/domain/catalog/highlights';
+import { ItemList, type ItemListRef } from '@/features/catalog/components/ItemList';
 import { SimulatedPricesNote } from '@/features/catalog/components/SimulatedPricesNote';
-import { useHighlightedSets } from '@/features/catalog/hooks/useHighlightedSets';
 import { useOwnedSetCounts } from '@/features/portfolio/hooks/useOwnedCounts';
 import { useManualRefresh } from '@/features/sync/hooks/useManualRefresh';
 import { useWishedItemKeys } from '@/features/wishlists/hooks/useWishedItemKeys';
 import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
-import { createStyles } from '@/theme';
 
 import { DiscoverControls } from './DiscoverControls';
 import { DiscoverPlaceholder } from './DiscoverPlaceholder';
 import { SetTile } from './SetTile';
-
-/** In points at the default text size. A narrower window shows one column. */
-const MIN_TWO_COLUMN_WIDTH = 290;
+import { useDiscoverList } from '../hooks/useDiscoverList';
 
 export function DiscoverScreen(): ReactElement {
-  const styles = useStyles();
   const { t } = useTranslation();
   const router = useGuardedRouter();
-  const contentStyle = useScrollContentStyle();
-  const listRef = useTabScrollRef<FlashListRef<HighlightedSet>>();
-  const { width, fontScale } = useWindowDimensions();
+  const listRef = useTabScrollRef<ItemListRef<HighlightedSet>>();
   const { isRefreshing, onRefresh } = useManualRefresh();
-  const [listName, setListName] = useState<DiscoverListName>('new');
-  const { data: highlights } = useHighlightedSets(listName);
+  const list = useDiscoverList();
   const ownedCounts = useOwnedSetCounts();
   const wishedKeys = useWishedItemKeys();
-  const columnCount = width / fontScale < MIN_TWO_COLUMN_WIDTH ? 1 : 2;
 
   const actions = (
     <>
@@ -56,45 +45,29 @@ export function DiscoverScreen(): ReactElement {
     </>
   );
 
-  function renderTile({ set, gain }: HighlightedSet, index: number): ReactElement {
-    const columnStyle = index % 2 === 0 ? styles.leftCell : styles.rightCell;
-    return (
-      <View style={[styles.cell, columnCount === 2 && columnStyle]}>
-        <SetTile
-          set={set}
-          gain={gain}
-          ownedCount={ownedCounts?.get(set.refId) ?? 0}
-          isWished={wishedKeys.has(getItemKey(set))}
-        />
-      </View>
-    );
-  }
-
   return (
     <Screen
       scrollable={false}
       header={<TabHeader title={t('navigation.discover')} actions={actions} />}
     >
-      <FlashList
+      <ItemList
         ref={listRef}
-        data={highlights}
-        numColumns={columnCount}
+        layout="grid"
+        items={list.rows}
         keyExtractor={({ set }) => set.refId}
-        renderItem={({ item, index }) => renderTile(item, index)}
-        ListHeaderComponent={<DiscoverControls listName={listName} onChangeList={setListName} />}
-        ListEmptyComponent={<DiscoverPlaceholder listName={listName} />}
-        ListFooterComponent={highlights?.length ? SimulatedPricesNote : null}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={contentStyle}
+        renderItem={(highlight) => (
+          <SetTile
+            highlight={highlight}
+            ownedCount={ownedCounts?.get(highlight.set.refId) ?? 0}
+            isWished={wishedKeys.has(getItemKey(highlight.set))}
+          />
+        )}
+        header={<DiscoverControls list={list} />}
+        placeholder={<DiscoverPlaceholder list={list} />}
+        footer={list.rows.length > 0 && <SimulatedPricesNote />}
         refreshing={isRefreshing}
         onRefresh={onRefresh}
       />
     </Screen>
   );
 }
-
-const useStyles = createStyles(({ spacing }) => ({
-  cell: { flexGrow: 1, paddingBottom: spacing.md },
-  leftCell: { paddingRight: spacing.md / 2 },
-  rightCell: { paddingLeft: spacing.md / 2 },
-}));

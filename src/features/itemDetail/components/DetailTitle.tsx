@@ -24,9 +24,7 @@ export function DetailTitle({ name, description, badge, caption }: Props): React
         {badge}
       </View>
       {!!description && <Typography variant="label">{description}</Typography>}
-      <Typography variant="caption" tone="secondary">
-        {caption}
-      </Typography>
+      {caption}
     </View>
   );
 }

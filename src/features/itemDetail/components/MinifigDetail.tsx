@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { Typography } from '@/components/ui/Typography';
 import { findPricingSet } from '@/domain/catalog/prices';
 import { splitName } from '@/domain/catalog/splitName';
 import { sumQuantities } from '@/domain/collection/itemCounts';
@@ -12,6 +13,7 @@ import { isStandalone } from '@/domain/collection/ownedMinifigs';
 import { AnalystPanels } from '@/features/investor/components/AnalystPanels';
 import { InvestorOffer } from '@/features/investor/components/InvestorOffer';
 import { OwnedCopies } from '@/features/ownedItems/components/OwnedCopies';
+import { SeriesLink } from '@/features/series/components/SeriesLink';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
 import { joinFacts } from '@/i18n/format';
 import { getAddItemHref } from '@/runtime/navigation/routes';
@@ -31,6 +33,7 @@ export function MinifigDetail({ minifig, sets, copies }: MinifigDetailData): Rea
   const [priceType, setPriceType] = useState(getInitialPriceType(minifig));
   const { shortName, description } = splitName(minifig.name);
   const pricingSet = findPricingSet(minifig, sets);
+  const seriesNumber = sets.find((set) => set.isCollectibleFigure)?.seriesNumber;
   const ownedCount = sumQuantities(copies);
   const inSetsCount = sumQuantities(copies.filter((entry) => !isStandalone(entry)));
   const inSetsText = t('minifigs.detail.ownedInSets', { count: inSetsCount });
@@ -53,11 +56,15 @@ export function MinifigDetail({ minifig, sets, copies }: MinifigDetailData): Rea
             <Badge label={t('catalog.detail.exclusive')} tone="watch" icon={Star} />
           )
         }
-        caption={joinFacts([
-          minifig.bricklinkId,
-          minifig.series,
-          t(minifig.exclusive ? 'minifigs.detail.exclusiveNote' : 'minifigs.detail.kind'),
-        ])}
+        caption={
+          <Typography variant="caption" tone="secondary">
+            {joinFacts([
+              minifig.bricklinkId,
+              minifig.series,
+              t(minifig.exclusive ? 'minifigs.detail.exclusiveNote' : 'minifigs.detail.kind'),
+            ])}
+          </Typography>
+        }
       />
       <PriceHeadline item={minifig} priceType={priceType} onPriceTypeChange={setPriceType} />
       <SyncStatus />
@@ -68,8 +75,9 @@ export function MinifigDetail({ minifig, sets, copies }: MinifigDetailData): Rea
           note={inSetsCount > 0 ? { text: inSetsText, tone: 'secondary' } : null}
         />
       )}
+      {!!seriesNumber && <SeriesLink seriesNumber={seriesNumber} />}
       <OwnedCopies item={minifig} />
-      <MinifigSets sets={sets} copies={copies} />
+      <MinifigSets sets={sets} />
       <InvestorOffer item={minifig} pricingSet={pricingSet} variant="card" />
       <AnalystPanels item={minifig} pricingSet={pricingSet} priceType={priceType} />
     </DetailLayout>

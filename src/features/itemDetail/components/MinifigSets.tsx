@@ -7,13 +7,13 @@ import { Banner } from '@/components/ui/Banner';
 import { getSegmentPosition } from '@/components/ui/CardSegment';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { CatalogSet } from '@/domain/catalog/catalog';
-import type { MinifigCopies } from '@/domain/collection/ownedMinifigs';
 import { CatalogItemRow } from '@/features/catalog/components/CatalogItemRow';
+import { useOwnedSetCounts } from '@/features/portfolio/hooks/useOwnedCounts';
 import { joinFacts } from '@/i18n/format';
 
 const COLLAPSED_SET_COUNT = 5;
 
-type Props = { sets: CatalogSet[]; copies: MinifigCopies[] };
+type Props = { sets: CatalogSet[] };
 
 function isBundle({ category, collectibleKind }: CatalogSet): boolean {
   return (
@@ -22,31 +22,27 @@ function isBundle({ category, collectibleKind }: CatalogSet): boolean {
 }
 
 /** The sets that hold a figure, counted as the server counts them for `Minifig.exclusive`. */
-export function MinifigSets({ sets, copies }: Props): ReactElement {
+export function MinifigSets({ sets }: Props): ReactElement {
   const { t } = useTranslation();
   const listedSets = sets.filter((set) => !set.isWithdrawn && set.category !== 'placeholder');
   if (listedSets.length === 0) return <Banner message={t('minifigs.detail.noSets')} />;
 
   return (
     <>
-      <SetGroup kind="sets" sets={listedSets.filter((set) => !isBundle(set))} copies={copies} />
-      <SetGroup kind="bundles" sets={listedSets.filter(isBundle)} copies={copies} />
+      <SetGroup kind="sets" sets={listedSets.filter((set) => !isBundle(set))} />
+      <SetGroup kind="bundles" sets={listedSets.filter(isBundle)} />
     </>
   );
 }
 
 /** Lists the owned sets first, then the newest. */
-function SetGroup({
-  kind,
-  sets,
-  copies,
-}: Props & { kind: 'sets' | 'bundles' }): ReactElement | null {
+function SetGroup({ kind, sets }: Props & { kind: 'sets' | 'bundles' }): ReactElement | null {
   const { t } = useTranslation();
   const [maxRowCount, setMaxRowCount] = useState(COLLAPSED_SET_COUNT);
+  const ownedCounts = useOwnedSetCounts();
   if (sets.length === 0) return null;
 
-  const ownedSetNumbers = new Set(copies.map(({ setNumber }) => setNumber));
-  const isOwned = (set: CatalogSet): boolean => ownedSetNumbers.has(set.refId);
+  const isOwned = (set: CatalogSet): boolean => ownedCounts?.has(set.refId) ?? false;
   const rows = [...sets]
     .sort(
       (first, second) =>

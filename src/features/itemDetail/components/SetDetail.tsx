@@ -7,15 +7,15 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import type { CatalogSet } from '@/domain/catalog/catalog';
-import { isUnsold } from '@/domain/portfolio/portfolio';
 import { VerdictBadge } from '@/features/catalog/components/VerdictBadge';
 import { useBuyAdvice } from '@/features/catalog/hooks/useBuyAdvice';
 import { AnalystPanels } from '@/features/investor/components/AnalystPanels';
 import { VerdictBanner } from '@/features/offers/components/VerdictBanner';
 import { OwnedCopies } from '@/features/ownedItems/components/OwnedCopies';
 import { useItemHoldings } from '@/features/portfolio/hooks/useItemHoldings';
+import { useOwnedCount } from '@/features/portfolio/hooks/useOwnedCounts';
+import { SeriesLink } from '@/features/series/components/SeriesLink';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
-import { joinFacts } from '@/i18n/format';
 import { getAddItemHref, getProfitCheckHref } from '@/runtime/navigation/routes';
 import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 import { createStyles } from '@/theme';
@@ -27,6 +27,7 @@ import { DetailTitle } from './DetailTitle';
 import { PredictionCard } from './PredictionCard';
 import { PriceHeadline } from './PriceHeadline';
 import { PriceHistoryCard } from './PriceHistoryCard';
+import { SetCaption } from './SetCaption';
 import { SetFacts } from './SetFacts';
 import { SetMinifigs } from './SetMinifigs';
 import { SetOwnership } from './SetOwnership';
@@ -36,6 +37,7 @@ export function SetDetail({ set }: { set: CatalogSet }): ReactElement {
   const { t } = useTranslation();
   const router = useGuardedRouter();
   const holdings = useItemHoldings(set);
+  const ownedCount = useOwnedCount(set) ?? 0;
   const [priceType, setPriceType] = useState(getInitialPriceType(set));
   const headerBottom = useSafeAreaInsets().top + HEADER_HEIGHT;
   const scrollRef = useRef<ScrollView>(null);
@@ -58,9 +60,7 @@ export function SetDetail({ set }: { set: CatalogSet }): ReactElement {
             onPress={() => router.push(getProfitCheckHref(set.refId))}
           />
           <Button
-            label={t(
-              `catalog.detail.${holdings.some(isUnsold) ? 'addAnother' : 'addToCollection'}`,
-            )}
+            label={t(`catalog.detail.${ownedCount > 0 ? 'addAnother' : 'addToCollection'}`)}
             onPress={() => router.push(getAddItemHref(set))}
           />
         </ButtonRow>
@@ -69,17 +69,18 @@ export function SetDetail({ set }: { set: CatalogSet }): ReactElement {
       <DetailTitle
         name={set.name}
         badge={<VerdictBadge code={advice.code} />}
-        caption={joinFacts([
-          set.refId,
-          set.theme,
-          String(set.year),
-          set.status && t(`terms.status.${set.status}`),
-        ])}
+        caption={<SetCaption set={set} />}
       />
       <PriceHeadline item={set} priceType={priceType} onPriceTypeChange={setPriceType} />
       <SyncStatus />
       {set.isWithdrawn && <Banner variant="warning" message={t('catalog.detail.withdrawn')} />}
-      {holdings.length > 0 && <SetOwnership holdings={holdings} onPress={scrollToCopies} />}
+      <SetOwnership
+        set={set}
+        holdings={holdings}
+        ownedCount={ownedCount}
+        onPress={scrollToCopies}
+      />
+      {set.seriesNumber !== null && <SeriesLink seriesNumber={set.seriesNumber} />}
       <PriceHistoryCard set={set} priceType={priceType} />
       <SetFacts set={set} />
       {advice.code !== 'LOW_DATA' && <VerdictBanner advice={advice} />}

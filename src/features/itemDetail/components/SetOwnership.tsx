@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { CatalogSet } from '@/domain/catalog/catalog';
 import {
+  countCopies,
   hasKnownProfit,
   isUnsold,
   sumHoldings,
@@ -13,12 +15,29 @@ import { getChangeTone } from '@/theme';
 
 import { OwnershipRow, type OwnershipNote } from './OwnershipRow';
 
-type Props = { holdings: ValuedHolding[]; onPress: () => void };
+type Props = {
+  set: CatalogSet;
+  holdings: ValuedHolding[];
+  /** Includes the copies inside a complete series, which `holdings` lacks. */
+  ownedCount: number;
+  onPress: () => void;
+};
 
 /** Sums the unsold copies of a set or, if none is left, the sold ones. */
-export function SetOwnership({ holdings, onPress }: Props): ReactElement {
+export function SetOwnership({ set, holdings, ownedCount, onPress }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { currency } = useExchange();
+  const bundledCount = ownedCount - countCopies(holdings.filter(isUnsold));
+  if (set.collectibleKind === 'single' && bundledCount > 0) {
+    return (
+      <OwnershipRow
+        label={t('terms.ownedCount', { count: ownedCount })}
+        note={{ text: t('series.bundledCount', { count: bundledCount }), tone: 'secondary' }}
+      />
+    );
+  }
+  if (holdings.length === 0) return null;
+
   const isOwned = holdings.some(isUnsold);
   const summedHoldings = isOwned ? holdings.filter(isUnsold) : holdings;
   const { copyCount, valueCents, profitCents, unpricedCount } = sumHoldings(summedHoldings);

@@ -6,6 +6,7 @@ import { ItemRow } from '@/components/ui/ItemRow';
 import type { ItemRef } from '@/domain/catalog/catalog';
 import {
   findSharedPriceType,
+  isExclusive,
   isStandalone,
   type MinifigCopies,
   type MinifigTotals,
@@ -70,9 +71,12 @@ export const MinifigEntry = memo(function MinifigEntry({
   const { figId, minifig, copies } = figure;
   const item: ItemRef = minifig ?? { kind: 'minifig', refId: figId };
   const totals = sumMinifigs([figure], exchange);
-  const caption = joinFacts([minifig?.bricklinkId, formatSources(copies)]);
+  const caption = joinFacts([
+    minifig?.kind === 'minifig' && minifig.bricklinkId,
+    formatSources(copies),
+  ]);
   const marker = findValueMarker(figure, totals);
-  const exclusiveLabel = minifig?.exclusive ? i18n.t('catalog.detail.exclusive') : null;
+  const exclusiveLabel = isExclusive(figure) ? i18n.t('catalog.detail.exclusive') : null;
   const amountProps = {
     value: formatValue(totals.valueCents, exchange.currency),
     valueTone: totals.valueCents === null ? 'secondary' : 'primary',

@@ -1,5 +1,8 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { Banner } from '@/components/ui/Banner';
 import { ListHeader } from '@/components/ui/ListHeader';
 import { useTabScrollRef } from '@/components/ui/useTabScrollRef';
 import type { SaleStatus } from '@/domain/collection/holdingList';
@@ -7,6 +10,7 @@ import type { OwnedMinifig } from '@/domain/collection/ownedMinifigs';
 import { ItemList, type ItemListRef } from '@/features/catalog/components/ItemList';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
 import { useManualRefresh } from '@/features/sync/hooks/useManualRefresh';
+import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 import { useSetting } from '@/runtime/useSetting';
 
 import { MinifigEntry } from './MinifigEntry';
@@ -24,6 +28,8 @@ type Props = {
 
 /** Every owned minifigure once, with its copies inside sets and its standalone ones. */
 export function MinifigList({ terms, onCloseSearch, onShowRecords }: Props): ReactElement {
+  const { t } = useTranslation();
+  const router = useGuardedRouter();
   const layout = useSetting('collectionLayout');
   const listRef = useTabScrollRef<ItemListRef<OwnedMinifig>>();
   const { isRefreshing, onRefresh } = useManualRefresh();
@@ -42,6 +48,13 @@ export function MinifigList({ terms, onCloseSearch, onShowRecords }: Props): Rea
         <ListHeader>
           <SyncStatus />
           {rows.length > 0 && <MinifigTotalsLine figures={rows} />}
+          {terms.length === 0 && (
+            <Banner
+              icon={ListChecks}
+              message={t('series.checklists')}
+              onPress={() => router.push('/series')}
+            />
+          )}
           {!!minifigsQuery.data?.length && (
             <MinifigListControls list={list} onShowRecords={onShowRecords} />
           )}

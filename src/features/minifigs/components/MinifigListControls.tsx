@@ -7,7 +7,8 @@ import { Chip } from '@/components/ui/Chip';
 import { OptionSheet } from '@/components/ui/OptionSheet';
 import type { SaleStatus } from '@/domain/collection/holdingList';
 import { MINIFIG_SORT_KEYS } from '@/domain/collection/ownedMinifigs';
-import { type ActiveFilter, ListToolbar } from '@/features/catalog/components/ListToolbar';
+import type { ActiveFilter } from '@/features/catalog/components/ActiveFilterChips';
+import { ListToolbar } from '@/features/catalog/components/ListToolbar';
 import { i18n } from '@/i18n';
 
 import { MinifigFilterSheet } from './MinifigFilterSheet';

@@ -1,10 +1,17 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
 import { countOwnedMinifigCopies, readOwnedSetCounts } from '@/db/repositories/ownedCounts';
 import type { ItemRef } from '@/domain/catalog/catalog';
 import { useSqlQuery } from '@/runtime/useSqlQuery';
 
-/** Unsold copies by set number; undefined while loading. */
+/** Unsold copies by set number. */
+export function useOwnedSetCountsQuery(): UseQueryResult<Map<string, number>> {
+  return useSqlQuery(['collection', 'setCounts'], readOwnedSetCounts);
+}
+
+/** Undefined while loading. */
 export function useOwnedSetCounts(): Map<string, number> | undefined {
-  return useSqlQuery(['collection', 'setCounts'], readOwnedSetCounts).data;
+  return useOwnedSetCountsQuery().data;
 }
 
 /** Unsold copies of one item; undefined while loading. */

@@ -114,14 +114,14 @@ describe('if only the gainers request fails in a first sync', () => {
   it('shows an error in place of the gainers', async () => {
     await renderApp(app, '/discover');
 
-    await pressButton('Fastest gainers');
+    await pressControl('tab', 'Fastest gainers');
 
     expect(screen.getByText('This list couldn’t be downloaded')).toBeOnTheScreen();
   });
 
   it('requests the gainers again without user action', async () => {
     await renderApp(app, '/discover');
-    await pressButton('Fastest gainers');
+    await pressControl('tab', 'Fastest gainers');
     app.server.setResponse('GET /discover/gainers', LIST_RESPONSE);
 
     await advanceTime(2000);

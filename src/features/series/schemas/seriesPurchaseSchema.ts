@@ -1,0 +1,59 @@
+import { z } from 'zod';
+
+import type { CalendarDate } from '@/domain/calendar/dates';
+import { ITEM_KINDS } from '@/domain/catalog/catalog';
+import { CONDITIONS, MAX_QUANTITY, type NewOwnedItem } from '@/domain/collection/ownedItem';
+import { type ChecklistSet, getRecordedItem } from '@/domain/completion/checklist';
+import { splitTotalPrice } from '@/domain/completion/splitTotalPrice';
+import { CURRENCIES, type Currency } from '@/domain/money/money';
+import { optionalAmountSchema } from '@/features/forms/schemas/fieldSchemas';
+import { pastDateSchema } from '@/features/forms/schemas/pastDateSchema';
+
+export const PRICE_SCOPES = ['each', 'total'] as const;
+
+export const seriesPurchaseSchema = z
+  .object({
+    price: optionalAmountSchema,
+    priceScope: z.enum(PRICE_SCOPES),
+    currency: z.enum(CURRENCIES),
+    condition: z.enum(CONDITIONS),
+    purchaseDate: pastDateSchema.nullable(),
+    rows: z.array(
+      z.object({
+        kind: z.enum(ITEM_KINDS),
+        refId: z.string(),
+        quantity: z.int().min(1).max(MAX_QUANTITY),
+      }),
+    ),
+  })
+  .transform(({ price, priceScope, currency, condition, purchaseDate, rows }): NewOwnedItem[] => {
+    const pricedRows =
+      price !== null && priceScope === 'total'
+        ? splitTotalPrice(rows, price)
+        : rows.map((row) => ({ ...row, unitCents: price }));
+    return pricedRows.map(({ unitCents, ...row }) => ({
+      ...row,
+      purchasePrice: unitCents === null ? null : { cents: unitCents, currency },
+      purchaseDate,
+      condition,
+      source: 'collectiblePull',
+      notes: '',
+      location: '',
+      ownValue: null,
+    }));
+  });
+
+export function getSeriesPurchaseDefaults(
+  sets: ChecklistSet[],
+  currency: Currency,
+  today: CalendarDate,
+): z.input<typeof seriesPurchaseSchema> {
+  return {
+    price: '',
+    priceScope: 'each',
+    currency,
+    condition: 'opened',
+    purchaseDate: today,
+    rows: sets.map((set) => ({ ...getRecordedItem(set), quantity: 1 })),
+  };
+}

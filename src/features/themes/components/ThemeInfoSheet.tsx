@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Divider } from '@/components/ui/Divider';
+import { Sheet } from '@/components/ui/Sheet';
+import { Typography } from '@/components/ui/Typography';
+import { ITEM_KINDS, PRICE_TYPES } from '@/domain/catalog/catalog';
+import { getCostToFinish, isMissing } from '@/domain/completion/checklist';
+import type { ThemeEntry } from '@/domain/completion/themeChecklist';
+import { sumHoldings } from '@/domain/portfolio/portfolio';
+import { AmountRow } from '@/features/portfolio/components/AmountRow';
+import { formatPriceCounts, formatValue } from '@/features/portfolio/holdingLabels';
+import { useExchange } from '@/runtime/useExchange';
+
+import { formatOwnedValue } from '../formatOwnedValue';
+
+type Props = { entries: ThemeEntry[]; onClose: () => void };
+
+/** What the theme's totals include. The sheet is open for as long as it is mounted. */
+export function ThemeInfoSheet({ entries, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const exchange = useExchange();
+  const themeHoldings = entries.flatMap((entry) => entry.holdings);
+
+  const valueLines = ITEM_KINDS.flatMap((kind) => {
+    const holdings = themeHoldings.filter(({ ownedItem }) => ownedItem.kind === kind);
+    if (holdings.length === 0) return [];
+    return {
+      label: t(`themes.info.value.${kind}`),
+      amount: formatOwnedValue(holdings, exchange.currency),
+      caveats: formatPriceCounts(sumHoldings(holdings)),
+    };
+  });
+  const costLines = (entries.some(isMissing) ? PRICE_TYPES : []).map((priceType) => {
+    const cost = getCostToFinish(entries, priceType, exchange);
+    return {
+      label: t(`themes.info.cost.${priceType}`),
+      amount: formatValue(cost.cents, exchange.currency),
+      caveats: formatPriceCounts(cost),
+    };
+  });
+
+  return (
+    <Sheet visible title={t('themes.info.title')} onClose={onClose}>
+      {[...valueLines, ...costLines].map(({ label, amount, caveats }) => (
+        <View key={label}>
+          <AmountRow label={label} amount={amount} />
+          {caveats !== '' && (
+            <Typography variant="caption" tone="secondary">
+              {caveats}
+            </Typography>
+          )}
+        </View>
+      ))}
+      <Divider />
+      <Typography variant="caption" tone="secondary">
+        {t('themes.info.tiles')}
+      </Typography>
+      <Typography variant="caption" tone="secondary">
+        {t('themes.info.counting')}
+      </Typography>
+    </Sheet>
+  );
+}
