@@ -23,6 +23,7 @@ const GROUP_EXPRESSIONS = {
     listed: `category IN ('set', 'collectible') AND NOT is_withdrawn
       AND coalesce(collectible_kind, 'single') = 'single'`,
     counted: "status IS NOT 'upcoming'",
+    order: 'on_sale_count DESC, theme',
   },
   // Bags reach shops before their series' launch date, so an upcoming series counts in full.
   series: {
@@ -30,6 +31,7 @@ const GROUP_EXPRESSIONS = {
     name: 'series_name',
     listed: "series_number IS NOT NULL AND collectible_kind = 'single' AND NOT is_withdrawn",
     counted: 'TRUE',
+    order: 'year DESC, series_number DESC',
   },
 } satisfies Record<GroupKind, unknown>;
 
@@ -66,14 +68,14 @@ function toSetGroup(kind: GroupKind, row: GroupRow): SetGroup {
 }
 
 export async function listSetGroups(sql: SqlConnection, kind: GroupKind): Promise<SetGroup[]> {
-  const { key, name, listed, counted } = GROUP_EXPRESSIONS[kind];
+  const { key, name, listed, counted, order } = GROUP_EXPRESSIONS[kind];
   // SQLite takes the columns that are not aggregated from the row of `max(pieces)`.
   const rows = await sql.getAllAsync<GroupRow>(
     `SELECT ${key} AS group_key, ${name} AS group_name, count(*) AS total_count,
        count(*) FILTER (WHERE status IN ('available', 'retiring')) AS on_sale_count,
        max(pieces), ref_id, name, theme, year, image_url, is_collectible_figure
      FROM catalog_items WHERE ${listed} AND ${counted}
-     GROUP BY group_key ORDER BY group_name`,
+     GROUP BY group_key ORDER BY ${order}`,
     [],
   );
   return rows.map((row) => toSetGroup(kind, row));

@@ -1,7 +1,7 @@
-import { groupByKey } from '../groupByKey';
 import type { HighlightedSet } from './highlights';
 import { sortByValue } from './sortByValue';
 import type { Exchange } from '../money/exchange';
+import { foldText } from '../search/searchText';
 import { getVerdict, type VerdictCode } from '../valuation/verdict';
 
 /** A null field matches every set. */
@@ -31,8 +31,7 @@ export function filterHighlights(
   );
 }
 
-/** The distinct themes of `highlights`, most frequent first. */
+/** The distinct themes of `highlights`, in alphabetical order. */
 export function listHighlightThemes(highlights: HighlightedSet[]): string[] {
-  const groups = [...groupByKey(highlights, ({ set }) => set.theme)];
-  return sortByValue(groups, ([, group]) => group.length, 'descending').map(([theme]) => theme);
+  return sortByValue([...new Set(highlights.map(({ set }) => set.theme))], foldText);
 }

@@ -21,11 +21,6 @@ export interface SetGroup {
 
 export type GroupCompletion = SetGroup & Completion;
 
-/** Themes rank by their sets on sale, and series by their year. */
-function getRank({ kind, onSaleCount, cover }: SetGroup): number {
-  return kind === 'theme' ? onSaleCount : cover.year;
-}
-
 /** Puts the groups with the most owned sets first. Ties keep the order of `groups`. */
 export function rankGroups(
   groups: SetGroup[],
@@ -33,5 +28,5 @@ export function rankGroups(
 ): GroupCompletion[] {
   return groups
     .map((group) => ({ ...group, ownedCount: ownedCountsByKey.get(group.key) ?? 0 }))
-    .sort((a, b) => b.ownedCount - a.ownedCount || getRank(b) - getRank(a));
+    .sort((a, b) => b.ownedCount - a.ownedCount);
 }

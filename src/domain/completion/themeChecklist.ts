@@ -92,8 +92,8 @@ export function listThemeSections(
     return { kind: 'years' as const, ...range, completion };
   });
   const sections: ThemeSection[] = [
-    { kind: 'upcoming', entries: entriesByKind.get('upcoming') ?? [] },
     ...yearSections,
+    { kind: 'upcoming', entries: entriesByKind.get('upcoming') ?? [] },
     { kind: 'uncounted', entries: entriesByKind.get('uncounted') ?? [] },
   ];
   return sections.filter((section) => section.entries.length > 0);

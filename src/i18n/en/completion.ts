@@ -5,7 +5,7 @@ export const completion = {
   complete: 'Complete',
   owned: 'Owned',
   costToFinish: 'about {{amount}} to finish',
-  partialCost: 'about {{amount}}, plus {{count, number}} without a price',
+  partialCost: 'about {{amount}} + {{count, number}} unpriced',
   unknownCost: 'no prices yet',
   estimate: 'Est. {{amount}}',
   onSale: '{{count, number}} on sale',

@@ -10,9 +10,9 @@ export function CompletionCount({ ownedCount, totalCount }: Completion): ReactEl
   const { t } = useTranslation();
   return (
     <Typography variant="display">
-      {formatCount(ownedCount)}
+      {`${formatCount(ownedCount)} `}
       <Typography variant="title" tone="secondary">
-        {` ${t('completion.ofTotal', { totalCount })}`}
+        {t('completion.ofTotal', { totalCount })}
       </Typography>
     </Typography>
   );

@@ -23,8 +23,8 @@ export function GroupListScreen({ kind }: { kind: GroupKind }): ReactElement {
   const [query, setQuery] = useState('');
   const read = useSetGroups(kind);
   const terms = getSearchTerms(query);
-  const groups = (read.data ?? []).filter(({ key, name }) =>
-    matchesSearchTerms(getSearchText([key, name]), terms),
+  const groups = (read.data ?? []).filter(({ key, name, cover }) =>
+    matchesSearchTerms(getSearchText([key, name, cover.theme]), terms),
   );
 
   return (

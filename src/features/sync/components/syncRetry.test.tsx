@@ -5,7 +5,7 @@ import { saveSettings } from '@/runtime/saveSettings';
 import { createTestApp, type TestApp } from '@test/createTestApp';
 import { buildSetListing } from '@test/factories';
 import { renderApp } from '@test/renderApp';
-import { fillField, pressButton } from '@test/userActions';
+import { fillField, pressButton, pressControl } from '@test/userActions';
 
 const GAIN = { percent: 12, startDate: '2027-01-01', endDate: '2027-01-08' };
 const LIST_RESPONSE = { status: 200, body: { setNumbers: ['10255'], gains: { 10255: GAIN } } };

@@ -40,7 +40,7 @@ describe('a theme page', () => {
 
     await openTheme({ sets: [...SETS, unpricedSet] });
 
-    expect(screen.getByText('3 missing · about $700, plus 1 without a price')).toBeOnTheScreen();
+    expect(screen.getByText('3 missing · about $700 + 1 unpriced')).toBeOnTheScreen();
   });
 
   it("adds an owned bundle to the theme's value but not to its completion", async () => {
