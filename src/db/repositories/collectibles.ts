@@ -1,4 +1,4 @@
-import type { ItemRef } from '@/domain/catalog/catalog';
+import type { ItemKind, ItemRef } from '@/domain/catalog/catalog';
 
 import type { SqlConnection } from '../database';
 
@@ -16,16 +16,16 @@ export const FIGURELESS_BAGS_QUERY = `
   WHERE series_number IS NOT NULL AND is_collectible_figure
     AND NOT EXISTS (SELECT 1 FROM set_minifigs WHERE set_number = catalog_items.ref_id)`;
 
-/** A collectible figure's one-bag set, or that set's figure. Empty for any other item. */
-export function listEquivalentItems(
-  sql: SqlConnection,
-  { kind, refId }: ItemRef,
-): Promise<ItemRef[]> {
+/** The one-bag set of each collectible figure among `items`, and the figure of each such set. */
+export function listEquivalentItems(sql: SqlConnection, items: ItemRef[]): Promise<ItemRef[]> {
+  const listRefIds = (kind: ItemKind): string[] =>
+    items.filter((item) => item.kind === kind).map(({ refId }) => refId);
   return sql.getAllAsync<ItemRef>(
     `WITH pairs AS (${COLLECTIBLE_PAIRS_QUERY})
-     SELECT 'minifig' AS kind, fig_id AS refId FROM pairs WHERE ?1 = 'set' AND set_number = ?2
+     SELECT 'minifig' AS kind, fig_id AS refId
+     FROM pairs WHERE set_number IN (SELECT value FROM json_each(?))
      UNION ALL
-     SELECT 'set', set_number FROM pairs WHERE ?1 = 'minifig' AND fig_id = ?2`,
-    [kind, refId],
+     SELECT 'set', set_number FROM pairs WHERE fig_id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(listRefIds('set')), JSON.stringify(listRefIds('minifig'))],
   );
 }

@@ -13,7 +13,7 @@ export function useItemHoldings(item: ItemRef): ValuedHolding[] {
   const holdings = usePortfolio().data?.holdings ?? [];
   const { data: equivalentItems = [] } = useSqlQuery(
     ['catalog', 'equivalentItems', item.kind, item.refId],
-    (sql) => listEquivalentItems(sql, item),
+    (sql) => listEquivalentItems(sql, [item]),
   );
   const items = [item, ...equivalentItems];
   return holdings.filter(({ ownedItem }) =>

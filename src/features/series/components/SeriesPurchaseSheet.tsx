@@ -9,7 +9,6 @@ import { Button } from '@/components/ui/Button';
 import { LabeledField } from '@/components/ui/LabeledField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Sheet } from '@/components/ui/Sheet';
-import { showToast } from '@/components/ui/Toast';
 import { getRetailPrice } from '@/domain/catalog/prices';
 import { sumQuantities } from '@/domain/collection/itemCounts';
 import type { ChecklistEntry } from '@/domain/completion/checklist';
@@ -19,6 +18,7 @@ import { FormConditionField } from '@/features/forms/components/FormConditionFie
 import { FormDateField } from '@/features/forms/components/FormDateField';
 import { useFormCommand } from '@/features/forms/hooks/useFormCommand';
 import { optionalAmountSchema } from '@/features/forms/schemas/fieldSchemas';
+import { useAddedToast } from '@/features/ownedItems/hooks/useAddedToast';
 import { addOwnedItems } from '@/features/ownedItems/services/addOwnedItems';
 import { formatMoney } from '@/i18n/format';
 import { useExchange } from '@/runtime/useExchange';
@@ -53,11 +53,12 @@ export function SeriesPurchaseSheet({ entries, onAdded, ...sheetProps }: Props):
     name: ['price', 'priceScope', 'currency', 'rows'],
   });
   const count = sumQuantities(rows);
+  const showAddedToast = useAddedToast();
   const addCommand = useFormCommand(addOwnedItems, {
     isSingleUse: true,
-    onSuccess: () => {
+    onSuccess: (fulfilledItems) => {
       onAdded();
-      showToast({ message: t('series.added', { count }) });
+      showAddedToast(t('series.added', { count }), fulfilledItems);
     },
   });
   const firstSet = entries[0]?.set;
