@@ -1,3 +1,4 @@
+import { Asset } from 'expo-asset';
 import { getDocumentAsync } from 'expo-document-picker';
 import { captureRef } from 'react-native-view-shot';
 
@@ -8,6 +9,18 @@ function downloadFile(url: string, fileName: string): void {
   link.href = url;
   link.download = fileName;
   link.click();
+}
+
+async function fetchDataUri(url: string): Promise<string> {
+  const response = await fetch(url);
+  if (!response.ok) throw new Error(`GET ${url} returned status ${response.status}.`);
+  const blob = await response.blob();
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(String(reader.result));
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(blob);
+  });
 }
 
 /** Reads through the browser's File API, and downloads what a phone would share. */
@@ -23,8 +36,13 @@ export const browserFiles: Files = {
     };
   },
 
-  async shareTextFile({ name, mimeType, text }) {
-    downloadFile(URL.createObjectURL(new Blob([text], { type: mimeType })), name);
+  async shareFile({ name, mimeType, content }) {
+    downloadFile(URL.createObjectURL(new Blob([content], { type: mimeType })), name);
+  },
+
+  // A page cannot write a PDF file, so this downloads the HTML for the browser to print.
+  async sharePdf({ name, html }) {
+    downloadFile(URL.createObjectURL(new Blob([html], { type: 'text/html' })), `${name}.html`);
   },
 
   async shareViewImage(view, fileName) {
@@ -33,4 +51,11 @@ export const browserFiles: Files = {
 
   // The browser's camera returns a data URI, which has no file.
   deleteFile() {},
+
+  // The browser keeps no copy of a picked or downloaded file.
+  deleteCachedDocuments() {},
+
+  encodePhoto: fetchDataUri,
+
+  encodeFont: (assetId) => fetchDataUri(Asset.fromModule(assetId).uri),
 };

@@ -15,6 +15,7 @@ const DATE_PATTERNS = {
   weekdayInitial: 'EEEEE',
   monthYear: 'MMM yyyy',
   month: 'MMM',
+  monthInitial: 'MMMMM',
   year: 'yyyy',
 } as const;
 

@@ -1,11 +1,13 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { captureRef } from 'react-native-view-shot';
 
 import { deviceFiles } from './files';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 
@@ -32,9 +34,9 @@ test('a picked file has its original name and the bytes of its cached copy', asy
 
 test('sharing under a name used before shares only the new text', async () => {
   const file = { name: 'backup.json', mimeType: 'application/json' };
-  await deviceFiles.shareTextFile({ ...file, text: '[1, 2, 3]' });
+  await deviceFiles.shareFile({ ...file, content: '[1, 2, 3]' });
 
-  await deviceFiles.shareTextFile({ ...file, text: '[]' });
+  await deviceFiles.shareFile({ ...file, content: '[]' });
 
   expect(await getSharedFile().text()).toBe('[]');
 });
@@ -54,4 +56,28 @@ test('a deleted file no longer exists', () => {
   deviceFiles.deleteFile(photo.uri);
 
   expect(photo.exists).toBe(false);
+});
+
+test('a printed PDF is shared under the given name', async () => {
+  const printedFile = new File(Paths.cache, 'random-name.pdf');
+  printedFile.write('%PDF');
+  printToFileAsync.mockResolvedValue({ uri: printedFile.uri });
+  const paper = { width: 595, height: 842, margin: 36 };
+
+  await deviceFiles.sharePdf({ name: 'report.pdf', html: '<p>Report</p>', paper });
+
+  expect([getSharedFile().name, await getSharedFile().text()]).toEqual(['report.pdf', '%PDF']);
+});
+
+test.each([
+  ['studbook-backup-2027-01-08.json', false],
+  ['DocumentPicker/random-name.csv', false],
+  ['catalog.db', true],
+])('after deleting the cached documents, %s exists: %s', (path, expected) => {
+  new Directory(Paths.cache, 'DocumentPicker').create({ idempotent: true });
+  new File(Paths.cache, path).write('abc');
+
+  deviceFiles.deleteCachedDocuments();
+
+  expect(new File(Paths.cache, path).exists).toBe(expected);
 });

@@ -36,20 +36,42 @@ export interface PickedFile {
   readBytes(): Promise<Uint8Array>;
 }
 
-export interface TextFile {
+export interface SharedFile {
   name: string;
   mimeType: string;
-  text: string;
+  content: string | Uint8Array<ArrayBuffer>;
 }
 
+/** In points. */
+export interface PaperSize {
+  width: number;
+  height: number;
+  margin: number;
+}
+
+export interface PrintedDocument {
+  name: string;
+  html: string;
+  paper: PaperSize;
+}
+
+/** The name of every shared file starts with `studbook-`, by which it is found for deletion. */
 export interface Files {
   /** Accepts any MIME type. Resolves to null if the user cancels. */
   pickFile(): Promise<PickedFile | null>;
-  shareTextFile(file: TextFile): Promise<void>;
+  shareFile(file: SharedFile): Promise<void>;
+  /** Prints the document to a PDF file and opens the share sheet with it. */
+  sharePdf(document: PrintedDocument): Promise<void>;
   /** Renders `view` as a PNG image and opens the share sheet with it. */
   shareViewImage(view: View, fileName: string): Promise<void>;
   /** Does nothing if there is no file at `uri`. */
   deleteFile(uri: string): void;
+  /** Deletes the app's copies of every shared and picked file. */
+  deleteCachedDocuments(): void;
+  /** A thumbnail as a data URI. Rejects if the photo is neither cached nor reachable. */
+  encodePhoto(url: string): Promise<string>;
+  /** A bundled TrueType font as a data URI. */
+  encodeFont(assetId: number): Promise<string>;
 }
 
 export interface TextRecognizer {

@@ -1,7 +1,8 @@
-import type { Files, PickedFile, TextFile } from '@/services/types';
+import type { Files, PickedFile, PrintedDocument, SharedFile } from '@/services/types';
 
 export class FakeFiles implements Files {
-  sharedFiles: TextFile[] = [];
+  sharedFiles: SharedFile[] = [];
+  sharedPdfs: PrintedDocument[] = [];
   sharedImageNames: string[] = [];
   deletedUris: string[] = [];
   private pickedFile: PickedFile | null = null;
@@ -16,8 +17,12 @@ export class FakeFiles implements Files {
     return this.pickedFile;
   }
 
-  async shareTextFile(file: TextFile) {
+  async shareFile(file: SharedFile) {
     this.sharedFiles.push(file);
+  }
+
+  async sharePdf(document: PrintedDocument) {
+    this.sharedPdfs.push(document);
   }
 
   async shareViewImage(_view: unknown, fileName: string) {
@@ -26,5 +31,18 @@ export class FakeFiles implements Files {
 
   deleteFile(uri: string) {
     this.deletedUris.push(uri);
+  }
+
+  deleteCachedDocuments() {
+    this.sharedFiles = [];
+    this.sharedPdfs = [];
+  }
+
+  async encodePhoto(url: string) {
+    return `data:image/jpeg,${url}`;
+  }
+
+  async encodeFont() {
+    return 'data:font/ttf,';
   }
 }

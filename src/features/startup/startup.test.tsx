@@ -33,10 +33,10 @@ function throwError() {
 }
 
 async function exportBackupFromScreen({ files }) {
-  const shareTextFile = jest.spyOn(files, 'shareTextFile');
+  const shareFile = jest.spyOn(files, 'shareFile');
   fireEvent.press(screen.getByText('Export a backup'));
   await flushPendingWork();
-  return shareTextFile.mock.lastCall[0].text;
+  return shareFile.mock.lastCall[0].content;
 }
 
 it('offers a backup when the cache cannot be created', async () => {
@@ -62,7 +62,7 @@ describe('after a render failure', () => {
 
   it('reports a backup that could not be exported', async () => {
     const services = await relaunchWithServices({ setNativeAppearance: throwError });
-    jest.spyOn(services.files, 'shareTextFile').mockRejectedValue(new Error('disk full'));
+    jest.spyOn(services.files, 'shareFile').mockRejectedValue(new Error('disk full'));
 
     await exportBackupFromScreen(services);
 

@@ -18,6 +18,7 @@ import { offers } from './offers';
 import { onboarding } from './onboarding';
 import { portfolio } from './portfolio';
 import { profitCheck } from './profitCheck';
+import { reports } from './reports';
 import { scanner } from './scanner';
 import { series } from './series';
 import { settings } from './settings';
@@ -49,6 +50,7 @@ export const en = {
   onboarding,
   portfolio,
   profitCheck,
+  reports,
   scanner,
   series,
   settings,

@@ -1,5 +1,5 @@
+import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
@@ -9,25 +9,20 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { showToast } from '@/components/ui/Toast';
-import { useCommand } from '@/features/forms/hooks/useCommand';
+import { useExportCommand } from '@/features/reports/hooks/useExportCommand';
 import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
-import { useExchange } from '@/runtime/useExchange';
 
 import { DeleteDataSheet } from './DeleteDataSheet';
-import { useBackupCommand } from '../hooks/useBackupCommand';
+import { ExportSheet } from './ExportSheet';
 import { useLastBackup } from '../hooks/useLastBackup';
-import { exportCollectionCsv } from '../services/exportCollectionCsv';
+import { exportBackup } from '../services/exportBackup';
 
 export function DataSettings(): ReactElement {
   const { t } = useTranslation();
   const router = useGuardedRouter();
-  const exchange = useExchange();
   const lastBackup = useLastBackup();
-  const backupCommand = useBackupCommand();
-  const csvCommand = useCommand(exportCollectionCsv, {
-    onError: () => showToast({ message: t('backup.exportFailed') }),
-  });
+  const backupCommand = useExportCommand(exportBackup);
+  const [isExportSheetVisible, setIsExportSheetVisible] = useState(false);
   const [isDeleteSheetVisible, setIsDeleteSheetVisible] = useState(false);
 
   return (
@@ -42,6 +37,12 @@ export function DataSettings(): ReactElement {
         />
         <ListRow
           icon={Share}
+          title={t('backup.export.title')}
+          subtitle={t('backup.export.detail')}
+          onPress={() => setIsExportSheetVisible(true)}
+        />
+        <ListRow
+          icon={Archive}
           title={t('backup.exportTitle')}
           subtitle={lastBackup?.label}
           onPress={() => backupCommand.run()}
@@ -53,18 +54,13 @@ export function DataSettings(): ReactElement {
           onPress={() => router.push('/restore')}
         />
         <ListRow
-          icon={FileSpreadsheet}
-          title={t('backup.csvTitle')}
-          subtitle={t('backup.csvDetail')}
-          onPress={() => csvCommand.run(exchange)}
-        />
-        <ListRow
           icon={Trash}
           title={t('backup.deletion.action')}
           isDestructive
           onPress={() => setIsDeleteSheetVisible(true)}
         />
       </RowGroup>
+      <ExportSheet visible={isExportSheetVisible} onClose={() => setIsExportSheetVisible(false)} />
       <DeleteDataSheet
         visible={isDeleteSheetVisible}
         onClose={() => setIsDeleteSheetVisible(false)}

@@ -9,10 +9,11 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Typography } from '@/components/ui/Typography';
 import { DoubleTapGuard } from '@/features/forms/components/DoubleTapGuard';
 import { useFormCommand } from '@/features/forms/hooks/useFormCommand';
+import { useExportCommand } from '@/features/reports/hooks/useExportCommand';
 import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 
-import { useBackupCommand } from '../hooks/useBackupCommand';
 import { useLastBackup } from '../hooks/useLastBackup';
+import { exportBackup } from '../services/exportBackup';
 import { deleteAllData } from '../services/replaceUserData';
 
 type Props = { visible: boolean; onClose: () => void };
@@ -21,7 +22,7 @@ export function DeleteDataSheet({ visible, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const router = useGuardedRouter();
   const lastBackup = useLastBackup();
-  const backupCommand = useBackupCommand();
+  const backupCommand = useExportCommand(exportBackup);
   const deleteCommand = useFormCommand<void, void>(deleteAllData, {
     isSingleUse: true,
     onSuccess: () => {
@@ -57,7 +58,7 @@ export function DeleteDataSheet({ visible, onClose }: Props): ReactElement {
         </>
       }
     >
-      {backupCommand.error && <Banner variant="error" message={t('backup.exportFailed')} />}
+      {backupCommand.error && <Banner variant="error" message={t('reports.exportFailed')} />}
       {deleteCommand.errorMessage && (
         <Banner variant="error" message={deleteCommand.errorMessage} />
       )}

@@ -14,11 +14,12 @@ import { showToast } from '@/components/ui/Toast';
 import { countUnsoldItems, type UserData } from '@/domain/user/userData';
 import { useCommand } from '@/features/forms/hooks/useCommand';
 import { ItemCountCard } from '@/features/portfolio/components/ItemCountCard';
+import { useExportCommand } from '@/features/reports/hooks/useExportCommand';
 import { i18n } from '@/i18n';
 import { formatDate, joinFacts } from '@/i18n/format';
 import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 
-import { useBackupCommand } from '../hooks/useBackupCommand';
+import { exportBackup } from '../services/exportBackup';
 import type { RestorePreview } from '../services/pickBackup';
 import { restoreBackup } from '../services/replaceUserData';
 
@@ -39,7 +40,7 @@ export function RestoreReview({
   const { t } = useTranslation();
   const router = useGuardedRouter();
   const hasCurrentData = currentData.ownedItems.length + currentData.wishItems.length > 0;
-  const backupCommand = useBackupCommand();
+  const backupCommand = useExportCommand(exportBackup);
   const restoreCommand = useCommand(restoreBackup, {
     isSingleUse: true,
     onSuccess: () => {

@@ -7,10 +7,10 @@ import type { Files } from '@/services/types';
 import { type Backup, serializeBackup } from '../backupFile';
 
 export function shareBackup(files: Files, backup: Backup): Promise<void> {
-  return files.shareTextFile({
+  return files.shareFile({
     name: `studbook-backup-${backup.createdOn}.json`,
     mimeType: 'application/json',
-    text: serializeBackup(backup),
+    content: serializeBackup(backup),
   });
 }
 

@@ -28,8 +28,8 @@ describe('restoreBackup', () => {
     const property = fc.asyncProperty(userDataArbitrary, async (userData) => {
       await source.runtime.database.write((sql) => writeUserData(sql, userData));
       await exportBackup(source.runtime);
-      const { name, text } = source.services.files.sharedFiles.pop();
-      target.services.files.setPickedFile(name, text);
+      const { name, content } = source.services.files.sharedFiles.pop();
+      target.services.files.setPickedFile(name, content);
 
       await restoreBackup(target.runtime, (await pickBackup(target.runtime)).backup);
 
@@ -65,6 +65,15 @@ describe('deleteAllData', () => {
     await deleteAllData(runtime);
 
     expect(await runtime.database.read(readUserData)).toEqual(EMPTY_USER_DATA);
+  });
+
+  it('deletes the exported files', async () => {
+    const { runtime, services } = await createTestApp();
+    await exportBackup(runtime);
+
+    await deleteAllData(runtime);
+
+    expect(services.files.sharedFiles).toEqual([]);
   });
 
   it('keeps the cached catalog', async () => {

@@ -33,6 +33,7 @@ export function restoreBackup(runtime: Runtime, { createdOn, data }: Backup): Pr
   return replaceUserData(runtime, data, createdOn);
 }
 
-export function deleteAllData(runtime: Runtime): Promise<void> {
-  return replaceUserData(runtime, EMPTY_USER_DATA, null);
+export async function deleteAllData(runtime: Runtime): Promise<void> {
+  runtime.services.files.deleteCachedDocuments();
+  await replaceUserData(runtime, EMPTY_USER_DATA, null);
 }

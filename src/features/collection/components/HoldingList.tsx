@@ -2,10 +2,12 @@ import { type ReactElement, useState } from 'react';
 
 import type { SegmentPosition } from '@/components/ui/CardSegment';
 import { ListHeader } from '@/components/ui/ListHeader';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { useTabScrollRef } from '@/components/ui/useTabScrollRef';
 import type { ValuedHolding } from '@/domain/portfolio/portfolio';
 import { ItemList, type ItemListRef } from '@/features/catalog/components/ItemList';
 import { DeleteItemsSheet } from '@/features/ownedItems/components/DeleteItemsSheet';
+import { ReportRow } from '@/features/reports/components/ReportRow';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
 import { useManualRefresh } from '@/features/sync/hooks/useManualRefresh';
 import { useSetting } from '@/runtime/useSetting';
@@ -50,6 +52,11 @@ export function HoldingList({ list, selection, onCloseSearch }: Props): ReactEle
             {hasRows && <HoldingTotalsLine list={list} />}
             {(hasRows || !hasAllUnsoldSets) && (
               <HoldingListControls list={list} selection={selection} />
+            )}
+            {hasRows && list.filter.saleStatus === 'sold' && (
+              <RowGroup>
+                <ReportRow report="sales" />
+              </RowGroup>
             )}
           </ListHeader>
         }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { TextLink } from '@/components/ui/TextLink';
 import { TotalsLine } from '@/components/ui/TotalsLine';
 import { hasKnownProfit, sumHoldings } from '@/domain/portfolio/portfolio';
+import { ExportButton } from '@/features/backup/components/ExportButton';
 import { TotalsInfoButton } from '@/features/portfolio/components/TotalsInfoButton';
 import { formatValue, getProfitStat } from '@/features/portfolio/holdingLabels';
 import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
@@ -39,6 +40,7 @@ export function HoldingTotalsLine({ list }: { list: HoldingListState }): ReactEl
           onPress={() => router.navigate('/prices-paid')}
         />
       )}
+      <ExportButton />
       <TotalsInfoButton
         holdings={holdings}
         onSelectCaveat={(caveat) =>

@@ -1,11 +1,13 @@
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RowGroup } from '@/components/ui/RowGroup';
 import { getRealisedProfit, rankPerformances } from '@/domain/portfolio/insights';
 import { SimulatedPricesNote } from '@/features/catalog/components/SimulatedPricesNote';
 import { PortfolioOutlook } from '@/features/investor/components/PortfolioOutlook';
 import { PricesPaidBanner } from '@/features/portfolio/components/PricesPaidBanner';
 import type { ChangedPortfolio } from '@/features/portfolio/hooks/useValueChange';
+import { ReportRow } from '@/features/reports/components/ReportRow';
 
 import { AllocationCard } from './AllocationCard';
 import { PerformanceList } from './PerformanceList';
@@ -29,6 +31,11 @@ export function InsightCards({ data }: { data: ChangedPortfolio }): ReactElement
     <>
       <ReturnCard portfolio={portfolio} realisedProfit={realisedProfit} />
       {totals.valueCents > 0 && <AllocationCard portfolio={portfolio} />}
+      {totals.copyCount > 0 && (
+        <RowGroup>
+          <ReportRow report="insurance" />
+        </RowGroup>
+      )}
       <ValueHistoryCard data={data} />
       <PricesPaidBanner unknownCostCount={totals.unknownCostCount} />
       <PerformanceList title={t('insights.performance.best')} performances={best} />

@@ -9,11 +9,13 @@ import type { Cents } from '@/domain/money/money';
 import type { RealisedProfit } from '@/domain/portfolio/insights';
 import { AmountRow } from '@/features/portfolio/components/AmountRow';
 import { formatMoney, joinFacts } from '@/i18n/format';
+import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 import { useExchange } from '@/runtime/useExchange';
 import { getChangeTone } from '@/theme';
 
 export function RealisedProfitCard({ years, totals }: RealisedProfit): ReactElement {
   const { t } = useTranslation();
+  const router = useGuardedRouter();
   const { currency } = useExchange();
   const formatProfit = (cents: Cents): string => formatMoney(cents, currency, { isSigned: true });
   const bars = years.map(({ year, profitCents }) => ({
@@ -25,7 +27,11 @@ export function RealisedProfitCard({ years, totals }: RealisedProfit): ReactElem
 
   return (
     <Card>
-      <SectionHeader variant="card" title={t('insights.realised.title')} />
+      <SectionHeader
+        variant="card"
+        title={t('insights.realised.title')}
+        action={{ label: t('reports.sales.title'), onPress: () => router.push('/reports/sales') }}
+      />
       <Typography variant="caption" tone="secondary">
         {joinFacts([
           t('portfolio.soldCount', { count: totals.copyCount }),

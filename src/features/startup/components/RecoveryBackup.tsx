@@ -32,7 +32,7 @@ export function RecoveryBackup(): ReactElement | null {
   return (
     <Card>
       <Typography tone={hasFailed ? 'loss' : 'secondary'} align="center" aria-live="polite">
-        {t(hasFailed ? 'backup.exportFailed' : 'startup.backupOffer')}
+        {t(hasFailed ? 'reports.exportFailed' : 'startup.backupOffer')}
       </Typography>
       <Button
         label={t('backup.exportTitle')}

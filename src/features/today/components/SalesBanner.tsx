@@ -22,7 +22,7 @@ export function SalesBanner({ soldHoldings }: { soldHoldings: ValuedHolding[] })
       icon={Tag}
       title={t('portfolio.soldCount', { count: copyCount })}
       message={message}
-      onPress={() => router.push('/insights')}
+      onPress={() => router.push('/reports/sales')}
     />
   );
 }

@@ -1,0 +1,1 @@
+export { InsuranceReportScreen as default } from '@/features/reports/components/InsuranceReportScreen';
