@@ -1,4 +1,4 @@
-import { saveOwnedItems } from '@/db/repositories/ownedItems';
+import { deleteOwnedItems, saveOwnedItems } from '@/db/repositories/ownedItems';
 import { readUserData } from '@/db/repositories/userData';
 import type { OwnedItem } from '@/domain/collection/ownedItem';
 import type { ImportChoices } from '@/features/import/plan/importPlan';
@@ -13,9 +13,9 @@ import type { TestApp } from './createTestApp';
 export async function importFile(
   { runtime }: TestApp,
   parsedFile: ImportFile,
-  choices: Partial<ImportChoices> = {},
+  { fileName = 'list.csv', ...choices }: Partial<ImportChoices> & { fileName?: string } = {},
 ) {
-  const file = await runtime.database.read((sql) => matchImportFile(sql, parsedFile));
+  const file = await runtime.database.read((sql) => matchImportFile(sql, parsedFile, fileName));
   return commitImport(runtime, {
     file,
     choices: { ...getDefaultAnswers(file, 'USD'), ...choices },
@@ -26,8 +26,17 @@ export function readStoredData({ runtime }: TestApp) {
   return runtime.database.read(readUserData);
 }
 
+export async function readRecords(app: TestApp) {
+  return (await readStoredData(app)).ownedItems;
+}
+
 export async function readQuantities(app: TestApp) {
   return (await readStoredData(app)).ownedItems.map((item) => item.quantity);
+}
+
+export async function deleteFirstRecord(app: TestApp) {
+  const [item] = (await readStoredData(app)).ownedItems;
+  await app.runtime.database.write((sql) => deleteOwnedItems(sql, [item.id]));
 }
 
 export async function editFirstRecord(app: TestApp, changes: Partial<OwnedItem>) {

@@ -78,8 +78,18 @@ export const userDataArbitrary = fc
       }),
     ),
     importedCopies: buildKeyedArray(
-      fc.record({ site: fc.constantFrom(...IMPORT_SITES), kind, refId, quantity }),
-      (copies) => `${copies.site} ${copies.kind} ${copies.refId}`,
+      fc.record({
+        site: fc.constantFrom(...IMPORT_SITES),
+        listNumber: fc.nat(9),
+        listName: fc.constantFrom('', 'loft'),
+        kind,
+        refId,
+        quantity,
+        isWished: fc.boolean(),
+        assumedCondition: fc.option(fc.constantFrom(...CONDITIONS)),
+        checksum: fc.option(fc.nat()),
+      }),
+      (copies) => `${copies.site} ${copies.listNumber} ${copies.kind} ${copies.refId}`,
     ),
     filledWishlists: buildKeyedArray(filledWishlist, (wishlist) =>
       getWishlistNameKey(wishlist.name),

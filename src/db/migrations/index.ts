@@ -3,6 +3,7 @@ import { initialMigration } from './001_initial';
 import { separateCacheMigration } from './002_separate_cache';
 import { recordDetailsMigration } from './003_record_details';
 import { portfolioBaselinesMigration } from './004_portfolio_baselines';
+import { importListsMigration } from './005_import_lists';
 
 /** Append only: the script at index N upgrades a database from `user_version` N to N + 1. */
 const MIGRATIONS = [
@@ -10,6 +11,7 @@ const MIGRATIONS = [
   separateCacheMigration,
   recordDetailsMigration,
   portfolioBaselinesMigration,
+  importListsMigration,
 ];
 
 export class NewerDatabaseError extends Error {

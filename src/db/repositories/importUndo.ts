@@ -1,4 +1,10 @@
+import type { LastImport } from '@/domain/collection/lastImport';
+
 import type { SqlConnection } from '../database';
+import { defineStoredValue } from '../storedValue';
+
+/** Not part of a backup. Replacing the user's data clears it. */
+export const storedLastImport = defineStoredValue<LastImport | null>('lastImport', null);
 
 export async function deleteWishlistIfEmpty(sql: SqlConnection, id: string): Promise<void> {
   await sql.runAsync(

@@ -1,3 +1,4 @@
+import type { Condition } from './ownedItem';
 import type { ItemRef } from '../catalog/catalog';
 
 /** The sources of an import: four sites, and the collector's own spreadsheet. */
@@ -11,8 +12,22 @@ export const IMPORT_SITES = [
 export type ImportSite = (typeof IMPORT_SITES)[number];
 export type ExportSite = Exclude<ImportSite, 'spreadsheet'>;
 
-/** How many copies of an item a site's exports have added so far. */
-export interface ImportedCopies extends ItemRef {
+/** A list that is imported again as it grows, such as a site's collection or one spreadsheet. */
+export interface ImportList {
   site: ImportSite;
+  listNumber: number;
+  /** A spreadsheet's file name in lower case, without its extension. Empty for a site. */
+  listName: string;
+}
+
+/** One entry of a list's ledger: what its imports have accounted for of one item. */
+export interface ImportedCopies extends ImportList, ItemRef {
+  /** The most copies, sold ones included, that any version of the list has had. */
   quantity: number;
+  /** True once any version of the list has wanted the item. */
+  isWished: boolean;
+  /** The condition given to added copies whose rows stated none. */
+  assumedCondition: Condition | null;
+  /** Of the item's rows at the latest import; null if unknown. */
+  checksum: number | null;
 }

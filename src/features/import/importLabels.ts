@@ -1,8 +1,10 @@
 import type { ImportSite } from '@/domain/collection/importSite';
 import { i18n } from '@/i18n';
-import { formatCount, formatDate } from '@/i18n/format';
+import { formatCount, formatDate, joinFacts } from '@/i18n/format';
 
+import { countPlannedItems, type ImportPlan, type PlanCounts } from './plan/importPlan';
 import { type Answers, findAmbiguousDate, type QuestionName } from './plan/questions';
+import { needsAttention } from './plan/skipReasons';
 import { WARNING_LIMITS } from './readers/cells';
 import {
   type FileProblem,
@@ -18,6 +20,34 @@ const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
 export function getSiteName(site: ImportSite): string {
   return i18n.t(`importing.sites.${site}.name`);
+}
+
+/** Null if there is nothing to commit. An answer about overlapping items is worth a commit. */
+export function getConfirmLabel(counts: PlanCounts, hasOverlap: boolean): string | null {
+  const count = counts.setCount + counts.minifigCount + counts.wishCount + counts.soldCount;
+  if (count > 0) return i18n.t('importing.confirm', { count });
+  if (counts.filledCount > 0) return i18n.t('importing.update', { count: counts.filledCount });
+  return hasOverlap ? i18n.t('importing.overlap.save') : null;
+}
+
+export function describeOutcome(
+  plan: ImportPlan,
+  fulfilledWishCount: number,
+): { title: string; subtitle: string } {
+  const { setCount, minifigCount, soldCount, filledCount } = countPlannedItems(plan);
+  const counts = [
+    ['sets', setCount],
+    ['minifigs', minifigCount],
+    ['filled', filledCount],
+    ['sold', soldCount],
+    ['fulfilled', fulfilledWishCount],
+  ] as const;
+  const [title = i18n.t('importing.result.unchanged'), ...facts] = counts
+    .filter(([, count]) => count > 0)
+    .map(([name, count]): string => i18n.t(`importing.result.${name}`, { count }));
+  const skippedCount = plan.skippedRows.filter(needsAttention).length;
+  if (skippedCount > 0) facts.push(i18n.t('importing.result.skipped', { count: skippedCount }));
+  return { title, subtitle: joinFacts(facts) };
 }
 
 export function describeFileProblem(problem: FileProblem): string {

@@ -68,6 +68,17 @@ function assignPurchaseIds(items: z.output<typeof ownedItemSchema>[]): OwnedItem
   });
 }
 
+const importedCopiesSchema = z.object({
+  site: z.enum(IMPORT_SITES),
+  listNumber: countSchema.default(0),
+  listName: z.string().default(''),
+  ...itemRefFields,
+  quantity: countSchema,
+  isWished: z.boolean().default(false),
+  assumedCondition: z.enum(CONDITIONS).nullable().default('built'),
+  checksum: countSchema.nullable().default(null),
+});
+
 const wishItemSchema = z.object({
   id: idSchema,
   wishlistId: idSchema,
@@ -103,9 +114,7 @@ export const userDataSchema: z.ZodType<UserData> = z
   .object({
     settings: settingsSchema,
     ownedItems: z.array(ownedItemSchema).transform(assignPurchaseIds),
-    importedCopies: z.array(
-      z.object({ site: z.enum(IMPORT_SITES), ...itemRefFields, quantity: z.int().min(1) }),
-    ),
+    importedCopies: z.array(importedCopiesSchema),
     wishlists: z.array(z.object({ id: idSchema, name: z.string().min(1), order: z.int() })),
     wishItems: z.array(wishItemSchema),
     portfolioPoints: z.array(

@@ -19,8 +19,6 @@ async function openImportFile(app, text) {
 it('gives the reason for a skipped row', async () => {
   await openImportFile(await createTestApp(), `${BRICKSET_FILE}\n99999-1,1`);
 
-  await pressText('1 skipped');
-
   expect(screen.getByText('Not in the catalogue')).toBeOnTheScreen();
 });
 
@@ -28,6 +26,7 @@ it('shows the quantity and price of a record that a row raises', async () => {
   const app = await createTestApp({ ownedItems: [buildOwnedItem({ condition: 'built' })] });
 
   await openImportFile(app, BRICKSET_FILE);
+  await pressText('More copies');
 
   expect(screen.getByText('1 → 2 copies, at the $50.00 you paid')).toBeOnTheScreen();
 });
@@ -48,7 +47,7 @@ it('commits once on a double tap, so that Undo removes everything', async () => 
 
   fireEvent.press(screen.getByText('Import 1 item'));
   await pressText('Import 1 item');
-  await pressText('Undo');
+  await pressText('Undo this import');
   await pressText('Undo import');
 
   expect(await app.runtime.database.read(listOwnedItems)).toEqual([]);
@@ -59,7 +58,7 @@ it('removes the imported items on Undo', async () => {
   await openImportFile(app, BRICKSET_FILE);
   await pressText('Import 1 item');
 
-  await pressText('Undo');
+  await pressText('Undo this import');
   await pressText('Undo import');
 
   expect(await app.runtime.database.read(listOwnedItems)).toEqual([]);

@@ -4,75 +4,126 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
-import { getSegmentPosition } from '@/components/ui/CardSegment';
+import { getSegmentPosition, type SegmentPosition } from '@/components/ui/CardSegment';
 import { Chip } from '@/components/ui/Chip';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useScrollContentStyle } from '@/components/ui/useScrollContentStyle';
 import { createStyles } from '@/theme';
 
 import { type PlanRow, PlanRowItem } from './PlanRowItem';
 import type { ImportPlan } from '../plan/importPlan';
+import { getRowKey } from '../plan/matching';
+import { needsAttention } from '../plan/skipReasons';
+import type { FileEntry } from '../readers/types';
 
-const GROUP_NAMES = ['addedRows', 'wishRows', 'repeatedRows', 'skippedRows'] as const;
+const GROUP_NAMES = ['added', 'updated', 'wished', 'repeated', 'ignored'] as const;
+type GroupName = (typeof GROUP_NAMES)[number];
 
-/** The plan's rows, one group at a time, under `children`. */
+const COLLAPSED_ROW_COUNT = 4;
+
+/** `controls` stands for the block between the skipped rows and the rows of the chosen group. */
+type ListItem = (SegmentPosition & { row: PlanRow }) | 'controls';
+
+type Props = {
+  plan: ImportPlan;
+  unmatchedEntries: FileEntry[];
+  header: ReactNode;
+  questions: ReactNode;
+  onFindMatch: (entry: FileEntry) => void;
+};
+
+/** The skipped rows that need attention, then `questions`, then the other rows by group. */
 export function PlanList({
   plan,
-  children,
-}: {
-  plan: ImportPlan;
-  children: ReactNode;
-}): ReactElement {
+  unmatchedEntries,
+  header,
+  questions,
+  onFindMatch,
+}: Props): ReactElement {
   const styles = useStyles();
   const contentStyle = useScrollContentStyle();
   const { t } = useTranslation();
-  const [chosenGroupName, setChosenGroupName] = useState<keyof ImportPlan>('addedRows');
+  const [chosenGroupName, setChosenGroupName] = useState<GroupName>('added');
+  const [isExpanded, setIsExpanded] = useState(false);
 
-  const groupNames = GROUP_NAMES.filter((name) => plan[name].length > 0);
-  const groupName = groupNames.includes(chosenGroupName)
-    ? chosenGroupName
-    : (groupNames[0] ?? 'addedRows');
-  const warningCount = plan.addedRows.filter(hasWarning).length;
-  const groupRows: PlanRow[] = plan[groupName];
-  const rows = [...groupRows.filter(hasWarning), ...groupRows.filter((row) => !hasWarning(row))];
+  const skippedRows = plan.skippedRows.filter(needsAttention);
+  const warnedRows = plan.addedRows.filter((row) => row.warnings.length > 0);
+  const rowsByGroup: Record<GroupName, PlanRow[]> = {
+    added: [...warnedRows, ...plan.addedRows.filter((row) => row.warnings.length === 0)],
+    updated: plan.updatedRows,
+    wished: plan.wishRows,
+    repeated: plan.repeatedRows,
+    ignored: plan.skippedRows.filter((row) => !needsAttention(row)),
+  };
+  const groupNames = GROUP_NAMES.filter((name) => rowsByGroup[name].length > 0);
+  const groupName = groupNames.includes(chosenGroupName) ? chosenGroupName : groupNames[0];
+  const entriesByRowKey = new Map(unmatchedEntries.map((entry) => [getRowKey(entry.label), entry]));
+  const items: ListItem[] = [
+    ...toListItems(isExpanded ? skippedRows : skippedRows.slice(0, COLLAPSED_ROW_COUNT)),
+    'controls',
+    ...toListItems(groupName ? rowsByGroup[groupName] : []),
+  ];
+  const expandAction = {
+    label: t(isExpanded ? 'importing.showFewer' : 'importing.showAll'),
+    onPress: () => setIsExpanded(!isExpanded),
+  };
+
+  function renderItem({ item }: { item: ListItem }): ReactElement {
+    if (item !== 'controls') {
+      const entry = entriesByRowKey.get(getRowKey(item.row.label));
+      return <PlanRowItem {...item} onFindMatch={entry && (() => onFindMatch(entry))} />;
+    }
+    return (
+      <View style={[styles.block, skippedRows.length > 0 && styles.spaced]}>
+        {questions}
+        {warnedRows.length > 0 && (
+          <Banner
+            variant="warning"
+            message={t('importing.warningCount', { count: warnedRows.length })}
+          />
+        )}
+        <View style={styles.groups}>
+          {groupNames.map((name) => (
+            <Chip
+              key={name}
+              label={t(`importing.groups.${name}`, { count: rowsByGroup[name].length })}
+              isSelected={name === groupName}
+              onPress={() => setChosenGroupName(name)}
+            />
+          ))}
+        </View>
+      </View>
+    );
+  }
 
   return (
     <FlashList
-      data={rows}
+      data={items}
+      getItemType={(item) => typeof item}
       contentContainerStyle={contentStyle}
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
-        <View style={styles.header}>
-          {children}
-          {warningCount > 0 && (
-            <Banner
-              variant="warning"
-              message={t('importing.warningCount', { count: warningCount })}
+        <View style={styles.block}>
+          {header}
+          {skippedRows.length > 0 && (
+            <SectionHeader
+              title={t('importing.skippedCount', { count: skippedRows.length })}
+              action={skippedRows.length > COLLAPSED_ROW_COUNT ? expandAction : undefined}
             />
           )}
-          <View style={styles.groups}>
-            {groupNames.map((name) => (
-              <Chip
-                key={name}
-                label={t(`importing.groups.${name}`, { count: plan[name].length })}
-                isSelected={name === groupName}
-                onPress={() => setChosenGroupName(name)}
-              />
-            ))}
-          </View>
         </View>
       }
-      renderItem={({ item, index }) => (
-        <PlanRowItem row={item} {...getSegmentPosition(index, rows.length)} />
-      )}
+      renderItem={renderItem}
     />
   );
 }
 
-function hasWarning(row: PlanRow): boolean {
-  return 'warnings' in row && row.warnings.length > 0;
+function toListItems(rows: PlanRow[]): ListItem[] {
+  return rows.map((row, index) => ({ row, ...getSegmentPosition(index, rows.length) }));
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  header: { gap: spacing.md, paddingBottom: spacing.sm },
+  block: { gap: spacing.md, paddingBottom: spacing.md },
+  spaced: { paddingTop: spacing.md },
   groups: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 }));

@@ -4,7 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import type { CatalogItem } from '@/domain/catalog/catalog';
 import { useFormCommand } from '@/features/forms/hooks/useFormCommand';
 import { ItemCountCard } from '@/features/portfolio/components/ItemCountCard';
 import { joinFacts } from '@/i18n/format';
@@ -12,23 +15,20 @@ import { useSetting } from '@/runtime/useSetting';
 import { useToday } from '@/runtime/useToday';
 
 import type { PlanInputs } from '../hooks/usePlanInputs';
-import { getSiteName } from '../importLabels';
-import { DuplicateOptions } from './DuplicateOptions';
+import { getConfirmLabel, getSiteName } from '../importLabels';
+import { MatchPicker } from './MatchPicker';
+import { OverlapQuestion } from './OverlapQuestion';
 import { PlanList } from './PlanList';
 import { QuestionCard } from './QuestionCard';
 import { UnreadColumnsBanner } from './UnreadColumnsBanner';
-import {
-  buildImportPlan,
-  countPlannedItems,
-  countSoldCopies,
-  type ImportChoices,
-} from '../plan/importPlan';
+import { buildImportPlan, countPlannedItems, type ImportChoices } from '../plan/importPlan';
+import { applyPickedItems, getRowKey } from '../plan/matching';
 import { getDefaultAnswers } from '../plan/questions';
+import type { FileEntry } from '../readers/types';
 import { commitImport, type ImportReceipt } from '../services/commitImport';
 
 type Props = PlanInputs & {
   header: ReactNode;
-  fileName: string;
   onImported: (receipt: ImportReceipt) => void;
   onPickFile: () => void;
   onEditMapping: () => void;
@@ -36,8 +36,7 @@ type Props = PlanInputs & {
 
 export function PlanReview({
   header,
-  fileName,
-  file,
+  file: matchedFile,
   collection,
   onImported,
   onPickFile,
@@ -46,74 +45,122 @@ export function PlanReview({
   const { t } = useTranslation();
   const today = useToday();
   const currency = useSetting('currency');
-  const [choices, setChoices] = useState<ImportChoices>(() => getDefaultAnswers(file, currency));
+  const [choices, setChoices] = useState<ImportChoices>(() =>
+    getDefaultAnswers(matchedFile, currency),
+  );
+  const [pickedItems, setPickedItems] = useState(new Map<string, CatalogItem>());
+  const [searchedEntry, setSearchedEntry] = useState<FileEntry | null>(null);
+  const file = useMemo(
+    () => applyPickedItems(matchedFile, pickedItems),
+    [matchedFile, pickedItems],
+  );
   const plan = useMemo(
     () => buildImportPlan(file, choices, collection, today),
     [file, choices, collection, today],
   );
   const importCommand = useFormCommand(commitImport, { isSingleUse: true, onSuccess: onImported });
 
-  const counts = countPlannedItems(plan);
-  const soldCount = countSoldCopies(plan);
-  const itemCount = counts.setCount + counts.minifigCount + counts.wishCount + soldCount;
-  const mainAction =
-    itemCount > 0 ? (
-      <Button
-        label={t('importing.confirm', { count: itemCount })}
-        loading={importCommand.isPending}
-        onPress={() => importCommand.run({ file, choices })}
+  if (searchedEntry) {
+    return (
+      <MatchPicker
+        entry={searchedEntry}
+        onSelect={(item) => {
+          setPickedItems(new Map(pickedItems).set(getRowKey(searchedEntry.label), item));
+          setSearchedEntry(null);
+        }}
+        onBack={() => setSearchedEntry(null)}
       />
-    ) : (
-      <Button label={t('importing.chooseAnotherFile')} variant="secondary" onPress={onPickFile} />
     );
+  }
 
-  return (
-    <Screen
-      header={header}
-      footer={
-        <>
-          {importCommand.errorMessage && (
-            <Banner variant="error" message={importCommand.errorMessage} />
-          )}
-          {mainAction}
-        </>
-      }
-      scrollable={false}
-    >
-      <PlanList plan={plan}>
+  const counts = countPlannedItems(plan);
+  const { overlapAnswer, isSeparateList = false } = choices;
+  const hasOverlap = plan.overlappingItems.length > 0;
+  const needsAnswer = hasOverlap && overlapAnswer === undefined;
+  const confirmLabel = needsAnswer
+    ? t('importing.overlap.prompt')
+    : getConfirmLabel(counts, hasOverlap);
+
+  const footer = (
+    <>
+      {importCommand.errorMessage && (
+        <Banner variant="error" message={importCommand.errorMessage} />
+      )}
+      {confirmLabel === null ? (
+        <Button label={t('importing.chooseAnotherFile')} variant="secondary" onPress={onPickFile} />
+      ) : (
+        <Button
+          label={confirmLabel}
+          disabled={needsAnswer}
+          loading={importCommand.isPending}
+          onPress={() => importCommand.run({ file, choices })}
+        />
+      )}
+    </>
+  );
+
+  const summary = (
+    <>
+      <OverlapQuestion
+        items={plan.overlappingItems}
+        answer={overlapAnswer}
+        onChange={(answer) => setChoices({ ...choices, overlapAnswer: answer })}
+      />
+      {!needsAnswer && (
         <ItemCountCard
           icon={FileText}
-          title={fileName}
+          title={file.name}
           subtitle={joinFacts([
             t('importing.fileSummary', {
               site: getSiteName(file.site),
               context: file.site,
               count: file.rowCount,
             }),
-            soldCount > 0 && t('importing.soldCount', { count: soldCount }),
+            counts.soldCount > 0 && t('importing.soldCount', { count: counts.soldCount }),
           ])}
           counts={counts}
         />
-        <UnreadColumnsBanner columns={file.unreadColumns} onPress={onEditMapping} />
-        {itemCount === 0 && (
-          <Banner
-            title={t('importing.nothingToImport')}
-            message={t('importing.nothingToImportDetail')}
+      )}
+      <UnreadColumnsBanner columns={file.unreadColumns} onPress={onEditMapping} />
+      {confirmLabel === null && (
+        <Banner
+          title={t('importing.nothingToImport')}
+          message={t('importing.nothingToImportDetail')}
+        />
+      )}
+    </>
+  );
+
+  const questions = (
+    <>
+      <QuestionCard
+        file={file}
+        plan={plan}
+        answers={choices}
+        onChange={(answers) => setChoices({ ...choices, ...answers })}
+      />
+      {(isSeparateList || (plan.repeatedRows.length > 0 && !hasOverlap)) && (
+        <RowGroup>
+          <SwitchRow
+            title={t('importing.separateList')}
+            subtitle={t('importing.separateListDetail')}
+            value={isSeparateList}
+            onValueChange={(value) => setChoices({ ...choices, isSeparateList: value })}
           />
-        )}
-        <QuestionCard
-          file={file}
-          plan={plan}
-          answers={choices}
-          onChange={(answers) => setChoices({ ...choices, ...answers })}
-        />
-        <DuplicateOptions
-          plan={plan}
-          ownedItems={collection.ownedItems}
-          choices={choices}
-          onChange={setChoices}
-        />
-      </PlanList>
+        </RowGroup>
+      )}
+    </>
+  );
+
+  return (
+    <Screen header={header} footer={footer} scrollable={false}>
+      <PlanList
+        plan={plan}
+        unmatchedEntries={file.unmatchedEntries}
+        header={summary}
+        questions={questions}
+        onFindMatch={setSearchedEntry}
+      />
     </Screen>
   );
 }

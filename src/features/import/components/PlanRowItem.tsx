@@ -1,6 +1,8 @@
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ComponentProps, ReactElement } from 'react';
 
+import { Badge } from '@/components/ui/Badge';
 import type { SegmentPosition } from '@/components/ui/CardSegment';
 import { ItemRow } from '@/components/ui/ItemRow';
 import { TintedIcon } from '@/components/ui/TintedIcon';
@@ -13,29 +15,39 @@ import { i18n } from '@/i18n';
 import { formatDate, formatMoney, formatQuantity, joinFacts } from '@/i18n/format';
 
 import { describeWarning } from '../importLabels';
-import type { AddedRow, RepeatedRow, WishRow } from '../plan/importPlan';
+import type { AddedRow, RepeatedRow, UpdatedRow, WishRow } from '../plan/planRows';
+import { needsAttention } from '../plan/skipReasons';
 import type { SkippedRow } from '../readers/types';
 
-export type PlanRow = AddedRow | WishRow | RepeatedRow | SkippedRow;
+export type PlanRow = AddedRow | UpdatedRow | WishRow | RepeatedRow | SkippedRow;
 type ItemRowProps = ComponentProps<typeof ItemRow>;
 
-export function PlanRowItem({
-  row,
-  ...position
-}: SegmentPosition & { row: PlanRow }): ReactElement {
-  return <ItemRow {...position} {...getRowProps(row)} />;
+type Props = SegmentPosition & {
+  row: PlanRow;
+  /** Given for a row whose item the user can pick, or has picked. */
+  onFindMatch?: () => void;
+};
+
+export function PlanRowItem({ row, onFindMatch, ...position }: Props): ReactElement {
+  const actionLabel = i18n.t('reason' in row ? 'importing.row.find' : 'importing.row.change');
+  return (
+    <ItemRow
+      {...position}
+      {...getRowProps(row)}
+      trailing={onFindMatch && <Badge label={actionLabel} tone="accent" />}
+      onPress={onFindMatch}
+    />
+  );
 }
 
 function getRowProps(row: PlanRow): ItemRowProps {
   if ('purchase' in row) return getAddedRowProps(row);
+  if ('changes' in row) return getUpdatedRowProps(row);
   if ('reason' in row) return getSkippedRowProps(row);
-  if ('copyCount' in row) {
-    const { catalogItem, copyCount } = row;
-    const detail =
-      copyCount === null
-        ? i18n.t('importing.row.alreadyWished')
-        : i18n.t('importing.row.importedBefore', { count: copyCount });
-    return getCatalogItemProps(catalogItem, detail);
+  if ('cause' in row) {
+    const { catalogItem, copyCount, cause } = row;
+    const detail = i18n.t(`importing.repeatCauses.${cause}`);
+    return getCatalogItemProps(catalogItem, formatQuantity(copyCount), detail);
   }
   return {
     ...getCatalogItemProps(row.catalogItem, i18n.t(`terms.priceType.${row.priceType}`)),
@@ -60,12 +72,7 @@ function getAddedRowProps({
   warnings,
 }: AddedRow): ItemRowProps {
   const { quantity, condition, purchasePrice, purchaseDate, location, ownValue, notes } = purchase;
-  const details = joinFacts([
-    location,
-    ownValue &&
-      i18n.t('importing.row.ownValue', { value: formatMoney(ownValue.cents, ownValue.currency) }),
-    notes,
-  ]);
+  const details = joinFacts([location, ownValue && describeOwnValue(ownValue), notes]);
 
   return {
     ...getCatalogItemProps(
@@ -102,7 +109,34 @@ function getAddedRowProps({
   };
 }
 
-function getSkippedRowProps({ label, reason }: SkippedRow): ItemRowProps {
+function getUpdatedRowProps({ catalogItem, record, quantity, changes }: UpdatedRow): ItemRowProps {
+  const { purchasePrice, purchaseDate, condition, location, ownValue, notes, sale } = changes;
+  const details = joinFacts([
+    purchasePrice && formatPrice(purchasePrice),
+    purchaseDate && formatDate(purchaseDate),
+    condition && i18n.t(`terms.condition.${condition}`),
+    location,
+    ownValue && describeOwnValue(ownValue),
+    notes,
+  ]);
+  const lines = [details && i18n.t('importing.row.fill', { details }), sale && describeSale(sale)];
+  return {
+    ...getCatalogItemProps(
+      catalogItem,
+      i18n.t(`importing.repeatCauses.${record.sale ? 'sold' : 'recorded'}`),
+      formatQuantity(quantity),
+    ),
+    extra: lines.filter(Boolean).map((line) => (
+      <Typography key={line} variant="label" tone="accent" numberOfLines={3}>
+        {line}
+      </Typography>
+    )),
+  };
+}
+
+function getSkippedRowProps(row: SkippedRow): ItemRowProps {
+  const { label, reason } = row;
+  const isProblem = needsAttention(row);
   const position = i18n.t('importing.row.position', { rowNumber: label.rowNumber });
   const [title = position, ...details] = [
     label.name,
@@ -111,15 +145,27 @@ function getSkippedRowProps({ label, reason }: SkippedRow): ItemRowProps {
     label.sheetName,
   ].filter(Boolean);
   return {
-    thumbnail: <TintedIcon icon={CircleSlash} tone="neutral" size={44} />,
+    thumbnail: (
+      <TintedIcon
+        icon={isProblem ? TriangleAlert : CircleSlash}
+        tone={isProblem ? 'watch' : 'neutral'}
+        size={44}
+      />
+    ),
     title,
     subtitle: joinFacts(details),
     extra: (
-      <Typography variant="label" tone="watch">
+      <Typography variant="label" tone={isProblem ? 'watch' : 'secondary'}>
         {i18n.t(`importing.skipReasons.${reason}`)}
       </Typography>
     ),
   };
+}
+
+function describeOwnValue(ownValue: Money): string {
+  return i18n.t('importing.row.ownValue', {
+    value: formatMoney(ownValue.cents, ownValue.currency),
+  });
 }
 
 function describeSale({ priceCents, feesCents, currency, date }: Sale): string {

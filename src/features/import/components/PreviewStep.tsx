@@ -32,10 +32,7 @@ export function PreviewStep({ pickedImport, onBack, ...handlers }: Props): React
   const { data: inputs, isError, refetch } = usePlanInputs(pickedImport);
   const header = <StackHeader title={t('importing.previewTitle')} onBack={onBack} />;
 
-  if (inputs)
-    return (
-      <PlanReview header={header} fileName={pickedImport.fileName} {...inputs} {...handlers} />
-    );
+  if (inputs) return <PlanReview header={header} {...inputs} {...handlers} />;
   if (isError) {
     return (
       <Screen header={header}>

@@ -22,11 +22,11 @@ type Props = {
 /** Asks, once each, what the file leaves open. */
 export function QuestionCard({ file, plan, answers, onChange }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const hasNewRows = plan.addedRows.length + plan.wishRows.length > 0;
-  // With nothing to add, only another destination could change the result.
+  const hasChanges = plan.addedRows.length + plan.updatedRows.length + plan.wishRows.length > 0;
+  // Without changes, only another destination could change the result.
   const questions = useMemo(
-    () => listQuestions(file, answers).filter(({ name }) => hasNewRows || name === 'destination'),
-    [file, answers, hasNewRows],
+    () => listQuestions(file, answers).filter(({ name }) => hasChanges || name === 'destination'),
+    [file, answers, hasChanges],
   );
   if (questions.length === 0) return null;
 

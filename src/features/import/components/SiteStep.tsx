@@ -2,13 +2,11 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { BrickIllustration } from '@/components/artwork/BrickIllustration';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { CheckMark } from '@/components/ui/CheckMark';
-import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
@@ -17,6 +15,8 @@ import { IMPORT_SITES, type ImportSite } from '@/domain/collection/importSite';
 import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 
 import { getSiteName } from '../importLabels';
+import { LastImportRow } from './LastImportRow';
+import { RadioRow } from './RadioRow';
 
 type Props = {
   site: ImportSite;
@@ -40,6 +40,7 @@ export function SiteStep({ site, isReading, onSiteChange, onPickFile }: Props): 
         />
       }
     >
+      <LastImportRow />
       <StepHeading
         artwork={<BrickIllustration />}
         title={t('importing.sitePrompt')}
@@ -48,13 +49,11 @@ export function SiteStep({ site, isReading, onSiteChange, onPickFile }: Props): 
       <View accessibilityRole="radiogroup" accessibilityLabel={t('importing.sitePrompt')}>
         <RowGroup>
           {IMPORT_SITES.map((option) => (
-            <ListRow
+            <RadioRow
               key={option}
               title={getSiteName(option)}
               subtitle={t(`importing.sites.${option}.hint`)}
-              accessibilityRole="radio"
-              aria-checked={option === site}
-              trailing={<CheckMark checked={option === site} style={styles.radio} />}
+              isChecked={option === site}
               onPress={() => onSiteChange(option)}
             />
           ))}
@@ -69,5 +68,3 @@ export function SiteStep({ site, isReading, onSiteChange, onPickFile }: Props): 
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ radio: { borderRadius: 12 } });

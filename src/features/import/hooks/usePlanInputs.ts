@@ -18,14 +18,15 @@ export interface PlanInputs {
 export function usePlanInputs({
   id,
   revision,
+  fileName,
   mappings,
 }: PickedImport): UseQueryResult<PlanInputs> {
   const hasCatalog = useCatalogDate() !== null;
   return useSqlQuery(
     ['snapshot', 'importPlanInputs', id, revision],
     async (sql) => {
-      const file = await matchImportFile(sql, readImportFile(mappings));
-      return { file, collection: await readCollectionState(sql, file.site) };
+      const file = await matchImportFile(sql, readImportFile(mappings), fileName);
+      return { file, collection: await readCollectionState(sql) };
     },
     { enabled: hasCatalog, gcTime: 0, placeholderData: keepPreviousData },
   );

@@ -4,62 +4,71 @@ import {
   type NewOwnedItem,
   type OwnedItem,
 } from '@/domain/collection/ownedItem';
+import { groupByKey } from '@/domain/groupByKey';
 
-/** Ignores the location and own value, which the user may have set since the import. */
-function getPurchaseKey(purchase: NewOwnedItem): string {
-  return getDetailsKey({ ...purchase, location: '', ownValue: null });
+import type { AddedRow, PlannedPurchase } from './planRows';
+
+/** A sold row, or a part of a split purchase, never joins another record. */
+export function needsOwnRecord({ sale, entry }: PlannedPurchase): boolean {
+  return sale !== null || entry.purchaseKey !== null;
+}
+
+/** The fields that `purchase` leaves blank, and would take from a record that it raises. */
+function getBlankFields({
+  purchasePrice,
+  purchaseDate,
+  notes,
+}: NewOwnedItem): Partial<NewOwnedItem> {
+  return {
+    ...(purchasePrice === null && { purchasePrice }),
+    ...(purchaseDate === null && { purchaseDate }),
+    ...(notes === '' && { notes }),
+  };
+}
+
+/** The records that a row with `blankFields` can raise, oldest last, by that row's details key. */
+function indexTargets(
+  records: OwnedItem[],
+  blankFields: Partial<NewOwnedItem>,
+): Map<string, OwnedItem[]> {
+  const inheritsPrice = 'purchasePrice' in blankFields;
+  const targets = records.filter(
+    ({ sale, purchasePrice }) => sale === null && !(inheritsPrice && purchasePrice?.cents === 0),
+  );
+  return groupByKey(targets.reverse(), (record) => getDetailsKey({ ...record, ...blankFields }));
 }
 
 /**
- * How many copies of each of one item's `purchases` are among the `importedCount` imported before.
- * Purchases that equal a record count first, so the new copy is found wherever the file lists it.
+ * A row raises the quantity of an unsold record unless it states something different, or would
+ * inherit a gift's price.
  */
-export function allocateImportedCopies(
-  purchases: NewOwnedItem[],
-  records: OwnedItem[],
-  importedCount: number,
-): number[] {
-  const recordedCountByKey = new Map<string, number>();
-  for (const record of records) {
-    const key = getPurchaseKey(record);
-    recordedCountByKey.set(key, (recordedCountByKey.get(key) ?? 0) + record.quantity);
+export function assignMergeTargets(rows: PlannedPurchase[], records: OwnedItem[]): AddedRow[] {
+  const raisedRecords = records.map((record) => ({ ...record }));
+  const indexesByBlankNames = new Map<string, Map<string, OwnedItem[]>>();
+
+  function findTarget(purchase: NewOwnedItem): OwnedItem | undefined {
+    const blankFields = getBlankFields(purchase);
+    const blankNames = Object.keys(blankFields).join();
+    const index = indexesByBlankNames.get(blankNames) ?? indexTargets(raisedRecords, blankFields);
+    indexesByBlankNames.set(blankNames, index);
+    const targets = index.get(getDetailsKey(purchase)) ?? [];
+    while ((targets.at(-1)?.quantity ?? 0) + purchase.quantity > MAX_QUANTITY) targets.pop();
+    return targets.at(-1);
   }
 
-  let remainingCount = importedCount;
-  const recognized = purchases.map((purchase) => {
-    const key = getPurchaseKey(purchase);
-    const recordedCount = recordedCountByKey.get(key) ?? 0;
-    const count = Math.min(purchase.quantity, recordedCount, remainingCount);
-    recordedCountByKey.set(key, recordedCount - count);
-    remainingCount -= count;
-    return { count, quantity: purchase.quantity };
+  return rows.map((row) => {
+    const target = records.length > 0 && !needsOwnRecord(row) && findTarget(row.purchase);
+    if (!target) return { ...row, mergeTarget: null };
+    const mergeTarget = { ...target };
+    target.quantity += row.purchase.quantity;
+    return { ...row, mergeTarget };
   });
-  return recognized.map(({ count, quantity }) => {
-    const additionalCount = Math.min(quantity - count, remainingCount);
-    remainingCount -= additionalCount;
-    return count + additionalCount;
-  });
-}
-
-/** A purchase raises an unsold record's quantity unless it states something different. */
-export function canMergePurchase(purchase: NewOwnedItem, record: OwnedItem): boolean {
-  const completedPurchase = {
-    ...purchase,
-    purchasePrice: purchase.purchasePrice ?? record.purchasePrice,
-    purchaseDate: purchase.purchaseDate ?? record.purchaseDate,
-    notes: purchase.notes || record.notes,
-  };
-  return (
-    record.sale === null &&
-    record.quantity + purchase.quantity <= MAX_QUANTITY &&
-    getDetailsKey(completedPurchase) === getDetailsKey(record)
-  );
 }
 
 /** Joins identical purchases into as few records as the quantity limit allows. */
-export function combinePurchases(purchases: NewOwnedItem[]): NewOwnedItem[] {
-  const records: NewOwnedItem[] = [];
-  const latestRecordByKey = new Map<string, NewOwnedItem>();
+export function combinePurchases<Purchase extends NewOwnedItem>(purchases: Purchase[]): Purchase[] {
+  const records: Purchase[] = [];
+  const latestRecordByKey = new Map<string, Purchase>();
   for (const purchase of purchases) {
     const key = getDetailsKey(purchase);
     const record = latestRecordByKey.get(key);

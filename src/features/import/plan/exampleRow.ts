@@ -1,8 +1,9 @@
 import type { CalendarDate } from '@/domain/calendar/dates';
 import type { Currency } from '@/domain/money/money';
 
-import { type AddedRow, buildImportPlan, type CollectionState, type WishRow } from './importPlan';
+import { buildImportPlan, type CollectionState } from './importPlan';
 import type { MatchedFile } from './matching';
+import type { AddedRow, WishRow } from './planRows';
 import { getDefaultAnswers } from './questions';
 
 const EMPTY_COLLECTION: CollectionState = { ownedItems: [], wishItems: [], importedCopies: [] };

@@ -13,6 +13,7 @@ export interface MatchedEntry extends FileEntry {
 
 /** A file whose entries are all in the catalog; the others have joined its skipped rows. */
 export interface MatchedFile extends ImportFile {
+  name: string;
   entries: MatchedEntry[];
 }
 
@@ -61,7 +62,10 @@ export function translateSetNumbers(
   });
 }
 
-export function matchCatalogItems(file: ImportFile, catalogItems: CatalogItem[]): MatchedFile {
+export function matchCatalogItems(
+  file: ImportFile,
+  catalogItems: CatalogItem[],
+): Omit<MatchedFile, 'name'> {
   const itemByKey = new Map(catalogItems.map((item) => [getItemKey(item).toLowerCase(), item]));
   const entries: MatchedEntry[] = [];
   // The entries of one row share their label, so that row is skipped once.
@@ -69,10 +73,40 @@ export function matchCatalogItems(file: ImportFile, catalogItems: CatalogItem[])
   for (const entry of file.entries) {
     const outcome = matchEntry(entry, file, itemByKey);
     if (typeof outcome === 'string') reasonByLabel.set(entry.label, outcome);
-    else entries.push({ ...entry, kind: outcome.kind, refId: outcome.refId, catalogItem: outcome });
+    else entries.push(assignItem(entry, outcome));
   }
   const unmatchedRows = [...reasonByLabel].map(([label, reason]) => ({ label, reason }));
-  return { ...file, entries, skippedRows: [...file.skippedRows, ...unmatchedRows] };
+  const unmatchedEntries = file.entries.filter(({ label }) => reasonByLabel.has(label));
+  return {
+    ...file,
+    entries,
+    skippedRows: [...file.skippedRows, ...unmatchedRows],
+    unmatchedEntries: [...file.unmatchedEntries, ...unmatchedEntries],
+  };
+}
+
+export function getRowKey({ sheetName, rowNumber }: RowLabel): string {
+  return `${sheetName}!${rowNumber}`;
+}
+
+/** Matches unmatched rows to the items that the user picked for them. */
+export function applyPickedItems(
+  file: MatchedFile,
+  itemsByRowKey: ReadonlyMap<string, CatalogItem>,
+): MatchedFile {
+  const pickedEntries = file.unmatchedEntries.flatMap((entry) => {
+    const item = itemsByRowKey.get(getRowKey(entry.label));
+    return item ? assignItem(entry, item) : [];
+  });
+  return {
+    ...file,
+    entries: [...file.entries, ...pickedEntries],
+    skippedRows: file.skippedRows.filter(({ label }) => !itemsByRowKey.has(getRowKey(label))),
+  };
+}
+
+function assignItem(entry: FileEntry, catalogItem: CatalogItem): MatchedEntry {
+  return { ...entry, kind: catalogItem.kind, refId: catalogItem.refId, catalogItem };
 }
 
 function matchEntry(

@@ -13,28 +13,41 @@ import { truncateLabel } from './text';
 import type { FileEntry, FileReference, ImportFile, RowLabel, SkipReason } from './types';
 import { isYesWord, parseItemSource } from './words';
 
-type TableEntries = Pick<ImportFile, 'entries' | 'skippedRows'>;
+type TableEntries = Pick<ImportFile, 'entries' | 'skippedRows' | 'unmatchedEntries'>;
 type RowDetails = Omit<FileEntry, keyof FileReference | 'label' | 'condition'>;
+
+const NUMBER_PROBLEMS: SkipReason[] = ['missingNumber', 'invalidNumber', 'numberIsDate'];
+const BLANK_REFERENCE: FileReference = { kind: 'set', refId: '', isKindInferred: false };
 
 export function readEntries(table: Table, sheetName: string): TableEntries {
   const format = detectTableFormat(table);
-  const result: TableEntries = { entries: [], skippedRows: [] };
+  const result: TableEntries = { entries: [], skippedRows: [], unmatchedEntries: [] };
   for (const row of table.rows) {
     const { number = '', name = '' } = row.fields;
     const label = { sheetName, rowNumber: row.rowNumber, number, name: truncateLabel(name) };
-    const outcome = readRow(row, label, format);
-    if (Array.isArray(outcome)) result.entries.push(...outcome.map(limitEntryQuantity));
-    else result.skippedRows.push({ label, reason: outcome });
+    const reference = row.skipReason ?? resolveReference(row.fields, table.mapping.layout);
+    const outcome =
+      typeof reference === 'string' ? reference : readRow(row, reference, label, format);
+    if (Array.isArray(outcome)) {
+      result.entries.push(...outcome.map(limitEntryQuantity));
+      continue;
+    }
+    result.skippedRows.push({ label, reason: outcome });
+    if (!NUMBER_PROBLEMS.includes(outcome)) continue;
+    const entries = readRow(row, BLANK_REFERENCE, label, format);
+    if (Array.isArray(entries)) result.unmatchedEntries.push(...entries.map(limitEntryQuantity));
   }
   return result;
 }
 
-function readRow(row: TableRow, label: RowLabel, format: TableFormat): FileEntry[] | SkipReason {
+function readRow(
+  row: TableRow,
+  reference: FileReference,
+  label: RowLabel,
+  format: TableFormat,
+): FileEntry[] | SkipReason {
   const { fields } = row;
   const { layout } = format.mapping;
-  if (row.skipReason) return row.skipReason;
-  const reference = resolveReference(fields, layout);
-  if (typeof reference === 'string') return reference;
   if (isYesWord(fields.deletedFlag)) return 'deleted';
   if (/^cancel/i.test(fields.orderStatus ?? '')) return 'cancelledOrder';
   const { status, condition } = readRowState(row, format);

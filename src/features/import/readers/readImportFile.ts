@@ -22,6 +22,7 @@ export function readImportFile(allMappings: SheetMapping[]): ImportFile {
     rowCount: tables.reduce((count, { rows }) => count + rows.length, 0),
     entries,
     skippedRows: results.flatMap((result) => result.skippedRows),
+    unmatchedEntries: results.flatMap((result) => result.unmatchedEntries),
     unreadColumns: mappings.flatMap(listUnreadColumns),
   };
 }

@@ -40,8 +40,7 @@ export type SkipReason =
   | 'totalRow'
   | 'seriesMultipack'
   | 'unknownSet'
-  | 'unknownMinifig'
-  | 'alreadyOwned';
+  | 'unknownMinifig';
 
 export interface SkippedRow {
   label: RowLabel;
@@ -116,6 +115,8 @@ export interface ImportFile {
   rowCount: number;
   entries: FileEntry[];
   skippedRows: SkippedRow[];
+  /** The entries of the skipped rows that lack only an item, which the user can pick. */
+  unmatchedEntries: FileEntry[];
   /** The non-empty columns that no field reads, other than those that the site always writes. */
   unreadColumns: Column[];
 }

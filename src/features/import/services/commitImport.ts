@@ -1,29 +1,24 @@
 import type { SqlConnection } from '@/db/database';
-import { addImportedCopies } from '@/db/repositories/importedCopies';
+import { saveImportedCopies } from '@/db/repositories/importedCopies';
+import { storedLastImport } from '@/db/repositories/importUndo';
 import { saveOwnedItems } from '@/db/repositories/ownedItems';
-import { listWishlists, saveWishItems } from '@/db/repositories/wishlists';
+import { fulfilWishes, listWishlists, saveWishItems } from '@/db/repositories/wishlists';
 import { getToday } from '@/domain/calendar/dates';
-import type { ImportedCopies, ImportSite } from '@/domain/collection/importSite';
+import type { ImportSite } from '@/domain/collection/importSite';
+import type { QuantityChange } from '@/domain/collection/lastImport';
 import type { OwnedItem } from '@/domain/collection/ownedItem';
 import { getWishlistNameKey, type Wishlist } from '@/domain/wishlists/wishlist';
-import { createOwnedItem } from '@/features/ownedItems/services/addOwnedItems';
 import { appendWishlist } from '@/features/wishlists/services/editWishlists';
 import { i18n } from '@/i18n';
 import { commitChanges } from '@/runtime/commitChanges';
 import type { Runtime } from '@/runtime/runtime';
 
 import { getSiteName } from '../importLabels';
+import { buildAddedRecords, buildRewrites } from './plannedRecords';
 import { readCollectionState } from './readPlanInputs';
-import { combinePurchases } from '../plan/duplicates';
-import {
-  type AddedRow,
-  buildImportPlan,
-  type ImportChoices,
-  type ImportPlan,
-  needsOwnRecord,
-  type WishRow,
-} from '../plan/importPlan';
+import { buildImportPlan, type ImportChoices, type ImportPlan } from '../plan/importPlan';
 import type { MatchedFile } from '../plan/matching';
+import type { WishRow } from '../plan/planRows';
 
 export interface ImportRequest {
   file: MatchedFile;
@@ -36,23 +31,14 @@ interface SavedWishes {
   wishItemIds: string[];
 }
 
-/** Copies that an import added to a record. `previousQuantity` is 0 for a record that it created. */
-export interface QuantityChange {
-  previousQuantity: number;
-  addedQuantity: number;
-  /** True for a record that the import created as sold. */
-  isSold: boolean;
-}
-
-/** What an import wrote: enough to report it and to undo it. */
+/** What the result screen reports. */
 export interface ImportReceipt {
-  site: ImportSite;
   plan: ImportPlan;
-  /** An ISO 8601 instant. */
-  committedAt: string;
-  quantityChangeById: Map<string, QuantityChange>;
-  importedCopies: ImportedCopies[];
-  wishes: SavedWishes | null;
+  /** The records that the import created or raised. */
+  addedRecordIds: Set<string>;
+  /** The list that received the wanted rows. */
+  wishlist: Wishlist | null;
+  fulfilledWishCount: number;
 }
 
 /** Plans again inside the transaction, so a preview that has gone stale cannot double anything. */
@@ -60,78 +46,44 @@ export function commitImport(
   runtime: Runtime,
   { file, choices }: ImportRequest,
 ): Promise<ImportReceipt> {
-  const { site } = file;
   return commitChanges(runtime, ['collection', 'wishlists'], async (sql) => {
-    const collection = await readCollectionState(sql, site);
+    const collection = await readCollectionState(sql);
     const plan = buildImportPlan(file, choices, collection, getToday());
-    const changedItems = buildChangedItems(runtime, plan.addedRows);
-    await saveOwnedItems(sql, changedItems);
-    const importedCopies = plan.addedRows.map(({ purchase: { kind, refId, quantity } }) => ({
-      site,
-      kind,
-      refId,
-      quantity,
-    }));
-    await addImportedCopies(sql, importedCopies);
-    const wishes =
-      plan.wishRows.length > 0 ? await saveWishes(runtime, sql, site, plan.wishRows) : null;
-    return {
-      site,
-      plan,
+    const { ledger, wishRows } = plan;
+    const addedRecords = buildAddedRecords(runtime, plan.addedRows);
+    const rewrites = buildRewrites(runtime, collection.ownedItems, plan.updatedRows);
+
+    await saveOwnedItems(sql, [...rewrites.flatMap(({ newParts }) => newParts), ...addedRecords]);
+    await saveImportedCopies(sql, plan.importedCopies);
+    const fulfilledWishes = await fulfilWishes(sql, plan.acquiredItems);
+    const wishes = wishRows.length > 0 ? await saveWishes(runtime, sql, file.site, wishRows) : null;
+    await storedLastImport.write(sql, {
+      fileName: file.name,
       committedAt: new Date().toISOString(),
-      quantityChangeById: mapQuantityChanges(collection.ownedItems, changedItems),
-      importedCopies,
-      wishes,
+      list: ledger.list,
+      previousCopies: [...ledger.copiesByItemKey.values()],
+      quantityChanges: listQuantityChanges(collection.ownedItems, addedRecords),
+      rewrites,
+      addedWishIds: wishes?.wishItemIds ?? [],
+      createdWishlistId: wishes?.isNewWishlist ? wishes.wishlist.id : null,
+      fulfilledWishes,
+    });
+    return {
+      plan,
+      addedRecordIds: new Set(addedRecords.map(({ id }) => id)),
+      wishlist: wishes?.wishlist ?? null,
+      fulfilledWishCount: fulfilledWishes.length,
     };
   });
 }
 
-/** A record that several rows raise appears once for each, and last with its final quantity. */
-function buildChangedItems(runtime: Runtime, addedRows: AddedRow[]): OwnedItem[] {
-  const newPurchases = addedRows
-    .filter((row) => row.mergeTarget === null && !needsOwnRecord(row))
-    .map((row) => row.purchase);
-  const createdItems = combinePurchases(newPurchases).map((purchase) =>
-    createOwnedItem(runtime, purchase),
-  );
-  const raisedItems = addedRows.flatMap(({ mergeTarget, purchase }) =>
-    mergeTarget ? { ...mergeTarget, quantity: mergeTarget.quantity + purchase.quantity } : [],
-  );
-  const separateItems = createSeparateItems(runtime, addedRows.filter(needsOwnRecord));
-  return [...raisedItems, ...createdItems, ...separateItems];
-}
-
-function createSeparateItems(runtime: Runtime, rows: AddedRow[]): OwnedItem[] {
-  const purchaseIdByKey = new Map<string, string>();
-  return rows.map(({ purchase, purchaseKey, sale }) => {
-    const item = createOwnedItem(runtime, purchase);
-    // Parts whose price or date was edited in the file are no longer one purchase.
-    const { refId, purchasePrice, purchaseDate, source } = purchase;
-    const key = JSON.stringify([
-      purchaseKey ?? item.id,
-      refId,
-      purchasePrice,
-      purchaseDate,
-      source,
-    ]);
-    const purchaseId = purchaseIdByKey.get(key) ?? item.purchaseId;
-    purchaseIdByKey.set(key, purchaseId);
-    return { ...item, purchaseId, sale };
+function listQuantityChanges(oldRecords: OwnedItem[], newRecords: OwnedItem[]): QuantityChange[] {
+  const previousQuantityById = new Map(oldRecords.map(({ id, quantity }) => [id, quantity]));
+  return newRecords.map(({ id, quantity, sale }) => {
+    const previousQuantity = previousQuantityById.get(id) ?? 0;
+    const addedQuantity = quantity - previousQuantity;
+    return { id, previousQuantity, addedQuantity, isSold: sale !== null };
   });
-}
-
-function mapQuantityChanges(
-  previousItems: OwnedItem[],
-  changedItems: OwnedItem[],
-): Map<string, QuantityChange> {
-  const previousQuantityById = new Map(previousItems.map(({ id, quantity }) => [id, quantity]));
-  return new Map(
-    changedItems.map(({ id, quantity, sale }) => {
-      const previousQuantity = previousQuantityById.get(id) ?? 0;
-      const addedQuantity = quantity - previousQuantity;
-      return [id, { previousQuantity, addedQuantity, isSold: sale !== null }];
-    }),
-  );
 }
 
 async function saveWishes(

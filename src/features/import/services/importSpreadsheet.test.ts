@@ -68,9 +68,9 @@ it('skips a sold row without a sale price', async () => {
 });
 
 it('removes imported sales on Undo', async () => {
-  const { app, receipt } = await importLines([SALE_HEADER, SALE_ROW]);
+  const { app } = await importLines([SALE_HEADER, SALE_ROW]);
 
-  await undoImport(app.runtime, receipt);
+  await undoImport(app.runtime);
 
   expect((await readStoredData(app)).ownedItems).toEqual([]);
 });

@@ -7,7 +7,6 @@ import { listCatalogItems } from '@/db/repositories/catalog';
 import { listImportedCopies } from '@/db/repositories/importedCopies';
 import { listOwnedItems } from '@/db/repositories/ownedItems';
 import { listWishItems } from '@/db/repositories/wishlists';
-import type { ImportSite } from '@/domain/collection/importSite';
 
 import type { CollectionState } from '../plan/importPlan';
 import {
@@ -22,7 +21,11 @@ function listRefIds(entries: FileEntry[]): string[] {
   return [...new Set(entries.map((entry) => entry.refId))];
 }
 
-export async function matchImportFile(sql: SqlConnection, file: ImportFile): Promise<MatchedFile> {
+export async function matchImportFile(
+  sql: SqlConnection,
+  file: ImportFile,
+  fileName: string,
+): Promise<MatchedFile> {
   const entries = translateMinifigIds(
     translateSetNumbers(file, await mapSetNumbersByBricklinkNumber(sql)),
     await mapFigIdsByBricklinkId(sql),
@@ -31,16 +34,13 @@ export async function matchImportFile(sql: SqlConnection, file: ImportFile): Pro
   const minifigEntries = entries.filter((entry) => entry.kind === 'minifig');
   const sets = await listCatalogItems(sql, 'set', listRefIds(setEntries));
   const minifigs = await listCatalogItems(sql, 'minifig', listRefIds(minifigEntries));
-  return matchCatalogItems({ ...file, entries }, [...sets, ...minifigs]);
+  return { ...matchCatalogItems({ ...file, entries }, [...sets, ...minifigs]), name: fileName };
 }
 
-export async function readCollectionState(
-  sql: SqlConnection,
-  site: ImportSite,
-): Promise<CollectionState> {
+export async function readCollectionState(sql: SqlConnection): Promise<CollectionState> {
   return {
     ownedItems: await listOwnedItems(sql),
     wishItems: await listWishItems(sql),
-    importedCopies: (await listImportedCopies(sql)).filter((copies) => copies.site === site),
+    importedCopies: await listImportedCopies(sql),
   };
 }

@@ -15,19 +15,19 @@ describe('undoImport', () => {
   ])('restores the data after an import that %s', async (_, condition) => {
     const app = await createTestApp({ ownedItems: [buildOwnedItem({ condition })] });
     const dataBefore = await readStoredData(app);
-    const receipt = await importFile(app, readMixedFile());
+    await importFile(app, readMixedFile());
 
-    await undoImport(app.runtime, receipt);
+    await undoImport(app.runtime);
 
     expect(await readStoredData(app)).toEqual(dataBefore);
   });
 
   it('keeps a sale recorded since the import', async () => {
     const app = await createTestApp();
-    const receipt = await importFile(app, readPurchaseRows(SEALED_COPY));
+    await importFile(app, readPurchaseRows(SEALED_COPY));
     await editFirstRecord(app, { sale: buildSale() });
 
-    await undoImport(app.runtime, receipt);
+    await undoImport(app.runtime);
 
     expect((await readStoredData(app)).ownedItems).toMatchObject([
       { quantity: 1, sale: buildSale() },
@@ -36,27 +36,27 @@ describe('undoImport', () => {
 
   it('keeps the copies added to an imported record since', async () => {
     const app = await createTestApp();
-    const receipt = await importFile(app, readPurchaseRows(SEALED_COPY));
+    await importFile(app, readPurchaseRows(SEALED_COPY));
     await editFirstRecord(app, { quantity: 3 });
 
-    await undoImport(app.runtime, receipt);
+    await undoImport(app.runtime);
 
     expect(await readQuantities(app)).toEqual([2]);
   });
 
   it('keeps the earlier copies of a raised record that was lowered since', async () => {
     const app = await createTestApp({ ownedItems: [buildOwnedItem({ quantity: 4 })] });
-    const receipt = await importFile(app, readPurchaseRows(SEALED_COPY, SEALED_COPY));
+    await importFile(app, readPurchaseRows(SEALED_COPY, SEALED_COPY));
     await editFirstRecord(app, { quantity: 4 });
 
-    await undoImport(app.runtime, receipt);
+    await undoImport(app.runtime);
 
     expect(await readQuantities(app)).toEqual([4]);
   });
 
   it('takes back only the badges that the import earned', async () => {
     const app = await createTestApp();
-    const receipt = await importFile(app, readMixedFile());
+    await importFile(app, readMixedFile());
     await app.runtime.database.write((sql) =>
       saveBadges(sql, [
         { code: 'sets1', earnedAt: '2026-06-01T12:00:00.000Z' },
@@ -64,7 +64,7 @@ describe('undoImport', () => {
       ]),
     );
 
-    await undoImport(app.runtime, receipt);
+    await undoImport(app.runtime);
 
     expect((await readStoredData(app)).badges).toMatchObject([{ code: 'sets1' }]);
   });

@@ -1,0 +1,72 @@
+import { type ReactElement, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { LargeAmount } from '@/components/ui/LargeAmount';
+import { Typography } from '@/components/ui/Typography';
+import { ValueCard } from '@/components/ui/ValueCard';
+import { rankItemsByValue } from '@/domain/catalog/itemValues';
+import type { Portfolio } from '@/domain/portfolio/portfolio';
+import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
+import { formatPriceCounts, formatValue } from '@/features/portfolio/holdingLabels';
+import { formatMoney, formatQuantity, joinFacts } from '@/i18n/format';
+import { useExchange } from '@/runtime/useExchange';
+import { createStyles } from '@/theme';
+
+const TOP_SET_COUNT = 3;
+
+/** The whole collection after an import: its value and its most valuable sets. */
+export function ResultCard({ portfolio }: { portfolio: Portfolio }): ReactElement | null {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { currency } = useExchange();
+  const { totals, unsoldHoldings } = portfolio;
+  const topSets = useMemo(
+    () =>
+      rankItemsByValue(unsoldHoldings)
+        .filter(({ item }) => item.kind === 'set')
+        .slice(0, TOP_SET_COUNT),
+    [unsoldHoldings],
+  );
+  if (totals.copyCount === 0) return null;
+
+  const valueCents = totals.unpricedCount < totals.copyCount ? totals.valueCents : null;
+  return (
+    <ValueCard>
+      <View accessible>
+        <Typography variant="label" tone="secondary">
+          {t('importing.result.value')}
+        </Typography>
+        <LargeAmount amount={formatValue(valueCents, currency)} />
+        <Typography variant="caption" tone="secondary">
+          {joinFacts([
+            totals.setCount > 0 && t('terms.setCount', { count: totals.setCount }),
+            formatPriceCounts(totals),
+          ])}
+        </Typography>
+      </View>
+      {topSets.map(({ item, quantity, valueCents, isEstimated }) => (
+        <View key={item.refId} accessible style={styles.set}>
+          <CatalogPicture item={item} size={56} />
+          <View style={styles.text}>
+            <Typography variant="bodyStrong" numberOfLines={2}>
+              {item.name}
+            </Typography>
+            <Typography variant="caption" tone="secondary" tabular>
+              {joinFacts([
+                formatMoney(valueCents, currency),
+                formatQuantity(quantity),
+                isEstimated && t('terms.estimated'),
+              ])}
+            </Typography>
+          </View>
+        </View>
+      ))}
+    </ValueCard>
+  );
+}
+
+const useStyles = createStyles(({ spacing }) => ({
+  set: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1, gap: 1 },
+}));
