@@ -21,6 +21,8 @@ CREATE TABLE catalog.catalog_items (
   image_url TEXT,
   is_withdrawn INTEGER NOT NULL,
   search_text TEXT NOT NULL,
+  -- The length of the start of search_text that holds the number and the name.
+  search_name_length INTEGER NOT NULL,
   search_rank INTEGER NOT NULL,
 
   -- Sets only.
@@ -52,12 +54,31 @@ CREATE TABLE catalog.catalog_items (
   PRIMARY KEY (kind, ref_id)
 ) STRICT, WITHOUT ROWID;
 
--- Covers the search, so that its scan reads no other column.
+-- Covers the search by box text, so that its scan reads no other column.
 CREATE INDEX catalog.catalog_items_search
 ON catalog_items (kind, search_rank DESC, search_text, ref_id);
 
 CREATE INDEX catalog.catalog_items_by_series
 ON catalog_items (series_number) WHERE series_number IS NOT NULL;
+
+-- The search index, derived from the other tables. An id is a rank by popularity, from 0.
+CREATE TABLE catalog.search_items (
+  kind TEXT NOT NULL,
+  id INTEGER NOT NULL,
+  ref_id TEXT NOT NULL,
+  PRIMARY KEY (kind, id)
+) STRICT, WITHOUT ROWID;
+
+-- name_ids and context_ids are JSON arrays of search_items ids.
+CREATE TABLE catalog.search_words (
+  kind TEXT NOT NULL,
+  word TEXT NOT NULL,
+  name_ids TEXT NOT NULL,
+  context_ids TEXT NOT NULL,
+  PRIMARY KEY (kind, word)
+) STRICT;
+CREATE INDEX catalog.search_words_without_digits
+ON search_words (kind, word) WHERE word NOT GLOB '*[0-9]*';
 
 CREATE TABLE catalog.current_prices (
   kind TEXT NOT NULL,
@@ -146,6 +167,8 @@ CREATE TABLE catalog.bag_codes (
   fig_id TEXT,
   is_withdrawn INTEGER NOT NULL
 ) STRICT, WITHOUT ROWID;
+CREATE INDEX catalog.bag_codes_by_set_number ON bag_codes (set_number);
+CREATE INDEX catalog.bag_codes_by_fig_id ON bag_codes (fig_id);
 
 CREATE TABLE catalog.fx_rates (
   currency TEXT NOT NULL,

@@ -35,25 +35,41 @@ interface RowBatch {
 
 const NON_SET_CATEGORIES: SetCategory[] = ['book', 'gear', 'placeholder'];
 
+/** Lowers the rank of a set without a retail price, such as a prize or an event's mosaic. */
+const NON_RETAIL_RANK_DIVISOR = 10;
+
 /** Large sets are the ones most searched for. Entries that are not sets rank below zero. */
 function getSearchRank(set: ApiSchemas['CatalogSet']): number {
-  return set.isWithdrawn || NON_SET_CATEGORIES.includes(set.category) ? -1 : set.pieces;
+  if (set.isWithdrawn || NON_SET_CATEGORIES.includes(set.category)) return -1;
+  const hasRetailPrice = Object.keys(set.retailPrices).length > 0;
+  return hasRetailPrice ? set.pieces : Math.floor(set.pieces / NON_RETAIL_RANK_DIVISOR);
+}
+
+function toSearchColumns(
+  nameFields: (string | null)[],
+  contextFields: (string | null)[],
+): UpsertRow {
+  const nameText = getSearchText(nameFields);
+  return {
+    search_text: nameText + getSearchText(contextFields).trimStart(),
+    search_name_length: nameText.length,
+  };
 }
 
 function toSearchableSetRow(set: ApiSchemas['CatalogSet']): UpsertRow {
-  const { setNumber, name, theme, subtheme, isWithdrawn } = set;
+  const { setNumber, name, theme, subtheme } = set;
   return {
     ...toSetRow(set),
-    search_text: isWithdrawn ? '' : getSearchText([setNumber, name, theme, subtheme]),
+    ...toSearchColumns([setNumber, name], [theme, subtheme]),
     search_rank: getSearchRank(set),
   };
 }
 
 function toSearchableMinifigRow(minifig: ApiSchemas['Minifig']): UpsertRow {
-  const { figId, bricklinkId, name, series, isWithdrawn } = minifig;
+  const { bricklinkId, name, series } = minifig;
   return {
     ...toMinifigRow(minifig),
-    search_text: isWithdrawn ? '' : getSearchText([bricklinkId, name, series, figId]),
+    ...toSearchColumns([bricklinkId, name], [series]),
     // Market prices are looked up by BrickLink id.
     search_rank: bricklinkId ? 1 : 0,
   };

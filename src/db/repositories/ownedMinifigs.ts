@@ -1,6 +1,6 @@
 import type { MinifigCopies, OwnedMinifig } from '@/domain/collection/ownedMinifigs';
 import { groupByKey } from '@/domain/groupByKey';
-import { foldText } from '@/domain/search/searchText';
+import { getSearchText } from '@/domain/search/searchText';
 
 import type { SqlConnection } from '../database';
 import {
@@ -16,18 +16,18 @@ import { type OwnedItemRow, toMoney } from '../rows/ownedItemRow';
  * One `CopiesRow` per unsold record and figure. A set's own value does not apply to its figures. A
  * collectible's one-bag set stands in for a figure that the catalog does not list yet.
  */
-const COPIES_QUERY = `
+export const COPIES_QUERY = `
   SELECT 'minifig' AS kind, fig_id, owned_items.quantity * set_minifigs.quantity AS quantity,
-    condition, location, set_number, 'set' AS source,
+    condition, location, notes, set_number, 'set' AS source,
     NULL AS own_value_cents, NULL AS own_value_currency
   FROM owned_items CROSS JOIN set_minifigs ON set_number = ref_id
   WHERE owned_items.kind = 'set' AND sale_cents IS NULL
   UNION ALL
-  SELECT kind, ref_id, quantity, condition, location, NULL, source,
+  SELECT kind, ref_id, quantity, condition, location, notes, NULL, source,
     own_value_cents, own_value_currency
   FROM owned_items WHERE kind = 'minifig' AND sale_cents IS NULL
   UNION ALL
-  SELECT kind, ref_id, quantity, condition, location, ref_id, 'set', NULL, NULL
+  SELECT kind, ref_id, quantity, condition, location, notes, ref_id, 'set', NULL, NULL
   FROM owned_items
   WHERE kind = 'set' AND sale_cents IS NULL AND ref_id IN (${FIGURELESS_BAGS_QUERY})`;
 
@@ -37,6 +37,7 @@ type CopiesRow = { fig_id: string; set_number: string | null } & Pick<
   | 'quantity'
   | 'condition'
   | 'location'
+  | 'notes'
   | 'source'
   | 'own_value_cents'
   | 'own_value_currency'
@@ -59,20 +60,19 @@ export async function listOwnedMinifigs(sql: SqlConnection): Promise<OwnedMinifi
   const copiesRows = await sql.getAllAsync<CopiesRow>(COPIES_QUERY, []);
   const copiesByFigId = groupByKey(copiesRows, (row) => row.fig_id);
   const kindsByFigId = Object.fromEntries(copiesRows.map((row) => [row.fig_id, row.kind]));
-  // A withdrawn figure has an empty search_text, and one that the catalog lacks has none.
   const rows = await sql.getAllAsync<OwnedMinifigRow>(
-    `SELECT key AS figId, coalesce(nullif(search_text, ''), name, key) AS itemText,
+    `SELECT key AS figId, coalesce(search_text, '') AS itemText,
        ${ITEM_SUMMARY_COLUMNS}
      FROM json_each(?) LEFT ${joinItemSummary('value', 'key')} ORDER BY key`,
     [JSON.stringify(kindsByFigId)],
   );
   return rows.map((row) => {
     const copies = copiesByFigId.get(row.figId) ?? [];
-    const recordTexts = copies.flatMap((copy) => [copy.set_number, foldText(copy.location)]);
+    const recordTexts = copies.flatMap((copy) => [copy.set_number, copy.location, copy.notes]);
     return {
       figId: row.figId,
       minifig: row.kind === null ? null : toItemSummary(row),
-      searchText: [row.itemText, ...recordTexts.filter(Boolean)].join(' ').toLowerCase(),
+      searchText: row.itemText + getSearchText(recordTexts),
       copies: copies.map(toMinifigCopies),
     };
   });

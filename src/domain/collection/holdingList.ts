@@ -4,7 +4,8 @@ import type { Valuation } from '../catalog/catalog';
 import { sortByValue, type SortDirection, type SortValue } from '../catalog/sortByValue';
 import { getAnnualReturn } from '../portfolio/annualReturn';
 import type { ValuedHolding } from '../portfolio/portfolio';
-import { foldText, matchesSearchTerms } from '../search/searchText';
+import { filterBySearch } from '../search/filterBySearch';
+import { foldText, getSearchText } from '../search/searchText';
 import { isReliable } from '../valuation/confidence';
 import { getGrowth } from '../valuation/forecast';
 
@@ -67,11 +68,13 @@ export function sortHoldings(
 
 export function searchHoldings(
   holdings: ValuedHolding[],
-  searchTextsById: Map<string, string>,
+  searchTextsByRefId: Map<string, string>,
   terms: string[],
 ): ValuedHolding[] {
-  if (terms.length === 0) return holdings;
-  return holdings.filter(({ ownedItem: { id, location } }) =>
-    matchesSearchTerms(`${searchTextsById.get(id) ?? ''} ${foldText(location)}`, terms),
+  return filterBySearch(
+    holdings,
+    terms,
+    ({ ownedItem: { refId, location, notes } }) =>
+      (searchTextsByRefId.get(refId) ?? '') + getSearchText([location, notes]),
   );
 }

@@ -6,7 +6,8 @@ import { getFirstLiveDate, getUnitPrice } from '../catalog/prices';
 import { sortByValue, type SortValue } from '../catalog/sortByValue';
 import { convertMoney, type Exchange } from '../money/exchange';
 import type { Cents, Money } from '../money/money';
-import { foldText, matchesSearchTerms } from '../search/searchText';
+import { filterBySearch } from '../search/filterBySearch';
+import { foldText } from '../search/searchText';
 
 /** The copies of a figure that one unsold record holds. Those inside a set share its condition. */
 export interface MinifigCopies {
@@ -27,7 +28,7 @@ export interface OwnedMinifig {
    * or else null.
    */
   minifig: ItemSummary | null;
-  /** The figure's catalog search text and the numbers of the owned sets that hold it. */
+  /** The figure's catalog search text, and the set number, location and notes of each record. */
   searchText: string;
   copies: MinifigCopies[];
 }
@@ -110,9 +111,22 @@ export function filterMinifigs(
     .filter(({ copies }) => copies.length > 0);
 }
 
-export function searchMinifigs(ownedMinifigs: OwnedMinifig[], terms: string[]): OwnedMinifig[] {
-  if (terms.length === 0) return ownedMinifigs;
-  return ownedMinifigs.filter(({ searchText }) => matchesSearchTerms(searchText, terms));
+/**
+ * The words of a figure's sets count only if no figure matches without them, so that `boba fett`
+ * does not list the other figures of "Boba Fett's Starship".
+ */
+export function searchMinifigs(
+  ownedMinifigs: OwnedMinifig[],
+  extendedTextsByFigId: Map<string, string>,
+  terms: string[],
+): OwnedMinifig[] {
+  const matches = filterBySearch(
+    ownedMinifigs,
+    terms,
+    ({ figId, searchText }) => searchText + (extendedTextsByFigId.get(figId) ?? ''),
+  );
+  const directMatches = filterBySearch(matches, terms, ({ searchText }) => searchText);
+  return directMatches.length > 0 ? directMatches : matches;
 }
 
 /** Ascending order of this value puts the highest amount, or the first name, first. */

@@ -1,4 +1,4 @@
-import { foldText, getSearchTerms } from '../search/searchText';
+import { foldText, splitWords } from '../search/searchText';
 
 /** The text of a box photo, by the role that each token can have. */
 export interface BoxText {
@@ -25,7 +25,7 @@ export function replaceLookalikeLetters(token: string): string {
 
 /** The distinct words of `text` that can tell one set from another. */
 export function listKeywords(text: string): string[] {
-  const words = getSearchTerms(text).filter((word) => word.length > 1 && !STOP_WORDS.has(word));
+  const words = splitWords(text).filter((word) => word.length > 1 && !STOP_WORDS.has(word));
   return [...new Set(words)];
 }
 

@@ -1,19 +1,16 @@
 import { normalizeSetNumber } from '../catalog/catalog';
+import { parseProductCode } from '../scanning/productCode';
 
+/** Starts a barcode or a bag code in a search text, so that only the whole code matches it. */
+export const CODE_MARKER = '#';
+
+/** Bounds the cost of pasted text. The rest of a longer query is ignored. */
+const MAX_QUERY_LENGTH = 80;
 const NON_ASCII_OR_APOSTROPHE = /[^ -&(-~]/;
-const PUNCTUATION = /[!-/:-@[-`{-~–—™®“”]/g;
+const PUNCTUATION = /[!-/:-@[-`{-~–—•·™®“”]/g;
 const IRREGULAR_WHITESPACE = /\s{2,}|[^\S ]/g;
-const HYPHENATED_WORD = /\b[a-z]\w*(?:-[a-z0-9]*[a-z]\w*)+/g;
-const STOP_WORDS = ['lego', 'set'];
-
-/** What collectors type for a phrase of the catalog. */
-const ALIASES = [
-  { alias: 'ucs', phrase: 'ultimate collector' },
-  { alias: 'lotr', phrase: 'lord of the rings' },
-  { alias: 'cmf', phrase: 'collectible minifigures' },
-  { alias: 'ironman', phrase: 'iron man' },
-  { alias: 'slave 1', phrase: 'slave i' },
-];
+const HYPHENATED_WORD = /\b(?!fig-)[a-z]\w*(?:-\w+)+/g;
+const STOP_WORD = /^(the|and|of|with|from|lego|sets?|minifig(ure)?s?)$/;
 
 /** Lower case, without accents or apostrophes. */
 export function foldText(text: string): string {
@@ -30,10 +27,17 @@ function separateWords(foldedText: string): string {
   return foldedText.replace(PUNCTUATION, ' ').replace(IRREGULAR_WHITESPACE, ' ').trim();
 }
 
-/** The words of `query`. An item matches if its search text contains every one. */
-export function getSearchTerms(query: string): string[] {
-  const words = separateWords(foldText(query.split(/\s+/).map(normalizeSetNumber).join(' ')));
+/** The folded words of `text`. */
+export function splitWords(text: string): string[] {
+  const words = separateWords(foldText(text));
   return words === '' ? [] : words.split(' ');
+}
+
+/** The words of `query`, or the digits of a typed barcode or bag code. */
+export function getSearchTerms(query: string): string[] {
+  const code = parseProductCode(query);
+  if (code) return [code.digits];
+  return splitWords(query.slice(0, MAX_QUERY_LENGTH).replace(/\d+-\d+/g, normalizeSetNumber));
 }
 
 /** The words of `fields`, each between two spaces. `X-wing` is found by `x wing` and by `xwing`. */
@@ -42,18 +46,11 @@ export function getSearchText(fields: (string | null)[]): string {
   const joinedWords = foldedText.includes('-')
     ? (foldedText.match(HYPHENATED_WORD)?.join(' ').replace(/-/g, '') ?? '')
     : '';
-  const aliases = ALIASES.filter(({ phrase }) => foldedText.includes(phrase))
-    .map(({ alias }) => alias)
-    .join(' ');
-  return ` ${separateWords(`${foldedText} ${joinedWords} ${aliases}`)} `;
+  return ` ${separateWords(`${foldedText} ${joinedWords}`)} `;
 }
 
-/** Drops the words that describe every item, as in `lego set 10255`, unless no others remain. */
+/** Drops the words that identify no item, as in `the lego titanic`, unless no others remain. */
 export function removeStopWords(terms: string[]): string[] {
-  const remainingTerms = terms.filter((term) => !STOP_WORDS.includes(term));
+  const remainingTerms = terms.filter((term) => !STOP_WORD.test(term));
   return remainingTerms.length > 0 ? remainingTerms : terms;
-}
-
-export function matchesSearchTerms(searchText: string, terms: string[]): boolean {
-  return terms.every((term) => searchText.includes(term));
 }

@@ -31,6 +31,15 @@ export const catalog = {
         'Astronaut',
       ],
     },
+    count: {
+      set_one: '{{count, number}} set',
+      set_other: '{{count, number}} sets',
+      minifig_one: '{{count, number}} minifigure',
+      minifig_other: '{{count, number}} minifigures',
+    },
+    shownCount: 'best {{shownCount, number}} shown',
+    truncated:
+      'These are the best {{shownCount, number}} of {{count, number}} matches. Add a word or a year to find the others.',
     corrected: 'Showing results for “{{query}}”',
     switchTo: { set: 'Search sets', minifig: 'Search minifigures' },
     noResultsTitle: 'No matches',

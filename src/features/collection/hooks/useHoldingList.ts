@@ -55,11 +55,9 @@ export function useHoldingList(terms: string[]): HoldingListState {
   const [filter, setFilter] = useState(DEFAULT_HOLDING_FILTER);
   const [chosenOrder, setSortOrder] = useState(DEFAULT_SORT_ORDER);
   const { data: valuationsBySetNumber } = useOwnedValuations();
-  const { data: searchTextsById } = useSqlQuery(
-    ['collection', 'searchTexts'],
-    readOwnedSearchTexts,
-    { enabled: terms.length > 0 },
-  );
+  const { data: searchTexts } = useSqlQuery(['collection', 'searchTexts'], readOwnedSearchTexts, {
+    enabled: terms.length > 0,
+  });
 
   const isListingUnsoldSets = filter.kind === 'set' && filter.saleStatus === 'unsold';
   const hasForecasts = useAnalystAccess() === 'enabled' && isListingUnsoldSets;
@@ -69,14 +67,14 @@ export function useHoldingList(terms: string[]): HoldingListState {
     () => ({ today, currency, missingItemLabel, valuationsBySetNumber, sortKey: sortOrder.key }),
     [today, currency, missingItemLabel, valuationsBySetNumber, sortOrder.key],
   );
-  const sortedHoldings = useMemo(
-    () => sortHoldings(filterHoldings(holdings, filter, context.today), sortOrder, context),
-    [holdings, filter, sortOrder, context],
+  // The search precedes the filter, so that a word of a hidden holding is not taken for a typo.
+  const matches = useMemo(
+    () => (searchTexts ? searchHoldings(holdings, searchTexts, terms) : holdings),
+    [holdings, searchTexts, terms],
   );
   const rows = useMemo(
-    () =>
-      searchTextsById ? searchHoldings(sortedHoldings, searchTextsById, terms) : sortedHoldings,
-    [sortedHoldings, searchTextsById, terms],
+    () => sortHoldings(filterHoldings(matches, filter, context.today), sortOrder, context),
+    [matches, filter, sortOrder, context],
   );
   const isNarrowed =
     terms.length > 0 || filter.caveat !== null || listActiveFacets(filter).length > 0;

@@ -3,18 +3,19 @@ import { useTranslation } from 'react-i18next';
 
 import { BrickIllustration } from '@/components/artwork/BrickIllustration';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ListCount } from '@/components/ui/ListCount';
 import { ListHeader } from '@/components/ui/ListHeader';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { StackHeader } from '@/components/ui/StackHeader';
 import type { GroupKind } from '@/domain/completion/setGroups';
-import { getSearchTerms, getSearchText, matchesSearchTerms } from '@/domain/search/searchText';
+import { filterBySearch } from '@/domain/search/filterBySearch';
+import { getSearchTerms, getSearchText } from '@/domain/search/searchText';
 import { ItemList } from '@/features/catalog/components/ItemList';
 
 import { CatalogReadFallback } from './CatalogReadFallback';
 import { GroupRow } from './GroupRow';
-import { ListCount } from './ListCount';
 import { useSetGroups } from '../hooks/useSetGroups';
 
 /** Every theme, or every series. */
@@ -22,9 +23,8 @@ export function GroupListScreen({ kind }: { kind: GroupKind }): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const read = useSetGroups(kind);
-  const terms = getSearchTerms(query);
-  const groups = (read.data ?? []).filter(({ key, name, cover }) =>
-    matchesSearchTerms(getSearchText([key, name, cover.theme]), terms),
+  const groups = filterBySearch(read.data ?? [], getSearchTerms(query), ({ key, name, cover }) =>
+    getSearchText([key, name, cover.theme]),
   );
 
   return (

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
+import { ListCount } from '@/components/ui/ListCount';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import {
   type ActiveFilter,
   ActiveFilterChips,
 } from '@/features/catalog/components/ActiveFilterChips';
-import { ListCount } from '@/features/completion/components/ListCount';
 import { i18n } from '@/i18n';
 import { createStyles } from '@/theme';
 

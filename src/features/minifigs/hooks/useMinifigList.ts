@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 
 import { listOwnedMinifigs } from '@/db/repositories/ownedMinifigs';
+import { readExtendedMinifigTexts } from '@/db/repositories/ownedSearchTexts';
 import {
   filterMinifigs,
   type MinifigFilter,
@@ -31,11 +32,19 @@ export function useMinifigList(terms: string[]): MinifigListState {
   const minifigsQuery = useSqlQuery(['collection', 'minifigs'], listOwnedMinifigs);
   const [filter, setFilter] = useState(NO_FILTER);
   const [sortKey, setSortKey] = useState<MinifigSortKey>('value');
-  const sortedMinifigs = useMemo(
-    () => sortMinifigs(filterMinifigs(minifigsQuery.data ?? [], filter), sortKey, exchange),
-    [minifigsQuery.data, filter, sortKey, exchange],
+  const { data: searchTexts } = useSqlQuery(
+    ['collection', 'minifigSearchTexts'],
+    readExtendedMinifigTexts,
+    { enabled: terms.length > 0 },
   );
-  const rows = useMemo(() => searchMinifigs(sortedMinifigs, terms), [sortedMinifigs, terms]);
+  const matches = useMemo(() => {
+    const minifigs = minifigsQuery.data ?? [];
+    return searchTexts ? searchMinifigs(minifigs, searchTexts, terms) : minifigs;
+  }, [minifigsQuery.data, searchTexts, terms]);
+  const rows = useMemo(
+    () => sortMinifigs(filterMinifigs(matches, filter), sortKey, exchange),
+    [matches, filter, sortKey, exchange],
+  );
 
   return {
     minifigsQuery,

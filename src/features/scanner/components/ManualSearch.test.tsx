@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { openScanner, setCameraPermission } from '@test/camera';
+import { flushPendingWork } from '@test/renderApp';
 import { FALCON, resetScannerStore } from '@test/scannerFixtures';
 import { fillField, pressButton } from '@test/userActions';
 
@@ -39,6 +40,25 @@ describe('manual search', () => {
     await pressButton(new RegExp(`Look up this ${kind}`));
 
     expect(screen.getByText(expectedName)).toBeOnTheScreen();
+  });
+
+  test('offers no bag code lookup for a seven-digit set number', async () => {
+    await openScanner({ sets: [{ ...FALCON, setNumber: '5002948', name: 'C-3PO' }] });
+
+    await fillField(SEARCH_LABEL, '5002948');
+
+    expect(screen.getByText('C-3PO')).toBeOnTheScreen();
+    expect(screen.queryByText('Look up this bag code')).toBeNull();
+  });
+
+  test('opens the set when a seven-digit set number is submitted', async () => {
+    await openScanner({ sets: [{ ...FALCON, setNumber: '5002948', name: 'C-3PO' }] });
+    await fillField(SEARCH_LABEL, '5002948');
+
+    fireEvent(screen.getByLabelText(SEARCH_LABEL), 'submitEditing');
+    await flushPendingWork();
+
+    expect(screen.getByText('5002948 · Star Wars · Retired')).toBeOnTheScreen();
   });
 
   test('says when a typed barcode has a wrong digit', async () => {

@@ -8,13 +8,12 @@ import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SearchField } from '@/components/ui/SearchField';
 import { StackHeader } from '@/components/ui/StackHeader';
-import { parseProductCode } from '@/domain/scanning/productCode';
 import { SetSearch } from '@/features/search/components/SetSearch';
 import { useRuntime } from '@/runtime/context';
 
 import { ResultSheetHost } from './ResultSheetHost';
+import { useTypedCode } from '../hooks/useTypedCode';
 import { chooseSet } from '../services/feedback';
-import { lookUpCode } from '../services/scanCode';
 
 type Props = {
   title: string;
@@ -30,11 +29,7 @@ export function ManualSearch({ title, label, autoFocus, children }: Props): Reac
   const { t } = useTranslation();
   const runtime = useRuntime();
   const [query, setQuery] = useState('');
-  const code = parseProductCode(query);
-
-  function submitCode(): void {
-    if (code) void lookUpCode(runtime, code);
-  }
+  const { code, submitCode } = useTypedCode(query);
 
   const field = (
     <SearchField

@@ -1,14 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 
-import { getSegmentPosition } from '@/components/ui/CardSegment';
-import { useScrollContentStyle } from '@/components/ui/useScrollContentStyle';
-import { type CatalogSet, getItemKey } from '@/domain/catalog/catalog';
+import type { CatalogSet } from '@/domain/catalog/catalog';
 import { getSearchTerms } from '@/domain/search/searchText';
 import { VerdictRow } from '@/features/catalog/components/VerdictRow';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
 
-import { CorrectionNote } from './CorrectionNote';
+import { ResultList } from './ResultList';
 import { SearchLayout } from './SearchLayout';
 import { SearchPlaceholder } from './SearchPlaceholder';
 import { useCatalogSearch } from '../hooks/useCatalogSearch';
@@ -34,10 +31,8 @@ export function SetSearch({
   onSelect,
   children,
 }: Props): ReactElement {
-  const contentStyle = useScrollContentStyle();
   const search = useCatalogSearch('set', query);
   const isBlank = getSearchTerms(query).length === 0;
-  const sets = isBlank ? [] : (search.data?.items ?? []);
 
   function renderPlaceholder(): ReactNode {
     if (isBlank) return children;
@@ -55,25 +50,13 @@ export function SetSearch({
         </>
       }
     >
-      <FlashList
-        // A new best match starts the list at its top again.
-        key={sets[0]?.refId}
-        data={sets}
-        keyExtractor={getItemKey}
-        renderItem={({ item: set, index }) => (
-          <VerdictRow
-            set={set}
-            onPress={() => onSelect(set)}
-            {...getSegmentPosition(index, sets.length)}
-          />
+      <ResultList
+        kind="set"
+        result={isBlank ? undefined : search.data}
+        renderItem={(set, position) => (
+          <VerdictRow set={set} onPress={() => onSelect(set)} {...position} />
         )}
-        ListHeaderComponent={
-          isBlank ? null : <CorrectionNote correctedQuery={search.data?.correctedQuery} />
-        }
-        ListEmptyComponent={<>{renderPlaceholder()}</>}
-        contentContainerStyle={contentStyle}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
+        placeholder={renderPlaceholder()}
       />
     </SearchLayout>
   );

@@ -1,5 +1,6 @@
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 
+import type { ItemOfKind } from '@/db/repositories/catalog';
 import type { ItemKind } from '@/domain/catalog/catalog';
 import { useSqlQuery } from '@/runtime/useSqlQuery';
 
@@ -9,7 +10,7 @@ import { searchItems, type SearchResult } from '../services/searchItems';
 export function useCatalogSearch<Kind extends ItemKind>(
   kind: Kind,
   query: string,
-): UseQueryResult<SearchResult<Kind>> {
+): UseQueryResult<SearchResult<ItemOfKind<Kind>>> {
   const terms = useSearchTerms(query);
   return useSqlQuery(['catalog', 'search', kind, terms], (sql) => searchItems(sql, kind, terms), {
     enabled: terms.length > 0,

@@ -1,78 +1,57 @@
 import type { SqlConnection } from '@/db/database';
-import { type ItemOfKind, searchCatalog } from '@/db/repositories/catalog';
-import { listSearchTexts, listSearchWords } from '@/db/repositories/searchWords';
-import type { CatalogItem, ItemKind } from '@/domain/catalog/catalog';
-import { getSearchTerms, removeStopWords } from '@/domain/search/searchText';
-import { listCorrections } from '@/domain/search/spelling';
+import { findCatalogItem, type ItemOfKind, listCatalogItems } from '@/db/repositories/catalog';
+import { addItemNames, listVocabulary, readWordIndex } from '@/db/repositories/searchIndex';
+import type { ItemKind } from '@/domain/catalog/catalog';
+import { matchTerms } from '@/domain/search/matchTerms';
+import { listMatchedWords, rankMatches, rankNamedMatches } from '@/domain/search/ranking';
+import { expandTerms, getVocabularyFilter } from '@/domain/search/spellings';
 
-export interface SearchResult<Kind extends ItemKind> {
-  items: ItemOfKind<Kind>[];
-  /** What `items` match, if the terms as typed match nothing. */
+export interface SearchResult<Item> {
+  /** The best matches, at most `MAX_RESULT_COUNT`. */
+  items: Item[];
+  matchCount: number;
+  /** What the first item matches, if a term was corrected or dropped. */
   correctedQuery: string | null;
 }
 
-/** A number or a shorter word has too many close neighbours. */
-const CORRECTABLE_TERM = /^[a-z]{4,}$/;
-/** Each term costs one scan of the catalog. */
-const MAX_CORRECTED_TERM_COUNT = 5;
-const UNCORRECTED_PREFIX_LENGTH = 2;
+const MAX_RESULT_COUNT = 100;
+/** The number of matches whose names are read for the final order. */
+const MAX_CANDIDATE_COUNT = 300;
+const MIN_PARTIAL_SCORE = 0.38;
 
-async function listSpellings(sql: SqlConnection, kind: ItemKind, term: string): Promise<string[]> {
-  if (!CORRECTABLE_TERM.test(term)) return [term];
-  const words = await listSearchWords(sql, kind, term.slice(0, UNCORRECTED_PREFIX_LENGTH));
-  return [term, ...listCorrections(term, words)];
-}
-
-/**
- * The likeliest spellings of `terms` that one item has together, or none. No term is judged alone,
- * because the catalog has misspellings of its own.
- */
-async function correctTerms(
+/** The item whose `refId` is the whole query. Promotional numbers such as `DRAGON` do not count. */
+async function listExactNumbers(
   sql: SqlConnection,
   kind: ItemKind,
-  terms: string[],
+  queryTerms: string[],
 ): Promise<string[]> {
-  if (terms.length > MAX_CORRECTED_TERM_COUNT) return [];
-  const spellingLists: string[][] = [];
-  for (const term of terms) spellingLists.push(await listSpellings(sql, kind, term));
-  if (spellingLists.every((spellings) => spellings.length === 1)) return [];
-
-  let texts = await listSearchTexts(sql, kind, spellingLists);
-  const correctedTerms: string[] = [];
-  for (const spellings of spellingLists) {
-    const term = spellings.find((spelling) => texts.some((text) => text.includes(spelling)));
-    if (!term) return [];
-    correctedTerms.push(term);
-    texts = texts.filter((text) => text.includes(term));
-  }
-  return correctedTerms;
+  const number = queryTerms.join('-');
+  const item = /^\d|^fig-/.test(number) ? await findCatalogItem(sql, kind, number) : null;
+  return item && !item.isWithdrawn ? [item.refId] : [];
 }
 
-function sortExactNamesFirst<Item extends CatalogItem>(items: Item[], terms: string[]): Item[] {
-  const exactItems = items.filter((item) => getSearchTerms(item.name).join() === terms.join());
-  return [...new Set([...exactItems, ...items])];
-}
-
-/** Searches for `queryTerms`, and again with their spelling corrected if nothing matches. */
 export async function searchItems<Kind extends ItemKind>(
   sql: SqlConnection,
   kind: Kind,
   queryTerms: string[],
-): Promise<SearchResult<Kind>> {
-  const terms = removeStopWords(queryTerms);
-  const items = await searchCatalog(sql, kind, terms);
-  if (items.length > 0) {
-    // A stop word can be part of a name, as in "LEGO House".
-    const hasStopWords = terms.length < queryTerms.length;
-    return {
-      items: hasStopWords ? sortExactNamesFirst(items, queryTerms) : items,
-      correctedQuery: null,
-    };
-  }
+): Promise<SearchResult<ItemOfKind<Kind>>> {
+  const vocabulary = await listVocabulary(sql, kind, getVocabularyFilter(queryTerms));
+  const terms = expandTerms(queryTerms, vocabulary);
+  const words = terms.flatMap(({ spellings }) => spellings.flatMap((spelling) => spelling.words));
+  const matches = matchTerms(terms, await readWordIndex(sql, kind, words), MIN_PARTIAL_SCORE);
 
-  const correctedTerms = await correctTerms(sql, kind, terms);
+  const candidates = rankMatches(matches).slice(0, MAX_CANDIDATE_COUNT);
+  const rankedMatches = rankNamedMatches(await addItemNames(sql, kind, candidates), queryTerms);
+  const refIds = new Set([
+    ...(await listExactNumbers(sql, kind, queryTerms)),
+    ...rankedMatches.map(({ refId }) => refId),
+  ]);
+  const typedQuery = terms.map(({ text }) => text).join(' ');
+  const [bestMatch] = rankedMatches;
+  const matchedQuery = bestMatch ? listMatchedWords(bestMatch, terms).join(' ') : null;
   return {
-    items: await searchCatalog(sql, kind, correctedTerms),
-    correctedQuery: correctedTerms.join(' ') || null,
+    items: await listCatalogItems(sql, kind, [...refIds].slice(0, MAX_RESULT_COUNT)),
+    matchCount: Math.max(matches.length, refIds.size),
+    correctedQuery: matchedQuery === typedQuery ? null : matchedQuery,
   };
 }
