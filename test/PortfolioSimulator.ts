@@ -2,11 +2,10 @@ import type { ChartRange } from '@/domain/calendar/chartRange';
 import { type CalendarDate, toEpochDay } from '@/domain/calendar/dates';
 import type { PriceHistory } from '@/domain/catalog/catalog';
 import type { OwnedItem } from '@/domain/collection/ownedItem';
-import { groupByKey } from '@/domain/groupByKey';
 import type { Exchange } from '@/domain/money/exchange';
 import { type Currency, type Money, toOptionalCents } from '@/domain/money/money';
 import { type Baseline, createBaseline, getInitialBaseline } from '@/domain/portfolio/baseline';
-import { findOwnValueChanges, type OwnValueChange } from '@/domain/portfolio/ownValueChanges';
+import { findOwnValueChange, type OwnValueChange } from '@/domain/portfolio/ownValueChanges';
 import { valuePortfolio } from '@/domain/portfolio/portfolio';
 import { buildPortfolioHistory } from '@/domain/portfolio/portfolioHistory';
 import { createPortfolioPoint, type PortfolioPoint } from '@/domain/portfolio/portfolioPoint';
@@ -67,9 +66,8 @@ export class PortfolioSimulator {
   }
 
   setOwnValue(ownedItem: OwnedItem, ownValue: Money | null, today: CalendarDate) {
-    this.ownValueChanges.push(
-      ...findOwnValueChanges([ownedItem], [{ ...ownedItem, ownValue }], today),
-    );
+    const change = findOwnValueChange(ownedItem, { id: ownedItem.id, ownValue }, today);
+    if (change) this.ownValueChanges.push(change);
     ownedItem.ownValue = ownValue;
   }
 
@@ -84,7 +82,7 @@ export class PortfolioSimulator {
     const inputs = {
       portfolio: valuePortfolio(holdings, exchange),
       baseline: savedBaseline ?? getInitialBaseline(publishedAt, today),
-      ownValueLog: groupByKey(this.ownValueChanges, ({ purchaseId }) => purchaseId),
+      ownValueChanges: this.ownValueChanges,
       exchange,
     };
     const change = getValueChange(inputs);

@@ -21,11 +21,14 @@ CREATE TABLE baseline_prices (
 ) STRICT, WITHOUT ROWID;
 
 CREATE TABLE own_value_changes (
+  id INTEGER PRIMARY KEY,
   purchase_id TEXT NOT NULL,
   condition TEXT NOT NULL,
+  quantity INTEGER NOT NULL,
   date TEXT NOT NULL,
   previous_cents INTEGER,
   previous_currency TEXT,
-  PRIMARY KEY (purchase_id, condition, date)
-) STRICT, WITHOUT ROWID;
+  value_cents INTEGER,
+  value_currency TEXT
+) STRICT;
 `;

@@ -107,8 +107,9 @@ export function listPricePoints(
   if (!current?.date) return [];
   const currentDay = toEpochDay(current.date);
   const points: PricePoint[] = [];
+  const prices = history?.[priceType] ?? [];
   history?.days.forEach((day, index) => {
-    const usdCents = history[priceType][index];
+    const usdCents = prices[index];
     if (day < currentDay && typeof usdCents === 'number') points.push({ day, usdCents });
   });
   return [...points, { day: currentDay, usdCents: current.usdCents }];

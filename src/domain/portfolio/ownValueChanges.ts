@@ -1,42 +1,104 @@
+import { type ValuedHolding, valueHolding } from './portfolio';
 import type { CalendarDate } from '../calendar/dates';
+import { sortByValue } from '../catalog/sortByValue';
 import type { OwnedItem } from '../collection/ownedItem';
+import type { OwnedItemEdit } from '../collection/purchaseParts';
+import { groupByKey } from '../groupByKey';
+import type { Exchange } from '../money/exchange';
 import type { Money } from '../money/money';
 
-/** It names a purchase and a condition, not a record, because a partial sale splits the record. */
-export interface OwnValueChange extends Pick<OwnedItem, 'purchaseId' | 'condition'> {
+/**
+ * On `date`, `quantity` copies went from `previousValue` to `value`; null is the market price.
+ * It names a purchase, not a record, because edits and sales split and merge records.
+ */
+export interface OwnValueChange extends Pick<OwnedItem, 'purchaseId' | 'condition' | 'quantity'> {
   date: CalendarDate;
-  /** The own value before `date`; null if the market price applied. */
   previousValue: Money | null;
+  value: Money | null;
 }
 
-/** By purchase id, oldest first. */
-export type OwnValueLog = Map<string, OwnValueChange[]>;
+export interface TracedHolding extends ValuedHolding {
+  /** The changes that every copy of the holding went through, oldest first. */
+  ownValueChanges?: OwnValueChange[];
+}
 
 function isSameAmount(first: Money | null, second: Money | null): boolean {
   return first?.cents === second?.cents && first?.currency === second?.currency;
 }
 
-/** The changes that replacing `oldRecords` by `newRecords` makes on `date`. */
-export function findOwnValueChanges(
-  oldRecords: OwnedItem[],
-  newRecords: OwnedItem[],
+/** The change that `edit` makes to the own value of `ownedItem` on `date`, if any. */
+export function findOwnValueChange(
+  ownedItem: OwnedItem,
+  edit: OwnedItemEdit,
   date: CalendarDate,
-): OwnValueChange[] {
-  const oldValuesById = new Map(oldRecords.map(({ id, ownValue }) => [id, ownValue]));
-  return newRecords.flatMap(({ id, purchaseId, condition, ownValue }) => {
-    const previousValue = oldValuesById.get(id);
-    if (previousValue === undefined || isSameAmount(previousValue, ownValue)) return [];
-    return { purchaseId, condition, date, previousValue };
-  });
+): OwnValueChange | null {
+  const { purchaseId, condition, quantity, editedCount, ownValue } = { ...ownedItem, ...edit };
+  if (isSameAmount(ownedItem.ownValue, ownValue)) return null;
+  return {
+    purchaseId,
+    condition,
+    quantity: editedCount ?? quantity,
+    date,
+    previousValue: ownedItem.ownValue,
+    value: ownValue,
+  };
 }
 
+/** One holding per copy of a purchase. Undoes `changes` newest first, to find the copies of each. */
+function traceCopies(
+  parts: ValuedHolding[],
+  changes: OwnValueChange[],
+  exchange: Exchange,
+): TracedHolding[] {
+  const copies = parts.flatMap(({ ownedItem, catalogItem }) => {
+    const copy = valueHolding({ ownedItem: { ...ownedItem, quantity: 1 }, catalogItem }, exchange);
+    return Array.from(
+      { length: ownedItem.quantity },
+      (): Required<TracedHolding> => ({ ...copy, ownValueChanges: [] }),
+    );
+  });
+
+  for (const change of [...changes].reverse()) {
+    const candidates = copies.filter(({ ownedItem: { ownValue, sale }, ownValueChanges }) => {
+      const [nextChange] = ownValueChanges;
+      const wasUnsold = sale === null || sale.date >= change.date;
+      return wasUnsold && isSameAmount(nextChange ? nextChange.previousValue : ownValue, change.value);
+    });
+    // The condition is only a preference, because the user may have corrected it since.
+    const rankedCandidates = sortByValue(candidates, ({ ownedItem }) =>
+      ownedItem.condition === change.condition ? 0 : 1,
+    );
+    for (const copy of rankedCandidates.slice(0, change.quantity)) {
+      copy.ownValueChanges.unshift(change);
+    }
+  }
+  return copies;
+}
+
+/** `holdings`, with each purchase that `changes` names split into its copies. */
+export function traceOwnValues(
+  holdings: ValuedHolding[],
+  changes: OwnValueChange[],
+  exchange: Exchange,
+): TracedHolding[] {
+  const changesByPurchaseId = groupByKey(changes, ({ purchaseId }) => purchaseId);
+  const hasChanges = ({ ownedItem }: ValuedHolding): boolean =>
+    changesByPurchaseId.has(ownedItem.purchaseId);
+  const partsByPurchaseId = groupByKey(
+    holdings.filter(hasChanges),
+    ({ ownedItem }) => ownedItem.purchaseId,
+  );
+  const tracedCopies = [...changesByPurchaseId].flatMap(([purchaseId, purchaseChanges]) =>
+    traceCopies(partsByPurchaseId.get(purchaseId) ?? [], purchaseChanges, exchange),
+  );
+  return [...holdings.filter((holding) => !hasChanges(holding)), ...tracedCopies];
+}
+
+/** The own value at the end of `date`. */
 export function getOwnValueOn(
-  { purchaseId, condition, ownValue }: OwnedItem,
-  log: OwnValueLog,
+  { ownedItem, ownValueChanges }: TracedHolding,
   date: CalendarDate,
 ): Money | null {
-  const nextChange = log
-    .get(purchaseId)
-    ?.find((change) => change.condition === condition && change.date > date);
-  return nextChange ? nextChange.previousValue : ownValue;
+  const nextChange = ownValueChanges?.find((change) => change.date > date);
+  return nextChange ? nextChange.previousValue : ownedItem.ownValue;
 }

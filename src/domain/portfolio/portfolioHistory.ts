@@ -1,4 +1,4 @@
-import type { Portfolio, ValuedHolding } from './portfolio';
+import type { ValuedHolding } from './portfolio';
 import { getChecksum, type PortfolioPoint, sliceHeldDays } from './portfolioPoint';
 import { type RebuildInputs, rebuildValues, type RebuiltValue } from './rebuiltValues';
 import type { ValueChange } from './valueChange';
@@ -25,7 +25,6 @@ export interface PortfolioHistory {
 }
 
 export interface PortfolioHistoryInputs extends RebuildInputs {
-  portfolio: Portfolio;
   change: ValueChange;
   /** Oldest first. */
   savedPoints: PortfolioPoint[];
@@ -56,12 +55,14 @@ function getCollectionStart(inputs: PortfolioHistoryInputs): CalendarDate {
   const baselineDay = toEpochDay(change.startDate);
   let startDay = Infinity;
   for (const { ownedItem } of portfolio.holdings) {
+    if (ownedItem.purchaseDate) {
+      startDay = Math.min(startDay, toEpochDay(ownedItem.purchaseDate));
+      continue;
+    }
     const history = historiesBySetNumber.get(ownedItem.refId);
     const prices = history?.[getPriceType(ownedItem.condition)];
     const firstPriceDay = history?.days.find((_, index) => prices?.[index]) ?? baselineDay;
-    startDay = ownedItem.purchaseDate
-      ? Math.min(startDay, toEpochDay(ownedItem.purchaseDate))
-      : Math.min(startDay, firstPriceDay, firstSavedDay, baselineDay);
+    startDay = Math.min(startDay, firstPriceDay, firstSavedDay, baselineDay);
   }
   return startDay < toEpochDay(today) ? fromEpochDay(Math.min(startDay, baselineDay)) : today;
 }
@@ -103,7 +104,7 @@ function listRecordedDays(
   }
   return totals.map(({ date, investedCents, copyCount, checksum }) => {
     const point = savedPoints.find((savedPoint) => savedPoint.date === date);
-    const isValid = point?.checksum === checksum && point.copyCount === copyCount;
+    const isValid = point?.copyCount === copyCount && (point.checksum ?? checksum) === checksum;
     return { date, investedCents, savedUsdCents: isValid ? point.valueUsdCents : null };
   });
 }
@@ -140,7 +141,7 @@ export function buildPortfolioHistory(inputs: PortfolioHistoryInputs): Portfolio
     lastPriceDate: knownDays.find(({ date }) => date >= day.date)?.date ?? today,
   }));
 
-  const values = rebuildValues(portfolio.holdings, sampleDates, inputs).map((value) => {
+  const values = rebuildValues(sampleDates, inputs).map((value) => {
     const savedCents = value.savedUsdCents && convertSavedValue(value.savedUsdCents, value);
     return { ...value, knownCents: exactCentsByDate.get(value.date) ?? savedCents };
   });

@@ -1,7 +1,7 @@
-import { type Baseline, getBaselinePrice } from './baseline';
-import { getOwnValueOn, type OwnValueLog } from './ownValueChanges';
-import type { Holding } from './portfolio';
+import { getBaselinePrice } from './baseline';
+import { getOwnValueOn, type TracedHolding, traceOwnValues } from './ownValueChanges';
 import { sliceHeldDays } from './portfolioPoint';
+import type { ValueChangeInputs } from './valueChange';
 import { type CalendarDate, type EpochDay, toEpochDay } from '../calendar/dates';
 import type { ItemSummary, PriceHistory, PriceType } from '../catalog/catalog';
 import { convertPrice, listPricePoints, type PricePoint } from '../catalog/prices';
@@ -26,11 +26,8 @@ export interface RebuiltValue {
   inflowCents: Cents;
 }
 
-export interface RebuildInputs {
+export interface RebuildInputs extends ValueChangeInputs {
   historiesBySetNumber: Map<string, PriceHistory>;
-  baseline: Baseline;
-  ownValueLog: OwnValueLog;
-  exchange: Exchange;
   today: CalendarDate;
 }
 
@@ -54,60 +51,69 @@ function listKnownPrices(
   const baselineCents = getBaselinePrice(baseline, item, priceType)?.usdCents ?? 0;
   const currentCents = item.prices[priceType]?.usdCents ?? 0;
   const points = listPricePoints(item, historiesBySetNumber.get(item.refId), priceType);
-  // A new price can be dated before the baseline, but the collection took it on afterwards.
+  // A changed price can have an observation date before the baseline. It applies from today.
   const pastPoints = currentCents === baselineCents ? points : points.slice(0, -1);
   const [baselineDay, endDay] = [toEpochDay(baseline.date), toEpochDay(today)];
+  const baselineIndex = pastPoints.findLastIndex(({ day }) => day < baselineDay) + 1;
   return [
-    ...pastPoints.filter(({ day }) => day < baselineDay),
+    ...pastPoints.slice(0, baselineIndex),
     { day: baselineDay, usdCents: baselineCents },
-    ...pastPoints.filter(({ day }) => day > baselineDay && day < endDay),
+    ...pastPoints.slice(baselineIndex).filter(({ day }) => day > baselineDay && day < endDay),
     { day: endDay, usdCents: currentCents },
   ];
 }
 
 /** The price on each of `samples`: linear between two of `points`, and constant outside them. */
-function samplePrices(points: PricePoint[], samples: Accumulator[]): (Cents | undefined)[] {
-  let index = 0;
-  return samples.map(({ day, lastPriceDay }) => {
-    while ((points[index + 1]?.day ?? Infinity) <= day) index += 1;
-    const start = points[index];
-    const end = points[index + 1];
-    if (!start || !end || day <= start.day || end.day > lastPriceDay) return start?.usdCents;
-    const ratio = (day - start.day) / (end.day - start.day);
-    return Math.round(start.usdCents + ratio * (end.usdCents - start.usdCents));
-  });
+function samplePrices(points: PricePoint[], samples: Accumulator[]): Cents[] {
+  const prices: Cents[] = [];
+  let [start = { day: 0, usdCents: 0 }, end] = points;
+  let endIndex = 1;
+  for (const { day, lastPriceDay } of samples) {
+    while (end && end.day <= day) {
+      start = end;
+      endIndex += 1;
+      end = points[endIndex];
+    }
+    if (end && day > start.day && end.day <= lastPriceDay) {
+      const ratio = (day - start.day) / (end.day - start.day);
+      prices.push(Math.round(start.usdCents + ratio * (end.usdCents - start.usdCents)));
+    } else {
+      prices.push(start.usdCents);
+    }
+  }
+  return prices;
 }
 
-function addHolding(samples: Accumulator[], holding: Holding, inputs: RebuildInputs): void {
+function addHolding(samples: Accumulator[], holding: TracedHolding, inputs: RebuildInputs): void {
   const { ownedItem, catalogItem: item } = holding;
-  const { quantity, condition, purchaseId } = ownedItem;
+  const { quantity, condition, sale } = ownedItem;
   const priceType = getPriceType(condition);
   const price = item?.prices[priceType];
-  const hasOwnValues = ownedItem.ownValue !== null || inputs.ownValueLog.has(purchaseId);
+  const retailPrice = price?.basis === 'retail' ? price : null;
+  const hasOwnValues = ownedItem.ownValue !== null || holding.ownValueChanges !== undefined;
   const heldSamples = sliceHeldDays(ownedItem, samples);
   const prices = samplePrices(item ? listKnownPrices(item, priceType, inputs) : [], heldSamples);
 
   heldSamples.forEach((sample, index) => {
     let usdCents = prices[index] ?? 0;
     let unitCents = Math.round((usdCents * sample.microsPerUsd) / MICROS_PER_UNIT);
-    const ownValue = hasOwnValues && getOwnValueOn(ownedItem, inputs.ownValueLog, sample.date);
+    const ownValue = hasOwnValues && getOwnValueOn(holding, sample.date);
     if (ownValue) {
       usdCents = convertMoney(ownValue, { ...sample.exchange, currency: 'USD' }) ?? 0;
       unitCents = convertMoney(ownValue, sample.exchange) ?? 0;
-    } else if (item && price?.basis === 'retail' && usdCents === price.usdCents) {
-      unitCents = convertPrice(item, price, sample.exchange) ?? 0;
+    } else if (usdCents === retailPrice?.usdCents && item) {
+      unitCents = convertPrice(item, retailPrice, sample.exchange) ?? 0;
     }
-    sample.valueCents += unitCents * quantity;
+    const valueCents = unitCents * quantity;
+    sample.valueCents += valueCents;
     sample.valueUsdCents += usdCents * quantity;
-    if (index === 0) sample.inflowCents += unitCents * quantity;
-    if (ownedItem.sale && index === heldSamples.length - 1)
-      sample.inflowCents -= unitCents * quantity;
+    if (index === 0) sample.inflowCents += valueCents;
+    if (sale && index === heldSamples.length - 1) sample.inflowCents -= valueCents;
   });
 }
 
-/** Adds its value to each of `sampleDates`, which ascend. */
+/** Extends each of `sampleDates`, which ascend, with the collection's value on that date. */
 export function rebuildValues<Sample extends SampleDate>(
-  holdings: Holding[],
   sampleDates: Sample[],
   inputs: RebuildInputs,
 ): (Sample & RebuiltValue)[] {
@@ -121,6 +127,7 @@ export function rebuildValues<Sample extends SampleDate>(
     valueUsdCents: 0,
     inflowCents: 0,
   }));
+  const holdings = traceOwnValues(inputs.portfolio.holdings, inputs.ownValueChanges, inputs.exchange);
   for (const holding of holdings) addHolding(samples, holding, inputs);
   return samples;
 }

@@ -1,6 +1,6 @@
 import { type Baseline, type BaselinePrice, getBaselinePrice } from './baseline';
-import { getOwnValueOn, type OwnValueLog } from './ownValueChanges';
-import type { Portfolio, ValuedHolding } from './portfolio';
+import { getOwnValueOn, type OwnValueChange, type TracedHolding, traceOwnValues } from './ownValueChanges';
+import type { Portfolio } from './portfolio';
 import { isHeldOn } from './portfolioPoint';
 import type { CalendarDate } from '../calendar/dates';
 import { getItemKey, type ItemSummary } from '../catalog/catalog';
@@ -40,7 +40,8 @@ export interface ValueChange {
 export interface ValueChangeInputs {
   portfolio: Portfolio;
   baseline: Baseline;
-  ownValueLog: OwnValueLog;
+  /** Oldest first. */
+  ownValueChanges: OwnValueChange[];
   exchange: Exchange;
 }
 
@@ -58,12 +59,13 @@ function getMarketPercent(start: BaselinePrice | null, end: BaselinePrice | null
 }
 
 function getStartValue(
-  { ownedItem, catalogItem: item }: ValuedHolding,
-  { baseline, ownValueLog, exchange }: ValueChangeInputs,
+  holding: TracedHolding,
+  { baseline, exchange }: ValueChangeInputs,
   startExchange: Exchange,
 ): StartValue {
+  const { ownedItem, catalogItem: item } = holding;
   const priceType = getPriceType(ownedItem.condition);
-  const ownValue = getOwnValueOn(ownedItem, ownValueLog, baseline.date);
+  const ownValue = getOwnValueOn(holding, baseline.date);
   const price = item && getBaselinePrice(baseline, item, priceType);
   const hasOwnValue = ownValue !== null || ownedItem.ownValue !== null;
 
@@ -98,14 +100,14 @@ function mergeMoves(moves: PriceMove[]): PriceMove[] {
  * baseline's.
  */
 export function getValueChange(inputs: ValueChangeInputs): ValueChange {
-  const { portfolio, baseline, exchange } = inputs;
+  const { portfolio, baseline, ownValueChanges, exchange } = inputs;
   const startExchange = getExchangeOn(exchange, baseline.rateDate);
   const centsByCause = { prices: 0, exchangeRate: 0, bought: 0, sold: 0, revalued: 0 };
   const moves: PriceMove[] = [];
   let totalStartCents = 0;
   let heldThroughoutCents = 0;
 
-  for (const holding of portfolio.holdings) {
+  for (const holding of traceOwnValues(portfolio.holdings, ownValueChanges, exchange)) {
     const { ownedItem, catalogItem: item } = holding;
     const { condition, quantity, sale } = ownedItem;
     const valueCents = sale ? 0 : (holding.valueCents ?? 0);

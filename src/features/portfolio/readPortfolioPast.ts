@@ -5,7 +5,6 @@ import { listOwnValueChanges } from '@/db/repositories/ownValueChanges';
 import { listPortfolioPoints } from '@/db/repositories/portfolioPoints';
 import { readOwnedSetHistories } from '@/db/repositories/prices';
 import type { CalendarDate } from '@/domain/calendar/dates';
-import { groupByKey } from '@/domain/groupByKey';
 import { getInitialBaseline } from '@/domain/portfolio/baseline';
 import type { PortfolioHistoryInputs } from '@/domain/portfolio/portfolioHistory';
 import type { ValueChangeInputs } from '@/domain/portfolio/valueChange';
@@ -13,12 +12,12 @@ import type { ValueChangeInputs } from '@/domain/portfolio/valueChange';
 export async function readChangeStart(
   sql: SqlConnection,
   today: CalendarDate,
-): Promise<Pick<ValueChangeInputs, 'baseline' | 'ownValueLog'>> {
+): Promise<Pick<ValueChangeInputs, 'baseline' | 'ownValueChanges'>> {
   const version = await storedCatalogVersion.read(sql);
   const savedBaseline = await findBaselineBefore(sql, today);
   return {
     baseline: savedBaseline ?? getInitialBaseline(version?.publishedAt ?? today, today),
-    ownValueLog: groupByKey(await listOwnValueChanges(sql), ({ purchaseId }) => purchaseId),
+    ownValueChanges: await listOwnValueChanges(sql),
   };
 }
 

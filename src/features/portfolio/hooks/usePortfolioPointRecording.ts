@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 
-import { getToday } from '@/domain/calendar/dates';
 import { useRuntime } from '@/runtime/context';
 import { useSyncState } from '@/runtime/useSyncState';
 
@@ -12,7 +11,7 @@ const RECORDING_DELAY_MS = 500;
 
 /** Saves today's PortfolioPoint once prices have refreshed today, and again after each edit. */
 export function usePortfolioPointRecording(): void {
-  const { database } = useRuntime();
+  const runtime = useRuntime();
   const { data: portfolio } = usePortfolio();
   const syncedOn = useSyncState((state) => state.version?.syncedOn);
 
@@ -20,8 +19,8 @@ export function usePortfolioPointRecording(): void {
     if (!portfolio) return;
     const timer = setTimeout(() => {
       // A failure is only logged: the chart rebuilds a missing point from price history.
-      database.write((sql) => recordPortfolioPoint(sql, getToday())).catch(console.warn);
+      recordPortfolioPoint(runtime).catch(console.warn);
     }, RECORDING_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [database, portfolio, syncedOn]);
+  }, [runtime, portfolio, syncedOn]);
 }

@@ -1,6 +1,5 @@
 import { saveOwnedItems } from '@/db/repositories/ownedItems';
 import { listPortfolioPoints, savePortfolioPoints } from '@/db/repositories/portfolioPoints';
-import { getToday } from '@/domain/calendar/dates';
 import { syncCatalog } from '@/features/sync/services/syncCatalog';
 import { createTestApp } from '@test/createTestApp';
 import { buildOwnedItem } from '@test/factories';
@@ -8,18 +7,19 @@ import { buildOwnedItem } from '@test/factories';
 import { recordPortfolioPoint } from './recordPortfolioPoint';
 
 test('no point is saved while the catalog is missing', async () => {
-  const { connection } = await createTestApp({ isFreshInstall: true });
+  const { connection, runtime } = await createTestApp({ isFreshInstall: true });
   await saveOwnedItems(connection, [buildOwnedItem()]);
 
-  await recordPortfolioPoint(connection, '2027-01-08');
+  await recordPortfolioPoint(runtime);
 
   expect(await listPortfolioPoints(connection)).toEqual([]);
 });
 
 test("no point is saved before the day's first sync", async () => {
-  const { connection } = await createTestApp({ ownedItems: [buildOwnedItem()] });
+  const { connection, runtime } = await createTestApp({ ownedItems: [buildOwnedItem()] });
+  jest.setSystemTime(new Date(2027, 0, 9, 12));
 
-  await recordPortfolioPoint(connection, '2027-01-09');
+  await recordPortfolioPoint(runtime);
 
   expect(await listPortfolioPoints(connection)).toEqual([]);
 });
@@ -30,7 +30,7 @@ test('only the two newest points keep their prices', async () => {
   for (const dayOfMonth of [8, 9, 12, 12]) {
     jest.setSystemTime(new Date(2027, 0, dayOfMonth, 12));
     await syncCatalog(runtime);
-    await recordPortfolioPoint(connection, getToday());
+    await recordPortfolioPoint(runtime);
   }
 
   expect(await connection.getAllAsync('SELECT date FROM baseline_prices', [])).toEqual([
@@ -40,11 +40,11 @@ test('only the two newest points keep their prices', async () => {
 });
 
 test('a point without a checksum takes that of the present records, and keeps its amounts', async () => {
-  const { connection } = await createTestApp({ ownedItems: [buildOwnedItem()] });
+  const { connection, runtime } = await createTestApp({ ownedItems: [buildOwnedItem()] });
   const point = { date: '2026-12-01', valueUsdCents: 21_000, investedUsdCents: 5000, copyCount: 1 };
   await savePortfolioPoints(connection, [{ ...point, checksum: null }]);
 
-  await recordPortfolioPoint(connection, '2027-01-08');
+  await recordPortfolioPoint(runtime);
 
   const [oldPoint, newPoint] = await listPortfolioPoints(connection);
   expect(oldPoint).toEqual({ ...point, checksum: newPoint.checksum });
