@@ -22,7 +22,7 @@ test('check 3: after a switch to GBP, values are in pounds and retail is the nat
   expect(screen.queryAllByText(/\$/)).toHaveLength(0);
 
   await pressButton('Assembly Square');
-  expect(screen.getByText('£259.99')).toBeOnTheScreen();
+  expect(screen.getByText('Used £160.00 · Retail £259.99')).toBeOnTheScreen();
   expect(screen.getByText(/^Paid \$50\.00 \(£40\.00\)/)).toBeOnTheScreen();
 });
 

@@ -7,7 +7,9 @@ export interface ItemValue {
   item: ItemSummary;
   quantity: number;
   valueCents: Cents;
+  /** Each flag is true if it applies to any of the copies. */
   isEstimated: boolean;
+  hasOwnValue: boolean;
 }
 
 /** Each priced item once, the most valuable first. */
@@ -21,10 +23,12 @@ export function rankItemsByValue(unsoldHoldings: ValuedHolding[]): ItemValue[] {
       quantity: 0,
       valueCents: 0,
       isEstimated: false,
+      hasOwnValue: false,
     };
     total.quantity += ownedItem.quantity;
     total.valueCents += valueCents;
     total.isEstimated ||= !ownedItem.ownValue && unitPrice?.isEstimated === true;
+    total.hasOwnValue ||= ownedItem.ownValue !== null;
     valuesByItemKey.set(itemKey, total);
   }
   return [...valuesByItemKey.values()].sort((a, b) => b.valueCents - a.valueCents);

@@ -1,6 +1,6 @@
 import { GBP_EXCHANGE, USD_EXCHANGE } from '@test/factories';
 
-import { convertMoney, convertUsd } from './exchange';
+import { convertMoney, convertUsd, isRateApproximate } from './exchange';
 
 it('converts at the latest rate without a date', () => {
   expect(convertUsd(10000, GBP_EXCHANGE)).toBe(8000);
@@ -36,4 +36,13 @@ it('rounds an exact half cent up where floating-point multiplication rounds it d
   const fxTable = { CAD: { dates: ['2027-01-08'], microsPerUsd: [1_005_000] } };
 
   expect(convertUsd(100, { currency: 'CAD', fxTable })).toBe(101);
+});
+
+it.each([
+  ['USD', GBP_EXCHANGE, '2019-12-31', true],
+  ['GBP', USD_EXCHANGE, '2019-12-31', true],
+  ['USD', GBP_EXCHANGE, '2020-01-01', false],
+  ['GBP', GBP_EXCHANGE, '2019-12-31', false],
+])('is approximate only between currencies before the first rate (%#)', (currency, exchange, date, expected) => {
+  expect(isRateApproximate(currency, exchange, date)).toBe(expected);
 });

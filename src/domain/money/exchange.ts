@@ -74,6 +74,18 @@ export function convertMoney(
   return roundCents((money.cents * targetRate) / sourceRate);
 }
 
+/** Whether converting from `currency` on `date` has to use a rate of a later date. */
+export function isRateApproximate(
+  currency: Currency,
+  exchange: Exchange,
+  date: CalendarDate | null,
+): boolean {
+  if (date === null || currency === exchange.currency) return false;
+  return [currency, exchange.currency].some(
+    (code) => code !== 'USD' && date < (exchange.fxTable[code]?.dates[0] ?? date),
+  );
+}
+
 /** `convertMoney` for a catalog amount, which is in USD and may be unknown. */
 export function convertUsd(
   usdCents: Cents | null,

@@ -1,6 +1,6 @@
-import { buildHolding, buildSale, USD_EXCHANGE } from '@test/factories';
+import { buildHolding, buildSale, GBP_EXCHANGE, USD_EXCHANGE } from '@test/factories';
 
-import { getProfitExclusions, getValuationDate, sumCaveats } from './caveats';
+import { countApproximateCopies, getProfitExclusions, getValuationDate, sumCaveats } from './caveats';
 import { valueHolding } from './portfolio';
 
 const TODAY = '2027-01-08';
@@ -63,4 +63,14 @@ describe('getValuationDate', () => {
 
     expect(getValuationDate(holdings)).toBeNull();
   });
+});
+
+test('a price paid before the first exchange rate is approximate, unless it is a gift', () => {
+  const holdings = [
+    buildValuedHolding({ purchaseDate: '2019-12-31', quantity: 2 }),
+    buildValuedHolding({ purchaseDate: '2019-12-31', purchasePrice: { cents: 0, currency: 'USD' } }),
+    buildValuedHolding({ purchaseDate: '2020-01-01' }),
+  ];
+
+  expect(countApproximateCopies(holdings, GBP_EXCHANGE)).toBe(2);
 });

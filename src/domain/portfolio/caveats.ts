@@ -2,6 +2,7 @@ import { countCopies, type ValuedHolding } from './portfolio';
 import type { CalendarDate } from '../calendar/dates';
 import { getFirstLiveDate } from '../catalog/prices';
 import { groupByKey } from '../groupByKey';
+import { type Exchange, isRateApproximate } from '../money/exchange';
 import type { Cents } from '../money/money';
 
 /** The reasons for which a value is not a live market price. A record has at most one. */
@@ -48,6 +49,16 @@ export function sumCaveats(holdings: ValuedHolding[], today: CalendarDate): Cave
     const matches = filterByCaveat(holdings, caveat, today);
     return { caveat, copyCount: countCopies(matches), valueCents: sumValues(matches) };
   }).filter(({ copyCount }) => copyCount > 0);
+}
+
+/** The copies whose purchase or sale is older than the first known exchange rate. */
+export function countApproximateCopies(holdings: ValuedHolding[], exchange: Exchange): number {
+  const approximateHoldings = holdings.filter(
+    ({ ownedItem: { purchasePrice, purchaseDate, sale } }) =>
+      (purchasePrice?.cents && isRateApproximate(purchasePrice.currency, exchange, purchaseDate)) ||
+      (sale && isRateApproximate(sale.currency, exchange, sale.date)),
+  );
+  return countCopies(approximateHoldings);
 }
 
 export function getProfitExclusions(holdings: ValuedHolding[]): ProfitExclusions {

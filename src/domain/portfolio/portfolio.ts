@@ -50,7 +50,8 @@ export function getPurchaseCost(ownedItem: OwnedItem, exchange: Exchange): Cents
   return unitCents === null ? null : unitCents * ownedItem.quantity;
 }
 
-function getSaleProceeds(sale: Sale, exchange: Exchange): Cents | null {
+/** The price less the fees, at the rate of the sale's date. */
+export function getSaleProceeds(sale: Sale, exchange: Exchange): Cents | null {
   const proceeds = { cents: sale.priceCents - sale.feesCents, currency: sale.currency };
   return convertMoney(proceeds, exchange, sale.date);
 }

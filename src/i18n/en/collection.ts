@@ -22,7 +22,8 @@ export const collection = {
     outdated: '{{count, number}} last priced over 30 days ago',
     value: 'Collection value',
     addPrices: 'Add prices paid',
-    minifigs: 'Plus {{amount}} in standalone minifigures',
+    minifigs: 'Includes {{amount}} in standalone minifigures',
+    minifigProfit: '{{amount}} profit',
   },
   sort: {
     title: 'Sort by',
@@ -145,6 +146,7 @@ export const collection = {
     done: 'Deleted from your collection',
   },
   copies: {
+    converted: { exact: '{{typed}} ({{converted}})', approximate: '{{typed}} (about {{converted}})' },
     title: { unsold: 'Your copies', sold: 'Your sales' },
     gift: 'Gift',
     noPricePaid: 'Price paid unknown',

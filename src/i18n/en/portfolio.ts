@@ -1,5 +1,6 @@
 export const portfolio = {
   ownValue: 'Your value',
+  atOwnValue: '{{amount}} at your value',
   flatRange: 'No change in this period',
   soldCount_one: '{{count, number}} item sold',
   soldCount_other: '{{count, number}} items sold',
@@ -24,6 +25,9 @@ export const portfolio = {
     unknownCost_one: '{{count, number}} item with no price paid',
     unknownCost_other: '{{count, number}} items with no price paid',
     unknownCostEffect: 'Left out of the profit',
+    approximateRate_one: '{{count, number}} item with an approximate profit',
+    approximateRate_other: '{{count, number}} items with an approximate profit',
+    approximateRateEffect: 'Older than the first exchange rate we have',
   },
   caveats: {
     estimated: {

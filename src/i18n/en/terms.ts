@@ -36,7 +36,7 @@ export const terms = {
   setCount_one: '{{count, number}} set',
   setCount_other: '{{count, number}} sets',
   ownedCount: 'You own {{count, number}}',
-  unlistedItem: { set: 'Set {{refId}}', minifig: 'Minifigure {{refId}}' },
+  unlistedItem: { set: 'Set {{refId}}', minifig: 'Minifigure' },
   saveFailed:
     'That couldn’t be saved, and nothing was changed. Check your free storage and try again.',
   readFailed: 'Studbook couldn’t read this from your phone’s storage.',

@@ -50,6 +50,7 @@ export function HoldingList({ list, selection, onCloseSearch }: Props): ReactEle
           <ListHeader>
             <SyncStatus />
             {hasRows && <HoldingTotalsLine list={list} />}
+            {hasRows && hasAllUnsoldSets && <StandaloneValueNote holdings={list.holdings} />}
             {(hasRows || !hasAllUnsoldSets) && (
               <HoldingListControls list={list} selection={selection} />
             )}
@@ -60,7 +61,6 @@ export function HoldingList({ list, selection, onCloseSearch }: Props): ReactEle
             )}
           </ListHeader>
         }
-        footer={hasRows && hasAllUnsoldSets && <StandaloneValueNote holdings={list.holdings} />}
         placeholder={<HoldingListPlaceholder list={list} onCloseSearch={onCloseSearch} />}
         refreshing={isRefreshing}
         onRefresh={onRefresh}

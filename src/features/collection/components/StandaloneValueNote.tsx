@@ -3,28 +3,32 @@ import { useTranslation } from 'react-i18next';
 
 import { Typography } from '@/components/ui/Typography';
 import { sumHoldings, type ValuedHolding } from '@/domain/portfolio/portfolio';
-import { formatMoney } from '@/i18n/format';
+import { formatProfit } from '@/features/portfolio/holdingLabels';
+import { formatMoney, joinFacts } from '@/i18n/format';
 import { useExchange } from '@/runtime/useExchange';
 import { createStyles } from '@/theme';
 
-/** Names the difference between the collection's value and the sum of its sets. */
-export function StandaloneValueNote({
-  holdings,
-}: {
-  holdings: ValuedHolding[];
-}): ReactElement | null {
+type Props = { holdings: ValuedHolding[] };
+
+/** States the difference between the collection's totals and the sums of its sets. */
+export function StandaloneValueNote({ holdings }: Props): ReactElement | null {
   const styles = useStyles();
   const { t } = useTranslation();
   const { currency } = useExchange();
-  const { valueCents } = sumHoldings(
+  const { valueCents, profitCents } = sumHoldings(
     holdings.filter(({ ownedItem }) => ownedItem.kind === 'minifig' && !ownedItem.sale),
   );
-  if (valueCents === 0) return null;
+
+  if (valueCents === 0 && profitCents === 0) return null;
   return (
-    <Typography variant="caption" tone="secondary" align="center" style={styles.note}>
-      {t('collection.totals.minifigs', { amount: formatMoney(valueCents, currency) })}
+    <Typography variant="footnote" tone="secondary" style={styles.note}>
+      {joinFacts([
+        t('collection.totals.minifigs', { amount: formatMoney(valueCents, currency) }),
+        profitCents !== 0 &&
+          t('collection.totals.minifigProfit', { amount: formatProfit(profitCents, currency) }),
+      ])}
     </Typography>
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({ note: { paddingTop: spacing.md } }));
+const useStyles = createStyles(({ spacing }) => ({ note: { marginTop: -spacing.sm } }));

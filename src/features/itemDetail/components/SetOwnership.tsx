@@ -41,18 +41,21 @@ export function SetOwnership({ set, holdings, ownedCount, onPress }: Props): Rea
   const isOwned = holdings.some(isUnsold);
   const summedHoldings = isOwned ? holdings.filter(isUnsold) : holdings;
   const { copyCount, valueCents, profitCents, unpricedCount } = sumHoldings(summedHoldings);
+  const hasOwnValue = isOwned && summedHoldings.some(({ ownedItem }) => ownedItem.ownValue);
 
   /** An amount shows only if it covers every counted copy. */
   function getNote(): OwnershipNote | null {
     if (summedHoldings.every(hasKnownProfit)) {
+      const amount = formatMoney(profitCents, currency, { isSigned: true });
       return {
-        text: formatMoney(profitCents, currency, { isSigned: true }),
+        text: hasOwnValue ? t('portfolio.atOwnValue', { amount }) : amount,
         tone: getChangeTone(profitCents),
       };
     }
     if (!isOwned || unpricedCount > 0) return null;
+    const amount = formatMoney(valueCents, currency);
     return {
-      text: t('catalog.detail.worth', { amount: formatMoney(valueCents, currency) }),
+      text: t(hasOwnValue ? 'portfolio.atOwnValue' : 'catalog.detail.worth', { amount }),
       tone: 'secondary',
     };
   }

@@ -11,9 +11,9 @@ import { type Stat, StatRow } from '@/components/ui/StatRow';
 import { Typography } from '@/components/ui/Typography';
 import type { CalendarDate } from '@/domain/calendar/dates';
 import type { OwnedItem, Sale } from '@/domain/collection/ownedItem';
-import { convertMoney, type Exchange } from '@/domain/money/exchange';
-import type { Currency, Money } from '@/domain/money/money';
-import type { ValuedHolding } from '@/domain/portfolio/portfolio';
+import { convertMoney, type Exchange, isRateApproximate } from '@/domain/money/exchange';
+import type { Cents, Currency, Money } from '@/domain/money/money';
+import { getSaleProceeds, type ValuedHolding } from '@/domain/portfolio/portfolio';
 import { formatCopies, getProfitStat, getValueStat } from '@/features/portfolio/holdingLabels';
 import { i18n } from '@/i18n';
 import { formatDate, formatMoney, joinFacts } from '@/i18n/format';
@@ -23,25 +23,41 @@ import { useExchange } from '@/runtime/useExchange';
 
 import { NetProceedsLine } from './NetProceedsLine';
 
-/** The amount as the user typed it, then its value in the display currency if that differs. */
-function formatTypedAmount(amount: Money, exchange: Exchange, date: CalendarDate | null): string {
-  const typedText = formatMoney(amount.cents, amount.currency);
-  const convertedCents = convertMoney(amount, exchange, date);
-  if (amount.currency === exchange.currency || convertedCents === null) return typedText;
-  return `${typedText} (${formatMoney(convertedCents, exchange.currency)})`;
+/** `amount` as the user typed it, then `convertedCents` if the display currency is another. */
+function formatTypedAmount(
+  amount: Money,
+  convertedCents: Cents | null,
+  exchange: Exchange,
+  date: CalendarDate | null,
+): string {
+  const typed = formatMoney(amount.cents, amount.currency);
+  if (amount.currency === exchange.currency || convertedCents === null) return typed;
+  const precision = isRateApproximate(amount.currency, exchange, date) ? 'approximate' : 'exact';
+  return i18n.t(`collection.copies.converted.${precision}`, {
+    typed,
+    converted: formatMoney(convertedCents, exchange.currency),
+  });
 }
 
 function formatPricePaid(ownedItem: OwnedItem, exchange: Exchange): string {
   const { purchasePrice, purchaseDate, quantity } = ownedItem;
   if (!purchasePrice) return i18n.t('collection.copies.noPricePaid');
   if (purchasePrice.cents === 0) return i18n.t('collection.copies.gift');
-  const amount = formatTypedAmount(purchasePrice, exchange, purchaseDate);
+  const convertedCents = convertMoney(purchasePrice, exchange, purchaseDate);
+  const amount = formatTypedAmount(purchasePrice, convertedCents, exchange, purchaseDate);
   return i18n.t('collection.copies.paid', { amount, count: quantity });
 }
 
-function formatSale({ priceCents, feesCents, currency, date }: Sale, exchange: Exchange): string {
-  const priceText = formatTypedAmount({ cents: priceCents, currency }, exchange, date);
-  const feesText = formatTypedAmount({ cents: feesCents, currency }, exchange, date);
+function formatSale(sale: Sale, exchange: Exchange): string {
+  const { priceCents, feesCents, currency, date } = sale;
+  const price = { cents: priceCents, currency };
+  const fees = { cents: feesCents, currency };
+  const grossCents = convertMoney(price, exchange, date);
+  const netCents = getSaleProceeds(sale, exchange);
+  // Converted on their own, the fees could differ from this by a cent.
+  const convertedFeesCents = grossCents === null || netCents === null ? null : grossCents - netCents;
+  const priceText = formatTypedAmount(price, grossCents, exchange, date);
+  const feesText = formatTypedAmount(fees, convertedFeesCents, exchange, date);
   return joinFacts([
     i18n.t('collection.copies.soldFor', { amount: priceText }),
     feesCents > 0 && i18n.t('collection.copies.fees', { amount: feesText }),

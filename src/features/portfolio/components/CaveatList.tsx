@@ -1,3 +1,4 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Calculator from 'lucide-react-native/icons/calculator';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Clock from 'lucide-react-native/icons/clock';
@@ -10,7 +11,7 @@ import { View } from 'react-native';
 import { DividedRows } from '@/components/ui/DividedRows';
 import { ListRow } from '@/components/ui/ListRow';
 import { Typography } from '@/components/ui/Typography';
-import { sumCaveats, type ValueCaveat } from '@/domain/portfolio/caveats';
+import { countApproximateCopies, sumCaveats, type ValueCaveat } from '@/domain/portfolio/caveats';
 import { isUnsold, sumHoldings, type ValuedHolding } from '@/domain/portfolio/portfolio';
 import { formatMoney } from '@/i18n/format';
 import { useExchange } from '@/runtime/useExchange';
@@ -29,12 +30,13 @@ type Props = {
   onAddPrices: () => void;
 };
 
-/** What the totals of `holdings` estimate or leave out. Each row leads to its items. */
+/** What the totals of `holdings` estimate or leave out. */
 export function CaveatList({ holdings, onSelectCaveat, onAddPrices }: Props): ReactElement {
   const { t } = useTranslation();
-  const { currency } = useExchange();
+  const exchange = useExchange();
   const caveatTotals = sumCaveats(holdings, useToday());
   const { unknownCostCount } = sumHoldings(holdings);
+  const approximateCount = countApproximateCopies(holdings, exchange);
 
   return (
     <View>
@@ -50,7 +52,7 @@ export function CaveatList({ holdings, onSelectCaveat, onAddPrices }: Props): Re
             icon={CAVEAT_ICONS[caveat]}
             title={t(`portfolio.caveats.${caveat}.title`, { count: copyCount })}
             subtitle={t(`portfolio.caveats.${caveat}.effect`, {
-              amount: formatMoney(valueCents, currency),
+              amount: formatMoney(valueCents, exchange.currency),
             })}
             onPress={() => onSelectCaveat(caveat)}
           />
@@ -61,6 +63,13 @@ export function CaveatList({ holdings, onSelectCaveat, onAddPrices }: Props): Re
             title={t('portfolio.totals.unknownCost', { count: unknownCostCount })}
             subtitle={t('portfolio.totals.unknownCostEffect')}
             onPress={onAddPrices}
+          />
+        )}
+        {approximateCount > 0 && (
+          <ListRow
+            icon={ArrowLeftRight}
+            title={t('portfolio.totals.approximateRate', { count: approximateCount })}
+            subtitle={t('portfolio.totals.approximateRateEffect')}
           />
         )}
       </DividedRows>

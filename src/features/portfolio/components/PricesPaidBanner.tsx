@@ -4,13 +4,16 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
 import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
+import { useHasCatalog } from '@/runtime/useSyncState';
 
 type Props = { unknownCostCount: number };
 
 export function PricesPaidBanner({ unknownCostCount }: Props): ReactElement | null {
   const { t } = useTranslation();
   const router = useGuardedRouter();
-  if (unknownCostCount === 0) return null;
+  // Without the catalog's exchange rates, a price paid in another currency also counts as unknown.
+  const hasCatalog = useHasCatalog();
+  if (unknownCostCount === 0 || !hasCatalog) return null;
 
   return (
     <Banner

@@ -21,11 +21,12 @@ export function MostValuable({ holdings }: { holdings: ValuedHolding[] }): React
   const router = useGuardedRouter();
   const { currency } = useExchange();
   const topItems = useMemo(() => rankItemsByValue(holdings).slice(0, TILE_COUNT), [holdings]);
-  const tiles = topItems.map(({ item, quantity, valueCents, isEstimated }) => ({
+  const tiles = topItems.map(({ item, quantity, valueCents, isEstimated, hasOwnValue }) => ({
     item,
     quantity,
     value: formatMoney(valueCents, currency),
-    change: isEstimated ? t('terms.estimated') : undefined,
+    ...(isEstimated && { change: t('terms.estimated') }),
+    ...(hasOwnValue && { change: t('portfolio.ownValue') }),
   }));
   const [firstTile] = tiles;
   if (!firstTile) return null;
