@@ -88,7 +88,7 @@ it('keeps every user record of version 1', async () => {
   expect(await database.read(listUserRows)).toEqual(files.expectedRows);
 });
 
-it('forgets the catalog version, so that the next sync is a complete one', async () => {
+it('deletes the catalog version, so that the next sync is a complete one', async () => {
   const database = await openFiles(await createVersion1Files());
 
   expect(await database.read(storedCatalogVersion.read)).toBeNull();

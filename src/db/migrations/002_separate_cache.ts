@@ -1,6 +1,6 @@
 /**
  * Removes the cache, which has its own file from this version on. DROP TABLE visits every page of
- * its table, so a damaged cache would fail it and lock the user out. Deleting the schema entries
+ * its table, so a damaged cache would fail it, and every launch with it. Deleting the schema entries
  * reads none of those pages, and the VACUUM requested here reclaims them.
  */
 export const separateCacheMigration = `

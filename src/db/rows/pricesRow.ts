@@ -42,7 +42,7 @@ export function toPricesRow(prices: ApiSchemas['Valuation' | 'MinifigPrice']): P
   };
 }
 
-/** An amount without a known basis is no price, because no screen could say what it rests on. */
+/** A price with an unknown basis maps to null, because it cannot be labelled market or estimate. */
 export function toCurrentPrices(row: PricesRow): CurrentPrices {
   const prices: CurrentPrices = { new: null, used: null, changedOn: row.changed_on };
   if (row.new_usd_cents !== null && row.new_basis !== null) {

@@ -4,7 +4,7 @@ it('takes the local date of the last minute of a day', () => {
   expect(toCalendarDate(new Date(2027, 0, 8, 23, 59))).toBe('2027-01-08');
 });
 
-it('turns a date into local midnight', () => {
+it('converts a date to local midnight', () => {
   expect(toLocalDate('2025-06-05')).toEqual(new Date(2025, 5, 5));
 });
 

@@ -174,8 +174,6 @@ export interface SourceCredit {
   isSimulated: boolean;
 }
 
-export const NO_PRICES: CurrentPrices = { new: null, used: null, changedOn: null };
-
 /** The catalog's form of a set number, which omits variant 1: `75192-1` becomes `75192`. */
 export function normalizeSetNumber(setNumber: string): string {
   return setNumber.trim().replace(/-1$/, '');
@@ -186,7 +184,7 @@ export function getItemKey({ kind, refId }: ItemRef): string {
   return `${kind}:${refId}`;
 }
 
-/** The number that collectors know an item by; null for a figure without a BrickLink id. */
+/** The set number or BrickLink id; null for a figure without a BrickLink id. */
 export function getDisplayNumber(item: ItemSummary): string | null {
   return item.kind === 'minifig' ? item.bricklinkId : item.refId;
 }

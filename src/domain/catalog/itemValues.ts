@@ -7,28 +7,25 @@ export interface ItemValue {
   item: ItemSummary;
   quantity: number;
   valueCents: Cents;
-  /** Each flag is true if it applies to any of the copies. */
-  isEstimated: boolean;
-  hasOwnValue: boolean;
+  holdings: ValuedHolding[];
 }
 
 /** Each priced item once, the most valuable first. */
 export function rankItemsByValue(unsoldHoldings: ValuedHolding[]): ItemValue[] {
   const valuesByItemKey = new Map<string, ItemValue>();
-  for (const { ownedItem, catalogItem: item, unitPrice, valueCents } of unsoldHoldings) {
+  for (const holding of unsoldHoldings) {
+    const { ownedItem, catalogItem: item, valueCents } = holding;
     if (!item || valueCents === null) continue;
     const itemKey = getItemKey(item);
     const total = valuesByItemKey.get(itemKey) ?? {
       item,
       quantity: 0,
       valueCents: 0,
-      isEstimated: false,
-      hasOwnValue: false,
+      holdings: [],
     };
     total.quantity += ownedItem.quantity;
     total.valueCents += valueCents;
-    total.isEstimated ||= !ownedItem.ownValue && unitPrice?.isEstimated === true;
-    total.hasOwnValue ||= ownedItem.ownValue !== null;
+    total.holdings.push(holding);
     valuesByItemKey.set(itemKey, total);
   }
   return [...valuesByItemKey.values()].sort((a, b) => b.valueCents - a.valueCents);

@@ -72,7 +72,7 @@ function assertSoldQuantity(parts: OwnedItem[], part: OwnedItem, quantity: numbe
   }
 }
 
-/** Replaces a sold part by `editedPart`. The unsold remainder absorbs the change in quantity. */
+/** Replaces a sold part by `editedPart`. The unsold quantity changes by the opposite amount. */
 function replaceSoldPart(
   parts: OwnedItem[],
   editedPart: OwnedItem,
@@ -129,7 +129,7 @@ function applyEdit(
   return editedParts.map((part) => ({ ...part, purchasePrice, purchaseDate, source }));
 }
 
-/** A change of the price paid, purchase date or source reaches every part. */
+/** A change of the price paid, purchase date or source applies to every part. */
 export function editParts(
   parts: OwnedItem[],
   edits: OwnedItemEdit[],

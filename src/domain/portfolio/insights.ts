@@ -26,6 +26,7 @@ export interface HoldingPerformance {
   quantity: number;
   profitCents: Cents;
   profitPercent: number;
+  holdings: ValuedHolding[];
 }
 
 export interface RealisedProfit {
@@ -77,7 +78,7 @@ function listPerformances(unsoldHoldings: ValuedHolding[]): HoldingPerformance[]
     const { copyCount: quantity, profitCents, profitPercent } = sumHoldings(group);
     if (!holding?.catalogItem || profitPercent === null) return [];
     const { condition } = holding.ownedItem;
-    return { item: holding.catalogItem, condition, quantity, profitCents, profitPercent };
+    return { item: holding.catalogItem, condition, quantity, profitCents, profitPercent, holdings: group };
   });
 }
 

@@ -53,7 +53,7 @@ export function createPortfolioPoint(usdPortfolio: Portfolio, date: CalendarDate
   };
 }
 
-/** Ties a point without a checksum to the present records, so that later corrections reach it. */
+/** Gives `point` the checksum of the present records, so that a later correction invalidates it. */
 export function addChecksum(point: PortfolioPoint, ownedItems: OwnedItem[]): PortfolioPoint {
   const heldItems = ownedItems.filter((ownedItem) => isHeldOn(ownedItem, point.date));
   return { ...point, checksum: sumChecksums(heldItems) };

@@ -8,7 +8,7 @@ import type { OwnValueChange } from '../portfolio/ownValueChanges';
 import type { PortfolioPoint } from '../portfolio/portfolioPoint';
 import type { WishItem, Wishlist } from '../wishlists/wishlist';
 
-/** Everything of which the device holds the only copy. The subscription belongs to the store. */
+/** The records that exist only on the device. The subscription is restored from the app store. */
 export interface UserData {
   settings: Settings;
   ownedItems: OwnedItem[];

@@ -13,7 +13,7 @@ export function formatCopies({ condition, quantity }: OwnedItem): string {
   return joinFacts([i18n.t(`terms.condition.${condition}`), formatQuantity(quantity)]);
 }
 
-/** `70620 · Sealed · ×2`. The name of an item that the catalog lacks already holds its number. */
+/** `70620 · Sealed · ×2`. The name of a set that the catalog lacks already holds its number. */
 export function getHoldingCaption({ ownedItem, catalogItem }: Holding): string {
   return joinFacts([catalogItem && getDisplayNumber(catalogItem), formatCopies(ownedItem)]);
 }
@@ -43,6 +43,11 @@ export function getValueMarker({ ownedItem, unitPrice }: ValuedHolding): string 
   if (ownedItem.sale) return undefined;
   if (ownedItem.ownValue) return i18n.t('portfolio.ownValue');
   return unitPrice?.isEstimated ? i18n.t('terms.estimated') : undefined;
+}
+
+/** The marker of an amount that sums `holdings`: the first that any of them has. */
+export function findTotalMarker(holdings: ValuedHolding[]): string | undefined {
+  return holdings.map(getValueMarker).find(Boolean);
 }
 
 export function getValueStat(holding: ValuedHolding, currency: Currency): Stat {

@@ -54,7 +54,7 @@ it.each<[string, Damage]>([
   expect(screen.getByRole('button', { name: /Assembly Square/ })).toHaveTextContent(/\$500/);
 });
 
-it('downloads the catalog again when a screen finds the damage', async () => {
+it('downloads the catalog again when the query of a screen fails on a damaged table', async () => {
   const app = await createAppWithDamagedCache((path) => zeroRootPage(path, 'current_prices'));
 
   await renderApp(app, '/collection');

@@ -17,7 +17,7 @@ export function registerPresentedSheet(closeSheet: Callback): Callback {
 
 /**
  * Closes every registered sheet, and runs `action` after the last dismissal. On iOS, presenting or
- * dismissing a modal route while a sheet's view controller is still up can lock the stack.
+ * dismissing a modal route while a sheet's view controller is presented can lock the stack.
  */
 export function runAfterSheetDismissal(action: Callback): void {
   if (closeHandlers.size === 0) return action();

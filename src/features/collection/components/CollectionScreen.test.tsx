@@ -94,7 +94,7 @@ describe('totals', () => {
     expect(screen).toHavePathname('/prices-paid');
   });
 
-  it('include standalone minifigures, and say so', async () => {
+  it('include standalone minifigures, and state their amounts', async () => {
     await openCollection([{}, { ...MINIFIG, quantity: 2 }]);
 
     expect(screen.getByText('$266.00')).toBeOnTheScreen();
@@ -290,6 +290,20 @@ describe('owned copies on Set Detail', () => {
     await openCollection([{ quantity: 2, purchasePrice }], '/set/10255');
 
     expect(screen.getByText('Paid £80.00 ($100.00) each · 1 Jun 2026')).toBeOnTheScreen();
+  });
+
+  it('mark the conversion of a purchase before the first rate as approximate', async () => {
+    const purchasePrice = { cents: 8000, currency: 'GBP' } as const;
+    await openCollection([{ purchasePrice, purchaseDate: '2019-06-01' }], '/set/10255');
+
+    expect(screen.getByText('Paid £80.00 (about $160.00) · 1 Jun 2019')).toBeOnTheScreen();
+  });
+
+  it('show a converted sale price and fees that differ by exactly the proceeds', async () => {
+    const poundSale = { ...sale, priceCents: 10_001, feesCents: 1002, currency: 'GBP' } as const;
+    await openCollection([{ sale: poundSale }], '/set/10255');
+
+    expect(screen.root).toHaveTextContent(/\(\$125\.01\).*\(\$12\.52\) fees.*\$112\.49/);
   });
 
   it('show an own value beside the market value', async () => {

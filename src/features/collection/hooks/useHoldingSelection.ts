@@ -7,7 +7,7 @@ import { playHaptic } from '@/services/haptics';
 export interface HoldingSelection {
   /** Null outside selection mode. */
   ids: ReadonlySet<string> | null;
-  /** The selected ones among the listed rows: an action never reaches a hidden row. */
+  /** The selected holdings among the listed rows, so that no action applies to a filtered-out one. */
   holdings: ValuedHolding[];
   /** Enters selection mode with exactly `holdings` selected. */
   selectHoldings: (holdings: ValuedHolding[]) => void;

@@ -9,7 +9,7 @@ import { createStyles } from '@/theme';
 
 type Props = { label: string; amount: Money; onSelect: (amountText: string) => void };
 
-/** Sits under an amount field, and fills it with a known amount. */
+/** A chip below an amount field, which fills the field with `amount`. */
 export function AmountShortcut({ label, amount, onSelect }: Props): ReactElement {
   const styles = useStyles();
   return (

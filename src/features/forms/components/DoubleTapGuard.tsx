@@ -1,9 +1,9 @@
 import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-export const DOUBLE_TAP_INTERVAL_MS = 350;
+const DOUBLE_TAP_INTERVAL_MS = 350;
 
-/** Wraps a control that appears under the finger, so that the second tap of a double tap misses it. */
+/** Blocks touches on `children` just after they mount, to ignore the second tap of a double tap. */
 export function DoubleTapGuard({ children }: PropsWithChildren): ReactElement {
   const [acceptsTaps, setAcceptsTaps] = useState(false);
   useEffect(() => {

@@ -14,11 +14,11 @@ type Props = {
   title: string;
   /** The read that has no data: it is loading, has failed, or found null. */
   query: Pick<UseQueryResult, 'data' | 'isError'> & { refetch: () => unknown };
-  /** What a null result lacks. */
+  /** Selects the message for a null result. */
   subject?: 'catalog' | 'record';
 };
 
-/** Stands in for a modal form until the item that it is about has loaded. */
+/** Renders instead of a modal form while `query` has no data. */
 export function FormFallback({ title, query, subject = 'record' }: Props): ReactElement {
   const { t } = useTranslation();
   const router = useGuardedRouter();

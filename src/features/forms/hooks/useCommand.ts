@@ -10,7 +10,7 @@ export interface CommandOptions<Input, Result> {
   onSuccess?: (result: Result, input: Input) => void;
   /** Replaces the default, a toast that says that the save failed. */
   onError?: (error: Error) => void;
-  /** Ignores every run after the first success. A closing form still takes taps. */
+  /** Ignores every run after the first success. A closing form still receives taps. */
   isSingleUse?: boolean;
 }
 

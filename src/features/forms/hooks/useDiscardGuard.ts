@@ -14,7 +14,7 @@ export interface DiscardGuard {
 }
 
 /**
- * While `hasChanges`, intercepts every way out of the screen: the close button, Android's back
+ * While `hasChanges`, intercepts each removal of the screen: the close button, Android's back
  * button and the iOS swipe. Render a `DiscardSheet` with the result.
  */
 export function useDiscardGuard(hasChanges: boolean): DiscardGuard {

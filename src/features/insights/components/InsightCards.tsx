@@ -8,6 +8,7 @@ import { PortfolioOutlook } from '@/features/investor/components/PortfolioOutloo
 import { PricesPaidBanner } from '@/features/portfolio/components/PricesPaidBanner';
 import type { ChangedPortfolio } from '@/features/portfolio/hooks/useValueChange';
 import { ReportRow } from '@/features/reports/components/ReportRow';
+import { useHasCatalog } from '@/runtime/useSyncState';
 
 import { AllocationCard } from './AllocationCard';
 import { PerformanceList } from './PerformanceList';
@@ -19,6 +20,7 @@ const PERFORMANCE_ROW_COUNT = 3;
 
 export function InsightCards({ data }: { data: ChangedPortfolio }): ReactElement {
   const { t } = useTranslation();
+  const hasCatalog = useHasCatalog();
   const { portfolio } = data;
   const { holdings, unsoldHoldings, totals } = portfolio;
   const realisedProfit = useMemo(() => getRealisedProfit(holdings), [holdings]);
@@ -36,7 +38,7 @@ export function InsightCards({ data }: { data: ChangedPortfolio }): ReactElement
           <ReportRow report="insurance" />
         </RowGroup>
       )}
-      <ValueHistoryCard data={data} />
+      {hasCatalog && <ValueHistoryCard data={data} />}
       <PricesPaidBanner unknownCostCount={totals.unknownCostCount} />
       <PerformanceList title={t('insights.performance.best')} performances={best} />
       <PerformanceList title={t('insights.performance.worst')} performances={worst} />

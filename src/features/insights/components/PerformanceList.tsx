@@ -8,6 +8,7 @@ import { getDisplayNumber, getItemKey } from '@/domain/catalog/catalog';
 import type { HoldingPerformance } from '@/domain/portfolio/insights';
 import { CatalogItemRow } from '@/features/catalog/components/CatalogItemRow';
 import { formatMoney, formatPercentChange, formatQuantity, joinFacts } from '@/i18n/format';
+import { findTotalMarker } from '@/features/portfolio/holdingLabels';
 import { useExchange } from '@/runtime/useExchange';
 import { getChangeTone } from '@/theme';
 
@@ -22,7 +23,7 @@ export function PerformanceList({ title, performances }: Props): ReactElement | 
     <>
       <SectionHeader title={title} />
       <View>
-        {performances.map(({ item, condition, quantity, profitCents, profitPercent }, index) => (
+        {performances.map(({ item, condition, quantity, profitCents, profitPercent, holdings }, index) => (
           <CatalogItemRow
             key={`${getItemKey(item)} ${condition}`}
             item={item}
@@ -30,6 +31,7 @@ export function PerformanceList({ title, performances }: Props): ReactElement | 
               getDisplayNumber(item),
               t(`terms.condition.${condition}`),
               formatQuantity(quantity),
+              findTotalMarker(holdings),
             ])}
             value={formatPercentChange(profitPercent)}
             valueTone={getChangeTone(profitCents)}

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { saveOwnedItems } from '@/db/repositories/ownedItems';
+import { savePortfolioPoints } from '@/db/repositories/portfolioPoints';
 import type { OwnedItem } from '@/domain/collection/ownedItem';
 import { createTestApp } from '@test/createTestApp';
 import { buildOwnedItem, buildSale, buildSetListing } from '@test/factories';
@@ -66,6 +68,25 @@ describe('Insights', () => {
     await renderInsights([{ purchasePrice: null }]);
 
     expect(screen.queryByText(/Annualised return|realised profit/i)).not.toBeOnTheScreen();
+  });
+
+  it('marks a best holding whose profit comes from an own value', async () => {
+    await renderInsights([{ ownValue: { cents: 90_000, currency: 'USD' } }]);
+
+    expect(screen.getByText('10255 · Sealed · Your value')).toBeOnTheScreen();
+  });
+
+  it('shows no value of 0 while the catalog is missing', async () => {
+    const app = await createTestApp({ isFreshInstall: true });
+    const point = { date: '2026-06-01', valueUsdCents: 6000, investedUsdCents: 5000, copyCount: 1 };
+    await saveOwnedItems(app.connection, [buildOwnedItem()]);
+    await savePortfolioPoints(app.connection, [{ ...point, checksum: null }]);
+    app.server.isReachable = false;
+
+    await renderApp(app, '/insights');
+
+    expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+    expect(screen.queryByText('$0.00')).not.toBeOnTheScreen();
   });
 
   it('explains an empty collection', async () => {

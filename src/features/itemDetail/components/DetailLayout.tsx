@@ -27,7 +27,7 @@ type Props = {
   children: ReactNode;
 };
 
-/** An item's picture from edge to edge, under a header that turns opaque once it has passed. */
+/** A full-width picture of `item`, under a header that becomes opaque once it is scrolled out. */
 export function DetailLayout({ item, children, ...screenProps }: Props): ReactElement {
   const styles = useStyles();
   const { colors, radii } = useTheme();

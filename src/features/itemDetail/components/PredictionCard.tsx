@@ -18,7 +18,7 @@ import { ComparableSets } from './ComparableSets';
 
 type Props = { set: CatalogSet; priceType: PriceType };
 
-/** The 2-year prediction and the comparable sets, over what the investor tier would add. */
+/** The 2-year prediction, the comparable sets and the offer of the investor tier. */
 export function PredictionCard({ set, priceType }: Props): ReactElement {
   const { t } = useTranslation();
   return (

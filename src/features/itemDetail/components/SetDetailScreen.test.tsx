@@ -68,6 +68,13 @@ describe('the ownership row of a $250 set', () => {
     expect(screen.getByText('You own 2 · +$400.00')).toBeOnTheScreen();
   });
 
+  test('labels a profit that comes from an own value', async () => {
+    const ownValue = { cents: 90_000, currency: 'USD' };
+    await renderSet({}, { ownedItems: [buildOwnedItem({ ownValue })] });
+
+    expect(screen.getByText('You own 1 · +$850.00 at your value')).toBeOnTheScreen();
+  });
+
   test('shows the value if a copy has no price paid', async () => {
     await renderSet(
       {},
@@ -109,7 +116,7 @@ describe('Brick Score', () => {
     expect(screen.getByLabelText('Supply Unknown')).toBeOnTheScreen();
   });
 
-  test('the info button says what past scores went on to do', async () => {
+  test('the info sheet gives the past price change of each score band', async () => {
     await renderSet();
 
     await pressButton('How the Brick Score works');

@@ -19,7 +19,7 @@ import { joinFacts } from '@/i18n/format';
 import { useExchange } from '@/runtime/useExchange';
 import { useToday } from '@/runtime/useToday';
 
-/** A total that covers under half of its copies would pass for the value of all of them. */
+/** States how many copies have a price, if that is under half of them. */
 function formatCoverage({ copyCount, unpricedCount }: MinifigTotals): string | undefined {
   const pricedCount = copyCount - unpricedCount;
   if (pricedCount === 0 || pricedCount >= unpricedCount) return undefined;

@@ -44,7 +44,7 @@ describe('the Minifigures list', () => {
     );
   });
 
-  it('gives the count behind each total', async () => {
+  it('shows the copy count of each total', async () => {
     await renderMinifigList();
 
     await pressButton('About this total');

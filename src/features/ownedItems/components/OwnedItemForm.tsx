@@ -41,7 +41,7 @@ type PendingSplit = { details: OwnedItemDetails; question: string };
 
 type Props<Result> = {
   title: string;
-  /** The initial values, and the item that they are about. */
+  /** The record that supplies the initial values, with its catalog item. */
   holding: HoldingSnapshot;
   saveDetails: (runtime: Runtime, details: SubmittedDetails) => Promise<Result>;
   onSaved: (result: Result) => void;

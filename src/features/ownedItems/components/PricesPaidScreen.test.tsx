@@ -89,7 +89,7 @@ it('keeps a typed price after a failed save', async () => {
   expect(screen.getByLabelText('Price paid for Ship')).toHaveDisplayValue('15');
 });
 
-it('says so once every price is saved', async () => {
+it('shows the empty state once every price is saved', async () => {
   await fillField('Price paid for Promo', '0');
   await pressButton('Use retail for the remaining 2');
 

@@ -6,7 +6,7 @@ import { useSyncState } from '@/runtime/useSyncState';
 import { usePortfolio } from './usePortfolio';
 import { recordPortfolioPoint } from '../services/recordPortfolioPoint';
 
-/** Lets the screen's own reads go first in the database queue. */
+/** Debounces edits, and queues the write after the reads of the visible screen. */
 const RECORDING_DELAY_MS = 500;
 
 /** Saves today's PortfolioPoint once prices have refreshed today, and again after each edit. */

@@ -3,8 +3,8 @@ import { syncPushToken } from '@/features/notifications/services/syncPushToken';
 import { useForegroundTask } from '@/runtime/useForegroundTask';
 
 /**
- * Mounted until onboarding is done, where "Delete all data" leaves the app. With default settings,
- * each sync removes what the server still holds, and retries on every return to the foreground.
+ * Mounted during onboarding, which follows "Delete all data". With default settings, the two syncs
+ * delete the leaderboard entry and push token from the server, and retry on each foreground event.
  */
 export function RegistrationCleanup(): null {
   useLeaderboardSync();

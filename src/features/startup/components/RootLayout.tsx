@@ -14,7 +14,7 @@ import { useStartup } from '../hooks/useStartup';
 
 void SplashScreen.preventAutoHideAsync();
 
-/** Keeps the splash screen up until the fonts have loaded and the database has opened. */
+/** Shows the splash screen until the fonts have loaded and the database has opened. */
 export function RootLayout(): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const { startup, retryStartup } = useStartup();

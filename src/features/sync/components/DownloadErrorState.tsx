@@ -6,7 +6,7 @@ import { useSyncState } from '@/runtime/useSyncState';
 
 import { useManualRefresh } from '../hooks/useManualRefresh';
 
-/** Stands in for content that is missing because its download failed. */
+/** Renders instead of content whose download failed. */
 export function DownloadErrorState({ subject }: { subject: 'catalog' | 'list' }): ReactElement {
   const { t } = useTranslation();
   const failure = useSyncState((state) => state.failure);

@@ -99,7 +99,7 @@ describe('after 40 days offline', () => {
     expect(screen.getByText('Prices as of 8 January')).toBeOnTheScreen();
   });
 
-  it('catches up in one sync', async () => {
+  it('applies every missed version in one sync', async () => {
     app.server.isReachable = true;
 
     await pressButton('Retry');

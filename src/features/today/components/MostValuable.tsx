@@ -8,6 +8,7 @@ import { rankItemsByValue } from '@/domain/catalog/itemValues';
 import type { ValuedHolding } from '@/domain/portfolio/portfolio';
 import { CatalogItemRow } from '@/features/catalog/components/CatalogItemRow';
 import { CatalogTile } from '@/features/catalog/components/CatalogTile';
+import { findTotalMarker } from '@/features/portfolio/holdingLabels';
 import { formatMoney } from '@/i18n/format';
 import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 import { useExchange } from '@/runtime/useExchange';
@@ -21,12 +22,11 @@ export function MostValuable({ holdings }: { holdings: ValuedHolding[] }): React
   const router = useGuardedRouter();
   const { currency } = useExchange();
   const topItems = useMemo(() => rankItemsByValue(holdings).slice(0, TILE_COUNT), [holdings]);
-  const tiles = topItems.map(({ item, quantity, valueCents, isEstimated, hasOwnValue }) => ({
+  const tiles = topItems.map(({ item, quantity, valueCents, holdings: itemHoldings }) => ({
     item,
     quantity,
     value: formatMoney(valueCents, currency),
-    ...(isEstimated && { change: t('terms.estimated') }),
-    ...(hasOwnValue && { change: t('portfolio.ownValue') }),
+    change: findTotalMarker(itemHoldings),
   }));
   const [firstTile] = tiles;
   if (!firstTile) return null;

@@ -106,7 +106,7 @@ test('after the only set is sold, the sale replaces "No sets yet"', async () => 
   expect(screen.queryByText('No sets yet')).not.toBeOnTheScreen();
 });
 
-test('a flat history gives way to the value by theme', async () => {
+test('the value by theme replaces the chart of a flat history', async () => {
   await renderApp(await createAppOwning([{}]));
 
   expect(screen.getByText(/^Icons\s+100.0%$/)).toBeOnTheScreen();
@@ -148,4 +148,10 @@ test('the chart starts no earlier than the first purchase', async () => {
   await renderApp(await createAppOwning([buildMover(110)], { purchaseDate: '2026-06-01' }));
 
   expect(screen.getByLabelText(/^Value went from \$100\.00 on 1 June 2026/)).toBeOnTheScreen();
+});
+
+test('a most valuable item is labelled if it has an own value', async () => {
+  await renderApp(await createAppOwning([{}], { ownValue: { cents: 90_000, currency: 'USD' } }));
+
+  expect(screen.getByText('Your value')).toBeOnTheScreen();
 });
