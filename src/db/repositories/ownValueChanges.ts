@@ -32,17 +32,15 @@ export async function listOwnValueChanges(sql: SqlConnection): Promise<OwnValueC
 }
 
 export function saveOwnValueChanges(sql: SqlConnection, changes: OwnValueChange[]): Promise<void> {
-  const rows = changes.map(
-    (change): ChangeRow => ({
-      purchase_id: change.purchaseId,
-      condition: change.condition,
-      quantity: change.quantity,
-      date: change.date,
-      previous_cents: change.previousValue?.cents ?? null,
-      previous_currency: change.previousValue?.currency ?? null,
-      value_cents: change.value?.cents ?? null,
-      value_currency: change.value?.currency ?? null,
-    }),
-  );
+  const rows = changes.map((change): ChangeRow => ({
+    purchase_id: change.purchaseId,
+    condition: change.condition,
+    quantity: change.quantity,
+    date: change.date,
+    previous_cents: change.previousValue?.cents ?? null,
+    previous_currency: change.previousValue?.currency ?? null,
+    value_cents: change.value?.cents ?? null,
+    value_currency: change.value?.currency ?? null,
+  }));
   return upsertRows(sql, 'own_value_changes', rows);
 }

@@ -43,6 +43,9 @@ it.each([
   ['GBP', USD_EXCHANGE, '2019-12-31', true],
   ['USD', GBP_EXCHANGE, '2020-01-01', false],
   ['GBP', GBP_EXCHANGE, '2019-12-31', false],
-])('is approximate only between currencies before the first rate (%#)', (currency, exchange, date, expected) => {
-  expect(isRateApproximate(currency, exchange, date)).toBe(expected);
-});
+])(
+  'is approximate only between currencies before the first rate (%#)',
+  (currency, exchange, date, expected) => {
+    expect(isRateApproximate(currency, exchange, date)).toBe(expected);
+  },
+);

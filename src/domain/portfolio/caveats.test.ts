@@ -1,6 +1,11 @@
 import { buildHolding, buildSale, GBP_EXCHANGE, USD_EXCHANGE } from '@test/factories';
 
-import { countApproximateCopies, getProfitExclusions, getValuationDate, sumCaveats } from './caveats';
+import {
+  countApproximateCopies,
+  getProfitExclusions,
+  getValuationDate,
+  sumCaveats,
+} from './caveats';
 import { valueHolding } from './portfolio';
 
 const TODAY = '2027-01-08';
@@ -68,7 +73,10 @@ describe('getValuationDate', () => {
 test('a price paid before the first exchange rate is approximate, unless it is a gift', () => {
   const holdings = [
     buildValuedHolding({ purchaseDate: '2019-12-31', quantity: 2 }),
-    buildValuedHolding({ purchaseDate: '2019-12-31', purchasePrice: { cents: 0, currency: 'USD' } }),
+    buildValuedHolding({
+      purchaseDate: '2019-12-31',
+      purchasePrice: { cents: 0, currency: 'USD' },
+    }),
     buildValuedHolding({ purchaseDate: '2020-01-01' }),
   ];
 

@@ -78,7 +78,14 @@ function listPerformances(unsoldHoldings: ValuedHolding[]): HoldingPerformance[]
     const { copyCount: quantity, profitCents, profitPercent } = sumHoldings(group);
     if (!holding?.catalogItem || profitPercent === null) return [];
     const { condition } = holding.ownedItem;
-    return { item: holding.catalogItem, condition, quantity, profitCents, profitPercent, holdings: group };
+    return {
+      item: holding.catalogItem,
+      condition,
+      quantity,
+      profitCents,
+      profitPercent,
+      holdings: group,
+    };
   });
 }
 

@@ -52,17 +52,19 @@ function traceCopies(
 ): TracedHolding[] {
   const copies = parts.flatMap(({ ownedItem, catalogItem }) => {
     const copy = valueHolding({ ownedItem: { ...ownedItem, quantity: 1 }, catalogItem }, exchange);
-    return Array.from(
-      { length: ownedItem.quantity },
-      (): Required<TracedHolding> => ({ ...copy, ownValueChanges: [] }),
-    );
+    return Array.from({ length: ownedItem.quantity }, (): Required<TracedHolding> => ({
+      ...copy,
+      ownValueChanges: [],
+    }));
   });
 
   for (const change of [...changes].reverse()) {
     const candidates = copies.filter(({ ownedItem: { ownValue, sale }, ownValueChanges }) => {
       const [nextChange] = ownValueChanges;
       const wasUnsold = sale === null || sale.date >= change.date;
-      return wasUnsold && isSameAmount(nextChange ? nextChange.previousValue : ownValue, change.value);
+      return (
+        wasUnsold && isSameAmount(nextChange ? nextChange.previousValue : ownValue, change.value)
+      );
     });
     // The condition is only a preference, because the user may have corrected it since.
     const rankedCandidates = sortByValue(candidates, ({ ownedItem }) =>

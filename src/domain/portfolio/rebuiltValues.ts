@@ -127,7 +127,11 @@ export function rebuildValues<Sample extends SampleDate>(
     valueUsdCents: 0,
     inflowCents: 0,
   }));
-  const holdings = traceOwnValues(inputs.portfolio.holdings, inputs.ownValueChanges, inputs.exchange);
+  const holdings = traceOwnValues(
+    inputs.portfolio.holdings,
+    inputs.ownValueChanges,
+    inputs.exchange,
+  );
   for (const holding of holdings) addHolding(samples, holding, inputs);
   return samples;
 }

@@ -1,5 +1,10 @@
 import { type Baseline, type BaselinePrice, getBaselinePrice } from './baseline';
-import { getOwnValueOn, type OwnValueChange, type TracedHolding, traceOwnValues } from './ownValueChanges';
+import {
+  getOwnValueOn,
+  type OwnValueChange,
+  type TracedHolding,
+  traceOwnValues,
+} from './ownValueChanges';
 import type { Portfolio } from './portfolio';
 import { isHeldOn } from './portfolioPoint';
 import type { CalendarDate } from '../calendar/dates';

@@ -146,7 +146,10 @@ export const collection = {
     done: 'Deleted from your collection',
   },
   copies: {
-    converted: { exact: '{{typed}} ({{converted}})', approximate: '{{typed}} (about {{converted}})' },
+    converted: {
+      exact: '{{typed}} ({{converted}})',
+      approximate: '{{typed}} (about {{converted}})',
+    },
     title: { unsold: 'Your copies', sold: 'Your sales' },
     gift: 'Gift',
     noPricePaid: 'Price paid unknown',

@@ -98,7 +98,9 @@ describe('totals', () => {
     await openCollection([{}, { ...MINIFIG, quantity: 2 }]);
 
     expect(screen.getByText('$266.00')).toBeOnTheScreen();
-    expect(screen.getByText('Includes $16.00 in standalone minifigures · −$84.00 profit')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Includes $16.00 in standalone minifigures · −$84.00 profit'),
+    ).toBeOnTheScreen();
   });
 });
 

@@ -7,8 +7,8 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { getDisplayNumber, getItemKey } from '@/domain/catalog/catalog';
 import type { HoldingPerformance } from '@/domain/portfolio/insights';
 import { CatalogItemRow } from '@/features/catalog/components/CatalogItemRow';
-import { formatMoney, formatPercentChange, formatQuantity, joinFacts } from '@/i18n/format';
 import { findTotalMarker } from '@/features/portfolio/holdingLabels';
+import { formatMoney, formatPercentChange, formatQuantity, joinFacts } from '@/i18n/format';
 import { useExchange } from '@/runtime/useExchange';
 import { getChangeTone } from '@/theme';
 
@@ -23,22 +23,24 @@ export function PerformanceList({ title, performances }: Props): ReactElement | 
     <>
       <SectionHeader title={title} />
       <View>
-        {performances.map(({ item, condition, quantity, profitCents, profitPercent, holdings }, index) => (
-          <CatalogItemRow
-            key={`${getItemKey(item)} ${condition}`}
-            item={item}
-            subtitle={joinFacts([
-              getDisplayNumber(item),
-              t(`terms.condition.${condition}`),
-              formatQuantity(quantity),
-              findTotalMarker(holdings),
-            ])}
-            value={formatPercentChange(profitPercent)}
-            valueTone={getChangeTone(profitCents)}
-            change={formatMoney(profitCents, currency, { isSigned: true })}
-            {...getSegmentPosition(index, performances.length)}
-          />
-        ))}
+        {performances.map(
+          ({ item, condition, quantity, profitCents, profitPercent, holdings }, index) => (
+            <CatalogItemRow
+              key={`${getItemKey(item)} ${condition}`}
+              item={item}
+              subtitle={joinFacts([
+                getDisplayNumber(item),
+                t(`terms.condition.${condition}`),
+                formatQuantity(quantity),
+                findTotalMarker(holdings),
+              ])}
+              value={formatPercentChange(profitPercent)}
+              valueTone={getChangeTone(profitCents)}
+              change={formatMoney(profitCents, currency, { isSigned: true })}
+              {...getSegmentPosition(index, performances.length)}
+            />
+          ),
+        )}
       </View>
     </>
   );

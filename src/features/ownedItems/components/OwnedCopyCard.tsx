@@ -55,7 +55,8 @@ function formatSale(sale: Sale, exchange: Exchange): string {
   const grossCents = convertMoney(price, exchange, date);
   const netCents = getSaleProceeds(sale, exchange);
   // Converted on their own, the fees could differ from this by a cent.
-  const convertedFeesCents = grossCents === null || netCents === null ? null : grossCents - netCents;
+  const convertedFeesCents =
+    grossCents === null || netCents === null ? null : grossCents - netCents;
   const priceText = formatTypedAmount(price, grossCents, exchange, date);
   const feesText = formatTypedAmount(fees, convertedFeesCents, exchange, date);
   return joinFacts([
