@@ -31,7 +31,7 @@ export async function readUserData(sql: SqlConnection): Promise<UserData> {
 
 /**
  * Reads the records on a connection of its own, without changing the file. Pending migrations run
- * in a transaction that is rolled back, so an upgrade that failed for lack of space is no obstacle.
+ * in a transaction that is rolled back, so this works even if the upgrade cannot commit.
  */
 export async function recoverUserData(sql: SqlConnection): Promise<UserData> {
   await sql.execAsync('BEGIN');

@@ -132,7 +132,9 @@ export const userDataSchema: z.ZodType<UserData> = z
           purchaseId: idSchema,
           condition: z.enum(CONDITIONS),
           date: z.iso.date(),
+          quantity: ownedItemSchema.shape.quantity.default(1),
           previousValue: moneySchema.nullable(),
+          value: moneySchema.nullable().default(null),
         }),
       )
       .default([]),

@@ -8,7 +8,11 @@ import { ValueCard } from '@/components/ui/ValueCard';
 import { rankItemsByValue } from '@/domain/catalog/itemValues';
 import type { Portfolio } from '@/domain/portfolio/portfolio';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
-import { formatPriceCounts, formatValue } from '@/features/portfolio/holdingLabels';
+import {
+  findTotalMarker,
+  formatPriceCounts,
+  formatValue,
+} from '@/features/portfolio/holdingLabels';
 import { formatMoney, formatQuantity, joinFacts } from '@/i18n/format';
 import { useExchange } from '@/runtime/useExchange';
 import { createStyles } from '@/theme';
@@ -45,7 +49,7 @@ export function ResultCard({ portfolio }: { portfolio: Portfolio }): ReactElemen
           ])}
         </Typography>
       </View>
-      {topSets.map(({ item, quantity, valueCents, isEstimated }) => (
+      {topSets.map(({ item, quantity, valueCents, holdings }) => (
         <View key={item.refId} accessible style={styles.set}>
           <CatalogPicture item={item} size={56} />
           <View style={styles.text}>
@@ -56,7 +60,7 @@ export function ResultCard({ portfolio }: { portfolio: Portfolio }): ReactElemen
               {joinFacts([
                 formatMoney(valueCents, currency),
                 formatQuantity(quantity),
-                isEstimated && t('terms.estimated'),
+                findTotalMarker(holdings),
               ])}
             </Typography>
           </View>
