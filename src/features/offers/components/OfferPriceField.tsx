@@ -13,6 +13,8 @@ import { useExchange } from '@/runtime/useExchange';
 import { playHaptic } from '@/services/haptics';
 import { createStyles } from '@/theme';
 
+import { useFourColumnStyle } from '../hooks/useFourColumnStyle';
+
 const DISCOUNT_PERCENTS = [0, 10, 20, 30];
 
 type Props = Pick<InputBoxProps, 'ref' | 'onBlur'> & {
@@ -28,6 +30,7 @@ export function OfferPriceField({ set, label, error, ...inputProps }: Props): Re
   const styles = useStyles();
   const { t } = useTranslation();
   const exchange = useExchange();
+  const columnStyle = useFourColumnStyle();
   const retailCents = getRetailPrice(set, exchange);
   useAnnouncement(error && `${label}: ${error}`);
 
@@ -39,7 +42,7 @@ export function OfferPriceField({ set, label, error, ...inputProps }: Props): Re
       inputProps.onChangeText(isSelected ? '' : toAmountText(priceCents));
     }
     return (
-      <View key={percent} style={styles.chip}>
+      <View key={percent} style={[styles.chip, columnStyle]}>
         <Chip
           label={percent === 0 ? t('terms.retail') : t('offers.discount', { percent })}
           accessibilityLabel={percent === 0 ? undefined : t('offers.discountLabel', { percent })}

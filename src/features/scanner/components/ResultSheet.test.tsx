@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { listOwnedItems } from '@/db/repositories/ownedItems';
+import { countOwnedMinifigs } from '@/db/repositories/ownedMinifigs';
 import { syncCatalog } from '@/features/sync/services/syncCatalog';
 import { emitScannedCode, openScanner, setCameraPermission } from '@test/camera';
 import type { TestApp } from '@test/createTestApp';
@@ -72,6 +73,15 @@ describe('the series sheet', () => {
     expect(screen.getByRole('tab', { name: 'Blind bag' })).toBeSelected();
   });
 
+  test('leads to the checklist', async () => {
+    await openScanner({ sets: [SERIES_PACK, buildSeriesListing()] });
+    await emitScannedCode(SERIES_BARCODE);
+
+    await pressButton('Series checklist');
+
+    expect(screen).toHavePathname('/series/71045');
+  });
+
   test('says when the series has no square codes', async () => {
     await openScanner({ sets: [SERIES_PACK], bagCodes: [] });
 
@@ -107,6 +117,19 @@ describe('a blind bag', () => {
     await scanBag();
 
     expect(screen.getByText('You own 5')).toBeOnTheScreen();
+  });
+
+  test('reaches Minifigures if the catalog lists its figure only as a set', async () => {
+    const { runtime } = await openScanner({
+      sets: [buildSeriesListing()],
+      bagCodes: [buildBagCode({ figId: null })],
+    });
+    await scanBag();
+
+    await pressButton('Add');
+    await pressButton('Save');
+
+    expect(await runtime.database.read(countOwnedMinifigs)).toBe(1);
   });
 
   test('counts an owned figure that the catalog lists only as a set', async () => {

@@ -8,6 +8,7 @@ import { useIsCompact } from '@/components/ui/useIsCompact';
 import type { CatalogSet } from '@/domain/catalog/catalog';
 import { getRetailPrice, getUnitPrice, isLivePrice } from '@/domain/catalog/prices';
 import { formatPriceStatus } from '@/features/catalog/marketLabels';
+import { useFourColumnStyle } from '@/features/offers/hooks/useFourColumnStyle';
 import { formatDate, formatMoney, formatPercentChange } from '@/i18n/format';
 import { useExchange } from '@/runtime/useExchange';
 import { useToday } from '@/runtime/useToday';
@@ -25,6 +26,7 @@ export function VerdictMetrics({ set }: { set: CatalogSet }): ReactElement {
   const today = useToday();
   const exchange = useExchange();
   const isCompact = useIsCompact();
+  const columnStyle = useFourColumnStyle();
   const retailCents = getRetailPrice(set, exchange);
   const trend = set.valuation?.trend90 ?? null;
 
@@ -60,7 +62,7 @@ export function VerdictMetrics({ set }: { set: CatalogSet }): ReactElement {
       {metrics.map(({ label, value, tone, caption, unit }, index) => (
         <Fragment key={label}>
           {index > 0 && !isCompact && <View style={styles.divider} />}
-          <View accessible>
+          <View accessible style={columnStyle}>
             <Typography variant="footnote" tone="secondary">
               {label}
             </Typography>
