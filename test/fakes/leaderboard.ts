@@ -1,9 +1,11 @@
 import type { ApiSchemas } from '@/api/types';
 import type { FakeResponse, FakeServer, RecordedRequest } from '@test/fakes/server';
 
-/** The leaderboard routes of `server`. Every entry ranks 42nd of 250. */
+/** The leaderboard routes of `server`. */
 export class FakeLeaderboard {
   entries: ApiSchemas['LeaderboardEntry'][] = [];
+  /** The response to every post. */
+  rank: ApiSchemas['LeaderboardRank'] = { rank: 42, of: 250, tiedCount: 0 };
   /** Applies each request, but sends no response. */
   dropsResponses = false;
 
@@ -29,6 +31,6 @@ export class FakeLeaderboard {
     const entry = body as ApiSchemas['LeaderboardEntry'];
     this.deleteEntry(entry.anonId);
     this.entries.push(entry);
-    return { status: 200, body: { rank: 42, of: 250, tiedCount: 0 } };
+    return { status: 200, body: this.rank };
   }
 }

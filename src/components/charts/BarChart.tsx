@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Badge } from '@/components/ui/Badge';
 import { Typography } from '@/components/ui/Typography';
 import { createStyles, getToneColors, useTheme, type Tone } from '@/theme';
 
@@ -12,8 +11,6 @@ export type Bar = {
   value: number;
   valueLabel: string;
   tone?: Tone;
-  /** Marks the bar with a badge after its label. */
-  badgeLabel?: string;
 };
 
 /** Labelled horizontal bars on one scale. Negative values extend to the left of zero. */
@@ -24,7 +21,7 @@ export function BarChart({ bars }: { bars: readonly Bar[] }): ReactElement {
 
   return (
     <View style={styles.chart}>
-      {bars.map(({ label, value, valueLabel, tone, badgeLabel }) => {
+      {bars.map(({ label, value, valueLabel, tone }) => {
         const [start, end] = getExtent([scalePercent(0), scalePercent(value)]);
         const backgroundColor = getToneColors(colors, tone ?? 'accent').foreground;
         return (
@@ -33,7 +30,6 @@ export function BarChart({ bars }: { bars: readonly Bar[] }): ReactElement {
               <Typography variant="label" tone="secondary" style={styles.label}>
                 {label}
               </Typography>
-              {!!badgeLabel && <Badge label={badgeLabel} tone="onAccent" size="small" />}
               <Typography variant="captionStrong" tone={tone} tabular style={styles.value}>
                 {valueLabel}
               </Typography>
@@ -43,7 +39,6 @@ export function BarChart({ bars }: { bars: readonly Bar[] }): ReactElement {
                 style={[
                   styles.bar,
                   value !== 0 && styles.visibleBar,
-                  tone === 'secondary' && styles.mutedBar,
                   { left: `${start}%`, width: `${end - start}%`, backgroundColor },
                 ]}
               />
@@ -64,5 +59,4 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
   track: { overflow: 'hidden', borderRadius: radii.pill, backgroundColor: colors.surfaceMuted },
   bar: { height: 8, borderRadius: radii.pill },
   visibleBar: { minWidth: 8 },
-  mutedBar: { opacity: 0.45 },
 }));

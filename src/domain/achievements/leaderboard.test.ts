@@ -1,6 +1,6 @@
 import { buildHolding, buildSale } from '@test/factories';
 
-import { getLeaderboardScore, getValueBand } from './leaderboard';
+import { getLeaderboardScore, getTopPercent, getValueBand } from './leaderboard';
 
 test.each([
   [1, 10_000],
@@ -26,5 +26,23 @@ describe('getLeaderboardScore', () => {
     const holdings = Array.from({ length: 101 }, () => buildHolding({ quantity: 999 }));
 
     expect(getLeaderboardScore(holdings).setCount).toBe(100_000);
+  });
+});
+
+describe('getTopPercent', () => {
+  it('rounds up', () => {
+    expect(getTopPercent({ rank: 1, tiedCount: 0, entryCount: 250 })).toBe(1);
+  });
+
+  it('counts the entries that share the rank', () => {
+    expect(getTopPercent({ rank: 2, tiedCount: 3, entryCount: 10 })).toBe(50);
+  });
+
+  it('is null for an entry that is tied for last', () => {
+    expect(getTopPercent({ rank: 2, tiedCount: 8, entryCount: 10 })).toBeNull();
+  });
+
+  it('is null for a stored standing without tiedCount', () => {
+    expect(getTopPercent({ rank: 2, entryCount: 10 })).toBeNull();
   });
 });

@@ -25,14 +25,24 @@ describe('the Leaderboard', () => {
     expect(leaderboard.entries).toEqual([]);
   });
 
-  it('shows the rank and the spread after joining', async () => {
+  it('shows the rank and the histogram after joining', async () => {
     await renderLeaderboard();
 
     await pressButton('Join the leaderboard');
 
     expect(screen.getByText('#42')).toBeOnTheScreen();
     expect(screen.getByText('Top 17%')).toBeOnTheScreen();
-    expect(screen.getByText('$100,000 or more')).toBeOnTheScreen();
+    expect(screen.getByLabelText('$500 to $1,000: 50 collectors, including you')).toBeOnTheScreen();
+  });
+
+  it('names a tie for last place, and claims no top percentage', async () => {
+    const { leaderboard } = await renderLeaderboard();
+    leaderboard.rank = { rank: 2, of: 10, tiedCount: 8 };
+
+    await pressButton('Join the leaderboard');
+
+    expect(screen.getByText('of 10 collectors · tied with 8')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Top \d/)).not.toBeOnTheScreen();
   });
 
   it('shows the last rank with its date if the post fails', async () => {

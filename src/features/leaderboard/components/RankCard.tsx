@@ -1,4 +1,3 @@
-import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,45 +5,53 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/ui/Badge';
 import { LargeAmount } from '@/components/ui/LargeAmount';
-import { TintedIcon } from '@/components/ui/TintedIcon';
 import { Typography } from '@/components/ui/Typography';
 import { ValueCard } from '@/components/ui/ValueCard';
-import type { LeaderboardStanding } from '@/domain/achievements/leaderboard';
+import { getTopPercent, type LeaderboardStanding } from '@/domain/achievements/leaderboard';
+import { joinFacts } from '@/i18n/format';
 
-const MAX_TOP_PERCENT = 50;
+import { BandHistogram } from './BandHistogram';
 
 type Props = { standing: LeaderboardStanding; isUpdating: boolean };
 
-export function RankCard({ standing: { rank, entryCount }, isUpdating }: Props): ReactElement {
+export function RankCard({ standing, isUpdating }: Props): ReactElement {
   const { t } = useTranslation();
-  const topPercent = Math.ceil((rank * 100) / entryCount);
+  const { rank, tiedCount, entryCount, bandCounts, valueBand } = standing;
+  const topPercent = getTopPercent(standing);
 
   return (
     <ValueCard>
-      <View style={styles.row}>
-        <View accessible style={styles.rank}>
+      <View accessible>
+        <View style={styles.heading}>
           <Typography variant="label" tone="secondary">
             {t(isUpdating ? 'leaderboard.rank.updating' : 'leaderboard.rank.title')}
           </Typography>
-          <LargeAmount amount={t('leaderboard.rank.value', { rank })} />
-          <Typography tone="secondary">
-            {t('leaderboard.rank.total', { count: entryCount })}
-          </Typography>
+          {topPercent !== null && (
+            <Badge
+              icon={Trophy}
+              tone="gain"
+              label={t('leaderboard.rank.top', { percent: topPercent })}
+            />
+          )}
         </View>
-        <TintedIcon icon={Trophy} tone="brand" size={56} />
+        <LargeAmount amount={t('leaderboard.rank.value', { rank })} />
+        <Typography tone="secondary">
+          {joinFacts([
+            t('leaderboard.rank.total', { count: entryCount }),
+            !!tiedCount && t('leaderboard.rank.tied', { count: tiedCount }),
+          ])}
+        </Typography>
       </View>
-      {topPercent <= MAX_TOP_PERCENT && (
-        <Badge
-          icon={TrendingUp}
-          tone="gain"
-          label={t('leaderboard.rank.top', { percent: topPercent })}
-        />
-      )}
-      <Typography variant="footnote" tone="secondary">
-        {t('leaderboard.rank.method')}
-      </Typography>
+      {bandCounts && <BandHistogram bandCounts={bandCounts} ownBand={valueBand} />}
     </ValueCard>
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row' }, rank: { flex: 1 } });
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+});

@@ -2,14 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/ui/Banner';
-import { CardSkeleton } from '@/components/ui/CardSkeleton';
 import { ErrorState } from '@/components/ui/ErrorState';
+import { Typography } from '@/components/ui/Typography';
 import { ValueCardSkeleton } from '@/components/ui/ValueCardSkeleton';
 import { toCalendarDate } from '@/domain/calendar/dates';
 import { formatRecentDate } from '@/i18n/format';
 import { useToday } from '@/runtime/useToday';
 
-import { BandSpreadCard } from './BandSpreadCard';
 import { RankCard } from './RankCard';
 import { useStanding } from '../hooks/useStanding';
 
@@ -27,14 +26,7 @@ export function Standing({ anonId }: { anonId: string }): ReactElement {
       />
     );
   }
-  if (!standing) {
-    return (
-      <>
-        <ValueCardSkeleton />
-        <CardSkeleton height={280} />
-      </>
-    );
-  }
+  if (!standing) return <ValueCardSkeleton />;
 
   const rankDate = toCalendarDate(new Date(standing.receivedAt));
   return (
@@ -47,9 +39,9 @@ export function Standing({ anonId }: { anonId: string }): ReactElement {
         />
       )}
       <RankCard standing={standing} isUpdating={isPosting} />
-      {standing.bandCounts && (
-        <BandSpreadCard bandCounts={standing.bandCounts} ownBand={standing.valueBand} />
-      )}
+      <Typography variant="footnote" tone="secondary" align="center">
+        {t('leaderboard.rank.method')}
+      </Typography>
     </>
   );
 }

@@ -24,9 +24,13 @@ async function postScore(runtime: Runtime, anonId: string): Promise<LeaderboardS
     throw new Error('valueBand is unknown until the catalog has been downloaded.');
   }
   const score = getLeaderboardScore(await database.read(listHoldings));
-  const { rank, of: entryCount } = await postLeaderboardEntry(services.http, { anonId, ...score });
+  const {
+    rank,
+    tiedCount,
+    of: entryCount,
+  } = await postLeaderboardEntry(services.http, { anonId, ...score });
   const bandCounts = await fetchBandCounts(services.http).catch(() => null);
-  return { ...score, receivedAt: Date.now(), rank, entryCount, bandCounts };
+  return { ...score, receivedAt: Date.now(), rank, tiedCount, entryCount, bandCounts };
 }
 
 async function reconcileEntry(runtime: Runtime): Promise<void> {
