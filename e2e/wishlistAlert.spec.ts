@@ -32,3 +32,20 @@ test('a reached target raises a notification that opens the set, and stays on To
     `Now $${price.toFixed(2)} · target $${target}`,
   );
 });
+
+test('adding the set of an alert fulfils its wish, and Undo restores the wish', async ({
+  page,
+}) => {
+  await completeOnboarding(page);
+  await page.goto('/wish/add?kind=set&refId=10255&priceCents=500000');
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  const alert = page.getByRole('button', { name: 'Assembly Square hit your target' });
+
+  await alert.click();
+  await page.getByRole('button', { name: 'Add to collection' }).click();
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await expect(page.getByRole('button', { name: 'Add to wishlist' })).toBeVisible();
+
+  await page.getByRole('button', { name: 'Undo' }).click();
+  await expect(page.getByRole('button', { name: 'On your wishlist' })).toBeVisible();
+});

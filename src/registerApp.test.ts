@@ -8,16 +8,22 @@ import { registerApp } from './registerApp';
 jest.mock('@expo/metro-runtime', () => ({}));
 jest.mock('./AppRoot', () => ({}));
 
-test('the background task notifies of a reached target with no screen mounted', async () => {
-  const app = await createTestApp();
-  app.services.notifier.permission = 'granted';
-  await seedWishlists(app, { Birthday: [{}] });
-  app.server.publish({ sets: [buildSetListing({ newPrice: 95 })] });
-  // New services start a new runtime, as a launch by the system does.
-  registerApp({ ...app.services });
-  const [runBackgroundTask] = app.services.registerBackgroundTask.mock.lastCall;
+test.each([
+  ['a reached target', { newPrice: 95 }, 'Assembly Square hit your target'],
+  ['a retiring set', { status: 'retiring' }, 'Assembly Square is retiring'],
+] as const)(
+  'the background task notifies of %s with no screen mounted',
+  async (_reason, listing, title) => {
+    const app = await createTestApp();
+    app.services.notifier.permission = 'granted';
+    await seedWishlists(app, { Birthday: [{}] });
+    app.server.publish({ sets: [buildSetListing(listing)] });
+    // New services start a new runtime, as a launch by the system does.
+    registerApp({ ...app.services });
+    const [runBackgroundTask] = app.services.registerBackgroundTask.mock.lastCall;
 
-  await runBackgroundTask();
+    await runBackgroundTask();
 
-  expect(app.services.notifier.shownNotifications).toMatchObject([{ url: '/set/10255' }]);
-});
+    expect(app.services.notifier.shownNotifications).toMatchObject([{ title, url: '/set/10255' }]);
+  },
+);

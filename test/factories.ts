@@ -6,7 +6,7 @@ import { toValuation, toValuationRow } from '@/db/rows/valuationRow';
 import type { CatalogSet, Minifig } from '@/domain/catalog/catalog';
 import type { OwnedItem, Sale } from '@/domain/collection/ownedItem';
 import type { Exchange } from '@/domain/money/exchange';
-import type { WishItem } from '@/domain/wishlists/wishlist';
+import { ARMED_ALERTS, type WishItem } from '@/domain/wishlists/wishlist';
 
 /** A set and its valuation as the server sends them. Amounts are in US dollars, not cents. */
 export type SetListing = ApiSchemas['CatalogSet'] & ApiSchemas['Valuation'];
@@ -162,7 +162,7 @@ export function buildWishItem(overrides: Partial<WishItem> = {}): WishItem {
     refId: '10255',
     priceType: 'new',
     targetPrice: { cents: 10_000, currency: 'USD' },
-    alerted: false,
+    ...ARMED_ALERTS,
     createdAt: '2026-06-01T12:00:00.000Z',
     ...overrides,
   };

@@ -8,7 +8,7 @@ import { CONDITIONS, ITEM_SOURCES, MAX_QUANTITY } from '@/domain/collection/owne
 import { CURRENCIES, MAX_AMOUNT_CENTS } from '@/domain/money/money';
 import { TAX_YEAR_STARTS } from '@/domain/reports/taxYear';
 import { APPEARANCES, LIST_LAYOUTS, DEFAULT_SETTINGS } from '@/domain/user/settings';
-import { getWishlistNameKey } from '@/domain/wishlists/wishlist';
+import { getWishlistNameKey, RETIREMENT_ALERT_STATES } from '@/domain/wishlists/wishlist';
 
 import { createTestId } from './factories';
 
@@ -37,6 +37,8 @@ const wishItem = fc.record({
   priceType: fc.constantFrom(...PRICE_TYPES),
   targetPrice: optionalMoney,
   alerted: fc.boolean(),
+  isAlertDismissed: fc.boolean(),
+  retirementAlert: fc.constantFrom(...RETIREMENT_ALERT_STATES),
   createdAt: instant,
 });
 
@@ -58,6 +60,7 @@ export const userDataArbitrary = fc
       sellingFeePercent: fc.nat(10_000).map((basisPoints) => basisPoints / 100),
       taxYearStart: fc.constantFrom(...TAX_YEAR_STARTS),
       collectionLayout: fc.constantFrom(...LIST_LAYOUTS),
+      isCardValueHidden: fc.boolean(),
     }),
     ownedItems: fc.array(
       fc.record({

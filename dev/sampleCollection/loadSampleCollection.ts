@@ -6,7 +6,7 @@ import { addCalendarDays, getToday } from '@/domain/calendar/dates';
 import type { ItemKind } from '@/domain/catalog/catalog';
 import type { OwnedItem } from '@/domain/collection/ownedItem';
 import type { Money } from '@/domain/money/money';
-import { getWishlistNameKey } from '@/domain/wishlists/wishlist';
+import { ARMED_ALERTS, getWishlistNameKey } from '@/domain/wishlists/wishlist';
 import { createOwnedItem } from '@/features/ownedItems/services/addOwnedItems';
 import { checkWishAlerts } from '@/features/wishlists/services/checkWishAlerts';
 import { commitChanges } from '@/runtime/commitChanges';
@@ -81,7 +81,7 @@ async function addSampleWishlists({ services }: Runtime, sql: SqlConnection): Pr
           refId: wish.refId,
           priceType: wish.priceType,
           targetPrice: await findTargetPrice(sql, wish),
-          alerted: false,
+          ...ARMED_ALERTS,
           createdAt: new Date().toISOString(),
         },
       ]);

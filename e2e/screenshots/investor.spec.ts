@@ -36,7 +36,7 @@ test('tabs and Settings in analyst mode', async ({ page }) => {
   await page.getByRole('tab', { name: 'Retiring soon', exact: true }).click();
   await captureWithText(page, 'investor-discover', 'Retires');
   await openTab(page, 'Wishlists');
-  await captureWithText(page, 'investor-wishlists', 'Targets hit');
+  await captureWithText(page, 'investor-wishlists', '1 target hit');
   await openTab(page, 'Collection');
   await captureWithText(page, 'investor-collection', 'Sealed');
   await page.getByRole('button', { name: 'Insights' }).click();

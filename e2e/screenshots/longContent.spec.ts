@@ -52,6 +52,6 @@ test('very long names and amounts', async ({ page }) => {
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByText(/^Saved to/).first()).toBeVisible();
   await page.goto('/wishlists');
-  await expect(page.getByText('Total cost')).toBeVisible();
+  await expect(page.getByText('in all', { exact: true })).toBeVisible();
   await captureScreen(page, 'wishlists-long', { fullPage: true });
 });

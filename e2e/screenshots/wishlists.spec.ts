@@ -45,11 +45,11 @@ test('the first item', async ({ page }) => {
   await captureScreen(page, 'wish-move-duplicate');
 });
 
-test('items and alerts', async ({ page }) => {
+test('items', async ({ page }) => {
   await loadSampleCollection(page);
   await setStandInState(page, { notificationPermission: 'granted' });
   await page.goto('/wishlists');
-  await expect(page.getByText('Total cost')).toBeVisible();
+  await expect(page.getByText('1 target hit')).toBeVisible();
   await captureScreen(page, 'wishlists', { fullPage: true });
 
   await clickButton(page, /71741/);
@@ -58,6 +58,28 @@ test('items and alerts', async ({ page }) => {
   await clickButton(page, 'Edit target');
   await expect(page.getByLabel('Target price')).toBeVisible();
   await captureScreen(page, 'wish-form', { fullPage: true });
+});
+
+test('alerts', async ({ page }) => {
+  await loadSampleCollection(page);
+  await setStandInState(page, { notificationPermission: 'denied' });
+  await captureScreen(page, 'alerts');
+
+  for (const setNumber of ['10255', '75252']) {
+    await page.goto(`/wish/add?kind=set&refId=${setNumber}&priceCents=250000`);
+    await clickButton(page, 'Save');
+    await expect(page.getByText(/^Saved to/)).toBeVisible();
+  }
+  await captureScreen(page, 'alerts-many');
+
+  await clickButton(page, /^Also/);
+  await captureScreen(page, 'alerts-sheet');
+
+  await clickButton(page, /^Assembly Square hit/);
+  await clickButton(page, 'Add another');
+  await clickButton(page, 'Save');
+  await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
+  await captureScreen(page, 'wish-fulfilled');
 });
 
 test('lists, offline and without the notification permission', async ({ page }) => {

@@ -14,7 +14,7 @@ const LOAD_IDLE_MS = 400;
 const LAYOUT_IDLE_MS = 60;
 /** A spinner or progress bar changes the document for as long as it shows. */
 const IDLE_TIMEOUT_MS = 3000;
-/** A first set earns a badge, whose notice covers the header for a few seconds. */
+/** A first set earns a badge, whose notice covers content for a few seconds. */
 const HIDE_CELEBRATION_CSS = '[data-testid="badge-celebration"] { opacity: 0; }';
 
 /** Resolves once the document has not changed for `idleMs`. */

@@ -14,16 +14,12 @@ type Props = SegmentPosition &
     thumbnail?: ReactNode;
     title: string;
     subtitle?: string;
-    /** A third line, such as badges or a target price. */
+    /** A third line, such as badges. */
     extra?: ReactNode;
-    /** Sits before the value and is dropped when space is short, such as a sparkline. */
-    decoration?: ReactNode;
     value?: string;
     valueTone?: Tone;
     change?: string;
     changeTone?: Tone;
-    /** Makes the amounts a link of their own, for a `change` such as "Add price paid". */
-    onPressChange?: () => void;
     /** Sits after the value, such as a badge or a check mark. */
     trailing?: ReactNode;
     swipeActions?: SwipeAction[];
@@ -35,12 +31,10 @@ export function ItemRow({
   title,
   subtitle,
   extra,
-  decoration,
   value,
   valueTone,
   change,
   changeTone = 'secondary',
-  onPressChange,
   trailing,
   swipeActions,
   isFirst,
@@ -51,14 +45,7 @@ export function ItemRow({
   const isCompact = useIsCompact();
 
   const amounts = !!(value || change) && (
-    <OptionalTouchable
-      onPress={onPressChange}
-      accessibilityRole={onPressChange && 'link'}
-      hitSlop={12}
-      style={
-        isCompact ? styles.inlineAmounts : [styles.amounts, !!decoration && styles.alignedAmounts]
-      }
-    >
+    <View style={isCompact ? styles.inlineAmounts : styles.amounts}>
       {!!value && (
         <Typography variant="bodyStrong" tone={valueTone} tabular>
           {value}
@@ -69,7 +56,7 @@ export function ItemRow({
           {change}
         </Typography>
       )}
-    </OptionalTouchable>
+    </View>
   );
 
   const row = (
@@ -91,7 +78,6 @@ export function ItemRow({
         {isCompact && amounts}
         {extra ? <View style={styles.extra}>{extra}</View> : null}
       </View>
-      {!isCompact && decoration}
       {!isCompact && amounts}
       {trailing}
     </OptionalTouchable>
@@ -122,8 +108,6 @@ const useStyles = createStyles(({ spacing }) => ({
   text: { flex: 1, gap: 1 },
   extra: { top: 2, gap: 2 },
   amounts: { maxWidth: '45%', alignItems: 'flex-end', gap: 1 },
-  // Fits an amount of four digits, so that the decorations of adjacent rows line up.
-  alignedAmounts: { minWidth: 76 },
   inlineAmounts: {
     flexDirection: 'row',
     flexWrap: 'wrap',

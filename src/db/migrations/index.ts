@@ -4,6 +4,7 @@ import { separateCacheMigration } from './002_separate_cache';
 import { recordDetailsMigration } from './003_record_details';
 import { portfolioBaselinesMigration } from './004_portfolio_baselines';
 import { importListsMigration } from './005_import_lists';
+import { wishAlertsMigration } from './006_wish_alerts';
 
 /** Append only: the script at index N upgrades a database from `user_version` N to N + 1. */
 const MIGRATIONS = [
@@ -12,6 +13,7 @@ const MIGRATIONS = [
   recordDetailsMigration,
   portfolioBaselinesMigration,
   importListsMigration,
+  wishAlertsMigration,
 ];
 
 export class NewerDatabaseError extends Error {

@@ -11,11 +11,13 @@ import {
 import { upsertRows } from '../bulkInsert';
 import type { SqlConnection } from '../database';
 import { listCatalogItems } from './catalog';
+import { listEquivalentItems } from './collectibles';
 
-interface WishItemRow extends Omit<WishItem, 'targetPrice' | 'alerted'> {
+interface WishItemRow extends Omit<WishItem, 'targetPrice' | 'alerted' | 'isAlertDismissed'> {
   cents: Cents | null;
   currency: Currency;
   alerted: number;
+  isAlertDismissed: number;
 }
 
 export function listWishlists(sql: SqlConnection): Promise<Wishlist[]> {
@@ -44,14 +46,16 @@ export async function deleteWishlist(sql: SqlConnection, id: string): Promise<vo
 export async function listWishItems(sql: SqlConnection): Promise<WishItem[]> {
   const rows = await sql.getAllAsync<WishItemRow>(
     `SELECT id, wishlist_id AS wishlistId, kind, ref_id AS refId, price_type AS priceType,
-       target_cents AS cents, target_currency AS currency, alerted, created_at AS createdAt
+       target_cents AS cents, target_currency AS currency, created_at AS createdAt,
+       alerted, is_alert_dismissed AS isAlertDismissed, retirement_alert AS retirementAlert
      FROM wish_items ORDER BY rowid`,
     [],
   );
-  return rows.map(({ cents, currency, alerted, ...fields }) => ({
+  return rows.map(({ cents, currency, alerted, isAlertDismissed, ...fields }) => ({
     ...fields,
     targetPrice: cents === null ? null : { cents, currency },
     alerted: alerted === 1,
+    isAlertDismissed: isAlertDismissed === 1,
   }));
 }
 
@@ -92,6 +96,8 @@ export function saveWishItems(sql: SqlConnection, wishItems: WishItem[]): Promis
     target_cents: wishItem.targetPrice?.cents ?? null,
     target_currency: wishItem.targetPrice?.currency ?? null,
     alerted: wishItem.alerted,
+    is_alert_dismissed: wishItem.isAlertDismissed,
+    retirement_alert: wishItem.retirementAlert,
     created_at: wishItem.createdAt,
   }));
   return upsertRows(sql, 'wish_items', rows);
@@ -111,7 +117,8 @@ export async function fulfilWishes(
   sql: SqlConnection,
   acquiredItems: ItemRef[],
 ): Promise<WishItem[]> {
-  const itemKeys = new Set(acquiredItems.map(getItemKey));
+  const equivalentItems = await listEquivalentItems(sql, acquiredItems);
+  const itemKeys = new Set([...acquiredItems, ...equivalentItems].map(getItemKey));
   const wishItems = (await listWishItems(sql)).filter((item) => itemKeys.has(getItemKey(item)));
   await deleteWishItems(
     sql,

@@ -19,6 +19,8 @@ export interface Settings {
   sellingFeePercent: number;
   taxYearStart: TaxYearStart;
   collectionLayout: ListLayout;
+  /** Keeps the collection's value off the shared card. */
+  isCardValueHidden: boolean;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -31,4 +33,5 @@ export const DEFAULT_SETTINGS: Settings = {
   sellingFeePercent: 0,
   taxYearStart: '01-01',
   collectionLayout: 'grid',
+  isCardValueHidden: false,
 };

@@ -1,50 +1,72 @@
 import type { Wish } from './wishlist';
 import { compareWithTarget } from './wishTargets';
-import { getUnitPrice, type UnitPrice } from '../catalog/prices';
+import type { CalendarDate } from '../calendar/dates';
+import { getUnitPrice, isLivePrice, type UnitPrice } from '../catalog/prices';
 import { convertMoney, type Exchange } from '../money/exchange';
 import type { Cents } from '../money/money';
 
-/** In the exchange's currency. */
-export interface WishValue {
+const PRICE_STATUSES = ['live', 'outdated', 'estimated', 'unpriced'] as const;
+type PriceStatus = (typeof PRICE_STATUSES)[number];
+
+/** Amounts are in the exchange's currency. */
+export interface ValuedWish extends Wish {
   price: UnitPrice | null;
-  /** The price less the target at the latest rate. Null without a target or a market price. */
+  priceStatus: PriceStatus;
+  /** The price less the target at the latest rate. Null without a target or a live price. */
   gapCents: Cents | null;
+  /** The target over the price. Null without a target or a live price. */
+  progress: number | null;
   isReached: boolean;
 }
 
 export interface WishTotals {
   /** The sum of the known prices. */
   priceCents: Cents;
-  estimatedCount: number;
-  unpricedCount: number;
-  targetCount: number;
   reachedCount: number;
+  /** One for each status that occurs. */
+  subtotals: { priceStatus: PriceStatus; itemCount: number; priceCents: Cents }[];
 }
 
-export function valueWish({ wishItem, catalogItem }: Wish, exchange: Exchange): WishValue {
+function getPriceStatus(price: UnitPrice | null, today: CalendarDate): PriceStatus {
+  if (!price) return 'unpriced';
+  if (price.isEstimated) return 'estimated';
+  return isLivePrice(price, today) ? 'live' : 'outdated';
+}
+
+export function valueWish(wish: Wish, exchange: Exchange, today: CalendarDate): ValuedWish {
+  const { wishItem, catalogItem } = wish;
   const price = catalogItem && getUnitPrice(catalogItem, wishItem.priceType, exchange);
-  const comparison = compareWithTarget(catalogItem, wishItem, exchange.fxTable);
+  const comparison = compareWithTarget(catalogItem, wishItem, { fxTable: exchange.fxTable, today });
   const targetCents = comparison && convertMoney(comparison.target, exchange);
   return {
+    ...wish,
     price,
+    priceStatus: getPriceStatus(price, today),
     gapCents: price && targetCents !== null ? price.cents - targetCents : null,
+    progress: comparison?.progress ?? null,
     isReached: comparison?.isReached ?? false,
   };
 }
 
-/** Reached targets first; otherwise the order is unchanged. */
-export function sortWishes(wishes: Wish[], exchange: Exchange): Wish[] {
-  const isReached = (wish: Wish): boolean => valueWish(wish, exchange).isReached;
-  return [...wishes.filter(isReached), ...wishes.filter((wish) => !isReached(wish))];
+/** Nearest to the target first, then targets without a live price, then items without a target. */
+export function sortWishes(wishes: ValuedWish[]): ValuedWish[] {
+  const getSortKey = ({ wishItem, progress }: ValuedWish): number =>
+    wishItem.targetPrice ? (progress ?? 0) : -1;
+  return [...wishes].sort((first, second) => getSortKey(second) - getSortKey(first));
 }
 
-export function sumWishes(wishes: Wish[], exchange: Exchange): WishTotals {
-  const values = wishes.map((wish) => valueWish(wish, exchange));
+function sumPrices(wishes: ValuedWish[]): Cents {
+  return wishes.reduce((sum, { price }) => sum + (price?.cents ?? 0), 0);
+}
+
+export function sumWishes(wishes: ValuedWish[]): WishTotals {
+  const subtotals = PRICE_STATUSES.map((priceStatus) => {
+    const matches = wishes.filter((wish) => wish.priceStatus === priceStatus);
+    return { priceStatus, itemCount: matches.length, priceCents: sumPrices(matches) };
+  });
   return {
-    priceCents: values.reduce((sum, { price }) => sum + (price?.cents ?? 0), 0),
-    estimatedCount: values.filter(({ price }) => price?.isEstimated).length,
-    unpricedCount: values.filter(({ price }) => price === null).length,
-    targetCount: wishes.filter(({ wishItem }) => wishItem.targetPrice).length,
-    reachedCount: values.filter(({ isReached }) => isReached).length,
+    priceCents: sumPrices(wishes),
+    reachedCount: wishes.filter(({ isReached }) => isReached).length,
+    subtotals: subtotals.filter(({ itemCount }) => itemCount > 0),
   };
 }

@@ -9,14 +9,30 @@ export interface Wishlist {
   order: number;
 }
 
-export interface WishItem extends ItemRef {
+export const RETIREMENT_ALERT_STATES = ['armed', 'fired', 'dismissed'] as const;
+export type RetirementAlertState = (typeof RETIREMENT_ALERT_STATES)[number];
+
+export interface AlertStates {
+  /** True from the target's notification or dismissal until the price rises above it again. */
+  alerted: boolean;
+  /** Hides the target's alert. It is true only while `alerted` is. */
+  isAlertDismissed: boolean;
+  retirementAlert: RetirementAlertState;
+}
+
+/** The alert states of a new wish item. */
+export const ARMED_ALERTS: AlertStates = {
+  alerted: false,
+  isAlertDismissed: false,
+  retirementAlert: 'armed',
+};
+
+export interface WishItem extends ItemRef, AlertStates {
   id: string;
   wishlistId: string;
   /** The price that the item shows, and that its target applies to. */
   priceType: PriceType;
   targetPrice: Money | null;
-  /** True from the alert until the price rises above the target again. */
-  alerted: boolean;
   /** An ISO 8601 instant. */
   createdAt: string;
 }

@@ -28,6 +28,11 @@ export const achievements = {
   card: {
     title: 'My collection',
     valuedOn: 'Valued on {{date}}',
+    estimated: 'Estimated value',
+    minifigCount_one: '{{count, number}} loose minifigure',
+    minifigCount_other: '{{count, number}} loose minifigures',
+    pieceCount_one: '{{count, number}} piece',
+    pieceCount_other: '{{count, number}} pieces',
     hideValue: 'Hide the value',
     share: 'Share my card',
     shareFailed: 'Your card couldn’t be shared. Try again.',

@@ -2,7 +2,7 @@ export const notifications = {
   title: 'Notifications',
   priceAlerts: 'Price alerts',
   permission: {
-    granted: { label: 'On', description: 'When a wishlist item hits its target' },
+    granted: { label: 'On', description: 'When a wishlist item hits its target or is retiring' },
     undetermined: { label: 'Off', description: 'Tap to turn on' },
     denied: {
       label: 'Off',

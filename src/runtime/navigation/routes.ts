@@ -10,8 +10,6 @@ export interface AddItemDefaults {
   priceCents?: Cents;
   condition?: Condition;
   source?: ItemSource;
-  /** The wish item that the same transaction removes. */
-  wishItemId?: string;
 }
 
 export function getItemPath({ kind, refId }: ItemRef): string {

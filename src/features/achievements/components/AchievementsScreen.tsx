@@ -1,7 +1,7 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Search from 'lucide-react-native/icons/search';
 import Share from 'lucide-react-native/icons/share';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 
@@ -19,6 +19,8 @@ import { useCommand } from '@/features/forms/hooks/useCommand';
 import { usePortfolio } from '@/features/portfolio/hooks/usePortfolio';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
 import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
+import { saveSettings } from '@/runtime/saveSettings';
+import { useSetting } from '@/runtime/useSetting';
 
 import { BadgeGrid } from './BadgeGrid';
 import { CollectionCard } from './CollectionCard';
@@ -32,7 +34,8 @@ export function AchievementsScreen(): ReactElement {
   const achievements = useAchievements();
   const portfolio = usePortfolio();
   const cardRef = useRef<View>(null);
-  const [isValueHidden, setIsValueHidden] = useState(false);
+  const isValueHidden = useSetting('isCardValueHidden');
+  const settingsCommand = useCommand(saveSettings);
   const shareCommand = useCommand(shareCollectionCard, {
     onError: () => showToast({ message: t('achievements.card.shareFailed') }),
   });
@@ -46,9 +49,9 @@ export function AchievementsScreen(): ReactElement {
           <ErrorState onRetry={failedQuery.refetch} />
         ) : (
           <>
+            <CardSkeleton height={390} />
             <CardSkeleton height={124} />
             <CardSkeleton height={230} />
-            <CardSkeleton height={220} />
           </>
         )}
       </Screen>
@@ -67,8 +70,6 @@ export function AchievementsScreen(): ReactElement {
 
   return (
     <Screen header={header} footer={hasSets && shareButton}>
-      <StreakCard streak={achievements.data.streak} />
-      <BadgeGrid badges={achievements.data.badges} />
       {hasSets ? (
         <>
           <SyncStatus />
@@ -78,7 +79,7 @@ export function AchievementsScreen(): ReactElement {
               icon={EyeOff}
               title={t('achievements.card.hideValue')}
               value={isValueHidden}
-              onValueChange={setIsValueHidden}
+              onValueChange={(isCardValueHidden) => settingsCommand.run({ isCardValueHidden })}
             />
           </RowGroup>
         </>
@@ -94,6 +95,8 @@ export function AchievementsScreen(): ReactElement {
           }}
         />
       )}
+      <StreakCard streak={achievements.data.streak} />
+      <BadgeGrid badges={achievements.data.badges} />
     </Screen>
   );
 }

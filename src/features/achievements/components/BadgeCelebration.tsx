@@ -16,12 +16,13 @@ import { createStyles } from '@/theme';
 import { BadgeMedal } from './BadgeMedal';
 
 const DURATION_MS = 3200;
+const HEADER_HEIGHT = 68;
 const MAX_MEDAL_COUNT = 3;
 const MEDAL_DELAY_MS = 140;
 
 type Props = { codes: BadgeCode[]; onEnd: () => void };
 
-/** A short notice at the top of the screen. Taps pass through it. */
+/** A short notice below the screen's header. Taps pass through it. */
 export function BadgeCelebration({ codes, onEnd }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -37,7 +38,7 @@ export function BadgeCelebration({ codes, onEnd }: Props): ReactElement {
   }, [title, names, onEnd]);
 
   return (
-    <View testID="badge-celebration" style={[styles.host, { top }]}>
+    <View testID="badge-celebration" style={[styles.host, { top: top + HEADER_HEIGHT }]}>
       <Animated.View entering={FadeInUp.duration(240)} style={styles.notice}>
         <View style={styles.medals}>
           {codes.slice(-MAX_MEDAL_COUNT).map((code, index) => (

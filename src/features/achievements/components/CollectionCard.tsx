@@ -6,15 +6,13 @@ import { LargeAmount } from '@/components/ui/LargeAmount';
 import { Typography } from '@/components/ui/Typography';
 import { ValueCard } from '@/components/ui/ValueCard';
 import { rankItemsByValue } from '@/domain/catalog/itemValues';
-import type { Portfolio } from '@/domain/portfolio/portfolio';
+import { getValuationDate } from '@/domain/portfolio/caveats';
+import { countPieces, type Portfolio } from '@/domain/portfolio/portfolio';
 import { formatDate, formatMoney, joinFacts } from '@/i18n/format';
 import { useExchange } from '@/runtime/useExchange';
-import { useCatalogDate } from '@/runtime/useSyncState';
 import { createStyles } from '@/theme';
 
-import { TopSetTile } from './TopSetTile';
-
-const TOP_SET_COUNT = 3;
+import { SetPodium } from './SetPodium';
 
 type Props = { portfolio: Portfolio; isValueHidden: boolean; ref: Ref<View> };
 
@@ -23,17 +21,28 @@ export function CollectionCard({ portfolio, isValueHidden, ref }: Props): ReactE
   const styles = useStyles();
   const { t } = useTranslation();
   const { currency } = useExchange();
-  const catalogDate = useCatalogDate();
   const { totals, unsoldHoldings } = portfolio;
-  const topSets = useMemo(
-    () =>
-      rankItemsByValue(unsoldHoldings)
-        .filter(({ item }) => item.kind === 'set')
-        .slice(0, TOP_SET_COUNT),
+  const { rankedSets, pieceCount, valuationDate } = useMemo(
+    () => ({
+      rankedSets: rankItemsByValue(unsoldHoldings)
+        .map(({ item }) => item)
+        .filter(({ kind }) => kind === 'set'),
+      pieceCount: countPieces(unsoldHoldings),
+      valuationDate: getValuationDate(unsoldHoldings),
+    }),
     [unsoldHoldings],
   );
-  const setCountText = t('terms.setCount', { count: totals.setCount });
   const showsValue = !isValueHidden && totals.unpricedCount < totals.copyCount;
+  const setCountText = t('terms.setCount', { count: totals.setCount });
+  // The value includes standalone figures, so the card counts them too.
+  const minifigCount = totals.copyCount - totals.setCount;
+  const countsText = joinFacts([
+    showsValue && setCountText,
+    minifigCount > 0 && t('achievements.card.minifigCount', { count: minifigCount }),
+  ]);
+  const dateText = valuationDate
+    ? t('achievements.card.valuedOn', { date: formatDate(valuationDate) })
+    : t('achievements.card.estimated');
 
   // Android removes a collapsable view that only lays out its children, and cannot capture it.
   return (
@@ -41,14 +50,9 @@ export function CollectionCard({ portfolio, isValueHidden, ref }: Props): ReactE
       <View ref={ref} collapsable={false}>
         <ValueCard style={styles.card}>
           <View>
-            <View style={styles.heading}>
-              <Typography
-                variant="label"
-                tone="secondary"
-                allowFontScaling={false}
-                style={styles.title}
-              >
-                {joinFacts([t('achievements.card.title'), showsValue && setCountText])}
+            <View style={styles.line}>
+              <Typography variant="label" tone="secondary" allowFontScaling={false}>
+                {t('achievements.card.title')}
               </Typography>
               <Typography variant="heading" allowFontScaling={false} style={styles.appName}>
                 {t('onboarding.appName')}
@@ -61,29 +65,31 @@ export function CollectionCard({ portfolio, isValueHidden, ref }: Props): ReactE
                   : setCountText
               }
             />
+            {countsText !== '' && (
+              <Typography variant="bodyStrong" allowFontScaling={false}>
+                {countsText}
+              </Typography>
+            )}
           </View>
-          <View style={styles.sets}>
-            {topSets.map(({ item }) => (
-              <TopSetTile key={item.refId} item={item} />
-            ))}
-          </View>
-          {showsValue && catalogDate !== null && (
-            <Typography variant="micro" tone="secondary" align="center" allowFontScaling={false}>
-              {t('achievements.card.valuedOn', { date: formatDate(catalogDate, 'long') })}
+          <SetPodium sets={rankedSets} />
+          <View style={styles.line}>
+            <Typography variant="micro" tone="secondary" allowFontScaling={false}>
+              {pieceCount > 0 && t('achievements.card.pieceCount', { count: pieceCount })}
             </Typography>
-          )}
+            <Typography variant="micro" tone="secondary" allowFontScaling={false}>
+              {showsValue && dateText}
+            </Typography>
+          </View>
         </ValueCard>
       </View>
     </View>
   );
 }
 
-const useStyles = createStyles(({ colors, spacing, radii }) => ({
+const useStyles = createStyles(({ colors, radii }) => ({
   // Only the frame is rounded, because messaging apps fill transparent corners with black or white.
   frame: { overflow: 'hidden', borderRadius: radii.valueCard },
   card: { borderRadius: 0 },
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   appName: { color: colors.brand },
-  sets: { flexDirection: 'row', gap: spacing.sm },
 }));

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { advanceToNextDay } from '@test/advanceToNextDay';
 import { createTestApp } from '@test/createTestApp';
-import { buildOwnedItem, buildSetListing } from '@test/factories';
+import { buildMinifigListing, buildOwnedItem, buildSetListing } from '@test/factories';
 import { renderApp } from '@test/renderApp';
 import { doublePressButton, fillField, pressButton, setSwitch } from '@test/userActions';
 
@@ -72,18 +72,55 @@ describe('the collection card', () => {
     await renderCard();
 
     expect(screen.getByText('$1,000')).toBeOnTheScreen();
-    expect(screen.getByText('My collection · 4 sets')).toBeOnTheScreen();
+    expect(screen.getByText('4 sets')).toBeOnTheScreen();
+    // The podium has the most valuable set in the middle.
     expect(screen.getAllByText(/^Castle/).map(({ props }) => props.children)).toEqual([
-      'Castle 400',
       'Castle 300',
+      'Castle 400',
       'Castle 200',
     ]);
   });
 
-  it('dates the value', async () => {
-    await renderCard();
+  it('counts the standalone figures that its value includes', async () => {
+    const ownedItems = [
+      buildOwnedItem(),
+      buildOwnedItem({ kind: 'minifig', refId: 'fig-014655', condition: 'opened', quantity: 2 }),
+    ];
 
-    expect(screen.getByText('Valued on 8 January 2027')).toBeOnTheScreen();
+    await renderApp(
+      await createTestApp({ minifigs: [buildMinifigListing()], ownedItems }),
+      '/achievements',
+    );
+
+    // One set at $250 and two figures at $6.
+    expect(screen.getByText('$262')).toBeOnTheScreen();
+    expect(screen.getByText('1 set · 2 loose minifigures')).toBeOnTheScreen();
+  });
+
+  it('dates the value by its prices, not by the catalog', async () => {
+    const sets = [buildSetListing({ newPriceDate: '2025-02-22' })];
+
+    await renderApp(await createTestApp({ sets, ownedItems: [buildOwnedItem()] }), '/achievements');
+
+    expect(screen.getByText('Valued on 22 Feb 2025')).toBeOnTheScreen();
+  });
+
+  it('marks a value without any market price as estimated', async () => {
+    const sets = [buildSetListing({ newPriceBasis: 'model', newPriceDate: null })];
+
+    await renderApp(await createTestApp({ sets, ownedItems: [buildOwnedItem()] }), '/achievements');
+
+    expect(screen.getByText('Estimated value')).toBeOnTheScreen();
+  });
+
+  it('keeps the value hidden when the screen opens again', async () => {
+    await renderCard();
+    await setSwitch('Hide the value', true);
+
+    await pressButton('Back');
+    await pressButton(/Achievements/);
+
+    expect(screen.getByRole('switch', { name: 'Hide the value' })).toBeChecked();
   });
 
   it('shows no amount once the value is hidden', async () => {

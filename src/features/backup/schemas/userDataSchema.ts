@@ -14,7 +14,7 @@ import { CURRENCIES, MAX_AMOUNT_CENTS } from '@/domain/money/money';
 import { TAX_YEAR_STARTS } from '@/domain/reports/taxYear';
 import { APPEARANCES, DEFAULT_SETTINGS, LIST_LAYOUTS } from '@/domain/user/settings';
 import type { UserData } from '@/domain/user/userData';
-import { getWishlistNameKey } from '@/domain/wishlists/wishlist';
+import { getWishlistNameKey, RETIREMENT_ALERT_STATES } from '@/domain/wishlists/wishlist';
 
 const idSchema = z.string().min(1);
 const countSchema = z.int().min(0);
@@ -32,6 +32,7 @@ const settingsSchema = z.object({
   sellingFeePercent: z.number().min(0).max(100),
   taxYearStart: z.enum(TAX_YEAR_STARTS).default(DEFAULT_SETTINGS.taxYearStart),
   collectionLayout: z.enum(LIST_LAYOUTS).default(DEFAULT_SETTINGS.collectionLayout),
+  isCardValueHidden: z.boolean().default(DEFAULT_SETTINGS.isCardValueHidden),
 });
 
 const ownedItemSchema = z.object({
@@ -86,6 +87,8 @@ const wishItemSchema = z.object({
   priceType: z.enum(PRICE_TYPES),
   targetPrice: moneySchema.nullable(),
   alerted: z.boolean(),
+  isAlertDismissed: z.boolean().default(false),
+  retirementAlert: z.enum(RETIREMENT_ALERT_STATES).default('armed'),
   createdAt: z.iso.datetime(),
 });
 

@@ -1,7 +1,7 @@
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 
 import { useSqlQuery } from '@/runtime/useSqlQuery';
-import { useCatalogDate } from '@/runtime/useSyncState';
+import { useHasCatalog } from '@/runtime/useSyncState';
 
 import type { CollectionState } from '../plan/importPlan';
 import type { MatchedFile } from '../plan/matching';
@@ -21,7 +21,7 @@ export function usePlanInputs({
   fileName,
   mappings,
 }: PickedImport): UseQueryResult<PlanInputs> {
-  const hasCatalog = useCatalogDate() !== null;
+  const hasCatalog = useHasCatalog();
   return useSqlQuery(
     ['snapshot', 'importPlanInputs', id, revision],
     async (sql) => {

@@ -7,7 +7,7 @@ import { getToday } from '@/domain/calendar/dates';
 import type { ImportSite } from '@/domain/collection/importSite';
 import type { QuantityChange } from '@/domain/collection/lastImport';
 import type { OwnedItem } from '@/domain/collection/ownedItem';
-import { getWishlistNameKey, type Wishlist } from '@/domain/wishlists/wishlist';
+import { ARMED_ALERTS, getWishlistNameKey, type Wishlist } from '@/domain/wishlists/wishlist';
 import { appendWishlist } from '@/features/wishlists/services/editWishlists';
 import { i18n } from '@/i18n';
 import { commitChanges } from '@/runtime/commitChanges';
@@ -105,7 +105,7 @@ async function saveWishes(
     refId: catalogItem.refId,
     priceType,
     targetPrice,
-    alerted: false,
+    ...ARMED_ALERTS,
     createdAt: new Date().toISOString(),
   }));
   await saveWishItems(sql, wishItems);

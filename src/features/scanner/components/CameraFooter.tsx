@@ -5,7 +5,7 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { Touchable } from '@/components/ui/Touchable';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
-import { useCatalogDate } from '@/runtime/useSyncState';
+import { useHasCatalog } from '@/runtime/useSyncState';
 import { createStyles, useTheme } from '@/theme';
 
 import { useScannerNavigation } from '../hooks/useScannerNavigation';
@@ -21,7 +21,7 @@ export function CameraFooter({ isCameraReady, onTakePhoto }: Props): ReactElemen
   const { t } = useTranslation();
   const { openManualSearch } = useScannerNavigation();
   const { colors } = useTheme();
-  const hasCatalog = useCatalogDate() !== null;
+  const hasCatalog = useHasCatalog();
   const hasShutter = useScannerStore((state) => state.mode === 'box');
   const isReadingPhoto = useScannerStore((state) => state.pendingPhotoId !== null);
 

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { type Stat, StatRow } from '@/components/ui/StatRow';
 import { Typography } from '@/components/ui/Typography';
-import type { Wish } from '@/domain/wishlists/wishlist';
-import { valueWish } from '@/domain/wishlists/wishValues';
+import type { ValuedWish } from '@/domain/wishlists/wishValues';
 import { formatPriceStatus } from '@/features/catalog/marketLabels';
 import { formatMoney, formatPercent } from '@/i18n/format';
 import { useExchange } from '@/runtime/useExchange';
@@ -14,12 +13,12 @@ import { useToday } from '@/runtime/useToday';
 import { formatConverted } from '../wishLabels';
 
 /** The current price, the target and the distance between them. */
-export function TargetCard({ wish }: { wish: Wish }): ReactElement {
+export function TargetCard({ wish }: { wish: ValuedWish }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const exchange = useExchange();
   const { priceType, targetPrice } = wish.wishItem;
-  const { price, gapCents, isReached } = valueWish(wish, exchange);
+  const { price, gapCents, isReached } = wish;
 
   const stats: Stat[] = [
     {
@@ -29,7 +28,7 @@ export function TargetCard({ wish }: { wish: Wish }): ReactElement {
     },
     {
       label: t('wishlists.target.label'),
-      value: targetPrice ? formatConverted(targetPrice, exchange) : t('wishlists.totals.noTargets'),
+      value: targetPrice ? formatConverted(targetPrice, exchange) : t('wishlists.target.unset'),
       tone: targetPrice ? 'primary' : 'secondary',
       caption:
         targetPrice && targetPrice.currency !== exchange.currency

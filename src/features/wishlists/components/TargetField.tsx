@@ -15,6 +15,7 @@ import { FormAmountField } from '@/features/forms/components/FormAmountField';
 import { formatMoney } from '@/i18n/format';
 import { useExchange } from '@/runtime/useExchange';
 import { useSetting } from '@/runtime/useSetting';
+import { useToday } from '@/runtime/useToday';
 import { createStyles } from '@/theme';
 
 import type { WishControl } from '../schemas/wishSchema';
@@ -30,6 +31,7 @@ export function TargetField({ control, catalogItem }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const { fxTable } = useExchange();
+  const today = useToday();
   const feePercent = useSetting('sellingFeePercent');
   const { field } = useController({ control, name: 'target' });
   const [priceType, currency] = useWatch({ control, name: ['priceType', 'currency'] });
@@ -40,7 +42,11 @@ export function TargetField({ control, catalogItem }: Props): ReactElement {
   function getHint(): string {
     if (!targetCents) return t('wishlists.form.hint.noTarget');
     const targetPrice = { cents: targetCents, currency };
-    const comparison = compareWithTarget(catalogItem, { priceType, targetPrice }, fxTable);
+    const comparison = compareWithTarget(
+      catalogItem,
+      { priceType, targetPrice },
+      { fxTable, today },
+    );
     if (!comparison) return t('wishlists.target.awaitingMarket');
     if (comparison.isReached) return t('wishlists.form.hint.reached');
     return t('wishlists.form.hint.remaining', {

@@ -1,52 +1,82 @@
-import BellRing from 'lucide-react-native/icons/bell-ring';
-import { type ReactElement, useState } from 'react';
+import Bell from 'lucide-react-native/icons/bell';
+import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { listActiveAlerts } from '@/domain/wishlists/wishTargets';
+import { Sheet } from '@/components/ui/Sheet';
+import { listActiveAlerts, type WishAlert } from '@/domain/wishlists/wishAlerts';
+import { useCommand } from '@/features/forms/hooks/useCommand';
 import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 import { useExchange } from '@/runtime/useExchange';
 import { useToday } from '@/runtime/useToday';
+import { createStyles } from '@/theme';
 
+import { formatAlertCounts } from '../alertLabels';
+import { AlertBanner } from './AlertBanner';
 import { useWishlistContents } from '../hooks/useWishlistContents';
-import { describeAlert } from '../wishLabels';
+import { dismissAlerts } from '../services/dismissAlerts';
 
-const COLLAPSED_ALERT_COUNT = 3;
+const MAX_BANNER_COUNT = 2;
 
+/** Today's alerts. Beyond `MAX_BANNER_COUNT`, the last banner opens a sheet with all of them. */
 export function TriggeredAlerts(): ReactElement {
+  const styles = useStyles();
   const { t } = useTranslation();
   const router = useGuardedRouter();
   const today = useToday();
-  const exchange = useExchange();
-  const { data: wishlists = [] } = useWishlistContents();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const wishes = wishlists.flatMap((wishlist) => wishlist.wishes);
-  const alerts = listActiveAlerts(wishes, exchange.fxTable);
-  const visibleAlerts = isExpanded ? alerts : alerts.slice(0, COLLAPSED_ALERT_COUNT);
-  const hiddenCount = alerts.length - visibleAlerts.length;
+  const { fxTable } = useExchange();
+  const { data: wishlists } = useWishlistContents();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const dismissCommand = useCommand(dismissAlerts);
+  const alerts = useMemo(
+    () => listActiveAlerts(wishlists?.flatMap(({ wishes }) => wishes) ?? [], { fxTable, today }),
+    [wishlists, fxTable, today],
+  );
+  if (isSheetOpen && alerts.length === 0) setIsSheetOpen(false);
+  const visibleCount = alerts.length > MAX_BANNER_COUNT ? MAX_BANNER_COUNT - 1 : alerts.length;
+  const hiddenAlerts = alerts.slice(visibleCount);
+
+  function openItem(url: string): void {
+    setIsSheetOpen(false);
+    router.push(url);
+  }
+
+  function renderAlert(alert: WishAlert): ReactElement {
+    return <AlertBanner key={alert.key} alert={alert} onOpen={openItem} />;
+  }
 
   return (
     <>
-      {visibleAlerts.map((alert) => {
-        const { title, body, url } = describeAlert(alert, exchange, today);
-        return (
-          <Banner
-            key={alert.wishItem.id}
-            icon={BellRing}
-            title={title}
-            message={body}
-            onPress={() => router.push(url)}
-          />
-        );
-      })}
-      {hiddenCount > 0 && (
-        <Button
-          label={t('wishlists.alert.showMore', { count: hiddenCount })}
-          variant="plain"
-          onPress={() => setIsExpanded(true)}
-        />
+      {alerts.length > 0 && (
+        <View style={styles.banners}>
+          {alerts.slice(0, visibleCount).map(renderAlert)}
+          {hiddenAlerts.length > 0 && (
+            <Banner
+              icon={Bell}
+              message={t('wishlists.alert.more', { counts: formatAlertCounts(hiddenAlerts) })}
+              onPress={() => setIsSheetOpen(true)}
+            />
+          )}
+        </View>
       )}
+      <Sheet
+        visible={isSheetOpen}
+        title={t('wishlists.alert.sheetTitle')}
+        onClose={() => setIsSheetOpen(false)}
+        footer={
+          <Button
+            label={t('wishlists.alert.dismissAll')}
+            variant="secondary"
+            onPress={() => dismissCommand.run(alerts)}
+          />
+        }
+      >
+        <View style={styles.banners}>{alerts.map(renderAlert)}</View>
+      </Sheet>
     </>
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({ banners: { gap: spacing.sm } }));

@@ -1,55 +1,50 @@
-import Bell from 'lucide-react-native/icons/bell';
-import BellRing from 'lucide-react-native/icons/bell-ring';
 import FolderInput from 'lucide-react-native/icons/folder-input';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Badge } from '@/components/ui/Badge';
-import type { SegmentPosition } from '@/components/ui/CardSegment';
-import { ItemRow } from '@/components/ui/ItemRow';
-import type { SwipeAction } from '@/components/ui/SwipeActions';
+import { CardSegment, type SegmentPosition } from '@/components/ui/CardSegment';
+import {
+  getSwipeAccessibilityProps,
+  type SwipeAction,
+  SwipeActions,
+} from '@/components/ui/SwipeActions';
+import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
-import { isLivePrice } from '@/domain/catalog/prices';
-import type { Wish } from '@/domain/wishlists/wishlist';
-import { valueWish } from '@/domain/wishlists/wishValues';
+import { useIsCompact } from '@/components/ui/useIsCompact';
+import type { ValuedWish } from '@/domain/wishlists/wishValues';
 import { AnalystLine } from '@/features/analyst/components/AnalystLine';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
 import { useItemCaption } from '@/features/catalog/hooks/useItemCaption';
 import { getItemName } from '@/features/catalog/itemLabels';
-import { formatPriceStatus } from '@/features/catalog/marketLabels';
+import { formatSetStatus } from '@/features/catalog/marketLabels';
 import { formatMoney, joinFacts } from '@/i18n/format';
 import { useExchange } from '@/runtime/useExchange';
-import { useToday } from '@/runtime/useToday';
+import { createStyles } from '@/theme';
 
-import { formatTarget } from '../wishLabels';
+import { TargetProgress } from './TargetProgress';
 import type { WishAction } from './WishSheet';
 
+const PICTURE_SIZE = 72;
+
 type Props = SegmentPosition & {
-  wish: Wish;
+  wish: ValuedWish;
   onPress: () => void;
   onAction: (action: WishAction) => void;
 };
 
-export function WishRow({ wish, onAction, ...rowProps }: Props): ReactElement {
+export function WishRow({ wish, onPress, onAction, ...position }: Props): ReactElement {
+  const styles = useStyles();
   const { t } = useTranslation();
-  const today = useToday();
-  const exchange = useExchange();
-  const { wishItem, catalogItem } = wish;
-  const { priceType, targetPrice } = wishItem;
+  const { currency } = useExchange();
+  const isCompact = useIsCompact();
+  const { wishItem, catalogItem, price } = wish;
   const item = catalogItem ?? wishItem;
   const itemCaption = useItemCaption(item);
   const set = catalogItem?.kind === 'set' ? catalogItem : null;
-  const { price, gapCents, isReached } = valueWish(wish, exchange);
-
-  function getStatusText(): string | undefined {
-    if (!price) return t('terms.noPrice');
-    if (price.isEstimated) return t('terms.estimated');
-    if (isReached) return t('wishlists.target.reached');
-    if (gapCents === null) return undefined;
-    return t('wishlists.target.remaining', { amount: formatMoney(gapCents, exchange.currency) });
-  }
+  const isRetiring = set?.status === 'retiring';
 
   const swipeActions: SwipeAction[] = [
     {
@@ -72,46 +67,52 @@ export function WishRow({ wish, onAction, ...rowProps }: Props): ReactElement {
     },
   ];
 
-  const setTargetProps = {
-    change: t('wishlists.target.set'),
-    changeTone: 'accent',
-    onPressChange: () => onAction('edit'),
-  } as const;
-
   return (
-    <ItemRow
-      {...rowProps}
-      thumbnail={<CatalogPicture item={item} />}
-      title={getItemName(item)}
-      subtitle={joinFacts([
-        set?.status === 'retiring'
-          ? joinFacts([set.refId, t('terms.status.retiring')])
-          : itemCaption,
-        priceType === 'used' && t('terms.priceType.used'),
-      ])}
-      extra={
-        <>
-          {!!price?.date && !isLivePrice(price, today) && (
-            <Typography variant="footnote" tone="secondary">
-              {formatPriceStatus(price, today)}
-            </Typography>
-          )}
-          {targetPrice && (
-            <Badge
-              label={formatTarget(targetPrice, exchange)}
-              icon={isReached ? BellRing : Bell}
-              tone={isReached ? 'gain' : 'accent'}
-              size="small"
-            />
-          )}
-          {set && <AnalystLine set={set} priceType={priceType} />}
-        </>
-      }
-      value={price ? formatMoney(price.cents, exchange.currency) : undefined}
-      change={getStatusText()}
-      changeTone={isReached ? 'gain' : 'secondary'}
-      {...(!targetPrice && price && !price.isEstimated && setTargetProps)}
-      swipeActions={swipeActions}
-    />
+    <CardSegment {...position}>
+      <SwipeActions actions={swipeActions} recyclingKey={wishItem.id}>
+        <Touchable
+          {...getSwipeAccessibilityProps(swipeActions)}
+          onPress={onPress}
+          style={styles.row}
+        >
+          <CatalogPicture item={item} size={PICTURE_SIZE} />
+          <View style={styles.text}>
+            <View style={!isCompact && styles.heading}>
+              <Typography variant="bodyStrong" numberOfLines={2} style={styles.name}>
+                {getItemName(item)}
+              </Typography>
+              {price && (
+                <Typography variant="bodyStrong" tabular>
+                  {formatMoney(price.cents, currency)}
+                </Typography>
+              )}
+            </View>
+            <View style={styles.caption}>
+              <Typography variant="caption" tone="secondary" numberOfLines={1}>
+                {joinFacts([
+                  wishItem.priceType === 'used' && t('terms.priceType.used'),
+                  isRetiring ? set.refId : itemCaption,
+                ])}
+              </Typography>
+              {isRetiring && (
+                <Typography variant="label" tone="watch">
+                  {formatSetStatus(set)}
+                </Typography>
+              )}
+            </View>
+            <TargetProgress wish={wish} onSetTarget={() => onAction('edit')} />
+            {set && <AnalystLine set={set} priceType={wishItem.priceType} />}
+          </View>
+        </Touchable>
+      </SwipeActions>
+    </CardSegment>
   );
 }
+
+const useStyles = createStyles(({ spacing }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: 14 },
+  text: { flex: 1, gap: 1 },
+  heading: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
+  name: { flexShrink: 1 },
+  caption: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+}));

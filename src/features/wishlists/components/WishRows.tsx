@@ -1,16 +1,15 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { getSegmentPosition } from '@/components/ui/CardSegment';
 import { useScrollContentStyle } from '@/components/ui/useScrollContentStyle';
 import { useTabScrollRef } from '@/components/ui/useTabScrollRef';
 import type { Wish, WishlistContents } from '@/domain/wishlists/wishlist';
-import { sortWishes } from '@/domain/wishlists/wishValues';
+import type { ValuedWish } from '@/domain/wishlists/wishValues';
 import { getItemName } from '@/features/catalog/itemLabels';
 import { useManualRefresh } from '@/features/sync/hooks/useManualRefresh';
 import { getAddItemHref, getEditWishHref, getItemPath } from '@/runtime/navigation/routes';
 import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
-import { useExchange } from '@/runtime/useExchange';
 
 import { MoveWishSheet } from './MoveWishSheet';
 import { WishRow } from './WishRow';
@@ -20,7 +19,7 @@ import { useWishRemoval } from '../hooks/useWishRemoval';
 const CONDITION_BY_PRICE_TYPE = { new: 'sealed', used: 'opened' } as const;
 
 type Props = {
-  wishes: Wish[];
+  wishes: ValuedWish[];
   /** Every list, as the destinations of a move. */
   wishlists: WishlistContents[];
   header: ReactElement;
@@ -31,12 +30,10 @@ type Props = {
 export function WishRows({ wishes, wishlists, header, placeholder }: Props): ReactElement {
   const router = useGuardedRouter();
   const contentStyle = useScrollContentStyle();
-  const listRef = useTabScrollRef<FlashListRef<Wish>>();
-  const exchange = useExchange();
+  const listRef = useTabScrollRef<FlashListRef<ValuedWish>>();
   const { isRefreshing, onRefresh } = useManualRefresh();
   const removeWishes = useWishRemoval();
   const [sheet, setSheet] = useState<{ name: 'details' | 'move'; id: string } | null>(null);
-  const rows = useMemo(() => sortWishes(wishes, exchange), [wishes, exchange]);
   const sheetWish = wishes.find(({ wishItem }) => wishItem.id === sheet?.id);
   const closeSheet = (): void => setSheet(null);
 
@@ -63,12 +60,12 @@ export function WishRows({ wishes, wishlists, header, placeholder }: Props): Rea
     <>
       <FlashList
         ref={listRef}
-        data={rows}
+        data={wishes}
         keyExtractor={({ wishItem }) => wishItem.id}
         renderItem={({ item: wish, index }) => (
           <WishRow
             wish={wish}
-            {...getSegmentPosition(index, rows.length)}
+            {...getSegmentPosition(index, wishes.length)}
             onPress={() => setSheet({ name: 'details', id: wish.wishItem.id })}
             onAction={(action) => runAction(wish, action)}
           />

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ItemHeader } from '@/components/ui/ItemHeader';
 import { Sheet } from '@/components/ui/Sheet';
-import type { Wish } from '@/domain/wishlists/wishlist';
+import type { ValuedWish } from '@/domain/wishlists/wishValues';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
 import { useItemCaption } from '@/features/catalog/hooks/useItemCaption';
 import { getItemName } from '@/features/catalog/itemLabels';
@@ -17,7 +17,7 @@ import { TargetCard } from './TargetCard';
 
 export type WishAction = 'open' | 'edit' | 'buy' | 'move' | 'remove';
 
-type Props = { wish: Wish; onAction: (action: WishAction) => void; onClose: () => void };
+type Props = { wish: ValuedWish; onAction: (action: WishAction) => void; onClose: () => void };
 
 export function WishSheet({ wish, onAction, onClose }: Props): ReactElement {
   const { t } = useTranslation();

@@ -78,6 +78,17 @@ describe('a wishlist item', () => {
     expect(screen.getByText('Last price, 22 Feb 2025')).toBeOnTheScreen();
   });
 
+  it('shows the month in which it retires', async () => {
+    const app = await createTestApp({
+      sets: [buildSetListing({ status: 'retiring', exitDate: '2027-06-30' })],
+    });
+    await seedWishlists(app, { A: [{}] });
+
+    await renderApp(app, '/wishlists');
+
+    expect(screen.getByText('Retiring Jun 2027')).toBeOnTheScreen();
+  });
+
   it('shows an edited target', async () => {
     await renderWithLists({ A: [{}] });
     await pressButton(/Assembly Square/);
@@ -122,7 +133,13 @@ describe('a list', () => {
     await fillField('List name', 'Gifts');
     await pressButton('Create list');
 
-    expect(screen.getByRole('header', { name: 'Gifts' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Options for Gifts' })).toBeOnTheScreen();
+  });
+
+  it('opens from a link', async () => {
+    await renderWithLists({ A: [], B: [] }, '/wishlists?wishlistId=B');
+
+    expect(screen.getByRole('button', { name: 'Options for B' })).toBeOnTheScreen();
   });
 
   it('can be renamed to its own name in another case', async () => {
@@ -133,7 +150,7 @@ describe('a list', () => {
     await fillField('List name', 'GIFTS');
     await pressButton('Save');
 
-    expect(screen.getByRole('header', { name: 'GIFTS' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'GIFTS · 0' })).toBeOnTheScreen();
   });
 
   it('moves down in the reorder sheet', async () => {
@@ -157,7 +174,7 @@ describe('a list', () => {
     await pressButton('Move B down');
     await pressButton('Done');
 
-    expect(screen.getByRole('header', { name: 'B' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Options for B' })).toBeOnTheScreen();
   });
 
   it('is deleted after a confirmation', async () => {

@@ -1,6 +1,6 @@
 import { listWishItems, listWishlists, saveWishItems } from '@/db/repositories/wishlists';
 import type { ItemRef } from '@/domain/catalog/catalog';
-import type { WishItem, Wishlist } from '@/domain/wishlists/wishlist';
+import { ARMED_ALERTS, type WishItem, type Wishlist } from '@/domain/wishlists/wishlist';
 import { i18n } from '@/i18n';
 import { commitChanges } from '@/runtime/commitChanges';
 import type { Runtime } from '@/runtime/runtime';
@@ -26,7 +26,7 @@ export function addQuickWish(
       refId,
       priceType: 'new',
       targetPrice: null,
-      alerted: false,
+      ...ARMED_ALERTS,
       createdAt: new Date().toISOString(),
     };
     await saveWishItems(sql, [wishItem]);

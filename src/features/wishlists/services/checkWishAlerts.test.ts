@@ -55,13 +55,19 @@ describe('checkWishAlerts, after a sync', () => {
     ]);
   });
 
-  it('dates a price that is over 30 days old', async () => {
+  it('notifies once over two syncs that a set on two lists is retiring', async () => {
     const app = await createAppWithTarget();
+    await seedWishlists(app, { Gifts: [{ targetPrice: null }] });
 
-    await syncListing(app, { newPrice: 95, newPriceDate: '2025-02-22' });
+    await syncListing(app, { status: 'retiring', exitDate: '2027-06-30' });
+    await syncListing(app, { status: 'retiring', exitDate: '2027-05-31' });
 
-    expect(app.services.notifier.shownNotifications).toMatchObject([
-      { body: '$95.00 on 22 Feb 2025 · target $100.00' },
+    expect(app.services.notifier.shownNotifications).toEqual([
+      {
+        title: 'Assembly Square is retiring',
+        body: 'Expected to leave shops in Jun 2027',
+        url: '/set/10255',
+      },
     ]);
   });
 
@@ -92,7 +98,7 @@ describe('checkWishAlerts, after a sync', () => {
     await checkWishAlerts(app.runtime);
 
     expect(app.services.notifier.shownNotifications).toEqual([
-      { title: '4 prices hit your targets', body: 'Set 1 · Set 2 · Set 3 · Set 4', url: '/' },
+      { title: '4 targets hit', body: 'Set 1 · Set 2 · Set 3 · Set 4', url: '/' },
     ]);
   });
 

@@ -1,10 +1,10 @@
 import { listWishes, saveWishItems } from '@/db/repositories/wishlists';
 import { getToday } from '@/domain/calendar/dates';
-import { evaluateAlerts, type WishAlert } from '@/domain/wishlists/wishTargets';
+import { evaluateAlerts, type WishAlert } from '@/domain/wishlists/wishAlerts';
 import { commitChanges } from '@/runtime/commitChanges';
 import type { Runtime } from '@/runtime/runtime';
 
-import { describeAlert, summarizeAlerts } from '../wishLabels';
+import { describeAlert, summarizeAlerts } from '../alertLabels';
 
 const MAX_NOTIFICATION_COUNT = 3;
 
@@ -16,15 +16,15 @@ async function showAlertNotifications(runtime: Runtime, alerts: WishAlert[]): Pr
   const notifications =
     alerts.length > MAX_NOTIFICATION_COUNT
       ? [summarizeAlerts(alerts)]
-      : alerts.map((alert) => describeAlert(alert, { currency, fxTable }, getToday()));
+      : alerts.map((alert) => describeAlert(alert, { currency, fxTable }));
   for (const notification of notifications) await notifier.showNotification(notification);
 }
 
-/** Fires and re-arms alerts against the cached prices. */
+/** Fires and re-arms alerts against the cached catalog. */
 export async function checkWishAlerts(runtime: Runtime): Promise<void> {
-  const { fxTable } = runtime.syncStore.getState();
+  const context = { fxTable: runtime.syncStore.getState().fxTable, today: getToday() };
   const alerts = await commitChanges(runtime, ['wishlists'], async (sql) => {
-    const { newAlerts, changedItems } = evaluateAlerts(await listWishes(sql), fxTable);
+    const { newAlerts, changedItems } = evaluateAlerts(await listWishes(sql), context);
     await saveWishItems(sql, changedItems);
     return newAlerts;
   });

@@ -38,6 +38,23 @@ describe('saveWishItem', () => {
       expect(await app.runtime.database.read(listWishItems)).toMatchObject([{ alerted }]);
     },
   );
+
+  it('re-arms only the price alert of a changed target', async () => {
+    const app = await createTestApp();
+    const wishItem = buildWishItem({
+      wishlistId: 'B',
+      alerted: true,
+      isAlertDismissed: true,
+      retirementAlert: 'dismissed',
+    });
+    await seedWishlists(app, { B: [wishItem] });
+
+    await saveWishItem(app.runtime, { ...wishItem, priceType: 'used' }, LIST_B);
+
+    expect(await app.runtime.database.read(listWishItems)).toMatchObject([
+      { isAlertDismissed: false, retirementAlert: 'dismissed' },
+    ]);
+  });
 });
 
 describe('addWishItem', () => {

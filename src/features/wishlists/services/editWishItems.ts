@@ -1,6 +1,11 @@
 import { deleteWishItems, listWishItems, saveWishItems } from '@/db/repositories/wishlists';
 import { getItemKey, type ItemRef } from '@/domain/catalog/catalog';
-import type { WishItem, Wishlist } from '@/domain/wishlists/wishlist';
+import {
+  type AlertStates,
+  ARMED_ALERTS,
+  type WishItem,
+  type Wishlist,
+} from '@/domain/wishlists/wishlist';
 import { isSameTarget, type WishTarget } from '@/domain/wishlists/wishTargets';
 import { promptForNotifications } from '@/features/notifications/services/permission';
 import { commitChanges } from '@/runtime/commitChanges';
@@ -16,7 +21,7 @@ export interface WishDetails extends WishTarget {
 }
 
 /** A wish item without the fields that `saveWishItem` determines. */
-type WishDraft = Omit<WishItem, 'wishlistId' | 'alerted'>;
+type WishDraft = Omit<WishItem, 'wishlistId' | keyof AlertStates>;
 
 export class DuplicateWishError extends Error {
   constructor(
@@ -28,9 +33,18 @@ export class DuplicateWishError extends Error {
   }
 }
 
+/** A changed target re-arms the price alert, but not the retirement alert. */
+function getAlertStates(target: WishTarget, storedItem: WishItem | undefined): AlertStates {
+  if (!storedItem) return ARMED_ALERTS;
+  const { alerted, isAlertDismissed } = isSameTarget(storedItem, target)
+    ? storedItem
+    : ARMED_ALERTS;
+  return { alerted, isAlertDismissed, retirementAlert: storedItem.retirementAlert };
+}
+
 /**
- * Inserts, updates or moves `wishItem`. A changed target re-arms its alert. Rejects with
- * `DuplicateWishError` if `destination` already holds the same item.
+ * Inserts, updates or moves `wishItem`. Rejects with `DuplicateWishError` if `destination` already
+ * holds the same item.
  */
 export function saveWishItem(
   runtime: Runtime,
@@ -47,10 +61,10 @@ export function saveWishItem(
         item.id !== wishItem.id && item.wishlistId === wishlistId && getItemKey(item) === itemKey,
     );
     if (hasDuplicate) throw new DuplicateWishError(name, itemKey);
-    const alerted = storedItems.some(
-      (item) => item.id === wishItem.id && item.alerted && isSameTarget(item, wishItem),
-    );
-    await saveWishItems(sql, [{ ...wishItem, wishlistId, alerted }]);
+    const storedItem = storedItems.find(({ id }) => id === wishItem.id);
+    await saveWishItems(sql, [
+      { ...wishItem, wishlistId, ...getAlertStates(wishItem, storedItem) },
+    ]);
   });
 }
 
