@@ -1,15 +1,12 @@
-import { act, renderRouter } from 'expo-router/testing-library';
+import { renderRouter } from 'expo-router/testing-library';
 import type { PropsWithChildren } from 'react';
 
 import { ServicesContext } from '@/services/context';
 import type { Services } from '@/services/types';
 
-/** Lets queued database work, requests, debounces and the renders that follow them finish. */
-export async function flushPendingWork() {
-  for (let round = 0; round < 3; round += 1) {
-    await act(() => jest.advanceTimersByTimeAsync(200));
-  }
-}
+import { waitUntilIdle } from './waitUntilIdle';
+
+export const flushPendingWork = waitUntilIdle;
 
 /** Launches the app at `initialUrl`, through the real routes. */
 export async function renderApp({ services }: { services: Services }, initialUrl = '/') {
