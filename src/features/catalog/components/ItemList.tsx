@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { type ReactElement, type ReactNode, type Ref, useMemo } from 'react';
 
 import { getSegmentPosition, type SegmentPosition } from '@/components/ui/CardSegment';
+import { ListCell } from '@/components/ui/ListCell';
 import { useScrollContentStyle } from '@/components/ui/useScrollContentStyle';
 import type { ListLayout } from '@/domain/user/settings';
 
@@ -53,6 +54,7 @@ export function ItemList<Item>({
       key={layout}
       {...listProps}
       data={rows}
+      CellRendererComponent={ListCell}
       keyExtractor={(row) => row.map((item) => keyExtractor(item)).join()}
       renderItem={({ item: row, index }) => renderRow(row, index)}
       ListHeaderComponent={<>{header}</>}

@@ -7,6 +7,7 @@ import { BadgedIllustration } from '@/components/ui/BadgedIllustration';
 import { getSegmentPosition } from '@/components/ui/CardSegment';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
+import { ListCell } from '@/components/ui/ListCell';
 import { ListHeader } from '@/components/ui/ListHeader';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -54,6 +55,7 @@ export function ShelfList(): ReactElement {
   return (
     <FlashList
       data={sets}
+      CellRendererComponent={ListCell}
       keyExtractor={({ setNumber }) => setNumber}
       renderItem={({ item, index }) => (
         <ShelfRow shelfSet={item} {...getSegmentPosition(index, sets.length)} />

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
+import { ListCell } from '@/components/ui/ListCell';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Typography } from '@/components/ui/Typography';
 import { useScrollContentStyle } from '@/components/ui/useScrollContentStyle';
@@ -92,6 +93,7 @@ export function ThemeSectionList({ entries, filter, header, placeholder }: Props
   return (
     <FlashList
       data={rows}
+      CellRendererComponent={ListCell}
       keyExtractor={getRowKey}
       getItemType={({ type }) => type}
       renderItem={({ item }) => renderRow(item)}

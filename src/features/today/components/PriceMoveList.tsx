@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { BadgedIllustration } from '@/components/ui/BadgedIllustration';
 import { getSegmentPosition } from '@/components/ui/CardSegment';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ListCell } from '@/components/ui/ListCell';
 import { ListHeader } from '@/components/ui/ListHeader';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Typography } from '@/components/ui/Typography';
@@ -29,6 +30,7 @@ export function PriceMoveList({ change }: { change: ValueChange }): ReactElement
   return (
     <FlashList
       data={moves}
+      CellRendererComponent={ListCell}
       keyExtractor={({ item, condition }) => `${getItemKey(item)} ${condition}`}
       renderItem={({ item: move, index }) => (
         <PriceMoveRow move={move} extent={extent} {...getSegmentPosition(index, moves.length)} />
