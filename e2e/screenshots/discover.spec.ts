@@ -15,10 +15,17 @@ test('Discover lists', async ({ page }) => {
   await loadSampleCollection(page);
   await openTab(page, 'Discover');
   for (const [listName, label] of Object.entries(LIST_LABELS)) {
-    await page.getByRole('button', { name: label, exact: true }).click();
+    await page.getByRole('tab', { name: label, exact: true }).click();
     await expect(page.getByRole('button', { name: /\$\d/ }).first()).toBeVisible();
     await captureScreen(page, `discover-${listName}`);
   }
+
+  await page.getByRole('button', { name: 'Filter' }).click();
+  await page.getByRole('switch', { name: 'Only sets I don’t own' }).click();
+  await page.getByRole('button', { name: 'Low data', exact: true }).click();
+  await captureScreen(page, 'discover-filter');
+  await page.getByRole('button', { name: /^Show \d/ }).click();
+  await captureScreen(page, 'discover-filtered');
 
   await disconnectApi(page);
   await page.reload();
@@ -41,11 +48,11 @@ test('Discover before the first download', async ({ page }) => {
   await page.goto('/');
   await page.getByRole('button', { name: 'Start empty' }).click();
   await openTab(page, 'Discover');
-  await expect(page.getByText('Nothing to browse yet')).toBeVisible();
+  await expect(page.getByText('The catalogue hasn’t downloaded yet').last()).toBeVisible();
   await captureScreen(page, 'discover-no-catalog');
 
   // A handler that never answers keeps the request pending.
   await page.route(`${API_URL}/**`, () => undefined);
-  await page.getByRole('button', { name: 'Check again' }).click();
+  await page.getByRole('button', { name: 'Try again' }).last().click();
   await captureScreen(page, 'discover-loading');
 });

@@ -19,10 +19,11 @@ const { blue, green, orange, pink, purple, teal, yellow } = BRICK_COLORS;
 const TINTS: Choices<string> = [orange, blue, green, purple, yellow, teal, pink];
 const TINT_RATIO = 0.15;
 
-/** `name` and `theme` decide the drawing, and `refId` its colours. */
+/** `refId` decides the colours, and the other fields the drawing. */
 export type ArtworkSubject = ItemRef & {
   name?: string;
   theme?: string;
+  seriesName?: string | null;
   isCollectibleFigure?: boolean;
 };
 
@@ -40,10 +41,11 @@ function findChoices<Choice>(rules: ArtworkRule<Choice>[], text = ''): Choices<C
   return rules.find(({ pattern }) => pattern.test(text))?.choices;
 }
 
-export function selectModel({ refId, name, theme }: ArtworkSubject): ModelName {
+export function selectModel({ refId, name, theme, seriesName }: ArtworkSubject): ModelName {
   const choices =
     findChoices(FIXED_THEME_RULES, theme) ??
     findChoices(SET_NAME_RULES, name) ??
+    findChoices(SET_NAME_RULES, seriesName ?? '') ??
     findChoices(THEME_RULES, theme);
   return choices ? pickByHash(choices, `${refId} model`) : 'bricks';
 }

@@ -1,5 +1,6 @@
+import type { CalendarDate } from '../calendar/dates';
 import type { ItemRef, PriceType, SetSummary } from '../catalog/catalog';
-import { getUnitPrice } from '../catalog/prices';
+import { getFirstLiveDate, getUnitPrice, type UnitPrice } from '../catalog/prices';
 import type { Exchange } from '../money/exchange';
 import type { Cents } from '../money/money';
 
@@ -54,23 +55,49 @@ export function getCompletion(entries: ChecklistEntry[]): Completion {
   return { ownedCount: countedEntries.filter(isOwned).length, totalCount: countedEntries.length };
 }
 
+function listMissingPrices(
+  entries: ChecklistEntry[],
+  priceType: PriceType,
+  exchange: Exchange,
+): UnitPrice[] {
+  return entries
+    .filter(isMissing)
+    .flatMap(({ set }) => getUnitPrice(set, priceType, exchange) ?? []);
+}
+
 export function getCostToFinish(
   entries: ChecklistEntry[],
   priceType: PriceType,
   exchange: Exchange,
 ): CostToFinish {
-  const missingEntries = entries.filter(isMissing);
-  const prices = missingEntries.flatMap(({ set }) => getUnitPrice(set, priceType, exchange) ?? []);
+  const prices = listMissingPrices(entries, priceType, exchange);
   return {
     cents: prices.length > 0 ? prices.reduce((sum, { cents }) => sum + cents, 0) : null,
     estimatedCount: prices.filter(({ isEstimated }) => isEstimated).length,
-    unpricedCount: missingEntries.length - prices.length,
+    unpricedCount: entries.filter(isMissing).length - prices.length,
   };
+}
+
+/** The number of outdated market prices in the cost to finish. */
+export function countOutdatedPrices(
+  entries: ChecklistEntry[],
+  priceType: PriceType,
+  exchange: Exchange,
+  today: CalendarDate,
+): number {
+  const firstLiveDate = getFirstLiveDate(today);
+  const prices = listMissingPrices(entries, priceType, exchange);
+  return prices.filter(({ date }) => date !== null && date < firstLiveDate).length;
 }
 
 /** The copies beyond the first of each set. */
 export function countSpares(entries: ChecklistEntry[]): number {
   return entries.filter(isOwned).reduce((sum, { copyCount }) => sum + copyCount - 1, 0);
+}
+
+/** Every reference that a record or a wish of the set can have. */
+export function listItemRefs({ set, figId }: ChecklistSet): ItemRef[] {
+  return figId === null ? [set] : [set, { kind: 'minifig', refId: figId }];
 }
 
 /** A bag with exactly one figure is recorded as that figure, and any other as its set. */

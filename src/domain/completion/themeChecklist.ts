@@ -1,4 +1,4 @@
-import { getItemKey, type ItemRef } from '../catalog/catalog';
+import { getItemKey } from '../catalog/catalog';
 import { groupByKey } from '../groupByKey';
 import {
   type ChecklistEntry,
@@ -6,6 +6,7 @@ import {
   getCompletion,
   isMissing,
   isOwned,
+  listItemRefs,
 } from './checklist';
 import { countCopies, type ValuedHolding } from '../portfolio/portfolio';
 
@@ -42,13 +43,10 @@ export function buildThemeEntries(
   unsoldHoldings: ValuedHolding[],
 ): ThemeEntry[] {
   const holdingsByKey = groupByKey(unsoldHoldings, ({ ownedItem }) => getItemKey(ownedItem));
-  const listHoldings = (item: ItemRef): ValuedHolding[] =>
-    holdingsByKey.get(getItemKey(item)) ?? [];
-  const listedEntries = checklist.map((entry) => {
-    const { set, figId } = entry;
-    const figureHoldings = figId === null ? [] : listHoldings({ kind: 'minifig', refId: figId });
-    return { ...entry, holdings: [...listHoldings(set), ...figureHoldings] };
-  });
+  const listedEntries = checklist.map((entry) => ({
+    ...entry,
+    holdings: listItemRefs(entry).flatMap((item) => holdingsByKey.get(getItemKey(item)) ?? []),
+  }));
 
   const listedNumbers = new Set(checklist.map(({ set }) => set.refId));
   const unlistedEntries = [...holdingsByKey.values()].flatMap((holdings) => {

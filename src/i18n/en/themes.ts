@@ -36,6 +36,5 @@ export const themes = {
   wish: {
     add: 'Wish for {{name}}',
     added: 'Added to {{listName}}',
-    setTarget: 'Set target',
   },
 } as const;

@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { listOwnedItems } from '@/db/repositories/ownedItems';
+import { listWishItems } from '@/db/repositories/wishlists';
 import { createTestApp, type TestApp, type TestAppOptions } from '@test/createTestApp';
 import { buildOwnedItem, buildSale } from '@test/factories';
 import { allowInserts, failInserts } from '@test/failInserts';
 import { renderApp } from '@test/renderApp';
+import { seedWishlists } from '@test/seedWishlists';
 import { buildSeriesCatalog, buildSingleListing, RANDOM_PACK } from '@test/seriesFixtures';
 import { doublePressButton, fillField, pressButton, pressControl } from '@test/userActions';
 
@@ -163,6 +165,27 @@ describe('a collectible figure and its one-bag set', () => {
     await openSeries({ ownedItems: [buildOwnedItem(item)] }, url);
 
     expect(screen.getByText(/^You own 1 /)).toBeOnTheScreen();
+  });
+
+  it('fulfils a wish for the set when the checklist adds its figure', async () => {
+    const app = await createTestApp(buildSeriesCatalog());
+    await seedWishlists(app, { Birthday: [{ refId: '71045-2' }] });
+    await renderApp(app, '/series/71045');
+    await tickFigure(2);
+    await pressButton('Add 1');
+
+    await pressButton('Add 1 to collection');
+
+    expect(await app.runtime.database.read(listWishItems)).toEqual([]);
+  });
+
+  it("shows a wish for the figure on the set's tile", async () => {
+    const app = await createTestApp({ sets: [buildSingleListing(2)] });
+    await seedWishlists(app, { Birthday: [{ kind: 'minifig', refId: 'fig-2' }] });
+
+    await renderApp(app, '/theme?theme=Collectible Minifigures');
+
+    expect(screen.getByRole('checkbox', { name: 'Wish for Figure 2' })).toBeChecked();
   });
 
   it('lists a bag in Minifigures while the catalog lacks its figure', async () => {

@@ -6,14 +6,33 @@ import { Divider } from '@/components/ui/Divider';
 import { Sheet } from '@/components/ui/Sheet';
 import { Typography } from '@/components/ui/Typography';
 import { ITEM_KINDS, PRICE_TYPES } from '@/domain/catalog/catalog';
-import { getCostToFinish, isMissing } from '@/domain/completion/checklist';
+import {
+  type CostToFinish,
+  countOutdatedPrices,
+  getCostToFinish,
+  isMissing,
+} from '@/domain/completion/checklist';
 import type { ThemeEntry } from '@/domain/completion/themeChecklist';
-import { sumHoldings } from '@/domain/portfolio/portfolio';
+import { filterByCaveat } from '@/domain/portfolio/caveats';
+import { countCopies, sumHoldings } from '@/domain/portfolio/portfolio';
 import { AmountRow } from '@/features/portfolio/components/AmountRow';
 import { formatPriceCounts, formatValue } from '@/features/portfolio/holdingLabels';
+import { i18n } from '@/i18n';
+import { joinFacts } from '@/i18n/format';
 import { useExchange } from '@/runtime/useExchange';
+import { useToday } from '@/runtime/useToday';
 
 import { formatOwnedValue } from '../formatOwnedValue';
+
+function formatCaveats(
+  counts: Pick<CostToFinish, 'estimatedCount' | 'unpricedCount'>,
+  outdatedCount: number,
+): string {
+  return joinFacts([
+    formatPriceCounts(counts),
+    outdatedCount > 0 && i18n.t('collection.totals.outdated', { count: outdatedCount }),
+  ]);
+}
 
 type Props = { entries: ThemeEntry[]; onClose: () => void };
 
@@ -21,6 +40,7 @@ type Props = { entries: ThemeEntry[]; onClose: () => void };
 export function ThemeInfoSheet({ entries, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const exchange = useExchange();
+  const today = useToday();
   const themeHoldings = entries.flatMap((entry) => entry.holdings);
 
   const valueLines = ITEM_KINDS.flatMap((kind) => {
@@ -29,7 +49,10 @@ export function ThemeInfoSheet({ entries, onClose }: Props): ReactElement {
     return {
       label: t(`themes.info.value.${kind}`),
       amount: formatOwnedValue(holdings, exchange.currency),
-      caveats: formatPriceCounts(sumHoldings(holdings)),
+      caveats: formatCaveats(
+        sumHoldings(holdings),
+        countCopies(filterByCaveat(holdings, 'outdated', today)),
+      ),
     };
   });
   const costLines = (entries.some(isMissing) ? PRICE_TYPES : []).map((priceType) => {
@@ -37,7 +60,7 @@ export function ThemeInfoSheet({ entries, onClose }: Props): ReactElement {
     return {
       label: t(`themes.info.cost.${priceType}`),
       amount: formatValue(cost.cents, exchange.currency),
-      caveats: formatPriceCounts(cost),
+      caveats: formatCaveats(cost, countOutdatedPrices(entries, priceType, exchange, today)),
     };
   });
 

@@ -67,6 +67,16 @@ describe('a theme page', () => {
     expect(screen.getByText('$14.00')).toBeOnTheScreen();
   });
 
+  it('says how many prices in the cost to finish are outdated', async () => {
+    await openTheme({
+      sets: [...SETS, buildSetListing({ setNumber: '10190', newPriceDate: '2026-11-01' })],
+    });
+
+    await pressButton('About these totals');
+
+    expect(screen.getByText('1 last priced over 30 days ago')).toBeOnTheScreen();
+  });
+
   it('hides owned sets under Missing', async () => {
     await openTheme();
 

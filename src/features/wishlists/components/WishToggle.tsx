@@ -3,11 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/ui/Toast';
 import { Touchable } from '@/components/ui/Touchable';
-import type { ItemSummary } from '@/domain/catalog/catalog';
+import type { ItemRef, ItemSummary } from '@/domain/catalog/catalog';
 import { listMemberships } from '@/domain/wishlists/wishlist';
 import { useCommand } from '@/features/forms/hooks/useCommand';
-import { getEditWishHref } from '@/runtime/navigation/routes';
-import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 import { playHaptic } from '@/services/haptics';
 import { createStyles } from '@/theme';
 
@@ -16,24 +14,25 @@ import { useWishlistContents } from '../hooks/useWishlistContents';
 import { useWishRemoval } from '../hooks/useWishRemoval';
 import { addQuickWish } from '../services/addQuickWish';
 
+type Props = {
+  item: ItemSummary;
+  /** Every reference that counts as `item`: its own, and that of a one-bag set's figure. */
+  itemRefs: ItemRef[];
+};
+
 /** The heart of a tile. One tap puts `item` on the first list, or takes it off every list. */
-export function WishToggle({ item }: { item: ItemSummary }): ReactElement {
+export function WishToggle({ item, itemRefs }: Props): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
-  const router = useGuardedRouter();
   const { data: wishlists = [] } = useWishlistContents();
   const removeWishes = useWishRemoval();
   const addCommand = useCommand(addQuickWish, {
-    onSuccess: ({ wishlist, wishItem }) =>
-      showToast({
-        message: t('themes.wish.added', { listName: wishlist.name }),
-        action: {
-          label: t('themes.wish.setTarget'),
-          onPress: () => router.push(getEditWishHref(wishItem.id)),
-        },
-      }),
+    onSuccess: ({ wishlist }) =>
+      showToast({ message: t('themes.wish.added', { listName: wishlist.name }) }),
   });
-  const wishItems = listMemberships(wishlists, item).map(({ wishItem }) => wishItem);
+  const wishItems = itemRefs
+    .flatMap((itemRef) => listMemberships(wishlists, itemRef))
+    .map(({ wishItem }) => wishItem);
   const isWished = wishItems.length > 0;
 
   function toggleWish(): void {
