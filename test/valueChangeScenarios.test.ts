@@ -16,6 +16,8 @@ import { syncCatalog } from '@/features/sync/services/syncCatalog';
 
 import { createTestApp } from './createTestApp';
 import { buildOwnedItem, buildSale, buildSetListing } from './factories';
+import { importFile } from './importActions';
+import { readSpreadsheet } from './importFiles';
 
 const NO_CHANGE = { prices: 0, exchangeRate: 0, bought: 0, sold: 0, revalued: 0 };
 const OWN_VALUE = { cents: 50_000, currency: 'USD' };
@@ -187,5 +189,18 @@ test('a sale undone on a later day leaves no step in the chart', async () => {
   expect(await readToday(app)).toEqual({
     centsByCause: { ...NO_CHANGE, prices: 6000 },
     chartCents: [20_000, 22_000, 28_000],
+  });
+});
+
+test('an own value that an import fills in is a revaluation', async () => {
+  const app = await createCollection();
+  await openOnDay(app, 9, 110);
+  const file = readSpreadsheet('Set number,Quantity,My value', '10255,1,$500.00');
+
+  await importFile(app, file, { overlapAnswer: 'sameCopies' });
+
+  expect(await readToday(app)).toEqual({
+    centsByCause: { ...NO_CHANGE, prices: 1000, revalued: 40_000 },
+    chartCents: [20_000, 61_000],
   });
 });

@@ -129,12 +129,10 @@ export function searchMinifigs(
   return directMatches.length > 0 ? directMatches : matches;
 }
 
-/** Ascending order of this value puts the highest amount, or the first name, first. */
 function getSortValue(figure: OwnedMinifig, key: MinifigSortKey, exchange: Exchange): SortValue {
-  if (key === 'name') return foldText(figure.minifig?.name ?? figure.figId);
+  if (key === 'name') return figure.minifig && foldText(figure.minifig.name);
   const { valueCents, copyCount } = sumMinifigs([figure], exchange);
-  if (key === 'quantity') return -copyCount;
-  return valueCents === null ? null : -valueCents;
+  return key === 'quantity' ? copyCount : valueCents;
 }
 
 export function sortMinifigs(
@@ -142,5 +140,6 @@ export function sortMinifigs(
   key: MinifigSortKey,
   exchange: Exchange,
 ): OwnedMinifig[] {
-  return sortByValue(ownedMinifigs, (figure) => getSortValue(figure, key, exchange));
+  const direction = key === 'name' ? 'ascending' : 'descending';
+  return sortByValue(ownedMinifigs, (figure) => getSortValue(figure, key, exchange), direction);
 }

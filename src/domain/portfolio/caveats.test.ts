@@ -1,11 +1,6 @@
 import { buildHolding, buildSale, GBP_EXCHANGE, USD_EXCHANGE } from '@test/factories';
 
-import {
-  countApproximateCopies,
-  getProfitExclusions,
-  getValuationDate,
-  sumCaveats,
-} from './caveats';
+import { hasApproximateRate, getProfitExclusions, getValuationDate, sumCaveats } from './caveats';
 import { valueHolding } from './portfolio';
 
 const TODAY = '2027-01-08';
@@ -70,15 +65,14 @@ describe('getValuationDate', () => {
   });
 });
 
-test('a price paid before the first exchange rate is approximate, unless it is a gift', () => {
-  const holdings = [
-    buildValuedHolding({ purchaseDate: '2019-12-31', quantity: 2 }),
-    buildValuedHolding({
-      purchaseDate: '2019-12-31',
-      purchasePrice: { cents: 0, currency: 'USD' },
-    }),
-    buildValuedHolding({ purchaseDate: '2020-01-01' }),
-  ];
-
-  expect(countApproximateCopies(holdings, GBP_EXCHANGE)).toBe(2);
+test.each([
+  ['before the first rate', { purchaseDate: '2019-12-31' }, true],
+  ['on the date of the first rate', { purchaseDate: '2020-01-01' }, false],
+  [
+    'as a gift',
+    { purchaseDate: '2019-12-31', purchasePrice: { cents: 0, currency: 'USD' } },
+    false,
+  ],
+])('hasApproximateRate of a purchase %s', (_name, ownedItem, expected) => {
+  expect(hasApproximateRate(buildValuedHolding(ownedItem), GBP_EXCHANGE)).toBe(expected);
 });

@@ -51,14 +51,12 @@ export function sumCaveats(holdings: ValuedHolding[], today: CalendarDate): Cave
   }).filter(({ copyCount }) => copyCount > 0);
 }
 
-/** The copies whose purchase or sale is older than the first known exchange rate. */
-export function countApproximateCopies(holdings: ValuedHolding[], exchange: Exchange): number {
-  const approximateHoldings = holdings.filter(
-    ({ ownedItem: { purchasePrice, purchaseDate, sale } }) =>
-      (purchasePrice?.cents && isRateApproximate(purchasePrice.currency, exchange, purchaseDate)) ||
-      (sale && isRateApproximate(sale.currency, exchange, sale.date)),
-  );
-  return countCopies(approximateHoldings);
+/** Whether the holding's purchase or sale is older than the first known exchange rate. */
+export function hasApproximateRate({ ownedItem }: ValuedHolding, exchange: Exchange): boolean {
+  const { purchasePrice, purchaseDate, sale } = ownedItem;
+  if (sale && isRateApproximate(sale.currency, exchange, sale.date)) return true;
+  if (!purchasePrice || purchasePrice.cents === 0) return false;
+  return isRateApproximate(purchasePrice.currency, exchange, purchaseDate);
 }
 
 export function getProfitExclusions(holdings: ValuedHolding[]): ProfitExclusions {

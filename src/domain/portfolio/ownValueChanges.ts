@@ -1,6 +1,7 @@
 import { type ValuedHolding, valueHolding } from './portfolio';
 import type { CalendarDate } from '../calendar/dates';
 import { sortByValue } from '../catalog/sortByValue';
+import type { PurchaseRewrite } from '../collection/lastImport';
 import type { OwnedItem } from '../collection/ownedItem';
 import type { OwnedItemEdit } from '../collection/purchaseParts';
 import { groupByKey } from '../groupByKey';
@@ -42,6 +43,18 @@ export function findOwnValueChange(
     previousValue: ownedItem.ownValue,
     value: ownValue,
   };
+}
+
+/** The own values that an import filled in on `date`. An import never replaces or clears one. */
+export function listFilledOwnValues(
+  { oldParts, newParts }: PurchaseRewrite,
+  date: CalendarDate,
+): OwnValueChange[] {
+  return newParts.flatMap(({ purchaseId, condition, quantity, ownValue: value }) =>
+    oldParts.some(({ ownValue }) => isSameAmount(ownValue, value))
+      ? []
+      : { purchaseId, condition, quantity, date, previousValue: null, value },
+  );
 }
 
 /** One holding per copy of a purchase. Undoes `changes` newest first, to find the copies of each. */

@@ -1,10 +1,11 @@
-import type { ValuedHolding } from './portfolio';
-import { getChecksum, type PortfolioPoint, sliceHeldDays } from './portfolioPoint';
+import { countCopies, type ValuedHolding } from './portfolio';
+import { type PortfolioPoint, sumChecksums } from './portfolioPoint';
 import { type RebuildInputs, rebuildValues, type RebuiltValue } from './rebuiltValues';
 import type { ValueChange } from './valueChange';
 import { type ChartRange, getRangeStart } from '../calendar/chartRange';
 import { type CalendarDate, type EpochDay, fromEpochDay, toEpochDay } from '../calendar/dates';
 import { getPriceType } from '../collection/ownedItem';
+import { groupByKey } from '../groupByKey';
 import { convertUsd } from '../money/exchange';
 import { type Cents, roundCents } from '../money/money';
 
@@ -30,6 +31,8 @@ export interface PortfolioHistoryInputs extends RebuildInputs {
   savedPoints: PortfolioPoint[];
   range: ChartRange;
 }
+
+type RecordTotals = { costCents: Cents; copyCount: number; checksum: number };
 
 interface RecordedDay {
   date: CalendarDate;
@@ -88,21 +91,44 @@ function listSampleDates(inputs: PortfolioHistoryInputs): CalendarDate[] {
   return [...new Set([...dates, endDate, today])];
 }
 
+function sumRecords(holdings: ValuedHolding[]): RecordTotals {
+  return {
+    costCents: holdings.reduce((sum, { costCents }) => sum + (costCents ?? 0), 0),
+    copyCount: countCopies(holdings),
+    checksum: sumChecksums(holdings.map(({ ownedItem }) => ownedItem)),
+  };
+}
+
+/** Keeps running totals over `dates`, which ascend: a purchase adds to them and a sale subtracts. */
 function listRecordedDays(
   holdings: ValuedHolding[],
   dates: CalendarDate[],
   savedPoints: PortfolioPoint[],
 ): RecordedDay[] {
-  const totals = dates.map((date) => ({ date, investedCents: 0, copyCount: 0, checksum: 0 }));
-  for (const { ownedItem, costCents } of holdings) {
-    const checksum = getChecksum(ownedItem);
-    for (const total of sliceHeldDays(ownedItem, totals)) {
-      total.investedCents += costCents ?? 0;
-      total.copyCount += ownedItem.quantity;
-      total.checksum += checksum;
-    }
-  }
-  return totals.map(({ date, investedCents, copyCount, checksum }) => {
+  // A record sold on or before its purchase date is held at the end of no day.
+  const heldHoldings = holdings.filter(
+    ({ ownedItem: { purchaseDate, sale } }) => !purchaseDate || !sale || sale.date > purchaseDate,
+  );
+  const findSampleDate = (tradeDate: CalendarDate): CalendarDate | undefined =>
+    dates.find((date) => date >= tradeDate);
+  const purchasesByDate = groupByKey(heldHoldings, ({ ownedItem: { purchaseDate } }) =>
+    purchaseDate ? findSampleDate(purchaseDate) : dates[0],
+  );
+  const salesByDate = groupByKey(
+    heldHoldings,
+    ({ ownedItem: { sale } }) => sale && findSampleDate(sale.date),
+  );
+  let investedCents = 0;
+  let copyCount = 0;
+  let checksum = 0;
+
+  return dates.map((date) => {
+    const bought = sumRecords(purchasesByDate.get(date) ?? []);
+    const sold = sumRecords(salesByDate.get(date) ?? []);
+    investedCents += bought.costCents - sold.costCents;
+    copyCount += bought.copyCount - sold.copyCount;
+    checksum += bought.checksum - sold.checksum;
+
     const point = savedPoints.find((savedPoint) => savedPoint.date === date);
     const isValid = point?.copyCount === copyCount && (point.checksum ?? checksum) === checksum;
     return { date, investedCents, savedUsdCents: isValid ? point.valueUsdCents : null };

@@ -23,22 +23,13 @@ export function isHeldOn({ purchaseDate, sale }: OwnedItem, date: CalendarDate):
   return (purchaseDate === null || purchaseDate <= date) && (sale === null || sale.date > date);
 }
 
-/** The entries of `days`, which ascend, on which the record is held. They are adjacent. */
-export function sliceHeldDays<Day extends { date: CalendarDate }>(
-  ownedItem: OwnedItem,
-  days: Day[],
-): Day[] {
-  const isHeld = ({ date }: Day): boolean => isHeldOn(ownedItem, date);
-  return days.slice(days.findIndex(isHeld), days.findLastIndex(isHeld) + 1);
-}
-
 /** Proportional to the quantity, so that splitting a record leaves a sum of checksums unchanged. */
-export function getChecksum(ownedItem: OwnedItem): number {
+function getChecksum(ownedItem: OwnedItem): number {
   const priceKey = `${getItemKey(ownedItem)} ${getPriceType(ownedItem.condition)}`;
   return ownedItem.quantity * hashText(priceKey);
 }
 
-function sumChecksums(ownedItems: OwnedItem[]): number {
+export function sumChecksums(ownedItems: OwnedItem[]): number {
   return ownedItems.reduce((sum, ownedItem) => sum + getChecksum(ownedItem), 0);
 }
 

@@ -1,11 +1,11 @@
 import { getBaselinePrice } from './baseline';
 import { getOwnValueOn, type TracedHolding, traceOwnValues } from './ownValueChanges';
-import { sliceHeldDays } from './portfolioPoint';
+import { isHeldOn } from './portfolioPoint';
 import type { ValueChangeInputs } from './valueChange';
 import { type CalendarDate, type EpochDay, toEpochDay } from '../calendar/dates';
 import type { ItemSummary, PriceHistory, PriceType } from '../catalog/catalog';
 import { convertPrice, listPricePoints, type PricePoint } from '../catalog/prices';
-import { getPriceType } from '../collection/ownedItem';
+import { getPriceType, type OwnedItem } from '../collection/ownedItem';
 import {
   convertMoney,
   convertUsd,
@@ -84,6 +84,14 @@ function samplePrices(points: PricePoint[], samples: Accumulator[]): Cents[] {
   return prices;
 }
 
+/** The samples on which the record is held, which are adjacent. */
+function sliceHeldSamples(ownedItem: OwnedItem, samples: Accumulator[]): Accumulator[] {
+  return samples.slice(
+    samples.findIndex(({ date }) => isHeldOn(ownedItem, date)),
+    samples.findLastIndex(({ date }) => isHeldOn(ownedItem, date)) + 1,
+  );
+}
+
 function addHolding(samples: Accumulator[], holding: TracedHolding, inputs: RebuildInputs): void {
   const { ownedItem, catalogItem: item } = holding;
   const { quantity, condition, sale } = ownedItem;
@@ -91,7 +99,7 @@ function addHolding(samples: Accumulator[], holding: TracedHolding, inputs: Rebu
   const price = item?.prices[priceType];
   const retailPrice = price?.basis === 'retail' ? price : null;
   const hasOwnValues = ownedItem.ownValue !== null || holding.ownValueChanges !== undefined;
-  const heldSamples = sliceHeldDays(ownedItem, samples);
+  const heldSamples = sliceHeldSamples(ownedItem, samples);
   const prices = samplePrices(item ? listKnownPrices(item, priceType, inputs) : [], heldSamples);
 
   heldSamples.forEach((sample, index) => {

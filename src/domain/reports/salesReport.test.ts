@@ -128,3 +128,9 @@ describe('for any records in any currency', () => {
     });
   });
 });
+
+it('counts the copies that were bought before the first exchange rate', () => {
+  const [report] = listReports([{ purchaseDate: '2019-12-31', quantity: 2 }, {}], GBP_EXCHANGE);
+
+  expect(report.totals.approximateCount).toBe(2);
+});

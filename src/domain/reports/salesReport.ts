@@ -11,8 +11,8 @@ import type { Sale } from '../collection/ownedItem';
 import { groupByKey } from '../groupByKey';
 import { convertMoney, type Exchange } from '../money/exchange';
 import type { Cents } from '../money/money';
-import { getProfitExclusions } from '../portfolio/caveats';
-import { sumHoldings, type ValuedHolding } from '../portfolio/portfolio';
+import { getProfitExclusions, hasApproximateRate } from '../portfolio/caveats';
+import { countCopies, sumHoldings, type ValuedHolding } from '../portfolio/portfolio';
 
 /** A sold record. Every amount is null while the sale's exchange rate is missing. */
 export interface ReportedSale extends ValuedHolding {
@@ -20,6 +20,7 @@ export interface ReportedSale extends ValuedHolding {
   /** Before fees. */
   proceedsCents: Cents | null;
   feesCents: Cents | null;
+  isApproximate?: boolean;
 }
 
 /** Proceeds − cost − fees − `excludedCents` = profit. */
@@ -36,6 +37,8 @@ export interface SalesTotals {
   excludedCount: number;
   /** The number of sales that are in no amount, for lack of an exchange rate. */
   unconvertedCount: number;
+  /** The number of copies bought or sold before the first known exchange rate. */
+  approximateCount: number;
 }
 
 export interface SalesPeriod {
@@ -61,7 +64,13 @@ function toReportedSale(holding: ValuedHolding, sale: Sale, exchange: Exchange):
     return { ...holding, sale, proceedsCents: null, feesCents: null, costCents: null };
   }
   // Converted separately, the fees could differ by a cent from those in `valueCents`.
-  return { ...holding, sale, proceedsCents, feesCents: proceedsCents - holding.valueCents };
+  return {
+    ...holding,
+    sale,
+    proceedsCents,
+    feesCents: proceedsCents - holding.valueCents,
+    isApproximate: hasApproximateRate(holding, exchange),
+  };
 }
 
 function sumSales(sales: ReportedSale[]): SalesTotals {
@@ -79,6 +88,7 @@ function sumSales(sales: ReportedSale[]): SalesTotals {
     profitPercent,
     excludedCount,
     unconvertedCount: sales.length - convertedSales.length,
+    approximateCount: countCopies(sales.filter(({ isApproximate }) => isApproximate)),
   };
 }
 

@@ -11,8 +11,13 @@ import { View } from 'react-native';
 import { DividedRows } from '@/components/ui/DividedRows';
 import { ListRow } from '@/components/ui/ListRow';
 import { Typography } from '@/components/ui/Typography';
-import { countApproximateCopies, sumCaveats, type ValueCaveat } from '@/domain/portfolio/caveats';
-import { isUnsold, sumHoldings, type ValuedHolding } from '@/domain/portfolio/portfolio';
+import { hasApproximateRate, sumCaveats, type ValueCaveat } from '@/domain/portfolio/caveats';
+import {
+  countCopies,
+  isUnsold,
+  sumHoldings,
+  type ValuedHolding,
+} from '@/domain/portfolio/portfolio';
 import { formatMoney } from '@/i18n/format';
 import { useExchange } from '@/runtime/useExchange';
 import { useToday } from '@/runtime/useToday';
@@ -36,7 +41,9 @@ export function CaveatList({ holdings, onSelectCaveat, onAddPrices }: Props): Re
   const exchange = useExchange();
   const caveatTotals = sumCaveats(holdings, useToday());
   const { unknownCostCount } = sumHoldings(holdings);
-  const approximateCount = countApproximateCopies(holdings, exchange);
+  const approximateCount = countCopies(
+    holdings.filter((holding) => hasApproximateRate(holding, exchange)),
+  );
 
   return (
     <View>

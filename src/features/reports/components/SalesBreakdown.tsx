@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StatRow } from '@/components/ui/StatRow';
 import { Typography } from '@/components/ui/Typography';
 import type { SalesTotals } from '@/domain/reports/salesReport';
-import { formatMoney } from '@/i18n/format';
+import { formatMoney, joinFacts } from '@/i18n/format';
 import { useExchange } from '@/runtime/useExchange';
 
 const AMOUNT_NAMES = ['proceeds', 'cost', 'fees'] as const;
@@ -13,7 +13,7 @@ const AMOUNT_NAMES = ['proceeds', 'cost', 'fees'] as const;
 export function SalesBreakdown({ totals }: { totals: SalesTotals }): ReactElement {
   const { t } = useTranslation();
   const { currency } = useExchange();
-  const { excludedCents, excludedCount, unconvertedCount } = totals;
+  const { excludedCents, excludedCount, unconvertedCount, approximateCount } = totals;
   const stats = AMOUNT_NAMES.map((name) => {
     const cents = totals[`${name}Cents`];
     return {
@@ -36,6 +36,14 @@ export function SalesBreakdown({ totals }: { totals: SalesTotals }): ReactElemen
       {unconvertedCount > 0 && (
         <Typography variant="footnote" tone="secondary">
           {t('reports.sales.unconverted', { count: unconvertedCount })}
+        </Typography>
+      )}
+      {approximateCount > 0 && (
+        <Typography variant="footnote" tone="secondary">
+          {joinFacts([
+            t('portfolio.totals.approximateRate', { count: approximateCount }),
+            t('portfolio.totals.approximateRateEffect'),
+          ])}
         </Typography>
       )}
     </>
