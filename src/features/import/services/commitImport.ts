@@ -2,11 +2,13 @@ import type { SqlConnection } from '@/db/database';
 import { saveImportedCopies } from '@/db/repositories/importedCopies';
 import { storedLastImport } from '@/db/repositories/importUndo';
 import { saveOwnedItems } from '@/db/repositories/ownedItems';
+import { saveOwnValueChanges } from '@/db/repositories/ownValueChanges';
 import { fulfilWishes, listWishlists, saveWishItems } from '@/db/repositories/wishlists';
 import { getToday } from '@/domain/calendar/dates';
 import type { ImportSite } from '@/domain/collection/importSite';
 import type { QuantityChange } from '@/domain/collection/lastImport';
 import type { OwnedItem } from '@/domain/collection/ownedItem';
+import { listFilledOwnValues } from '@/domain/portfolio/ownValueChanges';
 import { ARMED_ALERTS, getWishlistNameKey, type Wishlist } from '@/domain/wishlists/wishlist';
 import { appendWishlist } from '@/features/wishlists/services/editWishlists';
 import { i18n } from '@/i18n';
@@ -54,6 +56,10 @@ export function commitImport(
     const rewrites = buildRewrites(runtime, collection.ownedItems, plan.updatedRows);
 
     await saveOwnedItems(sql, [...rewrites.flatMap(({ newParts }) => newParts), ...addedRecords]);
+    await saveOwnValueChanges(
+      sql,
+      rewrites.flatMap((rewrite) => listFilledOwnValues(rewrite, getToday())),
+    );
     await saveImportedCopies(sql, plan.importedCopies);
     const fulfilledWishes = await fulfilWishes(sql, plan.acquiredItems);
     const wishes = wishRows.length > 0 ? await saveWishes(runtime, sql, file.site, wishRows) : null;
