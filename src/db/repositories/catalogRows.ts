@@ -69,7 +69,7 @@ function toSearchableMinifigRow(minifig: ApiSchemas['Minifig']): UpsertRow {
   const { bricklinkId, name, series } = minifig;
   return {
     ...toMinifigRow(minifig),
-    ...toSearchColumns([bricklinkId, name], [series]),
+    ...toSearchColumns([bricklinkId, name, series], []),
     // Market prices are looked up by BrickLink id.
     search_rank: bricklinkId ? 1 : 0,
   };

@@ -1,7 +1,6 @@
 import { upsertRows } from '../bulkInsert';
 import type { SqlConnection } from '../database';
 import { CATALOG_TABLE_NAMES, type CatalogContent, toRowBatches } from './catalogRows';
-import { rebuildSearchIndex } from './searchIndex';
 
 /**
  * A stage is a temporary, unindexed copy of each catalog table. It collects rows that no query sees
@@ -46,14 +45,18 @@ export async function applyStage(sql: SqlConnection, stage: StageName): Promise<
     DELETE FROM set_barcodes WHERE set_number IN (${stagedSetNumbers});
     DELETE FROM set_minifigs WHERE set_number IN (${stagedSetNumbers})`);
   await execForEachTable(sql, (name) => `REPLACE INTO ${name} SELECT * FROM ${stage}_${name}`);
+}
 
-  const indexedRows = await sql.getAllAsync(
+/** Whether `stage` holds a set, a minifigure or a bag code, rather than only prices. */
+export async function hasStagedItems(sql: SqlConnection, stage: StageName): Promise<boolean> {
+  const rows = await sql.getAllAsync(
     `SELECT 1 FROM ${stage}_catalog_items UNION ALL SELECT 1 FROM ${stage}_bag_codes LIMIT 1`,
     [],
   );
-  if (indexedRows.length > 0) await rebuildSearchIndex(sql);
+  return rows.length > 0;
 }
 
+/** Leaves the search index to the next sync, which delivers the same rows. */
 export async function storeLookupResult(
   sql: SqlConnection,
   content: CatalogContent,
@@ -66,5 +69,4 @@ export async function storeLookupResult(
 export async function deleteCatalog(sql: SqlConnection): Promise<void> {
   await execForEachTable(sql, (name) => `DELETE FROM ${name}`);
   await sql.execAsync('DELETE FROM highlights');
-  await rebuildSearchIndex(sql);
 }

@@ -5,10 +5,15 @@ import type { VocabularyFilter } from '@/domain/search/spellings';
 import type { SqlConnection } from '../database';
 import { selectExtendedSearchText } from './searchTexts';
 
+/** Among equal ranks, a higher price and then a minifigure in more sets count as more popular. */
 const INSERT_SEARCH_ITEMS = `
   INSERT INTO search_items (kind, id, ref_id)
   SELECT items.kind,
-    row_number() OVER (PARTITION BY items.kind ORDER BY search_rank DESC, new_usd_cents DESC) - 1,
+    row_number() OVER (
+      PARTITION BY items.kind
+      ORDER BY search_rank DESC, new_usd_cents DESC,
+        (SELECT count(*) FROM set_minifigs WHERE fig_id = items.ref_id) DESC
+    ) - 1,
     items.ref_id
   FROM catalog_items AS items
   LEFT JOIN current_prices AS prices ON prices.ref_id = items.ref_id AND prices.kind = items.kind

@@ -1,8 +1,8 @@
 import { matchTerms, type Postings, type WordIndex } from './matchTerms';
 import { expandTerms } from './spellings';
 
-/** Higher than the catalog's, because a filtered list does not put its best matches first. */
-const MIN_PARTIAL_SCORE = 0.6;
+/** Stricter than the catalog's, because a filtered list does not put its best matches first. */
+const MATCH_OPTIONS = { contextRatio: 1, minPartialScore: 0.6 };
 
 /** An item's id is its index in `searchTexts`. */
 function buildWordIndex(searchTexts: string[]): WordIndex {
@@ -26,7 +26,7 @@ export function filterBySearch<Item>(
   if (terms.length === 0) return items;
   const index = buildWordIndex(items.map(getText));
   const expandedTerms = expandTerms(terms, [...index.postingsByWord.keys()]);
-  const matches = matchTerms(expandedTerms, index, MIN_PARTIAL_SCORE);
+  const matches = matchTerms(expandedTerms, index, MATCH_OPTIONS);
   const matchedIds = new Set(matches.map(({ id }) => id));
   return items.filter((_, id) => matchedIds.has(id));
 }

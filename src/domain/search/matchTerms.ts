@@ -21,9 +21,17 @@ export interface Match {
   hits: (Hit | undefined)[];
 }
 
-interface Hit {
+/** How one item matches one term. */
+export interface Hit {
   spelling: Spelling;
   quality: number;
+}
+
+export interface MatchOptions {
+  /** The quality of a hit in the context, relative to one in the name. */
+  contextRatio: number;
+  /** The lowest score of an item that lacks a term. */
+  minPartialScore: number;
 }
 
 const QUALITIES: Record<SpellingKind, number> = {
@@ -33,7 +41,6 @@ const QUALITIES: Record<SpellingKind, number> = {
   infix: 0.5,
   correction: 0.5,
 };
-const CONTEXT_QUALITY_RATIO = 0.8;
 
 function intersectIds(first: number[], second: number[]): number[] {
   const secondIds = new Set(second);
@@ -41,7 +48,11 @@ function intersectIds(first: number[], second: number[]): number[] {
 }
 
 /** The best hit of each item that matches one of `spellings`, by item id. */
-function findHits(spellings: Spelling[], { postingsByWord }: WordIndex): Map<number, Hit> {
+function findHits(
+  spellings: Spelling[],
+  { postingsByWord }: WordIndex,
+  contextRatio: number,
+): Map<number, Hit> {
   const hitsById = new Map<number, Hit>();
 
   function addHits(field: keyof Postings, hit: Hit): void {
@@ -54,7 +65,7 @@ function findHits(spellings: Spelling[], { postingsByWord }: WordIndex): Map<num
   for (const spelling of spellings) {
     const quality = QUALITIES[spelling.kind];
     addHits('nameIds', { spelling, quality });
-    addHits('contextIds', { spelling, quality: quality * CONTEXT_QUALITY_RATIO });
+    addHits('contextIds', { spelling, quality: quality * contextRatio });
   }
   return hitsById;
 }
@@ -77,9 +88,9 @@ function isAsTyped(hit: Hit | undefined): boolean {
 export function matchTerms(
   terms: ExpandedTerm[],
   index: WordIndex,
-  minPartialScore: number,
+  { contextRatio, minPartialScore }: MatchOptions,
 ): Match[] {
-  const hitMaps = terms.map(({ spellings }) => findHits(spellings, index));
+  const hitMaps = terms.map(({ spellings }) => findHits(spellings, index, contextRatio));
   const hitCounts = hitMaps.map((hitsById) => hitsById.size);
   const weights = getTermWeights(hitCounts, index.itemCount);
 

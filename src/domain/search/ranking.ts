@@ -1,4 +1,4 @@
-import type { Match } from './matchTerms';
+import type { Hit, Match } from './matchTerms';
 import { splitWords } from './searchText';
 import type { ExpandedTerm } from './spellings';
 
@@ -19,6 +19,10 @@ function getNameCoverage(name: string, words: string[]): number {
   return 1 - remainder.length / Math.max(characters.length, 1);
 }
 
+function listCorrectedWords(hit: Hit | undefined): string[] {
+  return hit?.spelling.kind === 'correction' ? hit.spelling.words : [];
+}
+
 function sortByScore<Item>(items: Item[], getScore: (item: Item) => number): Item[] {
   return items
     .map((item) => ({ item, score: getScore(item) }))
@@ -26,13 +30,11 @@ function sortByScore<Item>(items: Item[], getScore: (item: Item) => number): Ite
     .map(({ item }) => item);
 }
 
-/** The terms that `match` has, with their corrections applied. */
-export function listMatchedWords({ hits }: Match, terms: ExpandedTerm[]): string[] {
-  return terms.flatMap(({ text }, index) => {
-    const spelling = hits[index]?.spelling;
-    if (!spelling) return [];
-    return spelling.kind === 'correction' ? spelling.words : [text];
-  });
+/** The query with the corrections of `match`; null if it has none. */
+export function getCorrectedQuery({ hits }: Match, terms: ExpandedTerm[]): string | null {
+  const corrections = hits.map((hit) => listCorrectedWords(hit).join(' '));
+  if (!corrections.some(Boolean)) return null;
+  return terms.map(({ text }, index) => corrections[index] || text).join(' ');
 }
 
 /** Sorts by score and popularity, best first. It needs no data beyond the index. */
@@ -46,10 +48,10 @@ export function rankNamedMatches<NamedMatch extends Match & { name: string }>(
   queryTerms: string[],
 ): NamedMatch[] {
   return sortByScore(matches, (match) => {
-    const corrections = match.hits.flatMap((hit) =>
-      hit?.spelling.kind === 'correction' ? hit.spelling.words : [],
-    );
-    const coverage = getNameCoverage(match.name, [...corrections, ...queryTerms]);
+    const words = [...match.hits.flatMap(listCorrectedWords), ...queryTerms];
+    // A minifigure's name is the character, then a comma and the details of the variant.
+    const baseName = match.name.replace(/,.*/, '');
+    const coverage = (getNameCoverage(match.name, words) + getNameCoverage(baseName, words)) / 2;
     return getPriorScore(match) + NAME_COVERAGE_WEIGHT * coverage ** 2;
   });
 }

@@ -18,6 +18,8 @@ export interface ExpandedTerm {
 
 /** A number or a shorter word is inside, or one edit away from, too many other words. */
 const LONG_WORD = /^[a-z]{4,}$/;
+const DIGIT = /\d/;
+const MAX_SHORT_TERM_LENGTH = 2;
 const MIN_LENGTH_FOR_TWO_EDITS = 7;
 const MIN_HEAD_LENGTH = 2;
 const MIN_TAIL_LENGTH = 3;
@@ -49,11 +51,14 @@ function listSingulars(term: string): string[] {
 /** The words of `vocabulary` that contain `term`, or that it may be a misspelling of. */
 function listWordSpellings(term: string, vocabulary: string[]): Spelling[] {
   const isLongWord = LONG_WORD.test(term);
+  const hasDigit = DIGIT.test(term);
   const maxEditCount = term.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1;
   const spellings: Spelling[] = [];
   for (const word of vocabulary) {
     const offset = word.indexOf(term);
     if (offset === 0) {
+      // Letters alone do not start an id: `car` is not a prefix of `car001`.
+      if (!hasDigit && DIGIT.test(word)) continue;
       spellings.push({ kind: word === term ? 'exact' : 'prefix', words: [word] });
     } else if (isLongWord && offset > 0) {
       spellings.push({ kind: 'infix', words: [word] });
@@ -64,23 +69,41 @@ function listWordSpellings(term: string, vocabulary: string[]): Spelling[] {
   return spellings;
 }
 
+function listSpellings(
+  term: string,
+  index: number,
+  terms: string[],
+  vocabulary: string[],
+): Spelling[] {
+  const previousTerm = terms[index - 1];
+  const nextTerm = terms[index + 1];
+  const phrases = [...listSingulars(term), ...listAliasPhrases(term, terms)];
+  if (previousTerm) phrases.push(previousTerm + term);
+  if (nextTerm) phrases.push(term + nextTerm);
+  const variants = phrases.map((phrase): Spelling => ({
+    kind: 'variant',
+    words: phrase.split(' '),
+  }));
+
+  const isShort = term.length <= MAX_SHORT_TERM_LENGTH;
+  // One "at" in a name does not match both terms of `at-at`.
+  if (isShort && term === previousTerm) return variants;
+  // A short term is a prefix only while it is being typed.
+  if (isShort && nextTerm) return [...variants, { kind: 'exact', words: [term] }];
+  return [
+    ...variants,
+    { kind: 'exact', words: [CODE_MARKER + term] },
+    ...listWordSpellings(term, vocabulary),
+    ...listSplitSpellings(term, vocabulary),
+  ];
+}
+
 /** Drops the stop words of `queryTerms`, and lists the spellings of each other term. */
 export function expandTerms(queryTerms: string[], vocabulary: string[]): ExpandedTerm[] {
-  const terms = removeStopWords(queryTerms);
-  return terms.map((term, index) => {
-    const variants = [...listSingulars(term), ...listAliasPhrases(term, terms)];
-    if (index > 0) variants.push(terms[index - 1] + term);
-    if (index < terms.length - 1) variants.push(term + terms[index + 1]);
-    return {
-      text: term,
-      spellings: [
-        { kind: 'exact', words: [CODE_MARKER + term] },
-        ...variants.map((phrase): Spelling => ({ kind: 'variant', words: phrase.split(' ') })),
-        ...listWordSpellings(term, vocabulary),
-        ...listSplitSpellings(term, vocabulary),
-      ],
-    };
-  });
+  return removeStopWords(queryTerms).map((text, index, terms) => ({
+    text,
+    spellings: listSpellings(text, index, terms, vocabulary),
+  }));
 }
 
 export interface VocabularyFilter {

@@ -40,6 +40,7 @@ export const catalog = {
     shownCount: 'best {{shownCount, number}} shown',
     truncated:
       'These are the best {{shownCount, number}} of {{count, number}} matches. Add a word or a year to find the others.',
+    partial: 'No exact match. These come closest.',
     corrected: 'Showing results for “{{query}}”',
     switchTo: { set: 'Search sets', minifig: 'Search minifigures' },
     noResultsTitle: 'No matches',

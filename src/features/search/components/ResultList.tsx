@@ -21,7 +21,7 @@ type Props<Item extends CatalogItem> = {
   placeholder: ReactNode;
 };
 
-const NO_RESULT = { items: [], matchCount: 0, correctedQuery: null };
+const NO_RESULT = { items: [], matchCount: 0, correctedQuery: null, isPartial: false };
 
 /** The rows of a catalog search, with the number of matches and the number shown. */
 export function ResultList<Item extends CatalogItem>({
@@ -34,9 +34,11 @@ export function ResultList<Item extends CatalogItem>({
   const { t } = useTranslation();
   const contentStyle = useScrollContentStyle();
   const list = useRef<FlashListRef<Item>>(null);
-  const { items, matchCount, correctedQuery } = result;
+  const { items, matchCount, correctedQuery, isPartial } = result;
   const counts = { count: matchCount, shownCount: items.length };
   const isTruncated = matchCount > items.length;
+  const correctionNote = correctedQuery && t('catalog.search.corrected', { query: correctedQuery });
+  const note = isPartial ? t('catalog.search.partial') : correctionNote;
 
   useEffect(() => {
     list.current?.scrollToTop();
@@ -48,9 +50,9 @@ export function ResultList<Item extends CatalogItem>({
         count={t(`catalog.search.count.${kind}`, counts)}
         order={isTruncated ? t('catalog.search.shownCount', counts) : null}
       />
-      {correctedQuery !== null && (
+      {!!note && (
         <Typography variant="caption" tone="secondary">
-          {t('catalog.search.corrected', { query: correctedQuery })}
+          {note}
         </Typography>
       )}
     </View>

@@ -48,6 +48,14 @@ test('a misspelled query names the words that were searched for', async () => {
   expect(screen.getByText('Showing results for “assembly square”')).toBeOnTheScreen();
 });
 
+test('partial matches are labelled', async () => {
+  await renderApp(await createTestApp(), '/search');
+
+  await enterQuery('assembly square sealed');
+
+  expect(screen.getByText(/No exact match/)).toBeOnTheScreen();
+});
+
 test('a query without matching sets can be repeated among minifigures', async () => {
   await renderApp(await createTestApp({ minifigs: [buildMinifigListing()] }), '/search');
   await enterQuery('col424');

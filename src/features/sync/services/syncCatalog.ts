@@ -1,8 +1,14 @@
 import { isRequestError } from '@/api/httpClient';
-import { applyStage, deleteCatalog, dropStage } from '@/db/repositories/catalogUpdate';
+import {
+  applyStage,
+  deleteCatalog,
+  dropStage,
+  hasStagedItems,
+} from '@/db/repositories/catalogUpdate';
 import { storedCatalogVersion } from '@/db/repositories/catalogVersion';
 import { replaceHighlights } from '@/db/repositories/highlights';
 import { readFxTable } from '@/db/repositories/prices';
+import { rebuildSearchIndex } from '@/db/repositories/searchIndex';
 import { HIGHLIGHT_LIST_NAMES } from '@/domain/catalog/highlights';
 import type { Runtime } from '@/runtime/runtime';
 import type { SyncFailure } from '@/runtime/syncState';
@@ -23,6 +29,7 @@ async function applyDownload(
       throw new Error('The cache was rebuilt during the download, so the delta has no base.');
     }
     await applyStage(sql, 'sync');
+    if (isComplete || (await hasStagedItems(sql, 'sync'))) await rebuildSearchIndex(sql);
     await dropStage(sql, 'sync');
     for (const [listName, highlights] of highlightsByListName) {
       await replaceHighlights(sql, listName, highlights);
