@@ -42,3 +42,19 @@ test('search with a collection, in analyst mode', async ({ page }) => {
   await enterQuery(page, 'luke skywalker boxed', 'No exact match');
   await captureScreen(page, 'search-minifigs');
 });
+
+test('manual search', async ({ page }) => {
+  await completeOnboarding(page);
+  await page.goto('/scan/search');
+
+  await enterQuery(page, '673419267656', 'Millennium Falcon');
+  await captureScreen(page, 'search-barcode');
+
+  await enterQuery(page, '20', 'best 100 shown');
+  await getVisibleText(page, 'best 100 shown').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 20_000);
+    await expect(page.getByText(/^These are the best/)).toBeInViewport({ timeout: 1000 });
+  }).toPass();
+  await captureScreen(page, 'search-list-end');
+});
