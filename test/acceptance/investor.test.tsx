@@ -1,10 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import VERSION_1_BACKUP from '@/features/backup/fixtures/backupVersion1.json';
 import { recordClockTime } from '@/features/investor/services/subscription';
 import { unavailableBilling } from '@/services/billing';
 import { createTestApp, type TestApp } from '@test/createTestApp';
-import { flushPendingWork, relaunchApp, renderApp } from '@test/renderApp';
+import { relaunchApp, renderApp } from '@test/renderApp';
 import { createInvestorApp, setVerifiedStatus } from '@test/subscription';
 import { doublePressButton, openRoute, pressButton } from '@test/userActions';
 
@@ -34,14 +34,13 @@ test('check 9: locked panels show the bands and sources to an investor in analys
   const app = await createTestApp({ prices: [BRICKLINK_PRICE] });
   setVerifiedStatus(app, 'active');
   await renderApp(app, SET_PATH);
-  const unlockButtons = screen.getAllByRole('button', { name: 'Unlock with Investor' });
-  expect(unlockButtons).toHaveLength(2);
+  expect(screen.getByText('12-month forecast')).toBeOnTheScreen();
+  expect(screen.getByText('Price by source')).toBeOnTheScreen();
   expect(
     screen.queryByText(/\$263|\$210|\$255\.85|Tier B/, { includeHiddenElements: true }),
   ).toBeNull();
 
-  fireEvent.press(unlockButtons[0]!);
-  await flushPendingWork();
+  await pressButton('Unlock with Investor');
   await pressButton(SUBSCRIBE_LABEL);
   await pressButton('Done');
 
@@ -65,7 +64,7 @@ describe('offline', () => {
     await relaunchOffline(await createInvestorApp(), new Date(2027, 0, 16, 11));
 
     expect(screen.queryByText(RANGE_TEXT)).toBeNull();
-    expect(screen.getAllByRole('button', { name: 'Confirm subscription' })).toHaveLength(2);
+    expect(screen.getByRole('button', { name: 'Confirm subscription' })).toBeOnTheScreen();
   });
 
   it('locks when the 7 days end while the app is open', async () => {
@@ -73,7 +72,7 @@ describe('offline', () => {
 
     await act(() => jest.advanceTimersByTimeAsync(120_000));
 
-    expect(screen.getAllByRole('button', { name: 'Confirm subscription' })).toHaveLength(2);
+    expect(screen.getByRole('button', { name: 'Confirm subscription' })).toBeOnTheScreen();
   });
 
   it('stays locked when the clock is set back after day 8', async () => {
@@ -83,7 +82,7 @@ describe('offline', () => {
 
     await relaunchOffline(app, new Date(2027, 0, 9, 12));
 
-    expect(screen.getAllByRole('button', { name: 'Confirm subscription' })).toHaveLength(2);
+    expect(screen.getByRole('button', { name: 'Confirm subscription' })).toBeOnTheScreen();
   });
 });
 
@@ -169,5 +168,5 @@ test('a backup made in analyst mode does not grant the subscription', async () =
 
   await openRoute(SET_PATH);
 
-  expect(screen.getAllByRole('button', { name: 'Unlock with Investor' })).toHaveLength(2);
+  expect(screen.getByRole('button', { name: 'Unlock with Investor' })).toBeOnTheScreen();
 });
