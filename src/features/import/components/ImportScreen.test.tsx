@@ -5,7 +5,10 @@ import VERSION_1_BACKUP from '@/features/backup/fixtures/backupVersion1.json';
 import { syncCatalog } from '@/features/sync/services/syncCatalog';
 import { createTestApp } from '@test/createTestApp';
 import { buildOwnedItem } from '@test/factories';
+import { importFile } from '@test/importActions';
+import { readMixedFile } from '@test/importFiles';
 import { flushPendingWork, renderApp } from '@test/renderApp';
+import { seedWishlists } from '@test/seedWishlists';
 import { pressText } from '@test/userActions';
 
 const BRICKSET_FILE = 'Number,QtyOwned\n10255-1,1';
@@ -20,6 +23,60 @@ it('gives the reason for a skipped row', async () => {
   await openImportFile(await createTestApp(), `${BRICKSET_FILE}\n99999-1,1`);
 
   expect(screen.getByText('Not in the catalogue')).toBeOnTheScreen();
+});
+
+it('counts harmless rows apart from the skipped ones', async () => {
+  await openImportFile(await createTestApp(), `${BRICKSET_FILE}\n99999-1,1\n10264-1,0\n10270-1,0`);
+
+  expect(screen.getByText('1 skipped')).toBeOnTheScreen();
+  expect(screen.getByText('2 ignored')).toBeOnTheScreen();
+});
+
+it.each([
+  ['an unknown', '99999-1'],
+  ['a missing', ''],
+])('imports a row with %s number as the set that the user picks', async (_, number) => {
+  const app = await createTestApp();
+  await openImportFile(
+    app,
+    `Number,SetName,QtyOwned\n10264-1,Garage,0\n${number},Assembly Square,2`,
+  );
+
+  await pressText('Find');
+  fireEvent.press(await screen.findByText(/^10255/));
+  await pressText('Import 2 items');
+
+  expect(await app.runtime.database.read(listOwnedItems)).toMatchObject([
+    { refId: '10255', quantity: 2 },
+  ]);
+});
+
+it('commits nothing until the question about owned sets is answered', async () => {
+  await openImportFile(await createTestApp({ ownedItems: [buildOwnedItem()] }), BRICKSET_FILE);
+
+  expect(screen.getByRole('button', { name: 'Choose an answer to continue' })).toBeDisabled();
+});
+
+it('opens the wishlist that received the wanted rows', async () => {
+  const app = await createTestApp();
+  await seedWishlists(app, { Birthday: [] });
+  await openImportFile(app, 'Number,QtyOwned,Want\n10255-1,0,X');
+  await pressText('Import 1 item');
+
+  await pressText('Brickset wanted');
+
+  expect(screen.getByText('Assembly Square')).toBeOnTheScreen();
+});
+
+it('offers Undo of the last import on a later visit', async () => {
+  const app = await createTestApp();
+  await importFile(app, readMixedFile());
+  await renderApp(app, '/import');
+
+  await pressText('Undo');
+  await pressText('Undo import');
+
+  expect(await app.runtime.database.read(listOwnedItems)).toEqual([]);
 });
 
 it('shows the quantity and price of a record that a row raises', async () => {
@@ -153,6 +210,14 @@ describe('column mapping', () => {
     await pressText('All 2 together');
 
     expect(await finishImport(app)).toMatchObject([{ purchasePrice: { cents: 20000 } }]);
+  });
+
+  it('shows a sold row without a sale price among the skipped rows', async () => {
+    await openSpreadsheet(await createTestApp(), 'Set,Status\n10255,Owned\n10255,Sold');
+
+    await pressText('Continue · 2 matched');
+
+    expect(screen.getByText(/^Sold, but has no sale price/)).toBeOnTheScreen();
   });
 
   it('asks for the set number column when none is found', async () => {

@@ -105,7 +105,7 @@ export function applyPickedItems(
   };
 }
 
-function assignItem(entry: FileEntry, catalogItem: CatalogItem): MatchedEntry {
+export function assignItem(entry: FileEntry, catalogItem: CatalogItem): MatchedEntry {
   return { ...entry, kind: catalogItem.kind, refId: catalogItem.refId, catalogItem };
 }
 

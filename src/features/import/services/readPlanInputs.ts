@@ -4,12 +4,13 @@ import {
   mapSetNumbersByBricklinkNumber,
 } from '@/db/repositories/bricklinkIds';
 import { listCatalogItems } from '@/db/repositories/catalog';
-import { listImportedCopies } from '@/db/repositories/importedCopies';
+import { listImportedCopies, mapRecordedEquivalents } from '@/db/repositories/importedCopies';
 import { listOwnedItems } from '@/db/repositories/ownedItems';
 import { listWishItems } from '@/db/repositories/wishlists';
 
 import type { CollectionState } from '../plan/importPlan';
 import {
+  assignItem,
   matchCatalogItems,
   type MatchedFile,
   translateMinifigIds,
@@ -34,7 +35,16 @@ export async function matchImportFile(
   const minifigEntries = entries.filter((entry) => entry.kind === 'minifig');
   const sets = await listCatalogItems(sql, 'set', listRefIds(setEntries));
   const minifigs = await listCatalogItems(sql, 'minifig', listRefIds(minifigEntries));
-  return { ...matchCatalogItems({ ...file, entries }, [...sets, ...minifigs]), name: fileName };
+  const matchedFile = matchCatalogItems({ ...file, entries }, [...sets, ...minifigs]);
+  const equivalentsByRefId = await mapRecordedEquivalents(sql);
+  return {
+    ...matchedFile,
+    name: fileName,
+    entries: matchedFile.entries.map((entry) => {
+      const equivalent = equivalentsByRefId.get(entry.refId);
+      return equivalent ? assignItem(entry, equivalent) : entry;
+    }),
+  };
 }
 
 export async function readCollectionState(sql: SqlConnection): Promise<CollectionState> {

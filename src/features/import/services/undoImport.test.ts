@@ -3,10 +3,12 @@ import { createTestApp } from '@test/createTestApp';
 import { buildOwnedItem, buildSale } from '@test/factories';
 import { editFirstRecord, importFile, readQuantities, readStoredData } from '@test/importActions';
 import { readMixedFile, readPurchaseRows } from '@test/importFiles';
+import { seedWishlists } from '@test/seedWishlists';
 
 import { undoImport } from './undoImport';
 
 const SEALED_COPY = '10255-1,,New,,';
+const PRICED_COPY = '10255-1,$200.00,New,,';
 
 describe('undoImport', () => {
   it.each([
@@ -52,6 +54,38 @@ describe('undoImport', () => {
     await undoImport(app.runtime);
 
     expect(await readQuantities(app)).toEqual([4]);
+  });
+
+  it('clears a filled-in price and keeps the record', async () => {
+    const record = buildOwnedItem({ purchasePrice: null, quantity: 2 });
+    const app = await createTestApp({ ownedItems: [record] });
+    await importFile(app, readPurchaseRows(PRICED_COPY), { overlapAnswer: 'sameCopies' });
+
+    await undoImport(app.runtime);
+
+    expect((await readStoredData(app)).ownedItems).toEqual([record]);
+  });
+
+  it('keeps a filled-in record that the user has edited since', async () => {
+    const app = await createTestApp({ ownedItems: [buildOwnedItem({ purchasePrice: null })] });
+    await importFile(app, readPurchaseRows(PRICED_COPY), { overlapAnswer: 'sameCopies' });
+    await editFirstRecord(app, { purchasePrice: { cents: 21000, currency: 'USD' } });
+
+    await undoImport(app.runtime);
+
+    expect((await readStoredData(app)).ownedItems).toMatchObject([
+      { purchasePrice: { cents: 21000 } },
+    ]);
+  });
+
+  it('restores a wish that the import fulfilled', async () => {
+    const app = await createTestApp();
+    const wishItems = await seedWishlists(app, { Birthday: [{ refId: '10255' }] });
+    await importFile(app, readPurchaseRows(SEALED_COPY));
+
+    await undoImport(app.runtime);
+
+    expect((await readStoredData(app)).wishItems).toEqual(wishItems);
   });
 
   it('takes back only the badges that the import earned', async () => {
