@@ -118,14 +118,14 @@ export const importing = {
   },
   overlap: {
     title: 'Are these the same copies?',
-    detail_one: 'You have added {{name}} to Studbook before.',
-    detail_other: 'You have added {{count, number}} of this file’s items to Studbook before.',
+    detail_one: 'You’ve added {{name}} before.',
+    detail_other: 'You’ve added {{count, number}} of this file’s items before.',
     moreItems: '+{{count, number}}',
     sameCopies: {
       title: 'The same copies',
       detail: 'Add only what’s new, and fill in blank prices, dates, notes and locations',
     },
-    moreCopies: { title: 'More copies', detail: 'Add them on top of those I have' },
+    moreCopies: { title: 'More copies', detail: 'Add {{count, number}} on top of those I have' },
     prompt: 'Choose an answer to continue',
     save: 'Save my answer',
   },

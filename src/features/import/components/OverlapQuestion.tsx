@@ -15,12 +15,18 @@ import { OVERLAP_ANSWERS, type OverlapAnswer } from '../plan/planPurchases';
 
 type Props = {
   items: CatalogItem[];
+  copyCount: number;
   answer: OverlapAnswer | undefined;
   onChange: (answer: OverlapAnswer) => void;
 };
 
 /** Asks whether the file's copies of `items` are those that the device already has. */
-export function OverlapQuestion({ items, answer, onChange }: Props): ReactElement | null {
+export function OverlapQuestion({
+  items,
+  copyCount,
+  answer,
+  onChange,
+}: Props): ReactElement | null {
   const styles = useStyles();
   const { t } = useTranslation();
   const pictureCount = useIsCompact() ? 3 : 4;
@@ -53,7 +59,7 @@ export function OverlapQuestion({ items, answer, onChange }: Props): ReactElemen
           <RadioRow
             key={option}
             title={t(`importing.overlap.${option}.title`)}
-            subtitle={t(`importing.overlap.${option}.detail`)}
+            subtitle={t(`importing.overlap.${option}.detail`, { count: copyCount })}
             isChecked={option === answer}
             onPress={() => onChange(option)}
           />

@@ -1,4 +1,3 @@
-import FileText from 'lucide-react-native/icons/file-text';
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,13 +8,12 @@ import { Screen } from '@/components/ui/Screen';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import type { CatalogItem } from '@/domain/catalog/catalog';
 import { useFormCommand } from '@/features/forms/hooks/useFormCommand';
-import { ItemCountCard } from '@/features/portfolio/components/ItemCountCard';
-import { joinFacts } from '@/i18n/format';
 import { useSetting } from '@/runtime/useSetting';
 import { useToday } from '@/runtime/useToday';
 
 import type { PlanInputs } from '../hooks/usePlanInputs';
-import { getConfirmLabel, getSiteName } from '../importLabels';
+import { getConfirmLabel } from '../importLabels';
+import { FileSummary } from './FileSummary';
 import { MatchPicker } from './MatchPicker';
 import { OverlapQuestion } from './OverlapQuestion';
 import { PlanList } from './PlanList';
@@ -103,24 +101,11 @@ export function PlanReview({
     <>
       <OverlapQuestion
         items={plan.overlappingItems}
+        copyCount={plan.overlappingCopyCount}
         answer={overlapAnswer}
         onChange={(answer) => setChoices({ ...choices, overlapAnswer: answer })}
       />
-      {!needsAnswer && (
-        <ItemCountCard
-          icon={FileText}
-          title={file.name}
-          subtitle={joinFacts([
-            t('importing.fileSummary', {
-              site: getSiteName(file.site),
-              context: file.site,
-              count: file.rowCount,
-            }),
-            counts.soldCount > 0 && t('importing.soldCount', { count: counts.soldCount }),
-          ])}
-          counts={counts}
-        />
-      )}
+      {!needsAnswer && <FileSummary file={file} counts={counts} />}
       <UnreadColumnsBanner columns={file.unreadColumns} onPress={onEditMapping} />
       {confirmLabel === null && (
         <Banner

@@ -37,6 +37,7 @@ export interface ImportPlan {
   acquiredItems: ItemRef[];
   /** The items that `overlapAnswer` decides. The user must answer unless there are none. */
   overlappingItems: CatalogItem[];
+  overlappingCopyCount: number;
   /** The ledger before the import, and the entries that the import writes to it. */
   ledger: Ledger;
   importedCopies: ImportedCopies[];
@@ -92,8 +93,9 @@ export function buildImportPlan(
       (item) => !wishedKeys.has(getItemKey(item)),
     ),
     overlappingItems: [...itemsByKey.values()].filter(
-      (item) => !choices.isSeparateList && plansByItemKey.get(getItemKey(item))?.isOverlapping,
+      (item) => !choices.isSeparateList && plansByItemKey.get(getItemKey(item))?.overlapCount,
     ),
+    overlappingCopyCount: itemPlans.reduce((sum, plan) => sum + plan.overlapCount, 0),
     ledger,
     importedCopies: [...itemsByKey].map(([itemKey, item]) => ({
       ...getLedgerEntry(ledger, item),

@@ -18,8 +18,8 @@ export interface ItemPlan {
   addedRows: AddedRow[];
   updatedRows: UpdatedRow[];
   repeatedRows: RepeatedRow[];
-  /** True if the `OverlapAnswer` decides how many copies are added. */
-  isOverlapping: boolean;
+  /** The copies that `moreCopies` adds and `sameCopies` does not. */
+  overlapCount: number;
   ledgerFields: Pick<ImportedCopies, 'quantity' | 'assumedCondition' | 'checksum'>;
 }
 
@@ -59,6 +59,16 @@ function countKnownCopies({ records, allCopies }: ItemHistory, site: ImportSite)
   return Math.max(sumQuantities(records), ...siteCopies.map((copies) => copies.quantity));
 }
 
+/** The copies of `rows` that were bought on another day than every record, as a second order's are. */
+function countOtherDateCopies(rows: PlannedPurchase[], records: OwnedItem[]): number {
+  const dates = new Set(records.map((record) => record.purchaseDate));
+  if (dates.size === 0 || dates.has(null)) return 0;
+  const purchases = rows.map((row) => row.purchase);
+  return sumQuantities(
+    purchases.filter(({ purchaseDate }) => purchaseDate && !dates.has(purchaseDate)),
+  );
+}
+
 function planItem(
   rows: PlannedPurchase[],
   history: ItemHistory,
@@ -66,18 +76,20 @@ function planItem(
   overlapAnswer: OverlapAnswer,
 ): ItemPlan {
   const { listCopies } = history;
-  const listedCount = sumQuantities(rows.map((row) => row.purchase));
-  const importedCount = Math.min(listedCount, listCopies?.quantity ?? 0);
-  const knownCount = Math.min(listedCount, countKnownCopies(history, site));
   const checksum = computeEntryChecksum(rows.map((row) => row.entry));
+  const hasChanged = checksum !== listCopies?.checksum;
+  const listedCount = sumQuantities(rows.map((row) => row.purchase));
+  const otherDateCount = hasChanged ? countOtherDateCopies(rows, history.records) : 0;
+  const importedCount = Math.min(listedCount - otherDateCount, listCopies?.quantity ?? 0);
+  const knownCount = Math.min(listedCount, countKnownCopies(history, site));
   const outcomes = assignOutcomes(rows, history, {
     knownCount: overlapAnswer === 'sameCopies' ? knownCount : importedCount,
-    hasChanged: checksum !== listCopies?.checksum,
+    hasChanged,
   });
   const assumedRow = outcomes.addedRows.find((row) => !statesCondition(row));
   return {
     ...outcomes,
-    isOverlapping: knownCount > importedCount,
+    overlapCount: knownCount - importedCount,
     ledgerFields: {
       quantity: Math.max(listedCount, listCopies?.quantity ?? 0),
       assumedCondition: assumedRow?.purchase.condition ?? listCopies?.assumedCondition ?? null,

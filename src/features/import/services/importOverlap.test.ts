@@ -1,7 +1,10 @@
+import { writeUserData } from '@/db/repositories/userData';
+import { parseBackup } from '@/features/backup/backupFile';
+import VERSION_1_BACKUP from '@/features/backup/fixtures/backupVersion1.json';
 import { createTestApp } from '@test/createTestApp';
 import { buildMinifigListing, buildOwnedItem, buildSale, buildSetListing } from '@test/factories';
 import { deleteFirstRecord, importFile, readQuantities, readRecords } from '@test/importActions';
-import { readLines, readPurchaseRows, readSpreadsheet } from '@test/importFiles';
+import { encodeLines, readLines, readPurchaseRows, readSpreadsheet } from '@test/importFiles';
 
 const SAME_COPIES = { overlapAnswer: 'sameCopies' };
 const MORE_COPIES = { overlapAnswer: 'moreCopies' };
@@ -49,6 +52,25 @@ describe('the question about overlapping items', () => {
     const { plan } = await importFile(app, readSetList('10255-1,1'));
 
     expect(plan.overlappingItems).toHaveLength(1);
+  });
+
+  it('is asked of a second order of the same set', async () => {
+    const app = await createTestApp();
+    await importFile(app, readPurchaseRows('10255-1,$240.00,New,2022-03-15,'));
+
+    const { plan } = await importFile(app, readPurchaseRows('10255-1,$240.00,New,2023-01-20,'));
+
+    expect(plan.overlappingItems).toHaveLength(1);
+  });
+
+  it("is not asked of the copies in a version 1 backup's ledger", async () => {
+    const app = await createTestApp();
+    const { data } = parseBackup(encodeLines(JSON.stringify(VERSION_1_BACKUP)));
+    await app.runtime.database.write((sql) => writeUserData(sql, data));
+
+    const { plan } = await importFile(app, readLines('brickset', 'Number,QtyOwned', '10255-1,2'));
+
+    expect(plan).toMatchObject({ overlappingItems: [], addedRows: [] });
   });
 
   it('is asked of a collectible figure whose one-bag set is owned', async () => {
