@@ -52,6 +52,7 @@ test('a collector imports a list, and recovers it from a backup and from a sprea
     await getButton('Import').click();
     await page.getByRole('radio', { name: 'My own spreadsheet' }).click();
     await chooseFile(page, 'Choose file', workbookPath);
+    await page.getByRole('button', { name: /^Continue/ }).click();
     await getButton('Import 6 items').click();
     await getButton('Done').click();
     await openTab(page, 'Collection');

@@ -77,6 +77,8 @@ export const deviceFiles: Files = {
     const thumbnail = await ImageManipulator.manipulate(photo).renderAsync();
     const { uri, base64 } = await thumbnail.saveAsync({ base64: true, compress: 0.8 });
     new File(uri).delete();
+    photo.release();
+    thumbnail.release();
     return `data:image/jpeg;base64,${base64}`;
   },
 

@@ -3,6 +3,7 @@ import { getPriceType } from '@/domain/collection/ownedItem';
 import type { Currency } from '@/domain/money/money';
 import type { Holding, HoldingTotals, ValuedHolding } from '@/domain/portfolio/portfolio';
 import type { InsuranceReport } from '@/domain/reports/insuranceReport';
+import type { SalesTotals } from '@/domain/reports/salesReport';
 import type { TaxYear } from '@/domain/reports/taxYear';
 import { formatValue, getValueMarker } from '@/features/portfolio/holdingLabels';
 import { i18n } from '@/i18n';
@@ -18,6 +19,15 @@ export function formatTaxPeriod({ firstDate, lastDate }: TaxYear): string {
   return i18n.t('reports.sales.period', {
     firstDate: formatDate(firstDate),
     lastDate: formatDate(lastDate),
+  });
+}
+
+/** A sentence for each thing that `totals` exclude or approximate. */
+export function listSalesNotes(totals: SalesTotals, currency: Currency): string[] {
+  const amount = formatMoney(totals.excludedCents, currency);
+  return (['excluded', 'unconverted', 'approximate'] as const).flatMap((name) => {
+    const count = totals[`${name}Count`];
+    return count > 0 ? i18n.t(`reports.sales.${name}`, { count, amount }) : [];
   });
 }
 

@@ -3,7 +3,7 @@ export const reports = {
   total: 'Total',
   sales: {
     title: 'Sales report',
-    detail: 'Proceeds, fees and profit by tax year',
+    detail: 'Profit and fees by tax year',
     taxYear: 'Tax year',
     changeYear: 'Tax year {{year}}, change',
     yearStart: 'My tax year starts on',
@@ -14,11 +14,15 @@ export const reports = {
     proceeds: 'Proceeds',
     cost: 'Cost',
     fees: 'Fees',
-    excluded_one: 'Profit leaves out {{amount}} from 1 sale with no known cost.',
-    excluded_other: 'Profit leaves out {{amount}} from {{count, number}} sales with no known cost.',
+    excluded_one: 'Profit excludes {{amount}} net: 1 sale lacks a cost.',
+    excluded_other: 'Profit excludes {{amount}} net: {{count, number}} sales lack a cost.',
     unconverted_one: '1 sale is left out until its exchange rate has downloaded.',
     unconverted_other:
       '{{count, number}} sales are left out until their exchange rates have downloaded.',
+    approximate_one:
+      '1 item predates the first known exchange rate, so its amounts are approximate.',
+    approximate_other:
+      '{{count, number}} items predate the first known exchange rate, so their amounts are approximate.',
     byMonth: 'Profit by month',
     saleCount_one: '1 sale',
     saleCount_other: '{{count, number}} sales',
@@ -86,7 +90,7 @@ export const reports = {
     notes: {
       title: 'About these values',
       method:
-        'Values are in {{currency}}. Sealed items take the price of a new copy, and all others the price of a complete used copy. “Estimated” marks an item with no recorded sales, and “Your value” an amount entered by the owner. This report is not a professional appraisal.',
+        'Values are in {{currency}}. Sealed items take the price of a new copy, and all others the price of a complete used copy. “Estimated” marks an item without a market price, and “Your value” an amount entered by the owner. This report is not a professional appraisal.',
       unpriced_one: '1 item has no price yet: it is listed but adds nothing to the total.',
       unpriced_other:
         '{{count, number}} items have no price yet: they are listed but add nothing to the total.',

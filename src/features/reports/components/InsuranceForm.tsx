@@ -20,6 +20,7 @@ import { useHasSimulatedPrices } from '@/features/sync/hooks/useHasSimulatedPric
 import { useExchange } from '@/runtime/useExchange';
 
 import { InsurancePreview } from './InsurancePreview';
+import { LocationTotals } from './LocationTotals';
 import { useExportCommand } from '../hooks/useExportCommand';
 import { formatOmission } from '../reportLabels';
 import { exportInsuranceReport } from '../services/exportInsuranceReport';
@@ -93,6 +94,7 @@ export function InsuranceForm({
           hint={formatOmission(report, currency)}
           error={minimum.error?.issues[0]?.message}
         />
+        {includesLocations && hasLocations && <LocationTotals locations={report.locations} />}
       </Screen>
     </KeyboardSafeView>
   );

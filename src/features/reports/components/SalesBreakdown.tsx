@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StatRow } from '@/components/ui/StatRow';
 import { Typography } from '@/components/ui/Typography';
 import type { SalesTotals } from '@/domain/reports/salesReport';
-import { formatMoney, joinFacts } from '@/i18n/format';
+import { formatMoney } from '@/i18n/format';
 import { useExchange } from '@/runtime/useExchange';
+
+import { listSalesNotes } from '../reportLabels';
 
 const AMOUNT_NAMES = ['proceeds', 'cost', 'fees'] as const;
 
@@ -13,7 +15,6 @@ const AMOUNT_NAMES = ['proceeds', 'cost', 'fees'] as const;
 export function SalesBreakdown({ totals }: { totals: SalesTotals }): ReactElement {
   const { t } = useTranslation();
   const { currency } = useExchange();
-  const { excludedCents, excludedCount, unconvertedCount, approximateCount } = totals;
   const stats = AMOUNT_NAMES.map((name) => {
     const cents = totals[`${name}Cents`];
     return {
@@ -25,27 +26,11 @@ export function SalesBreakdown({ totals }: { totals: SalesTotals }): ReactElemen
   return (
     <>
       <StatRow stats={stats} />
-      {excludedCount > 0 && (
-        <Typography variant="footnote" tone="secondary">
-          {t('reports.sales.excluded', {
-            count: excludedCount,
-            amount: formatMoney(excludedCents, currency),
-          })}
+      {listSalesNotes(totals, currency).map((note) => (
+        <Typography key={note} variant="footnote" tone="secondary">
+          {note}
         </Typography>
-      )}
-      {unconvertedCount > 0 && (
-        <Typography variant="footnote" tone="secondary">
-          {t('reports.sales.unconverted', { count: unconvertedCount })}
-        </Typography>
-      )}
-      {approximateCount > 0 && (
-        <Typography variant="footnote" tone="secondary">
-          {joinFacts([
-            t('portfolio.totals.approximateRate', { count: approximateCount }),
-            t('portfolio.totals.approximateRateEffect'),
-          ])}
-        </Typography>
-      )}
+      ))}
     </>
   );
 }

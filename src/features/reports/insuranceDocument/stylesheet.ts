@@ -27,7 +27,7 @@ export function renderStylesheet({ paper, fontUris }: DocumentInput): Markup {
     .page + .page { page-break-before: always; }
     .pageHeader { display: flex; gap: 8pt; height: ${HEIGHTS.pageHeader}pt; color: #5A6279; }
     .brand { color: #2450E0; }
-    .muted { color: #5A6279; font-weight: 400; }
+    .muted { color: #5A6279; white-space: nowrap; }
     .trailing { margin-left: auto; white-space: nowrap; }
     .oneLine { overflow: hidden; white-space: nowrap; text-overflow: ellipsis; }
     .twoLines { display: -webkit-box; overflow: hidden; -webkit-box-orient: vertical; -webkit-line-clamp: 2; }

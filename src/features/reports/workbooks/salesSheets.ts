@@ -17,7 +17,7 @@ import {
   createTextCell,
   type Worksheet,
 } from './workbook';
-import { formatTaxPeriod } from '../reportLabels';
+import { formatTaxPeriod, listSalesNotes } from '../reportLabels';
 
 const AMOUNT_NAMES = ['proceeds', 'cost', 'fees', 'excluded', 'profit'] as const;
 const TOTAL_STYLE = { fontWeight: 'bold', topBorderStyle: 'thin' } as const;
@@ -45,6 +45,8 @@ function toSaleRow(sale: ReportedSale): ReportedSale & Amounts {
 /** The year by sale and by month, oldest first. Both sheets end with the year's totals. */
 export function buildSalesSheets(report: SalesReport, currency: Currency): Worksheet[] {
   const amountColumns = listAmountColumns(report.totals);
+  const notes = [formatTaxPeriod(report.taxYear), ...listSalesNotes(report.totals, currency)];
+  const noteRows = notes.map((note) => [createTextCell(note)]);
 
   function buildTotalledSheet<Row extends Amounts>(
     name: 'sales' | 'months',
@@ -57,8 +59,7 @@ export function buildSalesSheets(report: SalesReport, currency: Currency): Works
       ...labelColumns.slice(1).map(() => null),
       ...amountColumns.map(({ getCell }) => getCell(report.totals)),
     ].map((cell) => ({ ...cell, ...TOTAL_STYLE }));
-    const periodRow = [createTextCell(formatTaxPeriod(report.taxYear))];
-    return { ...sheet, data: [...sheet.data, totalRow, periodRow] };
+    return { ...sheet, data: [...sheet.data, totalRow, ...noteRows] };
   }
 
   const saleRows = report.sales.map(toSaleRow).reverse();
