@@ -32,6 +32,13 @@ test('damaged backup, then one that replaces a collection', async ({ page }) => 
   await expect(page.getByText('The backup is damaged')).toBeVisible();
   await captureScreen(page, 'restore-problem');
 
+  await chooseFile(page, 'Choose another file', {
+    name: 'backup.json',
+    text: '{"format":"studbook-backup","version":2,"checksum":"00000000"}',
+  });
+  await expect(page.getByText('This backup was edited')).toBeVisible();
+  await captureScreen(page, 'restore-altered');
+
   await chooseFile(page, 'Choose another file', 'src/features/backup/fixtures/backupVersion1.json');
   await expect(page.getByText('On this phone now')).toBeVisible();
   await captureScreen(page, 'restore-replacement', { fullPage: true });

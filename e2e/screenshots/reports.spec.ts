@@ -45,6 +45,17 @@ test('empty reports, then a year of sales', async ({ page }) => {
   await captureScreen(page, 'sales-tax-year');
 });
 
+test('links to the reports', async ({ page }) => {
+  await loadSampleCollection(page);
+  await openTab(page, 'Collection');
+  await page.getByRole('button', { name: 'Filter' }).click();
+  await page.getByText('Sold', { exact: true }).click();
+  await page.getByRole('button', { name: /^Show/ }).last().click();
+  await captureScreen(page, 'reports-from-sold');
+  await page.getByRole('button', { name: 'Insights' }).click();
+  await captureScreen(page, 'reports-from-insights', { fullPage: true });
+});
+
 test('export sheet and insurance report', async ({ page }) => {
   await loadSampleCollection(page);
   await openTab(page, 'Collection');

@@ -6,6 +6,7 @@ import { i18n } from '@/i18n';
 import type { reports } from '@/i18n/en/reports';
 
 const DEFAULT_COLUMN_WIDTH = 14;
+const DEFAULT_FONT = { fontFamily: 'Arial', fontSize: 10 };
 const HEADING_STYLE = {
   fontWeight: 'bold',
   textColor: '#FFFFFF',
@@ -41,7 +42,7 @@ export function createCountCell(count: number): Cell {
 
 export function createAmountCell(cents: Cents | null | undefined): Cell {
   if (cents === null || cents === undefined) return null;
-  return { type: Number, value: cents / 100, format: '#,##0.00' };
+  return { type: Number, value: cents / 100, format: '#,##0.00', align: 'right', indent: 1 };
 }
 
 /** A date without a time parses as UTC midnight, which the workbook stores as a whole day. */
@@ -55,18 +56,20 @@ export function buildWorksheet<Row>(
   rows: Row[],
   currency: Currency,
 ): Worksheet {
-  const headings = columns.map((column) => ({
+  const cellRows = rows.map((row) => columns.map(({ getCell }) => getCell(row)));
+  const headings = columns.map((column, index) => ({
     ...HEADING_STYLE,
+    align: cellRows.find((cells) => cells[index])?.[index]?.align,
     value: i18n.t(`reports.workbook.headings.${column.name}`, { currency }),
   }));
   return {
     sheet: i18n.t(`reports.workbook.sheets.${name}`),
     columns: columns.map(({ width = DEFAULT_COLUMN_WIDTH }) => ({ width })),
-    data: [headings, ...rows.map((row) => columns.map(({ getCell }) => getCell(row)))],
+    data: [headings, ...cellRows],
   };
 }
 
 export async function writeWorkbook(worksheets: Worksheet[]): Promise<Uint8Array<ArrayBuffer>> {
   const sheets = worksheets.map((worksheet) => ({ ...worksheet, stickyRowsCount: 1 }));
-  return new Uint8Array(await writeXlsxFile(sheets).toArrayBuffer());
+  return new Uint8Array(await writeXlsxFile(sheets, DEFAULT_FONT).toArrayBuffer());
 }
