@@ -24,6 +24,7 @@ test('Achievements', async ({ page }) => {
 
   await saveSharedCard(page, 'achievements-card');
   await page.getByRole('switch', { name: 'Hide the value' }).click();
+  await expect(page.getByText('Valued on')).toBeHidden();
   await saveSharedCard(page, 'achievements-card-without-value');
 
   await page.getByRole('button', { name: /^50 sets/ }).click();

@@ -144,6 +144,17 @@ describe('listActiveAlerts', () => {
     },
   );
 
+  it.each([
+    [10_000, 12_000],
+    [12_000, 10_000],
+  ])('names the lower of the reached targets %i and %i', (firstCents, secondCents) => {
+    const wishes = [firstCents, secondCents].map((cents) =>
+      buildWish({ newPrice: 95 }, { targetPrice: { cents, currency: 'USD' } }),
+    );
+
+    expect(listActiveAlerts(wishes, context)).toMatchObject([{ target: { cents: 10_000 } }]);
+  });
+
   it('puts the largest discount first, and retirements last', () => {
     const wishes = [
       buildWish({ status: 'retiring' }, { refId: '1' }),

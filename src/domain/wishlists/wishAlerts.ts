@@ -29,7 +29,7 @@ export interface AlertEvaluation {
   changedItems: WishItem[];
 }
 
-/** One alert per item and price type, the furthest below its target first. */
+/** One alert per item and price type, for its lowest reached target. The largest discount is first. */
 function listTargetAlerts(wishes: Wish[], context: PriceContext): TargetAlert[] {
   const alertsByKey = new Map<string, TargetAlert>();
   for (const { wishItem, catalogItem } of wishes) {
@@ -37,15 +37,10 @@ function listTargetAlerts(wishes: Wish[], context: PriceContext): TargetAlert[] 
     if (!catalogItem || !comparison?.isReached || wishItem.isAlertDismissed) continue;
     const { priceType } = wishItem;
     const key = `${getItemKey(wishItem)}:${priceType}`;
-    const wishItems = [...(alertsByKey.get(key)?.wishItems ?? []), wishItem];
-    alertsByKey.set(key, {
-      ...comparison,
-      reason: 'target',
-      key,
-      wishItems,
-      catalogItem,
-      priceType,
-    });
+    const other = alertsByKey.get(key);
+    const lowest = other && other.progress < comparison.progress ? other : comparison;
+    const wishItems = [...(other?.wishItems ?? []), wishItem];
+    alertsByKey.set(key, { ...lowest, reason: 'target', key, wishItems, catalogItem, priceType });
   }
   return [...alertsByKey.values()].sort((first, second) => second.progress - first.progress);
 }

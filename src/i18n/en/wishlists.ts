@@ -56,6 +56,7 @@ export const wishlists = {
     edit: 'Edit target',
     reached: 'Target hit',
     remaining: '{{amount}} to go',
+    under: '{{amount}} under',
     gapAbove: 'To go',
     gapBelow: 'Under by',
     requiredDrop: '{{percent}} drop',
@@ -116,6 +117,7 @@ export const wishlists = {
     retirementCount_one: '{{count, number}} set retiring',
     retirementCount_other: '{{count, number}} sets retiring',
     more: 'Also {{counts}}',
+    moreCount: '+{{count, number}}',
     sheetTitle: 'Wishlist alerts',
     dismiss: {
       target: 'Dismiss the price alert for {{name}}',

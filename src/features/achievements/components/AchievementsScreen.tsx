@@ -34,8 +34,9 @@ export function AchievementsScreen(): ReactElement {
   const achievements = useAchievements();
   const portfolio = usePortfolio();
   const cardRef = useRef<View>(null);
-  const isValueHidden = useSetting('isCardValueHidden');
   const settingsCommand = useCommand(saveSettings);
+  // A share that starts before the setting is stored must not capture the value.
+  const isValueHidden = useSetting('isCardValueHidden') || settingsCommand.isPending;
   const shareCommand = useCommand(shareCollectionCard, {
     onError: () => showToast({ message: t('achievements.card.shareFailed') }),
   });

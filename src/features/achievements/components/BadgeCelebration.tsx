@@ -1,4 +1,3 @@
-import PartyPopper from 'lucide-react-native/icons/party-popper';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,7 +5,6 @@ import Animated, { FadeInUp, ZoomIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { announceMessage } from '@/components/ui/announcements';
-import { Icon } from '@/components/ui/Icon';
 import { Typography } from '@/components/ui/Typography';
 import type { BadgeCode } from '@/domain/achievements/badges';
 import { joinFacts } from '@/i18n/format';
@@ -47,19 +45,16 @@ export function BadgeCelebration({ codes, onEnd }: Props): ReactElement {
               entering={ZoomIn.delay((index + 1) * MEDAL_DELAY_MS)}
               style={index > 0 && styles.overlappingMedal}
             >
-              <BadgeMedal code={code} isEarned size={40} />
+              <BadgeMedal code={code} isEarned size={28} />
             </Animated.View>
           ))}
         </View>
-        <View style={styles.text}>
-          <Typography variant="captionStrong" tone="watch">
-            {title}
-          </Typography>
-          <Typography variant="bodyStrong" numberOfLines={2}>
-            {names}
-          </Typography>
-        </View>
-        <Icon icon={PartyPopper} tone="watch" size={24} />
+        <Typography variant="captionStrong" tone="watch" style={styles.title}>
+          {title}
+        </Typography>
+        <Typography variant="label" numberOfLines={1} style={styles.names}>
+          {names}
+        </Typography>
       </Animated.View>
     </View>
   );
@@ -70,21 +65,25 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
     position: 'absolute',
     left: spacing.md,
     right: spacing.md,
-    paddingTop: spacing.xs,
+    alignItems: 'center',
     pointerEvents: 'none',
   },
   notice: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
+    maxWidth: '100%',
+    gap: spacing.sm,
+    paddingVertical: 6,
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.lg,
     borderWidth: 1.5,
     borderColor: colors.brand,
-    borderRadius: radii.card,
+    borderRadius: radii.button,
     backgroundColor: colors.surface,
     boxShadow: '0 8px 24px rgba(10, 14, 28, 0.25)',
   },
   medals: { flexDirection: 'row' },
-  overlappingMedal: { marginLeft: -spacing.xl },
-  text: { flex: 1 },
+  overlappingMedal: { marginLeft: -spacing.md },
+  title: { flexShrink: 0 },
+  names: { flexShrink: 1 },
 }));

@@ -30,7 +30,7 @@ export function SetPodium({ sets }: { sets: ItemSummary[] }): ReactElement {
     return (
       <View key={rank} style={{ width }}>
         <View style={styles.picture}>
-          <CatalogPicture item={set} size="tile" />
+          <CatalogPicture item={set} size="tile" isFrameless />
         </View>
         <View style={styles.studs}>
           {STUD_INDEXES.map((index) => (
@@ -64,7 +64,7 @@ export function SetPodium({ sets }: { sets: ItemSummary[] }): ReactElement {
 
 const useStyles = createStyles(({ colors, spacing }) => ({
   podium: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center' },
-  picture: { aspectRatio: 1, marginHorizontal: spacing.xs, marginBottom: spacing.xs },
+  picture: { aspectRatio: 1, marginHorizontal: spacing.xs },
   studs: { flexDirection: 'row', justifyContent: 'space-around', marginHorizontal: spacing.xs },
   stud: {
     width: '15%',

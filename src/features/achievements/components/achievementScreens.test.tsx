@@ -113,6 +113,16 @@ describe('the collection card', () => {
     expect(screen.getByText('Estimated value')).toBeOnTheScreen();
   });
 
+  it('hides the value before the setting is stored', async () => {
+    const app = await createTestApp({ ownedItems: [buildOwnedItem()] });
+    await renderApp(app, '/achievements');
+    jest.spyOn(app.runtime.database, 'write').mockReturnValue(new Promise(() => undefined));
+
+    await setSwitch('Hide the value', true);
+
+    expect(screen.queryByText('$250')).not.toBeOnTheScreen();
+  });
+
   it('keeps the value hidden when the screen opens again', async () => {
     await renderCard();
     await setSwitch('Hide the value', true);

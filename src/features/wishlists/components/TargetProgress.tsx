@@ -25,9 +25,9 @@ export function TargetProgress({ wish, onSetTarget }: Props): ReactElement {
 
   function getStatusText(): string | null {
     if (priceStatus !== 'live') return formatPriceStatus(price, today);
-    if (isReached) return t('wishlists.target.reached');
-    if (gapCents === null) return null;
-    return t('wishlists.target.remaining', { amount: formatMoney(gapCents, exchange.currency) });
+    if (!gapCents) return isReached ? t('wishlists.target.reached') : null;
+    const amount = formatMoney(Math.abs(gapCents), exchange.currency);
+    return t(isReached ? 'wishlists.target.under' : 'wishlists.target.remaining', { amount });
   }
 
   const statusText = getStatusText();

@@ -1,9 +1,7 @@
-import Bell from 'lucide-react-native/icons/bell';
 import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { listActiveAlerts, type WishAlert } from '@/domain/wishlists/wishAlerts';
@@ -15,12 +13,13 @@ import { createStyles } from '@/theme';
 
 import { formatAlertCounts } from '../alertLabels';
 import { AlertBanner } from './AlertBanner';
+import { MoreAlertsButton } from './MoreAlertsButton';
 import { useWishlistContents } from '../hooks/useWishlistContents';
 import { dismissAlerts } from '../services/dismissAlerts';
 
 const MAX_BANNER_COUNT = 2;
 
-/** Today's alerts. Beyond `MAX_BANNER_COUNT`, the last banner opens a sheet with all of them. */
+/** Today's alerts. Beyond `MAX_BANNER_COUNT`, only the first shows, and a sheet holds them all. */
 export function TriggeredAlerts(): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -35,8 +34,6 @@ export function TriggeredAlerts(): ReactElement {
     [wishlists, fxTable, today],
   );
   if (isSheetOpen && alerts.length === 0) setIsSheetOpen(false);
-  const visibleCount = alerts.length > MAX_BANNER_COUNT ? MAX_BANNER_COUNT - 1 : alerts.length;
-  const hiddenAlerts = alerts.slice(visibleCount);
 
   function openItem(url: string): void {
     setIsSheetOpen(false);
@@ -49,17 +46,13 @@ export function TriggeredAlerts(): ReactElement {
 
   return (
     <>
-      {alerts.length > 0 && (
-        <View style={styles.banners}>
-          {alerts.slice(0, visibleCount).map(renderAlert)}
-          {hiddenAlerts.length > 0 && (
-            <Banner
-              icon={Bell}
-              message={t('wishlists.alert.more', { counts: formatAlertCounts(hiddenAlerts) })}
-              onPress={() => setIsSheetOpen(true)}
-            />
-          )}
+      {alerts.length > MAX_BANNER_COUNT ? (
+        <View style={styles.group}>
+          {alerts.slice(0, 1).map(renderAlert)}
+          <MoreAlertsButton alerts={alerts.slice(1)} onPress={() => setIsSheetOpen(true)} />
         </View>
+      ) : (
+        alerts.map(renderAlert)
       )}
       <Sheet
         visible={isSheetOpen}
@@ -79,4 +72,7 @@ export function TriggeredAlerts(): ReactElement {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({ banners: { gap: spacing.sm } }));
+const useStyles = createStyles(({ colors, spacing, radii }) => ({
+  group: { borderRadius: radii.card, backgroundColor: colors.surface },
+  banners: { gap: spacing.sm },
+}));

@@ -67,6 +67,8 @@ export function WishRow({ wish, onPress, onAction, ...position }: Props): ReactE
     },
   ];
 
+  const targetProgress = <TargetProgress wish={wish} onSetTarget={() => onAction('edit')} />;
+
   return (
     <CardSegment {...position}>
       <SwipeActions actions={swipeActions} recyclingKey={wishItem.id}>
@@ -75,34 +77,37 @@ export function WishRow({ wish, onPress, onAction, ...position }: Props): ReactE
           onPress={onPress}
           style={styles.row}
         >
-          <CatalogPicture item={item} size={PICTURE_SIZE} />
-          <View style={styles.text}>
-            <View style={!isCompact && styles.heading}>
-              <Typography variant="bodyStrong" numberOfLines={2} style={styles.name}>
-                {getItemName(item)}
-              </Typography>
-              {price && (
-                <Typography variant="bodyStrong" tabular>
-                  {formatMoney(price.cents, currency)}
+          <View style={styles.columns}>
+            <CatalogPicture item={item} size={PICTURE_SIZE} />
+            <View style={styles.text}>
+              <View style={!isCompact && styles.heading}>
+                <Typography variant="bodyStrong" numberOfLines={2} style={styles.name}>
+                  {getItemName(item)}
                 </Typography>
-              )}
-            </View>
-            <View style={styles.caption}>
-              <Typography variant="caption" tone="secondary" numberOfLines={1}>
-                {joinFacts([
-                  wishItem.priceType === 'used' && t('terms.priceType.used'),
-                  isRetiring ? set.refId : itemCaption,
-                ])}
-              </Typography>
-              {isRetiring && (
-                <Typography variant="label" tone="watch">
-                  {formatSetStatus(set)}
+                {price && (
+                  <Typography variant="bodyStrong" tabular>
+                    {formatMoney(price.cents, currency)}
+                  </Typography>
+                )}
+              </View>
+              <View style={styles.caption}>
+                <Typography variant="caption" tone="secondary" numberOfLines={1}>
+                  {joinFacts([
+                    wishItem.priceType === 'used' && t('terms.priceType.used'),
+                    isRetiring ? set.refId : itemCaption,
+                  ])}
                 </Typography>
-              )}
+                {isRetiring && (
+                  <Typography variant="label" tone="watch">
+                    {formatSetStatus(set)}
+                  </Typography>
+                )}
+              </View>
+              {!isCompact && targetProgress}
+              {set && <AnalystLine set={set} priceType={wishItem.priceType} />}
             </View>
-            <TargetProgress wish={wish} onSetTarget={() => onAction('edit')} />
-            {set && <AnalystLine set={set} priceType={wishItem.priceType} />}
           </View>
+          {isCompact && targetProgress}
         </Touchable>
       </SwipeActions>
     </CardSegment>
@@ -110,7 +115,8 @@ export function WishRow({ wish, onPress, onAction, ...position }: Props): ReactE
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: 14 },
+  row: { gap: spacing.xs, padding: 14 },
+  columns: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1, gap: 1 },
   heading: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
   name: { flexShrink: 1 },

@@ -69,6 +69,12 @@ describe('a wishlist item', () => {
     expect(screen.getByText('$150.00 to go')).toBeOnTheScreen();
   });
 
+  it('shows how far the price is below a reached target', async () => {
+    await renderWithLists({ A: [{ targetPrice: { cents: 26_050, currency: 'USD' } }] });
+
+    expect(screen.getByText('$10.50 under')).toBeOnTheScreen();
+  });
+
   it('dates a price that is over 30 days old', async () => {
     const app = await createTestApp({ sets: [buildSetListing({ newPriceDate: '2025-02-22' })] });
     await seedWishlists(app, { A: [{}] });
@@ -134,6 +140,15 @@ describe('a list', () => {
     await pressButton('Create list');
 
     expect(screen.getByRole('button', { name: 'Options for Gifts' })).toBeOnTheScreen();
+  });
+
+  it('says what its total leaves out', async () => {
+    await renderWithLists({ A: [{}, { refId: '99999' }] });
+
+    await pressButton('About this total');
+
+    expect(screen.getByLabelText('1 at a live price $250.00')).toBeOnTheScreen();
+    expect(screen.getByLabelText('1 with no price yet Not counted')).toBeOnTheScreen();
   });
 
   it('opens from a link', async () => {
