@@ -40,9 +40,11 @@ export function ResultList<Item extends CatalogItem>({
   const correctionNote = correctedQuery && t('catalog.search.corrected', { query: correctedQuery });
   const note = isPartial ? t('catalog.search.partial') : correctionNote;
 
+  // A sync that only changes prices keeps the scroll position.
+  const firstRefId = items[0]?.refId;
   useEffect(() => {
     list.current?.scrollToTop();
-  }, [items]);
+  }, [firstRefId, matchCount]);
 
   const header = (
     <View style={styles.header}>
