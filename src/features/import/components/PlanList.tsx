@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { getSegmentPosition, type SegmentPosition } from '@/components/ui/CardSegment';
 import { Chip } from '@/components/ui/Chip';
+import { ListCell } from '@/components/ui/ListCell';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useScrollContentStyle } from '@/components/ui/useScrollContentStyle';
 import { createStyles } from '@/theme';
@@ -99,6 +100,7 @@ export function PlanList({
   return (
     <FlashList
       data={items}
+      CellRendererComponent={ListCell}
       getItemType={(item) => typeof item}
       contentContainerStyle={contentStyle}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 
 import { getSegmentPosition } from '@/components/ui/CardSegment';
+import { ListCell } from '@/components/ui/ListCell';
 import { useScrollContentStyle } from '@/components/ui/useScrollContentStyle';
 import { useTabScrollRef } from '@/components/ui/useTabScrollRef';
 import type { Wish, WishlistContents } from '@/domain/wishlists/wishlist';
@@ -61,6 +62,7 @@ export function WishRows({ wishes, wishlists, header, placeholder }: Props): Rea
       <FlashList
         ref={listRef}
         data={wishes}
+        CellRendererComponent={ListCell}
         keyExtractor={({ wishItem }) => wishItem.id}
         renderItem={({ item: wish, index }) => (
           <WishRow
