@@ -1,7 +1,6 @@
 export const series = {
   checklists: 'Series checklists',
   checklistOf: '{{name}} checklist',
-  bundledCount: '{{count, number}} in a complete series',
   need: 'Need',
   spare: 'Add a spare',
   spareCount_one: '{{count, number}} spare',

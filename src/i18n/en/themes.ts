@@ -7,6 +7,7 @@ export const themes = {
   yearRange: '{{firstYear}} to {{lastYear}}',
   section: { upcoming: 'Coming soon', uncounted: 'Also yours' },
   notCounted: 'Not counted',
+  ownValue: 'Your value {{amount}}',
   inCompleteSeries: 'In a bundle',
   info: {
     title: 'About these totals',

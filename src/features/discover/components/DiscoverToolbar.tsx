@@ -44,7 +44,7 @@ export function DiscoverToolbar({ list }: { list: DiscoverList }): ReactElement 
   const matchText = t('discover.filter.matchCount', { matchCount: list.rows.length, totalText });
 
   return (
-    <View style={styles.toolbar}>
+    <View style={[styles.toolbar, activeFilters.length > 0 && styles.toolbarWithChips]}>
       <View style={styles.row}>
         <ListCount
           count={activeFilters.length > 0 ? matchText : totalText}
@@ -65,6 +65,7 @@ export function DiscoverToolbar({ list }: { list: DiscoverList }): ReactElement 
 
 const useStyles = createStyles(({ spacing, touchTarget }) => ({
   toolbar: { marginTop: -spacing.md, marginBottom: -10 },
+  toolbarWithChips: { marginBottom: -spacing.xs },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -23,7 +23,11 @@ export function ListTabs({ value, onChange }: Props): ReactElement {
           aria-selected={listName === value}
           hitSlop={{ left: 4, right: 4 }}
           onPress={() => onChange(listName)}
-          style={[styles.tab, listName === value && styles.selectedTab]}
+          style={[
+            styles.tab,
+            listName === 'new' && styles.singleWordTab,
+            listName === value && styles.selectedTab,
+          ]}
         >
           <Typography
             variant="label"
@@ -58,5 +62,6 @@ const useStyles = createStyles(({ colors, spacing, touchTarget }) => ({
     borderBottomWidth: 3,
     borderColor: 'transparent',
   },
+  singleWordTab: { flexShrink: 0 },
   selectedTab: { borderColor: colors.accent },
 }));

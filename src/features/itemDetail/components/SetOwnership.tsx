@@ -27,14 +27,9 @@ type Props = {
 export function SetOwnership({ set, holdings, ownedCount, onPress }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { currency } = useExchange();
-  const bundledCount = ownedCount - countCopies(holdings.filter(isUnsold));
-  if (set.collectibleKind === 'single' && bundledCount > 0) {
-    return (
-      <OwnershipRow
-        label={t('terms.ownedCount', { count: ownedCount })}
-        note={{ text: t('series.bundledCount', { count: bundledCount }), tone: 'secondary' }}
-      />
-    );
+  // No amount covers the copies inside a complete series.
+  if (set.collectibleKind === 'single' && ownedCount > countCopies(holdings.filter(isUnsold))) {
+    return <OwnershipRow label={t('terms.ownedCount', { count: ownedCount })} note={null} />;
   }
   if (holdings.length === 0) return null;
 

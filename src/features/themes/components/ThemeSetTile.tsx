@@ -14,7 +14,7 @@ import { formatTilePrice } from '@/features/completion/completionLabels';
 import { OwnedMark } from '@/features/completion/components/OwnedMark';
 import { WishToggle } from '@/features/wishlists/components/WishToggle';
 import { i18n } from '@/i18n';
-import { formatQuantity } from '@/i18n/format';
+import { formatMoney, formatQuantity } from '@/i18n/format';
 import { getItemPath } from '@/runtime/navigation/routes';
 import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 import { useExchange } from '@/runtime/useExchange';
@@ -29,6 +29,9 @@ function formatAmount(entry: ThemeEntry, exchange: Exchange): string {
   const { valueCents, copyCount, estimatedCount, unpricedCount } = sumHoldings(entry.holdings);
   if (copyCount === 0) return i18n.t('themes.inCompleteSeries');
   if (unpricedCount === copyCount) return i18n.t('terms.noPrice');
+  if (entry.holdings.some(({ ownedItem }) => ownedItem.ownValue)) {
+    return i18n.t('themes.ownValue', { amount: formatMoney(valueCents, exchange.currency) });
+  }
   return formatTilePrice({ cents: valueCents, isEstimated: estimatedCount > 0 }, exchange.currency);
 }
 
