@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getSegmentPosition, type SegmentPosition } from '@/components/ui/CardSegment';
+import { ListCell } from '@/components/ui/ListCell';
 import { ListCount } from '@/components/ui/ListCount';
 import { Typography } from '@/components/ui/Typography';
 import { useScrollContentStyle } from '@/components/ui/useScrollContentStyle';
@@ -70,6 +71,7 @@ export function ResultList<Item extends CatalogItem>({
       ref={list}
       data={items}
       keyExtractor={getItemKey}
+      CellRendererComponent={ListCell}
       renderItem={({ item, index }) => renderItem(item, getSegmentPosition(index, items.length))}
       contentContainerStyle={contentStyle}
       keyboardDismissMode="on-drag"
