@@ -25,8 +25,10 @@ export function getSiteName(site: ImportSite): string {
 /** Null if there is nothing to commit. An answer about overlapping items is worth a commit. */
 export function getConfirmLabel(counts: PlanCounts, hasOverlap: boolean): string | null {
   const count = counts.setCount + counts.minifigCount + counts.wishCount + counts.soldCount;
+  const { filledCount } = counts;
+  if (count > 0 && filledCount > 0) return i18n.t('importing.confirmBoth', { count, filledCount });
   if (count > 0) return i18n.t('importing.confirm', { count });
-  if (counts.filledCount > 0) return i18n.t('importing.update', { count: counts.filledCount });
+  if (filledCount > 0) return i18n.t('importing.update', { count: filledCount });
   return hasOverlap ? i18n.t('importing.overlap.save') : null;
 }
 

@@ -207,6 +207,7 @@ export const importing = {
   },
   confirm_one: 'Import 1 item',
   confirm_other: 'Import {{count, number}} items',
+  confirmBoth: 'Import {{count, number}} and update {{filledCount, number}}',
   update_one: 'Update 1 item',
   update_other: 'Update {{count, number}} items',
   nothingToImport: 'Nothing new to import',
