@@ -13,7 +13,7 @@ export const collection = {
   editSale: 'Edit sale',
   paidRetail: 'Paid retail',
   saleStatus: { unsold: 'Unsold', sold: 'Sold' },
-  value: { unsold: 'Value', sold: 'Proceeds' },
+  value: { unsold: 'Value', sold: 'Net proceeds' },
   matchingValue: { unsold: 'Matching value', sold: 'Matching proceeds' },
   profit: { unsold: 'Unrealised profit', sold: 'Realised profit' },
   totals: {

@@ -20,7 +20,7 @@ import {
 import { formatTaxPeriod, listSalesNotes } from '../reportLabels';
 
 const AMOUNT_NAMES = ['proceeds', 'cost', 'fees', 'excluded', 'profit'] as const;
-const TOTAL_STYLE = { fontWeight: 'bold', topBorderStyle: 'thin' } as const;
+const TOTAL_STYLE = { fontWeight: 'bold', topBorderStyle: 'thin', height: 20 } as const;
 
 type Amounts = Record<`${(typeof AMOUNT_NAMES)[number]}Cents`, Cents | null>;
 
