@@ -117,7 +117,6 @@ export const wishlists = {
     retirementCount_one: '{{count, number}} set retiring',
     retirementCount_other: '{{count, number}} sets retiring',
     more: 'Also {{counts}}',
-    moreCount: '+{{count, number}}',
     sheetTitle: 'Wishlist alerts',
     dismiss: {
       target: 'Dismiss the price alert for {{name}}',

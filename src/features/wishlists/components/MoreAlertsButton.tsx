@@ -1,3 +1,4 @@
+import BellPlus from 'lucide-react-native/icons/bell-plus';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,15 +18,7 @@ export function MoreAlertsButton({ alerts, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <Touchable onPress={onPress} style={styles.button}>
-      <Typography
-        variant="captionStrong"
-        tone="accent"
-        align="center"
-        aria-hidden
-        style={styles.count}
-      >
-        {t('wishlists.alert.moreCount', { count: alerts.length })}
-      </Typography>
+      <Icon icon={BellPlus} tone="secondary" size={22} />
       <Typography variant="label" style={styles.label}>
         {t('wishlists.alert.more', { counts: formatAlertCounts(alerts) })}
       </Typography>
@@ -44,6 +37,5 @@ const useStyles = createStyles(({ spacing, touchTarget }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
   },
-  count: { minWidth: 22 },
   label: { flex: 1 },
 }));

@@ -11,7 +11,6 @@ import { useExchange } from '@/runtime/useExchange';
 import { useToday } from '@/runtime/useToday';
 import { createStyles } from '@/theme';
 
-import { formatAlertCounts } from '../alertLabels';
 import { AlertBanner } from './AlertBanner';
 import { MoreAlertsButton } from './MoreAlertsButton';
 import { useWishlistContents } from '../hooks/useWishlistContents';
