@@ -8,9 +8,9 @@ import type { ChecklistEntry } from '@/domain/completion/checklist';
 import { getItemPath } from '@/runtime/navigation/routes';
 import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 
-type Props = { selectedEntries: ChecklistEntry[]; onAdd: () => void };
+type Props = { selectedEntries: ChecklistEntry[]; copyCount: number; onAdd: () => void };
 
-export function SeriesActions({ selectedEntries, onAdd }: Props): ReactElement {
+export function SeriesActions({ selectedEntries, copyCount, onAdd }: Props): ReactElement {
   const { t } = useTranslation();
   const router = useGuardedRouter();
   const [firstEntry] = selectedEntries;
@@ -25,9 +25,7 @@ export function SeriesActions({ selectedEntries, onAdd }: Props): ReactElement {
       />
     );
   }
-  const addButton = (
-    <Button label={t('series.add', { count: selectedEntries.length })} onPress={onAdd} />
-  );
+  const addButton = <Button label={t('series.add', { count: copyCount })} onPress={onAdd} />;
   if (selectedEntries.length > 1) return addButton;
   return (
     <ButtonRow>

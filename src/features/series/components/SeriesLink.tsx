@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { GroupRow } from '@/features/completion/components/GroupRow';
 import { useSetGroups } from '@/features/completion/hooks/useSetGroups';
 
-/** The way from a collectible's page to its checklist. Nothing if the series has no entries yet. */
+/** A row that opens the checklist of `seriesNumber`. Renders nothing if the series has no entries. */
 export function SeriesLink({ seriesNumber }: { seriesNumber: string }): ReactElement | null {
   const { t } = useTranslation();
   const group = useSetGroups('series').data?.find(({ key }) => key === seriesNumber);

@@ -1,6 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -25,29 +24,23 @@ import { useExchange } from '@/runtime/useExchange';
 import { useToday } from '@/runtime/useToday';
 
 import { QuantityRow } from './QuantityRow';
-import {
-  getSeriesPurchaseDefaults,
-  PRICE_SCOPES,
-  seriesPurchaseSchema,
-} from '../schemas/seriesPurchaseSchema';
+import type { SeriesPurchaseForm } from '../hooks/useSeriesPurchaseForm';
+import { PRICE_SCOPES } from '../schemas/seriesPurchaseSchema';
 
 type Props = {
-  visible: boolean;
-  /** Read once, as the form's defaults. Give the sheet a new `key` when they change. */
+  form: SeriesPurchaseForm;
+  /** The entries that have a row in `form`. */
   entries: ChecklistEntry[];
   onAdded: () => void;
   onClose: () => void;
 };
 
-/** Adds the selected entries of a series with one price, condition and date. */
-export function SeriesPurchaseSheet({ entries, onAdded, ...sheetProps }: Props): ReactElement {
+/** Adds the selected entries with one price, condition and date. It is open while mounted. */
+export function SeriesPurchaseSheet({ form, entries, onAdded, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const exchange = useExchange();
-  const { control, handleSubmit, setValue } = useForm({
-    resolver: zodResolver(seriesPurchaseSchema),
-    defaultValues: getSeriesPurchaseDefaults(entries, exchange.currency, today),
-  });
+  const { control, handleSubmit, setValue } = form;
   const [price, priceScope, currency, rows] = useWatch({
     control,
     name: ['price', 'priceScope', 'currency', 'rows'],
@@ -70,9 +63,22 @@ export function SeriesPurchaseSheet({ entries, onAdded, ...sheetProps }: Props):
     return t('series.form.total', { amount: formatMoney(unitCents * count, currency) });
   }
 
+  function renderQuantityRow({ set }: ChecklistEntry): ReactElement {
+    const rowIndex = rows.findIndex(({ setNumber }) => setNumber === set.refId);
+    return (
+      <QuantityRow
+        key={set.refId}
+        set={set}
+        quantity={rows[rowIndex]?.quantity ?? 1}
+        onChange={(quantity) => setValue(`rows.${rowIndex}.quantity`, quantity)}
+      />
+    );
+  }
+
   return (
     <Sheet
-      {...sheetProps}
+      visible
+      onClose={onClose}
       title={t('series.form.title', { name: firstSet?.seriesName ?? '' })}
       footer={
         <>
@@ -124,16 +130,7 @@ export function SeriesPurchaseSheet({ entries, onAdded, ...sheetProps }: Props):
         isOptional
       />
       <LabeledField label={t('series.form.quantities')}>
-        <View>
-          {entries.map(({ set }, index) => (
-            <QuantityRow
-              key={set.refId}
-              set={set}
-              quantity={rows[index]?.quantity ?? 1}
-              onChange={(quantity) => setValue(`rows.${index}.quantity`, quantity)}
-            />
-          ))}
-        </View>
+        <View>{entries.map(renderQuantityRow)}</View>
       </LabeledField>
     </Sheet>
   );

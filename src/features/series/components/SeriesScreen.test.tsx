@@ -19,7 +19,7 @@ async function openSeries(options: TestAppOptions = {}, url = '/series/71045') {
   return app;
 }
 
-function tickFigure(variant: number) {
+function selectFigure(variant: number) {
   return pressControl('checkbox', new RegExp(`^Figure ${variant} `));
 }
 
@@ -28,10 +28,10 @@ function readOwnedItems({ runtime }: TestApp) {
 }
 
 describe('the series checklist', () => {
-  it('logs a whole series one figure at a time in at most 16 taps', async () => {
+  it('adds a whole series one figure at a time in at most 16 taps', async () => {
     const app = await openSeries();
     const taps = [
-      ...Array.from({ length: 12 }, (_, index) => () => tickFigure(index + 1)),
+      ...Array.from({ length: 12 }, (_, index) => () => selectFigure(index + 1)),
       () => pressButton('Add 12'),
       () => pressButton('Retail · $4.99'),
       () => pressButton('Add 12 to collection'),
@@ -46,7 +46,7 @@ describe('the series checklist', () => {
     );
   });
 
-  it('ticks only the missing figures with one tap', async () => {
+  it('selects only the missing figures with one tap', async () => {
     await openSeries({ ownedItems: [buildOwnedItem({ refId: '71045-2' })] });
 
     await pressButton('Tick all missing');
@@ -76,8 +76,8 @@ describe('the series checklist', () => {
 
   it('divides a total price among all copies', async () => {
     const app = await openSeries();
-    await tickFigure(1);
-    await tickFigure(2);
+    await selectFigure(1);
+    await selectFigure(2);
     await pressButton('Add 2');
     await pressButton('One more Figure 2');
     await pressControl('tab', 'Price for all');
@@ -97,7 +97,7 @@ describe('the series checklist', () => {
     ['a vehicle', { ...NO_FIGURES, isCollectibleFigure: false }],
   ])('adds a bag with %s as its set', async (_, overrides) => {
     const app = await openSeries({ sets: [buildSingleListing(2, overrides)] });
-    await tickFigure(2);
+    await selectFigure(2);
     await pressButton('Add 1');
 
     await pressButton('Add 1 to collection');
@@ -109,7 +109,7 @@ describe('the series checklist', () => {
 
   it('adds once on a double tap', async () => {
     const app = await openSeries();
-    await tickFigure(1);
+    await selectFigure(1);
     await pressButton('Add 1');
 
     await doublePressButton('Add 1 to collection');
@@ -117,9 +117,9 @@ describe('the series checklist', () => {
     expect(await readOwnedItems(app)).toHaveLength(1);
   });
 
-  it('keeps the ticks and the price after a failed save', async () => {
+  it('keeps the selection and the price after a failed save', async () => {
     const app = await openSeries();
-    await tickFigure(1);
+    await selectFigure(1);
     await pressButton('Add 1');
     await fillField('Price paid, each', '3.50');
     await failInserts(app, 'owned_items');
@@ -129,6 +129,51 @@ describe('the series checklist', () => {
     await pressButton('Add 1 to collection');
 
     expect(await readOwnedItems(app)).toMatchObject([{ purchasePrice: { cents: 350 } }]);
+  });
+
+  it('keeps the price and the quantities when the selection changes', async () => {
+    const app = await openSeries();
+    await selectFigure(2);
+    await pressButton('Add 1');
+    await fillField('Price paid, each', '3.50');
+    await pressButton('One more Figure 2');
+    await pressButton('Close');
+    await selectFigure(1);
+    await pressButton('Add 3');
+
+    await pressButton('Add 3 to collection');
+
+    expect(await readOwnedItems(app)).toMatchObject([
+      { refId: 'fig-2', quantity: 2, purchasePrice: { cents: 350 } },
+      { refId: 'fig-1', quantity: 1, purchasePrice: { cents: 350 } },
+    ]);
+  });
+
+  it("starts a second purchase without the first one's price", async () => {
+    const app = await openSeries();
+    await selectFigure(1);
+    await pressButton('Add 1');
+    await fillField('Price paid, each', '3.50');
+    await pressButton('Add 1 to collection');
+    await selectFigure(2);
+    await pressButton('Add 1');
+
+    await pressButton('Add 1 to collection');
+
+    expect(await readOwnedItems(app)).toMatchObject([
+      { refId: 'fig-1', purchasePrice: { cents: 350 } },
+      { refId: 'fig-2', purchasePrice: null },
+    ]);
+  });
+
+  it('asks before it discards a selection', async () => {
+    await openSeries({}, '/series');
+    await pressButton(/Series 25/);
+    await selectFigure(1);
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 
   it('explains a series whose contents are not known yet', async () => {
@@ -171,7 +216,7 @@ describe('a collectible figure and its one-bag set', () => {
     const app = await createTestApp(buildSeriesCatalog());
     await seedWishlists(app, { Birthday: [{ refId: '71045-2' }] });
     await renderApp(app, '/series/71045');
-    await tickFigure(2);
+    await selectFigure(2);
     await pressButton('Add 1');
 
     await pressButton('Add 1 to collection');

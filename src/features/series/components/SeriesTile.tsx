@@ -34,7 +34,7 @@ export function SeriesTile({ entry, isSelected, onToggle }: Props): ReactElement
   const ownership = isOwned(entry) ? t('terms.ownedCount', { count: copyCount }) : t('series.need');
 
   function getCaption(): string {
-    // An estimate's label takes the room of the word "Need".
+    // The caption is too narrow for both "Need" and "Est.".
     if (isNeeded && !price?.isEstimated) return joinFacts([t('series.need'), priceText]);
     if (isOwned(entry) && isSelected) return t('series.spare');
     return priceText ?? t('terms.noPrice');

@@ -1,11 +1,9 @@
 import { z } from 'zod';
 
-import type { CalendarDate } from '@/domain/calendar/dates';
 import { ITEM_KINDS } from '@/domain/catalog/catalog';
 import { CONDITIONS, MAX_QUANTITY, type NewOwnedItem } from '@/domain/collection/ownedItem';
-import { type ChecklistSet, getRecordedItem } from '@/domain/completion/checklist';
 import { splitTotalPrice } from '@/domain/completion/splitTotalPrice';
-import { CURRENCIES, type Currency } from '@/domain/money/money';
+import { CURRENCIES } from '@/domain/money/money';
 import { optionalAmountSchema } from '@/features/forms/schemas/fieldSchemas';
 import { pastDateSchema } from '@/features/forms/schemas/pastDateSchema';
 
@@ -20,8 +18,8 @@ export const seriesPurchaseSchema = z
     purchaseDate: pastDateSchema.nullable(),
     rows: z.array(
       z.object({
-        kind: z.enum(ITEM_KINDS),
-        refId: z.string(),
+        setNumber: z.string(),
+        item: z.object({ kind: z.enum(ITEM_KINDS), refId: z.string() }),
         quantity: z.int().min(1).max(MAX_QUANTITY),
       }),
     ),
@@ -31,8 +29,9 @@ export const seriesPurchaseSchema = z
       price !== null && priceScope === 'total'
         ? splitTotalPrice(rows, price)
         : rows.map((row) => ({ ...row, unitCents: price }));
-    return pricedRows.map(({ unitCents, ...row }) => ({
-      ...row,
+    return pricedRows.map(({ item, quantity, unitCents }) => ({
+      ...item,
+      quantity,
       purchasePrice: unitCents === null ? null : { cents: unitCents, currency },
       purchaseDate,
       condition,
@@ -42,18 +41,3 @@ export const seriesPurchaseSchema = z
       ownValue: null,
     }));
   });
-
-export function getSeriesPurchaseDefaults(
-  sets: ChecklistSet[],
-  currency: Currency,
-  today: CalendarDate,
-): z.input<typeof seriesPurchaseSchema> {
-  return {
-    price: '',
-    priceScope: 'each',
-    currency,
-    condition: 'opened',
-    purchaseDate: today,
-    rows: sets.map((set) => ({ ...getRecordedItem(set), quantity: 1 })),
-  };
-}
