@@ -1,4 +1,4 @@
-import ListChecks from 'lucide-react-native/icons/list-checks';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -48,15 +48,15 @@ export function MinifigList({ terms, onCloseSearch, onShowRecords }: Props): Rea
         <ListHeader>
           <SyncStatus />
           {rows.length > 0 && <MinifigTotalsLine figures={rows} />}
-          {terms.length === 0 && (
+          {!!minifigsQuery.data?.length && (
+            <MinifigListControls list={list} onShowRecords={onShowRecords} />
+          )}
+          {minifigsQuery.data?.length === 0 && (
             <Banner
-              icon={ListChecks}
+              icon={ClipboardCheck}
               message={t('series.checklists')}
               onPress={() => router.push('/series')}
             />
-          )}
-          {!!minifigsQuery.data?.length && (
-            <MinifigListControls list={list} onShowRecords={onShowRecords} />
           )}
         </ListHeader>
       }
