@@ -65,6 +65,12 @@ const UNGUARDED_ROUTER_IMPORT = {
   message: 'Navigate with useGuardedRouter, which ignores a double tap.',
 };
 
+const BARE_FLASH_LIST_IMPORT = {
+  name: '@shopify/flash-list',
+  allowTypeImports: true,
+  message: 'Render VirtualList: a bare FlashList can throw when its data shrinks.',
+};
+
 const HERMES_MESSAGE = 'Hermes does not implement this API on every platform.';
 
 module.exports = [
@@ -136,7 +142,12 @@ module.exports = [
         { name: '__DEV__', message: 'Hand development behaviour in from dev/index.ts.' },
         { name: 'crypto', message: HERMES_MESSAGE },
       ],
-      'no-restricted-imports': ['error', ...PACKAGE_ROOT_IMPORTS, UNGUARDED_ROUTER_IMPORT],
+      'no-restricted-imports': [
+        'error',
+        ...PACKAGE_ROOT_IMPORTS,
+        UNGUARDED_ROUTER_IMPORT,
+        BARE_FLASH_LIST_IMPORT,
+      ],
       'no-restricted-properties': [
         'error',
         { property: 'toSorted', message: HERMES_MESSAGE },
@@ -160,7 +171,7 @@ module.exports = [
     },
   },
   {
-    files: ['src/runtime/navigation/*.ts'],
+    files: ['src/runtime/navigation/*.ts', 'src/components/ui/VirtualList.tsx'],
     rules: { 'no-restricted-imports': ['error', ...PACKAGE_ROOT_IMPORTS] },
   },
 ];

@@ -4,8 +4,8 @@ import { type LayoutChangeEvent, View, type ViewProps } from 'react-native';
 type Props = ViewProps & { index: number; ref?: Ref<View> };
 
 /**
- * The `CellRendererComponent` of a `FlashList` that can shrink. A layout event can arrive after its
- * row is gone, and FlashList then throws: https://github.com/Shopify/flash-list/issues/2291
+ * A cell of `VirtualList` that drops a layout event of a removed row. On such an event, FlashList
+ * 2.0.2 and 2.3.3 throw "index out of bounds": https://github.com/Shopify/flash-list/issues/2291
  */
 export function ListCell({ index, onLayout, ...viewProps }: Props): ReactElement {
   const mountedIndex = useRef<number | null>(index);

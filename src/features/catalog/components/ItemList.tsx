@@ -1,9 +1,8 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, type Ref, useMemo } from 'react';
 
 import { getSegmentPosition, type SegmentPosition } from '@/components/ui/CardSegment';
-import { ListCell } from '@/components/ui/ListCell';
-import { useScrollContentStyle } from '@/components/ui/useScrollContentStyle';
+import { VirtualList } from '@/components/ui/VirtualList';
 import type { ListLayout } from '@/domain/user/settings';
 
 import { splitIntoRows, TileRow } from './TileRow';
@@ -35,7 +34,6 @@ export function ItemList<Item>({
   placeholder,
   ...listProps
 }: Props<Item>): ReactElement {
-  const contentStyle = useScrollContentStyle();
   const tileColumnCount = useTileColumnCount();
   const columnCount = layout === 'grid' ? tileColumnCount : 1;
   // With FlashList's `numColumns`, a row keeps a stale height after its tiles are recycled.
@@ -49,22 +47,17 @@ export function ItemList<Item>({
   }
 
   return (
-    <FlashList
+    <VirtualList
       // Row heights that were measured in one layout do not apply to the other.
       key={layout}
       {...listProps}
       data={rows}
-      CellRendererComponent={ListCell}
       keyExtractor={(row) => row.map((item) => keyExtractor(item)).join()}
       renderItem={({ item: row, index }) => renderRow(row, index)}
       ListHeaderComponent={<>{header}</>}
       ListFooterComponent={<>{footer}</>}
       ListEmptyComponent={<>{placeholder}</>}
-      // By default the list scrolls to follow its first visible row when the order changes.
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={contentStyle}
       keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
     />
   );
 }

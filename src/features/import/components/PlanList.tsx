@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,9 +5,8 @@ import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { getSegmentPosition, type SegmentPosition } from '@/components/ui/CardSegment';
 import { Chip } from '@/components/ui/Chip';
-import { ListCell } from '@/components/ui/ListCell';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { useScrollContentStyle } from '@/components/ui/useScrollContentStyle';
+import { VirtualList } from '@/components/ui/VirtualList';
 import { createStyles } from '@/theme';
 
 import { type PlanRow, PlanRowItem } from './PlanRowItem';
@@ -42,7 +40,6 @@ export function PlanList({
   onFindMatch,
 }: Props): ReactElement {
   const styles = useStyles();
-  const contentStyle = useScrollContentStyle();
   const { t } = useTranslation();
   const [chosenGroupName, setChosenGroupName] = useState<GroupName>('added');
   const [isExpanded, setIsExpanded] = useState(false);
@@ -98,12 +95,9 @@ export function PlanList({
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={items}
-      CellRendererComponent={ListCell}
       getItemType={(item) => typeof item}
-      contentContainerStyle={contentStyle}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <View style={styles.block}>
           {header}

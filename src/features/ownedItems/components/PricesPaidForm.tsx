@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,7 +10,7 @@ import { KeyboardSafeView } from '@/components/ui/KeyboardSafeView';
 import { Screen } from '@/components/ui/Screen';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { showToast } from '@/components/ui/Toast';
-import { useScrollContentStyle } from '@/components/ui/useScrollContentStyle';
+import { VirtualList } from '@/components/ui/VirtualList';
 import type { UnpricedPurchase } from '@/domain/collection/pricePaid';
 import { CurrencySheet } from '@/features/forms/components/CurrencySheet';
 import { DiscardSheet } from '@/features/forms/components/DiscardSheet';
@@ -27,7 +27,6 @@ import { editOwnedItems } from '../services/editOwnedItems';
 /** A saved purchase leaves `purchases`, so a long list can be saved in several batches. */
 export function PricesPaidForm({ purchases }: { purchases: UnpricedPurchase[] }): ReactElement {
   const { t } = useTranslation();
-  const contentStyle = useScrollContentStyle();
   const listRef = useRef<FlashListRef<PriceDraft>>(null);
   const focusOrder = useFocusOrder();
   const [currency, setCurrency] = useState(useExchange().currency);
@@ -88,7 +87,7 @@ export function PricesPaidForm({ purchases }: { purchases: UnpricedPurchase[] })
         }
         footer={footer}
       >
-        <FlashList
+        <VirtualList
           ref={listRef}
           data={drafts}
           keyExtractor={({ id }) => id}
@@ -108,9 +107,6 @@ export function PricesPaidForm({ purchases }: { purchases: UnpricedPurchase[] })
             />
           )}
           ListHeaderComponent={<PricesPaidHeader priceDrafts={priceDrafts} />}
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={contentStyle}
-          keyboardShouldPersistTaps="handled"
         />
         <CurrencySheet
           visible={isChoosingCurrency}

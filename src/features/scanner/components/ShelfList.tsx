@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Library from 'lucide-react-native/icons/library';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,11 +6,10 @@ import { BadgedIllustration } from '@/components/ui/BadgedIllustration';
 import { getSegmentPosition } from '@/components/ui/CardSegment';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
-import { ListCell } from '@/components/ui/ListCell';
 import { ListHeader } from '@/components/ui/ListHeader';
 import { ListSkeleton } from '@/components/ui/ListSkeleton';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { useScrollContentStyle } from '@/components/ui/useScrollContentStyle';
+import { VirtualList } from '@/components/ui/VirtualList';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
 import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 
@@ -22,7 +20,6 @@ import { useShelfSets } from '../hooks/useShelfSets';
 export function ShelfList(): ReactElement {
   const { t } = useTranslation();
   const router = useGuardedRouter();
-  const contentStyle = useScrollContentStyle();
   const { updateEntries } = useShelfActions();
   const { data: sets = [], isPending, isError, refetch } = useShelfSets();
   const setNumbers = sets.map(({ setNumber }) => setNumber);
@@ -53,9 +50,8 @@ export function ShelfList(): ReactElement {
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={sets}
-      CellRendererComponent={ListCell}
       keyExtractor={({ setNumber }) => setNumber}
       renderItem={({ item, index }) => (
         <ShelfRow shelfSet={item} {...getSegmentPosition(index, sets.length)} />
@@ -72,7 +68,6 @@ export function ShelfList(): ReactElement {
         ) : null
       }
       ListEmptyComponent={renderPlaceholder()}
-      contentContainerStyle={contentStyle}
     />
   );
 }

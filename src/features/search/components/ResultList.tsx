@@ -1,13 +1,12 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { getSegmentPosition, type SegmentPosition } from '@/components/ui/CardSegment';
-import { ListCell } from '@/components/ui/ListCell';
 import { ListCount } from '@/components/ui/ListCount';
 import { Typography } from '@/components/ui/Typography';
-import { useScrollContentStyle } from '@/components/ui/useScrollContentStyle';
+import { VirtualList } from '@/components/ui/VirtualList';
 import { type CatalogItem, getItemKey, type ItemKind } from '@/domain/catalog/catalog';
 import { createStyles } from '@/theme';
 
@@ -33,7 +32,6 @@ export function ResultList<Item extends CatalogItem>({
 }: Props<Item>): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
-  const contentStyle = useScrollContentStyle();
   const list = useRef<FlashListRef<Item>>(null);
   const { items, matchCount, correctedQuery, isPartial } = result;
   const counts = { count: matchCount, shownCount: items.length };
@@ -67,16 +65,12 @@ export function ResultList<Item extends CatalogItem>({
   );
 
   return (
-    <FlashList
+    <VirtualList
       ref={list}
       data={items}
       keyExtractor={getItemKey}
-      CellRendererComponent={ListCell}
       renderItem={({ item, index }) => renderItem(item, getSegmentPosition(index, items.length))}
-      contentContainerStyle={contentStyle}
       keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={items.length > 0 ? header : null}
       ListFooterComponent={isTruncated ? footer : null}
       ListEmptyComponent={<>{placeholder}</>}

@@ -1,11 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 
-import { ListCell } from '@/components/ui/ListCell';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Typography } from '@/components/ui/Typography';
-import { useScrollContentStyle } from '@/components/ui/useScrollContentStyle';
+import { VirtualList } from '@/components/ui/VirtualList';
 import {
   listThemeSections,
   type OwnershipFilter,
@@ -60,7 +58,6 @@ type Props = {
 /** A full-screen virtualised grid of sets under a heading for each section. */
 export function ThemeSectionList({ entries, filter, header, placeholder }: Props): ReactElement {
   const styles = useStyles();
-  const contentStyle = useScrollContentStyle();
   const columnCount = useChecklistColumnCount();
   const { isRefreshing, onRefresh } = useManualRefresh();
   const rows = useMemo(
@@ -91,17 +88,14 @@ export function ThemeSectionList({ entries, filter, header, placeholder }: Props
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={rows}
-      CellRendererComponent={ListCell}
       keyExtractor={getRowKey}
       getItemType={({ type }) => type}
       renderItem={({ item }) => renderRow(item)}
       ListHeaderComponent={header}
       ListEmptyComponent={placeholder}
       ListFooterComponent={rows.length > 0 ? SimulatedPricesNote : null}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={contentStyle}
       refreshing={isRefreshing}
       onRefresh={onRefresh}
     />

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,11 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { BadgedIllustration } from '@/components/ui/BadgedIllustration';
 import { getSegmentPosition } from '@/components/ui/CardSegment';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ListCell } from '@/components/ui/ListCell';
 import { ListHeader } from '@/components/ui/ListHeader';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Typography } from '@/components/ui/Typography';
-import { useScrollContentStyle } from '@/components/ui/useScrollContentStyle';
+import { VirtualList } from '@/components/ui/VirtualList';
 import { getItemKey } from '@/domain/catalog/catalog';
 import type { ValueChange } from '@/domain/portfolio/valueChange';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
@@ -22,20 +20,17 @@ import { formatChangePeriod } from '../changeLabels';
 
 export function PriceMoveList({ change }: { change: ValueChange }): ReactElement {
   const { t } = useTranslation();
-  const contentStyle = useScrollContentStyle();
   const period = formatChangePeriod(change.startDate, useToday());
   const { moves } = change;
   const extent = [moves.at(-1)?.changeCents ?? 0, moves[0]?.changeCents ?? 0] as const;
 
   return (
-    <FlashList
+    <VirtualList
       data={moves}
-      CellRendererComponent={ListCell}
       keyExtractor={({ item, condition }) => `${getItemKey(item)} ${condition}`}
       renderItem={({ item: move, index }) => (
         <PriceMoveRow move={move} extent={extent} {...getSegmentPosition(index, moves.length)} />
       )}
-      contentContainerStyle={contentStyle}
       ListHeaderComponent={
         <ListHeader>
           <SyncStatus />

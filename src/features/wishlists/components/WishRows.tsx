@@ -1,10 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 
 import { getSegmentPosition } from '@/components/ui/CardSegment';
-import { ListCell } from '@/components/ui/ListCell';
-import { useScrollContentStyle } from '@/components/ui/useScrollContentStyle';
 import { useTabScrollRef } from '@/components/ui/useTabScrollRef';
+import { VirtualList } from '@/components/ui/VirtualList';
 import type { Wish, WishlistContents } from '@/domain/wishlists/wishlist';
 import type { ValuedWish } from '@/domain/wishlists/wishValues';
 import { getItemName } from '@/features/catalog/itemLabels';
@@ -30,7 +29,6 @@ type Props = {
 /** The items of one list, and the sheets that act on an item. */
 export function WishRows({ wishes, wishlists, header, placeholder }: Props): ReactElement {
   const router = useGuardedRouter();
-  const contentStyle = useScrollContentStyle();
   const listRef = useTabScrollRef<FlashListRef<ValuedWish>>();
   const { isRefreshing, onRefresh } = useManualRefresh();
   const removeWishes = useWishRemoval();
@@ -59,10 +57,9 @@ export function WishRows({ wishes, wishlists, header, placeholder }: Props): Rea
 
   return (
     <>
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={wishes}
-        CellRendererComponent={ListCell}
         keyExtractor={({ wishItem }) => wishItem.id}
         renderItem={({ item: wish, index }) => (
           <WishRow
@@ -74,10 +71,6 @@ export function WishRows({ wishes, wishlists, header, placeholder }: Props): Rea
         )}
         ListHeaderComponent={header}
         ListEmptyComponent={placeholder}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={contentStyle}
-        // A tap in a sheet that the header opens passes through this list's responder first.
-        keyboardShouldPersistTaps="handled"
         refreshing={isRefreshing}
         onRefresh={onRefresh}
       />
