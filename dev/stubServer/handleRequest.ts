@@ -1,6 +1,6 @@
 import { ROUTES } from './routes';
 
-export interface StubResponse {
+interface StubResponse {
   status: number;
   body?: unknown;
 }

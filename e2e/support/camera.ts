@@ -7,7 +7,7 @@ import sharp from 'sharp';
 import { findChromium } from './environment';
 import { test as baseTest } from './test';
 
-export interface PrintedCode {
+interface PrintedCode {
   symbology: 'ean13' | 'upca' | 'datamatrix';
   text: string;
 }

@@ -1,6 +1,6 @@
 import type { SqlConnection } from './database';
 
-export interface StoredValue<Value> {
+interface StoredValue<Value> {
   read(sql: SqlConnection): Promise<Value>;
   write(sql: SqlConnection, value: Value): Promise<void>;
 }

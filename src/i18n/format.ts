@@ -19,7 +19,7 @@ const DATE_PATTERNS = {
   year: 'yyyy',
 } as const;
 
-export type DateStyle = keyof typeof DATE_PATTERNS;
+type DateStyle = keyof typeof DATE_PATTERNS;
 
 export interface MoneyFormatOptions {
   /** Prefixes a positive amount with a plus sign. */

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 const LEGAL_PAGE_NAMES = ['privacyPolicy', 'termsOfUse'] as const;
 
-export interface LegalPage {
+interface LegalPage {
   name: (typeof LEGAL_PAGE_NAMES)[number];
   url: string;
 }

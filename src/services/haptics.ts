@@ -7,7 +7,7 @@ import {
 } from 'expo-haptics';
 import { Platform } from 'react-native';
 
-export type Haptic = 'selection' | 'success' | 'warning' | 'error';
+type Haptic = 'selection' | 'success' | 'warning' | 'error';
 
 const IOS_NOTIFICATION_TYPES = {
   success: NotificationFeedbackType.Success,

@@ -6,7 +6,7 @@ import { createStyles, getToneColors, useTheme, type Tone } from '@/theme';
 
 import { createScale, getExtent } from './geometry';
 
-export type Bar = {
+type Bar = {
   label: string;
   value: number;
   valueLabel: string;

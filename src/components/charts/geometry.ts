@@ -1,4 +1,4 @@
-export type Position = { x: number; y: number };
+type Position = { x: number; y: number };
 export type Interval = readonly [start: number, end: number];
 export type Scale = (value: number) => number;
 

@@ -6,7 +6,7 @@ import type { Tone } from '@/theme';
 import { createScale, getExtent, type Interval, type Scale } from './geometry';
 import { getValueTicks } from './ticks';
 
-export type BandPoint = { day: EpochDay; lowCents: Cents; highCents: Cents };
+type BandPoint = { day: EpochDay; lowCents: Cents; highCents: Cents };
 
 export type SeriesPoint = ChartPoint & { isApproximate?: boolean };
 

@@ -8,7 +8,7 @@ const MIN_DAYS_FOR_MONTH_TICKS = 120;
 const MAX_DAYS_FOR_MONTH_NAMES = 367;
 const MIN_DAYS_FOR_YEAR_TICKS = 730;
 
-export type DateTicks = { days: EpochDay[]; style: 'dayMonth' | 'month' | 'monthYear' | 'year' };
+type DateTicks = { days: EpochDay[]; style: 'dayMonth' | 'month' | 'monthYear' | 'year' };
 
 /** Two to five round amounts that enclose `min` and `max`. The step is 1, 2 or 5 × 10ⁿ units. */
 export function getValueTicks(min: Cents, max: Cents): Cents[] {

@@ -12,7 +12,7 @@ const MAX_SET_COUNT = 100_000;
 const MAX_TOP_PERCENT = 50;
 
 /** All that the leaderboard learns about a collection. */
-export interface LeaderboardScore {
+interface LeaderboardScore {
   setCount: number;
   valueBand: number;
 }

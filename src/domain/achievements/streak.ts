@@ -7,7 +7,7 @@ export interface Streak {
   lastUtcOffsetMinutes: number | null;
 }
 
-export interface AppOpen {
+interface AppOpen {
   /** The device's local date. */
   date: CalendarDate;
   /** Positive east of UTC. */

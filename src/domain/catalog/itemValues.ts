@@ -3,7 +3,7 @@ import type { Cents } from '../money/money';
 import type { ValuedHolding } from '../portfolio/portfolio';
 
 /** All priced copies of one item, whatever their condition. */
-export interface ItemValue {
+interface ItemValue {
   item: ItemSummary;
   quantity: number;
   valueCents: Cents;

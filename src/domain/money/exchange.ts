@@ -2,7 +2,7 @@ import { type Cents, CURRENCIES, type Currency, type Money, roundCents } from '.
 import type { CalendarDate } from '../calendar/dates';
 
 /** One currency's rates as parallel arrays, oldest first. */
-export interface FxSeries {
+interface FxSeries {
   dates: CalendarDate[];
   /** Millionths of a unit per US dollar. Integers keep a conversion exact to the cent. */
   microsPerUsd: number[];

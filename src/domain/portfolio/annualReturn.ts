@@ -2,7 +2,7 @@ import type { ValuedHolding } from './portfolio';
 import { type CalendarDate, type EpochDay, toEpochDay } from '../calendar/dates';
 import type { Cents } from '../money/money';
 
-export type AnnualReturn =
+type AnnualReturn =
   | { status: 'known'; percent: number; excludedCopyCount: number }
   | { status: 'noPurchases' | 'tooRecent' | 'outOfRange' };
 

@@ -21,7 +21,7 @@ export interface Baseline {
   pricesByItemKey: Map<string, Record<PriceType, BaselinePrice | null>>;
 }
 
-export interface CatalogState {
+interface CatalogState {
   /** The server's UTC timestamp of the cached version. */
   publishedAt: string;
   fxTable: FxTable;

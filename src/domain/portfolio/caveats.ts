@@ -9,14 +9,14 @@ import type { Cents } from '../money/money';
 export const VALUE_CAVEATS = ['estimated', 'outdated', 'unpriced', 'ownValue'] as const;
 export type ValueCaveat = (typeof VALUE_CAVEATS)[number];
 
-export interface CaveatTotal {
+interface CaveatTotal {
   caveat: ValueCaveat;
   copyCount: number;
   valueCents: Cents;
 }
 
 /** Value − `valueWithoutCostCents` − cost + `costWithoutValueCents` = profit. */
-export interface ProfitExclusions {
+interface ProfitExclusions {
   valueWithoutCostCents: Cents;
   costWithoutValueCents: Cents;
 }

@@ -10,7 +10,7 @@ import { convertUsd } from '../money/exchange';
 import { type Cents, roundCents } from '../money/money';
 
 /** One point of the portfolio chart, in the exchange's currency. */
-export interface PortfolioSample {
+interface PortfolioSample {
   date: CalendarDate;
   valueCents: Cents;
   investedCents: Cents;

@@ -31,7 +31,7 @@ export interface RebuildInputs extends ValueChangeInputs {
   today: CalendarDate;
 }
 
-export interface SampleDate {
+interface SampleDate {
   date: CalendarDate;
   /** The next date with a saved value. Later prices were not known then, so `date` ignores them. */
   lastPriceDate: CalendarDate;

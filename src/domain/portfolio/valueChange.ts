@@ -16,7 +16,7 @@ import { convertMoney, type Exchange, getExchangeOn } from '../money/exchange';
 import { type Cents, getPercentChange } from '../money/money';
 
 export const CHANGE_CAUSES = ['prices', 'exchangeRate', 'bought', 'sold', 'revalued'] as const;
-export type ChangeCause = (typeof CHANGE_CAUSES)[number];
+type ChangeCause = (typeof CHANGE_CAUSES)[number];
 
 /** The market price movement of the copies of one item and condition that were held throughout. */
 export interface PriceMove {

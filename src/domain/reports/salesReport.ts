@@ -41,7 +41,7 @@ export interface SalesTotals {
   approximateCount: number;
 }
 
-export interface SalesPeriod {
+interface SalesPeriod {
   /** Newest first. */
   sales: ReportedSale[];
   totals: SalesTotals;

@@ -26,7 +26,7 @@ export interface ForecastRange {
   highCents: Cents;
 }
 
-export interface ForecastPoint extends ForecastRange {
+interface ForecastPoint extends ForecastRange {
   day: EpochDay;
 }
 

@@ -22,7 +22,7 @@ export interface RetirementAlert extends AlertBase {
 
 export type WishAlert = TargetAlert | RetirementAlert;
 
-export interface AlertEvaluation {
+interface AlertEvaluation {
   /** The alerts that need a notification. */
   newAlerts: WishAlert[];
   /** The wish items whose alert state has changed, with the new state. */

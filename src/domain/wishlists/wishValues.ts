@@ -19,7 +19,7 @@ export interface ValuedWish extends Wish {
   isReached: boolean;
 }
 
-export interface WishTotals {
+interface WishTotals {
   /** The sum of the known prices. */
   priceCents: Cents;
   reachedCount: number;

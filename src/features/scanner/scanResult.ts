@@ -1,6 +1,6 @@
 import type { BagCode, CatalogItem, CatalogSet } from '@/domain/catalog/catalog';
 
-export type NotFoundCause =
+type NotFoundCause =
   | 'unknownBarcode'
   | 'invalidBarcode'
   | 'unknownBag'

@@ -43,7 +43,7 @@ export function getSeriesHref(seriesNumber: string): Href {
 }
 
 /** Initial values of the wish form. */
-export interface AddWishDefaults {
+interface AddWishDefaults {
   /** Without it, the form starts on the first list that lacks the item. */
   wishlistId?: string;
   /** The target, in the display currency. */

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 
 import { runAfterSheetDismissal } from './sheetDismissal';
 
-export interface GuardedRouter {
+interface GuardedRouter {
   push: (href: Href) => void;
   navigate: (href: Href) => void;
   replace: (href: Href) => void;

@@ -5,7 +5,7 @@ import { playHaptic } from '@/services/haptics';
 
 import { type Command, type CommandOptions, useCommand } from './useCommand';
 
-export interface FormCommand<Input> extends Command<Input> {
+interface FormCommand<Input> extends Command<Input> {
   /** For the `error` of a `FormScreen` or `ConfirmSheet`. */
   errorMessage: string | undefined;
 }

@@ -22,7 +22,7 @@ export interface UnknownWord {
 }
 
 /** The first row whose amount differs between the two bases. */
-export interface BasisExample {
+interface BasisExample {
   field: BasisField;
   amountText: string;
   copyCount: number;

@@ -4,7 +4,7 @@ import { findHighest } from './findHighest';
 import { truncateLabel } from './text';
 
 /** The parts of a cell such as `2x 75192 Millennium Falcon`. */
-export interface NumberCell {
+interface NumberCell {
   number: string;
   name?: string;
   quantity?: string;

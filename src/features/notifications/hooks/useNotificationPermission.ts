@@ -9,7 +9,7 @@ import type { PermissionState } from '@/services/types';
 
 import { PERMISSION_QUERY_KEY, promptForNotifications } from '../services/permission';
 
-export interface NotificationPermission {
+interface NotificationPermission {
   /** Undefined while loading. */
   state: PermissionState | undefined;
   /** Shows the system prompt or, once that has been answered, opens the system settings. */

@@ -2,7 +2,7 @@ import { type PermissionResponse, useCameraPermissions } from 'expo-camera';
 
 import { useForegroundTask } from '@/runtime/useForegroundTask';
 
-export interface CameraAccess {
+interface CameraAccess {
   /** Null until the system has answered. */
   permission: PermissionResponse | null;
   requestPermission: () => void;

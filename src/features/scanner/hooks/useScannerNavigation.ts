@@ -4,7 +4,7 @@ import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 
 import { dismissResult } from '../scannerStore';
 
-export interface ScannerNavigation {
+interface ScannerNavigation {
   openAddForm: (item: ItemRef, defaults?: AddItemDefaults) => void;
   openManualSearch: () => void;
 }

@@ -7,7 +7,7 @@ import { useRuntime } from '@/runtime/context';
 import { addToShelf, removeFromShelf, updateShelfEntries } from '../services/editShelf';
 import { reportSaveFailure } from '../services/feedback';
 
-export interface ShelfActions {
+interface ShelfActions {
   updateEntries: (setNumbers: string[], changes: Partial<ShelfEntry>) => void;
   /** Offers an undo. */
   removeEntries: (setNumbers: string[]) => void;

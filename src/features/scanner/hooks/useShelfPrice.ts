@@ -7,7 +7,7 @@ import { useScannerStore } from '../scannerStore';
 import { useShelfActions } from './useShelfActions';
 import { useShelfSets } from './useShelfSets';
 
-export interface ShelfPrice {
+interface ShelfPrice {
   /** Null while the field is blank or invalid. */
   shelfCents: Cents | null;
   fieldProps: { value: string; error?: string; onChangeText: (text: string) => void };

@@ -4,7 +4,7 @@ import { NewerDatabaseError } from '@/db/migrations';
 import { getRuntime, type Runtime } from '@/runtime/runtime';
 import { useServices } from '@/services/context';
 
-export type Startup =
+type Startup =
   | { state: 'opening' }
   | { state: 'openFailed' | 'newerDatabase' }
   | { state: 'open'; runtime: Runtime };

@@ -6,7 +6,7 @@ import { useRuntime } from '@/runtime/context';
 
 import { syncCatalog } from '../services/syncCatalog';
 
-export interface ManualRefresh {
+interface ManualRefresh {
   isRefreshing: boolean;
   onRefresh: () => void;
 }

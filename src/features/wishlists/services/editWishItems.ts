@@ -14,7 +14,7 @@ import type { Runtime } from '@/runtime/runtime';
 import { appendWishlist } from './editWishlists';
 
 /** An existing list, or the name of one to create in the same transaction. */
-export type WishDestination = Wishlist | Pick<Wishlist, 'name'>;
+type WishDestination = Wishlist | Pick<Wishlist, 'name'>;
 
 export interface WishDetails extends WishTarget {
   destination: WishDestination;
