@@ -5,6 +5,7 @@
  * null. Skipped rows, warnings, open questions and unread columns go to standard error.
  */
 import { readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
 
 import { IMPORT_SITES, type ImportSite } from '@/domain/collection/importSite';
 import { CONDITIONS } from '@/domain/collection/ownedItem';
@@ -36,7 +37,11 @@ async function mapFileArgument([siteName, filePath]: string[]): Promise<SheetMap
     throw new Error(`Usage: npm run -s import:parse -- ${IMPORT_SITES.join('|')} FILE`);
   }
   assertFileSize(statSync(filePath).size);
-  const mappings = mapSheets(await readSheets(readFileSync(filePath)), site);
+  const mappings = mapSheets(
+    await readSheets(readFileSync(filePath)),
+    site,
+    path.basename(filePath),
+  );
   const problem = findMappingProblem(mappings, site);
   if (problem) throw new ImportFileError(problem);
   const detectedSite = getFileLayout(mappings).site;
@@ -59,8 +64,9 @@ function printEntry(entry: FileEntry, site: ImportSite): void {
   const isBricklinkSet = site === 'bricklink' && kind === 'set';
   const refId = isBricklinkSet ? translateBricklinkNumber(entry.refId) : entry.refId;
   if (refId === null) return printSkippedRow({ label, reason: 'seriesMultipack' });
-  if (sale?.price === null && site !== 'spreadsheet')
+  if (sale?.price === null && site !== 'spreadsheet') {
     return printSkippedRow({ label, reason: 'sold' });
+  }
 
   const hasAmbiguousDate = isAmbiguousDate(purchaseDate);
   console.log(

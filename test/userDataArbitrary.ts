@@ -94,6 +94,7 @@ export const userDataArbitrary = fc
       }),
       (copies) => `${copies.site} ${copies.listNumber} ${copies.kind} ${copies.refId}`,
     ),
+    pickedMatches: fc.array(fc.record({ rowText: text, kind, refId })),
     filledWishlists: buildKeyedArray(filledWishlist, (wishlist) =>
       getWishlistNameKey(wishlist.name),
     ),

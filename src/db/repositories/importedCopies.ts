@@ -1,12 +1,15 @@
 import type { CatalogItem } from '@/domain/catalog/catalog';
-import type { ImportedCopies, ImportList } from '@/domain/collection/importSite';
+import type { ImportedCopies, ImportList, PickedMatch } from '@/domain/collection/importSite';
 
 import { upsertRows } from '../bulkInsert';
 import type { SqlConnection } from '../database';
+import { defineStoredValue } from '../storedValue';
 import { listCatalogItems } from './catalog';
 import { COLLECTIBLE_PAIRS_QUERY } from './collectibles';
 
 type ImportedCopiesRow = Omit<ImportedCopies, 'isWished'> & { isWished: number };
+
+export const storedPickedMatches = defineStoredValue<PickedMatch[]>('pickedMatches', []);
 
 export async function listImportedCopies(sql: SqlConnection): Promise<ImportedCopies[]> {
   const rows = await sql.getAllAsync<ImportedCopiesRow>(

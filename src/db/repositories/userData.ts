@@ -5,7 +5,7 @@ import type { SqlConnection } from '../database';
 import { applyMigrations } from '../migrations';
 import { defineStoredValue } from '../storedValue';
 import { listBadges, saveBadges, storedStreak } from './achievements';
-import { listImportedCopies, saveImportedCopies } from './importedCopies';
+import { listImportedCopies, saveImportedCopies, storedPickedMatches } from './importedCopies';
 import { storedLastImport } from './importUndo';
 import { listOwnedItems, saveOwnedItems } from './ownedItems';
 import { listOwnValueChanges, saveOwnValueChanges } from './ownValueChanges';
@@ -20,6 +20,7 @@ export async function readUserData(sql: SqlConnection): Promise<UserData> {
     settings: await storedSettings.read(sql),
     ownedItems: await listOwnedItems(sql),
     importedCopies: await listImportedCopies(sql),
+    pickedMatches: await storedPickedMatches.read(sql),
     wishlists: await listWishlists(sql),
     wishItems: await listWishItems(sql),
     portfolioPoints: await listPortfolioPoints(sql),
@@ -56,6 +57,7 @@ export async function writeUserData(sql: SqlConnection, userData: UserData): Pro
   await storedSettings.write(sql, userData.settings);
   await saveOwnedItems(sql, userData.ownedItems);
   await saveImportedCopies(sql, userData.importedCopies);
+  await storedPickedMatches.write(sql, userData.pickedMatches);
   await storedLastImport.write(sql, null);
   await saveWishlists(sql, userData.wishlists);
   await saveWishItems(sql, userData.wishItems);

@@ -31,3 +31,9 @@ export interface ImportedCopies extends ImportList, ItemRef {
   /** Of the item's rows at the latest import; null if unknown. */
   checksum: number | null;
 }
+
+/** The item that the user picked by search for a row that the catalog did not match. */
+export interface PickedMatch extends ItemRef {
+  /** The row's number and name in lower case, which identify it in a later file. */
+  rowText: string;
+}

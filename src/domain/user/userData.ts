@@ -1,7 +1,7 @@
 import { DEFAULT_SETTINGS, type Settings } from './settings';
 import type { EarnedBadge } from '../achievements/badges';
 import { INITIAL_STREAK, type Streak } from '../achievements/streak';
-import type { ImportedCopies } from '../collection/importSite';
+import type { ImportedCopies, PickedMatch } from '../collection/importSite';
 import { countItems, type ItemCounts } from '../collection/itemCounts';
 import type { OwnedItem } from '../collection/ownedItem';
 import type { OwnValueChange } from '../portfolio/ownValueChanges';
@@ -13,6 +13,7 @@ export interface UserData {
   settings: Settings;
   ownedItems: OwnedItem[];
   importedCopies: ImportedCopies[];
+  pickedMatches: PickedMatch[];
   wishlists: Wishlist[];
   wishItems: WishItem[];
   portfolioPoints: PortfolioPoint[];
@@ -25,6 +26,7 @@ export const EMPTY_USER_DATA: UserData = {
   settings: DEFAULT_SETTINGS,
   ownedItems: [],
   importedCopies: [],
+  pickedMatches: [],
   wishlists: [],
   wishItems: [],
   portfolioPoints: [],

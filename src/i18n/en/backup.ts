@@ -31,7 +31,7 @@ export const backup = {
       'Choose a Studbook backup to bring back your collection, wishlists, history and badges. You’ll see what it holds before anything changes.',
     chooseFile: 'Choose backup file',
     chooseAnotherFile: 'Choose another file',
-    importInstead: 'Import from another site',
+    importInstead: 'Import a list instead',
     problemTitle: 'This file can’t be restored',
     problems: {
       unreadable: 'The file couldn’t be opened. Save it to this phone and try again.',

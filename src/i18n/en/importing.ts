@@ -46,6 +46,8 @@ export const importing = {
     backupFile: 'This is a Studbook backup, so restore it instead.',
     partsList:
       'This is a parts list. Studbook tracks sets and minifigures, so export a list of those.',
+    receivedOrders:
+      'These are orders that your store received, so their prices aren’t what you paid. Download the orders you placed, or your store inventory.',
     unknownXml: 'This XML file isn’t a BrickLink wanted list, store inventory or order.',
     unclosedQuote:
       'A quotation mark in row {{lineNumber}} is never closed. Fix it or download the export again.',
@@ -103,9 +105,9 @@ export const importing = {
     },
     undatedSale: {
       title: 'What about sales without a date?',
-      detail_one: '1 sale has none. The date decides its tax year, and you can change it later.',
+      detail_one: '1 sale has none. Dated today, it counts in this tax year until you change it.',
       detail_other:
-        '{{count, number}} sales have none. The date decides their tax year, and you can change it later.',
+        '{{count, number}} sales have none. Dated today, they count in this tax year until you change them.',
     },
   },
   answers: {
@@ -167,7 +169,8 @@ export const importing = {
     notOwned: 'The row counts no owned or wanted copies',
     insideSets: 'No loose copy; figures in your sets appear by themselves',
     sold: 'Sold, but has no sale price. Add one to the file to record the sale',
-    undatedSale: 'Sold, with no sale date',
+    undatedSale: 'Sold, but has no sale date. Add one to the file, or choose below',
+    futureSale: 'The sale date is in the future',
     cancelledOrder: 'The order was cancelled',
     alreadyFilled: 'Every wanted copy is marked as bought',
     unknownStatus: 'Its status isn’t a known word for owned, wanted or sold',
@@ -184,6 +187,7 @@ export const importing = {
     invalidQuantity: 'The quantity can’t be read',
     extraCells: 'More cells than the file has columns',
     totalRow: 'A row of totals',
+    noItem: 'The row names no item',
     seriesMultipack: 'A multipack that the catalogue numbers differently',
     unknownSet: 'Not in the catalogue',
     unknownMinifig: 'Not in the catalogue',
@@ -199,7 +203,7 @@ export const importing = {
     ambiguousPrice: 'Price “{{cellText}}” may have decimals or thousands, and is left blank',
     feesCurrency: 'Fees “{{cellText}}” aren’t in the sale’s currency and are left out',
     unusedSalePrice: 'Nothing marks the row as sold, so sale price “{{cellText}}” is left out',
-    saleDatedToday: 'The sale has no past date, so it is dated today',
+    saleDatedToday: 'The sale has no date, so it is dated today',
     longNote: 'The note is cut to its first {{longNote, number}} characters',
     longLocation: 'The location is cut to its first {{longLocation}} characters',
     invalidDate: 'Date “{{cellText}}” can’t be read and is left blank',

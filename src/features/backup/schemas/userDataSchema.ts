@@ -118,6 +118,7 @@ export const userDataSchema: z.ZodType<UserData> = z
     settings: settingsSchema,
     ownedItems: z.array(ownedItemSchema).transform(assignPurchaseIds),
     importedCopies: z.array(importedCopiesSchema),
+    pickedMatches: z.array(z.object({ rowText: z.string(), ...itemRefFields })).default([]),
     wishlists: z.array(z.object({ id: idSchema, name: z.string().min(1), order: z.int() })),
     wishItems: z.array(wishItemSchema),
     portfolioPoints: z.array(

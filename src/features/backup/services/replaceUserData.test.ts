@@ -19,7 +19,7 @@ import VERSION_1_FILE from '../fixtures/backupVersion1.json';
 const VERSION_1_BACKUP = parseBackup(encodeLines(JSON.stringify(VERSION_1_FILE)));
 
 describe('restoreBackup', () => {
-  it('brings back exactly what another device exported', async () => {
+  it('restores exactly what another device exported', async () => {
     const source = await createTestApp();
     const target = await createTestApp({ ownedItems: [buildOwnedItem()] });
     // A restored `anonId` is posted to the leaderboard.

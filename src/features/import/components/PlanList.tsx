@@ -11,7 +11,7 @@ import { createStyles } from '@/theme';
 
 import { type PlanRow, PlanRowItem } from './PlanRowItem';
 import type { ImportPlan } from '../plan/importPlan';
-import { getRowKey } from '../plan/matching';
+import { getRowKey } from '../plan/pickedMatches';
 import { needsAttention } from '../plan/skipReasons';
 import type { FileEntry } from '../readers/types';
 

@@ -20,7 +20,7 @@ import { PlanList } from './PlanList';
 import { QuestionCard } from './QuestionCard';
 import { UnreadColumnsBanner } from './UnreadColumnsBanner';
 import { buildImportPlan, countPlannedItems, type ImportChoices } from '../plan/importPlan';
-import { applyPickedItems, getRowKey } from '../plan/matching';
+import { applyPickedItems, getRowKey } from '../plan/pickedMatches';
 import { getDefaultAnswers } from '../plan/questions';
 import type { FileEntry } from '../readers/types';
 import { commitImport, type ImportReceipt } from '../services/commitImport';

@@ -8,9 +8,17 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { getAnswerLabel } from '../importLabels';
 import { Question } from './Question';
 import type { ImportPlan } from '../plan/importPlan';
-import { type Answers, listQuestions, QUESTION_OPTIONS } from '../plan/questions';
+import {
+  type Answers,
+  listQuestions,
+  QUESTION_OPTIONS,
+  type QuestionName,
+} from '../plan/questions';
 import { isAmbiguousDate } from '../readers/dates';
 import type { ImportFile } from '../readers/types';
+
+/** The questions whose answer can add rows to a plan that has none. */
+const DECISIVE_QUESTIONS: QuestionName[] = ['destination', 'undatedSale'];
 
 type Props = {
   file: ImportFile;
@@ -23,9 +31,11 @@ type Props = {
 export function QuestionCard({ file, plan, answers, onChange }: Props): ReactElement | null {
   const { t } = useTranslation();
   const hasChanges = plan.addedRows.length + plan.updatedRows.length + plan.wishRows.length > 0;
-  // Without changes, only another destination could change the result.
   const questions = useMemo(
-    () => listQuestions(file, answers).filter(({ name }) => hasChanges || name === 'destination'),
+    () =>
+      listQuestions(file, answers).filter(
+        ({ name }) => hasChanges || DECISIVE_QUESTIONS.includes(name),
+      ),
     [file, answers, hasChanges],
   );
   if (questions.length === 0) return null;

@@ -8,11 +8,8 @@ import { ValueCard } from '@/components/ui/ValueCard';
 import { rankItemsByValue } from '@/domain/catalog/itemValues';
 import type { Portfolio } from '@/domain/portfolio/portfolio';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
-import {
-  findTotalMarker,
-  formatPriceCounts,
-  formatValue,
-} from '@/features/portfolio/holdingLabels';
+import { findTotalMarker, formatPriceCounts } from '@/features/portfolio/holdingLabels';
+import { formatTotalValue } from '@/features/reports/reportLabels';
 import { formatMoney, formatQuantity, joinFacts } from '@/i18n/format';
 import { useExchange } from '@/runtime/useExchange';
 import { createStyles } from '@/theme';
@@ -34,14 +31,13 @@ export function ResultCard({ portfolio }: { portfolio: Portfolio }): ReactElemen
   );
   if (totals.copyCount === 0) return null;
 
-  const valueCents = totals.unpricedCount < totals.copyCount ? totals.valueCents : null;
   return (
     <ValueCard>
       <View accessible>
         <Typography variant="label" tone="secondary">
           {t('importing.result.value')}
         </Typography>
-        <LargeAmount amount={formatValue(valueCents, currency)} />
+        <LargeAmount amount={formatTotalValue(totals, currency)} />
         <Typography variant="caption" tone="secondary">
           {joinFacts([
             totals.setCount > 0 && t('terms.setCount', { count: totals.setCount }),

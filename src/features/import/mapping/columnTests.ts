@@ -1,6 +1,6 @@
 import { CONDITIONS } from '@/domain/collection/ownedItem';
 
-import { consistsOfTerms } from './headingTerms';
+import { consistsOfTerms, listTerms } from './headingTerms';
 import { findCurrencyText, parseFileAmount } from '../readers/amounts';
 import { parseCount } from '../readers/copies';
 import { parseDateReadings } from '../readers/dates';
@@ -55,7 +55,15 @@ const holdsKnownWords = requireShare(0.5, (cell) => parseWordMeaning(cell) !== u
 export const holdsStatuses: ColumnTest = (column) =>
   holdsKnownWords(column) && column.samples.some((cell) => hasMeaning(cell, ['wanted', 'sold']));
 export const holdsText = requireShare(0.8, (cell) => /[a-z]{3}/i.test(cell));
-export const holdsPrices: ColumnTest = (column) => holdsAmounts(column) && !holdsYears(column);
+/** Under "Bought", `1` and `3` are no prices. */
+const holdsOwnedCounts: ColumnTest = (column) =>
+  listTerms(column.heading).includes('owned') && holdsSmallCounts(column);
+export const holdsPrices: ColumnTest = (column) =>
+  holdsAmounts(column) && !holdsYears(column) && !holdsOwnedCounts(column);
+/** Lower case tells BrickLink's ids from a seller's own stock codes, such as `INV001`. */
+export const holdsMinifigIds = requireShare(0.8, (cell) =>
+  /^([a-z]{2,6}\d{3,4}[a-z]?|fig-\d{6})$/.test(cell),
+);
 export const holdsFlagsOrCounts: ColumnTest = (column) =>
   holdsFlags(column) || holdsSmallCounts(column);
 export const holdsMostlyOnes = requireShare(0.4, (cell) => cell === '1');

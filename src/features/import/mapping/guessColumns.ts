@@ -76,6 +76,13 @@ const RULES: Rule[] = [
     without: ['owned', 'price', 'sale'],
     tests: [holdsFlagsOrCounts],
   },
+  { field: 'newQuantity', terms: ['newCopies'], without: ['contents'], tests: [holdsSmallCounts] },
+  {
+    field: 'usedQuantity',
+    terms: ['usedCopies'],
+    without: ['contents'],
+    tests: [holdsSmallCounts],
+  },
   {
     field: 'quantity',
     terms: ['quantity'],
@@ -185,9 +192,9 @@ export function guessColumns(columns: Column[], knownIndexes: ColumnIndexes): Co
     if (column) indexes[rule.field] = column.index;
   }
 
-  // A count of owned copies also says that a wanted row is owned as well.
+  // Under a heading such as "Owned", a blank count means no copies instead of one.
   const quantityHeading = columns.find(({ index }) => index === indexes.quantity)?.heading ?? '';
-  if (indexes.wishFlag !== undefined && listTerms(quantityHeading).includes('owned')) {
+  if (listTerms(quantityHeading).includes('owned')) {
     indexes.ownedFlag ??= indexes.quantity;
   }
   return indexes;

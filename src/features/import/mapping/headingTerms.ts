@@ -9,7 +9,7 @@ import { foldText, joinPatterns } from '../readers/text';
 const TERM_PATTERNS = {
   set: /\bsets?\b|^set|set$|lego|item|artikel|article|art.culo|catalog|\bs[aæ\uFFFD]tt?\b|zestaw|minifig/,
   identifier: /\bn[or]?\b|nr\b|n.mer|num|nro\b|#|\bid\b|\bc.d(e|igo|ice)\b|\br.f|\bsku\b/,
-  name: /name\b|title|titel|descri[pz]|d.signation|bezeichnung|naam|omschrijving|\bnom(bre|e)?\b|na[mv]n|nimi|nazwa/,
+  name: /name\b|title|titel|descri[pz]|d.signation|bezeichnung|beschreibung|naam|omschrijving|\bnom(bre|e)?\b|na[mv]n|nimi|nazwa/,
   variant: /^(number )?variant$/,
   type: /\b(type?|kind|art|soort|tipo)\b/,
   quantity: joinPatterns(
@@ -42,11 +42,17 @@ const TERM_PATTERNS = {
     /\bstat[eo]\b|estado/,
   ),
   status: /statu[st]\b|ownership|\btila\b/,
-  owned:
-    /\bown(ed)?\b|^(i )?have( it)?$|^got( it)?$|in collection|besitz|^vorhanden|bezit|poss.d|tengo|^.ger$/,
-  wish: /\bwant|wish|wunsch|gesucht|\bwens|verlang|gezocht|souhait|dese[oa]|quiero|desider|^.nsk/,
+  owned: joinPatterns(
+    /\bown(ed)?\b|^(i )?have( it)?$|^got( it)?$|in collection|besitz|^vorhanden|bezit|poss.d|tengo/,
+    /^(.ger|bought|purchased|acquired|collected|gekauft|gekocht|achet.|comprado)$/,
+  ),
+  newCopies:
+    /^(new|neu|nieuw|neuf)$|^(?=.*(qty|quantity|count|copies|#)).*\b(new|sealed|[mn]is?b)\b/,
+  usedCopies:
+    /^(used|gebraucht|gebruikt|occasion)$|^(?=.*(qty|quantity|count|copies|#)).*\b(used|open(ed)?|built)\b/,
+  wish: /\bwant|^need(ed)?$|^to buy$|wish|wunsch|gesucht|\bwens|verlang|gezocht|souhait|dese[oa]|quiero|desider|^.nsk/,
   location: joinPatterns(
-    /locat|^where( is it)?$|stor(age|ed)|kept|shelf|room|^(place|bin|box (no|number|#))$|lager|standort/,
+    /locat|^where( is it)?$|stor(age|ed)|kept|shelf|room|^(place|bin|(bin|box) (no|number|#))$|lager|standort/,
     /^(ort|wo|regal|raum|waar|plek|ou|lieu|d.nde|lugar|dove|var|hvor)$|plaats|opslag|emplacement/,
     /rangement|stockage|ubica|posizione|luogo|locali[sz]|\bplats|pla(c|ss)ering|f.rvar|sijainti|miejsce/,
   ),
@@ -66,6 +72,8 @@ const TERM_PATTERNS = {
     /releas|launch|retir|\beol\b|updated|checked|uvp|liste[n]?pr|neupreis|markt|aktuel|gewinn|rabatt/,
     /erschein|advies|nieuwprijs|winkelprijs|huidig|winst|conseill|public|actuel|\bcote\b|sortie|pvp/,
     /oficial|\w actual|mercado|listino|attuale|mercato|nypris|\brek\b|\bve[ij]l|marknad|marked|nuv.r/,
+    /\b(avg|average|median|last|recent|bl)\b.*\bs(old|ale|ell)|\bs(old|ales?)\b.*\b(avg|average|comps?)\b/,
+    /brick ?(link|economy).*\b(cost|sold|sale)|cost (new|used|to )|\bto buy\b.|for sale/,
   ),
   /** Costs beside the price, unless the heading says that the price includes them. */
   surcharge:

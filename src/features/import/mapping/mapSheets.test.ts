@@ -1,6 +1,7 @@
-import { mapLines, readSpreadsheet } from '@test/importFiles';
+import { encodeLines, mapLines, readSpreadsheet } from '@test/importFiles';
 
-import { assignColumn, findMappingProblem } from './mapSheets';
+import { assignColumn, findMappingProblem, mapSheets } from './mapSheets';
+import { readTextSheet } from '../readers/readSheets';
 import { getHeadings } from '../readers/sheetMapping';
 
 function guessHeadings(...lines) {
@@ -53,6 +54,8 @@ describe('headings', () => {
     'BrickLink price',
     'Value',
     'Cost per piece',
+    'Cost new',
+    'BrickLink cost',
     'Shipping cost',
     'Replacement cost',
     'Neupreis',
@@ -80,6 +83,10 @@ describe('headings', () => {
 
   it('do not take the year of a purchase for its price', () => {
     expect(guessHeadings('Set,Bought', '10255,2019').pricePaid).toBeUndefined();
+  });
+
+  it('do not take a count under "Bought" for a price', () => {
+    expect(guessHeadings('Set,Bought,Price', '10255,1,200').pricePaid).toBe('Price');
   });
 
   it('do not take the shop for a location', () => {
@@ -111,6 +118,17 @@ describe('the set number column', () => {
 
   it('may be headed "Part number"', () => {
     expect(listRefIds('Part number,Qty', '10255,1')).toEqual(['10255']);
+  });
+
+  it.each([
+    ['Minifig number,Set number', 'sw0107,10123', 'sw0002,7144'],
+    ['From set,Figure ID', '10123,sw0107', '10123,sw0002'],
+  ])('holds the minifigure ids of a list headed %s', (...lines) => {
+    expect(listRefIds(...lines)).toEqual(['sw0107', 'sw0002']);
+  });
+
+  it('holds the sets of a list that names one minifigure for each', () => {
+    expect(listRefIds('Set,Minifig', '30602,sw0667', '30605,sw0716')).toEqual(['30602', '30605']);
   });
 
   it('is not a row counter', () => {
@@ -157,6 +175,16 @@ describe('the header row', () => {
       pricePaid: null,
     });
   });
+});
+
+it.each([
+  ['Minifig wishlist (2).csv', 'wanted'],
+  ['Our bricks - Sold.csv', 'sold'],
+  ['Collection and wishlist.csv', 'owned'],
+])('reads the unmarked rows of "%s" as %s', (fileName, expected) => {
+  const sheet = readTextSheet(encodeLines('Set', '10255'));
+
+  expect(mapSheets([sheet], 'spreadsheet', fileName)[0].defaultStatus).toBe(expected);
 });
 
 describe('assignColumn', () => {

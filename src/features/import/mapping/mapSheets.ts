@@ -1,42 +1,47 @@
 import type { ImportSite } from '@/domain/collection/importSite';
 
+import { guessAmountBases } from './amountBases';
 import { guessColumns } from './guessColumns';
 import { guessHeaderIndex } from './headerRow';
-import { listTerms } from './headingTerms';
 import { findNumberColumn } from './numberColumn';
-import { findLayoutMatch, isPartsList, isSiteExport, type LayoutMatch } from './siteLayout';
+import {
+  findLayoutMatch,
+  isPartsList,
+  isReceivedOrderList,
+  isSiteExport,
+  type LayoutMatch,
+} from './siteLayout';
 import { DELIMITERS } from '../readers/csv';
 import { assertRowCount, type FileProblem, ImportFileError } from '../readers/errors';
 import type { Field } from '../readers/fields';
 import { EXPECTED_HEADINGS, SPREADSHEET_LAYOUT } from '../readers/layouts';
 import { listFilledCells, type Sheet } from '../readers/sheet';
 import {
-  type AmountBasis,
   BASIS_FIELDS,
-  type BasisField,
   getBodyRows,
-  getHeadings,
   isReadable,
   listColumns,
   listUnreadColumns,
   type SheetMapping,
 } from '../readers/sheetMapping';
 import { getSubheadingStatus } from '../readers/specialRows';
+import { getFileTitle } from '../readers/text';
 import { parseTitleStatus } from '../readers/words';
 
 /**
  * Maps each non-empty sheet by the layout of any site that fits it, or by a guess if `pickedSite`
  * is `spreadsheet`. Throws `ImportFileError`.
  */
-export function mapSheets(sheets: Sheet[], pickedSite: ImportSite): SheetMapping[] {
+export function mapSheets(sheets: Sheet[], pickedSite: ImportSite, fileName = ''): SheetMapping[] {
   const mappings = sheets
-    .map((sheet) => mapSheet(sheet, pickedSite))
+    .map((sheet) => mapSheet(sheet, pickedSite, fileName))
     .filter((mapping) => getBodyRows(mapping).length > 0);
   if (mappings.length === 0) throw new ImportFileError({ code: 'noRows' });
   if (mappings.every(({ sheet }) => hasLinesInOneCell(sheet))) {
     throw new ImportFileError({ code: 'linesInOneCell' });
   }
   if (mappings.every(isPartsList)) throw new ImportFileError({ code: 'partsList' });
+  if (mappings.some(isReceivedOrderList)) throw new ImportFileError({ code: 'receivedOrders' });
 
   const itemLists = mappings.filter((mapping) => isReadable(mapping) && !isPartsList(mapping));
   const includedMappings = itemLists.length > 0 ? itemLists : mappings;
@@ -91,12 +96,13 @@ export function assignColumn(
   return { ...changedMapping, amountBases: { ...mapping.amountBases, [basisField]: basis } };
 }
 
-function mapSheet(sheet: Sheet, pickedSite: ImportSite): SheetMapping {
+function mapSheet(sheet: Sheet, pickedSite: ImportSite, fileName: string): SheetMapping {
   const match = findLayoutMatch(sheet);
   // A collector's own headings, such as "Set number" and "Qty", can fit a site's layout by chance.
-  return match && (pickedSite !== 'spreadsheet' || isSiteExport(match))
-    ? completeMapping(match)
-    : guessMapping(sheet, guessHeaderIndex(sheet));
+  if (match && (pickedSite !== 'spreadsheet' || isSiteExport(match))) return completeMapping(match);
+  // A CSV file has no sheet name, so `Wishlist.csv` gives its rows their status instead.
+  const namedSheet = { ...sheet, name: sheet.name || getFileTitle(fileName) };
+  return guessMapping(namedSheet, guessHeaderIndex(sheet));
 }
 
 /** Guesses the columns that `match` leaves unread, such as those added to a site's export. */
@@ -116,21 +122,6 @@ function completeMapping(match: LayoutMatch): SheetMapping {
     decimalSeparator: null,
     wordMeanings: {},
   };
-}
-
-function guessAmountBases(match: LayoutMatch): SheetMapping['amountBases'] {
-  const pricePaidBasis = getStatedBasis(match, 'pricePaid');
-  return {
-    pricePaid: pricePaidBasis ?? 'perCopy',
-    ownValue: getStatedBasis(match, 'ownValue') ?? 'perCopy',
-    // Beside "Paid each" or "Total paid", a plain "Sale price" is a total. Beside "Paid" it is not.
-    salePrice: getStatedBasis(match, 'salePrice') ?? (pricePaidBasis ? 'total' : 'perCopy'),
-  };
-}
-
-function getStatedBasis(match: LayoutMatch, field: BasisField): AmountBasis | undefined {
-  const heading = getHeadings(match)[match.columnIndexes[field] ?? -1];
-  return listTerms(heading ?? '').find((term) => term === 'perCopy' || term === 'total');
 }
 
 /** A spreadsheet program does this when it opens a CSV file with another delimiter than its own. */

@@ -1,3 +1,4 @@
+import { holdsMinifigIds } from './columnTests';
 import { listTerms, type Term } from './headingTerms';
 import { findHighest } from '../readers/findHighest';
 import { getNumberLikelihood, parseNumberCell } from '../readers/setNumbers';
@@ -25,7 +26,18 @@ export function getCellLikelihood(cellText: string): number {
 
 /** The column whose cells are most like set numbers. A heading only weights its contents. */
 export function findNumberColumn(columns: Column[]): Column | undefined {
-  return findHighest(columns, scoreColumn, MIN_SCORE);
+  const setColumn = findHighest(columns, scoreColumn, MIN_SCORE);
+  const minifigColumn = columns.find(holdsMinifigIds);
+  if (!setColumn || !minifigColumn) return setColumn ?? minifigColumn;
+  return isMinifigList(minifigColumn, setColumn) ? minifigColumn : setColumn;
+}
+
+/** A list of minifigures often names the set that each comes from, which is not owned. */
+function isMinifigList(minifigColumn: Column, setColumn: Column): boolean {
+  return (
+    minifigColumn.index < setColumn.index ||
+    new Set(minifigColumn.samples).size > new Set(setColumn.samples).size
+  );
 }
 
 function scoreColumn({ heading, samples }: Column): number {

@@ -61,6 +61,16 @@ export function isPartsList(match: LayoutMatch): boolean {
   );
 }
 
+/** BrickLink's download of a store's orders names the buyer where a customer's names the seller. */
+export function isReceivedOrderList(match: LayoutMatch): boolean {
+  const labels = getHeadings(match).map(normalizeLabel);
+  return (
+    match.columnIndexes.orderId !== undefined &&
+    labels.includes('buyer') &&
+    !labels.includes('seller')
+  );
+}
+
 function findColumnIndexes(labels: string[], layout: Layout): ColumnIndexes {
   const columnIndexes: ColumnIndexes = {};
   for (const field of FIELDS) {

@@ -5,6 +5,7 @@ import { hashText } from '@/domain/hashText';
 
 import type { MatchedEntry } from './matching';
 import { findHighest } from '../readers/findHighest';
+import { getFileTitle } from '../readers/text';
 
 /** What the earlier imports of one list accounted for. */
 export interface Ledger {
@@ -18,12 +19,9 @@ interface ListedItems {
   entries: ItemRef[];
 }
 
-/** An extension, and the ` (2)` that a repeated download adds before it. */
-const FILE_SUFFIX_PATTERN = /( ?\(\d+\))?\.\w+$/;
-
 /** The name of a site's export often holds its date, so only a spreadsheet's identifies a list. */
 function getListName({ site, name }: ListedItems): string {
-  return site === 'spreadsheet' ? name.replace(FILE_SUFFIX_PATTERN, '').toLowerCase() : '';
+  return site === 'spreadsheet' ? getFileTitle(name).toLowerCase() : '';
 }
 
 export function createLedger(file: ListedItems, importedCopies: ImportedCopies[]): Ledger {
@@ -72,8 +70,9 @@ export function computeEntryChecksum(entries: MatchedEntry[]): number {
     JSON.stringify([
       entry.quantity,
       entry.condition,
-      entry.pricePaid,
-      entry.purchaseDate,
+      entry.pricePaid?.cents,
+      entry.pricePaid?.currencyMark,
+      entry.purchaseDate.dayFirst,
       entry.location,
       entry.ownValue,
       entry.notes,

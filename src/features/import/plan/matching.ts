@@ -85,26 +85,6 @@ export function matchCatalogItems(
   };
 }
 
-export function getRowKey({ sheetName, rowNumber }: RowLabel): string {
-  return `${sheetName}!${rowNumber}`;
-}
-
-/** Matches unmatched rows to the items that the user picked for them. */
-export function applyPickedItems(
-  file: MatchedFile,
-  itemsByRowKey: ReadonlyMap<string, CatalogItem>,
-): MatchedFile {
-  const pickedEntries = file.unmatchedEntries.flatMap((entry) => {
-    const item = itemsByRowKey.get(getRowKey(entry.label));
-    return item ? assignItem(entry, item) : [];
-  });
-  return {
-    ...file,
-    entries: [...file.entries, ...pickedEntries],
-    skippedRows: file.skippedRows.filter(({ label }) => !itemsByRowKey.has(getRowKey(label))),
-  };
-}
-
 export function assignItem(entry: FileEntry, catalogItem: CatalogItem): MatchedEntry {
   return { ...entry, kind: catalogItem.kind, refId: catalogItem.refId, catalogItem };
 }

@@ -1,5 +1,5 @@
 import { getItemKey } from '@/domain/catalog/catalog';
-import type { ImportedCopies, ImportSite } from '@/domain/collection/importSite';
+import type { ImportedCopies } from '@/domain/collection/importSite';
 import { sumQuantities } from '@/domain/collection/itemCounts';
 import type { OwnedItem } from '@/domain/collection/ownedItem';
 import { groupByKey } from '@/domain/groupByKey';
@@ -48,15 +48,14 @@ export function planPurchases(
       listCopies: ledger.copiesByItemKey.get(itemKey),
       allCopies: copiesByItemKey.get(itemKey) ?? [],
     };
-    plansByItemKey.set(itemKey, planItem(rows, history, ledger.list.site, overlapAnswer));
+    plansByItemKey.set(itemKey, planItem(rows, history, overlapAnswer));
   }
   return plansByItemKey;
 }
 
-/** The ledgers of `site` count too, so that a renamed spreadsheet restores no deleted copy. */
-function countKnownCopies({ records, allCopies }: ItemHistory, site: ImportSite): number {
-  const siteCopies = allCopies.filter((copies) => copies.site === site);
-  return Math.max(sumQuantities(records), ...siteCopies.map((copies) => copies.quantity));
+/** Every ledger counts, so that another list of the same copies restores no deleted one. */
+function countKnownCopies({ records, allCopies }: ItemHistory): number {
+  return Math.max(sumQuantities(records), ...allCopies.map((copies) => copies.quantity));
 }
 
 /** The copies of `rows` that were bought on another day than every record, as a second order's are. */
@@ -72,7 +71,6 @@ function countOtherDateCopies(rows: PlannedPurchase[], records: OwnedItem[]): nu
 function planItem(
   rows: PlannedPurchase[],
   history: ItemHistory,
-  site: ImportSite,
   overlapAnswer: OverlapAnswer,
 ): ItemPlan {
   const { listCopies } = history;
@@ -81,7 +79,7 @@ function planItem(
   const listedCount = sumQuantities(rows.map((row) => row.purchase));
   const otherDateCount = hasChanged ? countOtherDateCopies(rows, history.records) : 0;
   const importedCount = Math.min(listedCount - otherDateCount, listCopies?.quantity ?? 0);
-  const knownCount = Math.min(listedCount, countKnownCopies(history, site));
+  const knownCount = Math.min(listedCount, countKnownCopies(history));
   const outcomes = assignOutcomes(rows, history, {
     knownCount: overlapAnswer === 'sameCopies' ? knownCount : importedCount,
     hasChanged,

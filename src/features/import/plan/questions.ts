@@ -29,7 +29,7 @@ export const QUESTION_OPTIONS = {
   missingCurrency: CURRENCIES,
   zeroPrice: ['gift', 'unknown'],
   dateOrder: ['dayFirst', 'monthFirst'],
-  undatedSale: ['dateToday', 'leaveOut'],
+  undatedSale: ['leaveOut', 'dateToday'],
 } as const;
 
 export type QuestionName = keyof typeof QUESTION_OPTIONS;
@@ -56,7 +56,8 @@ export function getDefaultAnswers(file: ImportFile, userCurrency: Currency): Ans
     // BrickLink writes 0 for a cost that the seller never entered.
     zeroPrice: file.site === 'bricklink' ? 'unknown' : 'gift',
     dateOrder: currency === 'USD' ? 'monthFirst' : 'dayFirst',
-    undatedSale: 'dateToday',
+    // Today's date would put an old sale in the current tax year.
+    undatedSale: 'leaveOut',
   };
 }
 
@@ -149,11 +150,11 @@ export function resolveSale(
   if (price === null) return 'sold';
   const statedDate = dateReadings[answers.dateOrder];
   if (statedDate === null && answers.undatedSale === 'leaveOut') return 'undatedSale';
+  if (statedDate !== null && statedDate > today) return 'futureSale';
 
   const { cents: priceCents, currency } = resolveCurrency(price, answers);
-  const date = statedDate !== null && statedDate <= today ? statedDate : today;
   return {
-    sale: { priceCents, feesCents, currency, date },
-    warnings: date === statedDate ? [] : [{ code: 'saleDatedToday', cellText: '' }],
+    sale: { priceCents, feesCents, currency, date: statedDate ?? today },
+    warnings: statedDate ? [] : [{ code: 'saleDatedToday', cellText: '' }],
   };
 }

@@ -4,7 +4,6 @@ import type { SkippedRow, SkipReason } from '../readers/types';
 const HARMLESS_REASONS: SkipReason[] = [
   'notOwned',
   'insideSets',
-  'undatedSale',
   'deleted',
   'cancelledOrder',
   'alreadyFilled',
@@ -14,6 +13,7 @@ const HARMLESS_REASONS: SkipReason[] = [
   'box',
   'otherItemType',
   'totalRow',
+  'noItem',
 ];
 
 /** True if skipping the row may leave out something that the user owns, wants or has sold. */

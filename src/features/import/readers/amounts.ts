@@ -72,11 +72,11 @@ export function parseFileAmount(
 }
 
 export function parseCurrencyMark(symbol: string): CurrencyMark {
-  // A `£`, `€` or no-break space saved as Windows-1252 decodes to U+FFFD.
+  // A `£`, `€` or no-break space saved as Windows-1252 decodes to U+FFFD. `~` means "about".
   const text = symbol
     .normalize('NFKC')
     .toUpperCase()
-    .replace(/[\s.\uFFFD]/g, '');
+    .replace(/[\s.~\uFFFD]/g, '');
   const code = text.replace(/[$£€₪]/, '');
   return MARK_BY_SYMBOL.get(text) ?? CURRENCIES.find((name) => name === code) ?? 'unsupported';
 }

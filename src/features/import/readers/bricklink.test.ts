@@ -167,6 +167,12 @@ describe('BrickLink orders', () => {
     expect(entries[0].location).toBe('');
   });
 
+  it("refuses the orders that the user's store received", () => {
+    const lines = ['Order ID,Buyer,Qty,Each,Item Type,Item Number', '11,ann,1,80.00,Set,21309-1'];
+
+    expect(() => readLines('bricklink', ...lines)).toThrow('receivedOrders');
+  });
+
   it('skips the items of a cancelled order', () => {
     const file = readOrderRows('11,4/5/2021,EUR,Cancelled,,,,,', ',,,,,2,80.00,Set,21309-1');
 

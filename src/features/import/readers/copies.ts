@@ -31,11 +31,11 @@ export function parseCopyGroups(
 
   const totalCount = Math.max(listedCount - (parseCount(fields.filledQuantity) ?? 0), 0);
   const builtCount = Math.min(usedCount, totalCount);
-  const markedNewCount = Math.min(newCount, totalCount - builtCount);
+  const unusedCount = Math.min(newCount, totalCount - builtCount);
   const groups: CopyGroup[] = [
-    { quantity: markedNewCount, condition: 'markedNew' },
+    { quantity: unusedCount, condition: layout.site === 'brickset' ? 'markedNew' : 'sealed' },
     { quantity: builtCount, condition: 'built' },
-    { quantity: totalCount - markedNewCount - builtCount, condition },
+    { quantity: totalCount - unusedCount - builtCount, condition },
   ];
   return groups.filter(({ quantity }) => quantity > 0);
 }

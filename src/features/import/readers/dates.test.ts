@@ -11,6 +11,7 @@ describe('parseDateReadings', () => {
     '5 Jun 2025',
     '05-Jun-25',
     'June 5th, 2025',
+    'Thursday, June 5, 2025',
     '5. Juni 2025',
     '5 juin 2025',
     '5 de junio de 2025',

@@ -28,12 +28,16 @@ const MAX_DATE_LENGTH = 60;
 const SPREADSHEET_EPOCH = '1899-12-30';
 
 const TIME_PATTERN = /[T\s,]+\d{1,2}:\d{2}.*$/;
+const WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*,? /i;
 const SERIAL_PATTERN = /^(\d{5})(?:[.,]\d+)?$/;
 const COMPACT_PATTERN = /^(\d{4})(\d{2})(\d{2})$/;
 
 /** A time of day is dropped unread, so no time zone can move the date. */
 export function parseDateReadings(cellText: string): DateReadings {
-  const text = cellText.slice(0, MAX_DATE_LENGTH).replace(TIME_PATTERN, '');
+  const text = cellText
+    .slice(0, MAX_DATE_LENGTH)
+    .replace(TIME_PATTERN, '')
+    .replace(WEEKDAY_PATTERN, '');
   const serial = SERIAL_PATTERN.exec(text)?.[1];
   if (serial !== undefined) {
     const date = addCalendarDays(SPREADSHEET_EPOCH, Number(serial));
@@ -86,8 +90,9 @@ function createSingleReading(date: CalendarDate | null): DateReadings {
 }
 
 function buildDate(yearText: string, monthText: string, dayText: string): CalendarDate | null {
-  if (!/^(\d{2}|\d{4})$/.test(yearText) || !/^\d{1,2}(st|nd|rd|th|er)?$/i.test(dayText))
+  if (!/^(\d{2}|\d{4})$/.test(yearText) || !/^\d{1,2}(st|nd|rd|th|er)?$/i.test(dayText)) {
     return null;
+  }
   const year = expandYear(yearText);
   const month = parseMonth(monthText);
   if (month === null) return null;

@@ -56,8 +56,11 @@ function readRow(
   if (copyGroups === null) return 'invalidQuantity';
 
   const statedSoldCount = parseCount(fields.soldQuantity) ?? 0;
-  const copyCount = Math.max(sumQuantities(copyGroups), statedSoldCount, 1);
-  const entry = { ...reference, ...readDetails(fields, format, copyCount), label, condition };
+  const listedCount =
+    sumQuantities(copyGroups) +
+    (format.quantityExcludesSold && fields.quantity ? statedSoldCount : 0);
+  const copyCount = Math.max(listedCount, statedSoldCount, 1);
+  const entry = { ...readDetails(fields, format, copyCount), ...reference, label, condition };
   // A spreadsheet saves set `001` as `1`, which is another set.
   if (reference.isKindInferred && /^[1-9]\d?$/.test(label.number)) {
     entry.warnings.push(createWarning('shortNumber', label.number));

@@ -22,6 +22,7 @@ export type FileProblem =
         | 'webPage'
         | 'backupFile'
         | 'partsList'
+        | 'receivedOrders'
         | 'unknownXml';
     }
   | { code: 'unclosedQuote' | 'malformedXml'; lineNumber: number }

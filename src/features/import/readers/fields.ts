@@ -8,6 +8,8 @@ export const EDITABLE_FIELDS = [
   'currency',
   'purchaseDate',
   'condition',
+  'newQuantity',
+  'usedQuantity',
   'location',
   'ownValue',
   'notes',
@@ -28,8 +30,6 @@ export type EditableField = (typeof EDITABLE_FIELDS)[number];
 
 export const FIELDS = [
   ...EDITABLE_FIELDS,
-  'newQuantity',
-  'usedQuantity',
   'wishQuantity',
   /** The copies of a wanted item that were bought since it was listed. */
   'filledQuantity',

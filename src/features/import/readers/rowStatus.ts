@@ -45,12 +45,16 @@ export function readWord(
   const cellTexts = field === 'status' ? [fields.status] : [fields.condition, fields.subCondition];
   const text = truncateLabel(cellTexts.join(' ').trim());
   if (text === '') return null;
-  // A "yes" under the heading "Sealed?" means sealed, and an "N" there does not mean new.
-  const isFlag = isYesWord(text) || isNoWord(text);
-  const headingMeaning = isFlag ? parseWordMeaning(headings[field] ?? '') : undefined;
-  const flagMeaning = isYesWord(text) ? headingMeaning : undefined;
-  const meaning = headingMeaning ? flagMeaning : parseWordMeaning(text);
+  const meaning = parseCellMeaning(text, headings[field] ?? '');
   return { text, key: `${field}:${getWordKey(text)}`, meaning };
+}
+
+/** A "yes" under the heading "Sealed?" means sealed, and an "N" there does not mean new. */
+function parseCellMeaning(text: string, heading: string): WordMeaning | undefined {
+  const isYes = isYesWord(text);
+  const headingMeaning = isYes || isNoWord(text) ? parseWordMeaning(heading) : undefined;
+  if (headingMeaning === undefined) return parseWordMeaning(text);
+  return isYes ? headingMeaning : undefined;
 }
 
 export function readRowState(row: TableRow, format: TableFormat): RowState {

@@ -12,7 +12,7 @@ export interface SheetRow {
 
 /** A CSV file, an XML list or one sheet of a workbook, as a grid of text without blank rows. */
 export interface Sheet {
-  /** Empty unless the sheet is part of a workbook. */
+  /** The name in a workbook or the title of a collector's own CSV file; otherwise empty. */
   name: string;
   /** The first row of an XML list holds its tag names. */
   isXml: boolean;

@@ -11,6 +11,10 @@ describe('amounts', () => {
     expect(readEntries('Set,Qty,Total paid', '10255,3,600')[0].pricePaid.cents).toBe(20000);
   });
 
+  it('divides a cost that is the quantity times a price', () => {
+    expect(readEntries('Set,Qty,Price,Cost', '10255,3,200,600')[0].pricePaid.cents).toBe(20000);
+  });
+
   it.each([
     ['Paid', '£200', 'GBP'],
     ['Paid (EUR)', '200', 'EUR'],
@@ -77,6 +81,23 @@ describe('ownership', () => {
     expect(listStatuses('Set,Owned,Wanted', '10255,2,1')).toEqual(['collection', 'wishlist']);
   });
 
+  it.each([
+    ['Owned', '1', ''],
+    ['Purchased?', 'Yes', 'No'],
+    ['Acquired', 'TRUE', 'FALSE'],
+  ])('follows a checklist headed "%s"', (heading, yesText, noText) => {
+    const entries = readEntries(`Set,${heading}`, `10255,${yesText}`, `21318,${noText}`);
+
+    expect(entries).toMatchObject([{ refId: '10255' }]);
+  });
+
+  it.each(['New,Used', 'Sealed qty,Open qty'])('counts the copies under %s', (headings) => {
+    expect(readEntries(`Set,${headings}`, '10255,2,1')).toMatchObject([
+      { quantity: 2, condition: 'sealed' },
+      { quantity: 1, condition: 'built' },
+    ]);
+  });
+
   it('is not assumed for an unknown status', () => {
     const { skippedRows } = readSpreadsheet('Set,Status', '10255,Owned', '21318,Given away');
 
@@ -106,6 +127,32 @@ describe('sales', () => {
     ]);
   });
 
+  it('does not subtract the sold copies from a count of those in stock', () => {
+    expect(readEntries('Set,In stock,Sold', '40567,5,2')).toMatchObject([
+      { quantity: 5, sale: null },
+      { quantity: 2, sale: {} },
+    ]);
+  });
+
+  it.each([
+    ['Paid,Sale price', 'sold'],
+    ['RRP,Sale price', 'collection'],
+    ['Paid,Avg sold price', 'collection'],
+    ['Paid,BrickLink 6 month sold', 'collection'],
+  ])('reads a row with amounts under %s as %s', (headings, expected) => {
+    expect(listStatuses(`Set,${headings}`, '10255,200,300', '21318,150,')[0]).toBe(expected);
+  });
+
+  it('keeps a row that is for sale owned', () => {
+    const statuses = listStatuses(
+      'Set,Paid,For sale,Sell price',
+      '10255,200,Yes,300',
+      '21318,150,No,',
+    );
+
+    expect(statuses).toEqual(['collection', 'collection']);
+  });
+
   it('does not take a sale price of 0 for a sale', () => {
     expect(listStatuses('Set,Sold for', '10255,0.00', '21318,200')).toEqual(['collection', 'sold']);
   });
@@ -131,3 +178,13 @@ it.each(['Total', 'Summe', 'Totaal', 'I alt'])(
     ).toHaveLength(2);
   },
 );
+
+it.each([
+  ['a repeated header', 'Theme,Set,Paid,Tax'],
+  ['a subheading', 'Ideas,,,'],
+  ['an unlabelled total', ',,350,0'],
+])('ignores %s', (_, line) => {
+  const file = readSpreadsheet('Theme,Set,Paid,Tax', ',10255,200,0', line, ',21318,150,0');
+
+  expect(file.skippedRows).toMatchObject([{ reason: 'noItem' }]);
+});

@@ -1,6 +1,6 @@
 import { type Field, FIELDS, type RowFields } from './fields';
 import { parseNumberCell } from './setNumbers';
-import { getMedianCount, type SheetRow } from './sheet';
+import { getMedianCount, listFilledCells, type SheetRow } from './sheet';
 import { getBodyRows, getHeadings, type SheetMapping } from './sheetMapping';
 import { getSubheadingStatus, isTotalRow } from './specialRows';
 import type { RowStatus } from './words';
@@ -11,7 +11,7 @@ export interface TableRow {
   /** The status of the nearest subheading above, such as "Sold", or else the sheet's. */
   defaultStatus: RowStatus;
   /** `extraCells` is a value past the last column, so cells may be under the wrong headings. */
-  skipReason?: 'extraCells' | 'totalRow';
+  skipReason?: 'extraCells' | 'totalRow' | 'noItem';
 }
 
 /** A sheet reduced to the fields of its mapping. */
@@ -23,7 +23,7 @@ export interface Table {
 
 const FREE_TEXT_FIELDS: Field[] = ['name', 'location', 'notes'];
 /** What people and accounting formats put in a cell without a value. */
-const PLACEHOLDER_PATTERN = /^[$£€]?\s*[-–—?]+\s*€?$/;
+const PLACEHOLDER_PATTERN = /^[$£€]?\s*[-–—?]+\s*€?$|^#?n\/a$/i;
 
 export function buildTable(mapping: SheetMapping): Table {
   const headings = getHeadings(mapping);
@@ -38,23 +38,34 @@ export function buildTable(mapping: SheetMapping): Table {
       ? Infinity
       : Math.max(headings.length, getMedianCount(bodyRows.map(({ cells }) => cells.length)));
 
+  const fieldHeadings = extractFields(headings, columns);
   let { defaultStatus } = mapping;
   const rows = bodyRows.map((row): TableRow => {
     defaultStatus = getSubheadingStatus(row) ?? defaultStatus;
     const cells = mapping.layout.site === 'bricklink' ? row.cells.map(decodeEntities) : row.cells;
+    const fields = extractFields(cells, columns);
     return {
       rowNumber: row.rowNumber,
-      fields: splitNumberCell(extractFields(cells, columns)),
+      fields: splitNumberCell(fields),
       defaultStatus,
-      skipReason: getSkipReason(row, columnCount),
+      skipReason:
+        getSkipReason(row, columnCount) ??
+        (namesNoItem(row, fields, fieldHeadings) ? 'noItem' : undefined),
     };
   });
-  return { mapping, headings: extractFields(headings, columns), rows: inheritOrderFields(rows) };
+  return { mapping, headings: fieldHeadings, rows: inheritOrderFields(rows) };
 }
 
 function getSkipReason(row: SheetRow, columnCount: number): TableRow['skipReason'] {
   if (isTotalRow(row)) return 'totalRow';
   return row.cells.slice(columnCount).some((cell) => cell !== '') ? 'extraCells' : undefined;
+}
+
+/** True for a repeated header, a subheading, an unlabelled total or a row of unused formulas. */
+function namesNoItem(row: SheetRow, { number, name }: RowFields, headings: RowFields): boolean {
+  if (number !== undefined) return number === headings.number;
+  const cells = listFilledCells(row);
+  return name === undefined && (cells.length === 1 || cells.every((cell) => /\d/.test(cell)));
 }
 
 function extractFields(cells: string[], columns: { field: Field; index: number }[]): RowFields {

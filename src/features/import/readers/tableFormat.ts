@@ -8,33 +8,49 @@ import {
 } from './amounts';
 import { type DateOrder, detectDateOrder, parseDateReadings } from './dates';
 import { AMOUNT_FIELDS, type AmountField, type Field, type RowFields } from './fields';
+import { getHeadings } from './sheetMapping';
 import type { Table } from './table';
 import { foldText } from './text';
 import { parseWordMeaning } from './words';
 
-/** What is decided once for a whole table. */
+const REMAINING_COUNT_PATTERN = /stock|on hand|\bleft\b|remaining|unsold|owned|bestand/;
+const LISTING_PATTERN = /^(for sale|selling|to sell)$/;
+
+/** The conventions that apply to every row of a table. */
 export interface TableFormat extends Omit<Table, 'rows'> {
   separator: DecimalSeparator | null;
   dateOrder: DateOrder | null;
   headingMarks: Map<AmountField, CurrencyMark>;
   /** False if the sale prices may be asking prices, so that they mark no row as sold. */
   salePriceImpliesSale: boolean;
+  /** True if the quantity is headed "In stock" or the like, so that sold copies add to it. */
+  quantityExcludesSold: boolean;
 }
 
 export function detectTableFormat(table: Table): TableFormat {
-  const { mapping, headings, rows } = table;
+  const { mapping, headings } = table;
   const dates = listDistinctTexts(table, ['purchaseDate', 'saleDate']).map(parseDateReadings);
-  const saleHeadingWords = foldText(headings.salePrice ?? '').split(' ');
   return {
     mapping,
     headings,
     separator: detectTableSeparator(table) ?? mapping.decimalSeparator,
     dateOrder: detectDateOrder(dates) ?? mapping.layout.dateOrder ?? null,
     headingMarks: new Map(AMOUNT_FIELDS.map((field) => [field, getHeadingMark(headings, field)])),
-    salePriceImpliesSale:
-      saleHeadingWords.some((word) => parseWordMeaning(word) === 'sold') ||
-      rows.some(({ fields }) => /\d/.test(fields.number ?? '') && !hasValue(fields.salePrice)),
+    salePriceImpliesSale: areSalePricesRealised(table),
+    quantityExcludesSold: REMAINING_COUNT_PATTERN.test(foldText(headings.quantity ?? '')),
   };
+}
+
+/** A "Sale price" can also be an asking price or, without a price paid beside it, a discount. */
+function areSalePricesRealised({ mapping, headings, rows }: Table): boolean {
+  if (mapping.columnIndexes.salePrice === undefined) return false;
+  const headingWords = foldText(headings.salePrice ?? '').split(' ');
+  if (headingWords.some((word) => parseWordMeaning(word) === 'sold')) return true;
+  const hasListingColumn = getHeadings(mapping).some((heading) =>
+    LISTING_PATTERN.test(foldText(heading)),
+  );
+  if (hasListingColumn || mapping.columnIndexes.pricePaid === undefined) return false;
+  return rows.some(({ fields }) => /\d/.test(fields.number ?? '') && !hasValue(fields.salePrice));
 }
 
 /** A list often names its currency once, in the heading of the price paid. */

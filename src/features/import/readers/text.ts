@@ -5,6 +5,11 @@ export function truncateLabel(text: string): string {
   return text.slice(0, MAX_LABEL_LENGTH);
 }
 
+/** Drops the extension, and the ` (2)` that a repeated download adds before it. */
+export function getFileTitle(fileName: string): string {
+  return fileName.replace(/( ?\(\d+\))?\.\w+$/, '');
+}
+
 /** Drops case, spaces, punctuation and a bracketed unit: `Price paid (GBP)` is `pricepaid`. */
 export function normalizeLabel(label: string): string {
   return truncateLabel(label)

@@ -22,6 +22,7 @@ export type SkipReason =
   | 'insideSets'
   | 'sold'
   | 'undatedSale'
+  | 'futureSale'
   | 'deleted'
   | 'cancelledOrder'
   | 'alreadyFilled'
@@ -38,6 +39,7 @@ export type SkipReason =
   | 'invalidQuantity'
   | 'extraCells'
   | 'totalRow'
+  | 'noItem'
   | 'seriesMultipack'
   | 'unknownSet'
   | 'unknownMinifig';

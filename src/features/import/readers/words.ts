@@ -57,6 +57,7 @@ const MEANING_PATTERNS: [WordMeaning, RegExp][] = [
     'owned',
     matchWhole(
       /i?(own|have)(it)?|owned|got|bought|purchased|keep(ing)?|hold(ing)?|(in)?stock|(un|not)sold/,
+      /backlog|tobuild|building|inprogress/,
       /onorder|(pre)?ordered|received|instorage|stored|bestellt|nichtverkauft|zuverkaufen|tekoop/,
       /(in)?collection|inventory|forsale|listed|(im)?(besitz|bestand)|vorhanden|habeich|gekauft/,
       /sammlung|(auf|p.|i)lager|(in)?bezit|gekocht|collectie|poss.d.e?|enstock|achet.e?|(lo)?tengo/,
@@ -95,8 +96,13 @@ const NO_PATTERN = matchWhole(
   /[n0✗✘❌☐]?|no|na|notyet|false|nein|falsch|nee|onwaar|non|faux|falso|ne[ij]|ei/,
 );
 const GIFT_PATTERN = matchWhole(
-  /gift(ed)?|present|free|gwp|geschenkt?|gratis|cadeau|kado|gratuit|offert|regalo|gave|g.va|lahja/,
+  /(birthday|christmas|xmas)?(gift(ed)?|present)|free|gwp|giftwithpurchase/,
+  /geschenkt?|gratis|cadeau|kado|gratuit|offert|regalo|gave|g.va|lahja/,
 );
+
+/** The words of a title that say nothing about its status. */
+const TITLE_FILLER_PATTERN =
+  /\b(lego|sets?|minifig(ure)?s?|items|my|meine|mijn|ma|mes|mis?|mina?|\d+)\b/g;
 
 export function getWordKey(text: string): string {
   return foldText(text).replaceAll(' ', '');
@@ -109,10 +115,12 @@ export function parseWordMeaning(text: string): WordMeaning | undefined {
 
 /** The status that a sheet name or a title, such as "My LEGO wishlist", gives the rows under it. */
 export function parseTitleStatus(title: string): RowStatus | undefined {
-  const meaning = parseWordMeaning(
-    foldText(title).replace(/\b(lego|sets?|items|my|meine|mijn|ma|mes|mis?|mina?|\d+)\b/g, ''),
+  // Google Sheets names a download `<workbook> - <sheet>`.
+  const lastPart = title.split(' - ').at(-1) ?? '';
+  const meanings = [title, lastPart].map((text) =>
+    parseWordMeaning(foldText(text).replace(TITLE_FILLER_PATTERN, '')),
   );
-  return ROW_STATUSES.find((status) => status === meaning);
+  return ROW_STATUSES.find((status) => meanings.includes(status));
 }
 
 export function parseItemSource(text: string): ItemSource | undefined {

@@ -65,8 +65,9 @@ function listItems(element: XmlElement, inheritedTexts: TextByName): TextByName[
 function getTexts(element: XmlElement): TextByName {
   const texts: TextByName = {};
   for (const [name, value] of Object.entries(element)) {
-    if (typeof value === 'string' && value !== '')
+    if (typeof value === 'string' && value !== '') {
       texts[name] = value.replace(CDATA_MARKER_PATTERN, '');
+    }
   }
   return texts;
 }

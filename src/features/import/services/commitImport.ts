@@ -1,5 +1,5 @@
 import type { SqlConnection } from '@/db/database';
-import { saveImportedCopies } from '@/db/repositories/importedCopies';
+import { saveImportedCopies, storedPickedMatches } from '@/db/repositories/importedCopies';
 import { storedLastImport } from '@/db/repositories/importUndo';
 import { saveOwnedItems } from '@/db/repositories/ownedItems';
 import { saveOwnValueChanges } from '@/db/repositories/ownValueChanges';
@@ -20,6 +20,7 @@ import { buildAddedRecords, buildRewrites } from './plannedRecords';
 import { readCollectionState } from './readPlanInputs';
 import { buildImportPlan, type ImportChoices, type ImportPlan } from '../plan/importPlan';
 import type { MatchedFile } from '../plan/matching';
+import { mergePickedMatches } from '../plan/pickedMatches';
 import type { WishRow } from '../plan/planRows';
 
 export interface ImportRequest {
@@ -61,6 +62,8 @@ export function commitImport(
       rewrites.flatMap((rewrite) => listFilledOwnValues(rewrite, getToday())),
     );
     await saveImportedCopies(sql, plan.importedCopies);
+    const pickedMatches = mergePickedMatches(await storedPickedMatches.read(sql), file);
+    await storedPickedMatches.write(sql, pickedMatches);
     const fulfilledWishes = await fulfilWishes(sql, plan.acquiredItems);
     const wishes = wishRows.length > 0 ? await saveWishes(runtime, sql, file.site, wishRows) : null;
     await storedLastImport.write(sql, {

@@ -45,7 +45,7 @@ describe('a second import', () => {
     ]);
   });
 
-  it('does not bring back a copy that was sold since', async () => {
+  it('does not restore a copy that was sold since', async () => {
     const app = await createTestApp();
     await importFile(app, readPurchaseRows(SEALED_COPY));
     await editFirstRecord(app, { sale: buildSale() });
@@ -55,7 +55,7 @@ describe('a second import', () => {
     expect(await readQuantities(app)).toEqual([1]);
   });
 
-  it('adds the same copies again if the user says so', async () => {
+  it('adds the same copies again for a separate list', async () => {
     const app = await createTestApp();
     await importFile(app, readPurchaseRows(SEALED_COPY));
 
@@ -64,7 +64,7 @@ describe('a second import', () => {
     expect(await readQuantities(app)).toEqual([2]);
   });
 
-  it('does not bring back a copy that was deleted since', async () => {
+  it('does not restore a copy that was deleted since', async () => {
     const app = await createTestApp();
     await importFile(app, readPurchaseRows(SEALED_COPY));
     await deleteFirstRecord(app);

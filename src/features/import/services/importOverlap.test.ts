@@ -117,7 +117,7 @@ describe('the same copies', () => {
     expect(await readQuantities(app)).toEqual([1, 1, 3]);
   });
 
-  it('do not bring a deleted copy back from a renamed spreadsheet', async () => {
+  it('do not restore a deleted copy from a renamed spreadsheet', async () => {
     const app = await createTestApp();
     await importFile(app, readSpreadsheet('Set', '10255'), { fileName: '2026.csv' });
     await deleteFirstRecord(app);
@@ -126,6 +126,16 @@ describe('the same copies', () => {
       ...SAME_COPIES,
       fileName: '2027.csv',
     });
+
+    expect(await readRecords(app)).toEqual([]);
+  });
+
+  it('do not restore a deleted copy that another site lists', async () => {
+    const app = await createTestApp();
+    await importFile(app, readLines('brickset', 'Number,QtyOwned', '10255-1,1'));
+    await deleteFirstRecord(app);
+
+    await importFile(app, readSetList('10255-1,1'), SAME_COPIES);
 
     expect(await readRecords(app)).toEqual([]);
   });

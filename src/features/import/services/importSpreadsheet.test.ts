@@ -40,25 +40,31 @@ it('keeps identical sales as separate records', async () => {
 });
 
 it('gives the parts of a partly sold row one purchaseId', async () => {
-  const { ownedItems } = await importLines(['Set,Qty,Qty sold,Sold for', '10255,3,1,310']);
+  const { ownedItems } = await importLines([
+    'Set,Qty,Qty sold,Sold for,Sold on',
+    '10255,3,1,310,2024-06-01',
+  ]);
 
   expect(ownedItems[1].purchaseId).toBe(ownedItems[0].purchaseId);
 });
 
-it('dates an undated sale today, with a warning', async () => {
-  const { receipt } = await importLines([SALE_HEADER, '10255,200,310,,']);
+it('dates an undated sale today on request, with a warning', async () => {
+  const { receipt } = await importLines([SALE_HEADER, '10255,200,310,,'], {
+    undatedSale: 'dateToday',
+  });
 
   expect(receipt.plan.addedRows).toMatchObject([
     { sale: { date: getToday() }, warnings: [{ code: 'saleDatedToday' }] },
   ]);
 });
 
-it('skips an undated sale on request', async () => {
-  const { receipt } = await importLines([SALE_HEADER, '10255,200,310,,'], {
-    undatedSale: 'leaveOut',
-  });
+it.each([
+  ['', 'undatedSale'],
+  ['2099-01-15', 'futureSale'],
+])('skips a sale dated "%s" as %s', async (date, reason) => {
+  const { receipt } = await importLines([SALE_HEADER, `10255,200,310,,${date}`]);
 
-  expect(receipt.plan).toMatchObject({ addedRows: [], skippedRows: [{ reason: 'undatedSale' }] });
+  expect(receipt.plan).toMatchObject({ addedRows: [], skippedRows: [{ reason }] });
 });
 
 it('skips a sold row without a sale price', async () => {

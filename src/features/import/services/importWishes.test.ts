@@ -16,7 +16,7 @@ async function countWishes(app) {
   return (await readStoredData(app)).wishItems.length;
 }
 
-it('does not bring back a removed wish', async () => {
+it('does not restore a removed wish', async () => {
   const app = await createTestApp();
   const { wishlist } = await importFile(app, readBricksetRows(WANTED_ROW));
   await app.runtime.database.write((sql) => deleteWishlist(sql, wishlist.id));
@@ -26,7 +26,7 @@ it('does not bring back a removed wish', async () => {
   expect(await countWishes(app)).toBe(0);
 });
 
-it('does not bring back a bought wish', async () => {
+it('does not restore a bought wish', async () => {
   const app = await createTestApp();
   await importFile(app, readBricksetRows(WANTED_ROW));
   await addOwnedItems(app.runtime, [buildOwnedItem()]);
@@ -48,7 +48,7 @@ it('treats an owned set as a bought wish although the ledger lacks it', async ()
   expect(await countWishes(app)).toBe(0);
 });
 
-it('ends the wishes of a newly owned set on every list', async () => {
+it('deletes the wishes of a newly owned set on every list', async () => {
   const app = await createTestApp();
   await seedWishlists(app, { Birthday: [{ refId: '10255' }], Modulars: [{ refId: '10255' }] });
 

@@ -23,7 +23,7 @@ export async function pickImportFile(
   const pickedFile = await services.files.pickFile();
   if (pickedFile === null) return null;
   assertFileSize(pickedFile.byteCount);
-  const mappings = mapSheets(await readSheets(await pickedFile.readBytes()), site);
+  const mappings = mapSheets(await readSheets(await pickedFile.readBytes()), site, pickedFile.name);
   return { id: services.createId(), revision: 0, fileName: pickedFile.name, mappings };
 }
 

@@ -88,7 +88,7 @@ describe('undoImport', () => {
     expect((await readStoredData(app)).wishItems).toEqual(wishItems);
   });
 
-  it('takes back only the badges that the import earned', async () => {
+  it('deletes only the badges that the import earned', async () => {
     const app = await createTestApp();
     await importFile(app, readMixedFile());
     await app.runtime.database.write((sql) =>
