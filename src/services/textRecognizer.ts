@@ -5,8 +5,13 @@ import type { TextRecognizer } from './types';
 
 /** Applies the EXIF orientation to the pixels, because the iOS recogniser ignores that tag. */
 async function saveUprightCopy(imageUri: string): Promise<File> {
-  const image = await ImageManipulator.manipulate(imageUri).renderAsync();
-  return new File((await image.saveAsync()).uri);
+  const context = ImageManipulator.manipulate(imageUri);
+  const image = await context.renderAsync();
+  const { uri } = await image.saveAsync();
+  // Both hold the decoded photo, about 50 MB, until they are released or garbage-collected.
+  context.release();
+  image.release();
+  return new File(uri);
 }
 
 export const deviceTextRecognizer: TextRecognizer = {

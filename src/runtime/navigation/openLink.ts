@@ -1,8 +1,12 @@
 import { type Href, router } from 'expo-router';
 
-/** Opens `href` from outside any screen, such as from a notification or a toast. */
+import { runAfterSheetDismissal } from './sheetDismissal';
+
+/** Opens `href` from outside any screen, such as from a notification. */
 export function openLink(href: Href): void {
-  // On iOS an open modal would cover the pushed screen.
-  if (router.canDismiss()) router.dismissAll();
-  router.navigate(href);
+  runAfterSheetDismissal(() => {
+    // On iOS an open modal would cover the pushed screen.
+    if (router.canDismiss()) router.dismissAll();
+    router.navigate(href);
+  });
 }
