@@ -6,7 +6,7 @@ test.beforeEach(async ({ page }) => {
   await completeOnboarding(page);
 });
 
-test('a scanned EAN leads through its verdict into the collection', async ({
+test('a scanned EAN opens its verdict, from which the set is added', async ({
   page,
   setCameraCodes,
 }) => {

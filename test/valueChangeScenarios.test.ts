@@ -154,7 +154,7 @@ describe('with points saved at $100, $110, $120 and $130', () => {
     });
   });
 
-  it('a backdated purchase enters on its own date', async () => {
+  it('a backdated purchase raises the chart from its purchase date', async () => {
     const app = await openDaily();
 
     await addOwnedItems(app.runtime, [buildOwnedItem({ purchaseDate: '2027-01-10' })]);
@@ -165,7 +165,7 @@ describe('with points saved at $100, $110, $120 and $130', () => {
     });
   });
 
-  it('a backdated sale leaves on its own date', async () => {
+  it('a backdated sale lowers the chart from its sale date', async () => {
     const app = await openDaily();
 
     await sellOneCopy(app, '2027-01-10');

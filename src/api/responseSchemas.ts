@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { ApiSchemas } from './types';
 
-/** Ties a validator to the generated type, so that a change of the API fails the type check. */
+/** A validator of the generated type `Name`, so that a change of the API fails the type check. */
 type ResponseSchema<Name extends keyof ApiSchemas> = z.ZodType<ApiSchemas[Name]>;
 
 const countSchema = z.int().nonnegative();

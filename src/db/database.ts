@@ -9,7 +9,7 @@ export interface SqlConnection {
 
 export type SqlOperation<Result> = (sql: SqlConnection) => Promise<Result>;
 
-/** An operation must not call `read` or `write`: it would wait for itself. */
+/** An operation must not call `read` or `write`: that would deadlock the queue. */
 export interface Database {
   read<Result>(operation: SqlOperation<Result>): Promise<Result>;
   /** Runs `operation` in a transaction, which rolls back if it rejects. */

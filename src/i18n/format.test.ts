@@ -19,11 +19,11 @@ it.each([
   expect(formatMoney(cents, 'USD', { isSigned: true })).toBe(expected);
 });
 
-it.each([30, -30])('gives no sign to %p cents rounded to zero', (cents) => {
+it.each([30, -30])('omits the sign of %p cents rounded to zero', (cents) => {
   expect(formatMoney(cents, 'USD', { isSigned: true, isRounded: true })).toBe('$0');
 });
 
-it('gives no sign to a percentage that rounds to zero', () => {
+it('omits the sign of a percentage that rounds to zero', () => {
   expect(formatPercentChange(-0.01)).toBe('0.0%');
 });
 

@@ -13,7 +13,7 @@ import type { Services } from '@/services/types';
 
 import { NO_SYNC_ACTIVITY, type SyncState } from './syncState';
 
-/** The running app. Features pass it to their services, which also run without a React tree. */
+/** The app-wide state. Features pass it to their services, which also run without a React tree. */
 export interface Runtime {
   services: Services;
   database: Database;

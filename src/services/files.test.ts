@@ -15,7 +15,7 @@ function getSharedFile() {
   return new File(shareAsync.mock.lastCall[0]);
 }
 
-test('cancelling the picker gives no file', async () => {
+test('cancelling the picker resolves to null', async () => {
   getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
 
   expect(await deviceFiles.pickFile()).toBeNull();

@@ -41,7 +41,7 @@ export class FakeServer {
     this.versions.push({ publishedAt, content });
   }
 
-  /** Becomes the server of another, empty database. */
+  /** Simulates a switch to another, empty server database. */
   replaceDatabase() {
     this.catalogId += '-replaced';
     this.versions = [];

@@ -44,7 +44,7 @@ export async function openCache(sql: SqlConnection, file: CacheFile): Promise<vo
   await recreateCache(sql, file);
 }
 
-/** Reads every page of the cache. Some damage fails the check itself. */
+/** Reads every page of the cache. Severe corruption makes `integrity_check` itself reject. */
 export function isCacheIntact(sql: SqlConnection): Promise<boolean> {
   return sql.getAllAsync<{ integrity_check: string }>('PRAGMA catalog.integrity_check(1)', []).then(
     ([row]) => row?.integrity_check === 'ok',

@@ -14,7 +14,7 @@ INSERT INTO wish_items VALUES
   ('c', 'own', 'set', '75192', 'new', NULL, NULL, 0, '2026-06-03T12:00:00.000Z');
 `;
 
-it("makes one ledger of a site's imported copies and its wishlist", async () => {
+it("merges a site's imported copies and its wishlist into one ledger", async () => {
   const connection = await openMemoryConnection();
   await connection.execAsync(initialMigration + VERSION_1_RECORDS);
 

@@ -3,7 +3,7 @@ import type { CatalogSet } from '@/domain/catalog/catalog';
 import type { SqlConnection } from '../database';
 import { listCatalogItems } from './catalog';
 
-/** Bounds the cost of a photo that is full of small print. */
+/** Bounds the query's cost for a photo with much recognised text. */
 const MAX_SEARCH_WORD_COUNT = 24;
 const MAX_WORD_CANDIDATE_COUNT = 60;
 

@@ -70,7 +70,7 @@ describe('a field that an older server omits', () => {
     expect(await syncSet({ [fieldName]: undefined })).toMatchObject(expected);
   });
 
-  it('sets no price of a snapshot aside', async () => {
+  it('marks no price of a snapshot as set aside', async () => {
     expect(await storeSnapshot({})).toMatchObject([{ isSetAside: { new: false, used: false } }]);
   });
 });

@@ -38,7 +38,7 @@ const NON_SET_CATEGORIES: SetCategory[] = ['book', 'gear', 'placeholder'];
 /** Lowers the rank of a set without a retail price, such as a prize or an event's mosaic. */
 const NON_RETAIL_RANK_DIVISOR = 10;
 
-/** Large sets are the ones most searched for. Entries that are not sets rank below zero. */
+/** The piece count approximates popularity. Entries that are not sets rank below zero. */
 function getSearchRank(set: ApiSchemas['CatalogSet']): number {
   if (set.isWithdrawn || NON_SET_CATEGORIES.includes(set.category)) return -1;
   const hasRetailPrice = Object.keys(set.retailPrices).length > 0;

@@ -25,7 +25,7 @@ describe('countOwnedMinifigs', () => {
     expect(await runtime.database.read(countOwnedMinifigs)).toBe(6);
   });
 
-  it('leaves out sold sets and sold figures', async () => {
+  it('excludes sold sets and sold minifigures', async () => {
     const { runtime } = await createAppOwning([
       { sale: SALE },
       { ...STANDALONE_FIGURE, sale: SALE },
@@ -34,7 +34,7 @@ describe('countOwnedMinifigs', () => {
     expect(await runtime.database.read(countOwnedMinifigs)).toBe(0);
   });
 
-  it("follows a later correction of an owned set's contents", async () => {
+  it("reflects a later correction of an owned set's contents", async () => {
     const { runtime, server } = await createAppOwning([{}]);
     server.publish({ sets: [buildSetListing({ minifigIds: [FIG_ID], minifigQuantities: [5] })] });
 

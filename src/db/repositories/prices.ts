@@ -67,7 +67,7 @@ export async function readFxTable(sql: SqlConnection): Promise<FxTable> {
   return fxTable;
 }
 
-/** Minifigures are priced on their own schedule, so their dates say nothing about those of sets. */
+/** Ignores minifigure prices, which are refreshed on a separate schedule. */
 export async function findNewestSetPriceDate(sql: SqlConnection): Promise<CalendarDate | null> {
   const [row] = await sql.getAllAsync<{ date: CalendarDate | null }>(
     `SELECT max(date) AS date FROM (

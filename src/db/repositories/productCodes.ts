@@ -8,7 +8,7 @@ import {
   toCatalogItem,
 } from './catalogItemRow';
 
-/** The sets with the 13-digit `barcode`, withdrawn ones aside. */
+/** The sets with the 13-digit `barcode`, excluding withdrawn sets. */
 export async function listSetsByBarcode(
   sql: SqlConnection,
   barcode: string,

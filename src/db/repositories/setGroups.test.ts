@@ -12,7 +12,7 @@ it.each<Partial<SetListing>>([
   { category: 'collectible', collectibleKind: 'randomPack' },
   { isWithdrawn: true },
   { status: 'upcoming' },
-])("leaves an owned set with %j out of its theme's completion", async (overrides) => {
+])("excludes an owned set with %j from its theme's completion", async (overrides) => {
   const { connection } = await createTestApp({
     sets: [buildSetListing(), buildSetListing({ setNumber: '5005', ...overrides })],
     ownedItems: [buildOwnedItem({ quantity: 2 }), buildOwnedItem({ refId: '5005' })],

@@ -25,7 +25,7 @@ const GROUP_EXPRESSIONS = {
     counted: "status IS NOT 'upcoming'",
     order: 'on_sale_count DESC, theme',
   },
-  // Bags reach shops before their series' launch date, so an upcoming series counts in full.
+  // Bags are sold before their series' launch date, so upcoming bags count too.
   series: {
     key: 'series_number',
     name: 'series_name',

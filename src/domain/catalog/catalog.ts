@@ -66,7 +66,7 @@ export interface CurrentPrices extends Record<PriceType, CatalogPrice | null> {
   changedOn: CalendarDate | null;
 }
 
-/** Each ratio is an edge of the 80% band over the mid value, at 12 or 24 months. */
+/** Each ratio is a bound of the 80% band divided by the mid value, at 12 or 24 months. */
 export interface Forecast {
   /** Expected change of the new price over 12 months; 0.05 is +5%. */
   growth: number;
@@ -149,7 +149,7 @@ export interface PriceSnapshot {
   isAsking: boolean;
   newUsdCents: Cents | null;
   usedUsdCents: Cents | null;
-  /** True where other prices contradict this one, so that it enters no value. */
+  /** True for an outlier, which other prices contradict and the market price excludes. */
   isSetAside: Record<PriceType, boolean>;
   soldCount: number | null;
 }

@@ -20,6 +20,6 @@ test('copies of one set in several conditions rank by their total', () => {
   ]);
 });
 
-test('an item without a price is left out', () => {
+test('an item without a price is excluded', () => {
   expect(rankItemsByValue([buildValuedHolding({ newPrice: null })])).toEqual([]);
 });

@@ -25,7 +25,7 @@ test.each([
   expect(new URL(getSoldListingsUrl(item, 'USD')).searchParams.get('_nkw')).toBe(expected);
 });
 
-test('lists sales on the British site for pounds', () => {
+test('links to the UK eBay site for GBP', () => {
   expect(getSoldListingsUrl(buildCatalogSet(), 'GBP')).toBe(
     'https://www.ebay.co.uk/sch/i.html?_nkw=LEGO%2010255&LH_Sold=1&LH_Complete=1',
   );

@@ -41,7 +41,7 @@ it.each([
   expect(isLivePrice({ cents: 100, isEstimated: false, date: '2027-01-01' }, today)).toBe(expected);
 });
 
-it('ends the price points with the current price', () => {
+it('appends the current price to the price points', () => {
   const set = buildCatalogSet({ newPrice: 250, newPriceDate: '2027-01-08' });
   const history = { days: [100, 200], new: [null, 24000], used: [1, 2] };
 

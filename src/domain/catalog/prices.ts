@@ -78,7 +78,7 @@ export function isLivePrice(price: Pick<UnitPrice, 'date'>, today: CalendarDate)
   return price.date !== null && price.date >= getFirstLiveDate(today);
 }
 
-/** The collectible set whose prices `minifig` took for lack of its own, if any. */
+/** The collectible set whose prices `minifig` inherits because it has none of its own, if any. */
 export function findPricingSet(minifig: Minifig, sets: CatalogSet[]): CatalogSet | undefined {
   if (!minifig.prices.new && !minifig.prices.used) return undefined;
   return sets.find(
@@ -97,7 +97,7 @@ export function getPrediction24(
   return convertUsd(getReliableValuation(set)?.prediction24UsdCents[priceType] ?? null, exchange);
 }
 
-/** An item's market prices. History is published weekly, so the current price ends them. */
+/** An item's market prices. `history` is published weekly, so the current price is appended. */
 export function listPricePoints(
   item: ItemSummary,
   history: PriceHistory | undefined,

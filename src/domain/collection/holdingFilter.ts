@@ -21,7 +21,7 @@ export const FACETS: Facet[] = ['condition', 'status', 'location', 'theme'];
 
 export interface HoldingFilter {
   kind: ItemKind;
-  /** Overrides `kind`, to list the items that a caveat of the whole collection's total counts. */
+  /** Overrides `kind`: a caveat of the collection's total counts both sets and minifigures. */
   hasBothKinds: boolean;
   saleStatus: SaleStatus;
   caveat: ValueCaveat | null;

@@ -44,7 +44,7 @@ describe('sortHoldings', () => {
     expect(listIds(sortHoldings(holdings, { key, direction }, context))).toEqual(expectedIds);
   });
 
-  it('dates a sold item by its sale', () => {
+  it('sorts a sold item by its sale date', () => {
     const sales = [
       buildValuedHolding({ id: 'later', purchaseDate: '2020-01-01', sale }),
       buildValuedHolding({ id: 'earlier', sale: { ...sale, date: '2026-12-01' } }),

@@ -33,7 +33,7 @@ export interface OwnedMinifig {
   copies: MinifigCopies[];
 }
 
-/** Each count is of copies. */
+/** Counts are of copies, not of distinct minifigures. */
 export interface MinifigTotals {
   /** The sum of the known prices; null if there are copies and none has a price. */
   valueCents: Cents | null;

@@ -21,7 +21,7 @@ describe('listUnpricedPurchases', () => {
     expect(purchases.map(({ ownedItem }) => ownedItem.id)).toEqual(['high', 'low']);
   });
 
-  it('leaves out a gift', () => {
+  it('excludes a gift', () => {
     expect(listPurchases([buildHolding({ purchasePrice: { cents: 0, currency: 'USD' } })])).toEqual(
       [],
     );

@@ -8,7 +8,7 @@ import { countCopies, type Holding, type ValuedHolding } from '../portfolio/port
 
 /** A purchase without a price paid, represented by its most valuable part. */
 export interface UnpricedPurchase extends Holding {
-  /** In all its parts. */
+  /** The total quantity of the purchase's parts. */
   copyCount: number;
   /** Whether the same item has another purchase. */
   isRepeated: boolean;

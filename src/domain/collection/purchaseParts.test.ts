@@ -31,7 +31,7 @@ describe('sellCopies', () => {
     ]);
   });
 
-  it('takes the further copies of an edited sale from the unsold ones', () => {
+  it('reduces the unsold quantity when the quantity of a sale is raised', () => {
     expect(sellCopies([keptPart, soldPart], 'sold', { quantity: 5, sale }, createId)).toEqual([
       { ...soldPart, quantity: 5 },
     ]);
@@ -48,7 +48,7 @@ describe('sellCopies', () => {
 });
 
 describe('editParts', () => {
-  it('returns the copy that a lower quantity takes off a sale', () => {
+  it('restores a copy as unsold when the quantity of a sale is lowered', () => {
     expect(editParts([soldPart], [{ id: 'sold', quantity: 1 }], createId)).toMatchObject([
       { id: 'sold', quantity: 1, sale },
       { id: 'new', quantity: 1, sale: null },
@@ -73,7 +73,7 @@ describe('editParts', () => {
     ]);
   });
 
-  it('keeps a returned copy apart if the unsold part is at the quantity limit', () => {
+  it('does not merge a returned copy into a part at the quantity limit', () => {
     const parts = [{ ...keptPart, quantity: 999 }, soldPart];
 
     const editedParts = editParts(parts, [{ id: 'sold', quantity: 1 }], createId);
@@ -81,7 +81,7 @@ describe('editParts', () => {
     expect(editedParts.map(({ quantity }) => quantity)).toEqual([999, 1, 1]);
   });
 
-  it('leaves the location of the other parts', () => {
+  it('does not change the location of the other parts', () => {
     expect(
       editParts([keptPart, soldPart], [{ id: 'kept', location: 'Loft' }], createId),
     ).toMatchObject([{ location: 'Loft' }, { location: '' }]);
@@ -96,7 +96,7 @@ describe('editParts', () => {
     ]);
   });
 
-  it('joins unsold parts that have become equal', () => {
+  it('merges unsold parts that have become equal', () => {
     const builtPart = { ...keptPart, id: 'built', quantity: 1, condition: 'built' } as const;
     const edits = ['kept', 'built'].map((id) => ({ id, condition: 'opened' }) as const);
 
@@ -117,7 +117,7 @@ describe('revertSale', () => {
     ['has an own value', { ownValue: { cents: 4000, currency: 'USD' } }],
     ['would exceed the quantity limit', { quantity: 998 }],
     ['is sold too', { sale }],
-  ] as const)('keeps the copies apart if the other part %s', (_title, changes) => {
+  ] as const)('does not merge the copies if the other part %s', (_title, changes) => {
     const otherPart = { ...keptPart, ...changes };
 
     expect(revertSale([otherPart, soldPart], 'sold')).toEqual([

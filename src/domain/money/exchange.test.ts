@@ -28,7 +28,7 @@ it('leaves an amount in the target currency unchanged, even without a rate', () 
   );
 });
 
-it('gives null if a rate is missing', () => {
+it('returns null if a rate is missing', () => {
   expect(convertMoney({ cents: 4999, currency: 'ILS' }, USD_EXCHANGE)).toBeNull();
 });
 

@@ -31,7 +31,7 @@ it('writes an amount that parseAmount reads back', () => {
   expect(parseAmount(toAmountText(129905))).toBe(129905);
 });
 
-it('converts an amount that a double stores slightly low', () => {
+it('converts an amount whose floating-point value is below its decimal value', () => {
   expect(toCents(1.15)).toBe(115);
 });
 
@@ -39,6 +39,6 @@ it('rounds half a cent of loss like half a cent of gain', () => {
   expect([roundCents(2.5), roundCents(-2.5)]).toEqual([3, -3]);
 });
 
-it('gives no percent change from a base of 0', () => {
+it('returns a null percent change for a base of 0', () => {
   expect(getPercentChange(0, 100)).toBeNull();
 });

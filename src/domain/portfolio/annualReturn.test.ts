@@ -53,7 +53,7 @@ describe('getAnnualReturn', () => {
     expectPercent([buildInvestment('2021-01-08', 100, 150, '2022-01-08')], 50);
   });
 
-  it('never gives a positive rate for an overall loss', () => {
+  it('never returns a positive rate for an overall loss', () => {
     // −100, +350, −300 at yearly intervals has the rates 50% and 100%, but loses 50.
     const holdings = [
       buildInvestment('2021-01-08', 100, 350, '2022-01-08'),
@@ -63,7 +63,7 @@ describe('getAnnualReturn', () => {
     expect(getAnnualReturn(holdings, TODAY)).toEqual({ status: 'outOfRange' });
   });
 
-  it('leaves out and counts gifts and undated purchases', () => {
+  it('excludes and counts gifts and undated purchases', () => {
     const holdings = [
       buildInvestment('2026-01-08', 100, 110),
       buildInvestment('2026-01-08', 0, 500),

@@ -20,7 +20,7 @@ describe('allocateValue', () => {
   const allocateBySet = (newPrices: (number | null)[]) =>
     allocateValue(buildHoldings(newPrices), ({ ownedItem }) => ownedItem.refId, 3);
 
-  it('merges the smallest groups, and loses no cent', () => {
+  it('merges the smallest groups and preserves the total', () => {
     expect(allocateBySet([5.01, 59.99, 10.02, 24.98])).toEqual([
       { key: 'set1', valueCents: 5999, percent: 60 },
       { key: 'set3', valueCents: 2498, percent: 25 },
@@ -32,7 +32,7 @@ describe('allocateValue', () => {
     expect(allocateBySet([10, 10, 10]).map(({ percent }) => percent)).toEqual([33.4, 33.3, 33.3]);
   });
 
-  it('gives an unpriced item no slice', () => {
+  it('creates no slice for an unpriced item', () => {
     expect(allocateBySet([null, 10])).toEqual([{ key: 'set1', valueCents: 1000, percent: 100 }]);
   });
 });
@@ -68,7 +68,7 @@ describe('rankPerformances', () => {
     expect(rankPercents([...buildHoldings([150]), ...costlierCopy])).toEqual([[50], []]);
   });
 
-  it('leaves out an item without a price paid', () => {
+  it('excludes an item without a price paid', () => {
     expect(rankPercents(buildHoldings([75], { purchasePrice: null }))).toEqual([[], []]);
   });
 });
@@ -91,7 +91,7 @@ describe('getRealisedProfit', () => {
     });
   });
 
-  it('counts a sale without a price paid, and gives it no profit', () => {
+  it('counts a sale without a price paid, and excludes it from the profit', () => {
     const holdings = [buildSoldHolding('2026-07-01', 6000, { purchasePrice: null })];
 
     expect(getRealisedProfit(holdings)).toMatchObject({

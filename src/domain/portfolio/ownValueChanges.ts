@@ -19,7 +19,7 @@ export interface OwnValueChange extends Pick<OwnedItem, 'purchaseId' | 'conditio
 }
 
 export interface TracedHolding extends ValuedHolding {
-  /** The changes that every copy of the holding went through, oldest first. */
+  /** The changes that apply to every copy of the holding, oldest first. */
   ownValueChanges?: OwnValueChange[];
 }
 
@@ -79,7 +79,7 @@ function traceCopies(
         wasUnsold && isSameAmount(nextChange ? nextChange.previousValue : ownValue, change.value)
       );
     });
-    // The condition is only a preference, because the user may have corrected it since.
+    // A matching condition ranks first but is not required, because it may have been corrected.
     const rankedCandidates = sortByValue(candidates, ({ ownedItem }) =>
       ownedItem.condition === change.condition ? 0 : 1,
     );

@@ -29,7 +29,7 @@ describe('valueHolding', () => {
     expect(valueHolding(holding, USD_EXCHANGE).profitCents).toBe(25000);
   });
 
-  it('gives no profit without a purchase price', () => {
+  it('has an unknown profit without a purchase price', () => {
     expect(
       valueHolding(buildHolding({ purchasePrice: null }), USD_EXCHANGE).profitCents,
     ).toBeNull();
@@ -60,7 +60,7 @@ describe('valueHolding', () => {
 });
 
 describe('valuePortfolio', () => {
-  it('leaves sold items out of the totals', () => {
+  it('excludes sold items from the totals', () => {
     const { totals } = valuePortfolio([buildHolding({ sale: SALE })], USD_EXCHANGE);
 
     expect(totals).toMatchObject({ valueCents: 0, costCents: 0, setCount: 0 });

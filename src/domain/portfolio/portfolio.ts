@@ -15,19 +15,19 @@ export interface Holding {
 export interface ValuedHolding extends Holding {
   /** The catalog's price, also for a record with an own value. */
   unitPrice: UnitPrice | null;
-  /** The own value, else the catalog's or, once sold, the sale price less fees. */
+  /** If sold, the sale price less fees. Otherwise the own value, or else the catalog value. */
   valueCents: Cents | null;
   costCents: Cents | null;
   /** Unrealised profit or, once sold, realised profit. */
   profitCents: Cents | null;
 }
 
-/** Each amount sums the known ones. Each count is of copies. */
+/** Sums exclude unknown amounts. Counts are of copies, not of records. */
 export interface HoldingTotals {
   valueCents: Cents;
   costCents: Cents;
   profitCents: Cents;
-  /** `profitCents` over the cost of the copies that it covers; null if that cost is 0. */
+  /** `profitCents` as a percentage of the cost of the same copies; null if that cost is 0. */
   profitPercent: number | null;
   copyCount: number;
   setCount: number;
@@ -40,7 +40,7 @@ export interface Portfolio {
   /** Sold and unsold, oldest record first. */
   holdings: ValuedHolding[];
   unsoldHoldings: ValuedHolding[];
-  /** Of `unsoldHoldings`. */
+  /** The totals of `unsoldHoldings`. */
   totals: HoldingTotals;
 }
 

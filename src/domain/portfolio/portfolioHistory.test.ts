@@ -31,7 +31,7 @@ describe('a day without a saved point', () => {
     expect(app.openApp(TODAY).chartCents).toEqual([10_000, 11_000, 12_000, 12_100, 12_200]);
   });
 
-  it('is the only kind marked as approximate', () => {
+  it('is marked as approximate, unlike a saved day', () => {
     const { app } = simulateDays([100, 101, 102, 103, 104], [1, 3]);
 
     const marks = app.openApp(TODAY).history.samples.map(({ isApproximate }) => isApproximate);
@@ -46,7 +46,7 @@ describe('a day without a saved point', () => {
     expect(app.openApp(TODAY).chartCents).toEqual([10_000, 11_000, 12_000, 16_000, 16_000]);
   });
 
-  it('does not anticipate a price that arrived after the next saved point', () => {
+  it('ignores a price that was published after the next saved point', () => {
     const { app } = simulateDays([100, null, null, 500, 500], [2, 3]);
 
     expect(app.openApp(TODAY).chartCents).toEqual([10_000, 10_000, 10_000, 50_000, 50_000]);
@@ -66,7 +66,7 @@ describe('the last step', () => {
     expect(app.openApp(TODAY).chartCents).toEqual([10_000, 11_000, 10_500]);
   });
 
-  it('is the whole refresh of an old price', () => {
+  it('covers the full change of an outdated price that was refreshed', () => {
     const { app } = simulateDays([100, null, null, null, 968.88], [3]);
 
     expect(app.openApp(TODAY).chartCents).toEqual([10_000, 10_000, 10_000, 10_000, 96_888]);

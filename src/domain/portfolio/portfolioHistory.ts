@@ -41,7 +41,7 @@ interface RecordedDay {
   savedUsdCents: Cents | null;
 }
 
-/** A known value over the rebuilt value of the same day. */
+/** `factor` is the known value on `day` divided by the rebuilt value on that day. */
 interface Scale {
   day: EpochDay;
   factor: number;

@@ -84,7 +84,7 @@ function samplePrices(points: PricePoint[], samples: Accumulator[]): Cents[] {
   return prices;
 }
 
-/** The samples on which the record is held, which are adjacent. */
+/** The contiguous range of `samples` during which `ownedItem` is held. */
 function sliceHeldSamples(ownedItem: OwnedItem, samples: Accumulator[]): Accumulator[] {
   return samples.slice(
     samples.findIndex(({ date }) => isHeldOn(ownedItem, date)),

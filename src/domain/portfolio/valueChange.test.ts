@@ -32,7 +32,7 @@ describe('across time zones', () => {
     expect(app.openApp('2027-01-08').change.centsByCause).toEqual({ ...NO_CHANGE, prices: -500 });
   });
 
-  it('counts a move that Los Angeles sees in the evening once, not again the next morning', () => {
+  it('counts a move synced in the evening in Los Angeles once, not again the next morning', () => {
     const { app } = openOnFirstDay();
     app.publishPrices('2027-01-09', { newPrice: 94.44 });
 
@@ -54,7 +54,7 @@ describe('prices', () => {
     });
   });
 
-  it('include the whole refresh of an old price, whatever the server dates its last step', () => {
+  it('include the full change of a refreshed price, regardless of its date on the server', () => {
     const { app } = openOnFirstDay({ listing: { newPriceDate: '2025-02-22' } });
     app.publishPrices('2027-01-08', {
       newPrice: 675.6,
@@ -111,7 +111,7 @@ describe('changes that are not profit', () => {
     });
   });
 
-  it('count a sale at the value that the copy had', () => {
+  it('count a sale at the baseline value of the copy', () => {
     const { app, record } = openOnFirstDay();
     app.publishPrices('2027-01-08', { newPrice: 110 });
     record.sale = buildSale({ date: '2027-01-08' });

@@ -25,7 +25,7 @@ export interface PriceMove {
   quantity: number;
   valueCents: Cents;
   changeCents: Cents;
-  /** Of the USD price, so that the ranking is the same in every currency. */
+  /** The change of the USD price, so that the ranking is the same in every currency. */
   percent: number;
 }
 
@@ -54,7 +54,7 @@ interface StartValue {
   startCents: Cents;
   /** The same prices at the latest exchange rate. */
   restatedCents: Cents;
-  /** Null unless one source's market price valued the holding then and values it now. */
+  /** Null unless the baseline's and the current value are market prices from the same source. */
   marketPercent: number | null;
 }
 

@@ -19,7 +19,7 @@ export interface Settings {
   sellingFeePercent: number;
   taxYearStart: TaxYearStart;
   collectionLayout: ListLayout;
-  /** Keeps the collection's value off the shared card. */
+  /** Omits the collection's value from the shared card. */
   isCardValueHidden: boolean;
 }
 

@@ -13,7 +13,7 @@ describe('countUnsoldItems', () => {
     expect(countUnsoldItems(userData)).toEqual({ setCount: 2, minifigCount: 3, wishCount: 1 });
   });
 
-  it('leaves out sold copies', () => {
+  it('excludes sold copies', () => {
     const ownedItems = [buildOwnedItem({ sale: buildSale() })];
 
     expect(countUnsoldItems({ ...EMPTY_USER_DATA, ownedItems }).setCount).toBe(0);

@@ -96,7 +96,7 @@ export function getAmountProps(
   };
 }
 
-/** The single most important qualification of the holding's value. */
+/** The highest-priority marker that applies to the holding's value. */
 export function findMarker(
   holding: ValuedHolding,
   { missingItemLabel }: DisplayContext,

@@ -7,7 +7,7 @@ export type Grouping = 'theme' | 'condition' | 'location';
 export type NamedSlice = AllocationSlice & {
   name: string;
   color: string;
-  /** The catalog theme that the slice stands for, if any. */
+  /** The catalog theme that the slice represents, if any. */
   theme: string | null;
 };
 

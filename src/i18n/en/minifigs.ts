@@ -21,7 +21,6 @@ export const minifigs = {
     message: 'The figures in your sets show up here by themselves. You can add loose ones too.',
     scan: 'Scan a set or blind bag',
   },
-  noResults: 'Try other words, or another filter.',
   detail: {
     kind: 'Minifigure',
     ownedInSets: '{{count, number}} in your sets',

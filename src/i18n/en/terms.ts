@@ -29,7 +29,6 @@ export const terms = {
   range: { '1M': '1M', '3M': '3M', '1Y': '1Y', All: 'All' },
   estimated: 'Estimated',
   noPrice: 'No price yet',
-  tooFewSales: 'Too few sales',
   livePrice: 'Live price',
   lastPrice: 'Last price, {{date}}',
   retail: 'Retail',

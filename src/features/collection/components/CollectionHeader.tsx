@@ -67,7 +67,7 @@ export function CollectionHeader({ kind, query, onChangeQuery }: Props): ReactEl
 }
 
 const useStyles = createStyles(({ spacing }) => ({
-  // As tall as `TabHeader`, so that the list stays in place.
+  // Matches the height of `TabHeader`, so that the list does not shift.
   searchBar: {
     minHeight: 70,
     flexDirection: 'row',

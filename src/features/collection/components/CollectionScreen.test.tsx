@@ -59,7 +59,7 @@ it('recovers from a failed read on "Try again"', async () => {
 });
 
 describe('totals', () => {
-  it('add up the value and unrealised profit of all copies', async () => {
+  it('sum the value and unrealised profit of all copies', async () => {
     await openCollection(TWO_SETS);
 
     expect(screen.getByRole('tab', { name: 'Sets · 3' })).toBeOnTheScreen();
@@ -67,7 +67,7 @@ describe('totals', () => {
     expect(screen.getByText('+$650.00')).toBeOnTheScreen();
   });
 
-  it('lead from a caveat to its items', async () => {
+  it('list the items of a pressed caveat', async () => {
     await openCollection([{}, { refId: '1', quantity: 2 }]);
 
     await pressButton('About this total');
@@ -76,7 +76,7 @@ describe('totals', () => {
     expect(listRowNames()).toEqual(['Rare Promo']);
   });
 
-  it('keep the filter when they lead from a caveat to its items', async () => {
+  it('keep the filter when a caveat is pressed', async () => {
     await openCollection([{ refId: '1' }, { refId: '1', location: 'Loft' }]);
     await chooseFilter('Loft');
 
@@ -113,7 +113,7 @@ it('remembers the list layout', async () => {
   expect(screen.getByRole('button', { name: 'Show as grid' })).toBeOnTheScreen();
 });
 
-it('leads to the sale once the only set is sold', async () => {
+it('links to the sale once the only set is sold', async () => {
   await openCollection([{ sale }]);
   expect(
     screen.getByText('You received $110.00 after fees. Realised profit: +$60.00.'),
@@ -131,7 +131,7 @@ describe('rows', () => {
     ['Recalled Osprey', { refId: '2' }, /\$250\.00.*No longer listed$/],
     ['Recalled Osprey', { refId: '2', ownValue }, /\$180\.00\+\$130\.00Your value$/],
     ['Set 99999', { refId: '99999' }, /No price yet.*Not in the catalogue$/],
-  ])('qualify the value of %s with %j', async (name, item, expectedText) => {
+  ])('mark the value of %s with %j', async (name, item, expectedText) => {
     await openCollection([item]);
 
     expect(getRow(name)).toHaveTextContent(expectedText);

@@ -5,7 +5,7 @@ import { OwnedAnalystLine } from '@/features/analyst/components/OwnedAnalystLine
 
 import { findMarker, type HoldingViewProps } from '../holdingDisplay';
 
-/** Omitted where its tier would be a second marker, or the sorted value is the same forecast. */
+/** Renders nothing if the row already has a marker, or the list is sorted by forecast. */
 export function HoldingAnalystLine({
   holding,
   context,

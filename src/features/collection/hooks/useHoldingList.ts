@@ -67,7 +67,7 @@ export function useHoldingList(terms: string[]): HoldingListState {
     () => ({ today, currency, missingItemLabel, valuationsBySetNumber, sortKey: sortOrder.key }),
     [today, currency, missingItemLabel, valuationsBySetNumber, sortOrder.key],
   );
-  // The search precedes the filter, so that a word of a hidden holding is not taken for a typo.
+  // Searches before filtering, so that a filtered-out match does not trigger spelling correction.
   const matches = useMemo(
     () => (searchTexts ? searchHoldings(holdings, searchTexts, terms) : holdings),
     [holdings, searchTexts, terms],

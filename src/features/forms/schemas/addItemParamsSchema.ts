@@ -4,7 +4,7 @@ import { ITEM_KINDS } from '@/domain/catalog/catalog';
 import { CONDITIONS, ITEM_SOURCES } from '@/domain/collection/ownedItem';
 import { MAX_AMOUNT_CENTS } from '@/domain/money/money';
 
-/** The query of `getAddItemHref`. A link can hold anything, so an invalid value counts as absent. */
+/** The query of `getAddItemHref`. A link is untrusted input, so an invalid value is ignored. */
 export const addItemParamsSchema = z.object({
   kind: z.enum(ITEM_KINDS).catch('set'),
   refId: z.string().catch(''),

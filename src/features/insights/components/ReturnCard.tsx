@@ -17,7 +17,7 @@ import { useToday } from '@/runtime/useToday';
 
 type Props = { portfolio: Portfolio; realisedProfit: RealisedProfit };
 
-/** The known ones of the annualised return and the two profits, the first as the headline. */
+/** Shows the annualised return and both profits. The first known metric is the headline. */
 export function ReturnCard({ portfolio, realisedProfit }: Props): ReactElement | null {
   const { t } = useTranslation();
   const today = useToday();

@@ -74,7 +74,7 @@ const useStyles = createStyles(({ colors, spacing, radii }) => ({
     marginHorizontal: -spacing.gutter,
     borderBottomLeftRadius: radii.valueCard,
     borderBottomRightRadius: radii.valueCard,
-    // A tinted photo has almost the colour of the light background.
+    // Separates the picture from the light background, which has almost the same colour.
     boxShadow: `0 1px 0 ${colors.border}`,
   },
 }));

@@ -33,7 +33,7 @@ test('the title omits the parts that the name lists', async () => {
   expect(screen.getByText('White Helmet, Radio')).toBeOnTheScreen();
 });
 
-test('bundles are listed apart', async () => {
+test('bundles are listed separately', async () => {
   await renderMinifig({}, { category: 'bundle' });
 
   expect(screen.getByText('Also in 1 bundle')).toBeOnTheScreen();

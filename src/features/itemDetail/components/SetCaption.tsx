@@ -14,7 +14,7 @@ export function SetCaption({ set }: { set: CatalogSet }): ReactElement {
   const { t } = useTranslation();
   const router = useGuardedRouter();
   const lastFacts = joinFacts([String(set.year), set.status && t(`terms.status.${set.status}`)]);
-  // A theme's page lists no books or gear, and their themes hold nothing else.
+  // The theme of a book or of gear would open an empty page, because a page lists neither.
   if (set.category === 'book' || set.category === 'gear') {
     return (
       <Typography variant="caption" tone="secondary">

@@ -32,7 +32,7 @@ describe('prices', () => {
     expect(screen.getByText('$205.94')).toBeOnTheScreen();
   });
 
-  test('a history that ended over a year ago opens in full', async () => {
+  test('the chart defaults to "All" if the history ended over a year ago', async () => {
     const history = {
       setNumber: '10255',
       startDate: '2022-09-10',

@@ -6,7 +6,7 @@ import { StatRow } from '@/components/ui/StatRow';
 import type { CatalogSet } from '@/domain/catalog/catalog';
 import { formatCount, formatDate } from '@/i18n/format';
 
-/** The known ones of a set's piece count, launch or exit date, and confidence. */
+/** Shows a set's piece count, launch or exit date, and confidence, omitting unknown values. */
 export function SetFacts({ set }: { set: CatalogSet }): ReactElement | null {
   const { t } = useTranslation();
   const { pieces, status, valuation } = set;

@@ -27,7 +27,7 @@ type Props = {
 export function SetOwnership({ set, holdings, ownedCount, onPress }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { currency } = useExchange();
-  // No amount covers the copies inside a complete series.
+  // Copies inside a complete series have no cost or value of their own, so only the count shows.
   if (set.collectibleKind === 'single' && ownedCount > countCopies(holdings.filter(isUnsold))) {
     return <OwnershipRow label={t('terms.ownedCount', { count: ownedCount })} note={null} />;
   }

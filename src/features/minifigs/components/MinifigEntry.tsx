@@ -40,7 +40,7 @@ function hasOwnValue({ copies }: OwnedMinifig): boolean {
   return copies.some(({ ownValue }) => ownValue);
 }
 
-/** Which market price the value is made of; undefined if it is not made of market prices. */
+/** Labels the price type of the value; undefined if the value is not from market prices. */
 function formatPriceBasis(
   figure: OwnedMinifig,
   { valueCents, copyCount, unpricedCount }: MinifigTotals,
@@ -91,7 +91,7 @@ export const MinifigEntry = memo(function MinifigEntry({
         subtitle={caption}
         quantity={totals.copyCount}
         marker={marker !== null && <Badge label={marker} tone="primary" size="small" />}
-        // Most figures are exclusive, and a badge on each picture would hide the ones that qualify a value.
+        // Most minifigures are exclusive, so a badge on the picture would displace the value's marker.
         {...(exclusiveLabel && { change: exclusiveLabel, changeTone: 'watch' })}
       />
     );

@@ -9,7 +9,7 @@ import { useItemHoldings } from '@/features/portfolio/hooks/useItemHoldings';
 
 import { OwnedCopyCard } from './OwnedCopyCard';
 
-/** The user's copies of `item`, then its sales. Nothing if there are neither. */
+/** The user's copies of `item`, then its sales. Renders nothing without either. */
 export function OwnedCopies({ item }: { item: ItemRef }): ReactElement {
   const { t } = useTranslation();
   const holdings = useItemHoldings(item);

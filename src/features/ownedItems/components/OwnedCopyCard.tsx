@@ -23,7 +23,7 @@ import { useExchange } from '@/runtime/useExchange';
 
 import { NetProceedsLine } from './NetProceedsLine';
 
-/** `amount` as the user typed it, then `convertedCents` if the display currency is another. */
+/** `amount` as the user typed it, then `convertedCents` if the display currency differs. */
 function formatTypedAmount(
   amount: Money,
   convertedCents: Cents | null,
@@ -54,7 +54,7 @@ function formatSale(sale: Sale, exchange: Exchange): string {
   const fees = { cents: feesCents, currency };
   const grossCents = convertMoney(price, exchange, date);
   const netCents = getSaleProceeds(sale, exchange);
-  // Converted on their own, the fees could differ from this by a cent.
+  // Derived by subtraction, because converting `fees` separately could round a cent differently.
   const convertedFeesCents =
     grossCents === null || netCents === null ? null : grossCents - netCents;
   const priceText = formatTypedAmount(price, grossCents, exchange, date);

@@ -93,7 +93,7 @@ export function PricesPaidForm({ purchases }: { purchases: UnpricedPurchase[] })
           keyExtractor={({ id }) => id}
           renderItem={({ item: draft, index }) => (
             <PriceDraftRow
-              // A recycled input would keep the focus, and send the typing to another item.
+              // A recycled input would keep the focus, and its keystrokes would edit another item.
               key={draft.id}
               {...getSegmentPosition(index, drafts.length)}
               index={index}

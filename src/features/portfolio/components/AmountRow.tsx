@@ -11,7 +11,7 @@ type Props = {
   amount: string;
   tone?: Tone;
   icon?: LucideIcon;
-  /** Marks the sum of the rows above it, under a rule. */
+  /** Styles the row as the total of the preceding rows, below a divider. */
   isTotal?: boolean;
 };
 

@@ -35,7 +35,7 @@ type Props = {
   onAddPrices: () => void;
 };
 
-/** What the totals of `holdings` estimate or leave out. */
+/** Lists the copies that the totals of `holdings` estimate or exclude. */
 export function CaveatList({ holdings, onSelectCaveat, onAddPrices }: Props): ReactElement {
   const { t } = useTranslation();
   const exchange = useExchange();

@@ -16,7 +16,7 @@ import { getChangeTone } from '@/theme';
 
 import { AmountRow } from './AmountRow';
 
-/** The lines that lead from the value of `holdings` to their profit. */
+/** Shows the calculation of the profit of `holdings` from their value, one term per line. */
 export function ProfitSum({ holdings }: { holdings: ValuedHolding[] }): ReactElement {
   const { t } = useTranslation();
   const { currency } = useExchange();

@@ -12,7 +12,7 @@ import { useToday } from '@/runtime/useToday';
 import { usePortfolio } from './usePortfolio';
 import { readChangeStart } from '../readPortfolioPast';
 
-/** The change together with what it was computed from, which the chart builds on. */
+/** The change and its inputs, which the chart's calculation reuses. */
 export type ChangedPortfolio = ValueChangeInputs & { change: ValueChange };
 
 interface ValueChangeQuery {

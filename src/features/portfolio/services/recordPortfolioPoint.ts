@@ -28,7 +28,7 @@ export function recordPortfolioPoint({ database, syncStore }: Runtime): Promise<
     const today = getToday();
     if (version?.syncedOn !== today) return;
     const { publishedAt } = version;
-    // With a clock that is behind the publication, the point would replace a past one.
+    // If the device's date is before `publishedAt`, saving would overwrite a past day's point.
     if (today < toCalendarDate(new Date(publishedAt))) return;
 
     const usdPortfolio = valuePortfolio(holdings, { currency: 'USD', fxTable });

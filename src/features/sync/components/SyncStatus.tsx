@@ -21,7 +21,7 @@ function isOutOfDate(priceDate: CalendarDate): boolean {
   return countDaysBetween(priceDate, utcToday) > MAX_CURRENT_PRICE_AGE_DAYS;
 }
 
-/** The first download, the "Prices as of" banner or a missing rate. Nothing if all is current. */
+/** Shows the first download's progress, the "Prices as of" banner or a missing rate, if any. */
 export function SyncStatus(): ReactElement | null {
   const { t } = useTranslation();
   const today = useToday();

@@ -66,7 +66,7 @@ it('shows the cached value while the server is slow', async () => {
 });
 
 describe('a first download', () => {
-  it('names a full disk, not the connection', async () => {
+  it('reports a full disk instead of a connection failure', async () => {
     const app = await createTestApp({ isFreshInstall: true });
     await failInserts(app, 'current_prices');
 
@@ -75,7 +75,7 @@ describe('a first download', () => {
     expect(screen.getByText(STORAGE_MESSAGE)).toBeOnTheScreen();
   });
 
-  it('names a server error, not the connection', async () => {
+  it('reports a server error instead of a connection failure', async () => {
     const app = await createTestApp({ isFreshInstall: true });
     app.server.setResponse('GET /catalog', { status: 503 });
 
@@ -95,7 +95,7 @@ describe('after 40 days offline', () => {
     await renderApp(app);
   });
 
-  it('dates the cached prices', () => {
+  it('shows the date of the cached prices', () => {
     expect(screen.getByText('Prices as of 8 January')).toBeOnTheScreen();
   });
 

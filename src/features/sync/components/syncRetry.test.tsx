@@ -111,7 +111,7 @@ describe('if only the gainers request fails in a first sync', () => {
     expect(screen.getByText('Falcon')).toBeOnTheScreen();
   });
 
-  it('shows an error in place of the gainers', async () => {
+  it('shows an error state for the gainers', async () => {
     await renderApp(app, '/discover');
 
     await pressControl('tab', 'Fastest gainers');

@@ -36,7 +36,7 @@ it('applies every page of a newer version', async () => {
   expect(await readNewPrice(app)).toBe(27000);
 });
 
-it('asks for changes since the cached version, whatever the device clock says', async () => {
+it('requests changes since the cached version, regardless of the device clock', async () => {
   const app = await createStaleApp();
   jest.setSystemTime(new Date(2031, 5, 1));
 

@@ -90,7 +90,7 @@ test('the total explains a profit although more is invested than the value', asy
   ]);
 });
 
-test('a caveat leads to its items', async () => {
+test('pressing a caveat lists its items', async () => {
   await renderApp(await createAppOwning([{ newPriceDate: '2025-02-22' }]));
   await pressButton('About this total');
 
@@ -112,7 +112,7 @@ test('the value by theme replaces the chart of a flat history', async () => {
   expect(screen.getByText(/^Icons\s+100.0%$/)).toBeOnTheScreen();
 });
 
-test('an item without a price paid is reported as left out of the profit', async () => {
+test('an item without a price paid is reported as excluded from the profit', async () => {
   await renderApp(await createAppOwning([{}], { purchasePrice: null }));
 
   expect(screen.getByText('1 item is left out of your profit')).toBeOnTheScreen();

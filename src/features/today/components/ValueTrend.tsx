@@ -25,7 +25,7 @@ export function ValueTrend({ data }: { data: ChangedPortfolio }): ReactElement {
   const { t } = useTranslation();
   const [chosenRange, setChosenRange] = useState<ChartRange>();
   const { unsoldHoldings } = data.portfolio;
-  // Without purchase dates the line is price history alone, of which one year has few points.
+  // Without purchase dates the chart has only price history, which is too sparse for one year.
   const hasDates = unsoldHoldings.some(({ ownedItem }) => ownedItem.purchaseDate !== null);
   const range = chosenRange ?? (hasDates ? '1Y' : 'All');
   const { data: history, isError, refetch } = usePortfolioHistory(data, range);
