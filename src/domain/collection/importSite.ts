@@ -20,11 +20,11 @@ export interface ImportList {
   listName: string;
 }
 
-/** One entry of a list's ledger: what its imports have accounted for of one item. */
+/** One entry of a list's ledger: the state of one item after all imports of that list. */
 export interface ImportedCopies extends ImportList, ItemRef {
   /** The most copies, sold ones included, that any version of the list has had. */
   quantity: number;
-  /** True once any version of the list has wanted the item. */
+  /** True once any version of the list has had the item as a wishlist row. */
   isWished: boolean;
   /** The condition given to added copies whose rows stated none. */
   assumedCondition: Condition | null;

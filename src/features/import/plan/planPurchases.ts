@@ -14,7 +14,7 @@ import { findRecordChanges, statesCondition } from './recordChanges';
 export const OVERLAP_ANSWERS = ['sameCopies', 'moreCopies'] as const;
 export type OverlapAnswer = (typeof OVERLAP_ANSWERS)[number];
 
-export interface ItemPlan {
+interface ItemPlan {
   addedRows: AddedRow[];
   updatedRows: UpdatedRow[];
   repeatedRows: RepeatedRow[];

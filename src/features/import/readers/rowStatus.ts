@@ -29,7 +29,7 @@ export interface CellWord {
   meaning: WordMeaning | undefined;
 }
 
-export interface RowState {
+interface RowState {
   status: RowStatus | 'notOwned' | 'unknownStatus' | 'skippedStatus';
   condition: FileCondition;
 }

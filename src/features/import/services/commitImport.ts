@@ -23,7 +23,7 @@ import type { MatchedFile } from '../plan/matching';
 import { mergePickedMatches } from '../plan/pickedMatches';
 import type { WishRow } from '../plan/planRows';
 
-export interface ImportRequest {
+interface ImportRequest {
   file: MatchedFile;
   choices: ImportChoices;
 }
