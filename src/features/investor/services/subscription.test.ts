@@ -109,15 +109,18 @@ describe('online', () => {
   });
 });
 
-describe('while verification is down', () => {
-  it.each([{ status: 503 }, 'noResponse'] as const)('admits a buyer after %j', async (response) => {
-    const app = await createTestApp();
-    app.server.setResponse(VERIFY_ROUTE, response);
+describe('while verification fails', () => {
+  it.each([{ status: 503 }, 'noResponse'] as const)(
+    'grants a new purchase access after %j',
+    async (response) => {
+      const app = await createTestApp();
+      app.server.setResponse(VERIFY_ROUTE, response);
 
-    await purchaseSubscription(app.runtime);
+      await purchaseSubscription(app.runtime);
 
-    expect(hasAccess(app)).toBe(true);
-  });
+      expect(hasAccess(app)).toBe(true);
+    },
+  );
 
   it('does not renew a subscription that is past its 7 days', async () => {
     const app = await createInvestorApp();
@@ -128,7 +131,22 @@ describe('while verification is down', () => {
     expect(hasAccess(app)).toBe(false);
   });
 
-  it('admits a returning subscriber whose purchase reuses the expired token', async () => {
+  it.each(['none', 'unavailable', 'expired'] as const)(
+    'does not restart the 7 days of a purchase that the store briefly reported as %s',
+    async (state) => {
+      const app = await createInvestorApp();
+      app.server.setResponse(VERIFY_ROUTE, { status: 503 });
+      app.services.billing.state = state;
+      await checkAfter(app, 8 * DAY_MS);
+      app.services.billing.state = 'active';
+
+      await checkAfter(app, 9 * DAY_MS);
+
+      expect(hasAccess(app)).toBe(false);
+    },
+  );
+
+  it('grants access to a new purchase that reuses the expired token', async () => {
     const app = await createInvestorApp();
     setVerifiedStatus(app, 'expired');
     await checkSubscription(app.runtime);

@@ -33,15 +33,22 @@ async function saveCheck(runtime: Runtime, check: SubscriptionCheck): Promise<vo
 }
 
 /**
- * Has the server verify an active `status`. If that fails, a new purchase is `unverified`. For
- * any other the result is null, and the cached subscription stands.
+ * Verifies an active `status` with the server. If the request fails, a new purchase is
+ * `unverified`, and a known one gives null, which leaves the cached subscription unchanged.
  */
 async function verifyStatus(
   { services, subscriptionStore }: Runtime,
   status: BillingStatus,
   { isJustPaid = false } = {},
 ): Promise<SubscriptionCheck | null> {
-  if (status.state !== 'active') return { state: status.state, purchase: null, expiresAt: null };
+  if (status.state !== 'active') {
+    // The last purchase stays cached, so that it is not new if the store reports it again.
+    return {
+      state: status.state,
+      purchase: subscriptionStore.getState().purchase,
+      expiresAt: null,
+    };
+  }
   const { purchase } = status;
   try {
     const verification = await verifyPurchase(services.http, purchase);
