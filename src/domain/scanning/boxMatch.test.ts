@@ -63,6 +63,7 @@ describe('selectBoxMatch', () => {
     ['a short number with its theme', ['7541', 'STAR WARS']],
     ['a number with its theme among small print', ['71043', 'Harry Potter', 'Building toy']],
     ['a number with its name and a misread piece count', ['71043', 'Hogwarts Castle', '602 pcs']],
+    ['a number with the logo and a one-word theme', ['LEGO', 'CITY', '60198', 'Building toy']],
     ['a name with the exact piece count', ['Eiffel Tower', '10001 pcs']],
   ])('is certain of %s', (_evidence, lines) => {
     expect(selectBoxMatch(rankLines(lines)).isCertain).toBe(true);
@@ -78,6 +79,8 @@ describe('selectBoxMatch', () => {
     ['a number among unrelated words', ['PLAYMOBIL', 'City Action', '71043'], ['71043']],
     ['a number with one word of its name', ['PLAYMOBIL', 'Knights Castle', '71043'], ['71043']],
     ['a number with its theme but another piece count', ['CITY', '60198', '68 pcs'], ['60198']],
+    ['a number with the logo but another theme', ['LEGO', 'CITY', '71043'], ['71043']],
+    ['a number on a compatible brand', ['Fits LEGO bricks', 'CITY', '60198'], ['60198']],
     ['a name alone', ['Eiffel Tower'], ['10307']],
     ['variants that print the same text', ['4502', 'X-wing Fighter'], ['4502-2', '4502']],
     ['two set numbers', ['75192', '75257'], ['75257', '75192']],
@@ -94,11 +97,11 @@ describe('selectShelfSets', () => {
     ['a name without its number', ['10307 Eiffel Tower', 'Millennium Falcon 7541 pcs'], ['10307']],
     ['a number that is the piece count of a collected set', ['10307', '10001'], ['10307']],
     ['a second variant of one number', ['4502', 'X-wing Fighter'], ['4502-2']],
-  ])('leaves out %s', (_description, lines, expectedSetNumbers) => {
+  ])('excludes %s', (_description, lines, expectedSetNumbers) => {
     expect(listSetNumbers(selectShelfSets(rankLines(lines)).sets)).toEqual(expectedSetNumbers);
   });
 
-  test('sets apart a number that no other text supports', () => {
+  test('lists a number that no other text supports as uncertain', () => {
     const match = selectShelfSets(rankLines(['10307', 'Eiffel Tower', 'PLAYMOBIL', '71043']));
 
     expect(listSetNumbers(match.sets)).toEqual(['10307']);

@@ -36,7 +36,7 @@ const PIECE_COUNT_TOLERANCE = 0.02;
 const MIN_CHOICE_SCORE = 3;
 const MIN_CERTAIN_SCORE = 5;
 const MIN_CERTAIN_MARGIN = 2;
-/** One word of a name or theme, such as "City" or "Castle", is on other brands' boxes too. */
+/** Counts the logo, the name and the theme. "City" or "Castle" alone is on other brands' boxes too. */
 const MIN_SUPPORTING_WORD_COUNT = 2;
 const MAX_CHOICE_COUNT = 5;
 
@@ -72,7 +72,7 @@ function compareCandidates(left: BoxCandidate, right: BoxCandidate): number {
   );
 }
 
-/** What `text` holds beyond the names, themes and piece counts of the sets whose number it has. */
+/** Whether `text` has a word or a piece count that belongs to none of the sets it numbers. */
 function findUnexplainedText(
   text: BoxText,
   sets: CatalogSet[],
@@ -115,7 +115,8 @@ export function rankBoxCandidates(text: BoxText, sets: CatalogSet[]): BoxCandida
     };
     const score = points.number + points.name + points.theme + points.pieces;
     const matchedNameWordCount = countPrintedWords(nameWords);
-    const matchedWordCount = matchedNameWordCount + countPrintedWords(themeWords);
+    const matchedWordCount =
+      matchedNameWordCount + countPrintedWords(themeWords) + (text.hasLegoLogo ? 1 : 0);
     const isSupported = matchedWordCount >= MIN_SUPPORTING_WORD_COUNT || !unexplained.hasWords;
     const isNumberConfirmed =
       points.name === namePoints ||
@@ -138,7 +139,7 @@ export function isFullMatch({ points }: BoxCandidate): boolean {
 }
 
 /** Many sets share a name, so a match without the number needs the exact piece count too. */
-function isConvincing({ points, score, isNumberConfirmed }: BoxCandidate): boolean {
+function hasSufficientEvidence({ points, score, isNumberConfirmed }: BoxCandidate): boolean {
   const hasNameAndPieces =
     points.name >= NAME_POINTS.oneWord && points.pieces === PIECE_POINTS.exact;
   const hasNumber = points.number >= NUMBER_POINTS.short && isNumberConfirmed;
@@ -150,7 +151,7 @@ export function selectBoxMatch(candidates: BoxCandidate[]): BoxMatch {
   const [first, second] = candidates;
   const isCertain =
     first !== undefined &&
-    isConvincing(first) &&
+    hasSufficientEvidence(first) &&
     first.score - (second?.score ?? 0) >= MIN_CERTAIN_MARGIN;
   return { sets: candidates.slice(0, MAX_CHOICE_COUNT).map(({ set }) => set), isCertain };
 }
@@ -162,7 +163,7 @@ export function selectBoxMatch(candidates: BoxCandidate[]): BoxMatch {
 export function selectShelfSets(candidates: BoxCandidate[]): ShelfMatch {
   const usedNumbers = new Set<string>();
   const sets: CatalogSet[] = [];
-  for (const { set, points } of candidates.filter(isConvincing)) {
+  for (const { set, points } of candidates.filter(hasSufficientEvidence)) {
     const printedNumber = getPrintedNumber(set.refId);
     if (points.number === 0 || usedNumbers.has(printedNumber)) continue;
     usedNumbers.add(printedNumber).add(String(set.pieces));

@@ -7,6 +7,7 @@ export interface BoxText {
   /** Numbers followed by "pcs" or one of its translations. */
   pieceCounts: number[];
   words: string[];
+  hasLegoLogo: boolean;
 }
 
 /** Excludes ages, such as `16+` and `7-12`. */
@@ -16,6 +17,8 @@ const GROUPED_NUMBER_PATTERN = /\b(\d{1,2})[.,](\d{3})(?!\d)/g;
 const PIECE_COUNT_PATTERN =
   /\b([\doil]+)\s*(?:pcs|pzs|pces|pieces|piezas|pecas|pezzi|teile|stuck)\b/g;
 const NUMBER_PATTERN = /^[\doil]+$/;
+/** At the start of a line, which excludes "compatible with LEGO". */
+const LOGO_PATTERN = /^leg[o0]\b/;
 const STOP_WORDS = new Set(['lego', 'the', 'and', 'of', 'with', 'set', 'ages', 'pcs', 'pzs']);
 
 /** Text recognition confuses O with 0, and I and l with 1. */
@@ -42,5 +45,6 @@ export function parseBoxText(lines: string[]): BoxText {
   const numbers = words
     .filter((word) => word.length >= MIN_SET_NUMBER_LENGTH && /\d/.test(word))
     .map((word) => (NUMBER_PATTERN.test(word) ? replaceLookalikeLetters(word) : word));
-  return { numbers, pieceCounts, words };
+  const hasLegoLogo = cleanLines.some((line) => LOGO_PATTERN.test(line));
+  return { numbers, pieceCounts, words, hasLegoLogo };
 }
