@@ -6,6 +6,8 @@ const POPULARITY_WEIGHT = 0.1;
 /** The items with an id below this are about equally popular. */
 const POPULAR_ITEM_COUNT = 100;
 const NAME_COVERAGE_WEIGHT = 0.3;
+/** The end of `Darth Vader, Chrome Black` or `WALL•E [Original Version]`. */
+const VARIANT_DETAILS = /(,| [([]).*/;
 
 /** A catalog item's id is its rank by popularity, from 0. */
 function getPriorScore({ id, score }: Match): number {
@@ -49,8 +51,7 @@ export function rankNamedMatches<NamedMatch extends Match & { name: string }>(
 ): NamedMatch[] {
   return sortByScore(matches, (match) => {
     const words = [...match.hits.flatMap(listCorrectedWords), ...queryTerms];
-    // A minifigure's name is the character, then a comma and the details of the variant.
-    const baseName = match.name.replace(/,.*/, '');
+    const baseName = match.name.replace(VARIANT_DETAILS, '');
     const coverage = (getNameCoverage(match.name, words) + getNameCoverage(baseName, words)) / 2;
     return getPriorScore(match) + NAME_COVERAGE_WEIGHT * coverage ** 2;
   });
