@@ -91,7 +91,10 @@ export const investor = {
     activeHeadline: 'You’re an investor',
     benefits: {
       forecast: { title: '12-month forecasts', text: 'For your sets and your whole collection' },
-      tier: { title: 'Tiers and volatility', text: 'Spot strong, steady sets in every list' },
+      tier: {
+        title: 'Tiers and volatility',
+        text: 'Spot strong, steady sets in search, Discover and your collection',
+      },
       cases: { title: 'Low and high case', text: 'Know the downside before you buy' },
       sources: { title: 'Price by source', text: 'BrickLink, Brick Owl, eBay and our model' },
     },

@@ -5,7 +5,9 @@ import { View } from 'react-native';
 import { getSegmentPosition } from '@/components/ui/CardSegment';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { getDisplayNumber, getItemKey } from '@/domain/catalog/catalog';
+import { getPriceType } from '@/domain/collection/ownedItem';
 import type { HoldingPerformance } from '@/domain/portfolio/insights';
+import { OwnedAnalystLine } from '@/features/analyst/components/OwnedAnalystLine';
 import { CatalogItemRow } from '@/features/catalog/components/CatalogItemRow';
 import { findTotalMarker } from '@/features/portfolio/holdingLabels';
 import { formatMoney, formatPercentChange, formatQuantity, joinFacts } from '@/i18n/format';
@@ -37,6 +39,11 @@ export function PerformanceList({ title, performances }: Props): ReactElement | 
               value={formatPercentChange(profitPercent)}
               valueTone={getChangeTone(profitCents)}
               change={formatMoney(profitCents, currency, { isSigned: true })}
+              extra={
+                item.kind === 'set' && (
+                  <OwnedAnalystLine set={item} priceType={getPriceType(condition)} />
+                )
+              }
               {...getSegmentPosition(index, performances.length)}
             />
           ),

@@ -7,6 +7,7 @@ import { Banner } from '@/components/ui/Banner';
 import { getSegmentPosition } from '@/components/ui/CardSegment';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { CatalogSet } from '@/domain/catalog/catalog';
+import { AnalystLine } from '@/features/analyst/components/AnalystLine';
 import { CatalogItemRow } from '@/features/catalog/components/CatalogItemRow';
 import { useOwnedSetCounts } from '@/features/portfolio/hooks/useOwnedCounts';
 import { joinFacts } from '@/i18n/format';
@@ -64,7 +65,12 @@ function SetGroup({ kind, sets }: Props & { kind: 'sets' | 'bundles' }): ReactEl
             item={set}
             subtitle={joinFacts([set.refId, String(set.year), set.seriesName ?? set.theme])}
             extra={
-              isOwned(set) && <Badge label={t('catalog.search.owned')} tone="accent" size="small" />
+              <>
+                {isOwned(set) && (
+                  <Badge label={t('catalog.search.owned')} tone="accent" size="small" />
+                )}
+                <AnalystLine set={set} />
+              </>
             }
             {...getSegmentPosition(index, rows.length)}
           />
