@@ -24,3 +24,12 @@ test('profit checker', async ({ page }) => {
   await page.getByLabel('Selling fee').fill('120');
   await captureScreen(page, 'profit-check-invalid', { fullPage: true });
 });
+
+test('profit checker with low data', async ({ page }) => {
+  await completeOnboarding(page);
+  await page.goto('/profit-check?setNumber=21360');
+
+  await page.getByRole('button', { name: '20% off retail' }).click();
+  await expect(page.getByText('Low data')).toBeVisible();
+  await captureScreen(page, 'profit-check-low-data', { fullPage: true });
+});

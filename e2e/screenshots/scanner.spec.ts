@@ -158,7 +158,7 @@ test('camera failure', async ({ page }) => {
 
 test('an old price and a figure that the catalog lacks', async ({ page, request }) => {
   const match = await (await request.get(`${API_URL}/catalog/barcode/5702015865272`)).json();
-  const valuation = { ...match.valuation, newPriceDate: '2025-02-22' };
+  const valuation = { ...match.valuation, newPriceDate: '2025-02-22', confidence: 20 };
   const bagCode = {
     code: '6000000',
     series: 'Series 30',
@@ -175,6 +175,8 @@ test('an old price and a figure that the catalog lacks', async ({ page, request 
   await field.fill('4006381333931');
   await field.press('Enter');
   await captureWithText(page, 'verdict-last-price', '22 Feb 2025');
+  await pressButton(page, '20% off retail');
+  await captureWithText(page, 'verdict-last-price-offer', 'Your cost is');
   await pressButton(page, 'Dismiss the result');
   await field.fill(bagCode.code);
   await field.press('Enter');

@@ -1,4 +1,5 @@
 import { type DealOutlook, getDealOutlook } from './profitCheck';
+import { CENTS_PER_UNIT, isRoundable } from './rounding';
 import { getBuyLimit, getOfferVerdict, getVerdict, type OfferTerms, type Verdict } from './verdict';
 import type { CatalogSet, SetSummary } from '../catalog/catalog';
 import type { Exchange } from '../money/exchange';
@@ -10,19 +11,16 @@ export interface BuyAdvice extends Verdict {
   isOffer: boolean;
   /** The margins of buying at the judged price. */
   outlook: DealOutlook;
-  /** As `roundBuyLimit` gives it. */
+  /** The highest offer that is BUY, rounded by `roundBuyLimit`. */
   buyLimitCents: Cents | null;
 }
 
-/** Below this amount, whole units are too coarse for a limit or a prediction. */
-export const MIN_ROUNDED_CENTS = 2000;
-
 /** Rounds down to a whole unit, unless the limit would then exclude a `priceCents` that is BUY. */
 export function roundBuyLimit(limitCents: Cents, priceCents: Cents | null): Cents {
-  const roundedCents = limitCents - (limitCents % 100);
+  const roundedCents = limitCents - (limitCents % CENTS_PER_UNIT);
   const excludesPrice =
     priceCents !== null && priceCents > roundedCents && priceCents <= limitCents;
-  return limitCents < MIN_ROUNDED_CENTS || excludesPrice ? limitCents : roundedCents;
+  return isRoundable(limitCents) && !excludesPrice ? roundedCents : limitCents;
 }
 
 /** Judges `costCents` as an offer, or the new market price if it is null. */
@@ -47,9 +45,13 @@ export function getBuyAdvice(
   };
 }
 
-/** A market price can be BUY and above the limit, because only an offer is PASS for a loss. */
 export function isWithinBuyLimit({ priceCents, buyLimitCents }: BuyAdvice): boolean {
   return priceCents !== null && buyLimitCents !== null && priceCents <= buyLimitCents;
+}
+
+/** A market price can be BUY and above the limit, because only an offer is PASS for a loss. */
+export function isBuyAboveLimit(advice: BuyAdvice): boolean {
+  return advice.code === 'BUY' && !isWithinBuyLimit(advice);
 }
 
 /** Whether shops ask the retail price for the set, now or at its launch. */

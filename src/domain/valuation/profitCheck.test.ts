@@ -1,12 +1,14 @@
 import { buildCatalogSet, GBP_EXCHANGE, USD_EXCHANGE } from '@test/factories';
 
-import { getBreakEvenPrice, getDealOutlook, getResale } from './profitCheck';
+import { getBreakEvenPrice, getDealOutlook, getPredictedResale, getResale } from './profitCheck';
 
 test('the margin is the sale price less the fee and the cost', () => {
   expect(getResale({ costCents: 18_000, feePercent: 10 }, 25_000)).toEqual({
+    salePriceCents: 25_000,
     feeCents: 2500,
     marginCents: 4500,
     marginPercent: 25,
+    isRounded: false,
   });
 });
 
@@ -62,4 +64,22 @@ test('a set without prices has unknown margins, not a loss', () => {
   const outlook = getDealOutlook(set, 'new', USD_EXCHANGE, { costCents: 5000, feePercent: 0 });
 
   expect(outlook).toMatchObject({ currentResale: null, predictedResale: null });
+});
+
+describe('a predicted resale', () => {
+  test('has whole units that add up', () => {
+    // The exact margin of $95.50 would round to $96, although $275 − $179.90 is $95.10.
+    const resale = getPredictedResale({ costCents: 17_990, feePercent: 0 }, 27_540);
+
+    expect(resale).toMatchObject({ salePriceCents: 27_500, feeCents: 0, marginCents: 9500 });
+  });
+
+  test.each([
+    ['a prediction under $20', 1000, 1999, 999],
+    ['a margin under $1', 27_541, 27_540, -1],
+  ])('keeps the cents of %s', (_description, costCents, predictionCents, marginCents) => {
+    const resale = getPredictedResale({ costCents, feePercent: 0 }, predictionCents);
+
+    expect(resale).toMatchObject({ marginCents, isRounded: false });
+  });
 });

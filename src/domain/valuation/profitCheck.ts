@@ -1,3 +1,4 @@
+import { CENTS_PER_UNIT, isRoundable, roundToUnit } from './rounding';
 import type { CatalogSet, PriceType } from '../catalog/catalog';
 import { getPrediction24, getUnitPrice, type UnitPrice } from '../catalog/prices';
 import type { Exchange } from '../money/exchange';
@@ -12,10 +13,13 @@ export interface Deal {
 
 /** The outcome of buying at a deal's cost and selling at one price. */
 export interface Resale {
+  salePriceCents: Cents;
   feeCents: Cents;
   marginCents: Cents;
   /** Relative to the cost; null if the cost is 0. */
   marginPercent: number | null;
+  /** Whether the three amounts are whole units. */
+  isRounded: boolean;
 }
 
 /** A resale is null without a deal, or without its sale price. */
@@ -41,9 +45,31 @@ export function getResale({ costCents, feePercent }: Deal, salePriceCents: Cents
   const feeCents = getSellingFee(salePriceCents, feePercent);
   const proceedsCents = salePriceCents - feeCents;
   return {
+    salePriceCents,
     feeCents,
     marginCents: proceedsCents - costCents,
     marginPercent: getPercentChange(costCents, proceedsCents),
+    isRounded: false,
+  };
+}
+
+/**
+ * As `getResale`, in whole units. The fee and the margin are derived from the rounded proceeds, so
+ * that the amounts still add up. A margin under one unit stays exact, which preserves its sign.
+ */
+export function getPredictedResale(deal: Deal, predictionCents: Cents): Resale {
+  const resale = getResale(deal, predictionCents);
+  if (!isRoundable(predictionCents) || Math.abs(resale.marginCents) < CENTS_PER_UNIT) return resale;
+
+  const salePriceCents = roundToUnit(predictionCents);
+  const proceedsCents = roundToUnit(predictionCents - resale.feeCents);
+  const marginCents = roundToUnit(proceedsCents - deal.costCents);
+  return {
+    salePriceCents,
+    feeCents: salePriceCents - proceedsCents,
+    marginCents,
+    marginPercent: getPercentChange(deal.costCents, deal.costCents + marginCents),
+    isRounded: true,
   };
 }
 
@@ -66,6 +92,7 @@ export function getDealOutlook(
     currentPrice,
     predictionCents,
     currentResale: deal && currentPrice ? getResale(deal, currentPrice.cents) : null,
-    predictedResale: deal && predictionCents !== null ? getResale(deal, predictionCents) : null,
+    predictedResale:
+      deal && predictionCents !== null ? getPredictedResale(deal, predictionCents) : null,
   };
 }

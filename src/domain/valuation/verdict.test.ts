@@ -57,6 +57,13 @@ describe('an offer', () => {
     },
   );
 
+  it('is LOW_DATA for a used copy without a used prediction', () => {
+    const set = buildSet({ usedPrediction24: null });
+    const offer = { costCents: 500_000, priceType: 'used', feePercent: 0 } as const;
+
+    expect(getOfferVerdict(set, USD_EXCHANGE, offer).code).toBe('LOW_DATA');
+  });
+
   it('is LOW_DATA before it is PASS', () => {
     const offer = { costCents: 500_000, priceType: 'new', feePercent: 0 } as const;
 

@@ -70,9 +70,8 @@ function getGainLimit({ predictionCents }: VerdictInputs): Cents | null {
   return Math.floor((predictionCents * 100) / MIN_BUY_PREDICTION_PERCENT);
 }
 
-/** The highest cost without a predicted loss after the fee; unbounded without a prediction. */
-function getLossLimit({ predictionCents }: VerdictInputs, feePercent: number): Cents {
-  if (predictionCents === null) return Infinity;
+/** The highest cost without a predicted loss after the fee. */
+function getLossLimit(predictionCents: Cents, feePercent: number): Cents {
   return predictionCents - getSellingFee(predictionCents, feePercent);
 }
 
@@ -86,6 +85,13 @@ function findRule(inputs: VerdictInputs, priceCents: Cents | null): VerdictRule 
   return retailLimit === null ? 'noClearGain' : 'highScoreAboveRetail';
 }
 
+/** Without a prediction for its price type, no offer can be checked for a loss. */
+function findOfferRule(inputs: VerdictInputs, { costCents, feePercent }: Deal): VerdictRule {
+  if (inputs.predictionCents === null) return 'lowConfidence';
+  if (costCents > getLossLimit(inputs.predictionCents, feePercent)) return 'predictedLoss';
+  return findRule(inputs, costCents);
+}
+
 /** Judges the set's current new price. */
 export function getVerdict(set: CatalogSet, exchange: Exchange): Verdict {
   const inputs = getInputs(set, exchange, 'new');
@@ -97,17 +103,15 @@ export function getVerdict(set: CatalogSet, exchange: Exchange): Verdict {
 /** As `getVerdict`, but an offer that is predicted to lose money in two years is PASS. */
 export function getOfferVerdict(set: CatalogSet, exchange: Exchange, offer: Offer): Verdict {
   const inputs = getInputs(set, exchange, offer.priceType);
-  const priceCents = offer.costCents;
-  const isLoss = priceCents > getLossLimit(inputs, offer.feePercent);
-  const rule = isLoss ? 'predictedLoss' : findRule(inputs, priceCents);
-  return { ...inputs, priceCents, rule, code: CODES_BY_RULE[rule] };
+  const rule = findOfferRule(inputs, offer);
+  return { ...inputs, priceCents: offer.costCents, rule, code: CODES_BY_RULE[rule] };
 }
 
 /** The highest offer that is BUY; null if no positive offer is. */
 export function getBuyLimit(set: CatalogSet, exchange: Exchange, terms: OfferTerms): Cents | null {
   const inputs = getInputs(set, exchange, terms.priceType);
-  if (inputs.confidence < MIN_CONFIDENCE) return null;
+  if (inputs.predictionCents === null) return null;
   const ruleLimit = Math.max(getRetailLimit(inputs) ?? 0, getGainLimit(inputs) ?? 0);
-  const limitCents = Math.min(ruleLimit, getLossLimit(inputs, terms.feePercent));
+  const limitCents = Math.min(ruleLimit, getLossLimit(inputs.predictionCents, terms.feePercent));
   return limitCents > 0 ? limitCents : null;
 }

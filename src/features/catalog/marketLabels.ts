@@ -2,8 +2,10 @@ import { countDaysBetween, type CalendarDate } from '@/domain/calendar/dates';
 import type { CatalogSet } from '@/domain/catalog/catalog';
 import type { PriceGain } from '@/domain/catalog/highlights';
 import { isLivePrice, type UnitPrice } from '@/domain/catalog/prices';
+import type { Cents, Currency } from '@/domain/money/money';
+import { isRoundable } from '@/domain/valuation/rounding';
 import { i18n } from '@/i18n';
-import { formatDate, formatPercentChange } from '@/i18n/format';
+import { formatDate, formatMoney, formatPercentChange } from '@/i18n/format';
 
 const DAYS_PER_WEEK = 7;
 const MAX_RECENT_PERIOD_DAYS = 90;
@@ -16,7 +18,7 @@ export function formatPriceStatus(price: UnitPrice | null, today: CalendarDate):
   return i18n.t('terms.lastPrice', { date: formatDate(price.date) });
 }
 
-/** What qualifies the set's new price; null for a live one. */
+/** The status of the set's new price, such as "Retail" or "Estimated"; null for a live price. */
 export function formatPriceNote(
   set: CatalogSet,
   price: UnitPrice | null,
@@ -25,6 +27,11 @@ export function formatPriceNote(
   if (price && isLivePrice(price, today)) return null;
   if (price && set.prices.new?.basis === 'retail') return i18n.t('terms.retail');
   return formatPriceStatus(price, today);
+}
+
+/** "$312", or "$5.48" for an amount that is too small to round. */
+export function formatPrediction(cents: Cents, currency: Currency): string {
+  return formatMoney(cents, currency, { isRounded: isRoundable(cents) });
 }
 
 /** "Retired Dec 2023", or the bare status if its date is unknown. */

@@ -3,15 +3,16 @@ import type { PriceSnapshot } from '@/domain/catalog/catalog';
 import type { Currency } from '@/domain/money/money';
 import type { Subscription } from '@/domain/user/subscription';
 import type { ForecastRange } from '@/domain/valuation/forecast';
+import { isRoundable } from '@/domain/valuation/rounding';
 import { i18n } from '@/i18n';
 import { formatDate, formatMoney, joinFacts } from '@/i18n/format';
 
-/** Cents would overstate a forecast's precision, so each amount is rounded. */
+/** Cents would overstate a forecast's precision, so only a small range keeps them. */
 export function formatRange(
   { lowCents, midCents, highCents }: ForecastRange,
   currency: Currency,
 ): Record<'low' | 'mid' | 'high', string> {
-  const options = { isRounded: true };
+  const options = { isRounded: isRoundable(midCents) };
   return {
     low: formatMoney(lowCents, currency, options),
     mid: formatMoney(midCents, currency, options),

@@ -8,7 +8,7 @@ const BASE_LISTING = { retailPrices: { USD: 100 }, newPrice: 100, prediction24: 
 function getReason({ costCents = null, feePercent = 0, ...overrides }) {
   const set = buildCatalogSet({ ...BASE_LISTING, ...overrides });
   const advice = getBuyAdvice(set, USD_EXCHANGE, { priceType: 'new', feePercent }, costCents);
-  return formatVerdictReason(advice, { currency: 'USD' });
+  return formatVerdictReason(advice, 'USD');
 }
 
 test.each([
@@ -38,13 +38,13 @@ test('a PASS about the price says so', () => {
   );
 });
 
-test('a PASS for a loss does not excuse a set with a low score', () => {
+test('a PASS for a loss also names a low score', () => {
   expect(getReason({ brickScore: 20, costCents: 15_000 })).toContain(
     'The price is too high, and the set scores only 20.',
   );
 });
 
-test('a loss of one cent is not rounded to nothing', () => {
+test('a loss of one cent is not rounded to zero', () => {
   expect(getReason({ costCents: 11_001 })).toContain('lose $0.01');
 });
 
@@ -56,4 +56,26 @@ test('a BUY above the market price explains its loss today', () => {
 
 test('an offer that is not BUY names a lower market price', () => {
   expect(getReason({ costCents: 10_500 })).toContain('The market sells it for less: $100.00.');
+});
+
+describe('with low data', () => {
+  const OLD_LISTING = { confidence: 10, newPrice: 85, newPriceDate: '2025-02-22' };
+
+  test('the market price is dated and compared with retail', () => {
+    expect(getReason(OLD_LISTING)).toContain(
+      'On 22 Feb 2025, its market price was $15.00 below retail.',
+    );
+  });
+
+  test('an offer is compared with retail and the dated market price', () => {
+    expect(getReason({ ...OLD_LISTING, costCents: 8000 })).toContain(
+      'Your cost is $20.00 below retail. On 22 Feb 2025, its market price was $5.00 above your cost.',
+    );
+  });
+
+  test('an estimate is not presented as a market price', () => {
+    expect(getReason({ confidence: 0, newPriceBasis: 'retail', newPriceDate: null })).toBe(
+      'Too few recent sales to judge this set. Its price is an estimate, not a market price.',
+    );
+  });
 });

@@ -1,18 +1,9 @@
 import type { Cents, Currency } from '@/domain/money/money';
-import { type BuyAdvice, isWithinBuyLimit } from '@/domain/valuation/buyAdvice';
+import { type BuyAdvice, isBuyAboveLimit } from '@/domain/valuation/buyAdvice';
 import { MIN_WATCH_SCORE } from '@/domain/valuation/verdict';
 import { i18n } from '@/i18n';
-import type { offers } from '@/i18n/en/offers';
-import { formatMoney } from '@/i18n/format';
+import { formatDate, formatMoney } from '@/i18n/format';
 import { getChangeTone } from '@/theme';
-
-import { getPredictionFormat } from './predictionFormat';
-
-export interface ReasonOptions {
-  currency: Currency;
-  /** For a screen that shows the same margin to the cent. */
-  showsCents?: boolean;
-}
 
 type PricedAdvice = BuyAdvice & { priceCents: Cents };
 
@@ -27,32 +18,36 @@ function formatJudgedPrice(
   });
 }
 
-function formatOutcome(advice: PricedAdvice, { currency, showsCents }: ReasonOptions): string {
+function formatOutcome(advice: PricedAdvice, currency: Currency): string {
   const price = formatJudgedPrice(advice, currency);
-  const { predictionCents, predictedResale: resale } = advice.outlook;
-  if (predictionCents === null || !resale) return i18n.t('offers.outcome.unknown', { price });
-  const format = showsCents ? {} : getPredictionFormat(predictionCents, resale);
+  const resale = advice.outlook.predictedResale;
+  if (!resale) return i18n.t('offers.outcome.unknown', { price });
   return i18n.t(`offers.outcome.${getChangeTone(resale.marginCents)}`, {
     price,
-    amount: formatMoney(Math.abs(resale.marginCents), currency, format),
+    amount: formatMoney(Math.abs(resale.marginCents), currency, { isRounded: resale.isRounded }),
     period: i18n.t(`offers.period.${resale.feeCents > 0 ? 'withFee' : 'withoutFee'}`),
   });
 }
 
 /** "$15.00 below", "at" or "$8.00 above". */
-function formatComparison({ priceCents, retailCents }: PricedAdvice, currency: Currency): string {
-  const differenceCents = priceCents - (retailCents ?? priceCents);
+function formatComparison(differenceCents: Cents, currency: Currency): string {
   if (differenceCents === 0) return i18n.t('offers.comparison.equal');
   return i18n.t(`offers.comparison.${differenceCents < 0 ? 'below' : 'above'}`, {
     amount: formatMoney(Math.abs(differenceCents), currency),
   });
 }
 
-function getCause(advice: BuyAdvice): keyof typeof offers.cause {
-  const { code, rule, brickScore } = advice;
-  if (code === 'BUY' && !isWithinBuyLimit(advice)) return 'aboveLimit';
-  if (rule === 'predictedLoss' && brickScore < MIN_WATCH_SCORE) return 'predictedLossAndLowScore';
-  return rule;
+/** The clause that decided. Null for a predicted gain, which the outcome already states. */
+function formatCause(advice: PricedAdvice, currency: Currency): string | null {
+  const { rule, brickScore: score, priceCents, retailCents } = advice;
+  if (isBuyAboveLimit(advice)) return i18n.t('offers.cause.aboveLimit', { score });
+  if (rule === 'predictedGain') return null;
+  if (rule === 'predictedLoss' && score < MIN_WATCH_SCORE) {
+    return i18n.t('offers.cause.predictedLossAndLowScore', { score });
+  }
+  const comparison =
+    retailCents === null ? '' : formatComparison(priceCents - retailCents, currency);
+  return i18n.t(`offers.cause.${rule}`, { score, comparison });
 }
 
 /** Explains a BUY that starts at a loss, or names a market price below the offer. */
@@ -68,18 +63,36 @@ function formatMarketNote(advice: PricedAdvice, currency: Currency): string | nu
   return i18n.t('offers.cheaperMarket', { amount: formatMoney(currentPrice.cents, currency) });
 }
 
+/** Without a verdict, the judged price is compared with the retail price and the market price. */
+function listLowDataComparisons(advice: PricedAdvice, currency: Currency): string[] {
+  const { isOffer, priceCents, retailCents } = advice;
+  const { currentPrice } = advice.outlook;
+  const marketDate = currentPrice?.date && formatDate(currentPrice.date);
+  const sentences: string[] = [];
+  if (retailCents !== null) {
+    const comparison = formatComparison(priceCents - retailCents, currency);
+    if (isOffer) sentences.push(i18n.t('offers.lowData.offerToRetail', { comparison }));
+    else if (marketDate) {
+      sentences.push(i18n.t('offers.lowData.marketToRetail', { comparison, date: marketDate }));
+    }
+  }
+  if (isOffer && marketDate) {
+    const comparison = formatComparison(currentPrice.cents - priceCents, currency);
+    sentences.push(i18n.t('offers.lowData.marketToOffer', { comparison, date: marketDate }));
+  }
+  if (currentPrice?.isEstimated) sentences.push(i18n.t('offers.lowData.estimated'));
+  return sentences;
+}
+
 /** Names the judged price, what paying it would gain or lose, and the clause that decided. */
-export function formatVerdictReason(advice: BuyAdvice, options: ReasonOptions): string {
-  const { code, priceCents, brickScore } = advice;
-  if (code === 'LOW_DATA' || priceCents === null) return i18n.t('offers.cause.lowConfidence');
+export function formatVerdictReason(advice: BuyAdvice, currency: Currency): string {
+  const { code, priceCents } = advice;
+  if (priceCents === null) return i18n.t('offers.cause.lowConfidence');
   const pricedAdvice = { ...advice, priceCents };
-  const sentences = [
-    formatOutcome(pricedAdvice, options),
-    i18n.t(`offers.cause.${getCause(advice)}`, {
-      score: brickScore,
-      comparison: formatComparison(pricedAdvice, options.currency),
-    }),
-    formatMarketNote(pricedAdvice, options.currency),
-  ];
+  const cause = formatCause(pricedAdvice, currency);
+  const sentences =
+    code === 'LOW_DATA'
+      ? [cause, ...listLowDataComparisons(pricedAdvice, currency)]
+      : [formatOutcome(pricedAdvice, currency), cause, formatMarketNote(pricedAdvice, currency)];
   return sentences.filter(Boolean).join(' ');
 }

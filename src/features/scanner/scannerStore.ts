@@ -11,7 +11,7 @@ const REPEAT_TIMEOUT_MS = 2500;
 export interface ScannerState {
   mode: ScanMode;
   isShelfEnabled: boolean;
-  /** What the sheet shows. */
+  /** Null while the result sheet is closed. */
   result: ScanResult | null;
   /** The Verdict sheet's price field; null until it is edited. The sheet unmounts under a form. */
   shelfPriceText: string | null;
@@ -48,7 +48,7 @@ export function isShelfActive({ isShelfEnabled, mode }: ScannerState): boolean {
   return isShelfEnabled && mode !== 'bag';
 }
 
-/** Frees the shutter, and discards the result of the pending photo. */
+/** Discards the result of the pending photo, which allows the next capture. */
 export function cancelPhotoScan(): void {
   setState({ pendingPhotoId: null });
 }

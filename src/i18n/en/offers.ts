@@ -4,6 +4,7 @@ export const offers = {
   limit: {
     sentence: { within: 'Buy up to {{limit}}', exceeded: 'Buy only up to {{limit}}' },
     afterBuy: { within: 'up to {{limit}}', exceeded: 'only up to {{limit}}' },
+    badge: 'BUY up to {{limit}}',
     shortcut: 'Buy limit · {{limit}}',
   },
   price: {
@@ -23,11 +24,16 @@ export const offers = {
     predictedLoss: 'The problem is the price, not the set.',
     predictedLossAndLowScore: 'The price is too high, and the set scores only {{score}}.',
     highScoreNearRetail: 'It scores {{score}} and is {{comparison}} retail.',
-    predictedGain: '',
     aboveLimit: 'It scores {{score}}, so look for a lower price.',
     lowScore: 'Its low score of {{score}} needs a strong gain.',
     highScoreAboveRetail: 'It scores {{score}}, but is {{comparison}} retail.',
     noClearGain: 'That falls short of a BUY.',
+  },
+  lowData: {
+    offerToRetail: 'Your cost is {{comparison}} retail.',
+    marketToRetail: 'On {{date}}, its market price was {{comparison}} retail.',
+    marketToOffer: 'On {{date}}, its market price was {{comparison}} your cost.',
+    estimated: 'Its price is an estimate, not a market price.',
   },
   comparison: { below: '{{amount}} below', equal: 'at', above: '{{amount}} above' },
   lossToday: 'It pays only if you hold it: selling today would lose {{amount}}.',

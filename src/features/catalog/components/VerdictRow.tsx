@@ -10,6 +10,7 @@ import { Typography } from '@/components/ui/Typography';
 import { useIsCompact } from '@/components/ui/useIsCompact';
 import type { CatalogSet } from '@/domain/catalog/catalog';
 import type { Cents } from '@/domain/money/money';
+import { isBuyAboveLimit } from '@/domain/valuation/buyAdvice';
 import { AnalystLine } from '@/features/analyst/components/AnalystLine';
 import { useOwnedSetCounts } from '@/features/portfolio/hooks/useOwnedCounts';
 import { formatMoney, joinFacts } from '@/i18n/format';
@@ -54,7 +55,8 @@ export function VerdictRow({
     ? t('offers.shelfPrice')
     : (formatPriceNote(set, advice.outlook.currentPrice, today) ?? t('offers.marketPrice'));
   const notes = joinFacts([
-    formatBuyLimit(advice, currency),
+    // The badge of a BUY above its limit already names the limit.
+    !isBuyAboveLimit(advice) && formatBuyLimit(advice, currency),
     ownedCount > 0 && t('terms.ownedCount', { count: ownedCount }),
   ]);
 
@@ -72,7 +74,7 @@ export function VerdictRow({
               {joinFacts([set.refId, String(set.year), set.theme])}
             </Typography>
             <View style={styles.verdict}>
-              <VerdictBadge code={advice.code} size="small" />
+              <VerdictBadge advice={advice} size="small" />
               {advice.priceCents !== null && (
                 <Typography variant="captionStrong">
                   {formatMoney(advice.priceCents, currency)}

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import type { CalendarDate } from '@/domain/calendar/dates';
 import type { HighlightedSet } from '@/domain/catalog/highlights';
 import { getUnitPrice, type UnitPrice } from '@/domain/catalog/prices';
-import { getVerdict } from '@/domain/valuation/verdict';
 import { AnalystLine } from '@/features/analyst/components/AnalystLine';
 import { CatalogTile } from '@/features/catalog/components/CatalogTile';
 import { VerdictBadge } from '@/features/catalog/components/VerdictBadge';
+import { useBuyAdvice } from '@/features/catalog/hooks/useBuyAdvice';
 import { getItemCaption } from '@/features/catalog/itemLabels';
 import { formatGainPeriod, formatPriceNote } from '@/features/catalog/marketLabels';
 import { OwnedMark } from '@/features/completion/components/OwnedMark';
@@ -61,7 +61,7 @@ export const SetTile = memo(function SetTile({
   const exchange = useExchange();
   const { set } = highlight;
   const price = getUnitPrice(set, 'new', exchange);
-  const verdictCode = getVerdict(set, exchange).code;
+  const advice = useBuyAdvice(set);
 
   return (
     <CatalogTile
@@ -76,7 +76,7 @@ export const SetTile = memo(function SetTile({
         <View style={styles.marks}>
           <View style={styles.verdict}>
             {/* Nearly every new or upcoming set has low data, so that verdict is left out. */}
-            {verdictCode !== 'LOW_DATA' && <VerdictBadge code={verdictCode} size="small" />}
+            {advice.code !== 'LOW_DATA' && <VerdictBadge advice={advice} size="small" />}
           </View>
           {isWished && (
             <View accessibilityRole="image" accessibilityLabel={i18n.t('discover.wished')}>

@@ -8,18 +8,18 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StatRow } from '@/components/ui/StatRow';
 import { Typography } from '@/components/ui/Typography';
 import type { CatalogSet, PriceType } from '@/domain/catalog/catalog';
-import type { Cents } from '@/domain/money/money';
 import { FORECAST_CASES, getPredictionRange } from '@/domain/valuation/forecast';
+import { type Deal, getPredictedResale } from '@/domain/valuation/profitCheck';
 import { AnalystGate } from '@/features/analyst/components/AnalystGate';
 import { formatMoney } from '@/i18n/format';
 import { useExchange } from '@/runtime/useExchange';
 
 import { CoverageNote } from './CoverageNote';
 
-type Props = { set: CatalogSet; priceType: PriceType; getMargin: (salePriceCents: Cents) => Cents };
+type Props = { set: CatalogSet; priceType: PriceType; deal: Deal };
 
 /** A deal's margin at the low, expected and high price in two years. */
-export function ForecastCases({ set, priceType, getMargin }: Props): ReactElement | null {
+export function ForecastCases({ set, priceType, deal }: Props): ReactElement | null {
   const { t } = useTranslation();
   const exchange = useExchange();
   const range = getPredictionRange(set, priceType, exchange);
@@ -27,12 +27,15 @@ export function ForecastCases({ set, priceType, getMargin }: Props): ReactElemen
 
   const title = t('investor.cases.title');
   const stats = FORECAST_CASES.map((forecastCase) => {
-    const priceCents = range[`${forecastCase}Cents`];
+    const { salePriceCents, marginCents, isRounded } = getPredictedResale(
+      deal,
+      range[`${forecastCase}Cents`],
+    );
     return {
       label: t(`investor.cases.${forecastCase}`),
-      ...getSignedAmount(getMargin(priceCents), exchange.currency),
+      ...getSignedAmount(marginCents, exchange.currency, { isRounded }),
       caption: t('investor.cases.salePrice', {
-        amount: formatMoney(priceCents, exchange.currency),
+        amount: formatMoney(salePriceCents, exchange.currency, { isRounded }),
       }),
     };
   });

@@ -6,18 +6,17 @@ import { Card } from '@/components/ui/Card';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StatRow } from '@/components/ui/StatRow';
 import type { CatalogSet } from '@/domain/catalog/catalog';
-import { MIN_ROUNDED_CENTS } from '@/domain/valuation/buyAdvice';
 import { FORECAST_CASES, getPredictionRange } from '@/domain/valuation/forecast';
 import { TierBadge } from '@/features/analyst/components/TierBadge';
 import { useAnalystAccess } from '@/features/analyst/hooks/useAnalystAccess';
 import { useUnlockAction } from '@/features/analyst/hooks/useUnlockAction';
-import { formatMoney } from '@/i18n/format';
 import { useExchange } from '@/runtime/useExchange';
 import { createStyles } from '@/theme';
 
 import { CoverageNote } from './CoverageNote';
+import { formatRange } from '../investorLabels';
 
-/** The low, expected and high new price in two years. Its lock is one line, to fit the sheet. */
+/** The low, expected and high new price in two years. The locked state is one line, to fit the sheet. */
 export function VerdictCases({ set }: { set: CatalogSet }): ReactElement | null {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -26,7 +25,6 @@ export function VerdictCases({ set }: { set: CatalogSet }): ReactElement | null 
   const unlockAction = useUnlockAction();
   const range = getPredictionRange(set, 'new', exchange);
   if (!range || !set.valuation || access === 'disabled') return null;
-  const isRounded = range.midCents >= MIN_ROUNDED_CENTS;
   if (access === 'locked') {
     return (
       <Banner
@@ -37,6 +35,7 @@ export function VerdictCases({ set }: { set: CatalogSet }): ReactElement | null 
     );
   }
 
+  const rangeLabels = formatRange(range, exchange.currency);
   return (
     <Card variant="outlined" style={styles.card}>
       <SectionHeader
@@ -47,7 +46,7 @@ export function VerdictCases({ set }: { set: CatalogSet }): ReactElement | null 
       <StatRow
         stats={FORECAST_CASES.map((forecastCase) => ({
           label: t(`investor.cases.${forecastCase}`),
-          value: formatMoney(range[`${forecastCase}Cents`], exchange.currency, { isRounded }),
+          value: rangeLabels[forecastCase],
         }))}
       />
       <CoverageNote set={set} priceType="new" />

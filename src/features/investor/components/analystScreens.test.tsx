@@ -199,8 +199,8 @@ it('shows the margins of the low and high case in the Profit Checker', async () 
 
   await fillField('Asking price', '200');
 
-  expect(screen.getByText('−$7.50')).toBeOnTheScreen();
-  expect(screen.getByText('+$185.00')).toBeOnTheScreen();
+  expect(screen.getByText('−$7')).toBeOnTheScreen();
+  expect(screen.getByText('+$185')).toBeOnTheScreen();
 });
 
 describe('Verdict sheet', () => {

@@ -9,8 +9,9 @@ import { Typography } from '@/components/ui/Typography';
 import type { CatalogSet, PriceType } from '@/domain/catalog/catalog';
 import { getPrediction24, getUnitPrice } from '@/domain/catalog/prices';
 import { getPercentChange } from '@/domain/money/money';
+import { formatPrediction } from '@/features/catalog/marketLabels';
 import { InvestorOffer } from '@/features/investor/components/InvestorOffer';
-import { formatMoney, formatPercentChange } from '@/i18n/format';
+import { formatPercentChange } from '@/i18n/format';
 import { useExchange } from '@/runtime/useExchange';
 import { createStyles, getChangeTone } from '@/theme';
 
@@ -65,7 +66,7 @@ function PredictedPrice({ set, priceType }: Props): ReactElement {
   return (
     <View accessible style={styles.headline}>
       <Typography variant="screenTitle">
-        {formatMoney(predictedCents, exchange.currency, { isRounded: true })}
+        {formatPrediction(predictedCents, exchange.currency)}
       </Typography>
       <Typography variant="heading" tone={getChangeTone(percent)}>
         {percent === 0 ? t('catalog.prediction.unchanged') : formatPercentChange(percent, 0)}

@@ -68,7 +68,7 @@ export function SetDetail({ set }: { set: CatalogSet }): ReactElement {
     >
       <DetailTitle
         name={set.name}
-        badge={<VerdictBadge code={advice.code} />}
+        badge={<VerdictBadge advice={advice} />}
         caption={<SetCaption set={set} />}
       />
       <PriceHeadline item={set} priceType={priceType} onPriceTypeChange={setPriceType} />

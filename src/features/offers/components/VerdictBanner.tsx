@@ -6,22 +6,20 @@ import { Icon } from '@/components/ui/Icon';
 import { Typography } from '@/components/ui/Typography';
 import type { BuyAdvice } from '@/domain/valuation/buyAdvice';
 import { formatBuyLimit } from '@/features/catalog/buyLimitLabels';
-import { VERDICT_ICONS, VERDICT_TONES } from '@/features/catalog/components/VerdictBadge';
+import { getVerdictTone, VERDICT_ICONS } from '@/features/catalog/components/VerdictBadge';
 import { useExchange } from '@/runtime/useExchange';
 import { createStyles, getToneColors, useTheme } from '@/theme';
 
-import { formatVerdictReason, type ReasonOptions } from '../verdictReason';
-
-type Props = Pick<ReasonOptions, 'showsCents'> & { advice: BuyAdvice };
+import { formatVerdictReason } from '../verdictReason';
 
 /** The verdict, the buy limit and the reason. */
-export function VerdictBanner({ advice, showsCents }: Props): ReactElement {
+export function VerdictBanner({ advice }: { advice: BuyAdvice }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const { currency } = useExchange();
   const { code } = advice;
   const isBuy = code === 'BUY';
-  const tone = VERDICT_TONES[code];
+  const tone = getVerdictTone(advice);
   const backgroundColor = getToneColors(useTheme().colors, tone).background;
   const limitText = formatBuyLimit(advice, currency, isBuy ? 'afterBuy' : 'sentence');
 
@@ -43,7 +41,7 @@ export function VerdictBanner({ advice, showsCents }: Props): ReactElement {
         )}
       </View>
       <Typography variant="label" tone={tone}>
-        {formatVerdictReason(advice, { currency, showsCents })}
+        {formatVerdictReason(advice, currency)}
       </Typography>
     </View>
   );

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
-import { getSignedAmount, type Figure } from '@/components/ui/getSignedAmount';
+import { getSignedAmount, type TonedValue } from '@/components/ui/getSignedAmount';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Typography } from '@/components/ui/Typography';
 import type { Cents } from '@/domain/money/money';
-import type { Deal, DealOutlook } from '@/domain/valuation/profitCheck';
+import type { Deal, DealOutlook, Resale } from '@/domain/valuation/profitCheck';
 import { formatMoney, formatPercentChange } from '@/i18n/format';
 import { useExchange } from '@/runtime/useExchange';
 import { getChangeTone } from '@/theme';
@@ -16,52 +16,62 @@ import { DealLine } from './DealLine';
 
 type Props = { deal: Deal; outlook: DealOutlook };
 
-/** The sum behind each margin. */
-export function DealBreakdown({ deal, outlook }: Props): ReactElement {
+/** The calculation of each margin. A resale without a sale price has no column. */
+export function DealBreakdown({ deal, outlook }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { currency } = useExchange();
-  const resales = [outlook.currentResale, outlook.predictedResale];
+  const { currentResale, predictedResale } = outlook;
+  const columns = [
+    currentResale && { ...currentResale, title: t('profitCheck.breakdown.now') },
+    predictedResale && { ...predictedResale, title: t('profitCheck.breakdown.later') },
+  ].filter((column) => column !== null);
+  if (columns.length === 0) return null;
 
-  function toAmountCell(cents: Cents | null): Figure {
-    return { value: cents === null ? null : formatMoney(cents, currency) };
+  function toAmountCell(cents: Cents, isRounded = false): TonedValue {
+    return { value: formatMoney(cents, currency, { isRounded }) };
   }
 
-  const costCell = toAmountCell(-deal.costCents);
-  const marginCells = resales.map((resale) =>
-    getSignedAmount(resale?.marginCents ?? null, currency),
-  );
-  const percentCells = resales.map((resale) => {
-    const percent = resale?.marginPercent ?? null;
+  function toPercentCell({ marginPercent }: Resale): TonedValue {
     return {
-      value: percent === null ? null : formatPercentChange(percent),
-      tone: getChangeTone(percent),
+      value: marginPercent === null ? null : formatPercentChange(marginPercent),
+      tone: getChangeTone(marginPercent),
     };
-  });
+  }
 
   return (
     <Card>
       <SectionHeader title={t('profitCheck.breakdown.title')} variant="card" />
       <DealLine
         label=""
-        cells={[
-          { value: t('profitCheck.breakdown.now'), tone: 'secondary' },
-          { value: t('profitCheck.breakdown.later'), tone: 'secondary' },
-        ]}
+        cells={columns.map(({ title }) => ({ value: title, tone: 'secondary' }))}
       />
       <DealLine
         label={t('profitCheck.breakdown.salePrice')}
-        cells={[outlook.currentPrice?.cents ?? null, outlook.predictionCents].map(toAmountCell)}
+        cells={columns.map(({ salePriceCents, isRounded }) =>
+          toAmountCell(salePriceCents, isRounded),
+        )}
       />
       <DealLine
         label={t('profitCheck.breakdown.fee')}
-        cells={resales.map((resale) => toAmountCell(resale && -resale.feeCents))}
+        cells={columns.map(({ feeCents, isRounded }) => toAmountCell(-feeCents, isRounded))}
       />
-      <DealLine label={t('profitCheck.breakdown.cost')} cells={[costCell, costCell]} />
+      <DealLine
+        label={t('profitCheck.breakdown.cost')}
+        cells={columns.map(() => toAmountCell(-deal.costCents))}
+      />
       <Divider />
-      <DealLine label={t('profitCheck.breakdown.margin')} cells={marginCells} />
-      <DealLine label={t('profitCheck.breakdown.marginPercent')} cells={percentCells} />
+      <DealLine
+        label={t('profitCheck.breakdown.margin')}
+        cells={columns.map(({ marginCents, isRounded }) =>
+          getSignedAmount(marginCents, currency, { isRounded }),
+        )}
+      />
+      <DealLine
+        label={t('profitCheck.breakdown.marginPercent')}
+        cells={columns.map(toPercentCell)}
+      />
       <Typography variant="footnote" tone="secondary">
-        {t('profitCheck.breakdown.note')}
+        {t(`profitCheck.breakdown.${predictedResale ? 'predictionNote' : 'lowDataNote'}`)}
       </Typography>
     </Card>
   );

@@ -12,7 +12,7 @@ import { StackHeader } from '@/components/ui/StackHeader';
 import type { CatalogSet } from '@/domain/catalog/catalog';
 import { getPriceType } from '@/domain/collection/ownedItem';
 import { getBuyAdvice } from '@/domain/valuation/buyAdvice';
-import { getDealOutlook, getResale } from '@/domain/valuation/profitCheck';
+import { getDealOutlook } from '@/domain/valuation/profitCheck';
 import { AnalystLine } from '@/features/analyst/components/AnalystLine';
 import { formatLimitAmount } from '@/features/catalog/buyLimitLabels';
 import { FormItemCard } from '@/features/catalog/components/FormItemCard';
@@ -90,18 +90,14 @@ export function DealForm({ set, form, onChangeSet }: Props): ReactElement {
           <AnalystLine set={set} priceType={priceType} />
         </FormItemCard>
         <OfferPriceField set={set} label={t('profitCheck.askingPrice')} {...askingPriceProps} />
-        {deal ? <VerdictBanner advice={advice} showsCents /> : <Banner message={formatPrompt()} />}
+        {deal ? <VerdictBanner advice={advice} /> : <Banner message={formatPrompt()} />}
         <FormConditionField control={control} name="condition" />
         <CostFields control={control} />
         {deal && (
           <>
             <BreakEvenCard deal={deal} />
             <DealBreakdown deal={deal} outlook={outlook} />
-            <ForecastCases
-              set={set}
-              priceType={priceType}
-              getMargin={(salePriceCents) => getResale(deal, salePriceCents).marginCents}
-            />
+            <ForecastCases set={set} priceType={priceType} deal={deal} />
           </>
         )}
         <SimulatedPricesNote />

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { Figure } from '@/components/ui/getSignedAmount';
+import type { TonedValue } from '@/components/ui/getSignedAmount';
 import { Typography } from '@/components/ui/Typography';
 
 const CELL_WIDTH = 82;
 const MAX_CELL_SCALE = 1.25;
 
-type Props = { label: string; cells: Figure[] };
+type Props = { label: string; cells: TonedValue[] };
 
 export function DealLine({ label, cells }: Props): ReactElement {
   const minWidth = CELL_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_CELL_SCALE);

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { getSignedAmount } from '@/components/ui/getSignedAmount';
 import { StatRow } from '@/components/ui/StatRow';
 import type { DealOutlook } from '@/domain/valuation/profitCheck';
-import { formatPriceStatus } from '@/features/catalog/marketLabels';
+import { formatPrediction, formatPriceStatus } from '@/features/catalog/marketLabels';
 import { formatMoney, joinFacts } from '@/i18n/format';
 import { useExchange } from '@/runtime/useExchange';
 import { useToday } from '@/runtime/useToday';
@@ -22,7 +22,7 @@ export function DealMargins({ outlook }: { outlook: DealOutlook }): ReactElement
   const predictedCaption =
     predictionCents === null
       ? t('profitCheck.noPrediction')
-      : joinFacts([t('profitCheck.predicted'), formatMoney(predictionCents, currency)]);
+      : joinFacts([t('profitCheck.predicted'), formatPrediction(predictionCents, currency)]);
 
   return (
     <StatRow
@@ -36,7 +36,9 @@ export function DealMargins({ outlook }: { outlook: DealOutlook }): ReactElement
         {
           label: t('profitCheck.marginLater'),
           caption: predictedCaption,
-          ...getSignedAmount(predictedResale?.marginCents ?? null, currency),
+          ...getSignedAmount(predictedResale?.marginCents ?? null, currency, {
+            isRounded: predictedResale?.isRounded,
+          }),
         },
       ]}
     />

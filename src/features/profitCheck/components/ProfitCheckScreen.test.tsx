@@ -23,7 +23,7 @@ test('the margins and the break-even price follow the price, the costs and the f
 
   // Each margin is in the summary and in the breakdown.
   expect(screen.getAllByText('+$45.00')).toHaveLength(2);
-  expect(screen.getAllByText('+$67.50')).toHaveLength(2);
+  expect(screen.getAllByText('+$68')).toHaveLength(2);
   expect(screen.getByText('$200.00')).toBeOnTheScreen();
 });
 
@@ -46,7 +46,7 @@ test('the selling fee turns a predicted gain into a PASS', async () => {
   await fillField('Selling fee', '25');
 
   expect(screen.getByText('PASS')).toBeOnTheScreen();
-  expect(screen.getByText(/lose \$13\.75 in two years, after fees/)).toBeOnTheScreen();
+  expect(screen.getByText(/lose \$14 in two years, after fees/)).toBeOnTheScreen();
 });
 
 test('before a price is typed, the buy limit is that of the condition', async () => {
@@ -117,4 +117,12 @@ test('choosing another set keeps the asking price', async () => {
   await pressButton(/Millennium Falcon/);
 
   expect(screen.getByLabelText('Asking price')).toHaveDisplayValue('170');
+});
+
+test('a set with low data has a breakdown without a 2-year column', async () => {
+  await renderApp(await createTestApp({ sets: [{ ...ASSEMBLY_SQUARE, confidence: 10 }] }), SET_URL);
+
+  await fillField('Asking price', '170');
+
+  expect(screen.getAllByText('−$170.00')).toHaveLength(1);
 });

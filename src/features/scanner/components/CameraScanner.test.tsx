@@ -46,7 +46,7 @@ describe('the camera', () => {
     });
   });
 
-  test('lights the torch', async () => {
+  test('enables the torch', async () => {
     await openScanner();
     fireEvent(screen.getByTestId('camera'), 'cameraReady');
 

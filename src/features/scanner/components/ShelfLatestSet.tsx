@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Typography } from '@/components/ui/Typography';
 import { convertMoney } from '@/domain/money/exchange';
 import type { ShelfSet } from '@/domain/scanning/shelf';
+import { isWithinBuyLimit } from '@/domain/valuation/buyAdvice';
 import { formatBuyLimit } from '@/features/catalog/buyLimitLabels';
 import { VerdictBadge } from '@/features/catalog/components/VerdictBadge';
 import { useBuyAdvice } from '@/features/catalog/hooks/useBuyAdvice';
@@ -19,8 +20,8 @@ export function ShelfLatestSet({ shelfSet: { set, price } }: { shelfSet: ShelfSe
         {set.name}
       </Typography>
       <View style={styles.verdict}>
-        <VerdictBadge code={advice.code} size="small" />
-        {advice.code === 'BUY' && (
+        <VerdictBadge advice={advice} size="small" />
+        {isWithinBuyLimit(advice) && (
           <Typography variant="captionStrong">
             {formatBuyLimit(advice, exchange.currency, 'afterBuy')}
           </Typography>

@@ -12,7 +12,6 @@ import { getRetailPrice } from '@/domain/catalog/prices';
 import type { Cents } from '@/domain/money/money';
 import { isSoldAtRetail } from '@/domain/valuation/buyAdvice';
 import { useBuyAdvice } from '@/features/catalog/hooks/useBuyAdvice';
-import { getPredictionFormat, roundFee } from '@/features/offers/predictionFormat';
 import { SellingFeeSheet } from '@/features/ownedItems/components/SellingFeeSheet';
 import { formatMoney } from '@/i18n/format';
 import { useExchange } from '@/runtime/useExchange';
@@ -28,14 +27,11 @@ export function ShelfOutcome({ set, shelfCents }: Props): ReactElement | null {
   const [isEditingFee, setIsEditingFee] = useState(false);
   const retailCents = isSoldAtRetail(set) ? getRetailPrice(set, exchange) : null;
   const { isOffer, outlook } = useBuyAdvice(set, shelfCents ?? retailCents);
-  const { predictionCents, predictedResale: resale } = outlook;
-  if (!isOffer || predictionCents === null || !resale) return null;
+  if (!isOffer || !outlook.predictedResale) return null;
 
-  const { marginCents, feeCents } = resale;
+  const { salePriceCents, feeCents, marginCents, isRounded } = outlook.predictedResale;
   const subject = shelfCents === null ? 'atRetail' : 'atShelfPrice';
   const tone = getChangeTone(marginCents);
-  const format = getPredictionFormat(predictionCents, resale);
-  const shownFeeCents = format.isRounded ? roundFee(predictionCents, feeCents) : feeCents;
 
   return (
     <View style={styles.line}>
@@ -43,19 +39,19 @@ export function ShelfOutcome({ set, shelfCents }: Props): ReactElement | null {
         <Icon icon={marginCents < 0 ? TrendingDown : TrendingUp} tone={tone} size={18} />
         <Typography variant="bodyStrong" tone={tone} style={styles.margin}>
           {t(`scanner.outcome.${subject}.margin`, {
-            amount: formatMoney(marginCents, exchange.currency, { ...format, isSigned: true }),
+            amount: formatMoney(marginCents, exchange.currency, { isRounded, isSigned: true }),
           })}
         </Typography>
       </View>
       <View style={styles.group}>
         <Typography variant="caption" tone="secondary">
           {t(`scanner.outcome.${subject}.prediction`, {
-            amount: formatMoney(predictionCents, exchange.currency, format),
+            amount: formatMoney(salePriceCents, exchange.currency, { isRounded }),
           })}
         </Typography>
         <TextLink
           label={t(`scanner.outcome.${feeCents === 0 ? 'noFees' : 'fees'}`, {
-            amount: formatMoney(shownFeeCents, exchange.currency, format),
+            amount: formatMoney(feeCents, exchange.currency, { isRounded }),
           })}
           onPress={() => setIsEditingFee(true)}
         />

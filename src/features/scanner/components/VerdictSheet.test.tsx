@@ -111,3 +111,13 @@ test('Set Detail shows the same buy limit', async () => {
   expect(screen).toHavePathname('/set/75192');
   expect(screen.getByText('up to $412')).toBeOnTheScreen();
 });
+
+test('Set Detail’s badge names the limit of a BUY whose market price exceeds it', async () => {
+  const prices = { retailPrices: { USD: 500 }, newPrice: 480, prediction24: 500, brickScore: 80 };
+  await openScanner({ sets: [{ ...FALCON, ...prices }], settings: { sellingFeePercent: 13 } });
+  await emitScannedCode(FALCON_BARCODE);
+
+  await pressButton(/Millennium Falcon/);
+
+  expect(screen.getByText('BUY up to $435')).toBeOnTheScreen();
+});

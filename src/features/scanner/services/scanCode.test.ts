@@ -53,7 +53,7 @@ describe('a cached barcode', () => {
     },
   );
 
-  test('gives one haptic for a burst of frames with two codes in view', async () => {
+  test('gives one haptic for consecutive frames with two codes in view', async () => {
     const { runtime } = await createTestApp({ sets: [ASSEMBLY_SQUARE, FALCON] });
     const frames = [FALCON_BARCODE, ASSEMBLY_SQUARE_BARCODE, FALCON_BARCODE];
 
@@ -150,7 +150,7 @@ describe('a barcode that the cache lacks', () => {
     expect(getState().result).toMatchObject({ type: 'notFound', cause: 'unknownBarcode' });
   });
 
-  test('is not called unknown if the server is unreachable', async () => {
+  test('has the cause serverUnreachable if the request fails', async () => {
     const { runtime, server } = await createTestApp();
     server.isReachable = false;
 
@@ -169,7 +169,7 @@ describe('a barcode that the cache lacks', () => {
     expect(getState().result).toEqual({ type: 'failure', cause: 'storage' });
   });
 
-  test('is called invalid offline too if its check digit is wrong', async () => {
+  test('has the cause invalidBarcode offline if its check digit is wrong', async () => {
     const { runtime, server } = await createTestApp();
     server.isReachable = false;
 

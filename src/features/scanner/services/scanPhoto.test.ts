@@ -83,7 +83,7 @@ test.each([[[]], [['STAR WARS', '©2017']], [["100% cotton'); --"]]])(
   },
 );
 
-test('a shelf photo collects each box, and neither a namesake nor a piece count', async () => {
+test('a shelf photo collects only the sets whose set number is printed', async () => {
   toggleShelf();
 
   const { shelfSetNumbers } = await scanLines([
@@ -98,7 +98,7 @@ test('a shelf photo collects each box, and neither a namesake nor a piece count'
   expect(shelfSetNumbers).toEqual(['75192', '10255']);
 });
 
-test('a failed recognition is reported, and frees the shutter', async () => {
+test('a failed recognition ends the pending scan with a failure result', async () => {
   const { runtime, services } = await createTestApp();
   services.textRecognizer.recognizeText.mockRejectedValue(new Error('The model is unavailable.'));
 
