@@ -169,5 +169,9 @@ export function buildWishItem(overrides: Partial<WishItem> = {}): WishItem {
 }
 
 export function buildWish(listing: Partial<SetListing>, wishItem: Partial<WishItem> = {}) {
-  return { catalogItem: buildCatalogSet(listing), wishItem: buildWishItem(wishItem) };
+  return {
+    catalogItem: buildCatalogSet(listing),
+    wishItem: buildWishItem(wishItem),
+    equivalentItems: [],
+  };
 }

@@ -1,4 +1,5 @@
 import { type CatalogItem, getItemKey, ITEM_KINDS, type ItemRef } from '@/domain/catalog/catalog';
+import { groupByKey } from '@/domain/groupByKey';
 import type { Cents, Currency } from '@/domain/money/money';
 import {
   getWishlistNameKey,
@@ -69,11 +70,14 @@ export async function listWishes(sql: SqlConnection): Promise<Wish[]> {
       catalogItemsByKey.set(getItemKey(catalogItem), catalogItem);
     }
   }
+  const equivalentItems = await listEquivalentItems(sql, wishItems);
+  const equivalentsByRefId = groupByKey(equivalentItems, ({ originalRefId }) => originalRefId);
   return wishItems
     .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt))
     .map((wishItem) => ({
       wishItem,
       catalogItem: catalogItemsByKey.get(getItemKey(wishItem)) ?? null,
+      equivalentItems: equivalentsByRefId.get(wishItem.refId) ?? [],
     }));
 }
 

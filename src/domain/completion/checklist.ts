@@ -7,7 +7,7 @@ import type { Cents } from '../money/money';
 /** A set of a theme or series. */
 export interface ChecklistSet {
   set: SetSummary;
-  /** The collectible figure that is the same thing as this one-bag set. */
+  /** The collectible figure that is equivalent to this one-bag set. */
   figId: string | null;
   /** Whether completion requires the set. */
   isCounted: boolean;
@@ -95,7 +95,7 @@ export function countSpares(entries: ChecklistEntry[]): number {
   return entries.filter(isOwned).reduce((sum, { copyCount }) => sum + copyCount - 1, 0);
 }
 
-/** Every reference that a record or a wish of the set can have. */
+/** Every reference that a record of the set can have. */
 export function listItemRefs({ set, figId }: ChecklistSet): ItemRef[] {
   return figId === null ? [set] : [set, { kind: 'minifig', refId: figId }];
 }

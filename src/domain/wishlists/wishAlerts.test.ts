@@ -1,4 +1,4 @@
-import { buildWish, buildWishItem, USD_EXCHANGE } from '@test/factories';
+import { buildWish, USD_EXCHANGE } from '@test/factories';
 
 import { applyDismissals, evaluateAlerts, listActiveAlerts } from './wishAlerts';
 
@@ -46,7 +46,7 @@ describe('a target alert', () => {
       'a missing rate',
       buildWish({ newPrice: 1 }, { targetPrice: { cents: 900, currency: 'ILS' } }),
     ],
-    ['an item that the catalog lacks', { wishItem: buildWishItem(), catalogItem: null }],
+    ['an item that the catalog lacks', { ...buildWish({}), catalogItem: null }],
   ])('does not fire on %s', (_description, wish) => {
     expect(evaluateAlerts([wish], context)).toEqual({ newAlerts: [], changedItems: [] });
   });

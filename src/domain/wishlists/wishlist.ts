@@ -1,4 +1,10 @@
-import type { CatalogItem, ItemRef, PriceType } from '../catalog/catalog';
+import {
+  type CatalogItem,
+  getItemKey,
+  type ItemRef,
+  type ItemSummary,
+  type PriceType,
+} from '../catalog/catalog';
 import type { Money } from '../money/money';
 
 export const MAX_WISHLIST_NAME_LENGTH = 40;
@@ -20,12 +26,17 @@ export interface AlertStates {
   retirementAlert: RetirementAlertState;
 }
 
-/** The alert states of a new wish item. */
 export const ARMED_ALERTS: AlertStates = {
   alerted: false,
   isAlertDismissed: false,
   retirementAlert: 'armed',
 };
+
+/** A set that is already retiring when it is wished for shows on Today, without a notification. */
+export function getInitialAlertStates(item: ItemSummary): AlertStates {
+  const isRetiring = item.kind === 'set' && item.status === 'retiring';
+  return { ...ARMED_ALERTS, retirementAlert: isRetiring ? 'fired' : 'armed' };
+}
 
 export interface WishItem extends ItemRef, AlertStates {
   id: string;
@@ -41,6 +52,8 @@ export interface Wish {
   wishItem: WishItem;
   /** Null if the cached catalog lacks the item. */
   catalogItem: CatalogItem | null;
+  /** The one-bag set of a collectible figure, or the figure of such a set. */
+  equivalentItems: ItemRef[];
 }
 
 export interface WishlistContents extends Wishlist {
@@ -53,14 +66,19 @@ export function getWishlistNameKey(name: string): string {
   return name.trim().normalize('NFC').toLowerCase();
 }
 
-/** The lists that hold an item, each with its one record of that item. */
+/** The `getItemKey` of every item that `wish` is for. */
+export function listWishedKeys({ wishItem, equivalentItems }: Wish): string[] {
+  return [wishItem, ...equivalentItems].map(getItemKey);
+}
+
+/** Each wish item for `item` or for an equivalent item, with its list. */
 export function listMemberships(
   wishlists: WishlistContents[],
-  { kind, refId }: ItemRef,
+  item: ItemRef,
 ): { wishlist: Wishlist; wishItem: WishItem }[] {
   return wishlists.flatMap((wishlist) =>
     wishlist.wishes
-      .filter(({ wishItem }) => wishItem.kind === kind && wishItem.refId === refId)
+      .filter((wish) => listWishedKeys(wish).includes(getItemKey(item)))
       .map(({ wishItem }) => ({ wishlist, wishItem })),
   );
 }

@@ -34,8 +34,4 @@ export const themes = {
       action: 'Show all sets',
     },
   },
-  wish: {
-    add: 'Wish for {{name}}',
-    added: 'Added to {{listName}}',
-  },
 } as const;

@@ -82,6 +82,8 @@ export const wishlists = {
     restored: 'Back on your lists, and still in your collection',
   },
   heart: {
+    add: 'Wish for {{name}}',
+    added: 'Added to {{listName}}',
     wished: 'On your wishlist',
     addToAnother: 'Add to another list',
     remove_one: 'Remove from wishlist',

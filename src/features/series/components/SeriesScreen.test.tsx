@@ -233,6 +233,18 @@ describe('a collectible figure and its one-bag set', () => {
     expect(screen.getByRole('checkbox', { name: 'Wish for Figure 2' })).toBeChecked();
   });
 
+  it.each([
+    ['/set/71045-2', { kind: 'minifig', refId: 'fig-2' }],
+    ['/minifig/fig-2', { kind: 'set', refId: '71045-2' }],
+  ] as const)('shows %s as wished through %j', async (url, item) => {
+    const app = await createTestApp(buildSeriesCatalog());
+    await seedWishlists(app, { Birthday: [item] });
+
+    await renderApp(app, url);
+
+    expect(screen.getByRole('button', { name: 'On your wishlist' })).toBeOnTheScreen();
+  });
+
   it('lists a bag in Minifigures while the catalog lacks its figure', async () => {
     const sets = [buildSingleListing(2, NO_FIGURES)];
     await openSeries({ sets, ownedItems: [buildOwnedItem({ refId: '71045-2' })] }, '/collection');

@@ -5,7 +5,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Typography } from '@/components/ui/Typography';
 import { getUnitPrice } from '@/domain/catalog/prices';
-import { isOwned, listItemRefs } from '@/domain/completion/checklist';
+import { isOwned } from '@/domain/completion/checklist';
 import type { ThemeEntry } from '@/domain/completion/themeChecklist';
 import type { Exchange } from '@/domain/money/exchange';
 import { sumHoldings } from '@/domain/portfolio/portfolio';
@@ -68,7 +68,7 @@ export const ThemeSetTile = memo(function ThemeSetTile({ entry }: Props): ReactE
       {/* A screen reader cannot reach a control that is nested in the card's button. */}
       {!isOwned(entry) && (
         <View style={styles.wish}>
-          <WishToggle item={set} itemRefs={listItemRefs(entry)} />
+          <WishToggle item={set} />
         </View>
       )}
     </>

@@ -36,7 +36,7 @@ describe('a price alert on Today', () => {
     expect(screen.getByText('Now $250.00 · target $260.00')).toBeOnTheScreen();
   });
 
-  it('leaves once its set is added', async () => {
+  it('is removed once its set is added', async () => {
     await renderToday({ newPrice: 95 });
     await pressButton(/hit your target/);
 
@@ -55,7 +55,7 @@ describe('a price alert on Today', () => {
     expect(screen.queryByText(TARGET_TITLE)).not.toBeOnTheScreen();
   });
 
-  it('returns after a dismissal once the price has been above the target', async () => {
+  it('reappears after a dismissal once the price has been above the target', async () => {
     const app = await renderToday({ newPrice: 95 });
     await pressButton(DISMISS_LABEL);
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/ui/Toast';
 import { Touchable } from '@/components/ui/Touchable';
-import type { ItemRef, ItemSummary } from '@/domain/catalog/catalog';
+import type { ItemSummary } from '@/domain/catalog/catalog';
 import { listMemberships } from '@/domain/wishlists/wishlist';
 import { useCommand } from '@/features/forms/hooks/useCommand';
 import { playHaptic } from '@/services/haptics';
@@ -14,25 +14,17 @@ import { useWishlistContents } from '../hooks/useWishlistContents';
 import { useWishRemoval } from '../hooks/useWishRemoval';
 import { addQuickWish } from '../services/addQuickWish';
 
-type Props = {
-  item: ItemSummary;
-  /** Every reference that counts as `item`: its own, and that of a one-bag set's figure. */
-  itemRefs: ItemRef[];
-};
-
 /** The heart of a tile. One tap puts `item` on the first list, or takes it off every list. */
-export function WishToggle({ item, itemRefs }: Props): ReactElement {
+export function WishToggle({ item }: { item: ItemSummary }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const { data: wishlists = [] } = useWishlistContents();
   const removeWishes = useWishRemoval();
   const addCommand = useCommand(addQuickWish, {
-    onSuccess: ({ wishlist }) =>
-      showToast({ message: t('themes.wish.added', { listName: wishlist.name }) }),
+    onSuccess: (wishlist) =>
+      showToast({ message: t('wishlists.heart.added', { listName: wishlist.name }) }),
   });
-  const wishItems = itemRefs
-    .flatMap((itemRef) => listMemberships(wishlists, itemRef))
-    .map(({ wishItem }) => wishItem);
+  const wishItems = listMemberships(wishlists, item).map(({ wishItem }) => wishItem);
   const isWished = wishItems.length > 0;
 
   function toggleWish(): void {
@@ -44,7 +36,7 @@ export function WishToggle({ item, itemRefs }: Props): ReactElement {
   return (
     <Touchable
       accessibilityRole="checkbox"
-      accessibilityLabel={t('themes.wish.add', { name: item.name })}
+      accessibilityLabel={t('wishlists.heart.add', { name: item.name })}
       aria-checked={isWished}
       onPress={toggleWish}
       style={styles.target}

@@ -20,7 +20,7 @@ async function renderWithLists(
 }
 
 describe('adding an item', () => {
-  it('needs no list to exist first', async () => {
+  it('creates the first list', async () => {
     const database = await renderWithLists({}, '/set/10255');
 
     await pressButton('Add to wishlist');
@@ -55,7 +55,7 @@ describe('adding an item', () => {
     expect(await database.read(listWishItems)).toMatchObject([{ wishlistId: 'B' }]);
   });
 
-  it('says which list already holds the item', async () => {
+  it('names the list that already holds the item', async () => {
     await renderWithLists({ A: [{}] }, '/wish/add?kind=set&refId=10255');
 
     expect(screen.getByText('Already on “A”.')).toBeOnTheScreen();
@@ -75,7 +75,7 @@ describe('a wishlist item', () => {
     expect(screen.getByText('$10.50 under')).toBeOnTheScreen();
   });
 
-  it('dates a price that is over 30 days old', async () => {
+  it('shows the date of a price that is over 30 days old', async () => {
     const app = await createTestApp({ sets: [buildSetListing({ newPriceDate: '2025-02-22' })] });
     await seedWishlists(app, { A: [{}] });
 
@@ -119,7 +119,7 @@ describe('a wishlist item', () => {
     expect(screen.getByText('This list is empty')).toBeOnTheScreen();
   });
 
-  it('returns with its target when its removal is undone', async () => {
+  it('is restored with its target when its removal is undone', async () => {
     await renderWithLists({ A: [{}] });
     await pressButton(/Assembly Square/);
     await pressButton('Remove');
@@ -142,7 +142,7 @@ describe('a list', () => {
     expect(screen.getByRole('button', { name: 'Options for Gifts' })).toBeOnTheScreen();
   });
 
-  it('says what its total leaves out', async () => {
+  it('counts the items that its total excludes', async () => {
     await renderWithLists({ A: [{}, { refId: '99999' }] });
 
     await pressButton('About this total');

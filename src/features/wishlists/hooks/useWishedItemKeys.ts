@@ -1,14 +1,14 @@
 import { useMemo } from 'react';
 
-import { getItemKey } from '@/domain/catalog/catalog';
+import { listWishedKeys } from '@/domain/wishlists/wishlist';
 
 import { useWishlistContents } from './useWishlistContents';
 
-/** The `getItemKey` of every item on any wishlist. */
+/** The `getItemKey` of every item on any wishlist, and of its equivalent items. */
 export function useWishedItemKeys(): Set<string> {
   const { data: wishlists } = useWishlistContents();
   return useMemo(() => {
     const wishes = wishlists?.flatMap((wishlist) => wishlist.wishes);
-    return new Set(wishes?.map(({ wishItem }) => getItemKey(wishItem)));
+    return new Set(wishes?.flatMap(listWishedKeys));
   }, [wishlists]);
 }

@@ -1,8 +1,14 @@
 import { syncCatalog } from '@/features/sync/services/syncCatalog';
 import { createTestApp, type TestApp, type TestAppOptions } from '@test/createTestApp';
-import { buildMinifigListing, buildSetListing, type SetListing } from '@test/factories';
+import {
+  buildCatalogSet,
+  buildMinifigListing,
+  buildSetListing,
+  type SetListing,
+} from '@test/factories';
 import { seedWishlists } from '@test/seedWishlists';
 
+import { addQuickWish } from './addQuickWish';
 import { checkWishAlerts } from './checkWishAlerts';
 
 /** Set 10255 costs $250 and has a target of $100. */
@@ -100,6 +106,30 @@ describe('checkWishAlerts, after a sync', () => {
     expect(app.services.notifier.shownNotifications).toEqual([
       { title: '4 targets hit', body: 'Set 1 · Set 2 · Set 3 · Set 4', url: '/' },
     ]);
+  });
+
+  it('sends one notification over two checks for 40 retiring sets', async () => {
+    const setNumbers = Array.from({ length: 40 }, (_, index) => String(index + 1));
+    const app = await createAppWithTarget({
+      sets: setNumbers.map((setNumber) => buildSetListing({ setNumber, status: 'retiring' })),
+    });
+    await seedWishlists(app, { Upgraded: setNumbers.map((refId) => ({ refId })) });
+    await syncCatalog(app.runtime);
+
+    await checkWishAlerts(app.runtime);
+    await checkWishAlerts(app.runtime);
+
+    expect(app.services.notifier.shownNotifications).toMatchObject([{ title: '40 sets retiring' }]);
+  });
+
+  it('does not notify for a set that was retiring before the wish was made', async () => {
+    const app = await createTestApp();
+    app.services.notifier.permission = 'granted';
+    await addQuickWish(app.runtime, buildCatalogSet({ status: 'retiring' }));
+
+    await syncListing(app, { status: 'retiring' });
+
+    expect(app.services.notifier.shownNotifications).toEqual([]);
   });
 
   it('resolves if the notification fails', async () => {

@@ -6,6 +6,7 @@ import type { Runtime } from '@/runtime/runtime';
 
 import { describeAlert, summarizeAlerts } from '../alertLabels';
 
+/** More alerts than this, as after an import or an upgrade, share one notification. */
 const MAX_NOTIFICATION_COUNT = 3;
 
 async function showAlertNotifications(runtime: Runtime, alerts: WishAlert[]): Promise<void> {
