@@ -9,7 +9,7 @@ export function formatCompletion({ ownedCount, totalCount }: Completion): string
   return i18n.t('completion.progress', { ownedCount, totalCount });
 }
 
-/** A sum that omits unpriced sets says so, and does not claim to finish the group. */
+/** `about $700 to finish`, or `about $700 + 1 unpriced` if the sum omits a set. */
 export function formatCostToFinish(
   { cents, unpricedCount }: CostToFinish,
   currency: Currency,

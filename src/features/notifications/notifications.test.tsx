@@ -72,7 +72,7 @@ describe('Settings', () => {
   it('opens the system settings once the permission is denied', async () => {
     await turnOnNewSets('denied');
 
-    await pressButton(/Price alerts/);
+    await pressButton(/Wishlist alerts/);
 
     expect(openSettings).toHaveBeenCalledTimes(1);
   });
@@ -84,6 +84,6 @@ it('hides the new-set switch in a build without push credentials', async () => {
 
   await renderApp(app, '/settings');
 
-  expect(screen.getByText('Price alerts')).toBeOnTheScreen();
+  expect(screen.getByText('Wishlist alerts')).toBeOnTheScreen();
   expect(screen.queryByText('New sets')).toBeNull();
 });

@@ -8,7 +8,7 @@ export const completion = {
   partialCost: 'about {{amount}} + {{count, number}} unpriced',
   unknownCost: 'no prices yet',
   estimate: 'Est. {{amount}}',
-  onSale: '{{count, number}} on sale',
+  onSale: '{{count, number}} in shops',
   noResults: 'Try other words.',
   showAll: 'Show all',
   theme: {

@@ -1,6 +1,6 @@
 export const notifications = {
   title: 'Notifications',
-  priceAlerts: 'Price alerts',
+  wishAlerts: 'Wishlist alerts',
   permission: {
     granted: { label: 'On', description: 'When a wishlist item hits its target or is retiring' },
     undetermined: { label: 'Off', description: 'Tap to turn on' },

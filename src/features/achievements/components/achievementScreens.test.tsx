@@ -25,7 +25,7 @@ test('a badge that is not earned shows its progress', async () => {
 });
 
 describe('a celebration', () => {
-  it('follows the first set, and lets taps through', async () => {
+  it('appears after the first set, and intercepts no taps', async () => {
     await renderApp(await createTestApp(), '/item/add?kind=set&refId=10255');
 
     await fillField('Price paid', '50');
@@ -47,7 +47,7 @@ describe('a celebration', () => {
     expect(screen.getByText('Badge earned')).toBeOnTheScreen();
   });
 
-  it('ends by itself', async () => {
+  it('closes after its timeout', async () => {
     await renderApp(await createTestApp({ ownedItems: [buildOwnedItem({ quantity: 10 })] }));
     expect(screen.getByText('2 badges earned')).toBeOnTheScreen();
 
@@ -142,7 +142,7 @@ describe('the collection card', () => {
     expect(screen.getByText('4 sets')).toBeOnTheScreen();
   });
 
-  it('goes to the share sheet once on a double tap', async () => {
+  it('opens the share sheet once on a double tap', async () => {
     const files = await renderCard();
 
     await doublePressButton('Share my card');

@@ -8,7 +8,7 @@ import type { ReadStatus } from '../hooks/useCatalogRead';
 
 type Props = { read: ReadStatus; skeleton: ReactElement };
 
-/** What a screen shows while its `CatalogRead` has no data. */
+/** The loading and error states of a `CatalogRead` without data. */
 export function CatalogReadFallback({ read, skeleton }: Props): ReactElement {
   const hasCatalog = useHasCatalog();
   const isFirstDownload = useIsFirstDownload();

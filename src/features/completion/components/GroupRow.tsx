@@ -6,7 +6,7 @@ import type { SegmentPosition } from '@/components/ui/CardSegment';
 import { Icon } from '@/components/ui/Icon';
 import { ItemRow } from '@/components/ui/ItemRow';
 import { Typography } from '@/components/ui/Typography';
-import type { GroupCompletion, SetGroup } from '@/domain/completion/setGroups';
+import type { GroupCompletion } from '@/domain/completion/setGroups';
 import { CatalogPicture } from '@/features/catalog/components/CatalogPicture';
 import { i18n } from '@/i18n';
 import { joinFacts } from '@/i18n/format';
@@ -18,9 +18,10 @@ import { getGroupHref } from '../getGroupHref';
 import { CompletionBar } from './CompletionBar';
 import { OwnedMark } from './OwnedMark';
 
-function formatCaption({ kind, key, cover, totalCount, onSaleCount }: SetGroup): string {
+function formatCaption(group: GroupCompletion): string {
+  const { kind, key, cover, ownedCount, totalCount, onSaleCount } = group;
   const sizeText = i18n.t(`completion.${kind}.size`, { count: totalCount });
-  if (kind === 'series') return joinFacts([key, String(cover.year), sizeText]);
+  if (kind === 'series') return joinFacts([key, String(cover.year), ownedCount === 0 && sizeText]);
   return joinFacts([
     sizeText,
     onSaleCount > 0 && i18n.t('completion.onSale', { count: onSaleCount }),

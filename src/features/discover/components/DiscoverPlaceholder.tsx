@@ -16,7 +16,7 @@ import { useHasCatalog, useIsFirstDownload, useSyncState } from '@/runtime/useSy
 
 import type { DiscoverList } from '../hooks/useDiscoverList';
 
-/** What a list shows while it has no rows: loading, a failed read, or why it is empty. */
+/** The loading, error, empty and no-results states of a list without rows. */
 export function DiscoverPlaceholder({ list }: { list: DiscoverList }): ReactElement {
   const { t } = useTranslation();
   const { isPending, isError, refetch } = useHighlightedSets(list.name);

@@ -22,7 +22,7 @@ const MAX_TILE_COUNT = 10;
 const SKELETON_TILE_COUNT = 3;
 const LIST_PATHS = { theme: '/themes', series: '/series' } as const;
 
-/** The first themes or series in a row that scrolls sideways, the user's own first. */
+/** The first themes or series in a horizontal scroll view, the user's own first. */
 export function GroupRail(): ReactElement | null {
   const styles = useStyles();
   const { t } = useTranslation();

@@ -40,7 +40,7 @@ export function NotificationSettings(): ReactElement {
       <RowGroup>
         <ListRow
           icon={state === 'denied' ? BellOff : BellRing}
-          title={t('notifications.priceAlerts')}
+          title={t('notifications.wishAlerts')}
           subtitle={state && t(`notifications.permission.${state}.description`)}
           value={state && t(`notifications.permission.${state}.label`)}
           onPress={requestChange}

@@ -6,7 +6,7 @@ import { Banner } from '@/components/ui/Banner';
 
 import { useNotificationPermission } from '../hooks/useNotificationPermission';
 
-/** Says that price alerts raise no notification. Nothing once the permission is granted. */
+/** States that alerts send no notification. Renders nothing once the permission is granted. */
 export function PermissionBanner(): ReactElement | null {
   const { t } = useTranslation();
   const { state, requestChange } = useNotificationPermission();

@@ -36,7 +36,7 @@ function formatCaveats(
 
 type Props = { entries: ThemeEntry[]; onClose: () => void };
 
-/** What the theme's totals include. The sheet is open for as long as it is mounted. */
+/** The breakdown of the theme's totals, with their caveats. It is open while mounted. */
 export function ThemeInfoSheet({ entries, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const exchange = useExchange();

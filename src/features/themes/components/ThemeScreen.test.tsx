@@ -31,7 +31,7 @@ describe('a theme page', () => {
     expect(screen.getByText('2 missing · about $700 to finish')).toBeOnTheScreen();
   });
 
-  it('says how many missing sets have no price', async () => {
+  it('counts the missing sets without a price', async () => {
     const unpricedSet = buildSetListing({
       setNumber: '10190',
       newPrice: null,
@@ -67,7 +67,7 @@ describe('a theme page', () => {
     expect(screen.getByText('$14.00')).toBeOnTheScreen();
   });
 
-  it('says how many prices in the cost to finish are outdated', async () => {
+  it('counts the outdated prices in the cost to finish', async () => {
     await openTheme({
       sets: [...SETS, buildSetListing({ setNumber: '10190', newPriceDate: '2026-11-01' })],
     });
@@ -96,7 +96,7 @@ describe('a theme page', () => {
     expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(2);
   });
 
-  it('takes a wished set off every list', async () => {
+  it('removes a wished set from every list', async () => {
     const app = await createTestApp();
     await seedWishlists(app, { Birthday: [{}], Grails: [{}] });
     await renderApp(app, THEME_URL);
