@@ -2,7 +2,7 @@ import { disconnectApi } from './support/api';
 import { completeOnboarding, getVisibleText, openTab } from './support/app';
 import { expect, test } from './support/test';
 
-test('a collector wishes for a missing set and logs a series, offline', async ({ page }) => {
+test('a collector wishes for a missing set and adds a series, offline', async ({ page }) => {
   const getButton = (name: string | RegExp) => page.getByRole('button', { name, exact: true });
   await completeOnboarding(page);
   await disconnectApi(page);
@@ -18,7 +18,7 @@ test('a collector wishes for a missing set and logs a series, offline', async ({
     await expect(getVisibleText(page, 'Tudor Corner')).toBeVisible();
   });
 
-  await test.step('log Series 25 with one price', async () => {
+  await test.step('add Series 25 with one price', async () => {
     await openTab(page, 'Discover');
     await openTab(page, 'Series');
     await getButton(/^Series 25/).click();

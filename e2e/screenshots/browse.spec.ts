@@ -30,6 +30,7 @@ test('Series', async ({ page }) => {
   await page.getByRole('button', { name: /^Series 25/ }).click();
   await captureScreen(page, 'series-checklist');
   await page.getByRole('button', { name: 'Tick all missing' }).click();
+  await captureScreen(page, 'series-selection');
   await page.getByRole('button', { name: /^Add \d+$/ }).click();
   await captureScreen(page, 'series-purchase');
   await page.getByRole('button', { name: /to collection$/ }).click();

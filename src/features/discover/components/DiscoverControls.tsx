@@ -9,6 +9,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
 import { SyncStatus } from '@/features/sync/components/SyncStatus';
 import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
+import { useHasCatalog, useIsFirstDownload } from '@/runtime/useSyncState';
 import { createStyles } from '@/theme';
 
 import { DiscoverToolbar } from './DiscoverToolbar';
@@ -17,12 +18,16 @@ import { ListTabs } from './ListTabs';
 import { useCatalogSetCount } from '../hooks/useCatalogSetCount';
 import type { DiscoverList } from '../hooks/useDiscoverList';
 
-export function DiscoverControls({ list }: { list: DiscoverList }): ReactElement {
+export function DiscoverControls({ list }: { list: DiscoverList }): ReactElement | null {
   const styles = useStyles();
   const { t } = useTranslation();
   const router = useGuardedRouter();
   const boxStyle = useInputBoxStyle(false);
   const setCount = useCatalogSetCount();
+  const hasCatalog = useHasCatalog();
+  const isFirstDownload = useIsFirstDownload();
+  // No control works without a catalog, and `DiscoverPlaceholder` reports the failed download.
+  if (!hasCatalog && !isFirstDownload) return null;
 
   return (
     <ListHeader>

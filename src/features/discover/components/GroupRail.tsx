@@ -13,7 +13,6 @@ import { GROUP_KINDS, type GroupKind } from '@/domain/completion/setGroups';
 import { TILE_GAP } from '@/features/catalog/hooks/useTileColumnCount';
 import { useSetGroups } from '@/features/completion/hooks/useSetGroups';
 import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
-import { useHasCatalog, useIsFirstDownload } from '@/runtime/useSyncState';
 import { createStyles } from '@/theme';
 
 import { GROUP_TILE_SIZE, GroupTile } from './GroupTile';
@@ -23,15 +22,12 @@ const SKELETON_TILE_COUNT = 3;
 const LIST_PATHS = { theme: '/themes', series: '/series' } as const;
 
 /** The first themes or series in a horizontal scroll view, the user's own first. */
-export function GroupRail(): ReactElement | null {
+export function GroupRail(): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const router = useGuardedRouter();
   const [selectedKind, setSelectedKind] = useState<GroupKind>('theme');
   const { data: groups, isError, refetch } = useSetGroups(selectedKind);
-  const hasCatalog = useHasCatalog();
-  const isFirstDownload = useIsFirstDownload();
-  if (!hasCatalog && !isFirstDownload) return null;
 
   const tiles = groups
     ?.slice(0, MAX_TILE_COUNT)

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { CalendarDate } from '@/domain/calendar/dates';
 import type { HighlightedSet } from '@/domain/catalog/highlights';
@@ -17,9 +17,9 @@ import { i18n } from '@/i18n';
 import { formatDate, formatPercentChange, joinFacts } from '@/i18n/format';
 import { useExchange } from '@/runtime/useExchange';
 import { useToday } from '@/runtime/useToday';
-import { getChangeTone, type Tone } from '@/theme';
+import { createStyles, getChangeTone, type Tone } from '@/theme';
 
-/** What qualifies the gain or the price, or else the set's number and theme. */
+/** The gain's period or the price's caveat; without either, the set's number and theme. */
 function formatSubtitle(
   { set, gain }: HighlightedSet,
   price: UnitPrice | null,
@@ -34,7 +34,7 @@ function formatSubtitle(
   return price.date ? priceNote : joinFacts([set.refId, priceNote]);
 }
 
-/** The gain, or else the set's next date. */
+/** The gain in percent; without a gain, the retirement or launch date. */
 function getChange({ set, gain }: HighlightedSet): { change?: string; changeTone?: Tone } {
   if (gain) {
     return { change: formatPercentChange(gain.percent), changeTone: getChangeTone(gain.percent) };
@@ -57,6 +57,7 @@ export const SetTile = memo(function SetTile({
   ownedCount,
   isWished,
 }: Props): ReactElement {
+  const styles = useStyles();
   const today = useToday();
   const exchange = useExchange();
   const { set } = highlight;
@@ -74,10 +75,12 @@ export const SetTile = memo(function SetTile({
       extra={<AnalystLine set={set} />}
       marker={
         <View style={styles.marks}>
-          <View style={styles.verdict}>
-            {/* Nearly every new or upcoming set has low data, so that verdict is left out. */}
-            {advice.code !== 'LOW_DATA' && <VerdictBadge advice={advice} size="small" />}
-          </View>
+          {/* Nearly every new or upcoming set has low data, so that verdict is omitted. */}
+          {advice.code !== 'LOW_DATA' && (
+            <View style={styles.verdict}>
+              <VerdictBadge advice={advice} size="small" />
+            </View>
+          )}
           {isWished && (
             <View accessibilityRole="image" accessibilityLabel={i18n.t('discover.wished')}>
               <WishMark isWished />
@@ -90,7 +93,19 @@ export const SetTile = memo(function SetTile({
   );
 });
 
-const styles = StyleSheet.create({
-  marks: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 4 },
-  verdict: { marginRight: 'auto' },
-});
+const useStyles = createStyles(({ colors, radii }) => ({
+  marks: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 4,
+  },
+  // The outline separates the badge from a picture background of the same tint.
+  verdict: {
+    marginRight: 'auto',
+    padding: 2,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -9,7 +9,11 @@ import type { ImportSite } from '@/domain/collection/importSite';
 import type { QuantityChange } from '@/domain/collection/lastImport';
 import type { OwnedItem } from '@/domain/collection/ownedItem';
 import { listFilledOwnValues } from '@/domain/portfolio/ownValueChanges';
-import { ARMED_ALERTS, getWishlistNameKey, type Wishlist } from '@/domain/wishlists/wishlist';
+import {
+  getInitialAlertStates,
+  getWishlistNameKey,
+  type Wishlist,
+} from '@/domain/wishlists/wishlist';
 import { appendWishlist } from '@/features/wishlists/services/editWishlists';
 import { i18n } from '@/i18n';
 import { commitChanges } from '@/runtime/commitChanges';
@@ -114,7 +118,7 @@ async function saveWishes(
     refId: catalogItem.refId,
     priceType,
     targetPrice,
-    ...ARMED_ALERTS,
+    ...getInitialAlertStates(catalogItem),
     createdAt: new Date().toISOString(),
   }));
   await saveWishItems(sql, wishItems);

@@ -1,13 +1,13 @@
 import { listWishItems, listWishlists } from '@/db/repositories/wishlists';
 import { createTestApp } from '@test/createTestApp';
-import { buildWishItem } from '@test/factories';
+import { buildCatalogSet, buildWishItem } from '@test/factories';
 import { failInserts } from '@test/failInserts';
 import { seedWishlists } from '@test/seedWishlists';
 
 import { addWishItem, DuplicateWishError, saveWishItem } from './editWishItems';
 
 const LIST_B = { id: 'B', name: 'B', order: 1 };
-const SET = { kind: 'set', refId: '10255' } as const;
+const SET = buildCatalogSet();
 const DETAILS = { priceType: 'new', targetPrice: null, destination: { name: 'Gifts' } } as const;
 
 describe('saveWishItem', () => {
@@ -70,6 +70,20 @@ describe('addWishItem', () => {
       await jest.advanceTimersByTimeAsync(0);
 
       expect(services.notifier.permission).toBe(expectedPermission);
+    },
+  );
+
+  it.each([
+    ['available', 'armed'],
+    ['retiring', 'fired'],
+  ] as const)(
+    'for a set that is %s, stores retirementAlert as %s',
+    async (status, retirementAlert) => {
+      const { runtime } = await createTestApp();
+
+      await addWishItem(runtime, buildCatalogSet({ status }), DETAILS);
+
+      expect(await runtime.database.read(listWishItems)).toMatchObject([{ retirementAlert }]);
     },
   );
 

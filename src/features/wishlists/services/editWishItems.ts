@@ -1,8 +1,9 @@
 import { deleteWishItems, listWishItems, saveWishItems } from '@/db/repositories/wishlists';
-import { getItemKey, type ItemRef } from '@/domain/catalog/catalog';
+import { getItemKey, type ItemSummary } from '@/domain/catalog/catalog';
 import {
   type AlertStates,
   ARMED_ALERTS,
+  getInitialAlertStates,
   type WishItem,
   type Wishlist,
 } from '@/domain/wishlists/wishlist';
@@ -20,8 +21,8 @@ export interface WishDetails extends WishTarget {
   destination: WishDestination;
 }
 
-/** A wish item without the fields that `saveWishItem` determines. */
-type WishDraft = Omit<WishItem, 'wishlistId' | keyof AlertStates>;
+/** Its alert states apply only if no item with its `id` is stored. */
+type WishDraft = Omit<WishItem, 'wishlistId'>;
 
 export class DuplicateWishError extends Error {
   constructor(
@@ -34,8 +35,7 @@ export class DuplicateWishError extends Error {
 }
 
 /** A changed target re-arms the price alert, but not the retirement alert. */
-function getAlertStates(target: WishTarget, storedItem: WishItem | undefined): AlertStates {
-  if (!storedItem) return ARMED_ALERTS;
+function getAlertStates(target: WishTarget, storedItem: WishItem): AlertStates {
   const { alerted, isAlertDismissed } = isSameTarget(storedItem, target)
     ? storedItem
     : ARMED_ALERTS;
@@ -62,9 +62,8 @@ export function saveWishItem(
     );
     if (hasDuplicate) throw new DuplicateWishError(name, itemKey);
     const storedItem = storedItems.find(({ id }) => id === wishItem.id);
-    await saveWishItems(sql, [
-      { ...wishItem, wishlistId, ...getAlertStates(wishItem, storedItem) },
-    ]);
+    const alertStates = storedItem && getAlertStates(wishItem, storedItem);
+    await saveWishItems(sql, [{ ...wishItem, ...alertStates, wishlistId }]);
   });
 }
 
@@ -81,12 +80,17 @@ export async function saveWishDetails(
 
 export function addWishItem(
   runtime: Runtime,
-  { kind, refId }: ItemRef,
+  item: ItemSummary,
   details: WishDetails,
 ): Promise<void> {
-  const id = runtime.services.createId();
-  const createdAt = new Date().toISOString();
-  return saveWishDetails(runtime, { id, kind, refId, createdAt }, details);
+  const wishItem = {
+    id: runtime.services.createId(),
+    kind: item.kind,
+    refId: item.refId,
+    ...getInitialAlertStates(item),
+    createdAt: new Date().toISOString(),
+  };
+  return saveWishDetails(runtime, wishItem, details);
 }
 
 export function removeWishItems(runtime: Runtime, wishItems: WishItem[]): Promise<void> {
