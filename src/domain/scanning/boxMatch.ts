@@ -11,14 +11,14 @@ export interface BoxCandidate {
   isNumberConfirmed: boolean;
 }
 
-export interface BoxMatch {
+interface BoxMatch {
   /** Best first; empty if nothing agrees with the text. */
   sets: CatalogSet[];
   /** Whether the first set can be shown without offering the others. */
   isCertain: boolean;
 }
 
-export interface ShelfMatch {
+interface ShelfMatch {
   sets: CatalogSet[];
   /** Sets whose long number is printed but not confirmed. */
   uncertainSets: CatalogSet[];

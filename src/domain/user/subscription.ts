@@ -26,7 +26,7 @@ export interface SubscriptionCheck {
 /** The cached result of the last check. Times are epoch milliseconds on the device's clock. */
 export interface Subscription extends SubscriptionCheck {
   checkTime: number;
-  /** The latest time that the clock has shown since `checkTime`. */
+  /** The maximum clock reading since `checkTime`. */
   maxClockTime: number;
   /** The check is over 7 days old, or the clock was set back. Only a new check clears it. */
   isStale: boolean;
@@ -54,7 +54,7 @@ export function getCheckDeadline({ checkTime }: Subscription): number {
   return checkTime + MAX_UNCHECKED_MS;
 }
 
-/** Ages an investor's subscription to `now`. Any other is returned as it is. */
+/** Updates `maxClockTime` and `isStale` for `now`. A non-investor's subscription is unchanged. */
 export function applyClockTime(subscription: Subscription, now: number): Subscription {
   if (!isInvestor(subscription)) return subscription;
   const isClockSetBack = now < subscription.maxClockTime - CLOCK_TOLERANCE_MS;

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import type { ScanResult } from './scanResult';
 
 export const SCAN_MODES = ['barcode', 'box', 'bag'] as const;
-export type ScanMode = (typeof SCAN_MODES)[number];
+type ScanMode = (typeof SCAN_MODES)[number];
 
 /** How long a code must be out of view before the camera reads it again. */
 const REPEAT_TIMEOUT_MS = 2500;
