@@ -1,4 +1,4 @@
-import type { ItemKind } from '@/domain/catalog/catalog';
+import { ITEM_KINDS, type ItemKind } from '@/domain/catalog/catalog';
 import type { WordIndex } from '@/domain/search/matchTerms';
 import type { VocabularyFilter } from '@/domain/search/spellings';
 
@@ -19,25 +19,26 @@ const INSERT_SEARCH_ITEMS = `
   LEFT JOIN current_prices AS prices ON prices.ref_id = items.ref_id AND prices.kind = items.kind
   WHERE NOT is_withdrawn`;
 
+/** Runs once per kind (`?1`), because two small sorts are faster than one large sort. */
 const INSERT_SEARCH_WORDS = `
   WITH texts AS MATERIALIZED (
-    SELECT items.kind, search_items.id AS item_id,
-      search_name_length, ${selectExtendedSearchText('items')} AS text
+    SELECT search_items.id AS item_id, search_name_length, ${selectExtendedSearchText('items')} AS text
     FROM search_items CROSS JOIN catalog_items AS items
     ON items.kind = search_items.kind AND items.ref_id = search_items.ref_id
+    WHERE search_items.kind = ?1
   )
   INSERT INTO search_words (kind, word, name_ids, context_ids)
-  SELECT kind, value,
+  SELECT ?1, value,
     json_group_array(item_id) FILTER (WHERE is_name),
     json_group_array(item_id) FILTER (WHERE NOT is_name)
   FROM (
-    SELECT kind, item_id, value, true AS is_name
+    SELECT item_id, value, true AS is_name
     FROM texts, ${selectWords('substr(text, 1, search_name_length)')}
     UNION ALL
-    SELECT kind, item_id, value, false
+    SELECT item_id, value, false
     FROM texts, ${selectWords('substr(text, search_name_length)')}
   )
-  WHERE value != '' GROUP BY value, kind`;
+  WHERE value != '' GROUP BY value`;
 
 /** SQL for a table with one `value` per word of `expression`. */
 function selectWords(expression: string): string {
@@ -45,12 +46,12 @@ function selectWords(expression: string): string {
 }
 
 /** Replaces the whole index, because one new item changes the ids of the less popular ones. */
-export function rebuildSearchIndex(sql: SqlConnection): Promise<void> {
-  return sql.execAsync(`
+export async function rebuildSearchIndex(sql: SqlConnection): Promise<void> {
+  await sql.execAsync(`
     DELETE FROM search_items;
     DELETE FROM search_words;
-    ${INSERT_SEARCH_ITEMS};
-    ${INSERT_SEARCH_WORDS}`);
+    ${INSERT_SEARCH_ITEMS}`);
+  for (const kind of ITEM_KINDS) await sql.runAsync(INSERT_SEARCH_WORDS, [kind]);
 }
 
 /** The indexed words that start with one of `prefixes` or contain one of `substrings`. */
