@@ -117,6 +117,17 @@ test('manual search', async ({ page }) => {
   await captureWithText(page, 'verdict-owned', 'Confidence');
 });
 
+test('a BUY above its limit', async ({ page }) => {
+  await completeOnboarding(page);
+  await page.goto('/scan/search');
+  await page.getByRole('textbox').fill('10320');
+  await pressButton(page, /Eldorado Fortress/);
+  await pressButton(page, 'Profit check');
+  await page.getByLabel('Selling fee').fill('40');
+  await pressButton(page, 'Back');
+  await captureWithText(page, 'verdict-above-limit', 'only up to');
+});
+
 test('slow and offline', async ({ page }) => {
   await completeOnboarding(page);
   await disconnectApi(page);

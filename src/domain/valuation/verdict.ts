@@ -46,7 +46,7 @@ const MIN_BUY_SCORE = 70;
 export const MIN_WATCH_SCORE = 40;
 // Percentages, so that the products stay integers: 1.1 × 10000 is not 11000 in a double.
 const MAX_BUY_PERCENT_OF_RETAIL = 110;
-const MIN_BUY_PREDICTION_PERCENT = 125;
+export const MIN_BUY_RISE_PERCENT = 25;
 
 function getInputs(set: CatalogSet, exchange: Exchange, priceType: PriceType): VerdictInputs {
   return {
@@ -67,7 +67,7 @@ function getRetailLimit({ brickScore, retailCents }: VerdictInputs): Cents | nul
 /** The highest price that is BUY for its predicted gain; null without a prediction. */
 function getGainLimit({ predictionCents }: VerdictInputs): Cents | null {
   if (predictionCents === null) return null;
-  return Math.floor((predictionCents * 100) / MIN_BUY_PREDICTION_PERCENT);
+  return Math.floor((predictionCents * 100) / (100 + MIN_BUY_RISE_PERCENT));
 }
 
 /** The highest cost without a predicted loss after the fee. */

@@ -18,6 +18,15 @@ export function formatPriceStatus(price: UnitPrice | null, today: CalendarDate):
   return i18n.t('terms.lastPrice', { date: formatDate(price.date) });
 }
 
+/** A short `formatPriceStatus`: "Feb 2025" for an outdated price, and undefined for a live one. */
+export function formatPriceMarker(
+  price: UnitPrice | null,
+  today: CalendarDate,
+): string | undefined {
+  if (!price?.date || price.isEstimated) return formatPriceStatus(price, today);
+  return isLivePrice(price, today) ? undefined : formatDate(price.date, 'monthYear');
+}
+
 /** The status of the set's new price, such as "Retail" or "Estimated"; null for a live price. */
 export function formatPriceNote(
   set: CatalogSet,

@@ -19,8 +19,8 @@ test.each([
   ['It scores 78 and is $15.00 below retail.', { brickScore: 78, newPrice: 85 }],
   ['It scores 78 and is at retail.', { brickScore: 78 }],
   ['It scores 78, but is $40.00 above retail.', { brickScore: 78, newPrice: 140 }],
-  ['gain $10 in two years. That falls short of a BUY.', { brickScore: 55 }],
-  ['Its low score of 20 needs a strong gain.', { brickScore: 20 }],
+  ['gain $10 in two years. A BUY needs a 25% rise.', { brickScore: 55 }],
+  ['It scores only 20, so a BUY needs a 25% rise.', { brickScore: 20 }],
   ['Too few recent sales to judge this set.', { confidence: 29 }],
 ])('the reason for a market verdict can say "%s"', (expected, overrides) => {
   expect(getReason(overrides)).toContain(expected);
@@ -75,7 +75,7 @@ describe('with low data', () => {
 
   test('an estimate is not presented as a market price', () => {
     expect(getReason({ confidence: 0, newPriceBasis: 'retail', newPriceDate: null })).toBe(
-      'Too few recent sales to judge this set. Its price is an estimate, not a market price.',
+      'Too few recent sales to judge this set. Its resale price is only an estimate.',
     );
   });
 });

@@ -1,6 +1,6 @@
 import type { Cents, Currency } from '@/domain/money/money';
 import { type BuyAdvice, isBuyAboveLimit } from '@/domain/valuation/buyAdvice';
-import { MIN_WATCH_SCORE } from '@/domain/valuation/verdict';
+import { MIN_BUY_RISE_PERCENT, MIN_WATCH_SCORE } from '@/domain/valuation/verdict';
 import { i18n } from '@/i18n';
 import { formatDate, formatMoney } from '@/i18n/format';
 import { getChangeTone } from '@/theme';
@@ -47,7 +47,7 @@ function formatCause(advice: PricedAdvice, currency: Currency): string | null {
   }
   const comparison =
     retailCents === null ? '' : formatComparison(priceCents - retailCents, currency);
-  return i18n.t(`offers.cause.${rule}`, { score, comparison });
+  return i18n.t(`offers.cause.${rule}`, { score, comparison, risePercent: MIN_BUY_RISE_PERCENT });
 }
 
 /** Explains a BUY that starts at a loss, or names a market price below the offer. */
@@ -69,12 +69,13 @@ function listLowDataComparisons(advice: PricedAdvice, currency: Currency): strin
   const { currentPrice } = advice.outlook;
   const marketDate = currentPrice?.date && formatDate(currentPrice.date);
   const sentences: string[] = [];
-  if (retailCents !== null) {
+  if (isOffer && retailCents !== null) {
     const comparison = formatComparison(priceCents - retailCents, currency);
-    if (isOffer) sentences.push(i18n.t('offers.lowData.offerToRetail', { comparison }));
-    else if (marketDate) {
-      sentences.push(i18n.t('offers.lowData.marketToRetail', { comparison, date: marketDate }));
-    }
+    sentences.push(i18n.t('offers.lowData.offerToRetail', { comparison }));
+  }
+  if (!isOffer && retailCents !== null && marketDate) {
+    const comparison = formatComparison(priceCents - retailCents, currency);
+    sentences.push(i18n.t('offers.lowData.marketToRetail', { comparison, date: marketDate }));
   }
   if (isOffer && marketDate) {
     const comparison = formatComparison(currentPrice.cents - priceCents, currency);

@@ -77,6 +77,7 @@ export const scanner = {
   choice: {
     title_one: 'Is it this set?',
     title_other: 'Which set is it?',
+    confirm: 'Yes, that’s it',
     sharedBarcode: 'These sets share one barcode. Check the number on the box.',
     uncertainBox: 'The photo alone isn’t enough to be sure. Check the name and number on the box.',
   },

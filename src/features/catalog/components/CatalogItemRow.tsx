@@ -1,5 +1,4 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ItemRow } from '@/components/ui/ItemRow';
 import type { ItemSummary } from '@/domain/catalog/catalog';
@@ -8,24 +7,20 @@ import { formatMoney, formatQuantity, joinFacts } from '@/i18n/format';
 import { getItemPath } from '@/runtime/navigation/routes';
 import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 import { useExchange } from '@/runtime/useExchange';
+import { useToday } from '@/runtime/useToday';
 
 import { getItemCaption } from '../itemLabels';
+import { formatPriceMarker } from '../marketLabels';
 import { CatalogPicture } from './CatalogPicture';
 
 type Props = Partial<ComponentProps<typeof ItemRow>> & { item: ItemSummary; quantity?: number };
 
 /** An item with its new price, opening its detail screen. Any `ItemRow` prop overrides that. */
 export function CatalogItemRow({ item, quantity = 1, ...rowProps }: Props): ReactElement {
-  const { t } = useTranslation();
+  const today = useToday();
   const router = useGuardedRouter();
   const exchange = useExchange();
   const price = getUnitPrice(item, 'new', exchange);
-  const priceProps = price
-    ? {
-        value: formatMoney(price.cents, exchange.currency),
-        change: price.isEstimated ? t('terms.estimated') : undefined,
-      }
-    : { change: t('terms.noPrice') };
 
   return (
     <ItemRow
@@ -33,7 +28,8 @@ export function CatalogItemRow({ item, quantity = 1, ...rowProps }: Props): Reac
       title={item.name}
       subtitle={joinFacts([getItemCaption(item), formatQuantity(quantity)])}
       onPress={() => router.push(getItemPath(item))}
-      {...priceProps}
+      value={price ? formatMoney(price.cents, exchange.currency) : undefined}
+      change={formatPriceMarker(price, today)}
       {...rowProps}
     />
   );

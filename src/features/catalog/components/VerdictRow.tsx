@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Badge } from '@/components/ui/Badge';
 import { CardSegment, type SegmentPosition } from '@/components/ui/CardSegment';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
@@ -54,11 +55,8 @@ export function VerdictRow({
   const priceNote = advice.isOffer
     ? t('offers.shelfPrice')
     : (formatPriceNote(set, advice.outlook.currentPrice, today) ?? t('offers.marketPrice'));
-  const notes = joinFacts([
-    // The badge of a BUY above its limit already names the limit.
-    !isBuyAboveLimit(advice) && formatBuyLimit(advice, currency),
-    ownedCount > 0 && t('terms.ownedCount', { count: ownedCount }),
-  ]);
+  // The badge of a BUY above its limit already names the limit.
+  const limitText = isBuyAboveLimit(advice) ? null : formatBuyLimit(advice, currency);
 
   return (
     <CardSegment {...position}>
@@ -73,7 +71,7 @@ export function VerdictRow({
             <Typography variant="caption" tone="secondary" numberOfLines={1}>
               {joinFacts([set.refId, String(set.year), set.theme])}
             </Typography>
-            <View style={styles.verdict}>
+            <View style={[styles.line, styles.verdict]}>
               <VerdictBadge advice={advice} size="small" />
               {advice.priceCents !== null && (
                 <Typography variant="captionStrong">
@@ -84,11 +82,20 @@ export function VerdictRow({
                 {priceNote}
               </Typography>
             </View>
-            {notes !== '' && (
-              <Typography variant="caption" tone="secondary">
-                {notes}
-              </Typography>
-            )}
+            <View style={styles.line}>
+              {limitText !== null && (
+                <Typography variant="caption" tone="secondary">
+                  {limitText}
+                </Typography>
+              )}
+              {ownedCount > 0 && (
+                <Badge
+                  label={t('terms.ownedCount', { count: ownedCount })}
+                  tone="accent"
+                  size="small"
+                />
+              )}
+            </View>
             <AnalystLine set={set} />
           </View>
           {!isCompact && !trailing && <Icon icon={ChevronRight} tone="secondary" size={18} />}
@@ -105,11 +112,6 @@ const useStyles = createStyles(({ spacing }) => ({
   rightInset: { paddingRight: spacing.md },
   target: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 11 },
   text: { flex: 1, gap: 1 },
-  verdict: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: 6,
-    marginVertical: 2,
-  },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  verdict: { marginVertical: 2 },
 }));

@@ -32,6 +32,8 @@ export function DealMargins({ outlook }: { outlook: DealOutlook }): ReactElement
           label: t('profitCheck.marginNow'),
           caption: currentCaption,
           ...getSignedAmount(currentResale?.marginCents ?? null, currency),
+          // An estimate is often the retail price, which makes the margin only the shop's discount.
+          ...(currentPrice?.isEstimated && { tone: 'secondary' }),
         },
         {
           label: t('profitCheck.marginLater'),

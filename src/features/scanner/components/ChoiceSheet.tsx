@@ -23,6 +23,7 @@ export function ChoiceSheet({ result, onSearch }: Props): ReactElement {
   const runtime = useRuntime();
   const sets = useCatalogSets(result.sets.map((set) => set.refId)).data ?? result.sets;
   const title = t('scanner.choice.title', { count: sets.length });
+  const onlySet = sets.length === 1 ? sets[0] : undefined;
   useAnnouncement(title);
 
   return (
@@ -30,14 +31,22 @@ export function ChoiceSheet({ result, onSearch }: Props): ReactElement {
       title={title}
       onClose={dismissResult}
       footer={
-        onSearch && (
-          <Button
-            label={t('scanner.searchManually')}
-            icon={Search}
-            variant="secondary"
-            onPress={onSearch}
-          />
-        )
+        <>
+          {onlySet && (
+            <Button
+              label={t('scanner.choice.confirm')}
+              onPress={() => chooseSet(runtime, onlySet)}
+            />
+          )}
+          {onSearch && (
+            <Button
+              label={t('scanner.searchManually')}
+              icon={Search}
+              variant="secondary"
+              onPress={onSearch}
+            />
+          )}
+        </>
       }
     >
       <Typography tone="secondary">{t(`scanner.choice.${result.cause}`)}</Typography>

@@ -29,6 +29,15 @@ test('an owned result is marked', async () => {
   expect(screen.getByText('You own 1')).toBeOnTheScreen();
 });
 
+test('an outdated price is dated', async () => {
+  const sets = [buildSetListing({ newPriceDate: '2025-02-22' })];
+  await renderApp(await createTestApp({ sets }), '/search');
+
+  await enterQuery('10255');
+
+  expect(screen.getByText('Feb 2025')).toBeOnTheScreen();
+});
+
 test('the kind parameter selects minifigures', async () => {
   await renderApp(
     await createTestApp({ minifigs: [buildMinifigListing()] }),
