@@ -70,14 +70,16 @@ test('switching to GBP converts a Collection that is already open', async ({ pag
   await expect(row).not.toContainText('$');
 });
 
-test('a first launch without the server downloads the catalog on retry', async ({ page }) => {
+test('a first launch without the server downloads the catalog by an automatic retry', async ({
+  page,
+}) => {
   await disconnectApi(page);
   await page.goto('/');
   await page.getByRole('button', { name: 'Start empty' }).click();
   await expect(getVisibleText(page, 'The catalogue will download')).toBeVisible();
 
   await reconnectApi(page);
-  await page.getByRole('button', { name: 'Retry' }).click();
 
-  await expect(getVisibleText(page, 'Set of the Day')).toBeVisible();
+  // The retry delay is at most 30 s.
+  await expect(getVisibleText(page, 'Set of the Day')).toBeVisible({ timeout: 60_000 });
 });
