@@ -7,13 +7,12 @@ from decimal import Decimal
 import pytest
 from sqlalchemy import delete, func, select, text
 
-from studbook.database import hold_named_lock, upsert_rows
+from studbook.database import hold_named_lock
 from studbook.prices.models import FxRateRow, PriceObservationRow
 from studbook.prices.records import FxRateRecord
 from studbook.prices.store import store_fx_rates
-from studbook.sync.models import PublishedRow
 from studbook.sync.publication import PUBLICATION_LOCK_NAME
-from tests.factories import NOW, build_set, get_date, store_new_prices, store_sets
+from tests.factories import build_set, get_date, store_details, store_new_prices, store_sets
 from tests.sync_client import CachingClient
 
 
@@ -99,18 +98,47 @@ def test_rows_deleted_with_sql_leave_the_cache(phone, session, publish_version, 
     assert phone.sync_catalog()[section] == {}
 
 
-@pytest.mark.usefixtures("phone")
-@pytest.mark.parametrize(("day_offset", "is_kept"), [(1, True), (7, False)])
-def test_an_obsolete_estimate_replaces_caches_only_at_the_weekly_revaluation(
-    session, publish_version, client, day_offset, is_kept
+def test_a_source_deleted_with_sql_leaves_the_source_table(phone, session, publish_version):
+    session.execute(delete(PriceObservationRow).where(PriceObservationRow.source == "marketB"))
+
+    publish_version(1)
+
+    assert ("2000", "marketB") not in phone.sync_catalog()["prices"]
+
+
+@pytest.fixture
+def phone_with_estimate(session, publish_version, client):
+    """Caches the estimate of a one-bag set, which new collector counts then mark as rare."""
+    store_sets(session, build_set(category="collectible", minifig_quantities={"fig-1": 1}))
+    store_details(session, owner_count=100, wishlist_count=100)
+    publish_version()
+    phone = CachingClient(client)
+    phone.sync_catalog()
+    store_details(session, wishlist_count=5000)
+    return phone
+
+
+@pytest.mark.parametrize(
+    ("section", "row_key"),
+    [("valuations", "1000"), ("prices", ("1000", "model")), ("minifigPrices", "fig-1")],
+)
+def test_an_estimate_that_loses_its_basis_leaves_the_cache_at_the_next_sync(
+    phone_with_estimate, publish_version, section, row_key
 ):
+    assert phone_with_estimate.rows[section][row_key]["newPrice"] > 0
+
+    publish_version(1)
+
+    assert phone_with_estimate.sync_catalog()[section][row_key]["newPrice"] is None
+
+
+@pytest.mark.usefixtures("phone_with_estimate")
+def test_an_estimate_that_loses_its_basis_causes_no_full_download(publish_version, client):
     catalog_id = client.get("/catalog").json()["catalogId"]
-    row = {"section": "prices", "row_key": "set:9999:model", "input_hash": "", "content": "{}"}
-    upsert_rows(session, PublishedRow, [row | {"published_at": NOW}])
 
-    publish_version(day_offset)
+    publish_version(7)
 
-    assert (client.get("/catalog").json()["catalogId"] == catalog_id) is is_kept
+    assert client.get("/catalog").json()["catalogId"] == catalog_id
 
 
 def test_publish_with_rebuild_replaces_the_cache(phone, run_command):

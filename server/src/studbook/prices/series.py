@@ -22,6 +22,7 @@ def build_price_series(
 
     `observations` is the result of `mark_set_aside_prices`. All prices of one item and condition
     come from the source that is current on `today`, so no step of a series is a switch of source.
+    Even earlier prices of another source are omitted, because clients read each step as profit.
     A price is null on a date on which that source did not report the condition.
     """
     new_prices, used_prices = (

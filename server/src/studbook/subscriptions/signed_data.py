@@ -1,4 +1,7 @@
-"""Verification of the JWS payloads that the App Store signs."""
+"""Verification of the JWS payloads that the App Store signs.
+
+Certificate revocation (OCSP) is not checked, because the payloads come from Apple over TLS.
+"""
 
 import base64
 import datetime

@@ -1,4 +1,4 @@
-"""Decides when a valuation or history goes out again: when its fingerprint changes.
+"""A valuation or price history is published again only when its fingerprint changes.
 
 Refitting the model moves every output a little each day. Sending all of that would make a daily
 sync as large as the first one.
@@ -48,6 +48,7 @@ def compute_valuation_fingerprints(
         *(name for name in SETS_SCHEMA if name not in DEMAND_COLUMNS),
         *CURRENT_PRICE_COLUMNS,
         pl.col(DEMAND_COLUMNS).is_null(),
+        has_estimate=pl.col("model_new_price").is_not_null(),
         is_low_data=pl.col("confidence") < LOW_CONFIDENCE,
         unknown_factors="unknown_factors",
         history="fingerprint",

@@ -23,7 +23,6 @@ from studbook.sync.rows import (
     Section,
     delete_published_rows,
     find_obsolete_rows,
-    has_observed_row,
     publish_section,
 )
 from studbook.sync.sections import build_sections
@@ -127,12 +126,10 @@ def _drop_obsolete_rows(
 ) -> pl.DataFrame:
     """Returns the rows that stay. If it drops any, `version` gets a new `catalog_id`.
 
-    Every client then downloads the whole catalog, so obsolete estimates, which can occur on any
-    day, stay until the next revaluation resends most of it anyway.
+    A delta cannot delete a row, so every client must then download the whole catalog.
     """
     obsolete_rows = find_obsolete_rows(sections, published_rows)
-    is_revaluation = version.revalued_at == version.published_at
-    if obsolete_rows.is_empty() or not (is_revaluation or has_observed_row(obsolete_rows)):
+    if obsolete_rows.is_empty():
         return published_rows
     delete_published_rows(session, obsolete_rows)
     version.catalog_id = create_catalog_id()

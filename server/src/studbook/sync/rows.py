@@ -13,7 +13,6 @@ from sqlalchemy.orm import Session
 
 from studbook.database import upsert_rows
 from studbook.frames import read_frame
-from studbook.prices.schemas import PriceSource
 from studbook.schemas import ApiModel
 from studbook.sync.models import PublishedRow
 
@@ -39,7 +38,7 @@ class SectionName(StrEnum):
 class Section:
     """Candidate rows for publication. `rows` has a column for each field of `model`.
 
-    A row goes out again only if its `input_columns` changed; by default these are all fields.
+    A row is published again only if its `input_columns` changed; by default these are all fields.
     """
 
     name: SectionName
@@ -92,14 +91,6 @@ def find_obsolete_rows(sections: Sequence[Section], published_rows: pl.DataFrame
         for section in sections
     )
     return published_rows.select(ROW_ID_COLUMNS).join(current_rows, on=ROW_ID_COLUMNS, how="anti")
-
-
-def has_observed_row(rows: pl.DataFrame) -> bool:
-    """Returns whether `rows` hold a rate or a market's price, as opposed to a derived value."""
-    section = pl.col("section")
-    is_model_price = pl.col("row_key").str.ends_with(f":{PriceSource.MODEL}")
-    is_market_price = (section == SectionName.PRICES) & ~is_model_price
-    return not rows.filter(is_market_price | (section == SectionName.FX_RATES)).is_empty()
 
 
 def delete_published_rows(session: Session, rows: pl.DataFrame) -> None:

@@ -1,4 +1,8 @@
-"""Shapes the catalog and its valuations into the sections of a catalog page."""
+"""Shapes the catalog and its valuations into the sections of a catalog page.
+
+An estimate can lose its basis on any day. Its rows then stay, with null prices, because a dropped
+row makes every client download the whole catalog.
+"""
 
 import datetime
 
@@ -43,7 +47,7 @@ def build_sections(inputs: PublicationInputs, version: CatalogVersionRow) -> lis
         Section(SectionName.BAG_CODES, BagCode, bag_codes, ["code"]),
         _build_valuation_section(valued_sets),
         _build_minifig_price_section(inputs, valued_sets, version.published_at.date()),
-        _build_snapshot_section(inputs.snapshots, valued_sets, version),
+        _build_snapshot_section(inputs, valued_sets, version),
         _build_history_section(inputs.set_series, version),
         Section(SectionName.FX_RATES, FxRate, inputs.fx_rates, ["currency", "date"]),
     ]
@@ -96,28 +100,33 @@ def _build_valuation_section(valued_sets: pl.DataFrame) -> Section:
 def _build_minifig_price_section(
     inputs: PublicationInputs, valued_sets: pl.DataFrame, today: datetime.date
 ) -> Section:
+    published_rows = inputs.published_rows.filter(section=SectionName.MINIFIG_PRICES.value)
     own_prices = align_changes_with_published(
-        compute_market_prices(inputs.minifig_series, "fig_id"),
-        inputs.published_rows.filter(section=SectionName.MINIFIG_PRICES.value),
-        "fig_id",
-        today,
+        compute_market_prices(inputs.minifig_series, "fig_id"), published_rows, "fig_id", today
     ).with_columns(fingerprint=pl.struct(CURRENT_PRICE_COLUMNS).struct.json_encode())
     inherited_prices = inherit_collectible_prices(valued_sets).select(own_prices.columns)
-    rows = pl.concat([own_prices, inherited_prices]).unique("fig_id", keep="first")
+    null_prices = published_rows.select(fig_id="row_key")
+    candidates = pl.concat([own_prices, inherited_prices, null_prices], how="diagonal")
+    rows = candidates.unique("fig_id", keep="first")
     return Section(SectionName.MINIFIG_PRICES, MinifigPrice, rows, ["fig_id"], ["fingerprint"])
 
 
 def _build_snapshot_section(
-    snapshots: pl.DataFrame, valued_sets: pl.DataFrame, version: CatalogVersionRow
+    inputs: PublicationInputs, valued_sets: pl.DataFrame, version: CatalogVersionRow
 ) -> Section:
     fields = list(PriceSnapshot.model_fields)
-    market_rows = snapshots.select(*fields, fingerprint=pl.struct(fields).struct.json_encode())
+    market_rows = inputs.snapshots.select(
+        *fields, fingerprint=pl.struct(fields).struct.json_encode()
+    )
     # The model's price is only a second opinion on a traded set, so a weekly update is enough.
     is_traded = pl.all_horizontal(
         pl.col("new_price_basis", "used_price_basis") == PriceBasis.MARKET
     )
     weekly_fingerprint = pl.lit(version.revalued_at.isoformat())
-    model_rows = valued_sets.drop_nulls("model_new_price").with_columns(
+    row_key = f"{ItemKind.SET}:" + pl.col("set_number") + f":{PriceSource.MODEL}"
+    was_published = row_key.is_in(inputs.published_rows["row_key"].implode())
+    has_estimate = pl.col("model_new_price").is_not_null()
+    model_rows = valued_sets.filter(has_estimate | was_published).with_columns(
         kind=pl.lit(ItemKind.SET.value),
         ref_id="set_number",
         source=pl.lit(PriceSource.MODEL.value),
