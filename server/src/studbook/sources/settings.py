@@ -23,6 +23,7 @@ class SourceSettings(EnvironmentSettings):
 
     brickowl_enabled: bool = False
     brickowl_api_key: SecretStr | None = None
+    # No daily quota of Brick Owl is known, so this default is an assumption.
     brickowl_daily_call_limit: PositiveInt = 1000
 
     ebay_enabled: bool = False
