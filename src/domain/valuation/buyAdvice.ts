@@ -23,7 +23,7 @@ export function roundBuyLimit(limitCents: Cents, priceCents: Cents | null): Cent
   return isRoundable(limitCents) && !excludesPrice ? roundedCents : limitCents;
 }
 
-/** Judges `costCents` as an offer, or the new market price if it is null. */
+/** Judges `costCents` as an offer, or the market price if it is null. */
 export function getBuyAdvice(
   set: CatalogSet,
   exchange: Exchange,
@@ -33,7 +33,7 @@ export function getBuyAdvice(
   const isOffer = costCents !== null;
   const verdict = isOffer
     ? getOfferVerdict(set, exchange, { ...terms, costCents })
-    : getVerdict(set, exchange);
+    : getVerdict(set, exchange, terms.priceType);
   const { code, priceCents } = verdict;
   const deal = priceCents === null ? null : { costCents: priceCents, feePercent: terms.feePercent };
   const limitCents = code === 'LOW_DATA' ? null : getBuyLimit(set, exchange, terms);

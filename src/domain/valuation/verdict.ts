@@ -92,10 +92,14 @@ function findOfferRule(inputs: VerdictInputs, { costCents, feePercent }: Deal): 
   return findRule(inputs, costCents);
 }
 
-/** Judges the set's current new price. */
-export function getVerdict(set: CatalogSet, exchange: Exchange): Verdict {
-  const inputs = getInputs(set, exchange, 'new');
-  const priceCents = getUnitPrice(set, 'new', exchange)?.cents ?? null;
+/** Judges the set's current price. */
+export function getVerdict(
+  set: CatalogSet,
+  exchange: Exchange,
+  priceType: PriceType = 'new',
+): Verdict {
+  const inputs = getInputs(set, exchange, priceType);
+  const priceCents = getUnitPrice(set, priceType, exchange)?.cents ?? null;
   const rule = findRule(inputs, priceCents);
   return { ...inputs, priceCents, rule, code: CODES_BY_RULE[rule] };
 }

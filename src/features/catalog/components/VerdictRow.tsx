@@ -73,14 +73,16 @@ export function VerdictRow({
             </Typography>
             <View style={[styles.line, styles.verdict]}>
               <VerdictBadge advice={advice} size="small" />
-              {advice.priceCents !== null && (
-                <Typography variant="captionStrong">
-                  {formatMoney(advice.priceCents, currency)}
+              <View style={[styles.line, styles.price]}>
+                {advice.priceCents !== null && (
+                  <Typography variant="captionStrong">
+                    {formatMoney(advice.priceCents, currency)}
+                  </Typography>
+                )}
+                <Typography variant="caption" tone="secondary">
+                  {priceNote}
                 </Typography>
-              )}
-              <Typography variant="caption" tone="secondary">
-                {priceNote}
-              </Typography>
+              </View>
             </View>
             <View style={styles.line}>
               {limitText !== null && (
@@ -114,4 +116,5 @@ const useStyles = createStyles(({ spacing }) => ({
   text: { flex: 1, gap: 1 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   verdict: { marginVertical: 2 },
+  price: { flexShrink: 1 },
 }));

@@ -42,7 +42,7 @@ export function SetDetail({ set }: { set: CatalogSet }): ReactElement {
   const headerBottom = useSafeAreaInsets().top + HEADER_HEIGHT;
   const scrollRef = useRef<ScrollView>(null);
   const copiesRef = useRef<View>(null);
-  const advice = useBuyAdvice(set);
+  const advice = useBuyAdvice(set, null, priceType);
 
   function scrollToCopies(): void {
     copiesRef.current?.measure((_, y) => scrollRef.current?.scrollTo({ y: y - headerBottom }));

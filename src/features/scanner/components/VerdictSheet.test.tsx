@@ -3,7 +3,7 @@ import { DeviceEventEmitter } from 'react-native';
 
 import { emitScannedCode, openScanner, setCameraPermission } from '@test/camera';
 import { FALCON, FALCON_BARCODE, resetScannerStore } from '@test/scannerFixtures';
-import { fillField, pressButton } from '@test/userActions';
+import { fillField, pressButton, pressControl } from '@test/userActions';
 
 /** The buy limit is 515.60 ÷ 1.25 = $412.48. */
 async function openSheet({ status = 'available', sellingFeePercent = 0 } = {}) {
@@ -120,4 +120,14 @@ test('Set Detail’s badge names the limit of a BUY whose market price exceeds i
   await pressButton(/Millennium Falcon/);
 
   expect(screen.getByText('BUY up to $435')).toBeOnTheScreen();
+});
+
+test('Set Detail judges the used price while that is selected', async () => {
+  await openScanner({ sets: [{ ...FALCON, usedPrice: 300, usedPrediction24: 400 }] });
+  await emitScannedCode(FALCON_BARCODE);
+  await pressButton(/Millennium Falcon/);
+
+  await pressControl('tab', 'Used');
+
+  expect(screen.getByText('up to $320')).toBeOnTheScreen();
 });
