@@ -86,5 +86,6 @@ export const hasPlainDateHeading: ColumnTest = ({ heading }) =>
 /** "Sold?", but not "Sold for". */
 export const hasSoldHeading: ColumnTest = ({ heading }) =>
   hasMeaning(heading, ['sold']) && !/\s\w/.test(heading);
+export const hasBuyerHeading: ColumnTest = ({ heading }) => /^sold[ _]?to$/i.test(heading);
 /** "Number", "Total" or no heading. */
 export const hasNeutralHeading: ColumnTest = ({ heading }) => /^(number|total)?$/i.test(heading);

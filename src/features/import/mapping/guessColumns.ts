@@ -1,5 +1,6 @@
 import {
   type ColumnTest,
+  hasBuyerHeading,
   hasConditionHeading,
   hasNeutralHeading,
   hasPlainDateHeading,
@@ -70,6 +71,7 @@ const RULES: Rule[] = [
 
   { field: 'soldQuantity', terms: ['sale', 'quantity'], without: ['price'], tests: [holdsCounts] },
   { field: 'soldQuantity', tests: [hasSoldHeading, holdsFlagsOrCounts] },
+  { field: 'soldQuantity', tests: [hasBuyerHeading, holdsText] },
   {
     field: 'wishFlag',
     terms: ['wish'],

@@ -20,6 +20,7 @@ const TERM_PATTERNS = {
   ),
   purchase: joinPatterns(
     /paid|bought|purchas|\bbuy|\bcost[eo]?\b|spent|acqui|adqui|invest|ordered|\bgot\b|\bek\b/,
+    /(final|discounted) price/,
     /(?<!ver)kauf|be?zahlt|gezahlt|erworben|anschaff|^kosten$|aankoop|aanschaf|inkoop|gekocht|betaald/,
     /achat|achet|\bpay.\b|\bco.t\b|compra|pagad|\bpago\b|pagato|\bspes[ao]\b|betal|kostnad|kostpris/,
     /\b(in[dn]?)?kj?[oø\uFFFD][pb]|\bost[oe]|makset|zakup/,
@@ -68,7 +69,7 @@ const TERM_PATTERNS = {
   /** Facts about the product or the market, and results of formulas. None describes a purchase. */
   reference: joinPatterns(
     /rrp|msrp|\bsrp\b|retail|\blist(ed|ing)?\b|asking|market|current|\bnow\b|today|replacement|resale/,
-    /expected|potential|estimated|\best\b|profit|gain|loss|margin|\broi\b|%|sav(ed|ing)|discount/,
+    /expected|potential|estimated|\best\b|profit|gain|loss|margin|\broi\b|%|sav(ed|ing)|discount(?!ed price)/,
     /releas|launch|retir|\beol\b|updated|checked|uvp|liste[n]?pr|neupreis|markt|aktuel|gewinn|rabatt/,
     /erschein|advies|nieuwprijs|winkelprijs|huidig|winst|conseill|public|actuel|\bcote\b|sortie|pvp/,
     /oficial|\w actual|mercado|listino|attuale|mercato|nypris|\brek\b|\bve[ij]l|marknad|marked|nuv.r/,

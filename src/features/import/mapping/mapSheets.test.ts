@@ -65,8 +65,8 @@ describe('headings', () => {
     expect(guessHeadings(`Set,${heading}`, '10255,279.99').pricePaid).toBeUndefined();
   });
 
-  it('prefer "Paid" to a plain "Price"', () => {
-    expect(guessHeadings('Set,Price,Paid', '10255,279.99,200').pricePaid).toBe('Paid');
+  it.each(['Paid', 'Discounted price'])('prefer "%s" to a plain "Price"', (heading) => {
+    expect(guessHeadings(`Set,Price,${heading}`, '10255,279.99,200').pricePaid).toBe(heading);
   });
 
   it('prefer the price per copy to the total', () => {
@@ -179,6 +179,7 @@ describe('the header row', () => {
 
 it.each([
   ['Minifig wishlist (2).csv', 'wanted'],
+  ['christmas_wishlist.csv', 'wanted'],
   ['Our bricks - Sold.csv', 'sold'],
   ['Collection and wishlist.csv', 'owned'],
 ])('reads the unmarked rows of "%s" as %s', (fileName, expected) => {

@@ -29,7 +29,7 @@ interface BasisExample {
   itemName: string;
 }
 
-/** What a sheet leaves open beyond its columns, whether or not the user has answered it. */
+/** A sheet's ambiguous words and amounts, including those that the user has resolved. */
 export interface MappingQuestions {
   unknownWords: UnknownWord[];
   /** An amount such as `1.250`, if nothing in the sheet settles the decimal separator. */

@@ -20,7 +20,7 @@ export interface ImportChoices extends Answers {
   isSeparateList?: boolean;
 }
 
-/** What the device holds before the import. */
+/** The stored records, wish items and ledgers before the import. */
 export interface CollectionState {
   ownedItems: OwnedItem[];
   wishItems: ItemRef[];
@@ -33,7 +33,7 @@ export interface ImportPlan {
   repeatedRows: RepeatedRow[];
   wishRows: WishRow[];
   skippedRows: SkippedRow[];
-  /** The added items whose wishes end. A file that also wants an item asks for a further copy. */
+  /** The added items whose wish items are deleted. A file that also wants an item asks for a further copy. */
   acquiredItems: ItemRef[];
   /** The items that `overlapAnswer` decides. The user must answer unless there are none. */
   overlappingItems: CatalogItem[];

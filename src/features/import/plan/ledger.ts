@@ -7,7 +7,7 @@ import type { MatchedEntry } from './matching';
 import { findHighest } from '../readers/findHighest';
 import { getFileTitle } from '../readers/text';
 
-/** What the earlier imports of one list accounted for. */
+/** The copies and wishes that the earlier imports of one list recorded. */
 export interface Ledger {
   list: ImportList;
   copiesByItemKey: Map<string, ImportedCopies>;
@@ -60,11 +60,23 @@ export function findLedger(file: ListedItems, importedCopies: ImportedCopies[]):
 /** An item that the list has never named has an entry without copies. */
 export function getLedgerEntry({ list, copiesByItemKey }: Ledger, item: ItemRef): ImportedCopies {
   const { kind, refId } = item;
-  const blankFields = { quantity: 0, isWished: false, assumedCondition: null, checksum: null };
-  return copiesByItemKey.get(getItemKey(item)) ?? { ...list, kind, refId, ...blankFields };
+  const { site, listNumber, listName } = list;
+  return (
+    copiesByItemKey.get(getItemKey(item)) ?? {
+      site,
+      listNumber,
+      listName,
+      kind,
+      refId,
+      quantity: 0,
+      isWished: false,
+      assumedCondition: null,
+      checksum: null,
+    }
+  );
 }
 
-/** Covers what `entries` state, but not their order or their positions in the file. */
+/** Covers the values of `entries`, but not their order or their positions in the file. */
 export function computeEntryChecksum(entries: MatchedEntry[]): number {
   const texts = entries.map((entry) =>
     JSON.stringify([

@@ -16,7 +16,7 @@ function getPurchaseKey({ purchasePrice, purchaseDate }: CopyDetails): string {
   return [purchasePrice?.cents, purchasePrice?.currency, purchaseDate].join();
 }
 
-/** Closest likeness first. A null key pairs with nothing. */
+/** From the most to the least specific. A null key pairs with nothing. */
 const PAIRING_KEYS: ((copy: CopyDetails) => unknown[] | null)[] = [
   (copy) => [copy.sale?.date, getPurchaseKey(copy), copy.condition, copy.location, copy.notes],
   (copy) => [copy.sale?.date, getPurchaseKey(copy), copy.condition],

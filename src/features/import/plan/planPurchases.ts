@@ -23,7 +23,7 @@ interface ItemPlan {
   ledgerFields: Pick<ImportedCopies, 'quantity' | 'assumedCondition' | 'checksum'>;
 }
 
-/** What the device holds of one item. */
+/** The stored records and ledger entries of one item. */
 interface ItemHistory {
   records: OwnedItem[];
   /** The item's entry in the ledger of the file's list. */
@@ -102,6 +102,9 @@ function assignOutcomes(
   { records, allCopies }: ItemHistory,
   { knownCount, hasChanged }: { knownCount: number; hasChanged: boolean },
 ): Pick<ItemPlan, 'addedRows' | 'updatedRows' | 'repeatedRows'> {
+  if (knownCount === 0) {
+    return { addedRows: assignMergeTargets(rows, records), updatedRows: [], repeatedRows: [] };
+  }
   const assumedConditions = allCopies.map((copies) => copies.assumedCondition);
   const maxDeletedCount = hasChanged
     ? Math.max(knownCount - sumQuantities(records), 0)

@@ -20,7 +20,7 @@ import type {
   SkipReason,
 } from '../readers/types';
 
-/** What a file can leave open, with the possible answers. Each is asked once per file. */
+/** The possible answers for each ambiguity of a file. Each is asked once per file. */
 export const QUESTION_OPTIONS = {
   destination: ['collection', 'wishlist'],
   markedNewCondition: CONDITIONS,

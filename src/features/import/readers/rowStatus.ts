@@ -108,7 +108,9 @@ function inferStatus({ fields, defaultStatus }: TableRow, format: TableFormat): 
 
 function hasSaleRecord({ soldQuantity, saleDate }: RowFields): boolean {
   if (soldQuantity !== undefined) {
-    return !isNoWord(soldQuantity) && parseQuantity(soldQuantity) !== 0;
+    // Under "Sold?", "Listed" or "Keep" denies a sale, whereas other text describes it.
+    const meaning = parseWordMeaning(soldQuantity) ?? 'sold';
+    return meaning === 'sold' && !isNoWord(soldQuantity) && parseQuantity(soldQuantity) !== 0;
   }
   if (saleDate === undefined) return false;
   return (
@@ -116,7 +118,10 @@ function hasSaleRecord({ soldQuantity, saleDate }: RowFields): boolean {
   );
 }
 
-/** A list without a status column has "Sold" or "Sold to Ann" as the note or location. */
-function hasSoldRemark({ location, notes }: RowFields): boolean {
-  return [location, notes].some((text) => text !== undefined && parseWordMeaning(text) === 'sold');
+/** A list without a status column has "Sold" as the note or location, or after the name. */
+function hasSoldRemark({ name, location, notes }: RowFields): boolean {
+  const nameSuffix = name?.split(/ - |\(/).at(-1);
+  return [nameSuffix, location, notes].some(
+    (text) => text !== undefined && parseWordMeaning(text) === 'sold',
+  );
 }

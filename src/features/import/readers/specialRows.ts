@@ -8,6 +8,9 @@ const TOTAL_LABEL_PATTERN = joinPatterns(
   /^(sum|(gesamt|zwischen)?summe|(ins)?gesamt|(sub)?totaal|summ?a|i alt|yhteens.|razem)$/,
 );
 
+/** Three or more digits that are not a year. */
+const SET_NUMBER_PATTERN = /\b(?!20[0-3]\d\b)\d{3}/;
+
 export function isTotalRow({ cells }: SheetRow): boolean {
   return TOTAL_LABEL_PATTERN.test(foldText(cells.find((cell) => /^[a-z]/i.test(cell)) ?? ''));
 }
@@ -15,7 +18,7 @@ export function isTotalRow({ cells }: SheetRow): boolean {
 /** The status that a row with one cell, such as "Wishlist", gives the rows under it. */
 export function getSubheadingStatus(row: SheetRow): RowStatus | undefined {
   const [title = '', ...otherCells] = listFilledCells(row);
-  return otherCells.length === 0 && row.cells.indexOf(title) <= 1
-    ? parseTitleStatus(title)
-    : undefined;
+  const isSubheading =
+    otherCells.length === 0 && row.cells.indexOf(title) <= 1 && !SET_NUMBER_PATTERN.test(title);
+  return isSubheading ? parseTitleStatus(title) : undefined;
 }

@@ -67,6 +67,23 @@ describe('ownership', () => {
     ]);
   });
 
+  it.each(['10255 - sold', '10255 Assembly Square (sold)'])(
+    'applies "%s" to its row only',
+    (line) => {
+      expect(listStatuses(line, '21318')).toEqual(['sold', 'collection']);
+    },
+  );
+
+  it('follows a buyer under "Sold to"', () => {
+    expect(listStatuses('Set,Sold to', '10255,', '21318,Ann')).toEqual(['collection', 'sold']);
+  });
+
+  it('treats "Listed" under "Sold?" as owned', () => {
+    const statuses = listStatuses('Set,Sold?', '10255,Listed', '21318,Yes', '75192,No', '10264,No');
+
+    expect(statuses[0]).toBe('collection');
+  });
+
   it('follows subheadings', () => {
     const statuses = listStatuses('Set no', '10255', 'SOLD', '21318', 'My wishlist', '75192');
 

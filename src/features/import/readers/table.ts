@@ -1,6 +1,6 @@
 import { type Field, FIELDS, type RowFields } from './fields';
 import { parseNumberCell } from './setNumbers';
-import { getMedianCount, listFilledCells, type SheetRow } from './sheet';
+import { getMedianCount, type SheetRow } from './sheet';
 import { getBodyRows, getHeadings, type SheetMapping } from './sheetMapping';
 import { getSubheadingStatus, isTotalRow } from './specialRows';
 import type { RowStatus } from './words';
@@ -24,6 +24,8 @@ export interface Table {
 const FREE_TEXT_FIELDS: Field[] = ['name', 'location', 'notes'];
 /** What people and accounting formats put in a cell without a value. */
 const PLACEHOLDER_PATTERN = /^[$£€]?\s*[-–—?]+\s*€?$|^#?n\/a$/i;
+/** A blank cell, or the zero that a formula leaves in an unused row. */
+const ZERO_PATTERN = /^[\s$£€0.,%-]*$/;
 
 export function buildTable(mapping: SheetMapping): Table {
   const headings = getHeadings(mapping);
@@ -64,8 +66,7 @@ function getSkipReason(row: SheetRow, columnCount: number): TableRow['skipReason
 /** True for a repeated header, a subheading, an unlabelled total or a row of unused formulas. */
 function namesNoItem(row: SheetRow, { number, name }: RowFields, headings: RowFields): boolean {
   if (number !== undefined) return number === headings.number;
-  const cells = listFilledCells(row);
-  return name === undefined && (cells.length === 1 || cells.every((cell) => /\d/.test(cell)));
+  return name === undefined && row.cells.filter((cell) => !ZERO_PATTERN.test(cell)).length <= 1;
 }
 
 function extractFields(cells: string[], columns: { field: Field; index: number }[]): RowFields {

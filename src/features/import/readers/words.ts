@@ -104,6 +104,9 @@ const GIFT_PATTERN = matchWhole(
 const TITLE_FILLER_PATTERN =
   /\b(lego|sets?|minifig(ure)?s?|items|my|meine|mijn|ma|mes|mis?|mina?|\d+)\b/g;
 
+/** "Christmas wishlist", but not "Collection and wishlist". */
+const WISHLIST_TITLE_PATTERN = /^(?!.*\b(and|collection|inventory|owned)\b).*wish ?list$/;
+
 export function getWordKey(text: string): string {
   return foldText(text).replaceAll(' ', '');
 }
@@ -115,6 +118,7 @@ export function parseWordMeaning(text: string): WordMeaning | undefined {
 
 /** The status that a sheet name or a title, such as "My LEGO wishlist", gives the rows under it. */
 export function parseTitleStatus(title: string): RowStatus | undefined {
+  if (WISHLIST_TITLE_PATTERN.test(foldText(title))) return 'wanted';
   // Google Sheets names a download `<workbook> - <sheet>`.
   const lastPart = title.split(' - ').at(-1) ?? '';
   const meanings = [title, lastPart].map((text) =>

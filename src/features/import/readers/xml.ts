@@ -16,6 +16,8 @@ const parser = new XMLParser({
   attributeNamePrefix: '',
   // The parser otherwise builds text by the character, at 40 bytes each for a very long remark.
   stopNodes: ['*.REMARKS', '*.DESCRIPTION', '*.EXTENDED', '*.COMMENTS'],
+  // No callback reads a tag's path, so the parser need not build it as a string.
+  jPath: false,
   transformTagName: (tagName) => tagName.toUpperCase(),
 });
 

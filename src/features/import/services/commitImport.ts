@@ -38,7 +38,7 @@ interface SavedWishes {
   wishItemIds: string[];
 }
 
-/** What the result screen reports. */
+/** The outcome of a commit, for the result screen. */
 export interface ImportReceipt {
   plan: ImportPlan;
   /** The records that the import created or raised. */
