@@ -113,6 +113,19 @@ test('own spreadsheet', async ({ page }) => {
   await captureScreen(page, 'import-spreadsheet-preview', { fullPage: true });
 });
 
+test('sales without a date or a price', async ({ page }) => {
+  await completeOnboarding(page);
+  await page.goto('/import');
+  await page.getByRole('radio', { name: 'My own spreadsheet' }).click();
+  await chooseFile(page, 'Choose file', {
+    name: 'Sold.csv',
+    text: 'Set,Name,Paid,Sold for,Condition\n10264,Corner Garage,£140,£260,New\n21318,Tree House,£150,,New',
+  });
+  await page.getByRole('button', { name: 'Continue · 2 matched' }).click();
+  await expect(page.getByText('2 skipped')).toBeVisible();
+  await captureScreen(page, 'import-undated-sales', { fullPage: true });
+});
+
 test('workbook with several sheets', async ({ page }) => {
   const workbook = writeExcelFile([
     {

@@ -36,7 +36,7 @@ export const columnMapping = {
     location: 'Location',
     ownValue: 'Your value',
     notes: 'Notes',
-    status: 'Owned, wanted or sold',
+    status: 'Status',
     ownedFlag: 'Owned (yes or no)',
     wishFlag: 'Wanted (yes or no)',
     targetPrice: 'Target price',
@@ -61,13 +61,13 @@ export const columnMapping = {
     more: 'Show more · {{count, number}} left',
   },
   basis: {
-    pricePaid: 'Did you pay {{amount}} for each copy?',
-    ownValue: 'Is {{amount}} your value of each copy?',
-    salePrice: 'Did each copy sell for {{amount}}?',
+    pricePaid: 'Did you pay {{amount}} each or in total?',
+    ownValue: 'Is your value {{amount}} each or in total?',
+    salePrice: 'Did you sell for {{amount}} each or in total?',
     detail:
       '{{item}} has {{copyCount}} copies. This settles every row. A total is divided to the nearest cent.',
-    perCopy: 'Each copy',
-    total: 'All {{copyCount}} together',
+    perCopy: 'Each',
+    total: 'In total',
   },
   separator: {
     title: 'How much is {{amount}}?',

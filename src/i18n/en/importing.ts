@@ -3,7 +3,7 @@ import { columnMapping } from './columnMapping';
 export const importing = {
   title: 'Import a collection',
   sitePrompt: 'Where is your list now?',
-  siteIntro: 'Choose a site’s export, or a list that you keep yourself.',
+  siteIntro: 'Choose a site’s export or your own list.',
   chooseFile: 'Choose file',
   chooseAnotherFile: 'Choose another file',
   chooseAnotherSite: 'Choose another source',
@@ -192,9 +192,8 @@ export const importing = {
     unknownSet: 'Not in the catalogue',
     unknownMinifig: 'Not in the catalogue',
   },
-  warningCount_one: 'Check the first matched row: not all of it can be kept.',
-  warningCount_other:
-    'Check the first {{count, number}} matched rows: not all of their details can be kept.',
+  warningCount_one: '1 matched row needs a check. It’s listed first.',
+  warningCount_other: '{{count, number}} matched rows need a check. They’re listed first.',
   warnings: {
     shortNumber: 'Check the set: a spreadsheet may have dropped zeros before “{{cellText}}”',
     quantityLimit: 'The file has {{cellText}} copies; {{quantityLimit}} is the limit',
@@ -240,7 +239,7 @@ export const importing = {
   undo: {
     link: 'Undo this import',
     availability: 'Undo stays on the Import screen until your next import.',
-    lastImport: 'Last import, {{date}}',
+    lastImport: 'Last import',
     title: 'Undo this import?',
     message:
       'The items it added are removed, with any prices you have entered for them. The details and wishes it changed go back, unless you have edited them since.',

@@ -14,8 +14,8 @@ export const reports = {
     proceeds: 'Proceeds',
     cost: 'Cost',
     fees: 'Fees',
-    excluded_one: 'Profit excludes {{amount}} net: 1 sale lacks a cost.',
-    excluded_other: 'Profit excludes {{amount}} net: {{count, number}} sales lack a cost.',
+    excluded_one: 'Profit excludes {{amount}} net from 1 sale without a cost.',
+    excluded_other: 'Profit excludes {{amount}} net from {{count, number}} sales without a cost.',
     unconverted_one: '1 sale is left out until its exchange rate has downloaded.',
     unconverted_other:
       '{{count, number}} sales are left out until their exchange rates have downloaded.',

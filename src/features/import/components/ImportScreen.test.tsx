@@ -207,7 +207,7 @@ describe('column mapping', () => {
     const app = await createTestApp();
     await openSpreadsheet(app, 'Set,Qty,Paid\n10255,2,400');
 
-    await pressText('All 2 together');
+    await pressText('In total');
 
     expect(await finishImport(app)).toMatchObject([{ purchasePrice: { cents: 20000 } }]);
   });
@@ -218,6 +218,15 @@ describe('column mapping', () => {
     await pressText('Continue · 2 matched');
 
     expect(screen.getByText(/^Sold, but has no sale price/)).toBeOnTheScreen();
+  });
+
+  it('offers to date a sale when every row is an undated sale', async () => {
+    await openSpreadsheet(await createTestApp(), 'Set,Sold for\n10255,310');
+    await pressText('Continue · 1 matched');
+
+    await pressText('Date them today');
+
+    expect(screen.getByText('Import 1 item')).toBeOnTheScreen();
   });
 
   it('asks for the set number column when none is found', async () => {

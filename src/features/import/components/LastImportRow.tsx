@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/ListRow';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { toCalendarDate } from '@/domain/calendar/dates';
-import { formatDate } from '@/i18n/format';
+import { formatDate, joinFacts } from '@/i18n/format';
 
 import { UndoImportLink } from './UndoImportLink';
 import { useLastImport } from '../hooks/useLastImport';
@@ -18,8 +18,8 @@ export function LastImportRow(): ReactElement | null {
   return (
     <RowGroup>
       <ListRow
-        title={t('importing.undo.lastImport', { date })}
-        subtitle={lastImport.fileName}
+        title={t('importing.undo.lastImport')}
+        subtitle={joinFacts([date, lastImport.fileName])}
         trailing={<UndoImportLink label={t('common.undo')} />}
       />
     </RowGroup>

@@ -12,7 +12,7 @@ import { findTotalMarker, formatPriceCounts } from '@/features/portfolio/holding
 import { formatTotalValue } from '@/features/reports/reportLabels';
 import { formatMoney, formatQuantity, joinFacts } from '@/i18n/format';
 import { useExchange } from '@/runtime/useExchange';
-import { createStyles } from '@/theme';
+import { createStyles, ThemeProvider } from '@/theme';
 
 const TOP_SET_COUNT = 3;
 
@@ -47,7 +47,10 @@ export function ResultCard({ portfolio }: { portfolio: Portfolio }): ReactElemen
       </View>
       {topSets.map(({ item, quantity, valueCents, holdings }) => (
         <View key={item.refId} accessible style={styles.set}>
-          <CatalogPicture item={item} size={56} />
+          {/* The artwork needs a light background to stand out from the card. */}
+          <ThemeProvider appearance="light">
+            <CatalogPicture item={item} size={56} />
+          </ThemeProvider>
           <View style={styles.text}>
             <Typography variant="bodyStrong" numberOfLines={2}>
               {item.name}

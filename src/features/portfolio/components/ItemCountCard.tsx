@@ -23,7 +23,7 @@ export function ItemCountCard({ icon, title, subtitle, counts }: Props): ReactEl
       <View style={styles.header}>
         <TintedIcon icon={icon} size={40} />
         <View style={styles.text}>
-          <Typography variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
+          <Typography variant="bodyStrong" numberOfLines={2}>
             {title}
           </Typography>
           {subtitle !== '' && (

@@ -54,7 +54,7 @@ it('narrows the sales to a selected month', async () => {
 it('names the amount that the profit leaves out', async () => {
   await openReport([...SOLD_ITEMS, buildSoldItem('2026-03-01', { purchasePrice: null })]);
 
-  expect(screen.getByText(/Profit excludes \$110.00 net: 1 sale/)).toBeOnTheScreen();
+  expect(screen.getByText(/Profit excludes \$110.00 net from 1 sale/)).toBeOnTheScreen();
 });
 
 it('shows the net proceeds if no profit is known', async () => {

@@ -72,7 +72,7 @@ function AmountQuestions({
             <SegmentedControl
               options={AMOUNT_BASES.map((value) => ({
                 value,
-                label: t(`importing.mapping.basis.${value}`, { copyCount }),
+                label: t(`importing.mapping.basis.${value}`),
               }))}
               value={mapping.amountBases[field]}
               onChange={(basis) =>
