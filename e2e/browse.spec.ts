@@ -13,7 +13,7 @@ test('a collector wishes for a missing set and adds a series, offline', async ({
     await getButton(/^Modular Buildings/).click();
     await page.getByRole('tab', { name: /^Missing/ }).click();
     await page.getByRole('checkbox', { name: 'Wish for Tudor Corner' }).click();
-    await expect(page.getByText('Added to My wishlist')).toBeVisible();
+    await expect(page.getByText('Saved to “My wishlist”')).toBeVisible();
     await page.goto('/wishlists');
     await expect(getVisibleText(page, 'Tudor Corner')).toBeVisible();
   });

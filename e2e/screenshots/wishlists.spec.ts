@@ -47,6 +47,10 @@ test('the first item', async ({ page }) => {
 
 test('items', async ({ page }) => {
   await loadSampleCollection(page);
+  // The sample's alerts must fire before the grant, or their notification appears in the capture.
+  await expect(page.getByText('Boutique Hotel hit your target')).toBeVisible();
+  await openTab(page, 'Wishlists');
+  await expect(page.getByText('Notifications are off')).toBeVisible();
   await setStandInState(page, { notificationPermission: 'granted' });
   await page.goto('/wishlists');
   await expect(page.getByText('1 target hit')).toBeVisible();

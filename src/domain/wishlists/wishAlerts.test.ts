@@ -168,6 +168,15 @@ describe('listActiveAlerts', () => {
       'set:1',
     ]);
   });
+
+  it('sorts retirements by exitDate', () => {
+    const wishes = [
+      buildWish({ status: 'retiring', exitDate: '2027-06-30' }, { refId: '1' }),
+      buildWish({ status: 'retiring', exitDate: '2027-02-28' }, { refId: '2' }),
+    ];
+
+    expect(listActiveAlerts(wishes, context).map(({ key }) => key)).toEqual(['set:2', 'set:1']);
+  });
 });
 
 describe('applyDismissals', () => {

@@ -1,6 +1,7 @@
 import type { RetirementAlertState, Wish, WishItem } from './wishlist';
 import { compareWithTarget, type PriceContext, type TargetComparison } from './wishTargets';
 import { type CatalogItem, type CatalogSet, getItemKey, type PriceType } from '../catalog/catalog';
+import { sortByValue } from '../catalog/sortByValue';
 import { groupByKey } from '../groupByKey';
 
 interface AlertBase {
@@ -52,16 +53,17 @@ function getSharedRetirementState(wishItems: WishItem[]): RetirementAlertState {
   return states.includes('fired') ? 'fired' : 'armed';
 }
 
-/** One alert per retiring set. */
+/** One alert per retiring set. The earliest `exitDate` is first. */
 function listRetirementAlerts(wishes: Wish[]): RetirementAlert[] {
   const wishesByKey = groupByKey(wishes, ({ wishItem }) => getItemKey(wishItem));
-  return [...wishesByKey].flatMap(([key, itemWishes]) => {
+  const alerts = [...wishesByKey].flatMap<RetirementAlert>(([key, itemWishes]) => {
     const catalogItem = itemWishes[0]?.catalogItem;
     if (catalogItem?.kind !== 'set' || catalogItem.status !== 'retiring') return [];
     const wishItems = itemWishes.map(({ wishItem }) => wishItem);
     if (getSharedRetirementState(wishItems) === 'dismissed') return [];
     return { reason: 'retirement', key, wishItems, catalogItem };
   });
+  return sortByValue(alerts, ({ catalogItem }) => catalogItem.exitDate);
 }
 
 /** The alerts whose condition holds now and that the user has not dismissed. Targets come first. */

@@ -83,7 +83,6 @@ export const wishlists = {
   },
   heart: {
     add: 'Wish for {{name}}',
-    added: 'Added to {{listName}}',
     wished: 'On your wishlist',
     addToAnother: 'Add to another list',
     remove_one: 'Remove from wishlist',

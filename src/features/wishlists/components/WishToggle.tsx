@@ -22,7 +22,7 @@ export function WishToggle({ item }: { item: ItemSummary }): ReactElement {
   const removeWishes = useWishRemoval();
   const addCommand = useCommand(addQuickWish, {
     onSuccess: (wishlist) =>
-      showToast({ message: t('wishlists.heart.added', { listName: wishlist.name }) }),
+      showToast({ message: t('wishlists.form.saved', { list: wishlist.name }) }),
   });
   const wishItems = listMemberships(wishlists, item).map(({ wishItem }) => wishItem);
   const isWished = wishItems.length > 0;
