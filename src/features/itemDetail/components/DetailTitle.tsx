@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Typography } from '@/components/ui/Typography';
@@ -8,15 +8,19 @@ const MAX_LARGE_NAME_LENGTH = 36;
 
 type Props = { name: string; description?: string; badge: ReactNode; caption: ReactNode };
 
-/** The only view that never truncates a name, so a long one takes smaller type. */
+/** A long `name` takes smaller type. It is truncated after two lines, and a press expands it. */
 export function DetailTitle({ name, description, badge, caption }: Props): ReactElement {
   const styles = useStyles();
+  const [isExpanded, setIsExpanded] = useState(false);
   return (
     <View style={styles.block}>
       <View style={styles.row}>
         <Typography
           variant={name.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title'}
           accessibilityRole="header"
+          numberOfLines={isExpanded ? undefined : 2}
+          suppressHighlighting
+          onPress={() => setIsExpanded(!isExpanded)}
           style={styles.name}
         >
           {name}
