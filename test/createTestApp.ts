@@ -20,7 +20,7 @@ import { MEMORY_CACHE_FILE, openMemoryConnection } from './fakes/sqlConnection';
 export interface TestAppOptions extends CatalogContent {
   ownedItems?: OwnedItem[];
   settings?: Partial<Settings>;
-  /** Leaves the catalog on the server, and onboarding undone. */
+  /** Skips the catalog sync and onboarding. */
   isFreshInstall?: boolean;
   /** Replaces the in-memory databases. */
   databaseFiles?: Pick<Services, 'openConnection' | 'cacheFile'>;

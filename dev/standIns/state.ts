@@ -1,7 +1,7 @@
 import type { BillingStatus } from '@/services/billing';
 import type { PermissionState } from '@/services/types';
 
-/** What the stand-ins remember across reloads. End-to-end tests write it to arrange a state. */
+/** The stand-ins' state, persisted across reloads. End-to-end tests write it during setup. */
 export interface StandInState {
   subscription: BillingStatus['state'];
   purchaseOutcome: BillingStatus['state'];
@@ -10,7 +10,7 @@ export interface StandInState {
   /** The lines that every photo yields. Null selects the sample box. */
   recognizedLines: string[] | null;
   databaseFault: 'openFailure' | 'attachFailure' | 'readFailure' | 'pendingRead' | null;
-  /** The system text size that layouts see in the browser. */
+  /** The `fontScale` that `useWindowDimensions` returns in the browser. */
   fontScale: number;
 }
 

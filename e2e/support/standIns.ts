@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { STORAGE_KEY_PREFIX, type StandInState } from '../../dev/standIns/state';
 
-/** Sets what the dev entry point's stand-ins answer from now on. The app must be open. */
+/** Writes `state` for the dev entry point's stand-ins. The app must be open. */
 export async function setStandInState(page: Page, state: Partial<StandInState>): Promise<void> {
   for (const [name, value] of Object.entries(state)) {
     const entry = { key: STORAGE_KEY_PREFIX + name, json: JSON.stringify(value) };

@@ -2,7 +2,7 @@ import { test as baseTest } from '@playwright/test';
 
 const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
 
-/** Playwright's `test`, in a browser context that reaches only this computer. */
+/** Playwright's `test`, in a browser context that aborts every non-loopback request. */
 export const test = baseTest.extend({
   context: async ({ context }, provideContext) => {
     await context.route(

@@ -93,7 +93,7 @@ export interface DeviceLocale {
   currencyCode: string | null;
 }
 
-/** Everything that the app takes from the device and the network. An entry point supplies it. */
+/** The app's device and network dependencies, which an entry point injects. */
 export interface Services {
   http: AxiosInstance;
   /** Opens the file that holds the user's records. */
@@ -110,8 +110,8 @@ export interface Services {
   registerBackgroundTask(task: () => Promise<void>): void;
   /** Themes what the system draws: dialogs, pickers, the share sheet and scroll indicators. */
   setNativeAppearance(appearance: Settings['appearance']): void;
-  /** Open for as long as it is mounted. */
+  /** The picker opens on mount and closes on unmount. */
   DatePicker: ComponentType<DatePickerProps>;
-  /** A further way to fill an empty collection, shown on Today. */
+  /** An optional control that Today renders while the collection is empty. */
   CollectionStarter?: ComponentType;
 }

@@ -13,7 +13,7 @@ const METRICS = {
 export type Theme = typeof METRICS & {
   isDark: boolean;
   colors: Palette;
-  /** What separates a card from the background: a shadow in light, a border in dark. */
+  /** A card's outline: a shadow in the light theme, a border in the dark themes. */
   cardEdge: ViewStyle;
 };
 

@@ -2,11 +2,11 @@ import type { Billing, BillingStatus } from '@/services/billing';
 
 type BillingState = BillingStatus['state'];
 
-/** A store that sells to anyone. The dev server accepts its purchase token. */
+/** An in-memory `Billing`. The dev server accepts its purchase token. */
 export class FakeBilling implements Billing {
-  /** What the store holds for this user. */
+  /** The state that `getStatus` and `restore` report. */
   state: BillingState = 'none';
-  /** What the next purchase gives. */
+  /** The state that the next `purchase` call reports. */
   purchaseOutcome: BillingState = 'active';
   isReachable = true;
 

@@ -56,7 +56,7 @@ function getOutline(brick: Brick): Point[] {
   return [top.back, top.right, bottom.right, bottom.front, bottom.left, top.left];
 }
 
-/** Five paths a brick, however many studs it has, which keeps long lists light. */
+/** Returns five paths per brick, independent of its stud count. */
 function drawBrick(brick: Brick): Drawing['paths'] {
   const { x, y, level, width, depth, color } = brick;
   const top = getCorners(brick, level + 1);

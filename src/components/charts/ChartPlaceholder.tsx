@@ -12,7 +12,7 @@ type Props = {
   pointTone?: Tone;
 };
 
-/** Stands in for a line that has fewer than two points. */
+/** Replaces a line that has fewer than two points. */
 export function ChartPlaceholder({ height, message, pointTone }: Props): ReactElement {
   const styles = useStyles();
   const color = getToneColors(useTheme().colors, pointTone ?? 'secondary').foreground;

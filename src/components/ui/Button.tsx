@@ -16,7 +16,7 @@ const TONE_BY_VARIANT = {
   brand: 'brand',
 } as const;
 
-/** A labelled action, as banners, toasts, headers and empty states take it. */
+/** The `action` prop of banners, toasts, headers and empty states. */
 export type Action = { label: string; onPress: () => void; icon?: LucideIcon };
 
 type Props = Action & {

@@ -9,7 +9,7 @@ export function getSegmentPosition(index: number, rowCount: number): SegmentPosi
   return { isFirst: index === 0, isLast: index === rowCount - 1 };
 }
 
-/** One row's share of a card, so that the rows of a virtualised list read as a single card. */
+/** The background and border of one row, so that a virtualised list renders as a single card. */
 export function CardSegment({
   isFirst,
   isLast,

@@ -15,7 +15,7 @@ type Props = {
   title: string;
   /** A modal shows a close button in place of the back arrow. */
   isModal?: boolean;
-  /** Replaces leaving the screen, for this button and for Android's. */
+  /** Replaces the back navigation of the header's button and of Android's back button. */
   onBack?: () => void;
   actions?: ReactNode;
 };

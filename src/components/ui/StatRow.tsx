@@ -21,7 +21,6 @@ export type Stat = {
   tone?: Tone;
   /** A small line under the value, such as "Estimated". */
   caption?: string;
-  captionTone?: Tone;
   /** Drawn before the label, such as a chart's legend key. */
   marker?: ReactNode;
 };
@@ -54,7 +53,7 @@ export function StatRow({ stats, size = 'regular' }: Props): ReactElement {
 
   return (
     <View onLayout={handleLayout} style={isStacked ? styles.stack : styles.row}>
-      {stats.map(({ label, value, tone, caption, captionTone, marker }, index) => (
+      {stats.map(({ label, value, tone, caption, marker }, index) => (
         <Fragment key={label}>
           {index > 0 && !isStacked && <View style={styles.divider} />}
           <View accessible style={isStacked ? styles.line : styles.column}>
@@ -75,8 +74,8 @@ export function StatRow({ stats, size = 'regular' }: Props): ReactElement {
             </Typography>
             {!!caption && (
               <Typography
-                variant={captionTone ? 'captionStrong' : 'footnote'}
-                tone={captionTone ?? 'secondary'}
+                variant="footnote"
+                tone="secondary"
                 style={isStacked && styles.stackedCaption}
               >
                 {caption}

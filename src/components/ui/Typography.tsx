@@ -3,14 +3,14 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { getToneColors, MAX_FONT_SCALE, useTheme, type TextVariant, type Tone } from '@/theme';
 
-/** Titles are already large, so they follow the system text size less far than body text. */
+/** Titles are already large, so their font scale has a lower limit than `MAX_FONT_SCALE`. */
 const MAX_TITLE_FONT_SCALE = 1.3;
 
 type Props = TextProps & {
   variant?: TextVariant;
   tone?: Tone;
   align?: 'center' | 'right';
-  /** Gives every digit the same width, for figures in columns. */
+  /** Gives every digit the same width, for amounts in columns. */
   tabular?: boolean;
 };
 

@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** While its screen is in front, Android's back button calls `onBack`, if given, and stays. */
+/** While the screen is focused, Android's back button calls `onBack` and does not navigate. */
 export function useAndroidBack(onBack: (() => void) | undefined): void {
   const isEnabled = useIsFocused() && onBack !== undefined;
   const handleBackPress = useEffectEvent(() => {

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 
-// Android reports the keyboard only once it has moved.
+// Android emits only the `keyboardDid…` events.
 const EVENT_PHASE = Platform.OS === 'ios' ? 'Will' : 'Did';
 
 /** Whether a software keyboard that opened after mount is still open. */

@@ -4,8 +4,8 @@ import { useRef, type RefObject } from 'react';
 type Scrollable = NonNullable<Parameters<typeof useScrollToTop>[0]['current']>;
 
 /** The ref of a tab's list or scroll view. A tap on the open tab scrolls it to the top. */
-export function useTabScrollRef<View extends Scrollable>(): RefObject<View | null> {
-  const ref = useRef<View>(null);
+export function useTabScrollRef<List extends Scrollable>(): RefObject<List | null> {
+  const ref = useRef<List>(null);
   useScrollToTop(ref);
   return ref;
 }
