@@ -15,6 +15,7 @@ import { getBrowserLocales } from './standIns/browserLocales';
 import { injectDatabaseFaults } from './standIns/databaseFaults';
 import { installFontScale } from './standIns/fontScale';
 import { getStandInPushToken, toastNotifier } from './standIns/notifier';
+import { installSwitchThumbColor } from './standIns/switchThumb';
 import { fixedTextRecognizer } from './standIns/textRecognizer';
 
 function skipBackgroundTask(): void {}
@@ -55,6 +56,7 @@ export function createDevServices(): Services {
     services.DatePicker = BrowserDatePicker;
     void installBarcodeDecoder();
     installFontScale();
+    installSwitchThumbColor();
   }
   return services;
 }
