@@ -4,6 +4,7 @@ import { useColorScheme } from 'react-native';
 import { THEMES, type Theme } from './themes';
 
 const ThemeContext = createContext(THEMES.light);
+const RootThemeContext = createContext<Theme | null>(null);
 
 type Props = {
   appearance: 'system' | keyof typeof THEMES;
@@ -14,7 +15,17 @@ type Props = {
 export function ThemeProvider({ appearance, children }: Props): ReactElement {
   const systemTheme = useColorScheme() === 'dark' ? THEMES.dark : THEMES.light;
   const theme = appearance === 'system' ? systemTheme : THEMES[appearance];
-  return <ThemeContext value={theme}>{children}</ThemeContext>;
+  const rootTheme = use(RootThemeContext) ?? theme;
+  return (
+    <RootThemeContext value={rootTheme}>
+      <ThemeContext value={theme}>{children}</ThemeContext>
+    </RootThemeContext>
+  );
+}
+
+/** Restores the outermost provider's theme, for a sheet that opens from inside the value card. */
+export function RootTheme({ children }: { children: ReactNode }): ReactElement {
+  return <ThemeContext value={use(RootThemeContext) ?? THEMES.light}>{children}</ThemeContext>;
 }
 
 export function useTheme(): Theme {

@@ -5,6 +5,8 @@ const LIGHT_PALETTE = {
   /** The selected segment, drawn on `surfaceMuted`. */
   surfaceRaised: '#FFFFFF',
   border: '#E4E7EF',
+  /** The outline of an input or chip, which can sit on a surface of its own colour. */
+  controlBorder: '#D2D7E4',
   text: '#10162B',
   textSecondary: '#5A6279',
   /** Text drawn on a fill of the `text` colour: selected chips, tooltips and toasts. */
@@ -40,6 +42,7 @@ const DARK_PALETTE: Palette = {
   surfaceMuted: '#232B45',
   surfaceRaised: '#3A4568',
   border: '#262E49',
+  controlBorder: '#364063',
   text: '#F3F5FB',
   textSecondary: '#9FA8C2',
   textInverse: '#0A0E1C',

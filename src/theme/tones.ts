@@ -10,6 +10,7 @@ export const TONES = {
   loss: { foreground: 'loss', background: 'lossTint' },
   watch: { foreground: 'watch', background: 'watchTint' },
   brand: { foreground: 'onBrand', background: 'brand' },
+  onSurface: { foreground: 'text', background: 'surface' },
   onAccent: { foreground: 'onAccent', background: 'accent' },
   inverse: { foreground: 'textInverse', background: 'text' },
 } as const satisfies Record<string, Record<'foreground' | 'background', keyof Palette>>;

@@ -147,7 +147,7 @@ export const EVERYDAY_OUTFITS: Choices<OutfitName> = [
 export const MINIFIG_NAME_RULES: ArtworkRule<OutfitName>[] = [
   createRule('droid, robot, cyborg, c-3po, r2-d2', 'robot'),
   createRule('darth, vampire, villain, emperor, voldemort, ghost, orc, garmadon', 'villain'),
-  createRule('\\w*trooper, clone, mandalorian, fett', 'trooper'),
+  createRule('\\w*trooper, clone, mandalorian, fett, captain rex', 'trooper'),
   createRule('astronaut, spaceman, spacesuit, space, diver', 'astronaut', 'trooper'),
   createRule('chef, baker, cook', 'chef'),
   createRule('firefighter, fireman, firewoman', 'firefighter'),

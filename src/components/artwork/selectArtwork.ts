@@ -1,5 +1,5 @@
 import type { ItemRef } from '@/domain/catalog/catalog';
-import { BRICK_COLORS } from '@/theme/colors';
+import { BRICK_COLORS, PALETTES } from '@/theme/colors';
 
 import { MINIFIG_IMAGES, MODEL_IMAGES } from './artworkImages';
 import {
@@ -15,8 +15,10 @@ import {
 } from './artworkRules';
 import { mixColors } from './mixColors';
 
-const { blue, green, orange, pink, purple, teal, yellow } = BRICK_COLORS;
+const { blue, green, orange, pink, purple, slate, teal, yellow } = BRICK_COLORS;
 const TINTS: Choices<string> = [orange, blue, green, purple, yellow, teal, pink];
+/** Orange and yellow turn brown when mixed into the dark surface. */
+const DARK_TINTS: Choices<string> = [blue, green, purple, slate, teal, pink];
 const TINT_RATIO = 0.15;
 
 /** `refId` decides the colours, and the other fields the drawing. */
@@ -63,5 +65,6 @@ export function selectArtwork(subject: ArtworkSubject): number {
 
 /** A pastel on a light `surfaceColor`, and a deep shade on a dark one. */
 export function getArtworkBackground({ refId }: ItemRef, surfaceColor: string): string {
-  return mixColors(surfaceColor, pickByHash(TINTS, `${refId} tint`), TINT_RATIO);
+  const tints = surfaceColor === PALETTES.dark.surface ? DARK_TINTS : TINTS;
+  return mixColors(surfaceColor, pickByHash(tints, `${refId} tint`), TINT_RATIO);
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Circle, Path } from 'react-native-svg';
@@ -14,10 +14,17 @@ import { formatDayValues, listDayPoints } from './dayValues';
 import { findNearest } from './geometry';
 import { listChartDays, type ChartData, type ChartLayout } from './lineChartLayout';
 
-type Props = { data: ChartData; layout: ChartLayout; width: number; currency: Currency };
+type Props = {
+  data: ChartData;
+  layout: ChartLayout;
+  width: number;
+  currency: Currency;
+  /** Labels that the tooltip would overlap. They are hidden while a day is selected. */
+  children?: ReactNode;
+};
 
 /** The touch layer over a plot. It holds the selection, so scrubbing does not redraw the lines. */
-export function ChartScrubber({ data, layout, width, currency }: Props): ReactElement {
+export function ChartScrubber({ data, layout, width, currency, children }: Props): ReactElement {
   const { colors } = useTheme();
   const [selectedDay, setSelectedDay] = useState<EpochDay | null>(null);
 
@@ -37,7 +44,7 @@ export function ChartScrubber({ data, layout, width, currency }: Props): ReactEl
   function renderSelection(day: EpochDay): ReactElement {
     const x = layout.scaleX(day);
     return (
-      <View style={[StyleSheet.absoluteFill, styles.selection]}>
+      <>
         <Svg width={layout.plotWidth} height={layout.plotHeight}>
           <Path d={`M${x} 0V${layout.plotHeight}`} stroke={colors.textSecondary} />
           {listDayPoints(data, day).map(({ label, tone, cents }) => (
@@ -58,17 +65,19 @@ export function ChartScrubber({ data, layout, width, currency }: Props): ReactEl
           x={x}
           chartWidth={width}
         />
-      </View>
+      </>
     );
   }
 
   return (
     <GestureDetector gesture={scrubGesture} touchAction="pan-y">
       <View collapsable={false} style={StyleSheet.absoluteFill}>
-        {selectedDay !== null && renderSelection(selectedDay)}
+        <View style={[StyleSheet.absoluteFill, styles.overlay]}>
+          {selectedDay === null ? children : renderSelection(selectedDay)}
+        </View>
       </View>
     </GestureDetector>
   );
 }
 
-const styles = StyleSheet.create({ selection: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({ overlay: { pointerEvents: 'none' } });

@@ -111,16 +111,16 @@ export function LineChart({
               <SeriesLine key={series.label} series={series} layout={layout} hasMarkers={hasAxes} />
             ))}
           </Svg>
-          {hasAxes ? (
-            <ChartAxes layout={layout} endLabel={endLabel} />
-          ) : (
-            <ChartExtremes
-              points={data.series[0]?.points ?? []}
-              layout={layout}
-              currency={currency}
-            />
-          )}
-          <ChartScrubber data={data} layout={layout} width={width} currency={currency} />
+          {hasAxes && <ChartAxes layout={layout} endLabel={endLabel} />}
+          <ChartScrubber data={data} layout={layout} width={width} currency={currency}>
+            {!hasAxes && (
+              <ChartExtremes
+                points={data.series[0]?.points ?? []}
+                layout={layout}
+                currency={currency}
+              />
+            )}
+          </ChartScrubber>
         </>
       )}
     </View>

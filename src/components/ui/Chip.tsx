@@ -58,7 +58,7 @@ const useStyles = createStyles(({ colors, spacing, radii, touchTarget }) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.controlBorder,
     borderRadius: radii.pill,
     backgroundColor: colors.surface,
   },

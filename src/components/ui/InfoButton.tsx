@@ -2,6 +2,8 @@ import Info from 'lucide-react-native/icons/info';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { RootTheme } from '@/theme';
+
 import { IconButton } from './IconButton';
 import { Sheet } from './Sheet';
 
@@ -24,9 +26,11 @@ export function InfoButton({ title, isInline = true, children }: Props): ReactEl
         tone="secondary"
         onPress={() => setIsOpen(true)}
       />
-      <Sheet visible={isOpen} title={title} onClose={() => setIsOpen(false)}>
-        {children}
-      </Sheet>
+      <RootTheme>
+        <Sheet visible={isOpen} title={title} onClose={() => setIsOpen(false)}>
+          {children}
+        </Sheet>
+      </RootTheme>
     </View>
   );
 }

@@ -12,7 +12,7 @@ export type InputBoxProps = TextInputProps & {
 
 export function useInputBoxStyle(isFocused: boolean, isInvalid = false): StyleProp<ViewStyle> {
   const styles = useStyles();
-  return [styles.box, isFocused && styles.focused, isInvalid && styles.invalid];
+  return [styles.box, isInvalid ? styles.invalid : isFocused && styles.focused];
 }
 
 /** The bordered text input that every field is built on. */
@@ -65,7 +65,7 @@ const useStyles = createStyles(({ colors, spacing, radii, text }) => ({
     alignItems: 'center',
     paddingHorizontal: 2,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.controlBorder,
     borderRadius: radii.input,
     backgroundColor: colors.surface,
   },

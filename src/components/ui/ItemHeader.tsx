@@ -38,7 +38,7 @@ export function ItemHeader({
     >
       {picture}
       <View style={styles.text}>
-        <Typography variant={nameVariant} numberOfLines={3}>
+        <Typography variant={nameVariant} numberOfLines={2}>
           {name}
         </Typography>
         <Typography variant="caption" tone="secondary">

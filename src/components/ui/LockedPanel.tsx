@@ -33,7 +33,7 @@ export function LockedPanel({ title, message, action }: Props): ReactElement {
       <Typography variant="caption" tone="secondary">
         {message}
       </Typography>
-      <Button {...action} variant="secondary" size="small" />
+      <Button {...action} variant="brand" size="small" />
     </Card>
   );
 }

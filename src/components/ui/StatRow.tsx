@@ -9,7 +9,7 @@ import { Typography } from './Typography';
 import { useLayoutWidth } from './useLayoutWidth';
 
 const COLUMN_GAP = 15;
-const MIN_COLUMN_WIDTH = 66;
+const MIN_COLUMN_WIDTH = 62;
 const MIN_FONT_SIZE = 12;
 /** The mean width of a label's characters at the default text size. */
 const LABEL_CHARACTER_WIDTH = 6.5;

@@ -63,6 +63,7 @@ export const catalog = {
     soldCount: 'You sold {{count, number}}',
     worth: 'worth {{amount}}',
     pieces: 'Pieces',
+    dateLabel: { upcoming: 'Launch', retiring: 'Retires', retired: 'Retired' },
     exclusive: 'Exclusive',
   },
   minifigs: {

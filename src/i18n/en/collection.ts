@@ -250,8 +250,8 @@ export const collection = {
   },
   pricesPaid: {
     title: 'Prices paid',
-    intro_one: '1 to go · per copy, 0 for a gift',
-    intro_other: '{{count, number}} to go · per copy, 0 for a gift',
+    intro_one: '1 item · price per copy, 0 for a gift',
+    intro_other: '{{count, number}} items · price per copy, 0 for a gift',
     retail: 'Retail {{amount}}',
     retailForAll: 'Use retail for the remaining {{count, number}}',
     retailFilled_one: 'Retail filled in for 1 set',

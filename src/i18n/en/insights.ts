@@ -7,7 +7,9 @@ export const insights = {
   },
   annualReturn: {
     title: 'Annualised return',
-    known: 'Your yearly growth, weighted by how much you spent and when. Sales are included.',
+    known: 'a year, on what you paid',
+    sheetTitle: 'About this return',
+    explanation: 'Your yearly growth, weighted by how much you spent and when. Sales are included.',
     excluded_one: 'Leaves out {{count, number}} item that was a gift or lacks a price or date.',
     excluded_other: 'Leaves out {{count, number}} items that were gifts or lack a price or date.',
     noPurchases: 'Add purchase dates to see your yearly return.',

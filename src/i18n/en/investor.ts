@@ -81,7 +81,9 @@ export const investor = {
     change: '{{change}} expected',
     tierMix: 'Value by tier',
     noTier: 'No tier',
-    coverage: 'Each case adds up your sets’ own ranges, which aim to hold 8 times in 10.',
+    sheetTitle: 'About this outlook',
+    coverage:
+      'The low and high cases add up your sets’ own ranges, which aim to hold 8 times in 10.',
     unchanged_one: '1 item has no forecast and counts at today’s value.',
     unchanged_other: '{{count, number}} items have no forecast and count at today’s value.',
   },

@@ -23,6 +23,8 @@ export const minifigs = {
   },
   detail: {
     kind: 'Minifigure',
+    allInSets_one: 'in a set',
+    allInSets_other: 'all in sets',
     ownedInSets: '{{count, number}} in your sets',
     exclusiveNote: 'Found in one set only',
     sets_one: 'Appears in 1 set',

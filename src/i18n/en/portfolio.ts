@@ -48,7 +48,7 @@ export const portfolio = {
     ownValue: {
       title_one: '{{count, number}} item at your own value',
       title_other: '{{count, number}} items at your own value',
-      effect: '{{amount}} · in place of the market’s',
+      effect: '{{amount}} · not the market price',
     },
   },
 } as const;

@@ -11,7 +11,7 @@ export const sync = {
     unreachable: 'Studbook couldn’t connect. Check your connection or Wi-Fi sign-in.',
     serverError: 'Prices are unavailable right now. Try again later.',
     storage: 'The new prices couldn’t be saved. Check your free storage.',
-    unexpected: 'Something went wrong while updating prices. Your collection is safe.',
+    unexpected: 'Prices couldn’t be updated. Your collection is safe.',
   },
   notDownloaded: {
     catalog: 'The catalogue hasn’t downloaded yet',

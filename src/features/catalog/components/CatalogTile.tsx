@@ -5,11 +5,12 @@ import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import type { OptionalTouchableProps } from '@/components/ui/OptionalTouchable';
 import { Typography } from '@/components/ui/Typography';
+import { useIsCompact } from '@/components/ui/useIsCompact';
 import type { ItemRef, ItemSummary } from '@/domain/catalog/catalog';
 import { formatQuantity } from '@/i18n/format';
 import { getItemPath } from '@/runtime/navigation/routes';
 import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
-import { createStyles, type Tone } from '@/theme';
+import { createStyles, MAX_TILE_FONT_SCALE, type Tone } from '@/theme';
 
 import { CatalogPicture } from './CatalogPicture';
 import { getItemName } from '../itemLabels';
@@ -23,6 +24,8 @@ type Props = Omit<OptionalTouchableProps, 'style' | 'children'> & {
   valueTone?: Tone;
   change?: string;
   changeTone?: Tone;
+  /** Puts `change` under `value`, for a grid whose `change` texts fit beside only some values. */
+  isChangeLong?: boolean;
   quantity?: number;
   /** Sits in the picture's top left corner: one badge or a check mark. */
   marker?: ReactNode;
@@ -38,6 +41,7 @@ export function CatalogTile({
   valueTone,
   change,
   changeTone = 'secondary',
+  isChangeLong = false,
   quantity = 1,
   marker,
   extra,
@@ -45,6 +49,7 @@ export function CatalogTile({
 }: Props): ReactElement {
   const styles = useStyles();
   const router = useGuardedRouter();
+  const isStacked = useIsCompact() || isChangeLong;
   const quantityText = formatQuantity(quantity);
   return (
     <Card
@@ -56,11 +61,20 @@ export function CatalogTile({
         <CatalogPicture item={item} size="tile" />
       </View>
       <View style={styles.text}>
-        <Typography variant="bodyStrong" numberOfLines={2} style={styles.name}>
+        <Typography
+          variant="tileTitle"
+          maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
+          numberOfLines={2}
+        >
           {getItemName(item)}
         </Typography>
         {!!subtitle && (
-          <Typography variant="footnote" tone="secondary" numberOfLines={1}>
+          <Typography
+            variant="footnote"
+            tone="secondary"
+            maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
+            numberOfLines={1}
+          >
             {subtitle}
           </Typography>
         )}
@@ -69,12 +83,18 @@ export function CatalogTile({
             <Typography
               variant={valueTone === 'secondary' ? 'caption' : 'bodyStrong'}
               tone={valueTone}
+              maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
             >
               {value}
             </Typography>
           )}
           {!!change && (
-            <Typography variant="captionStrong" tone={changeTone} style={styles.change}>
+            <Typography
+              variant="footnoteStrong"
+              tone={changeTone}
+              maxFontSizeMultiplier={MAX_TILE_FONT_SCALE}
+              style={isStacked && styles.stackedChange}
+            >
               {change}
             </Typography>
           )}
@@ -104,7 +124,6 @@ const useStyles = createStyles(({ colors, spacing }) => ({
   },
   marker: { flex: 1 },
   text: { flexGrow: 1, gap: 1, padding: 6, paddingTop: spacing.sm },
-  name: { fontSize: 14, lineHeight: 18 },
   amounts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -114,5 +133,5 @@ const useStyles = createStyles(({ colors, spacing }) => ({
     marginTop: 'auto',
     paddingTop: 3,
   },
-  change: { fontSize: 12, letterSpacing: 0 },
+  stackedChange: { width: '100%' },
 }));

@@ -8,7 +8,7 @@ import { BadgedIllustration } from '@/components/ui/BadgedIllustration';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { listSales, NO_CAVEAT } from '@/domain/collection/holdingFilter';
-import { ItemListSkeleton } from '@/features/catalog/components/ItemListSkeleton';
+import { CollectionSkeleton } from '@/features/catalog/components/CollectionSkeleton';
 import { AllSoldState } from '@/features/portfolio/components/AllSoldState';
 import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 import { useSetting } from '@/runtime/useSetting';
@@ -31,7 +31,7 @@ export function HoldingListPlaceholder({ list, onCloseSearch }: Props): ReactEle
   }
 
   if (portfolioQuery.isError) return <ErrorState onRetry={portfolioQuery.refetch} />;
-  if (!portfolioQuery.data) return <ItemListSkeleton layout={layout} />;
+  if (!portfolioQuery.data) return <CollectionSkeleton layout={layout} />;
   if (list.isNarrowed) {
     return (
       <EmptyState

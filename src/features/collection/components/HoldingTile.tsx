@@ -31,6 +31,7 @@ export const HoldingTile = memo(function HoldingTile({
   const marker = findMarker(holding, context);
   const tileProps = {
     ...getAmountProps(holding, context),
+    isChangeLong: ['yearlyReturn', 'forecast', 'date'].includes(context.sortKey),
     item: catalogItem ?? ownedItem,
     quantity,
     subtitle: sale
@@ -57,7 +58,7 @@ export const HoldingTile = memo(function HoldingTile({
   return (
     <CatalogTile
       {...tileProps}
-      marker={marker !== undefined && <Badge label={marker} tone="primary" size="small" />}
+      marker={marker !== undefined && <Badge label={marker} tone="onSurface" size="small" />}
       onPress={() => router.navigate(getHoldingHref(holding))}
       onLongPress={() => onToggle(id)}
     />

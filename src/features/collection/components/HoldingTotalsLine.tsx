@@ -1,7 +1,6 @@
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TextLink } from '@/components/ui/TextLink';
 import { TotalsLine } from '@/components/ui/TotalsLine';
 import { hasKnownProfit, sumHoldings } from '@/domain/portfolio/portfolio';
 import { ExportButton } from '@/features/backup/components/ExportButton';
@@ -31,15 +30,16 @@ export function HoldingTotalsLine({ list }: { list: HoldingListState }): ReactEl
     ),
   };
   const profitStat = getProfitStat(saleStatus, totals.profitCents, currency);
+  const pricesPaidLink = {
+    label: t('collection.totals.addPrices'),
+    onPress: () => router.navigate('/prices-paid'),
+  };
 
   return (
-    <TotalsLine stats={isProfitKnown ? [valueStat, profitStat] : [valueStat]}>
-      {!isProfitKnown && totals.unknownCostCount > 0 && (
-        <TextLink
-          label={t('collection.totals.addPrices')}
-          onPress={() => router.navigate('/prices-paid')}
-        />
-      )}
+    <TotalsLine
+      stats={isProfitKnown ? [valueStat, profitStat] : [valueStat]}
+      link={!isProfitKnown && totals.unknownCostCount > 0 ? pricesPaidLink : undefined}
+    >
       <ExportButton />
       <TotalsInfoButton
         holdings={holdings}

@@ -31,4 +31,6 @@ export function StandaloneValueNote({ holdings }: Props): ReactElement | null {
   );
 }
 
-const useStyles = createStyles(({ spacing }) => ({ note: { marginTop: -spacing.sm } }));
+const useStyles = createStyles(({ spacing }) => ({
+  note: { marginTop: -spacing.sm, marginBottom: 2 },
+}));

@@ -33,16 +33,16 @@ export function InsightCards({ data }: { data: ChangedPortfolio }): ReactElement
     <>
       <ReturnCard portfolio={portfolio} realisedProfit={realisedProfit} />
       {totals.valueCents > 0 && <AllocationCard portfolio={portfolio} />}
-      {totals.copyCount > 0 && (
-        <RowGroup>
-          <ReportRow report="insurance" />
-        </RowGroup>
-      )}
       {hasCatalog && <ValueHistoryCard data={data} />}
       <PricesPaidBanner unknownCostCount={totals.unknownCostCount} />
       <PerformanceList title={t('insights.performance.best')} performances={best} />
       <PerformanceList title={t('insights.performance.worst')} performances={worst} />
       {realisedProfit.totals.copyCount > 0 && <RealisedProfitCard {...realisedProfit} />}
+      {totals.copyCount > 0 && (
+        <RowGroup>
+          <ReportRow report="insurance" />
+        </RowGroup>
+      )}
       {totals.copyCount > 0 && <PortfolioOutlook />}
       <SimulatedPricesNote />
     </>

@@ -2,8 +2,10 @@ import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Banner } from '@/components/ui/Banner';
 import { Divider } from '@/components/ui/Divider';
 import { getSignedAmount } from '@/components/ui/getSignedAmount';
+import { InfoButton } from '@/components/ui/InfoButton';
 import { LargeAmount } from '@/components/ui/LargeAmount';
 import { type Stat, StatRow } from '@/components/ui/StatRow';
 import { Typography } from '@/components/ui/Typography';
@@ -40,17 +42,28 @@ export function ReturnCard({ portfolio, realisedProfit }: Props): ReactElement |
 
   return (
     <ValueCard>
-      <View accessible style={styles.headline}>
-        <Typography variant="label" tone="secondary">
-          {headline.label}
-        </Typography>
-        <LargeAmount amount={headline.value} />
-        <Typography variant="footnote" tone="secondary">
-          {t(`insights.annualReturn.${annualReturn.status}`)}
-          {annualReturn.status === 'known' &&
-            annualReturn.excludedCopyCount > 0 &&
-            ` ${t('insights.annualReturn.excluded', { count: annualReturn.excludedCopyCount })}`}
-        </Typography>
+      <View style={styles.header}>
+        <View accessible style={styles.headline}>
+          <Typography variant="label" tone="secondary">
+            {headline.label}
+          </Typography>
+          <LargeAmount amount={headline.value} />
+          <Typography variant="footnote" tone="secondary">
+            {t(`insights.annualReturn.${annualReturn.status}`)}
+          </Typography>
+        </View>
+        {annualReturn.status === 'known' && (
+          <InfoButton title={t('insights.annualReturn.sheetTitle')}>
+            <Typography tone="secondary">{t('insights.annualReturn.explanation')}</Typography>
+            {annualReturn.excludedCopyCount > 0 && (
+              <Banner
+                message={t('insights.annualReturn.excluded', {
+                  count: annualReturn.excludedCopyCount,
+                })}
+              />
+            )}
+          </InfoButton>
+        )}
       </View>
       {otherStats.length > 0 && (
         <>
@@ -62,4 +75,7 @@ export function ReturnCard({ portfolio, realisedProfit }: Props): ReactElement |
   );
 }
 
-const styles = StyleSheet.create({ headline: { gap: 2 } });
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 },
+  headline: { flex: 1, gap: 2 },
+});

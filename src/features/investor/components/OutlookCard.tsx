@@ -1,8 +1,10 @@
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
+import { InfoButton } from '@/components/ui/InfoButton';
 import { ReadFailureBanner } from '@/components/ui/ReadFailureBanner';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StatRow } from '@/components/ui/StatRow';
@@ -38,15 +40,21 @@ export function OutlookCard(): ReactElement | null {
 
   const { endRange, changePercent, tierShares, unchangedCount } = outlook;
   const { low, high } = formatRange(endRange, currency);
-  const notes = [
-    unchangedCount > 0 && t('investor.outlook.unchanged', { count: unchangedCount }),
-    t('investor.outlook.coverage'),
-    t('investor.disclaimer'),
-  ];
 
   return (
     <Card>
-      <SectionHeader variant="card" title={title} />
+      <SectionHeader
+        variant="card"
+        title={title}
+        trailing={
+          <InfoButton title={t('investor.outlook.sheetTitle')}>
+            <Typography tone="secondary">{t('investor.outlook.coverage')}</Typography>
+            {unchangedCount > 0 && (
+              <Banner message={t('investor.outlook.unchanged', { count: unchangedCount })} />
+            )}
+          </InfoButton>
+        }
+      />
       <ForecastChart
         forecast={outlook}
         height={130}
@@ -63,7 +71,7 @@ export function OutlookCard(): ReactElement | null {
         ]}
       />
       <Typography variant="footnote" tone="secondary">
-        {notes.filter(Boolean).join(' ')}
+        {t('investor.disclaimer')}
       </Typography>
       <Divider />
       <TierMix shares={tierShares} />

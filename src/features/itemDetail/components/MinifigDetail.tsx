@@ -36,7 +36,10 @@ export function MinifigDetail({ minifig, sets, copies }: MinifigDetailData): Rea
   const seriesNumber = sets.find((set) => set.isCollectibleFigure)?.seriesNumber;
   const ownedCount = sumQuantities(copies);
   const inSetsCount = sumQuantities(copies.filter((entry) => !isStandalone(entry)));
-  const inSetsText = t('minifigs.detail.ownedInSets', { count: inSetsCount });
+  const inSetsText = t(
+    `minifigs.detail.${inSetsCount === ownedCount ? 'allInSets' : 'ownedInSets'}`,
+    { count: inSetsCount },
+  );
 
   return (
     <DetailLayout

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { LegendKey } from '@/components/charts/LegendKey';
 import { LineChart } from '@/components/charts/LineChart';
@@ -17,10 +17,11 @@ import { filterPointsByRange, listChartPoints } from '@/domain/catalog/priceChar
 import { usePriceHistories } from '@/features/catalog/hooks/usePriceHistories';
 import { useExchange } from '@/runtime/useExchange';
 import { useToday } from '@/runtime/useToday';
-import { createStyles } from '@/theme';
+import { createStyles, MAX_HEADER_FONT_SCALE } from '@/theme';
 
 const SELECTED_LINE = { tone: 'accent', hasArea: true } as const;
 const OTHER_LINE = { tone: 'secondary', isDashed: true } as const;
+const RANGE_CONTROL_WIDTH = 140;
 const RANGES = ['3M', '1Y', 'All'] as const;
 /** With fewer priced days in the last year, the chart opens on the whole history. */
 const MIN_YEAR_DAY_COUNT = 4;
@@ -36,6 +37,7 @@ export function PriceHistoryCard({
   const { t } = useTranslation();
   const today = useToday();
   const exchange = useExchange();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_HEADER_FONT_SCALE);
   const [chosenRange, setChosenRange] = useState<ChartRange>();
   const { data: histories, isError, refetch } = usePriceHistories([set.refId]);
   if (!histories)
@@ -82,7 +84,7 @@ export function PriceHistoryCard({
             </Typography>
           </View>
         ))}
-        <View style={styles.ranges}>
+        <View style={[styles.ranges, { width: RANGE_CONTROL_WIDTH * fontScale }]}>
           <RangeControl variant="plain" ranges={RANGES} value={range} onChange={setChosenRange} />
         </View>
       </View>
@@ -101,5 +103,5 @@ const useStyles = createStyles(({ spacing }) => ({
   card: { gap: spacing.xs, paddingTop: 6 },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   legend: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  ranges: { width: 140, marginLeft: 'auto', marginRight: -spacing.sm },
+  ranges: { marginLeft: 'auto', marginRight: -spacing.sm },
 }));

@@ -35,7 +35,12 @@ export function SetCaption({ set }: { set: CatalogSet }): ReactElement {
           {set.theme}
         </Typography>
       </Touchable>
-      <Typography variant="caption" tone="secondary">{`· ${lastFacts}`}</Typography>
+      <Typography variant="caption" tone="secondary" aria-hidden>
+        ·
+      </Typography>
+      <Typography variant="caption" tone="secondary">
+        {lastFacts}
+      </Typography>
     </View>
   );
 }

@@ -15,7 +15,10 @@ export function SetFacts({ set }: { set: CatalogSet }): ReactElement | null {
   const stats: { label: string; value: string }[] = [];
   if (pieces > 0) stats.push({ label: t('catalog.detail.pieces'), value: formatCount(pieces) });
   if (date && status && status !== 'available') {
-    stats.push({ label: t(`terms.status.${status}`), value: formatDate(date, 'monthYear') });
+    stats.push({
+      label: t(`catalog.detail.dateLabel.${status}`),
+      value: formatDate(date, 'monthYear'),
+    });
   }
   if (valuation) {
     stats.push({

@@ -90,7 +90,7 @@ export const MinifigEntry = memo(function MinifigEntry({
         item={item}
         subtitle={caption}
         quantity={totals.copyCount}
-        marker={marker !== null && <Badge label={marker} tone="primary" size="small" />}
+        marker={marker !== null && <Badge label={marker} tone="onSurface" size="small" />}
         // Most minifigures are exclusive, so a badge on the picture would displace the value's marker.
         {...(exclusiveLabel && { change: exclusiveLabel, changeTone: 'watch' })}
       />

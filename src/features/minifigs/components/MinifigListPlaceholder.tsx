@@ -7,7 +7,7 @@ import { MinifigIllustration } from '@/components/artwork/MinifigIllustration';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { listSales } from '@/domain/collection/holdingFilter';
-import { ItemListSkeleton } from '@/features/catalog/components/ItemListSkeleton';
+import { CollectionSkeleton } from '@/features/catalog/components/CollectionSkeleton';
 import { AllSoldState } from '@/features/portfolio/components/AllSoldState';
 import { usePortfolio } from '@/features/portfolio/hooks/usePortfolio';
 import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
@@ -36,7 +36,7 @@ export function MinifigListPlaceholder({ list, onCloseSearch, onShowSales }: Pro
   }
 
   if (isError) return <ErrorState onRetry={refetch} />;
-  if (!ownedMinifigs) return <ItemListSkeleton layout={layout} />;
+  if (!ownedMinifigs) return <CollectionSkeleton layout={layout} />;
   if (ownedMinifigs.length > 0) {
     return (
       <EmptyState

@@ -7,8 +7,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import type { ValueCaveat } from '@/domain/portfolio/caveats';
 import type { ValuedHolding } from '@/domain/portfolio/portfolio';
 import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
-import { useSetting } from '@/runtime/useSetting';
-import { ThemeProvider } from '@/theme';
+import { RootTheme } from '@/theme';
 
 import { CaveatList } from './CaveatList';
 import { ProfitSum } from './ProfitSum';
@@ -23,7 +22,6 @@ type Props = {
 export function TotalsInfoButton({ holdings, onSelectCaveat }: Props): ReactElement {
   const { t } = useTranslation();
   const router = useGuardedRouter();
-  const appearance = useSetting('appearance');
   const [isOpen, setIsOpen] = useState(false);
   const title = t('portfolio.totals.title');
 
@@ -47,8 +45,7 @@ export function TotalsInfoButton({ holdings, onSelectCaveat }: Props): ReactElem
         tone="secondary"
         onPress={() => setIsOpen(true)}
       />
-      {/* Inside the value card, the sheet would inherit the card's theme. */}
-      <ThemeProvider appearance={appearance}>
+      <RootTheme>
         <Sheet visible={isOpen} title={title} onClose={() => setIsOpen(false)}>
           <ProfitSum holdings={holdings} />
           <CaveatList
@@ -57,7 +54,7 @@ export function TotalsInfoButton({ holdings, onSelectCaveat }: Props): ReactElem
             onAddPrices={openPricesPaid}
           />
         </Sheet>
-      </ThemeProvider>
+      </RootTheme>
     </>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { type Stat, StatRow } from '@/components/ui/StatRow';
+import { useIsCompact } from '@/components/ui/useIsCompact';
 import { countPieces, hasKnownProfit, type Portfolio } from '@/domain/portfolio/portfolio';
 import { useOwnedMinifigCount } from '@/features/minifigs/hooks/useOwnedMinifigCount';
 import { TotalsInfoButton } from '@/features/portfolio/components/TotalsInfoButton';
@@ -11,19 +12,20 @@ import { useExchange } from '@/runtime/useExchange';
 import { createStyles, getChangeTone } from '@/theme';
 
 /** From here on, amounts drop their cents to fit a third of the card. */
-const MIN_ROUNDED_CENTS = 100_000;
+const MIN_ROUNDED_CENTS = { regular: 1000_00, compact: 100_00 };
 
 /** Cost and profit where a profit is known, otherwise the counts that are. */
 export function PortfolioStats({ portfolio }: { portfolio: Portfolio }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const { currency } = useExchange();
+  const minRoundedCents = MIN_ROUNDED_CENTS[useIsCompact() ? 'compact' : 'regular'];
   const minifigCount = useOwnedMinifigCount() ?? 0;
   const { unsoldHoldings, totals } = portfolio;
   const { costCents, profitCents, setCount } = totals;
 
   function listProfitStats(): Stat[] {
-    const isRounded = Math.max(costCents, Math.abs(profitCents)) >= MIN_ROUNDED_CENTS;
+    const isRounded = Math.max(costCents, Math.abs(profitCents)) >= minRoundedCents;
     return [
       {
         label: t('portfolio.totals.unsold.cost'),
@@ -60,5 +62,5 @@ export function PortfolioStats({ portfolio }: { portfolio: Portfolio }): ReactEl
 
 const useStyles = createStyles(({ spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
-  stats: { flex: 1, marginRight: -spacing.md },
+  stats: { flex: 1, marginRight: -spacing.xs },
 }));

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { DivergingBar } from '@/components/charts/DivergingBar';
 import type { Interval } from '@/components/charts/geometry';
 import { CardSegment, type SegmentPosition } from '@/components/ui/CardSegment';
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
+import { useIsCompact } from '@/components/ui/useIsCompact';
 import { getPriceType } from '@/domain/collection/ownedItem';
 import type { PriceMove } from '@/domain/portfolio/valueChange';
 import { OwnedAnalystLine } from '@/features/analyst/components/OwnedAnalystLine';
@@ -16,6 +17,9 @@ import { getItemPath } from '@/runtime/navigation/routes';
 import { useGuardedRouter } from '@/runtime/navigation/useGuardedRouter';
 import { useExchange } from '@/runtime/useExchange';
 import { createStyles, getChangeTone } from '@/theme';
+
+/** Fits an amount of three digits, so that the bars of adjacent rows line up. */
+const AMOUNT_WIDTH = 72;
 
 type Props = SegmentPosition & {
   move: PriceMove;
@@ -28,6 +32,8 @@ export function PriceMoveRow({ move, extent, ...position }: Props): ReactElement
   const { t } = useTranslation();
   const router = useGuardedRouter();
   const { currency } = useExchange();
+  const isCompact = useIsCompact();
+  const { fontScale } = useWindowDimensions();
   const { item, condition, quantity, changeCents, percent } = move;
   const tone = getChangeTone(changeCents);
   const copies = joinFacts([
@@ -38,22 +44,20 @@ export function PriceMoveRow({ move, extent, ...position }: Props): ReactElement
   return (
     <CardSegment {...position}>
       <Touchable onPress={() => router.push(getItemPath(item))} style={styles.row}>
-        <CatalogPicture item={item} />
+        {!isCompact && <CatalogPicture item={item} />}
         <View style={styles.text}>
-          <View style={styles.title}>
-            <Typography variant="bodyStrong" numberOfLines={2} style={styles.name}>
-              {item.name}
-            </Typography>
-            <Typography variant="caption" tone="secondary">
-              {copies}
-            </Typography>
-          </View>
+          <Typography variant="bodyStrong" numberOfLines={2}>
+            <Typography variant="bodyStrong">{item.name}</Typography>
+            {copies !== '' && (
+              <Typography variant="caption" tone="secondary">{` ${copies}`}</Typography>
+            )}
+          </Typography>
           <DivergingBar value={changeCents} extent={extent} tone={tone} />
           {item.kind === 'set' && (
             <OwnedAnalystLine set={item} priceType={getPriceType(condition)} />
           )}
         </View>
-        <View style={styles.amounts}>
+        <View style={[styles.amounts, { minWidth: AMOUNT_WIDTH * fontScale }]}>
           <Typography variant="bodyStrong" tone={tone} tabular>
             {formatMoney(changeCents, currency, { isSigned: true })}
           </Typography>
@@ -75,8 +79,5 @@ const useStyles = createStyles(({ spacing }) => ({
     paddingVertical: spacing.sm,
   },
   text: { flex: 1, gap: spacing.xs },
-  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
-  name: { flexShrink: 1 },
-  // Fits an amount of three digits, so that the bars of adjacent rows line up.
-  amounts: { minWidth: 72, alignItems: 'flex-end' },
+  amounts: { alignItems: 'flex-end' },
 }));

@@ -37,7 +37,7 @@ export function TodayScreen(): ReactElement {
     if (isError) return <ErrorState onRetry={refetch} />;
     return (
       <>
-        <ValueCardSkeleton height={258} />
+        <ValueCardSkeleton height={226} />
         <ListSkeleton rowCount={3} />
       </>
     );
@@ -72,7 +72,7 @@ export function TodayScreen(): ReactElement {
     >
       <SyncStatus />
       {renderContent()}
-      <SimulatedPricesNote />
+      {data && <SimulatedPricesNote />}
     </Screen>
   );
 }
