@@ -64,5 +64,6 @@ test('withdrawn set with a very long name', async ({ page }) => {
   await completeOnboarding(page);
   await page.goto('/set/10255');
   await expect(page.getByText('This set has left the catalogue')).toBeVisible();
+  await expect(page.getByRole('img', { name: /^New went from/ })).toBeVisible();
   await captureScreen(page, 'set-detail-withdrawn');
 });

@@ -90,6 +90,7 @@ test('selection and swipe actions, offline', async ({ page }) => {
   await disconnectApi(page);
   await page.reload();
   await expect(page.getByText(/^Prices as of/)).toBeVisible();
+  await expect(page.getByText('Ninjago City', { exact: true })).toBeVisible();
   await swipeLeft(page, 490);
   await captureScreen(page, 'collection-swipe');
   await pressButton(page, 'Show as grid');
@@ -144,6 +145,16 @@ test('owned copies, edit and sale forms', async ({ page }) => {
   await pressButton(page, 'Mark as sold');
   await page.getByRole('button', { name: 'Edit sale' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'owned-copies');
+});
+
+test('a set at the user’s own value', async ({ page }) => {
+  await loadSampleCollection(page);
+  await page.goto('/set/75060');
+  await expect(page.getByText('at your value')).toBeVisible();
+  await captureScreen(page, 'set-detail-own-value');
+  await pressButton(page, 'Edit');
+  await expect(page.getByText('More details')).toBeVisible();
+  await captureScreen(page, 'item-edit-own-value', { fullPage: true });
 });
 
 test('every set sold', async ({ page }) => {

@@ -16,7 +16,10 @@ const PATHS_BY_SCREEN = {
 for (const [stateName, databaseFault] of Object.entries(FAULTS_BY_STATE)) {
   test(`${stateName} of each screen`, async ({ page }) => {
     async function captureState(screenName: string): Promise<void> {
-      const placeholder = page.getByLabel('Loading').or(page.getByText('Something went wrong'));
+      const placeholder =
+        stateName === 'skeleton'
+          ? page.getByLabel('Loading')
+          : page.getByText('Something went wrong');
       await expect(placeholder.filter({ visible: true }).first()).toBeVisible();
       await captureScreen(page, `${screenName}-${stateName}`);
     }

@@ -8,6 +8,8 @@ test('Insights', async ({ page }) => {
   await page.getByRole('button', { name: 'Insights' }).click();
   await expect(page.getByText('Best holdings')).toBeVisible();
   await captureScreen(page, 'insights', { fullPage: true });
+  await page.getByRole('button', { name: 'About this return' }).click();
+  await captureScreen(page, 'insights-return-info');
 });
 
 test('Insights for a new collector', async ({ page }) => {

@@ -5,7 +5,7 @@ import { completeOnboarding, getVisibleText, loadSampleCollection, openTab } fro
 import { captureScreen } from '../support/captureScreen';
 import { setStandInState } from '../support/standIns';
 import { completeUpgrade } from '../support/subscription';
-import { test } from '../support/test';
+import { expect, test } from '../support/test';
 
 const EIGHT_DAYS_MS = 8 * 86_400_000;
 const FULL_PAGE = { fullPage: true };
@@ -54,7 +54,7 @@ for (const role of ['collector', 'investor']) {
       await page.goto('/set/10255');
       await captureWithText(page, `${role}-set`, 'Price by source', FULL_PAGE);
       await page.goto('/set/21360');
-      await captureWithText(page, `${role}-set-never-traded`, 'No prediction yet', FULL_PAGE);
+      await captureWithText(page, `${role}-set-never-traded`, 'No sales recorded', FULL_PAGE);
       await page.goto('/minifig/fig-014655');
       await captureWithText(page, `${role}-minifig`, 'Price by source', FULL_PAGE);
     });
@@ -94,8 +94,12 @@ test('a purchase, and 8 days offline', async ({ page }) => {
   await completeOnboarding(page);
   await page.goto('/upgrade');
   await page.getByRole('button', { name: /^Subscribe/ }).click();
-  await captureWithText(page, 'upgrade-active', 'You’re an investor');
+  await captureWithText(page, 'upgrade-active', 'Done');
 
+  await page.goto('/settings');
+  const analystSwitch = page.getByRole('switch', { name: 'Analyst mode' });
+  await analystSwitch.click();
+  await expect(analystSwitch).not.toBeChecked();
   await page.goto('/set/75192');
   await captureWithText(page, 'investor-analyst-mode-off', 'Analyst mode is off', FULL_PAGE);
   await page.getByRole('button', { name: 'Turn on' }).click();

@@ -1,6 +1,6 @@
 import { completeOnboarding } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
-import { test } from '../support/test';
+import { expect, test } from '../support/test';
 
 test('settings', async ({ page }) => {
   await completeOnboarding(page);
@@ -9,7 +9,9 @@ test('settings', async ({ page }) => {
   await page.getByRole('button', { name: /^Currency/ }).click();
   await captureScreen(page, 'settings-currency');
   await page.getByRole('button', { name: 'Close' }).click();
-  await page.getByRole('button', { name: /^Privacy/ }).click();
+  await expect(page.getByText('British pound')).toBeHidden();
+  await page.getByText('What leaves your phone').click();
+  await expect(page).toHaveURL('/settings/privacy');
   await captureScreen(page, 'settings-privacy', { fullPage: true });
   await page.getByRole('button', { name: 'Back', exact: true }).click();
   await page.getByRole('button', { name: /^Data sources/ }).click();

@@ -29,6 +29,7 @@ test('Today offline', async ({ page }) => {
   await disconnectApi(page);
   await page.reload();
   await expect(page.getByText('Prices as of')).toBeVisible();
+  await expect(page.getByText(/^High /)).toBeVisible();
   await captureScreen(page, 'today-offline');
 
   await page.getByText('Set of the Day').click();
@@ -41,7 +42,7 @@ test('Today from the first set to its sale', async ({ page }) => {
   await page.goto('/item/add?kind=set&refId=75192');
   await page.getByLabel('Price paid').fill('500');
   await page.getByRole('button', { name: 'Save' }).click();
-  await expect(page.getByText('Most valuable')).toBeVisible();
+  await expect(page.getByText('100.0%')).toBeVisible();
   await captureScreen(page, 'today-first-set');
 
   await page.goto('/set/75192');

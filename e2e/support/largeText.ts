@@ -1,11 +1,14 @@
 import type { Page } from '@playwright/test';
 import type { TextProps } from 'react-native';
 
+import { TEXT_STYLES } from '@/theme/textStyles';
+
 import { setStandInState } from './standIns';
 
 const FONT_SCALE = 1.5;
 /** The largest font size or line height in the app, in CSS pixels. */
 const MAX_TEXT_SIZE = 80;
+const INPUT_FONT_SIZE = TEXT_STYLES.body.fontSize * FONT_SCALE;
 const POLL_INTERVAL_MS = 50;
 
 interface ReactFiber {
@@ -23,7 +26,7 @@ function buildScalingCss(): string {
         `[style*="${property}: ${size}"] { ${property}: calc(${size} * var(--font-scale, 1)) !important }`,
     ),
   );
-  return [...rules, `input, textarea { font-size: ${15 * FONT_SCALE}px !important }`].join('\n');
+  return [...rules, `input, textarea { font-size: ${INPUT_FONT_SIZE}px !important }`].join('\n');
 }
 
 /**
