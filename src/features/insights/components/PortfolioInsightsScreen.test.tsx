@@ -31,6 +31,14 @@ describe('Insights', () => {
     expect(screen.getByText('+10.0%')).toBeOnTheScreen();
   });
 
+  it('counts the copies that the annualised return excludes', async () => {
+    await renderInsights([{ purchaseDate: '2025-01-08' }, { purchasePrice: null, quantity: 2 }]);
+
+    await pressControl('button', 'About this return');
+
+    expect(screen.getByText(/^Leaves out 2 items/)).toBeOnTheScreen();
+  });
+
   it('withholds the annualised return of a recent purchase', async () => {
     await renderInsights([{ purchaseDate: '2027-01-01' }]);
 
