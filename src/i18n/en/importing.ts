@@ -105,9 +105,9 @@ export const importing = {
     },
     undatedSale: {
       title: 'What about sales without a date?',
-      detail_one: '1 sale has none. Dated today, it counts in this tax year until you change it.',
+      detail_one: '1 sale has none. Using today’s date puts it in this tax year.',
       detail_other:
-        '{{count, number}} sales have none. Dated today, they count in this tax year until you change them.',
+        '{{count, number}} sales have none. Using today’s date puts them in this tax year.',
     },
   },
   answers: {
@@ -115,8 +115,8 @@ export const importing = {
     wishlist: 'I want them',
     gift: 'It was a gift',
     unknown: 'Price unknown',
-    dateToday: 'Date them today',
-    leaveOut: 'Leave them out',
+    dateToday: 'Use today',
+    leaveOut: 'Leave out',
   },
   overlap: {
     title: 'Are these the same copies?',

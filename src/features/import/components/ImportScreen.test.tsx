@@ -224,7 +224,7 @@ describe('column mapping', () => {
     await openSpreadsheet(await createTestApp(), 'Set,Sold for\n10255,310');
     await pressText('Continue · 1 matched');
 
-    await pressText('Date them today');
+    await pressText('Use today');
 
     expect(screen.getByText('Import 1 item')).toBeOnTheScreen();
   });

@@ -30,6 +30,7 @@ export function translateMinifigIds(
   entries: FileEntry[],
   figIdByBricklinkId: Map<string, string>,
 ): FileEntry[] {
+  if (!entries.some((entry) => entry.kind === 'minifig')) return entries;
   const figIdByUnpaddedId = new Map<string, string | null>();
   for (const [bricklinkId, figId] of figIdByBricklinkId) {
     const unpaddedId = getUnpaddedId(bricklinkId);

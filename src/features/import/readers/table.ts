@@ -103,6 +103,7 @@ const NAMED_ENTITIES: Record<string, string> = { amp: '&', lt: '<', gt: '>', quo
 
 /** BrickLink writes entities such as `&#40;` in its CSV as well as in its XML. */
 function decodeEntities(text: string): string {
+  if (!text.includes('&')) return text;
   return text
     .replace(/&(amp|lt|gt|quot|apos);/g, (entity, name: string) => NAMED_ENTITIES[name] ?? entity)
     .replace(/&#(\d{1,6}|x[\da-f]{1,5});/gi, (_, code: string) =>
