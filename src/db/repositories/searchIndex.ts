@@ -1,7 +1,13 @@
 import { ITEM_KINDS, type ItemKind } from '@/domain/catalog/catalog';
-import type { WordIndex } from '@/domain/search/matchTerms';
 import type { VocabularyFilter } from '@/domain/search/spellings';
+import {
+  addIndexItem,
+  createWordIndex,
+  type Postings,
+  type WordIndex,
+} from '@/domain/search/wordIndex';
 
+import { upsertRows } from '../bulkInsert';
 import type { SqlConnection } from '../database';
 import { selectExtendedSearchText } from './searchTexts';
 
@@ -19,30 +25,44 @@ const INSERT_SEARCH_ITEMS = `
   LEFT JOIN current_prices AS prices ON prices.ref_id = items.ref_id AND prices.kind = items.kind
   WHERE NOT is_withdrawn`;
 
-/** Runs once per kind (`?1`), because two small sorts are faster than one large sort. */
-const INSERT_SEARCH_WORDS = `
-  WITH texts AS MATERIALIZED (
-    SELECT search_items.id AS item_id, search_name_length, ${selectExtendedSearchText('items')} AS text
-    FROM search_items CROSS JOIN catalog_items AS items
-    ON items.kind = search_items.kind AND items.ref_id = search_items.ref_id
-    WHERE search_items.kind = ?1
-  )
-  INSERT INTO search_words (kind, word, name_ids, context_ids)
-  SELECT ?1, value,
-    json_group_array(item_id) FILTER (WHERE is_name),
-    json_group_array(item_id) FILTER (WHERE NOT is_name)
-  FROM (
-    SELECT item_id, value, true AS is_name
-    FROM texts, ${selectWords('substr(text, 1, search_name_length)')}
-    UNION ALL
-    SELECT item_id, value, false
-    FROM texts, ${selectWords('substr(text, search_name_length)')}
-  )
-  WHERE value != '' GROUP BY value`;
+/** Bounds each task on the JavaScript thread while the index is rebuilt. */
+const BATCH_SIZE = 2000;
 
-/** SQL for a table with one `value` per word of `expression`. */
-function selectWords(expression: string): string {
-  return `json_each('[' || replace(json_quote(trim(${expression})), ' ', '","') || ']')`;
+/** `name_ids` and `context_ids` are JSON arrays. */
+type WordRow = { word: string; name_ids: string; context_ids: string };
+
+async function buildWordIndex(sql: SqlConnection, kind: ItemKind): Promise<WordIndex> {
+  const index = createWordIndex();
+  while (true) {
+    const rows = await sql.getAllAsync<{ text: string; name_length: number }>(
+      `SELECT ${selectExtendedSearchText('items')} AS text, search_name_length AS name_length
+       FROM search_items CROSS JOIN catalog_items AS items
+       ON items.kind = search_items.kind AND items.ref_id = search_items.ref_id
+       WHERE search_items.kind = ? AND id >= ? ORDER BY id LIMIT ?`,
+      [kind, index.itemCount, BATCH_SIZE],
+    );
+    if (rows.length === 0) return index;
+    for (const { text, name_length: nameLength } of rows) {
+      addIndexItem(index, text.slice(0, nameLength), text.slice(nameLength));
+    }
+  }
+}
+
+async function saveWordIndex(sql: SqlConnection, kind: ItemKind, index: WordIndex): Promise<void> {
+  const entries = [...index.postingsByWord];
+  for (let start = 0; start < entries.length; start += BATCH_SIZE) {
+    const rows = entries.slice(start, start + BATCH_SIZE).map(([word, postings]) => ({
+      kind,
+      word,
+      name_ids: JSON.stringify(postings.nameIds),
+      context_ids: JSON.stringify(postings.contextIds),
+    }));
+    await upsertRows(sql, 'search_words', rows);
+  }
+}
+
+function toPostings(row: WordRow): Postings {
+  return { nameIds: JSON.parse(row.name_ids), contextIds: JSON.parse(row.context_ids) };
 }
 
 /** Replaces the whole index, because one new item changes the ids of the less popular ones. */
@@ -51,7 +71,7 @@ export async function rebuildSearchIndex(sql: SqlConnection): Promise<void> {
     DELETE FROM search_items;
     DELETE FROM search_words;
     ${INSERT_SEARCH_ITEMS}`);
-  for (const kind of ITEM_KINDS) await sql.runAsync(INSERT_SEARCH_WORDS, [kind]);
+  for (const kind of ITEM_KINDS) await saveWordIndex(sql, kind, await buildWordIndex(sql, kind));
 }
 
 /** The indexed words that start with one of `prefixes` or contain one of `substrings`. */
@@ -60,17 +80,15 @@ export async function listVocabulary(
   kind: ItemKind,
   { prefixes, substrings }: VocabularyFilter,
 ): Promise<string[]> {
-  const [row] = await sql.getAllAsync<{ words: string | null }>(
-    `SELECT group_concat(word, ' ') AS words FROM (
-       SELECT word FROM json_each(?2) CROSS JOIN search_words
-       ON kind = ?1 AND word >= value AND word < value || char(0x10ffff)
-       UNION
-       SELECT word FROM json_each(?3) CROSS JOIN search_words INDEXED BY search_words_without_digits
-       WHERE kind = ?1 AND word NOT GLOB '*[0-9]*' AND instr(word, value)
-     )`,
+  const rows = await sql.getAllAsync<{ word: string }>(
+    `SELECT word FROM json_each(?2) CROSS JOIN search_words
+     ON kind = ?1 AND word >= value AND word < value || char(0x10ffff)
+     UNION
+     SELECT word FROM json_each(?3) CROSS JOIN search_words INDEXED BY search_words_without_digits
+     WHERE kind = ?1 AND word NOT GLOB '*[0-9]*' AND instr(word, value)`,
     [kind, JSON.stringify(prefixes), JSON.stringify(substrings)],
   );
-  return row?.words?.split(' ') ?? [];
+  return rows.map(({ word }) => word);
 }
 
 /** The part of the index that covers `words`. */
@@ -79,17 +97,18 @@ export async function readWordIndex(
   kind: ItemKind,
   words: string[],
 ): Promise<WordIndex> {
-  const [row] = await sql.getAllAsync<{ item_count: number | null; entries: string }>(
-    `SELECT (SELECT max(id) + 1 FROM search_items WHERE kind = ?1) AS item_count,
-       json_group_array(json_array(
-         word, json_object('nameIds', json(name_ids), 'contextIds', json(context_ids))
-       )) AS entries
-     FROM search_words WHERE kind = ?1 AND word IN (SELECT value FROM json_each(?2))`,
+  const [total] = await sql.getAllAsync<{ item_count: number | null }>(
+    'SELECT max(id) + 1 AS item_count FROM search_items WHERE kind = ?',
+    [kind],
+  );
+  const rows = await sql.getAllAsync<WordRow>(
+    `SELECT word, name_ids, context_ids FROM search_words
+     WHERE kind = ? AND word IN (SELECT value FROM json_each(?))`,
     [kind, JSON.stringify(words)],
   );
   return {
-    itemCount: row?.item_count ?? 0,
-    postingsByWord: new Map(JSON.parse(row?.entries ?? '[]')),
+    itemCount: total?.item_count ?? 0,
+    postingsByWord: new Map(rows.map((row) => [row.word, toPostings(row)])),
   };
 }
 

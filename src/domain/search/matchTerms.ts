@@ -1,17 +1,5 @@
 import type { ExpandedTerm, Spelling, SpellingKind } from './spellings';
-
-/** The ids of the items that have one word. */
-export interface Postings {
-  /** In their number or name. */
-  nameIds: number[];
-  /** In other text, such as their theme or year. */
-  contextIds: number[];
-}
-
-export interface WordIndex {
-  itemCount: number;
-  postingsByWord: Map<string, Postings>;
-}
+import type { Postings, WordIndex } from './wordIndex';
 
 export interface Match {
   id: number;
