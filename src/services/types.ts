@@ -55,7 +55,7 @@ export interface PrintedDocument {
   paper: PaperSize;
 }
 
-/** The name of every shared file starts with `studbook-`, by which it is found for deletion. */
+/** Every shared file's name must start with `studbook-`, which `deleteCachedDocuments` matches. */
 export interface Files {
   /** Accepts any MIME type. Resolves to null if the user cancels. */
   pickFile(): Promise<PickedFile | null>;

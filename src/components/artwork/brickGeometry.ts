@@ -10,7 +10,7 @@ export type Brick = {
   color: string;
 };
 
-export type Drawing = { viewBox: string; paths: { d: string; fill: string }[] };
+type Drawing = { viewBox: string; paths: { d: string; fill: string }[] };
 
 type Point = readonly [x: number, y: number];
 

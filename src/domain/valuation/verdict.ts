@@ -18,10 +18,10 @@ const CODES_BY_RULE = {
 } as const satisfies Record<string, VerdictCode>;
 
 /** The clause that decided a verdict. `predictedLoss` applies to offers only. */
-export type VerdictRule = keyof typeof CODES_BY_RULE;
+type VerdictRule = keyof typeof CODES_BY_RULE;
 
 /** A shelf or asking price plus extra costs, in the exchange's currency. */
-export interface Offer extends Deal {
+interface Offer extends Deal {
   priceType: PriceType;
 }
 

@@ -11,10 +11,10 @@ import { formatCount, formatMoney } from '@/i18n/format';
 import { useExchange } from '@/runtime/useExchange';
 import { createStyles, getChangeTone } from '@/theme';
 
-/** From here on, amounts drop their cents to fit a third of the card. */
+/** Amounts of at least this size are rounded to whole units, to fit a third of the card. */
 const MIN_ROUNDED_CENTS = { regular: 1000_00, compact: 100_00 };
 
-/** Cost and profit where a profit is known, otherwise the counts that are. */
+/** Shows the cost and profit, or item counts if no profit is known. */
 export function PortfolioStats({ portfolio }: { portfolio: Portfolio }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
