@@ -1,5 +1,5 @@
 import type { TestApp } from './createTestApp';
-import { flushPendingWork } from './renderApp';
+import { waitUntilIdle } from './waitUntilIdle';
 
 /** Blocks the database queue, as a long sync does. Returns the function that unblocks it. */
 export function blockDatabase({ runtime }: TestApp) {
@@ -8,6 +8,6 @@ export function blockDatabase({ runtime }: TestApp) {
   void runtime.database.read(() => pendingRead);
   return async () => {
     resolveRead();
-    await flushPendingWork();
+    await waitUntilIdle();
   };
 }

@@ -4,8 +4,9 @@ import type { PermissionState } from '@/services/types';
 
 import { createTestApp, type TestAppOptions } from './createTestApp';
 import { buildMinifigListing } from './factories';
-import { flushPendingWork, renderApp } from './renderApp';
+import { renderApp } from './renderApp';
 import { ASSEMBLY_SQUARE, buildBagCode, FALCON } from './scannerFixtures';
+import { waitUntilIdle } from './waitUntilIdle';
 
 const mockPermissionMethods = { getMethod: jest.fn(), requestMethod: jest.fn() };
 
@@ -31,7 +32,7 @@ export function setCameraPermission(status: PermissionState) {
 
 export async function emitScannedCode(data: string, type = 'ean13') {
   fireEvent(screen.getByTestId('camera'), 'barcodeScanned', { nativeEvent: { type, data } });
-  await flushPendingWork();
+  await waitUntilIdle();
 }
 
 /** Launches the app on the Scanner, with two sets and one blind bag in the catalog. */

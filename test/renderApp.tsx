@@ -6,8 +6,6 @@ import type { Services } from '@/services/types';
 
 import { waitUntilIdle } from './waitUntilIdle';
 
-export const flushPendingWork = waitUntilIdle;
-
 /** Launches the app at `initialUrl`, through the real routes. */
 export async function renderApp({ services }: { services: Services }, initialUrl = '/') {
   const launchTime = Date.now();
@@ -17,7 +15,7 @@ export async function renderApp({ services }: { services: Services }, initialUrl
   renderRouter('src/app', { initialUrl, wrapper: ServicesProvider });
   // renderRouter installs new fake timers, which start at the real time.
   jest.setSystemTime(launchTime);
-  await flushPendingWork();
+  await waitUntilIdle();
 }
 
 /** A cold start: new services open a new runtime, which has only the database to read from. */

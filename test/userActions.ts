@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { flushPendingWork } from './renderApp';
+import { waitUntilIdle } from './waitUntilIdle';
 
 type Name = string | RegExp;
 
@@ -10,7 +10,7 @@ export async function pressControl(
   name: Name,
 ) {
   fireEvent.press(screen.getByRole(role, { name }));
-  await flushPendingWork();
+  await waitUntilIdle();
 }
 
 export function pressButton(name: Name) {
@@ -19,7 +19,7 @@ export function pressButton(name: Name) {
 
 export async function pressText(text) {
   fireEvent.press(screen.getByText(text));
-  await flushPendingWork();
+  await waitUntilIdle();
 }
 
 /** Both presses arrive before the first has had any effect. */
@@ -27,20 +27,20 @@ export async function doublePressButton(name: Name) {
   const button = screen.getByRole('button', { name });
   fireEvent.press(button);
   fireEvent.press(button);
-  await flushPendingWork();
+  await waitUntilIdle();
 }
 
 export async function fillField(label: Name, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
-  await flushPendingWork();
+  await waitUntilIdle();
 }
 
 export async function openRoute(path: string) {
   act(() => router.push(path));
-  await flushPendingWork();
+  await waitUntilIdle();
 }
 
 export async function setSwitch(label: Name, isOn: boolean) {
   fireEvent(screen.getByLabelText(label), 'valueChange', isOn);
-  await flushPendingWork();
+  await waitUntilIdle();
 }

@@ -3,9 +3,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { syncCatalog } from '@/features/sync/services/syncCatalog';
 import { createTestApp } from '@test/createTestApp';
 import { buildMinifigListing, buildOwnedItem, buildSetListing } from '@test/factories';
-import { flushPendingWork, renderApp } from '@test/renderApp';
+import { renderApp } from '@test/renderApp';
 import { seedWishlists } from '@test/seedWishlists';
 import { pressButton, pressControl } from '@test/userActions';
+import { waitUntilIdle } from '@test/waitUntilIdle';
 
 test('check 5: a target of 100 at a price of 95 alerts once over two refreshes', async () => {
   const app = await createTestApp({ sets: [buildSetListing({ newPrice: 95 })] });
@@ -17,7 +18,7 @@ test('check 5: a target of 100 at a price of 95 alerts once over two refreshes',
   await renderApp(app);
   expect(notifier.shownNotifications).toHaveLength(1);
   await act(() => syncCatalog(app.runtime));
-  await flushPendingWork();
+  await waitUntilIdle();
 
   expect(notifier.shownNotifications).toHaveLength(1);
   expect(screen.getAllByText('Assembly Square hit your target')).toHaveLength(1);
@@ -70,7 +71,7 @@ test("check 10: a set's 4 figures are listed, and a standalone figure makes 5", 
 
   await pressButton('Add a minifigure');
   fireEvent.changeText(screen.getByPlaceholderText('Name, number or series'), 'pirate');
-  await flushPendingWork();
+  await waitUntilIdle();
   for (const name of [/Pirate/, 'Add to collection', 'Save', 'Back', 'Back'])
     await pressButton(name);
 

@@ -4,9 +4,10 @@ import { openSettings } from 'expo-linking';
 import type { PermissionState } from '@/services/types';
 import { createTestApp } from '@test/createTestApp';
 import { buildSetListing } from '@test/factories';
-import { flushPendingWork, renderApp } from '@test/renderApp';
+import { renderApp } from '@test/renderApp';
 import { seedWishlists } from '@test/seedWishlists';
 import { pressButton, setSwitch } from '@test/userActions';
+import { waitUntilIdle } from '@test/waitUntilIdle';
 
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
@@ -28,7 +29,7 @@ describe('a notification tap', () => {
     await renderApp(app, '/item/add?kind=set&refId=10255');
 
     act(() => app.services.notifier.tapNotification({ title: '', body: '', url: '/set/10255' }));
-    await flushPendingWork();
+    await waitUntilIdle();
     await pressButton('Back');
 
     expect(screen.getByRole('header', { name: 'Today' })).toBeOnTheScreen();

@@ -3,8 +3,9 @@ import { screen } from 'expo-router/testing-library';
 import { createTestApp } from '@test/createTestApp';
 import { mockAndroidBackButton } from '@test/device';
 import { buildOwnedItem } from '@test/factories';
-import { flushPendingWork, renderApp } from '@test/renderApp';
+import { renderApp } from '@test/renderApp';
 import { fillField, pressButton } from '@test/userActions';
+import { waitUntilIdle } from '@test/waitUntilIdle';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -39,7 +40,7 @@ it('asks before it leaves a changed form', async () => {
   await fillField('Price paid', '50');
 
   pressBack();
-  await flushPendingWork();
+  await waitUntilIdle();
 
   expect(screen.getByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
 });

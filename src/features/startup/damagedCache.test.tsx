@@ -13,7 +13,8 @@ import {
   zeroBytes,
   zeroRootPage,
 } from '@test/fakes/databaseFiles';
-import { flushPendingWork, relaunchApp, renderApp } from '@test/renderApp';
+import { relaunchApp, renderApp } from '@test/renderApp';
+import { waitUntilIdle } from '@test/waitUntilIdle';
 
 type Damage = (filePath: string) => unknown;
 
@@ -49,7 +50,7 @@ it.each<[string, Damage]>([
   ],
 ])('values the collection again after a launch with %s', async (_, damageFile) => {
   await relaunchApp(await createAppWithDamagedCache(damageFile), '/collection');
-  await flushPendingWork();
+  await waitUntilIdle();
 
   expect(screen.getByRole('button', { name: /Assembly Square/ })).toHaveTextContent(/\$500/);
 });
@@ -58,7 +59,7 @@ it('downloads the catalog again when the query of a screen fails on a damaged ta
   const app = await createAppWithDamagedCache((path) => zeroRootPage(path, 'current_prices'));
 
   await renderApp(app, '/collection');
-  await flushPendingWork();
+  await waitUntilIdle();
 
   expect(screen.getByRole('button', { name: /Assembly Square/ })).toHaveTextContent(/\$500/);
 });

@@ -3,7 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { listPortfolioPoints } from '@/db/repositories/portfolioPoints';
 import { createTestApp } from '@test/createTestApp';
 import { buildOwnedItem } from '@test/factories';
-import { flushPendingWork, relaunchApp, renderApp } from '@test/renderApp';
+import { relaunchApp, renderApp } from '@test/renderApp';
+import { waitUntilIdle } from '@test/waitUntilIdle';
 
 async function renderAppWithFailingDatabase() {
   const { services, connection } = await createTestApp();
@@ -35,7 +36,7 @@ function throwError() {
 async function exportBackupFromScreen({ files }) {
   const shareFile = jest.spyOn(files, 'shareFile');
   fireEvent.press(screen.getByText('Export a backup'));
-  await flushPendingWork();
+  await waitUntilIdle();
   return shareFile.mock.lastCall[0].content;
 }
 
@@ -92,7 +93,7 @@ it('opens the database on a retry', async () => {
   await renderAppWithFailingDatabase();
 
   fireEvent.press(screen.getByText('Try again'));
-  await flushPendingWork();
+  await waitUntilIdle();
 
   expect(screen.getByText('Wishlists')).toBeOnTheScreen();
 });
@@ -113,7 +114,7 @@ it('saves the portfolio point of the day', async () => {
   const app = await createTestApp({ ownedItems: [buildOwnedItem({ quantity: 2 })] });
 
   await renderApp(app);
-  await flushPendingWork();
+  await waitUntilIdle();
 
   expect(await listPortfolioPoints(app.connection)).toMatchObject([
     { date: '2027-01-08', valueUsdCents: 50000, investedUsdCents: 10000, copyCount: 2 },

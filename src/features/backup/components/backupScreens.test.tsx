@@ -4,8 +4,9 @@ import { listOwnedItems } from '@/db/repositories/ownedItems';
 import { storedPushRegistration } from '@/db/repositories/pushRegistration';
 import { createTestApp } from '@test/createTestApp';
 import { buildOwnedItem } from '@test/factories';
-import { flushPendingWork, renderApp } from '@test/renderApp';
+import { renderApp } from '@test/renderApp';
 import { pressText } from '@test/userActions';
+import { waitUntilIdle } from '@test/waitUntilIdle';
 
 import VERSION_1_BACKUP from '../fixtures/backupVersion1.json';
 import { deleteAllData } from '../services/replaceUserData';
@@ -110,7 +111,7 @@ describe('data settings', () => {
     );
     app.server.isReachable = false;
     await deleteAllData(app.runtime);
-    await flushPendingWork();
+    await waitUntilIdle();
     Object.assign(app.server, { isReachable: true, requests: [] });
     app.server.setResponse('POST /push-tokens/removal', { status: 204 });
 

@@ -5,9 +5,10 @@ import { listOwnedItems } from '@/db/repositories/ownedItems';
 import type { OwnedItem } from '@/domain/collection/ownedItem';
 import { createTestApp } from '@test/createTestApp';
 import { buildMinifigListing, buildOwnedItem, buildSale, buildSetListing } from '@test/factories';
-import { flushPendingWork, relaunchApp, renderApp } from '@test/renderApp';
+import { relaunchApp, renderApp } from '@test/renderApp';
 import { createInvestorApp } from '@test/subscription';
 import { fillField, pressButton, pressControl } from '@test/userActions';
+import { waitUntilIdle } from '@test/waitUntilIdle';
 
 const sale = buildSale();
 const sets = [
@@ -144,7 +145,7 @@ describe('rows', () => {
     fireEvent(getRow('Assembly Square'), 'accessibilityAction', {
       nativeEvent: { actionName: 'Sell' },
     });
-    await flushPendingWork();
+    await waitUntilIdle();
 
     expect(screen).toHavePathname('/item/a/sell');
   });

@@ -4,9 +4,10 @@ import type { DiscoverListName } from '@/domain/catalog/highlights';
 import { syncCatalog } from '@/features/sync/services/syncCatalog';
 import { createTestApp, type TestAppOptions } from '@test/createTestApp';
 import { buildOwnedItem, buildSetListing } from '@test/factories';
-import { flushPendingWork, renderApp } from '@test/renderApp';
+import { renderApp } from '@test/renderApp';
 import { seedWishlists } from '@test/seedWishlists';
 import { openRoute, pressButton, pressControl, setSwitch } from '@test/userActions';
+import { waitUntilIdle } from '@test/waitUntilIdle';
 
 async function createDiscoverApp(
   listName: DiscoverListName,
@@ -126,7 +127,7 @@ describe("Discover's filter", () => {
   /** The rail has a button of the same name, but without a label. */
   async function pressChip(label: string) {
     fireEvent.press(screen.getByLabelText(label));
-    await flushPendingWork();
+    await waitUntilIdle();
   }
 
   it.each([

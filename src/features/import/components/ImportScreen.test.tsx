@@ -7,9 +7,10 @@ import { createTestApp } from '@test/createTestApp';
 import { buildOwnedItem } from '@test/factories';
 import { importFile } from '@test/importActions';
 import { readMixedFile } from '@test/importFiles';
-import { flushPendingWork, renderApp } from '@test/renderApp';
+import { renderApp } from '@test/renderApp';
 import { seedWishlists } from '@test/seedWishlists';
 import { pressText } from '@test/userActions';
+import { waitUntilIdle } from '@test/waitUntilIdle';
 
 const BRICKSET_FILE = 'Number,QtyOwned\n10255-1,1';
 
@@ -164,7 +165,7 @@ it('opens the preview once the first catalog download completes', async () => {
 
   app.server.isReachable = true;
   await act(() => syncCatalog(app.runtime));
-  await flushPendingWork();
+  await waitUntilIdle();
 
   expect(screen.getByText('1 matched')).toBeOnTheScreen();
 });

@@ -1,11 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestApp } from '@test/createTestApp';
-import { flushPendingWork, renderApp } from '@test/renderApp';
+import { renderApp } from '@test/renderApp';
+import { waitUntilIdle } from '@test/waitUntilIdle';
 
 async function enterQuery(query) {
   fireEvent.changeText(screen.getByPlaceholderText(/^Name, number/), query);
-  await flushPendingWork();
+  await waitUntilIdle();
 }
 
 describe('during the first download', () => {

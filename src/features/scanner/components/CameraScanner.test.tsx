@@ -2,9 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { emitScannedCode, openScanner, setCameraPermission } from '@test/camera';
 import { createTestApp } from '@test/createTestApp';
-import { flushPendingWork, renderApp } from '@test/renderApp';
+import { renderApp } from '@test/renderApp';
 import { FALCON_BARCODE, resetScannerStore } from '@test/scannerFixtures';
 import { pressButton, pressControl } from '@test/userActions';
+import { waitUntilIdle } from '@test/waitUntilIdle';
 
 beforeEach(() => {
   resetScannerStore();
@@ -59,7 +60,7 @@ describe('the camera', () => {
     await openScanner();
 
     fireEvent(screen.getByTestId('camera'), 'mountError', { nativeEvent: { message: 'In use' } });
-    await flushPendingWork();
+    await waitUntilIdle();
 
     expect(screen.getByText('The camera didn’t start')).toBeOnTheScreen();
   });

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { openScanner, setCameraPermission } from '@test/camera';
-import { flushPendingWork } from '@test/renderApp';
 import { FALCON, resetScannerStore } from '@test/scannerFixtures';
 import { fillField, pressButton } from '@test/userActions';
+import { waitUntilIdle } from '@test/waitUntilIdle';
 
 const SEARCH_LABEL = 'Name, number or barcode';
 
@@ -56,7 +56,7 @@ describe('manual search', () => {
     await fillField(SEARCH_LABEL, '5002948');
 
     fireEvent(screen.getByLabelText(SEARCH_LABEL), 'submitEditing');
-    await flushPendingWork();
+    await waitUntilIdle();
 
     expect(screen.getByText('5002948 · Star Wars · Retired')).toBeOnTheScreen();
   });

@@ -7,7 +7,6 @@ import { emitScannedCode, openScanner, setCameraPermission } from '@test/camera'
 import type { TestApp } from '@test/createTestApp';
 import { buildMinifigListing, buildOwnedItem, buildSale, buildSetListing } from '@test/factories';
 import type { CatalogContent } from '@test/fakes/server';
-import { flushPendingWork } from '@test/renderApp';
 import {
   ASSEMBLY_SQUARE,
   ASSEMBLY_SQUARE_BARCODE,
@@ -21,6 +20,7 @@ import {
   SERIES_PACK,
 } from '@test/scannerFixtures';
 import { pressButton, pressControl } from '@test/userActions';
+import { waitUntilIdle } from '@test/waitUntilIdle';
 
 async function scanBag() {
   await pressControl('tab', 'Blind bag');
@@ -179,7 +179,7 @@ describe('a sync behind an open sheet', () => {
   async function syncContent({ runtime, server }: TestApp, content: CatalogContent) {
     server.publish(content);
     await act(() => syncCatalog(runtime));
-    await flushPendingWork();
+    await waitUntilIdle();
   }
 
   test('updates the price of a set', async () => {

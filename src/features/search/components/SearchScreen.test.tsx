@@ -2,13 +2,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestApp } from '@test/createTestApp';
 import { buildMinifigListing, buildOwnedItem, buildSetListing } from '@test/factories';
-import { flushPendingWork, renderApp } from '@test/renderApp';
+import { renderApp } from '@test/renderApp';
 import { createInvestorApp } from '@test/subscription';
 import { pressButton } from '@test/userActions';
+import { waitUntilIdle } from '@test/waitUntilIdle';
 
 async function enterQuery(query) {
   fireEvent.changeText(screen.getByPlaceholderText(/^Name, number/), query);
-  await flushPendingWork();
+  await waitUntilIdle();
 }
 
 test('a result opens Set Detail', async () => {
@@ -16,7 +17,7 @@ test('a result opens Set Detail', async () => {
   await enterQuery('square assembly');
 
   fireEvent.press(screen.getByText('Assembly Square'));
-  await flushPendingWork();
+  await waitUntilIdle();
 
   expect(screen.getByRole('header', { name: 'Assembly Square' })).toBeOnTheScreen();
 });

@@ -4,8 +4,9 @@ import { listPortfolioPoints, savePortfolioPoints } from '@/db/repositories/port
 import { createTestApp, type TestApp } from '@test/createTestApp';
 import { buildOwnedItem, buildSetListing } from '@test/factories';
 import { failInserts } from '@test/failInserts';
-import { flushPendingWork, renderApp } from '@test/renderApp';
+import { renderApp } from '@test/renderApp';
 import { pressButton } from '@test/userActions';
+import { waitUntilIdle } from '@test/waitUntilIdle';
 
 const UNREACHABLE_MESSAGE = 'Studbook couldn’t connect. Check your connection or Wi-Fi sign-in.';
 const SERVER_ERROR_MESSAGE = 'Prices are unavailable right now. Try again later.';
@@ -121,7 +122,7 @@ it("keeps a past day's portfolio point if the device clock is set back to that d
   jest.setSystemTime(new Date(2026, 11, 1, 12));
 
   await renderApp(app);
-  await flushPendingWork();
+  await waitUntilIdle();
 
   expect(await listPortfolioPoints(app.connection)).toEqual([point]);
 });

@@ -4,14 +4,15 @@ import { saveOwnedItems } from '@/db/repositories/ownedItems';
 import { editOwnedItems } from '@/features/ownedItems/services/editOwnedItems';
 import { createTestApp } from '@test/createTestApp';
 import { buildOwnedItem, buildSetListing } from '@test/factories';
-import { flushPendingWork, relaunchApp, renderApp } from '@test/renderApp';
+import { relaunchApp, renderApp } from '@test/renderApp';
+import { waitUntilIdle } from '@test/waitUntilIdle';
 
 /** Two copies were worth $250 each on Friday. It is now Monday, and the price is `newPrice`. */
 async function createAppAfterWeekend(newPrice) {
   const record = buildOwnedItem({ quantity: 2 });
   const app = await createTestApp({ ownedItems: [record] });
   await renderApp(app);
-  await flushPendingWork();
+  await waitUntilIdle();
   screen.unmount();
   jest.setSystemTime(new Date(2027, 0, 11, 12));
   app.server.publish({ sets: [buildSetListing({ newPrice })] });

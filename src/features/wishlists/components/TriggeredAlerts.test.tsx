@@ -3,9 +3,10 @@ import { act, screen } from '@testing-library/react-native';
 import { syncCatalog } from '@/features/sync/services/syncCatalog';
 import { createTestApp, type TestApp } from '@test/createTestApp';
 import { buildSetListing, type SetListing } from '@test/factories';
-import { flushPendingWork, renderApp } from '@test/renderApp';
+import { renderApp } from '@test/renderApp';
 import { seedWishlists } from '@test/seedWishlists';
 import { fillField, pressButton } from '@test/userActions';
+import { waitUntilIdle } from '@test/waitUntilIdle';
 
 const TARGET_TITLE = 'Assembly Square hit your target';
 const DISMISS_LABEL = 'Dismiss the price alert for Assembly Square';
@@ -23,7 +24,7 @@ async function renderToday(...listings: Partial<SetListing>[]) {
 async function syncPrice({ server, runtime }: TestApp, newPrice: number) {
   server.publish({ sets: [buildSetListing({ newPrice })] });
   await act(() => syncCatalog(runtime));
-  await flushPendingWork();
+  await waitUntilIdle();
 }
 
 describe('a price alert on Today', () => {
