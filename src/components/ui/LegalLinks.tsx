@@ -9,12 +9,15 @@ import { openWebPage } from './openWebPage';
 import { TextLink } from './TextLink';
 
 /** The links that the app stores require in Settings and beside a subscription offer. */
-export function LegalLinks(): ReactElement {
+export function LegalLinks(): ReactElement | null {
   const styles = useStyles();
   const { t } = useTranslation();
+  const pages = listLegalPages();
+  if (pages.length === 0) return null;
+
   return (
     <View style={styles.row}>
-      {listLegalPages().map(({ name, url }) => (
+      {pages.map(({ name, url }) => (
         <TextLink key={name} label={t(`settings.legal.${name}`)} onPress={() => openWebPage(url)} />
       ))}
     </View>

@@ -4,12 +4,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PRICE_TYPES, type PriceType } from '@/domain/catalog/catalog';
 
 const COLUMN_WIDTH = 72;
-/** Two columns at this scale fill the narrowest card. */
-const MAX_COLUMN_SCALE = 1.6;
+/** Up to this font scale, a source's name and both prices share a line at 375 points. */
+export const MAX_COLUMN_SCALE = 1.25;
 
 type Props = { renderCell: (priceType: PriceType) => ReactNode; children: ReactNode };
 
-/** A label, then a new and a used cell. At a large text size the cells wrap under the label. */
+/** A label, then a new and a used cell. Cells that do not fit wrap under the label. */
 export function PriceColumns({ renderCell, children }: Props): ReactElement {
   const minWidth = COLUMN_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_COLUMN_SCALE);
   return (

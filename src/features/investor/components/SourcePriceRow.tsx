@@ -16,7 +16,7 @@ import { useExchange } from '@/runtime/useExchange';
 import { useToday } from '@/runtime/useToday';
 
 import { formatSnapshotCaption } from '../investorLabels';
-import { PriceColumns } from './PriceColumns';
+import { MAX_COLUMN_SCALE, PriceColumns } from './PriceColumns';
 
 type Props = { item: CatalogItem; source: PriceSource; snapshot: PriceSnapshot | undefined };
 
@@ -34,6 +34,7 @@ export function SourcePriceRow({ item, source, snapshot }: Props): ReactElement 
         variant="captionStrong"
         tone={amount && !isSetAside ? 'primary' : 'secondary'}
         style={isSetAside && styles.setAside}
+        maxFontSizeMultiplier={MAX_COLUMN_SCALE}
         tabular
         accessibilityLabel={`${t(`terms.priceType.${priceType}`)} ${amount ?? t('common.unknown')}`}
       >
@@ -45,7 +46,9 @@ export function SourcePriceRow({ item, source, snapshot }: Props): ReactElement 
   return (
     <View accessible>
       <PriceColumns renderCell={renderPrice}>
-        <Typography variant="bodyStrong">{t(`investor.sources.name.${source}`)}</Typography>
+        <Typography variant="bodyStrong" maxFontSizeMultiplier={MAX_COLUMN_SCALE}>
+          {t(`investor.sources.name.${source}`)}
+        </Typography>
       </PriceColumns>
       <Typography variant="footnote" tone="secondary">
         {snapshot ? formatSnapshotCaption(snapshot, today) : t('investor.sources.noData')}

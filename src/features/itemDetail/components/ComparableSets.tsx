@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Touchable } from '@/components/ui/Touchable';
 import { Typography } from '@/components/ui/Typography';
+import { useIsCompact } from '@/components/ui/useIsCompact';
 import type { CatalogSet, PriceType } from '@/domain/catalog/catalog';
 import { getUnitPrice } from '@/domain/catalog/prices';
 import { getReliableValuation } from '@/domain/valuation/confidence';
@@ -60,6 +61,7 @@ type TileProps = { set: CatalogSet; priceType: PriceType; change: number | null 
 function ComparableTile({ set, priceType, change }: TileProps): ReactElement {
   const styles = useStyles();
   const { radii } = useTheme();
+  const isCompact = useIsCompact();
   const router = useGuardedRouter();
   const exchange = useExchange();
   const valuation = useAnalystAccess() === 'enabled' ? getReliableValuation(set) : null;
@@ -69,7 +71,7 @@ function ComparableTile({ set, priceType, change }: TileProps): ReactElement {
 
   return (
     <Touchable onPress={() => router.push(getItemPath(set))} style={styles.tile}>
-      <View style={styles.chip}>
+      <View style={[styles.chip, !isCompact && styles.inlineChip]}>
         <CatalogPicture item={set} size={42} radius={radii.small} isFrameless />
         <Typography
           variant="captionStrong"
@@ -90,10 +92,9 @@ const useStyles = createStyles(({ colors, spacing, radii, isDark }) => ({
   section: { gap: 6 },
   row: { flexDirection: 'row', gap: spacing.sm },
   tile: { flex: 1, alignItems: 'center', gap: 5 },
+  inlineChip: { flexDirection: 'row', flexWrap: 'wrap' },
   chip: {
     alignSelf: 'stretch',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
     columnGap: spacing.xs,
