@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/ui/Toast';
 import { getItemKey } from '@/domain/catalog/catalog';
 import type { WishItem } from '@/domain/wishlists/wishlist';
-import { useCommand } from '@/features/forms/hooks/useCommand';
-
 import { restoreWishItems } from '@/features/catalog/services/restoreWishItems';
+import { useCommand } from '@/features/forms/hooks/useCommand';
 
 /** Returns a function that confirms `addOwnedItems`. Its Undo restores `fulfilledItems` only. */
 export function useAddedToast(): (message: string, fulfilledItems: WishItem[]) => void {
