@@ -28,8 +28,9 @@ async function saveSubscription(runtime: Runtime, subscription: Subscription): P
 /** Restarts the 7 days. A subscription that has just begun also turns analyst mode on. */
 async function saveCheck(runtime: Runtime, check: SubscriptionCheck): Promise<void> {
   const hasBegun = isPaidFor(check) && !isPaidFor(runtime.subscriptionStore.getState());
-  await saveSubscription(runtime, createSubscription(check, Date.now()));
+  // The setting is saved first, so that no screen renders a new investor with the mode off.
   if (hasBegun) await saveSettings(runtime, { analystMode: true }).catch(console.warn);
+  await saveSubscription(runtime, createSubscription(check, Date.now()));
 }
 
 /**
