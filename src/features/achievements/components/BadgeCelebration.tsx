@@ -16,6 +16,8 @@ import { BadgeMedal } from './BadgeMedal';
 const DURATION_MS = 3200;
 const HEADER_HEIGHT = 68;
 const MAX_MEDAL_COUNT = 3;
+/** More names than this do not fit the notice's one line. */
+const MAX_NAME_COUNT = 2;
 const MEDAL_DELAY_MS = 140;
 
 type Props = { codes: BadgeCode[]; onEnd: () => void };
@@ -52,9 +54,11 @@ export function BadgeCelebration({ codes, onEnd }: Props): ReactElement {
         <Typography variant="captionStrong" tone="watch" style={styles.title}>
           {title}
         </Typography>
-        <Typography variant="label" numberOfLines={1} style={styles.names}>
-          {names}
-        </Typography>
+        {codes.length <= MAX_NAME_COUNT && (
+          <Typography variant="label" numberOfLines={1} style={styles.names}>
+            {names}
+          </Typography>
+        )}
       </Animated.View>
     </View>
   );
