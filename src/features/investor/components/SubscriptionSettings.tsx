@@ -1,4 +1,3 @@
-import { openURL } from 'expo-linking';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Crown from 'lucide-react-native/icons/crown';
@@ -8,10 +7,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
+import { openWebPage } from '@/components/ui/openWebPage';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { showToast } from '@/components/ui/Toast';
 import { Typography } from '@/components/ui/Typography';
 import { toCalendarDate } from '@/domain/calendar/dates';
 import { getCheckDeadline, type Store } from '@/domain/user/subscription';
@@ -45,9 +44,7 @@ export function SubscriptionSettings(): ReactElement {
   }
 
   function openStore(store: Store): void {
-    openURL(MANAGEMENT_URLS[store]).catch(() =>
-      showToast({ message: t('investor.settings.storeFailed') }),
-    );
+    openWebPage(MANAGEMENT_URLS[store], t('investor.settings.storeFailed'));
   }
 
   return (
